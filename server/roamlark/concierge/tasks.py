@@ -1,0 +1,3 @@
+from roamlark.core.tasks import PeriodicTask
+
+TASKS: list[PeriodicTask] = []

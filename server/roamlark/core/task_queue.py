@@ -1,0 +1,16 @@
+from celery import Celery
+
+from roamlark.settings import Settings
+
+
+def create_task_queue(settings: Settings) -> Celery:
+    """Create a Celery app without tasks. The API sends through it; the worker adds the tasks."""
+    celery_app = Celery("roamlark", broker=settings.redis_url, set_as_current=False)
+    celery_app.conf.update(
+        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        broker_connection_max_retries=None,
+        task_acks_late=True,
+        task_reject_on_worker_lost=True,
+        task_ignore_result=True,
+    )
+    return celery_app

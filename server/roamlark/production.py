@@ -1,0 +1,38 @@
+"""The production entry point: settings from the environment, and real adapters."""
+
+from pydantic import ValidationError
+
+from roamlark.adapters.container import Adapters
+from roamlark.adapters.entitlement import create_entitlement_verifier
+from roamlark.adapters.esim import create_esim_provisioner
+from roamlark.adapters.mail import create_mail_sender
+from roamlark.adapters.ocr import create_receipt_reader
+from roamlark.adapters.payment import create_payment_processor
+from roamlark.adapters.ride import create_ride_provider
+from roamlark.concierge.providers.factory import create_ai_provider
+from roamlark.core.clock import SystemClock
+from roamlark.settings import Settings
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        causes = [
+            " ".join([*(str(name).upper() for name in item["loc"]), f"({item['msg']})"])
+            for item in error.errors()
+        ]
+        raise SystemExit(f"Invalid settings: {', '.join(causes)}") from None
+
+
+def create_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        clock=SystemClock(),
+        mail_sender=create_mail_sender(settings),
+        ai_provider=create_ai_provider(settings),
+        ride_provider=create_ride_provider(settings),
+        receipt_reader=create_receipt_reader(settings),
+        payment_processor=create_payment_processor(settings),
+        esim_provisioner=create_esim_provisioner(settings),
+        entitlement_verifier=create_entitlement_verifier(settings),
+    )
