@@ -1,0 +1,3 @@
+export const billingControls = [];
+
+export const createFakeBilling = (device) => ({ device });

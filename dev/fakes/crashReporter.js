@@ -1,0 +1,1 @@
+export const createFakeCrashReporter = (device) => ({ device });

@@ -1,0 +1,3 @@
+export const esimInstallerControls = [];
+
+export const createFakeEsimInstaller = (device) => ({ device });

@@ -1,0 +1,3 @@
+export const photosControls = [];
+
+export const createFakePhotos = (device) => ({ device });

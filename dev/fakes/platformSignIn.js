@@ -1,0 +1,3 @@
+export const platformSignInControls = [];
+
+export const createFakePlatformSignIn = (device) => ({ device });

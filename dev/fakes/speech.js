@@ -1,0 +1,3 @@
+export const speechControls = [];
+
+export const createFakeSpeech = (device) => ({ device });

@@ -1,0 +1,3 @@
+export const walletControls = [];
+
+export const createFakeWallet = (device) => ({ device });

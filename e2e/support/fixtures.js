@@ -1,0 +1,48 @@
+import { test as baseTest, expect } from "@playwright/test";
+import { AppDriver } from "./AppDriver";
+import { DevServer } from "./DevServer";
+
+const ANIMATION_DURATION_MS = 600;
+
+export { expect };
+
+export const test = baseTest.extend({
+  safeAreaInsets: [null, { option: true }],
+
+  server: async ({ request }, provide) => {
+    const server = new DevServer(request);
+    await server.reset();
+    await provide(server);
+  },
+
+  /** The main device. An uncaught exception in the app fails the test. */
+  app: async ({ page, server, safeAreaInsets }, provide) => {
+    const exceptions = [];
+    page.on("pageerror", (error) => exceptions.push(error.stack));
+    if (safeAreaInsets) {
+      const session = await page.context().newCDPSession(page);
+      await session.send("Emulation.setSafeAreaInsetsOverride", {
+        insets: safeAreaInsets,
+      });
+    }
+    await provide(new AppDriver(page, server));
+    expect(exceptions).toEqual([]);
+  },
+
+  /** A second device, with its own storage. */
+  otherApp: async ({ browser, server }, provide) => {
+    const context = await browser.newContext();
+    await provide(new AppDriver(await context.newPage(), server));
+    await context.close();
+  },
+
+  /** Saves the main device's screen as `screenshots/<device>/<name>.png`. */
+  captureScreen: async ({ page }, provide, { project }) => {
+    await provide(async (name) => {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({
+        path: `screenshots/${project.metadata.deviceName}/${name}.png`,
+      });
+    });
+  },
+});

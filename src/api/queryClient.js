@@ -1,0 +1,38 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import { PERSISTENCE_KEYS } from "@config/persistenceKeys";
+
+/** Spread into a query's options to keep its data on the phone for offline use. */
+export const PERSISTED_QUERY_OPTIONS = {
+  gcTime: Infinity,
+  meta: { isPersisted: true },
+};
+
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 30_000,
+        // A timeout is not retried, so the user sees Retry after 15 seconds.
+        retry: (failureCount, error) =>
+          failureCount < 1 && error.code === "network",
+      },
+      // Offline, a mutation fails at once. Writes that must wait use the write queue.
+      mutations: { networkMode: "always" },
+    },
+  });
+
+export const createPersistOptions = (storage) => ({
+  persister: createAsyncStoragePersister({
+    storage,
+    key: PERSISTENCE_KEYS.queryCache,
+  }),
+  maxAge: Infinity,
+  dehydrateOptions: {
+    // The default would drop cached data whose latest refetch failed.
+    shouldDehydrateQuery: (query) =>
+      query.meta?.isPersisted && query.state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+});

@@ -1,0 +1,5 @@
+export const fontFamilies = {
+  regular: "Roboto-Regular",
+  medium: "Roboto-Medium",
+  bold: "Roboto-Bold",
+};

@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import { contentColumn, spacing } from "@assets/tokens";
+import { useFooterInset } from "@hooks/useFooterInset";
+import { useTheme } from "@hooks/useTheme";
+
+/** Scrolls the focused field into view, and keeps `footer` above the keyboard and the home bar. */
+const FormLayout = ({
+  footer,
+  footerStyle,
+  contentStyle,
+  children,
+  ...scrollProps
+}) => {
+  const { colors } = useTheme();
+  const bottomPadding = Math.max(useFooterInset(), spacing.lg);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.fill}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? spacing.sm : bottomPadding },
+          contentStyle,
+        ]}
+        {...scrollProps}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomPadding - spacing.md }}>
+          <View
+            onLayout={(event) =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }
+            style={[
+              styles.footer,
+              {
+                paddingBottom: bottomPadding,
+                backgroundColor: colors.background,
+              },
+              footerStyle,
+            ]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+};
+
+export default FormLayout;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1 },
+  footer: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.md },
+});

@@ -1,0 +1,154 @@
+import { useState } from "react";
+import {
+  RefreshControl,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { contentColumn, radii, sizes, spacing } from "@assets/tokens";
+import { useBreakpoint } from "@hooks/useBreakpoint";
+import { usePullToRefresh } from "@hooks/usePullToRefresh";
+import { useTheme, useThemedStyles } from "@hooks/useTheme";
+import FocusedStatusBar from "./FocusedStatusBar";
+import FormLayout from "./FormLayout";
+import StatusBarGradient from "./StatusBarGradient";
+
+/**
+ * A screen whose `cover` extends behind the status bar, with the content on a rounded surface
+ * below it. In a window wide enough for two panes, the cover is on the left instead.
+ *
+ * `cover` must fill its parent. `coverFraction` is its share of the window height. `leading` and
+ * `trailing` are buttons that stay at the top corners.
+ */
+const FullBleedScreen = ({
+  cover,
+  coverFraction = 0.38,
+  hasDarkCover = false,
+  leading,
+  trailing,
+  footer,
+  onRefresh,
+  children,
+}) => {
+  const styles = useThemedStyles(createStyles);
+  const { isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { hasTwoPanes } = useBreakpoint();
+  const coverHeight = useWindowDimensions().height * coverFraction;
+  const refreshProps = usePullToRefresh(onRefresh);
+  const [isCoverHidden, setIsCoverHidden] = useState(false);
+
+  const hasButtons = Boolean(leading || trailing);
+  const topBarHeight =
+    insets.top + (hasButtons ? sizes.touchTarget + 2 * spacing.sm : 0);
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  const handleScroll = ({ nativeEvent }) =>
+    setIsCoverHidden(
+      !hasTwoPanes && nativeEvent.contentOffset.y > coverHeight - topBarHeight,
+    );
+
+  const coverPane = (
+    <View
+      style={hasTwoPanes ? styles.fill : { height: coverHeight + radii.xl }}
+    >
+      {cover}
+      {!hasDarkCover && insets.top > 0 && <StatusBarGradient />}
+    </View>
+  );
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar
+        hasDarkBackground={isCoverHidden ? isDark : hasDarkCover}
+      />
+      <View
+        style={[
+          styles.topBar,
+          isCoverHidden && styles.opaqueTopBar,
+          sideInsets,
+          { height: topBarHeight, paddingTop: insets.top },
+        ]}
+      >
+        <View style={styles.buttons}>{leading}</View>
+        <View style={styles.buttons}>{trailing}</View>
+      </View>
+      {hasTwoPanes && coverPane}
+      <View
+        style={
+          hasTwoPanes
+            ? [styles.sidePane, { paddingTop: insets.top }]
+            : styles.fill
+        }
+      >
+        <FormLayout
+          footer={footer}
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+          scrollEventThrottle={32}
+          onScroll={handleScroll}
+        >
+          {!hasTwoPanes && coverPane}
+          <View
+            style={
+              hasTwoPanes
+                ? styles.centeredSurface
+                : [styles.surface, sideInsets]
+            }
+          >
+            <View style={[styles.content, !hasTwoPanes && styles.growing]}>
+              {children}
+            </View>
+          </View>
+        </FormLayout>
+      </View>
+    </View>
+  );
+};
+
+export default FullBleedScreen;
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    screen: {
+      flex: 1,
+      flexDirection: "row",
+      backgroundColor: colors.background,
+    },
+    fill: { flex: 1 },
+    growing: { flexGrow: 1 },
+    topBar: {
+      position: "absolute",
+      zIndex: 1,
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "space-between",
+      width: "100%",
+      pointerEvents: "box-none",
+    },
+    opaqueTopBar: {
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border,
+      backgroundColor: colors.background,
+      pointerEvents: "auto",
+    },
+    buttons: {
+      flexDirection: "row",
+      gap: spacing.sm,
+      marginHorizontal: spacing.gutter,
+    },
+    sidePane: { width: sizes.dialogWidth, paddingHorizontal: spacing.gutter },
+    surface: {
+      flexGrow: 1,
+      marginTop: -radii.xl,
+      borderTopLeftRadius: radii.xl,
+      borderTopRightRadius: radii.xl,
+      backgroundColor: colors.background,
+    },
+    centeredSurface: {
+      flexGrow: 1,
+      justifyContent: "center",
+      paddingTop: sizes.touchTarget,
+    },
+    content: { ...contentColumn, gap: spacing.lg, paddingTop: spacing.xl },
+  });

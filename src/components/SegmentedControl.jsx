@@ -1,0 +1,56 @@
+import { StyleSheet, View } from "react-native";
+import { radii, sizes, spacing } from "@assets/tokens";
+import { useThemedStyles } from "@hooks/useTheme";
+import ThemedText from "./ThemedText";
+import Touchable from "./Touchable";
+
+/** `options` is a list of `{ value, label }`. */
+const SegmentedControl = ({ options, value, onChange, style }) => {
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <View role="radiogroup" style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <ThemedText
+                variant="label"
+                color={isSelected ? "text" : "textSecondary"}
+                align="center"
+              >
+                {option.label}
+              </ThemedText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+export default SegmentedControl;
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    track: {
+      flexDirection: "row",
+      borderRadius: radii.full,
+      backgroundColor: colors.surfaceMuted,
+    },
+    segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+    pill: {
+      flexGrow: 1,
+      justifyContent: "center",
+      paddingHorizontal: spacing.xs,
+      borderRadius: radii.full,
+    },
+    selectedPill: { backgroundColor: colors.accent },
+  });

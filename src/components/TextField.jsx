@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { StyleSheet, TextInput } from "react-native";
+import { spacing } from "@assets/tokens";
+import { typography } from "@assets/typography";
+import { useTheme } from "@hooks/useTheme";
+import Field from "./Field";
+import FieldFrame from "./FieldFrame";
+
+const TextField = ({
+  label,
+  hint,
+  error,
+  leading,
+  trailing,
+  disabled = false,
+  onFocus,
+  onBlur,
+  style,
+  frameStyle,
+  ...inputProps
+}) => {
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  const handleFocus = () => {
+    setIsFocused(true);
+    onFocus?.();
+  };
+
+  const handleBlur = () => {
+    setIsFocused(false);
+    onBlur?.();
+  };
+
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <FieldFrame
+        isFocused={isFocused}
+        hasError={Boolean(error)}
+        disabled={disabled}
+        style={frameStyle}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          editable={!disabled}
+          keyboardAppearance={isDark ? "dark" : "light"}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            { color: colors.text },
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </FieldFrame>
+    </Field>
+  );
+};
+
+export default TextField;
+
+const styles = StyleSheet.create({
+  // A line height would misalign single-line text on iOS.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+  },
+  multilineInput: { minHeight: 96, textAlignVertical: "top" },
+});

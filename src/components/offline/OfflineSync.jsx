@@ -1,0 +1,3 @@
+const OfflineSync = () => null;
+
+export default OfflineSync;

@@ -1,0 +1,3 @@
+const StarCelebrations = () => null;
+
+export default StarCelebrations;

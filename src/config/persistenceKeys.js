@@ -1,0 +1,5 @@
+export const PERSISTENCE_KEYS = {
+  preferences: "roamlark.preferences",
+  queryCache: "roamlark.queryCache",
+  writeQueue: (userId) => `roamlark.writeQueue.${userId}`,
+};

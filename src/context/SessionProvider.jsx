@@ -1,0 +1,76 @@
+import { useIsRestoring, useQueryClient } from "@tanstack/react-query";
+import { createContext, useEffect, useMemo } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { setApiSession, setApiUrl } from "@api/httpClient";
+import { QUERY_KEYS } from "@api/queryKeys";
+import { PERSISTENCE_KEYS } from "@config/persistenceKeys";
+import { useServices } from "@hooks/useServices";
+import { markSignedIn, markSignedOut } from "@redux/slices/sessionSlice";
+import { restorePreferences } from "@redux/store";
+
+export const SessionContext = createContext(null);
+
+const createSessionActions = ({ services, queryClient, dispatch }) => {
+  const { apiUrl, credentialStore, storage } = services;
+
+  const clearQueryCache = () => {
+    queryClient.clear();
+    return storage.removeItem(PERSISTENCE_KEYS.queryCache);
+  };
+
+  /** Removes the session from this device. Queued writes stay for the user's next sign-in. */
+  const endSession = async () => {
+    setApiSession(null);
+    dispatch(markSignedOut());
+    await Promise.all([clearQueryCache(), credentialStore.deleteCredentials()]);
+  };
+
+  const activateSession = ({ userId, token }) => {
+    setApiSession({ token, onUnauthorized: endSession });
+    dispatch(markSignedIn(userId));
+  };
+
+  const startSession = async ({ token, profile }) => {
+    const credentials = { userId: profile.id, token };
+    await clearQueryCache();
+    await credentialStore.saveCredentials(credentials);
+    queryClient.setQueryData(QUERY_KEYS.profile, profile);
+    activateSession(credentials);
+  };
+
+  const restoreSession = async () => {
+    setApiUrl(apiUrl);
+    await restorePreferences(storage, dispatch);
+    const credentials = await credentialStore.loadCredentials();
+    return credentials ? activateSession(credentials) : endSession();
+  };
+
+  return { startSession, endSession, restoreSession };
+};
+
+/** Renders `children` once the stored cache, preferences and session are restored. */
+const SessionProvider = ({ children }) => {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const dispatch = useDispatch();
+  const isRestoringCache = useIsRestoring();
+  const status = useSelector((state) => state.session.status);
+  const actions = useMemo(
+    () => createSessionActions({ services, queryClient, dispatch }),
+    [services, queryClient, dispatch],
+  );
+
+  useEffect(() => {
+    if (!isRestoringCache) {
+      actions.restoreSession();
+    }
+  }, [actions, isRestoringCache]);
+
+  return (
+    <SessionContext value={actions}>
+      {status !== "restoring" && children}
+    </SessionContext>
+  );
+};
+
+export default SessionProvider;

@@ -1,0 +1,20 @@
+import { createContext } from "react";
+import { useColorScheme } from "react-native";
+import { useSelector } from "react-redux";
+import { darkTheme, lightTheme } from "@assets/themes";
+
+export const ThemeContext = createContext(lightTheme);
+
+const ThemeProvider = ({ children }) => {
+  const systemScheme = useColorScheme();
+  const appearance = useSelector((state) => state.preferences.appearance);
+  const scheme = appearance === "system" ? systemScheme : appearance;
+
+  return (
+    <ThemeContext value={scheme === "dark" ? darkTheme : lightTheme}>
+      {children}
+    </ThemeContext>
+  );
+};
+
+export default ThemeProvider;

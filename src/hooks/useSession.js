@@ -1,0 +1,5 @@
+import { useContext } from "react";
+import { SessionContext } from "@context/SessionProvider";
+
+/** Returns `startSession(sessionRead)` and `endSession()`. */
+export const useSession = () => useContext(SessionContext);

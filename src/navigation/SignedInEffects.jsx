@@ -1,0 +1,25 @@
+import OfflineSync from "@components/offline/OfflineSync";
+import StarCelebrations from "@components/stars/StarCelebrations";
+import { usePendingLinkNavigation } from "@hooks/useLinks";
+import { useEntitlementSync } from "@hooks/useEntitlementSync";
+import { useLiveUpdates } from "@hooks/useLiveUpdates";
+import { useTimeZoneSync } from "@hooks/useTimeZoneSync";
+import { useWidgetSync } from "@hooks/useWidgetSync";
+
+/** Work that runs on every screen once the user has signed in and completed Onboarding. */
+const SignedInEffects = () => {
+  usePendingLinkNavigation();
+  useLiveUpdates();
+  useTimeZoneSync();
+  useEntitlementSync();
+  useWidgetSync();
+
+  return (
+    <>
+      <OfflineSync />
+      <StarCelebrations />
+    </>
+  );
+};
+
+export default SignedInEffects;

@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import * as screens from "@screens";
+import { ROUTE_NAMES } from "./routeNames";
+
+const Stack = createNativeStackNavigator();
+
+const SignedOutStack = () => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name={ROUTE_NAMES.SIGN_IN} component={screens.SignInScreen} />
+    <Stack.Screen
+      name={ROUTE_NAMES.EMAIL_SIGN_IN}
+      component={screens.EmailSignInScreen}
+    />
+    <Stack.Screen
+      name={ROUTE_NAMES.VERIFY_CODE}
+      component={screens.VerifyCodeScreen}
+    />
+  </Stack.Navigator>
+);
+
+export default SignedOutStack;

@@ -1,0 +1,25 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { markSignedOut } from "./sessionSlice";
+
+export const preferencesSlice = createSlice({
+  name: "preferences",
+  initialState: {
+    /** "system", "light" or "dark". */
+    appearance: "system",
+    /** The `CityRead` chosen on the Map tab. */
+    mapCity: null,
+    hasRequestedLocation: false,
+  },
+  reducers: {
+    updatePreferences: (state, { payload: changes }) => ({
+      ...state,
+      ...changes,
+    }),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(markSignedOut, (state) => {
+      state.mapCity = null;
+    }),
+});
+
+export const { updatePreferences } = preferencesSlice.actions;

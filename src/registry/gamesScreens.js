@@ -1,0 +1,2 @@
+/** Stack screens above the tabs: `{ name, component, options? }`. */
+export const screens = [];

@@ -1,0 +1,5 @@
+export const apiPaths = {};
+
+export const queryKeys = {};
+
+export const routeNames = {};

@@ -1,0 +1,10 @@
+export { default as AccountLoadingScreen } from "./Auth/AccountLoadingScreen";
+export { default as EmailSignInScreen } from "./Auth/EmailSignInScreen";
+export { default as OnboardingScreen } from "./Auth/OnboardingScreen";
+export { default as SignInScreen } from "./Auth/SignInScreen";
+export { default as VerifyCodeScreen } from "./Auth/VerifyCodeScreen";
+export { default as ChatScreen } from "./Main/ChatScreen";
+export { default as GamesScreen } from "./Main/GamesScreen";
+export { default as MapScreen } from "./Main/MapScreen";
+export { default as PlansScreen } from "./Main/PlansScreen";
+export { default as TodayScreen } from "./Main/TodayScreen";
