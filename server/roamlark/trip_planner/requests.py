@@ -1,0 +1,65 @@
+"""What a traveller asks of a new trip."""
+
+from datetime import date, time
+from enum import StrEnum
+from typing import Annotated
+
+from pydantic import Field
+
+from roamlark.core.schemas import RequestModel
+
+MAX_TRIP_DAY_COUNT = 30
+
+DayCount = Annotated[int, Field(ge=1, le=MAX_TRIP_DAY_COUNT)]
+PlaceName = Annotated[str, Field(min_length=1, max_length=120)]
+Label = Annotated[str, Field(min_length=1, max_length=40)]
+"""A `Category` value or a catalogue tag, such as "museum" or "seafood"."""
+Labels = Annotated[list[Label], Field(max_length=40)]
+
+
+class Pace(StrEnum):
+    RELAXED = "relaxed"
+    BALANCED = "balanced"
+    PACKED = "packed"
+
+
+class Budget(StrEnum):
+    CHEAP = "cheap"
+    MODERATE = "moderate"
+    LUXURY = "luxury"
+
+
+class Meal(StrEnum):
+    LUNCH = "lunch"
+    DINNER = "dinner"
+
+
+class TripPreferences(RequestModel):
+    interests: Labels = Field(default_factory=list)
+    exclusions: Labels = Field(default_factory=list)
+    diets: Labels = Field(default_factory=list)
+    budget: Budget | None = None
+    pace: Pace = Pace.BALANCED
+    has_children: bool = False
+    has_limited_mobility: bool = False
+    earliest_start_time: time | None = None
+    """The start of every day, as in "nothing before 10"."""
+
+
+class CityStay(RequestModel):
+    city_id: int
+    day_count: DayCount | None = None
+
+
+class TripRequest(RequestModel):
+    stays: Annotated[list[CityStay], Field(min_length=1, max_length=10)]
+    start_date: date
+    day_count: DayCount | None = None
+    """The total, shared among the stays that have no `day_count` of their own."""
+    preferences: TripPreferences = Field(default_factory=TripPreferences)
+    must_see_names: Annotated[list[PlaceName], Field(max_length=20)] = Field(default_factory=list)
+    arrival_time: time | None = None
+    """When the flight or train arrives on the first day, in local time."""
+    departure_time: time | None = None
+    """When the flight or train leaves on the last day, in local time."""
+    hotel_name: PlaceName | None = None

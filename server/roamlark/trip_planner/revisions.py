@@ -1,0 +1,109 @@
+"""The changes that a traveller can ask of a draft or a saved Plan."""
+
+from datetime import date
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from roamlark.core.schemas import RequestModel
+from roamlark.trip_planner.requests import Budget, DayCount, Label, Labels, Meal, PlaceName
+
+DayReference = Annotated[int, Field(ge=-1, le=99)] | date
+"""A day number from 1, -1 for the last day, or a calendar date."""
+
+
+class StopSelector(RequestModel):
+    """Matches the stops that satisfy every field that is set."""
+
+    day: DayReference | None = None
+    name: PlaceName | None = None
+    label: Label | None = None
+    meal: Meal | None = None
+    position: Annotated[int, Field(ge=-1, le=99)] | None = None
+    """The stop's number in its day from 1, or -1 for the last stop."""
+
+
+class ChangePace(RequestModel):
+    kind: Literal["change_pace"] = "change_pace"
+    direction: Literal["slower", "faster"]
+    day: DayReference | None = None
+
+
+class SwapStop(RequestModel):
+    kind: Literal["swap_stop"] = "swap_stop"
+    stop: StopSelector
+    replacement_name: PlaceName | None = None
+    replacement_label: Label | None = None
+
+
+class RemoveStop(RequestModel):
+    kind: Literal["remove_stop"] = "remove_stop"
+    stop: StopSelector
+
+
+class AddPlace(RequestModel):
+    """Adds the place called `name`, or else the best place with `label`."""
+
+    kind: Literal["add_place"] = "add_place"
+    name: PlaceName | None = None
+    label: Label | None = None
+    day: DayReference | None = None
+
+
+class AddDays(RequestModel):
+    kind: Literal["add_days"] = "add_days"
+    day_count: DayCount = 1
+    city_id: int | None = None
+    """Defaults to the city of the last day."""
+
+
+class RemoveDay(RequestModel):
+    kind: Literal["remove_day"] = "remove_day"
+    day: DayReference = -1
+
+
+class MakeCheaper(RequestModel):
+    kind: Literal["make_cheaper"] = "make_cheaper"
+    day: DayReference | None = None
+
+
+class MoveIndoors(RequestModel):
+    kind: Literal["move_indoors"] = "move_indoors"
+    day: DayReference | None = None
+
+
+class RedoDay(RequestModel):
+    kind: Literal["redo_day"] = "redo_day"
+    day: DayReference | None = None
+    interests: Labels = Field(default_factory=list)
+
+
+class MoveDates(RequestModel):
+    kind: Literal["move_dates"] = "move_dates"
+    start_date: date
+
+
+class AddPreferences(RequestModel):
+    """Adds conditions, as in "no churches" or "we're vegan", and replaces what breaks them."""
+
+    kind: Literal["add_preferences"] = "add_preferences"
+    exclusions: Labels = Field(default_factory=list)
+    diets: Labels = Field(default_factory=list)
+    budget: Budget | None = None
+    has_children: bool = False
+
+
+Revision = Annotated[
+    ChangePace
+    | SwapStop
+    | RemoveStop
+    | AddPlace
+    | AddDays
+    | RemoveDay
+    | MakeCheaper
+    | MoveIndoors
+    | RedoDay
+    | MoveDates
+    | AddPreferences,
+    Field(discriminator="kind"),
+]
