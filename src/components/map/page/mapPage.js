@@ -1,0 +1,156 @@
+/**
+ * Runs inside the map's WebView, after Leaflet. `scripts/generateAssets.js` bundles it as text.
+ * The app calls the functions of `window.mapPage`; the page answers with `postMessage`.
+ */
+const SVG_NAMESPACE = "http://www.w3.org/2000/svg";
+const Z_INDEX_OFFSETS = { dot: -20000, position: -10000, selected: 10000 };
+
+const map = L.map("map", {
+  attributionControl: false,
+  zoomControl: false,
+  zoomSnap: 0.5,
+  worldCopyJump: true,
+});
+const routeLine = L.polyline([], { className: "route", interactive: false });
+const layersByMarkerJson = new Map();
+let tileLayer = null;
+let pendingCamera = null;
+
+const sendMessage = (type, payload) =>
+  window.ReactNativeWebView.postMessage(JSON.stringify({ type, payload }));
+
+const hasVisibleArea = () => window.innerWidth > 0 && window.innerHeight > 0;
+
+const sendViewport = () => {
+  if (!hasVisibleArea()) {
+    return;
+  }
+  const bounds = map.wrapLatLngBounds(map.getBounds());
+  sendMessage("viewportChange", {
+    center: map.getCenter().wrap(),
+    zoom: map.getZoom(),
+    bounds: {
+      south: bounds.getSouth(),
+      west: Math.max(bounds.getWest(), -180),
+      north: bounds.getNorth(),
+      east: Math.min(bounds.getEast(), 180),
+    },
+  });
+};
+
+const createIconElement = (iconNode) => {
+  const icon = document.createElementNS(SVG_NAMESPACE, "svg");
+  icon.setAttribute("viewBox", "0 0 24 24");
+  for (const [tagName, attributes] of iconNode) {
+    const shape = document.createElementNS(SVG_NAMESPACE, tagName);
+    for (const [name, value] of Object.entries(attributes)) {
+      shape.setAttribute(name, value);
+    }
+    icon.append(shape);
+  }
+  return icon;
+};
+
+const createMarkerElement = ({ kind, text, color, iconNode, offset }) => {
+  const element = document.createElement("div");
+  element.className = `marker ${kind}`;
+  element.style.setProperty("--category", color);
+  element.style.margin = `${offset?.y ?? 0}px 0 0 ${offset?.x ?? 0}px`;
+  if (iconNode) {
+    element.append(createIconElement(iconNode));
+  }
+  // `append` inserts a string as a text node, so catalogue data is never parsed as markup.
+  element.append(text ?? "");
+  return element;
+};
+
+const addMarkerLayer = (marker) => {
+  const element = createMarkerElement(marker);
+  if (marker.label) {
+    element.setAttribute("role", "button");
+    element.setAttribute("aria-label", marker.label);
+  }
+  return L.marker(marker, {
+    icon: L.divIcon({ html: element, className: "", iconSize: [0, 0] }),
+    interactive: marker.kind !== "position",
+    keyboard: false,
+    zIndexOffset: Z_INDEX_OFFSETS[marker.kind] ?? 0,
+  })
+    .on("click", () => sendMessage("markerPress", marker.id))
+    .addTo(map);
+};
+
+/** Keeps the layers of unchanged markers, so that a pan does not make them flicker. */
+const setMarkers = (markers) => {
+  const markersByJson = new Map(
+    markers.map((marker) => [JSON.stringify(marker), marker]),
+  );
+  for (const [json, layer] of layersByMarkerJson) {
+    if (!markersByJson.has(json)) {
+      layer.remove();
+      layersByMarkerJson.delete(json);
+    }
+  }
+  for (const [json, marker] of markersByJson) {
+    if (!layersByMarkerJson.has(json)) {
+      layersByMarkerJson.set(json, addMarkerLayer(marker));
+    }
+  }
+};
+
+const setRoute = (points) => routeLine.setLatLngs(points).addTo(map);
+
+const setTheme = ({ isDark, colors }) => {
+  document.body.classList.toggle("dark", isDark);
+  for (const [name, color] of Object.entries(colors)) {
+    document.body.style.setProperty(`--${name}`, color);
+  }
+};
+
+const setZoomRange = ({ minZoom, maxZoom }) =>
+  map.setMinZoom(minZoom).setMaxZoom(maxZoom);
+
+const setTiles = ({ url }) => {
+  tileLayer?.remove();
+  if (!url) {
+    return;
+  }
+  let failureCount = 0;
+  tileLayer = L.tileLayer(url, { maxZoom: map.getMaxZoom() })
+    .on("loading", () => (failureCount = 0))
+    .on("tileerror", () => (failureCount += 1))
+    .on("load", () => sendMessage("tilesLoad", { failureCount }))
+    .addTo(map);
+};
+
+/** Fits `points` inside `padding`. A hidden page has no size, so it waits until it is shown. */
+const setCamera = (camera) => {
+  pendingCamera = hasVisibleArea() ? null : camera;
+  if (pendingCamera) {
+    return;
+  }
+  const { points, maxZoom, padding, isAnimated } = camera;
+  map.invalidateSize({ pan: false }).fitBounds(L.latLngBounds(points), {
+    maxZoom,
+    paddingTopLeft: [padding.horizontal, padding.top],
+    paddingBottomRight: [padding.horizontal, padding.bottom],
+    // With `undefined`, Leaflet animates only a move that is shorter than the viewport.
+    animate: isAnimated ? undefined : false,
+  });
+};
+
+map.on("moveend", sendViewport);
+map.on("click", () => sendMessage("mapPress"));
+window.addEventListener(
+  "resize",
+  () => pendingCamera && setCamera(pendingCamera),
+);
+
+window.mapPage = {
+  setCamera,
+  setMarkers,
+  setRoute,
+  setTheme,
+  setTiles,
+  setZoomRange,
+};
