@@ -1,0 +1,30 @@
+"""Normalization of names and queries, so that accents, case and punctuation do not matter."""
+
+import re
+import unicodedata
+
+ACCENT_PATTERN = re.compile("[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f'’ʼ`]")
+# Han, kana, Thai and Lao are written without spaces, so each character is indexed as a word.
+UNSPACED_CHARACTER_PATTERN = re.compile("[\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff]")
+# `\W` alone would also match the vowel signs of Indic scripts and Thai.
+SEPARATOR_PATTERN = re.compile(r"(?:[^\w\u0900-\u0eff]|_)+")
+LETTER_REPLACEMENTS = str.maketrans(
+    {"ø": "o", "ł": "l", "đ": "d", "ð": "d", "ı": "i", "ə": "e", "æ": "ae", "œ": "oe"}
+)
+
+
+def normalize_name(name: str) -> str:
+    """Return the lower-case, unaccented words of `name`, separated by single spaces."""
+    text = ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", name).casefold())
+    if not text.isascii():
+        text = unicodedata.normalize("NFC", text).translate(LETTER_REPLACEMENTS)
+        text = UNSPACED_CHARACTER_PATTERN.sub(r" \g<0> ", text)
+    return SEPARATOR_PATTERN.sub(" ", text).strip()
+
+
+def build_search_name(*names: str | None) -> str:
+    """Join the distinct normalized `names`, with a space before every word.
+
+    The leading space lets `LIKE '% ab%'` match a word prefix through the trigram index.
+    """
+    return " " + " ".join(dict.fromkeys(normalize_name(name) for name in names if name))
