@@ -1,0 +1,118 @@
+"""Replaces e-mail addresses, card numbers and phone numbers in user-written text."""
+
+import calendar
+import re
+from collections.abc import Callable
+
+EMAIL_MASK = "[email]"
+CARD_MASK = "[card]"
+PHONE_MASK = "[phone]"
+MASKS = (EMAIL_MASK, CARD_MASK, PHONE_MASK)
+
+MIN_PHONE_DIGIT_COUNT = 7
+CARD_DIGIT_COUNTS = range(13, 20)
+
+DASHES = r"\-\u058a\u05be\u2010-\u2015\u2043\u2212\u2e3a\u2e3b\u301c\u30fc\ufe58\ufe63\uff0d"
+INVISIBLES = r"\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u20e3\ufe0f\ufeff"
+SEPARATOR = rf"[\s.．·・()（）{DASHES}{INVISIBLES}]"
+DIGIT_RUN_PATTERN = re.compile(rf"(?:[(（](?=[+＋]?\d+[)）]\W*\d))?[+＋]?\d(?:{SEPARATOR}*\d)*")
+
+DOMAIN_CHARACTER = r"""[^\s@＠.,;:!?<>()\[\]"'/。、]"""
+EMAIL_PATTERN = re.compile(
+    r"""(?:"[^"]{1,64}"|[^\s@＠,;:<>()\[\]"]+)[@＠]"""
+    # "dinner@7.30" is a time.
+    r"(?!\d{1,2}(?:[.:]\d\d)?(?:[ap]m)?(?![\w.-]*\w))"
+    rf"{DOMAIN_CHARACTER}+(?:\.{DOMAIN_CHARACTER}+)*"
+)
+
+YEAR = r"20[2-4]\d"
+MONTH = r"(?:0?[1-9]|1[0-2])"
+DAY = r"(?:0?[1-9]|[12]\d|3[01])"
+DASH = rf" ?[{DASHES}] ?"
+ISO_DATE = rf"({YEAR})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])"
+LOCAL_DATE = rf"(?:{DAY}[.-]{MONTH}|{MONTH}[.-]{DAY})[.-]{YEAR}"
+DATE = rf"(?:{ISO_DATE}|{LOCAL_DATE})"
+TIME = r"(?:[01]?\d|2[0-4])\.[0-5][05]"
+TIMES = rf"{TIME}(?:{DASH}{TIME})?"
+
+NUMERIC_DATE_PATTERN = re.compile(rf"{DATE}(?:{DASH}{DATE})?(?: {TIMES})?|{TIMES}")
+AFTER_MONTH_PATTERN = re.compile(rf"(?:{DAY}(?:{DASH}{DAY})? )?{YEAR}(?: {TIMES})?|{DAY} {TIMES}")
+AMOUNT_RANGE_PATTERN = re.compile(rf"[1-9]\d{{1,4}}0{DASH}[1-9]\d{{1,4}}0")
+
+MONTH_PREFIX_PATTERN = re.compile(
+    rf"\b(?:{'|'.join([*calendar.month_name[1:], *calendar.month_abbr[1:], 'sept'])})\.? $", re.I
+)
+CURRENCY_PREFIXES = ("$", "€", "£", "¥")
+CURRENCY_SUFFIX_PATTERN = re.compile(r" ?(?:[$€£¥]|(?:euros?|dollars|pounds|yen|baht)\b)", re.I)
+UNIT_SUFFIX_PATTERN = re.compile(r":\d\d| ?(?:[ap]m|people|adults|guests|days|nights)\b", re.I)
+
+
+def mask_text(text: str) -> str:
+    """Return `text` with no e-mail address and no run of 7 or more digits. Idempotent."""
+    text = EMAIL_PATTERN.sub(EMAIL_MASK, text)
+    text = _replace_long_runs(text, _reword_run)
+    return _replace_long_runs(text, lambda run, prefix, suffix: _mask_run(run))
+
+
+def is_luhn_valid(digits: str) -> bool:
+    values = [int(digit) for digit in reversed(digits)]
+    doubled_sum = sum(sum(divmod(2 * value, 10)) for value in values[1::2])
+    return (sum(values[::2]) + doubled_sum) % 10 == 0
+
+
+def _replace_long_runs(text: str, replace: Callable[[str, str, str], str]) -> str:
+    def replace_match(match: re.Match[str]) -> str:
+        if sum(map(str.isdecimal, match[0])) < MIN_PHONE_DIGIT_COUNT:
+            return match[0]
+        return replace(match[0], text[: match.start()], text[match.end() :])
+
+    return DIGIT_RUN_PATTERN.sub(replace_match, text)
+
+
+def _reword_run(run: str, prefix: str, suffix: str) -> str:
+    """Reword `run` if all of it is a date or a range, with at most a count or an hour beside it."""
+    leading_count = trailing_count = ""
+    core = run
+    if prefix.lower().endswith("for ") and (match := re.fullmatch(r"(\d\d?) (.+)", core)):
+        leading_count, core = f"{match[1]}, ", match[2]
+    if UNIT_SUFFIX_PATTERN.match(suffix) and (match := re.fullmatch(r"(.+?)\.? (\d\d?)", core)):
+        core, trailing_count = match[1], f", {match[2]}"
+    if not _is_date_or_range(core, prefix, suffix):
+        return run
+    return leading_count + _spell_out_separators(core) + trailing_count
+
+
+def _is_date_or_range(run: str, prefix: str, suffix: str) -> bool:
+    is_amount = prefix.endswith(CURRENCY_PREFIXES) or CURRENCY_SUFFIX_PATTERN.match(suffix)
+    return bool(
+        NUMERIC_DATE_PATTERN.fullmatch(run)
+        or (MONTH_PREFIX_PATTERN.search(prefix) and AFTER_MONTH_PATTERN.fullmatch(run))
+        or (is_amount and AMOUNT_RANGE_PATTERN.fullmatch(run))
+    )
+
+
+def _spell_out_separators(run: str) -> str:
+    run = re.sub(r"(?<=\d) (?=\d)", ", ", run)
+    run = re.sub(
+        ISO_DATE,
+        lambda match: f"{int(match[3])} {calendar.month_name[int(match[2])]} {match[1]}",
+        run,
+    )
+    run = re.sub(LOCAL_DATE, lambda match: re.sub("[.-]", "/", match[0]), run)
+    return re.sub(DASH, " to ", run).replace(".", ":")
+
+
+def _mask_run(run: str) -> str:
+    """Mask all of `run`. A card number can share its run with a phone number or a security code."""
+    groups = re.findall(r"\d+", run)
+    for start in range(len(groups)):
+        for end in range(min(len(groups), start + max(CARD_DIGIT_COUNTS)), start, -1):
+            digits = "".join(groups[start:end])
+            if len(digits) in CARD_DIGIT_COUNTS and is_luhn_valid(digits):
+                before, after = _mask_remainder(groups[:start]), _mask_remainder(groups[end:])
+                return f"{before} {CARD_MASK} {after}".strip()
+    return PHONE_MASK
+
+
+def _mask_remainder(groups: list[str]) -> str:
+    return _mask_run(" ".join(groups)) if sum(map(len, groups)) >= MIN_PHONE_DIGIT_COUNT else ""
