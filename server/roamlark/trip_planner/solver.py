@@ -1,0 +1,156 @@
+"""Solves the team orienteering problem with time windows with PyVRP.
+
+Only planner worker processes and benchmarks import this module, because PyVRP loads NumPy.
+"""
+
+from collections import defaultdict
+from collections.abc import Hashable, Sequence
+from dataclasses import dataclass
+
+import numpy as np
+import pyvrp
+from pyvrp import search, stop
+
+Matrix = Sequence[Sequence[int]]
+
+SEED = 1
+# PyVRP's costs are integers. Scores are scaled so that one time unit is worth about this much.
+COST_PER_TIME_UNIT = 100
+NEIGHBOUR_COUNT = 30
+MAX_PERTURBATION_COUNT = 10
+HISTORY_LENGTH = 50
+PENALTY_PARAMS = pyvrp.PenaltyParams(
+    solutions_between_updates=50,
+    penalty_increase=1.3,
+    penalty_decrease=0.85,
+    target_feasible=0.5,
+    min_penalty=1,
+    max_penalty=1e9,
+)
+INITIAL_LATENESS_PENALTY = 3 * COST_PER_TIME_UNIT
+# Among tours of equal score, shorter ones leave room for further visits.
+TRAVEL_TIME_COST = 5
+
+
+@dataclass(frozen=True)
+class Visit:
+    location_index: int
+    duration: int
+    earliest_start: int
+    latest_start: int
+    score: int
+    group: Hashable | None = None
+    """At most one visit of a group is selected."""
+    demands: Sequence[int] = ()
+    """How much of each of the problem's `capacities` the visit uses."""
+
+
+@dataclass(frozen=True)
+class OrienteeringProblem:
+    """Every tour leaves location 0 no earlier than `start_time` and returns by `end_time`."""
+
+    visits: Sequence[Visit]
+    travel_times: Matrix
+    start_time: int
+    end_time: int
+    tour_count: int = 1
+    travel_costs: Matrix | None = None
+    """The score that is lost by going from one location to another."""
+    capacities: Sequence[int] = ()
+
+
+def solve_orienteering(
+    problem: OrienteeringProblem, *, max_seconds: float, max_iteration_count: int | None = None
+) -> list[list[int]]:
+    """Return the non-empty tours of the best feasible solution, as indexes of `problem.visits`.
+
+    The result depends only on the arguments, unless `max_seconds` ends the search.
+    """
+    if not problem.visits:
+        return []
+    criteria: list[stop.StoppingCriterion] = [stop.MaxRuntime(max_seconds)]
+    if max_iteration_count is not None:
+        criteria.append(stop.MaxIterations(max_iteration_count))
+    algorithm = _build_algorithm(_build_problem_data(problem))
+    solution = algorithm.run(stop.MultipleCriteria(criteria), collect_stats=False).best
+    return [
+        [activity.idx for activity in route if activity.is_client()] for route in solution.routes()
+    ]
+
+
+def _build_algorithm(data: pyvrp.ProblemData) -> pyvrp.IteratedLocalSearch:
+    neighbourhood = search.NeighbourhoodParams(num_neighbours=NEIGHBOUR_COUNT)
+    local_search = search.LocalSearch(
+        data,
+        pyvrp.RandomNumberGenerator(seed=SEED),
+        search.compute_neighbours(data, neighbourhood),
+        search.PerturbationManager(search.PerturbationParams(1, MAX_PERTURBATION_COUNT)),
+    )
+    for operator in search.OPERATORS:
+        if operator.supports(data):
+            local_search.add_operator(operator(data))
+
+    # `pyvrp.solve` starts from penalties that take longer to adapt than this search runs.
+    load_penalties = [2.0 * max(client.prize for client in data.clients())]
+    penalty_manager = pyvrp.PenaltyManager(
+        (load_penalties * data.num_load_dimensions, INITIAL_LATENESS_PENALTY, 0), PENALTY_PARAMS
+    )
+    # The empty solution is feasible, so the best solution always is.
+    initial_solution = pyvrp.Solution(data, [])
+    params = pyvrp.IteratedLocalSearchParams(history_length=HISTORY_LENGTH)
+    return pyvrp.IteratedLocalSearch(data, penalty_manager, local_search, initial_solution, params)
+
+
+def _build_problem_data(problem: OrienteeringProblem) -> pyvrp.ProblemData:
+    travel_times = np.array(problem.travel_times, dtype=np.int64)
+    cost_per_score = _compute_cost_per_score(problem)
+    travel_costs = TRAVEL_TIME_COST * travel_times
+    if problem.travel_costs is not None:
+        travel_costs += cost_per_score * np.array(problem.travel_costs, dtype=np.int64)
+
+    visit_indexes_by_group = defaultdict(list)
+    for visit_index, visit in enumerate(problem.visits):
+        if visit.group is not None:
+            visit_indexes_by_group[visit.group].append(visit_index)
+    group_indexes = {group: index for index, group in enumerate(visit_indexes_by_group)}
+
+    clients = [
+        pyvrp.Client(
+            visit.location_index,
+            delivery=list(visit.demands),
+            service_duration=visit.duration,
+            tw_early=visit.earliest_start,
+            tw_late=visit.latest_start,
+            prize=visit.score * cost_per_score,
+            required=False,
+            group=group_indexes.get(visit.group),
+        )
+        for visit in problem.visits
+    ]
+    vehicle_type = pyvrp.VehicleType(
+        problem.tour_count,
+        capacity=list(problem.capacities),
+        tw_early=problem.start_time,
+        tw_late=problem.end_time,
+    )
+    return pyvrp.ProblemData(
+        # The search reads only the matrices, not the coordinates.
+        locations=[pyvrp.Location(0, 0) for _ in problem.travel_times],
+        clients=clients,
+        depots=[pyvrp.Depot(0)],
+        vehicle_types=[vehicle_type],
+        distance_matrices=[travel_costs],
+        duration_matrices=[travel_times],
+        groups=[
+            pyvrp.ClientGroup(visit_indexes, required=False)
+            for visit_indexes in visit_indexes_by_group.values()
+        ],
+    )
+
+
+def _compute_cost_per_score(problem: OrienteeringProblem) -> int:
+    """Scale scores by the time that an average visit takes, with travel from a near location."""
+    near_travel_time = np.sort(problem.travel_times, axis=1)[:, 1:11].mean()
+    visit_time = np.mean([visit.duration for visit in problem.visits]) + near_travel_time
+    mean_score = max(1.0, float(np.mean([visit.score for visit in problem.visits])))
+    return max(1, round(float(COST_PER_TIME_UNIT * visit_time / mean_score)))
