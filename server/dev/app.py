@@ -1,12 +1,19 @@
 from fastapi import FastAPI
 
-from dev.fakes import entitlement, payment, ride, tiles
+from dev.fakes import entitlement, identity, payment, ride, tiles
 from dev.router import router as panel_router
 from roamlark.adapters.container import Adapters
 from roamlark.app import create_app
 from roamlark.settings import Settings
 
-DEV_ROUTERS = [panel_router, tiles.router, ride.router, payment.router, entitlement.router]
+DEV_ROUTERS = [
+    panel_router,
+    identity.router,
+    tiles.router,
+    ride.router,
+    payment.router,
+    entitlement.router,
+]
 
 
 def create_dev_app(settings: Settings, adapters: Adapters) -> FastAPI:

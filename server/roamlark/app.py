@@ -3,7 +3,9 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from roamlark.account_deletion.router import router as account_deletion_router
 from roamlark.adapters.container import Adapters
+from roamlark.analytics.router import router as analytics_router
 from roamlark.auth.router import router as auth_router
 from roamlark.concierge.router import router as concierge_router
 from roamlark.consents.router import router as consents_router
@@ -43,6 +45,8 @@ API_ROUTERS = [
     stars_router,
     esims_router,
     subscriptions_router,
+    account_deletion_router,
+    analytics_router,
 ]
 PAGE_ROUTERS = [plan_page_router]
 

@@ -3,7 +3,9 @@ import asyncio
 from celery import Celery
 
 import roamlark.models  # noqa: F401 (registers the targets of all foreign keys)
+from roamlark.account_deletion import tasks as account_deletion_tasks
 from roamlark.adapters.container import Adapters
+from roamlark.analytics import tasks as analytics_tasks
 from roamlark.auth import tasks as auth_tasks
 from roamlark.concierge import tasks as concierge_tasks
 from roamlark.core.runtime import open_runtime
@@ -17,6 +19,8 @@ from roamlark.stars import tasks as stars_tasks
 from roamlark.subscriptions import tasks as subscriptions_tasks
 
 TASKS = [
+    *account_deletion_tasks.TASKS,
+    *analytics_tasks.TASKS,
     *auth_tasks.TASKS,
     *concierge_tasks.TASKS,
     *esims_tasks.TASKS,

@@ -1,5 +1,7 @@
 """Imports every model module, so that `metadata` describes the complete schema."""
 
+import roamlark.account_deletion.models
+import roamlark.analytics.models
 import roamlark.auth.models
 import roamlark.concierge.models
 import roamlark.consents.models

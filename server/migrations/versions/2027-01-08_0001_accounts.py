@@ -9,10 +9,25 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "apple_token_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_token_revocations")),
+    )
+    op.create_table(
         "sign_in_challenges",
         sa.Column(
             "provider",
-            sa.Enum("email", name="identityprovider", native_enum=False, length=32),
+            sa.Enum(
+                "apple",
+                "google",
+                "phone",
+                "email",
+                name="identityprovider",
+                native_enum=False,
+                length=32,
+            ),
             nullable=False,
         ),
         sa.Column("address", sa.Text(), nullable=False),
@@ -54,22 +69,33 @@ def upgrade() -> None:
         sa.Column("referred_by", sa.Uuid(), nullable=True),
         sa.Column("onboarded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["referred_by"], ["users.id"], name=op.f("fk_users_referred_by"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
     )
+    op.create_index(op.f("ix_users_deleted_at"), "users", ["deleted_at"], unique=False)
     op.create_index(op.f("ix_users_referred_by"), "users", ["referred_by"], unique=False)
     op.create_table(
         "identities",
         sa.Column(
             "provider",
-            sa.Enum("email", name="identityprovider", native_enum=False, length=32),
+            sa.Enum(
+                "apple",
+                "google",
+                "phone",
+                "email",
+                name="identityprovider",
+                native_enum=False,
+                length=32,
+            ),
             nullable=False,
         ),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"
         ),
@@ -97,3 +123,4 @@ def downgrade() -> None:
     op.drop_table("identities")
     op.drop_table("users")
     op.drop_table("sign_in_challenges")
+    op.drop_table("apple_token_revocations")

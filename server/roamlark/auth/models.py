@@ -10,6 +10,9 @@ from roamlark.users.models import User
 
 
 class IdentityProvider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
+    PHONE = "phone"
     EMAIL = "email"
 
 
@@ -19,6 +22,8 @@ class Identity(Base):
     provider: Mapped[IdentityProvider] = mapped_column(primary_key=True)
     subject: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    encrypted_refresh_token: Mapped[str | None]
+    """Apple's token, kept only to revoke it when the account is deleted."""
 
 
 class SignInChallenge(Base):

@@ -26,6 +26,7 @@ Database = Annotated[AsyncSession, Depends(open_request_transaction, scope="func
 
 
 async def get_client_ip(connection: HTTPConnection) -> str:
+    """Return the peer address, which uvicorn takes from a proxy in `FORWARDED_ALLOW_IPS`."""
     return connection.client.host if connection.client else "unknown"
 
 

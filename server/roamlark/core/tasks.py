@@ -5,7 +5,8 @@ run concurrently with itself, so a lost or repeated Celery message has no effect
 """
 
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -39,3 +40,12 @@ def enqueue_after_commit(db: AsyncSession, runtime: Runtime, task: PeriodicTask)
             logger.warning("enqueue_failed", task=task.name)
 
     run_after_commit(db, send_task)
+
+
+@contextmanager
+def isolate_row_failure(event_name: str) -> Iterator[None]:
+    """Log an exception as `event_name` and continue, so that one row cannot block the others."""
+    try:
+        yield
+    except Exception:
+        logger.exception(event_name)

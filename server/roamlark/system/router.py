@@ -13,7 +13,8 @@ async def get_config(runtime: AppRuntime) -> ConfigRead:
     settings, adapters = runtime.settings, runtime.adapters
     return ConfigRead(
         public_url=settings.public_url,
-        sign_in_providers=list_sign_in_providers(runtime),
+        sign_in_providers=list_sign_in_providers(adapters),
+        google_client_id=settings.google_client_id,
         ai_recipient=adapters.ai_provider.recipient,
         is_ai_built_in=settings.ai_base_url is None,
         map_tile_url=settings.map_tile_url,

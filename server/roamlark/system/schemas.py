@@ -7,6 +7,7 @@ class ConfigRead(ResponseModel):
 
     public_url: str
     sign_in_providers: list[IdentityProvider]
+    google_client_id: str | None
     ai_recipient: str
     is_ai_built_in: bool
     map_tile_url: str | None

@@ -44,6 +44,8 @@ class User(Base):
     )
     onboarded_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None] = mapped_column(index=True)
+    """Set from the deletion request until the erasure task deletes the row."""
 
     @property
     def is_onboarded(self) -> bool:
