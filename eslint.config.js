@@ -69,4 +69,10 @@ module.exports = [
       ],
     },
   },
+  {
+    // This script runs in a WebView, not in Hermes.
+    files: ["src/components/map/page/**/*.js"],
+    languageOptions: { globals: { ...globals.browser, L: "readonly" } },
+    rules: { "no-restricted-globals": "off" },
+  },
 ];

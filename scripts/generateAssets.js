@@ -45,6 +45,14 @@ const readLeaflet = () => ({
   style: fs.readFileSync(require.resolve("leaflet/dist/leaflet.css"), "utf8"),
 });
 
+const readMapPage = () => {
+  const directory = path.join(SOURCE_DIRECTORY, "components/map/page");
+  return {
+    script: fs.readFileSync(path.join(directory, "mapPage.js"), "utf8"),
+    style: fs.readFileSync(path.join(directory, "mapPage.css"), "utf8"),
+  };
+};
+
 /** Applies `transform` to each value, and omits the keys whose result is an empty object. */
 const mapToNonEmptyValues = (object, transform) =>
   Object.fromEntries(
@@ -72,3 +80,4 @@ copyFonts();
 writeJsonModule("inputLimits.json", readInputLimits());
 writeJsonModule("illustrations.json", readIllustrations());
 writeJsonModule("leaflet.json", readLeaflet());
+writeJsonModule("mapPage.json", readMapPage());

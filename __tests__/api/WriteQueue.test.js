@@ -14,6 +14,7 @@ const startQueue = async ({
     storage,
     storageKey: "queue",
     sendEntry,
+    onRemove: jest.fn(),
     isOnline: () => network.isOnline,
   });
   await queue.start();

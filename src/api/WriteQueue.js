@@ -18,7 +18,7 @@ export class WriteQueue {
   #options;
   #restoration;
 
-  /** @param {{ storage, storageKey: string, sendEntry: Function, isOnline: Function }} options */
+  /** @param {{ storage, storageKey: string, sendEntry: Function, onRemove: Function, isOnline: Function }} options */
   constructor(options) {
     this.#options = options;
     this.#restoration = this.#restoreEntries();
@@ -57,13 +57,11 @@ export class WriteQueue {
   }
 
   remove(entryId) {
-    return this.#storeEntries(
-      this.#entries.filter((entry) => entry.id !== entryId),
-    );
+    return this.#removeEntries((entry) => entry.id === entryId);
   }
 
   clear() {
-    return this.#storeEntries([]);
+    return this.#removeEntries(() => true);
   }
 
   async replay() {
@@ -111,6 +109,14 @@ export class WriteQueue {
         : this.#markRefused(entry.id, error));
       caller?.reject(error);
     }
+  }
+
+  async #removeEntries(isRemoved) {
+    const removedEntries = this.#entries.filter(isRemoved);
+    await this.#storeEntries(
+      this.#entries.filter((entry) => !isRemoved(entry)),
+    );
+    removedEntries.forEach((entry) => this.#options.onRemove(entry));
   }
 
   #markRefused(entryId, { code, params }) {

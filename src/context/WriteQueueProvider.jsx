@@ -9,10 +9,10 @@ import { useServices } from "@hooks/useServices";
 
 export const WriteQueueContext = createContext(null);
 
-const sendEntry = async (queryClient, { kind, payload }) => {
+const sendEntry = async ({ kind, payload }, { services, queryClient }) => {
   const { send, updateCache } = WRITE_DEFINITIONS[kind];
   const session = getApiSession();
-  const result = await send(payload);
+  const result = await send(payload, { services, queryClient });
   // A result that arrives after sign-out must not enter the next user's cache.
   if (session === getApiSession()) {
     await updateCache(queryClient, result, payload);
@@ -21,18 +21,20 @@ const sendEntry = async (queryClient, { kind, payload }) => {
 };
 
 const WriteQueueProvider = ({ children }) => {
-  const { storage } = useServices();
+  const services = useServices();
   const queryClient = useQueryClient();
   const userId = useSelector((state) => state.session.userId);
   const writeQueue = useMemo(
     () =>
       new WriteQueue({
-        storage,
+        storage: services.storage,
         storageKey: PERSISTENCE_KEYS.writeQueue(userId),
-        sendEntry: (entry) => sendEntry(queryClient, entry),
+        sendEntry: (entry) => sendEntry(entry, { services, queryClient }),
+        onRemove: ({ kind, payload }) =>
+          WRITE_DEFINITIONS[kind].cleanUp?.(payload, services),
         isOnline: () => onlineManager.isOnline(),
       }),
-    [queryClient, storage, userId],
+    [queryClient, services, userId],
   );
 
   useEffect(() => {

@@ -1,5 +1,4 @@
 import OfflineSync from "@components/offline/OfflineSync";
-import StarCelebrations from "@components/stars/StarCelebrations";
 import { usePendingLinkNavigation } from "@hooks/useLinks";
 import { useEntitlementSync } from "@hooks/useEntitlementSync";
 import { useLiveUpdates } from "@hooks/useLiveUpdates";
@@ -14,12 +13,7 @@ const SignedInEffects = () => {
   useEntitlementSync();
   useWidgetSync();
 
-  return (
-    <>
-      <OfflineSync />
-      <StarCelebrations />
-    </>
-  );
+  return <OfflineSync />;
 };
 
 export default SignedInEffects;

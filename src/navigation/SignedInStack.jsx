@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import StarCelebrations from "@components/stars/StarCelebrations";
 import { useProfileQuery } from "@hooks/useProfile";
 import * as screens from "@screens";
 import { featureScreens } from "../registry/allScreens";
@@ -13,23 +14,27 @@ const SignedInStack = () => {
   if (!profileQuery.data) {
     return <screens.AccountLoadingScreen profileQuery={profileQuery} />;
   }
+  const { isOnboarded } = profileQuery.data;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {profileQuery.data.isOnboarded ? (
-        <>
-          <Stack.Screen name={ROUTE_NAMES.TABS} component={TabNavigator} />
-          {featureScreens.map((screen) => (
-            <Stack.Screen key={screen.name} {...screen} />
-          ))}
-        </>
-      ) : (
-        <Stack.Screen
-          name={ROUTE_NAMES.ONBOARDING}
-          component={screens.OnboardingScreen}
-        />
-      )}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name={ROUTE_NAMES.TABS} component={TabNavigator} />
+            {featureScreens.map((screen) => (
+              <Stack.Screen key={screen.name} {...screen} />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen
+            name={ROUTE_NAMES.ONBOARDING}
+            component={screens.OnboardingScreen}
+          />
+        )}
+      </Stack.Navigator>
+      {isOnboarded && <StarCelebrations />}
+    </>
   );
 };
 

@@ -5,9 +5,10 @@ import { starWrites } from "./starWrites";
 /**
  * The writes that can wait for a connection, by kind. Kinds and payloads are stored on the phone,
  * so a later release must still read them. Each definition has:
- * - `send(payload)`: an idempotent request.
+ * - `send(payload, { services, queryClient })`: an idempotent request.
  * - `updateCache(queryClient, result, payload)`: runs before the entry leaves the queue.
  * - `describe(payload)`: `{ title, text? }` for reporting a refusal; `text` is what the user typed.
+ * - `cleanUp(payload, services)`: optional; runs when the entry leaves the queue for any reason.
  */
 export const WRITE_DEFINITIONS = {
   ...planWrites,
