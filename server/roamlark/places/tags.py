@@ -27,11 +27,11 @@ FEATURE_TAGS = frozenset({
     "view", "wheelchair", "wifi",
 })
 VENUE_TAGS = frozenset({
-    "airport", "aquarium", "architecture", "art", "beer", "bike", "boat", "books", "bridge",
-    "casino", "castle", "church", "cocktails", "dancing", "food", "gallery", "garden", "history",
-    "hostel", "jazz", "karaoke", "mall", "massage", "metro", "monument", "mosque", "nature",
-    "palace", "pub", "sauna", "science", "shrine", "souvenirs", "synagogue", "temple", "walking",
-    "wine", "zoo",
+    "airport", "aquarium", "architecture", "art", "artwork", "beer", "bike", "boat", "books",
+    "bridge", "casino", "castle", "church", "cocktails", "dancing", "food", "fountain", "gallery",
+    "garden", "history", "hostel", "jazz", "karaoke", "mall", "massage", "memorial", "metro",
+    "monument", "mosque", "nature", "palace", "pub", "sauna", "science", "shrine", "souvenirs",
+    "square", "synagogue", "temple", "tower", "walking", "wine", "zoo",
 })
 # fmt: on
 CUISINE_TAGS = DISH_TAGS | REGIONAL_CUISINE_TAGS

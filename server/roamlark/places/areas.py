@@ -1,0 +1,104 @@
+"""Geocoding: turns the name of a city, district or place into an area to search."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+from rapidfuzz import fuzz
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.core.geometry import HasCoordinates, compute_distance_meters
+from roamlark.places.cities import City, find_city, find_nearest_city, get_city, list_named_entries
+from roamlark.places.models import District, Place
+from roamlark.places.name_search import search_places_by_name
+from roamlark.places.names import normalize_name
+
+PLACE_RADIUS_METERS = 1_200
+LOCAL_RADIUS_METERS = 40_000
+# A city this large is meant even where a local district or place shares its name.
+MAJOR_CITY_POPULATION = 100_000
+PLACE_CANDIDATE_COUNT = 5
+MIN_WORD_SIMILARITY = 80
+
+
+class AreaKind(StrEnum):
+    CITY = "city"
+    DISTRICT = "district"
+    PLACE = "place"
+
+
+@dataclass(frozen=True)
+class Area:
+    kind: AreaKind
+    name: str
+    city: City
+    lat: float
+    lng: float
+    radius_meters: int
+    place_id: str | None = None
+
+
+async def resolve_area(
+    db: AsyncSession, *, text: str, near: HasCoordinates | None = None
+) -> Area | None:
+    """Resolve text such as "Porto", "Soho, London" or "the Louvre". `near` breaks ties."""
+    entries = list_named_entries(text)
+    if entries and entries[0].parent_id is None and entries[0].population >= MAJOR_CITY_POPULATION:
+        return _build_entry_area(entries[0])
+
+    name, _, qualifier = text.rpartition(",")
+    if name and not entries and (city := find_city(qualifier)):
+        area = await resolve_area(db, text=name, near=city)
+        return area if area and _is_local(area, city) else None
+
+    areas = [*await _list_district_areas(db, text), *map(_build_entry_area, entries)]
+    if local_area := next((area for area in areas if _is_local(area, near)), None):
+        return local_area
+    if areas:
+        return areas[0]
+    return await _find_place_area(db, text, near)
+
+
+def _is_local(area: Area, near: HasCoordinates | None) -> bool:
+    return near is not None and compute_distance_meters(area, near) <= LOCAL_RADIUS_METERS
+
+
+def _build_entry_area(entry: City) -> Area:
+    kind = AreaKind.DISTRICT if entry.parent_id else AreaKind.CITY
+    return Area(kind, entry.name, get_city(entry.id), entry.lat, entry.lng, entry.radius_meters)
+
+
+async def _list_district_areas(db: AsyncSession, text: str) -> list[Area]:
+    name = normalize_name(text)
+    districts = await db.scalars(
+        select(District)
+        .where(District.normalized_name.in_([name, name.removeprefix("the ")]))
+        .order_by(District.place_count.desc())
+    )
+    return [
+        Area(
+            AreaKind.DISTRICT, row.name, get_city(row.city_id), row.lat, row.lng, row.radius_meters
+        )
+        for row in districts
+    ]
+
+
+async def _find_place_area(db: AsyncSession, text: str, near: HasCoordinates | None) -> Area | None:
+    name = normalize_name(text).removeprefix("the ")
+    places = await search_places_by_name(db, text=name, center=near, limit=PLACE_CANDIDATE_COUNT)
+    place = next((place for place in places if _has_all_words(place, name)), None)
+    if place is None:
+        return None
+    city = find_nearest_city(place)
+    return Area(
+        AreaKind.PLACE, place.name, city, place.lat, place.lng, PLACE_RADIUS_METERS, place.id
+    )
+
+
+def _has_all_words(place: Place, name: str) -> bool:
+    """Name search also returns prefixes and loose spellings, which are too weak to geocode by."""
+    place_words = normalize_name(f"{place.name} {place.local_name or ''}").split()
+    return all(
+        any(fuzz.ratio(word, place_word) >= MIN_WORD_SIMILARITY for place_word in place_words)
+        for word in name.split()
+    )

@@ -1,0 +1,153 @@
+"""In-memory lookup of cities by id, name and position."""
+
+from bisect import bisect_left
+from collections.abc import Iterable, Iterator
+from functools import cache
+from typing import NamedTuple
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from roamlark.core.errors import NotFoundError
+from roamlark.places.city_index import City, find_nearest_city, load_city_index
+from roamlark.places.names import normalize_name
+
+__all__ = [
+    "City",
+    "find_city",
+    "find_nearest_city",
+    "get_city",
+    "list_named_entries",
+    "search_cities",
+]
+
+# A city matched by an alternate name ranks as if it had this share of its population.
+ALTERNATE_NAME_WEIGHT = 0.1
+PREFIX_WEIGHT = 0.02
+MIN_TYPO_QUERY_LENGTH = 4
+MAX_QUALIFIER_WORD_COUNT = 3
+COUNTRY_CODES_BY_ALIAS = {
+    "america": "US",
+    "britain": "GB",
+    "czech republic": "CZ",
+    "england": "GB",
+    "holland": "NL",
+    "korea": "KR",
+    "netherlands": "NL",
+    "scotland": "GB",
+    "uae": "AE",
+    "uk": "GB",
+    "usa": "US",
+    "wales": "GB",
+}
+
+
+class NameIndex(NamedTuple):
+    """Parallel lists, sorted by normalized name."""
+
+    names: list[str]
+    entries: list[City]
+    weights: list[float]
+
+
+class NameMatch(NamedTuple):
+    entry: City
+    weight: float
+
+
+def get_city(city_id: int) -> City:
+    """Return the city with the GeoNames id `city_id`. The id of a district gives its city."""
+    entries_by_id = load_city_index().entries_by_id
+    if city_id not in entries_by_id:
+        raise NotFoundError(f"{city_id=} not found")
+    return entries_by_id[entries_by_id[city_id].parent_id or city_id]
+
+
+def find_city(name: str) -> City | None:
+    """Return the best-known city called exactly `name`, such as "NYC" or "Paris, Texas"."""
+    entries = list_named_entries(name)
+    return get_city(entries[0].id) if entries else None
+
+
+def list_named_entries(name: str) -> list[City]:
+    """Return the cities and districts called exactly `name`, best-known first."""
+    return _rank_matches(_match_query(name, is_prefix=False))
+
+
+def search_cities(query: str, limit: int = 10) -> list[City]:
+    """Return cities for a partly typed or slightly misspelled `query`."""
+    matches = _match_query(query, is_prefix=True) or _match_with_typo(normalize_name(query))
+    city_ids = dict.fromkeys(entry.parent_id or entry.id for entry in _rank_matches(matches))
+    return [get_city(city_id) for city_id in list(city_ids)[:limit]]
+
+
+@cache
+def load_name_index() -> NameIndex:
+    names, entries, weights = [], [], []
+    for entry in load_city_index().entries_by_id.values():
+        alternate_names = map(normalize_name, entry.alternate_names.splitlines())
+        weights_by_name = dict.fromkeys(filter(None, alternate_names), ALTERNATE_NAME_WEIGHT)
+        weights_by_name[normalize_name(entry.name)] = 1
+        names.extend(weights_by_name)
+        weights.extend(weights_by_name.values())
+        entries.extend([entry] * len(weights_by_name))
+    order = sorted(range(len(names)), key=names.__getitem__)
+    return NameIndex(
+        names=[names[index] for index in order],
+        entries=[entries[index] for index in order],
+        weights=[weights[index] for index in order],
+    )
+
+
+def _match_query(query: str, *, is_prefix: bool) -> list[NameMatch]:
+    """Match all of `query` as a name, or else its last words as a country or state."""
+    words = normalize_name(query).split()
+    for word_count in range(len(words), 0, -1)[: MAX_QUALIFIER_WORD_COUNT + 1]:
+        name, qualifier = " ".join(words[:word_count]), " ".join(words[word_count:])
+        matches = [
+            match
+            for match in _match_name(name, is_prefix=is_prefix and not qualifier)
+            if not qualifier or _is_located_in(match.entry, qualifier, is_prefix=is_prefix)
+        ]
+        if matches:
+            return matches
+    return []
+
+
+def _match_name(name: str, *, is_prefix: bool) -> Iterator[NameMatch]:
+    names, entries, weights = load_name_index()
+    for index in range(bisect_left(names, name), len(names)):
+        if names[index] == name:
+            yield NameMatch(entries[index], weights[index])
+        elif is_prefix and names[index].startswith(name):
+            # Squared, because the start of a transliteration is weak evidence.
+            yield NameMatch(entries[index], PREFIX_WEIGHT * weights[index] ** 2)
+        else:
+            return
+
+
+def _match_with_typo(name: str) -> list[NameMatch]:
+    if len(name) < MIN_TYPO_QUERY_LENGTH:
+        return []
+    names, entries, weights = load_name_index()
+    # Only names with the same first character are compared, which keeps this to milliseconds.
+    start, end = bisect_left(names, name[0]), bisect_left(names, name[0] + "\uffff")
+    results = process.extract(
+        name, names[start:end], scorer=OSA.distance, score_cutoff=1, limit=None
+    )
+    return [NameMatch(entries[start + index], weights[start + index]) for _, _, index in results]
+
+
+def _is_located_in(entry: City, qualifier: str, *, is_prefix: bool) -> bool:
+    if COUNTRY_CODES_BY_ALIAS.get(qualifier) == entry.country_code:
+        return True
+    labels = [entry.country_name, entry.country_code]
+    if entry.region:
+        labels += [entry.region, entry.region_code]
+    names = [normalize_name(label) for label in labels]
+    return any(name.startswith(qualifier) for name in names) if is_prefix else qualifier in names
+
+
+def _rank_matches(matches: Iterable[NameMatch]) -> list[City]:
+    ranked_matches = sorted(matches, key=lambda match: -match.weight * match.entry.population)
+    return [match.entry for match in ranked_matches]

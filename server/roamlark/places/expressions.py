@@ -1,0 +1,36 @@
+"""SQL expressions that the place queries share."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, Double, Integer, cast, func
+
+from roamlark.core.geometry import HasCoordinates
+from roamlark.places.grid import BoundingBox, list_covering_cell_ids
+from roamlark.places.models import Place, PlaceState
+from roamlark.places.schedule import MINUTES_PER_DAY
+
+IS_VISIBLE = Place.state == PlaceState.VISIBLE
+
+
+def build_distance(center: HasCoordinates) -> ColumnElement[float]:
+    """Return metres from `center`. The places migration defines the SQL function."""
+    return func.compute_distance_meters(Place.lat, Place.lng, center.lat, center.lng, type_=Double)
+
+
+def build_box_filter(box: BoundingBox) -> ColumnElement[bool]:
+    lat_filter = Place.lat.between(box.south, box.north)
+    if box.west <= box.east:
+        return lat_filter & Place.lng.between(box.west, box.east)
+    return lat_filter & ((Place.lng >= box.west) | (Place.lng <= box.east))
+
+
+def build_cell_filter(box: BoundingBox) -> ColumnElement[bool]:
+    return Place.grid_cell_ids.overlap(list_covering_cell_ids(box))
+
+
+def build_possibly_open_filter(moment: datetime, time_zone: str) -> ColumnElement[bool]:
+    """Narrow by the weekly index. The caller still evaluates each row's hours for the date."""
+    local_time = moment.astimezone(ZoneInfo(time_zone))
+    minute = local_time.weekday() * MINUTES_PER_DAY + local_time.hour * 60 + local_time.minute
+    return Place.open_minutes.bool_op("@>")(cast(minute, Integer))

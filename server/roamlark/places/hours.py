@@ -1,0 +1,118 @@
+"""A place's opening hours for a date or a time span, in the place's own time zone."""
+
+from collections.abc import Iterator
+from datetime import date, datetime, time, timedelta
+from enum import StrEnum
+from typing import NamedTuple, Protocol
+from zoneinfo import ZoneInfo
+
+from roamlark.core.geometry import HasCoordinates
+from roamlark.places.schedule import (
+    SOLAR_EVENT_PATTERN,
+    Schedule,
+    SolarLocation,
+    list_day_spans,
+    parse_schedule,
+)
+
+
+class OpenState(StrEnum):
+    OPEN = "open"
+    CLOSED = "closed"
+    UNKNOWN = "unknown"
+
+
+class HasHours(HasCoordinates, Protocol):
+    @property
+    def opening_hours(self) -> str | None: ...
+
+    @property
+    def time_zone(self) -> str: ...
+
+    @property
+    def country_code(self) -> str: ...
+
+
+class OpenInterval(NamedTuple):
+    """Aware datetimes in the place's time zone. `end` is exclusive."""
+
+    start: datetime
+    end: datetime
+
+
+def list_open_intervals(place: HasHours, day: date) -> list[OpenInterval] | None:
+    """Return the intervals that start on the local date `day`: [] if closed, None if unknown."""
+    schedule = _get_schedule(place)
+    if schedule is None:
+        return None
+    intervals = _list_day_intervals(place, schedule, day, is_certain=True)
+    is_uncertain = not intervals and bool(list_day_spans(schedule, day))
+    return None if is_uncertain else intervals
+
+
+def iterate_open_periods(
+    place: HasHours, start: datetime, *, day_count: int, is_certain: bool = True
+) -> Iterator[OpenInterval]:
+    """Yield uninterrupted periods that end after `start` and begin within `day_count` dates.
+
+    With `is_certain=False`, yield instead the periods in which the place may be open.
+    """
+    schedule = _get_schedule(place)
+    if schedule is None:
+        return
+    first_day = start.astimezone(ZoneInfo(place.time_zone)).date()
+    period = None
+    for day_offset in range(-1, day_count):
+        day = first_day + timedelta(days=day_offset)
+        for interval in _list_day_intervals(place, schedule, day, is_certain=is_certain):
+            if period and interval.start <= period.end:
+                interval = OpenInterval(period.start, max(period.end, interval.end))
+            elif period and period.end > start:
+                yield period
+            period = interval
+    if period and period.end > start:
+        yield period
+
+
+def get_open_state(place: HasHours, start: datetime, end: datetime | None = None) -> OpenState:
+    """Return OPEN only if `place` is open at `start` and stays open until `end`."""
+    if _get_schedule(place) is None:
+        return OpenState.UNKNOWN
+    end = end or start
+    day_count = 1 if end == start else (end - start).days + 2
+    period = next(iterate_open_periods(place, start, day_count=day_count), None)
+    if period and period.start <= start:
+        if end <= period.end:
+            return OpenState.OPEN
+        start = period.end
+    period = next(iterate_open_periods(place, start, day_count=day_count, is_certain=False), None)
+    return OpenState.UNKNOWN if period and period.start <= start else OpenState.CLOSED
+
+
+def _get_schedule(place: HasHours) -> Schedule | None:
+    expression = place.opening_hours
+    if not expression:
+        return None
+    # Arguments that the expression does not depend on are omitted, so places share cache entries.
+    country_code = place.country_code if "PH" in expression.upper() else None
+    location = None
+    if SOLAR_EVENT_PATTERN.search(expression):
+        location = SolarLocation(round(place.lat, 1), round(place.lng, 1), place.time_zone)
+    return parse_schedule(expression, country_code, location)
+
+
+def _list_day_intervals(
+    place: HasHours, schedule: Schedule, day: date, *, is_certain: bool
+) -> list[OpenInterval]:
+    midnight = datetime.combine(day, time.min, ZoneInfo(place.time_zone))
+    return [
+        OpenInterval(_add_minutes(midnight, span.start), _add_minutes(midnight, span.end))
+        for span in list_day_spans(schedule, day)
+        if span.is_certain == is_certain
+    ]
+
+
+def _add_minutes(midnight: datetime, minute_count: int) -> datetime:
+    """Add wall-clock minutes. A time that a clock change skips moves forward by the gap."""
+    moment = midnight + timedelta(minutes=minute_count)
+    return datetime.fromtimestamp(moment.timestamp(), midnight.tzinfo)
