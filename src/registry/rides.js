@@ -1,5 +1,15 @@
-export const apiPaths = {};
+export const apiPaths = {
+  ride: (rideId) => `/rides/${rideId}`,
+  rideBooking: (rideId) => `/rides/${rideId}/booking`,
+  rideCancellation: (rideId) => `/rides/${rideId}/cancellation`,
+  rideDrivers: (rideId) => `/rides/${rideId}/drivers`,
+  rideLocations: (rideId) => `/rides/${rideId}/locations`,
+};
 
-export const queryKeys = {};
+export const queryKeys = {
+  ride: (rideId) => ["rides", rideId],
+  rideDrivers: (rideId) => ["rides", rideId, "drivers"],
+  rideLocations: (rideId, query) => ["rides", rideId, "locations", query],
+};
 
 export const routeNames = {};
