@@ -1,0 +1,59 @@
+"""Loads Plans with their days, items and guests, in a fixed number of statements."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from roamlark.plans.errors import PlanNotFoundError
+from roamlark.plans.models import Guest, Plan, PlanItem
+
+
+def build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
+    """Match the Plans that the user owns or has joined."""
+    owned_ids = select(Plan.id).where(Plan.owner_id == user_id).correlate(None)
+    joined_ids = select(Guest.plan_id).where(Guest.user_id == user_id)
+    return Plan.id.in_(union_all(owned_ids, joined_ids))
+
+
+def select_plans_without_items() -> Select[tuple[Plan]]:
+    return select(Plan).options(
+        joinedload(Plan.owner, innerjoin=True),
+        selectinload(Plan.days),
+        selectinload(Plan.guests).joinedload(Guest.user),
+    )
+
+
+def select_plans() -> Select[tuple[Plan]]:
+    return select_plans_without_items().options(
+        selectinload(Plan.items).options(joinedload(PlanItem.place), joinedload(PlanItem.ride))
+    )
+
+
+async def load_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
+    """Read a Plan again after a change or a lock. The caller has checked access."""
+    statement = select_plans().where(Plan.id == plan_id).execution_options(populate_existing=True)
+    return (await db.scalars(statement)).one()
+
+
+async def get_visible_plan(db: AsyncSession, *, plan_id: UUID, user_id: UUID) -> Plan:
+    plan = await db.scalar(
+        select_plans().where(Plan.id == plan_id, build_visibility_condition(user_id))
+    )
+    if plan is None:
+        raise PlanNotFoundError(f"plan_id={plan_id} is not visible to the user")
+    return plan
+
+
+async def lock_plan(db: AsyncSession, *conditions: ColumnElement[bool]) -> Plan | None:
+    """Lock the matching Plan until the transaction ends, which serialises changes to it."""
+    plan_id = await db.scalar(select(Plan.id).where(*conditions).with_for_update(of=Plan))
+    return await load_plan(db, plan_id=plan_id) if plan_id else None
+
+
+async def lock_owned_plan(db: AsyncSession, *, plan_id: UUID, owner_id: UUID) -> Plan:
+    plan = await lock_plan(db, Plan.id == plan_id, Plan.owner_id == owner_id)
+    if plan is None:
+        raise PlanNotFoundError(f"plan_id={plan_id} is not owned by the user")
+    return plan

@@ -1,0 +1,116 @@
+"""Builds what one viewer may see of a Plan."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from roamlark.places.cities import get_city
+from roamlark.places.schemas import CityRead, build_place_summary
+from roamlark.plans.models import Guest, ItemKind, Plan, PlanDay, Rsvp
+from roamlark.plans.response_schemas import (
+    GuestRead,
+    PlanDayRead,
+    PlanDetail,
+    PlanItemRead,
+    PlanLegRead,
+    PlanRideRead,
+    PlanSummary,
+)
+from roamlark.plans.schedule import get_day_end, get_day_start
+from roamlark.plans.timeline import TimelineEntry, build_timeline
+from roamlark.rides.models import RideRequest
+
+
+def build_invitation_url(public_url: str, token: str) -> str:
+    return f"{public_url}/invitations/{token}"
+
+
+def count_stops(plan: Plan) -> int:
+    return sum(item.kind == ItemKind.PLACE for item in plan.items)
+
+
+def build_plan_summary(plan: Plan, *, viewer_id: UUID, stop_count: int) -> PlanSummary:
+    viewer_guest = plan.find_guest(viewer_id)
+    return PlanSummary(
+        id=plan.id,
+        title=plan.title,
+        start_date=plan.start_date,
+        end_date=plan.end_date,
+        starts_at=get_day_start(plan, 1),
+        ends_at=get_day_end(plan, plan.day_count),
+        city=_build_city(plan.days[0]),
+        owner_name=plan.owner.display_name,
+        is_owner=plan.owner_id == viewer_id,
+        rsvp=viewer_guest.rsvp if viewer_guest else None,
+        guest_names=[guest.display_name for guest in plan.guests if guest.rsvp != Rsvp.DECLINED],
+        stop_count=stop_count,
+        updated_at=plan.updated_at,
+    )
+
+
+def build_plan_detail(plan: Plan, *, viewer_id: UUID, public_url: str) -> PlanDetail:
+    summary = build_plan_summary(plan, viewer_id=viewer_id, stop_count=count_stops(plan))
+    return PlanDetail(
+        **dict(summary),
+        version=plan.version,
+        share_url=build_invitation_url(public_url, plan.share_token) if summary.is_owner else None,
+        days=[_build_day(plan, plan_day, viewer_id) for plan_day in plan.days],
+        guests=[_build_guest(plan, guest, viewer_id, public_url) for guest in plan.guests],
+    )
+
+
+def build_plan_ride(ride: RideRequest, *, viewer_id: UUID | None) -> PlanRideRead:
+    is_own_ride = ride.user_id == viewer_id
+    return PlanRideRead(
+        id=ride.id,
+        status=ride.status,
+        pickup_at=ride.local_pickup_at,
+        pickup_name=ride.pickup if is_own_ride else None,
+        dropoff_name=ride.dropoff if is_own_ride else None,
+    )
+
+
+def _build_city(plan_day: PlanDay) -> CityRead | None:
+    return CityRead.model_validate(get_city(plan_day.city_id)) if plan_day.city_id else None
+
+
+def _build_day(plan: Plan, plan_day: PlanDay, viewer_id: UUID) -> PlanDayRead:
+    day = plan_day.day
+    return PlanDayRead(
+        day=day,
+        date=plan.get_date(day),
+        title=plan_day.title,
+        city=_build_city(plan_day),
+        starts_at=get_day_start(plan, day),
+        ends_at=get_day_end(plan, day),
+        items=[_build_item(plan, entry, viewer_id) for entry in build_timeline(plan, day)],
+    )
+
+
+def _build_item(plan: Plan, entry: TimelineEntry, viewer_id: UUID) -> PlanItemRead:
+    item = entry.item
+    visit_at = entry.starts_at or get_day_start(plan, item.day) + timedelta(hours=12)
+    return PlanItemRead(
+        id=item.id,
+        kind=item.kind,
+        time=f"{entry.starts_at:%H:%M}" if entry.starts_at else None,
+        starts_at=entry.starts_at,
+        duration_minutes=item.duration_minutes,
+        note=item.note,
+        place=build_place_summary(item.place, at=visit_at) if item.place else None,
+        ride=build_plan_ride(item.ride, viewer_id=viewer_id) if item.ride else None,
+        leg=PlanLegRead.model_validate(entry.leg) if entry.leg else None,
+        warning=entry.warning,
+        late_minutes=entry.late_minutes,
+    )
+
+
+def _build_guest(plan: Plan, guest: Guest, viewer_id: UUID, public_url: str) -> GuestRead:
+    token = guest.invitation_token if plan.owner_id == viewer_id and not guest.user_id else None
+    return GuestRead(
+        id=guest.id,
+        name=guest.display_name,
+        rsvp=guest.rsvp,
+        is_viewer=guest.user_id == viewer_id,
+        is_invited_by_name=guest.invitation_token is not None,
+        invitation_url=build_invitation_url(public_url, token) if token else None,
+    )

@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import Button from "@components/Button";
+import ErrorBanner from "@components/ErrorBanner";
+import { useCreatePlan } from "@hooks/useCreatePlan";
+import { usePlanForm } from "@hooks/usePlanForm";
+import FormSheet from "./FormSheet";
+import PlanFields from "./PlanFields";
+
+/** Creates a Plan without leaving Add to Plan. `city` and `date` are optional. */
+const NewPlanSheet = ({ city, date, onCreated, onClose }) => {
+  const { t } = useTranslation();
+  const form = usePlanForm({
+    city,
+    range: date && { startDate: date, endDate: date },
+  });
+  const { createPlan, isPending, error } = useCreatePlan(onCreated);
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button
+        label={t("plans.form.create")}
+        isLoading={isPending}
+        onPress={() => form.validate() && createPlan(form.values)}
+      />
+    </>
+  );
+
+  return (
+    <FormSheet
+      title={t("plans.newPlan")}
+      subtitle={city?.name}
+      footer={footer}
+      isDirty={form.isDirty}
+      onClose={onClose}
+    >
+      <PlanFields form={form} />
+    </FormSheet>
+  );
+};
+
+export default NewPlanSheet;

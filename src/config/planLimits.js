@@ -1,0 +1,1 @@
+export const PLAN_LIMITS = { titleLength: 80, dayCount: 30 };
