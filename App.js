@@ -1,9 +1,12 @@
+import ErrorBoundary from "@components/ErrorBoundary";
 import AppProviders from "@context/AppProviders";
 import RootNavigator from "@navigation/RootNavigator";
 
 const App = ({ services }) => (
   <AppProviders services={services}>
-    <RootNavigator />
+    <ErrorBoundary>
+      <RootNavigator />
+    </ErrorBoundary>
   </AppProviders>
 );
 

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { StatusBar } from "react-native";
 import { useSelector } from "react-redux";
 import WriteQueueProvider from "@context/WriteQueueProvider";
+import { useCrashReporting } from "@hooks/useCrashReporting";
 import { useLinkListener } from "@hooks/useLinks";
 import { useTheme } from "@hooks/useTheme";
 import SignedInStack from "./SignedInStack";
@@ -13,6 +14,7 @@ const RootNavigator = () => {
     (state) => state.session.status === "signedIn",
   );
   useLinkListener();
+  useCrashReporting();
 
   const navigationTheme = {
     ...DefaultTheme,

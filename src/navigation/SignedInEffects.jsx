@@ -2,6 +2,7 @@ import OfflineSync from "@components/offline/OfflineSync";
 import { usePendingLinkNavigation } from "@hooks/useLinks";
 import { useEntitlementSync } from "@hooks/useEntitlementSync";
 import { useLiveUpdates } from "@hooks/useLiveUpdates";
+import { useScreenViewEvents } from "@hooks/useScreenViewEvents";
 import { useTimeZoneSync } from "@hooks/useTimeZoneSync";
 import { useWidgetSync } from "@hooks/useWidgetSync";
 
@@ -12,6 +13,7 @@ const SignedInEffects = () => {
   useTimeZoneSync();
   useEntitlementSync();
   useWidgetSync();
+  useScreenViewEvents();
 
   return <OfflineSync />;
 };

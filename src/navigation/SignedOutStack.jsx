@@ -15,6 +15,14 @@ const SignedOutStack = () => (
       name={ROUTE_NAMES.VERIFY_CODE}
       component={screens.VerifyCodeScreen}
     />
+    <Stack.Screen
+      name={ROUTE_NAMES.PHONE_SIGN_IN}
+      component={screens.PhoneSignInScreen}
+    />
+    <Stack.Screen
+      name={ROUTE_NAMES.LEGAL_DOCUMENT}
+      component={screens.LegalDocumentScreen}
+    />
   </Stack.Navigator>
 );
 

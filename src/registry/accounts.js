@@ -1,5 +1,17 @@
-export const apiPaths = {};
+export const apiPaths = {
+  callingCodes: "/auth/calling-codes",
+  phoneCodes: "/auth/phone-codes",
+  nonces: "/auth/nonces",
+  platformSessions: "/auth/platform-sessions",
+  subscriptions: "/subscriptions",
+  events: "/events",
+};
 
-export const queryKeys = {};
+export const queryKeys = {
+  callingCodes: ["callingCodes"],
+  subscriptionPrices: ["subscriptionPrices"],
+};
 
-export const routeNames = {};
+export const routeNames = {
+  PHONE_SIGN_IN: "PhoneSignIn",
+};

@@ -1,2 +1,12 @@
-/** Stack screens above the tabs: `{ name, component, options? }`. */
-export const screens = [];
+import { ROUTE_NAMES } from "@navigation/routeNames";
+import LegalDocumentScreen from "@screens/Main/LegalDocumentScreen";
+import PaywallScreen from "@screens/Main/PaywallScreen";
+
+export const screens = [
+  {
+    name: ROUTE_NAMES.PAYWALL,
+    component: PaywallScreen,
+    options: { animation: "slide_from_bottom" },
+  },
+  { name: ROUTE_NAMES.LEGAL_DOCUMENT, component: LegalDocumentScreen },
+];

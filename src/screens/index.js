@@ -8,3 +8,5 @@ export { default as GamesScreen } from "./Main/GamesScreen";
 export { default as MapScreen } from "./Main/MapScreen";
 export { default as PlansScreen } from "./Main/PlansScreen";
 export { default as TodayScreen } from "./Main/TodayScreen";
+export { default as PhoneSignInScreen } from "./Auth/PhoneSignInScreen";
+export { default as LegalDocumentScreen } from "./Main/LegalDocumentScreen";

@@ -30,3 +30,11 @@ export const listCurrencies = async () => {
   const response = await httpClient.get(API_PATHS.currencies);
   return response.data;
 };
+
+/** @returns {Promise<import("@api/schema").ProfileRead>} */
+export const activateSubscription = async (proof) => {
+  const response = await httpClient.post(API_PATHS.subscriptions, { proof });
+  return response.data;
+};
+
+export const deleteAccount = () => httpClient.delete(API_PATHS.profile);

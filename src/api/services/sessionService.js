@@ -17,3 +17,36 @@ export const createSession = async (credentials) => {
 };
 
 export const revokeSession = () => httpClient.delete(API_PATHS.currentSession);
+
+/**
+ * @param {import("@api/schema").PhoneCodeCreate} phone
+ * @returns {Promise<import("@api/schema").ChallengeRead>}
+ */
+export const requestPhoneCode = async (phone) => {
+  const response = await httpClient.post(API_PATHS.phoneCodes, phone);
+  return response.data;
+};
+
+/** @returns {Promise<import("@api/schema").CallingCodeRead[]>} */
+export const listCallingCodes = async () => {
+  const response = await httpClient.get(API_PATHS.callingCodes);
+  return response.data;
+};
+
+/** @returns {Promise<string>} */
+export const createNonce = async () => {
+  const response = await httpClient.post(API_PATHS.nonces);
+  return response.data.nonce;
+};
+
+/**
+ * @param {import("@api/schema").PlatformSessionCreate} credentials
+ * @returns {Promise<import("@api/schema").SessionRead>}
+ */
+export const createPlatformSession = async (credentials) => {
+  const response = await httpClient.post(
+    API_PATHS.platformSessions,
+    credentials,
+  );
+  return response.data;
+};

@@ -1,40 +1,23 @@
 import { useTranslation } from "react-i18next";
-import BottomSheet from "@components/BottomSheet";
-import OptionList from "@components/OptionList";
-import QueryBoundary from "@components/QueryBoundary";
+import OptionSheet from "@components/OptionSheet";
 import { useCurrencies } from "@hooks/useCurrencies";
 
-const convertToOption = ({ code, name }) => ({
+const convertToOption = ({ code, name, symbol }) => ({
   value: code,
   title: name,
-  subtitle: code,
+  subtitle: symbol === code ? code : `${code} ${symbol}`,
 });
 
-const CurrencySheet = ({ value, onSelect, onClose }) => {
+const CurrencySheet = (sheetProps) => {
   const { t } = useTranslation();
   const currenciesQuery = useCurrencies();
-
-  const selectCurrency = (code) => {
-    onSelect(code);
-    onClose();
-  };
-
   return (
-    <BottomSheet
-      title={t("onboarding.currency")}
-      isFullHeight
-      onClose={onClose}
-    >
-      <QueryBoundary query={currenciesQuery}>
-        {(currencies) => (
-          <OptionList
-            options={currencies.map(convertToOption)}
-            value={value}
-            onSelect={selectCurrency}
-          />
-        )}
-      </QueryBoundary>
-    </BottomSheet>
+    <OptionSheet
+      title={t("profile.currency")}
+      query={currenciesQuery}
+      convertToOption={convertToOption}
+      {...sheetProps}
+    />
   );
 };
 

@@ -3,6 +3,7 @@ import chat from "./chat.json";
 import common from "./common.json";
 import esims from "./esims.json";
 import games from "./games.json";
+import legal from "./legal.json";
 import map from "./map.json";
 import onboarding from "./onboarding.json";
 import places from "./places.json";
@@ -20,6 +21,7 @@ const sections = {
   common,
   esims,
   games,
+  legal,
   map,
   onboarding,
   places,

@@ -9,6 +9,7 @@ export const preferencesSlice = createSlice({
     /** The `CityRead` chosen on the Map tab. */
     mapCity: null,
     hasRequestedLocation: false,
+    sendsCrashReports: true,
   },
   reducers: {
     updatePreferences: (state, { payload: changes }) => ({

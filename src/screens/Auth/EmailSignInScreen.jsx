@@ -2,38 +2,34 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { requestEmailCode } from "@api/services/sessionService";
-import Button from "@components/Button";
-import ErrorBanner from "@components/ErrorBanner";
-import FormScreen from "@components/FormScreen";
-import Heading from "@components/Heading";
+import CodeRequestForm from "@components/auth/CodeRequestForm";
 import TextField from "@components/TextField";
-import ThemedText from "@components/ThemedText";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 
 const EmailSignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [email, setEmail] = useState("");
-  const codeRequest = useMutation({
-    mutationFn: requestEmailCode,
+  const {
+    mutate: requestCode,
+    isPending,
+    error,
+  } = useMutation({
+    mutationFn: () => requestEmailCode(email),
     onSuccess: (challenge) =>
-      navigation.navigate(ROUTE_NAMES.VERIFY_CODE, challenge),
+      navigation.navigate(ROUTE_NAMES.VERIFY_CODE, {
+        provider: "email",
+        ...challenge,
+      }),
   });
-  const isAddressInvalid = codeRequest.error?.code === "invalid_request";
-
-  const submitEmail = () => codeRequest.mutate(email);
+  const isAddressInvalid = error?.code === "invalid_request";
 
   return (
-    <FormScreen
-      footer={
-        <Button
-          label={t("auth.email.submit")}
-          isLoading={codeRequest.isPending}
-          onPress={submitEmail}
-        />
-      }
+    <CodeRequestForm
+      provider="email"
+      isSending={isPending}
+      error={!isAddressInvalid && error}
+      onSubmit={() => requestCode()}
     >
-      <Heading variant="display">{t("auth.email.title")}</Heading>
-      <ThemedText color="textSecondary">{t("auth.email.message")}</ThemedText>
       <TextField
         label={t("auth.email.label")}
         placeholder={t("auth.email.placeholder")}
@@ -46,12 +42,9 @@ const EmailSignInScreen = ({ navigation }) => {
         inputMode="email"
         returnKeyType="send"
         onChangeText={setEmail}
-        onSubmitEditing={submitEmail}
+        onSubmitEditing={() => requestCode()}
       />
-      {!isAddressInvalid && (
-        <ErrorBanner error={codeRequest.error} onRetry={submitEmail} />
-      )}
-    </FormScreen>
+    </CodeRequestForm>
   );
 };
 

@@ -1,21 +1,19 @@
-import Mail from "lucide-react-native/icons/mail";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
-import Button from "@components/Button";
+import SignInMethods from "@components/auth/SignInMethods";
 import Cover from "@components/Cover";
 import FullBleedScreen from "@components/FullBleedScreen";
 import Heading from "@components/Heading";
 import Illustration from "@components/Illustration";
+import LegalLinks from "@components/legal/LegalLinks";
 import ThemedText from "@components/ThemedText";
-import { ROUTE_NAMES } from "@navigation/routeNames";
 
-const SignInScreen = ({ navigation }) => {
+const SignInScreen = () => {
   const { t } = useTranslation();
 
   return (
     <FullBleedScreen
-      coverFraction={0.42}
       cover={
         <Cover scene="destination-coast" palette="dawn" style={styles.cover} />
       }
@@ -29,14 +27,13 @@ const SignInScreen = ({ navigation }) => {
       <Heading variant="display">{t("auth.headline")}</Heading>
       <ThemedText color="textSecondary">{t("auth.tagline")}</ThemedText>
       <View style={styles.actions}>
-        <Button
-          label={t("auth.continueWithEmail")}
-          icon={Mail}
-          onPress={() => navigation.navigate(ROUTE_NAMES.EMAIL_SIGN_IN)}
-        />
-        <ThemedText variant="caption" color="textSecondary" align="center">
-          {t("auth.privacyPromise")}
-        </ThemedText>
+        <SignInMethods />
+        <View>
+          <ThemedText variant="caption" color="textSecondary" align="center">
+            {t("auth.privacyPromise")}
+          </ThemedText>
+          <LegalLinks />
+        </View>
       </View>
     </FullBleedScreen>
   );

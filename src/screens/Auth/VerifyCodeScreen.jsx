@@ -2,7 +2,11 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { createSession, requestEmailCode } from "@api/services/sessionService";
+import {
+  createSession,
+  requestEmailCode,
+  requestPhoneCode,
+} from "@api/services/sessionService";
 import ResendCodeLink from "@components/auth/ResendCodeLink";
 import Button from "@components/Button";
 import CodeInput from "@components/CodeInput";
@@ -18,7 +22,7 @@ import { getErrorMessage } from "@utils/getErrorMessage";
 const CODE_LENGTH = 6;
 
 const VerifyCodeScreen = ({ navigation, route }) => {
-  const { challengeId, address } = route.params;
+  const { provider, challengeId, address } = route.params;
   const { t } = useTranslation();
   const { startSession } = useSession();
   const [code, setCode] = useState("");
@@ -30,7 +34,10 @@ const VerifyCodeScreen = ({ navigation, route }) => {
     onSuccess: startSession,
   });
   const resend = useMutation({
-    mutationFn: () => requestEmailCode(address),
+    mutationFn: () =>
+      provider === "phone"
+        ? requestPhoneCode({ phoneNumber: address })
+        : requestEmailCode(address),
     onSuccess: (challenge) => {
       navigation.setParams(challenge);
       setSentAt(Date.now());
@@ -66,7 +73,7 @@ const VerifyCodeScreen = ({ navigation, route }) => {
         />
       }
     >
-      <Heading variant="display">{t("auth.code.title")}</Heading>
+      <Heading variant="display">{t(`auth.${provider}.codeTitle`)}</Heading>
       <ThemedText color="textSecondary">
         {t("auth.code.sentTo")}
         <ThemedText variant="bodyStrong">{address}</ThemedText>
@@ -89,7 +96,7 @@ const VerifyCodeScreen = ({ navigation, route }) => {
           onPress={() => resend.mutate()}
         />
         <TextLink
-          label={t("auth.code.changeAddress")}
+          label={t(`auth.${provider}.change`)}
           onPress={() => navigation.goBack()}
         />
       </View>

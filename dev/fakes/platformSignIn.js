@@ -1,3 +1,0 @@
-export const platformSignInControls = [];
-
-export const createFakePlatformSignIn = (device) => ({ device });

@@ -1,0 +1,65 @@
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import BackButton from "@components/BackButton";
+import Banner from "@components/Banner";
+import CompanionCover from "@components/CompanionCover";
+import FullBleedScreen from "@components/FullBleedScreen";
+import Heading from "@components/Heading";
+import Illustration from "@components/Illustration";
+import QueryBoundary from "@components/QueryBoundary";
+import TierOffers from "@components/subscriptions/TierOffers";
+import ThemedText from "@components/ThemedText";
+import { useHasSubscriptions, usePrices } from "@hooks/useBilling";
+
+const PaywallScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const hasSubscriptions = useHasSubscriptions();
+  const pricesQuery = usePrices();
+  const limitMessageKey = hasSubscriptions
+    ? "subscriptions.limitMessage"
+    : "subscriptions.limitMessageWithoutStore";
+
+  return (
+    <FullBleedScreen
+      hasDarkCover
+      coverFraction={0.36}
+      cover={
+        <CompanionCover palette="night">
+          <Illustration name="stage-5-voyager" width="100%" />
+        </CompanionCover>
+      }
+      leading={
+        <BackButton label={t("common.close")} icon={X} variant="onCover" />
+      }
+    >
+      <View style={styles.introduction}>
+        <Heading>{t("subscriptions.title")}</Heading>
+        <ThemedText color="textSecondary">
+          {t(
+            route.params?.reason === "limit"
+              ? limitMessageKey
+              : "subscriptions.message",
+          )}
+        </ThemedText>
+      </View>
+      {hasSubscriptions ? (
+        <QueryBoundary query={pricesQuery}>
+          {(prices) => (
+            <TierOffers
+              prices={prices}
+              onActivated={() => navigation.goBack()}
+            />
+          )}
+        </QueryBoundary>
+      ) : (
+        <Banner message={t("subscriptions.unavailable")} />
+      )}
+    </FullBleedScreen>
+  );
+};
+
+export default PaywallScreen;
+
+const styles = StyleSheet.create({ introduction: { gap: spacing.tight } });
