@@ -14,6 +14,7 @@ const map = L.map("map", {
 const routeLine = L.polyline([], { className: "route", interactive: false });
 const layersByMarkerJson = new Map();
 let tileLayer = null;
+let fitOptions = {};
 let pendingCamera = null;
 
 const sendMessage = (type, payload) =>
@@ -107,8 +108,15 @@ const setTheme = ({ isDark, colors }) => {
   }
 };
 
-const setZoomRange = ({ minZoom, maxZoom }) =>
+const setOptions = ({ minZoom, maxZoom, padding, isAnimated }) => {
   map.setMinZoom(minZoom).setMaxZoom(maxZoom);
+  fitOptions = {
+    paddingTopLeft: [padding.horizontal, padding.top],
+    paddingBottomRight: [padding.horizontal, padding.bottom],
+    // With `undefined`, Leaflet animates only a move that is shorter than the viewport.
+    animate: isAnimated ? undefined : false,
+  };
+};
 
 const setTiles = ({ url }) => {
   tileLayer?.remove();
@@ -123,19 +131,15 @@ const setTiles = ({ url }) => {
     .addTo(map);
 };
 
-/** Fits `points` inside `padding`. A hidden page has no size, so it waits until it is shown. */
+/** Fits `camera.points`. A hidden page has no size, so the move waits until it is shown. */
 const setCamera = (camera) => {
   pendingCamera = hasVisibleArea() ? null : camera;
   if (pendingCamera) {
     return;
   }
-  const { points, maxZoom, padding, isAnimated } = camera;
-  map.invalidateSize({ pan: false }).fitBounds(L.latLngBounds(points), {
-    maxZoom,
-    paddingTopLeft: [padding.horizontal, padding.top],
-    paddingBottomRight: [padding.horizontal, padding.bottom],
-    // With `undefined`, Leaflet animates only a move that is shorter than the viewport.
-    animate: isAnimated ? undefined : false,
+  map.invalidateSize({ pan: false }).fitBounds(L.latLngBounds(camera.points), {
+    ...fitOptions,
+    maxZoom: camera.maxZoom,
   });
 };
 
@@ -149,8 +153,8 @@ window.addEventListener(
 window.mapPage = {
   setCamera,
   setMarkers,
+  setOptions,
   setRoute,
   setTheme,
   setTiles,
-  setZoomRange,
 };

@@ -1,0 +1,61 @@
+import i18n from "@i18n";
+import { getPinStyle } from "./categoryStyles";
+import { layOutPins } from "./pinLayout";
+
+// A longer admission text, such as "Adults €12, children €6", is shown only in Place Detail.
+const MAX_PRICE_LENGTH = 7;
+
+// `place` is a `PlacePin` or a `PlaceSummary`.
+const getPriceText = (place) => place.priceText ?? place.price?.text ?? "";
+
+const createPricePin = (place) => {
+  const priceText = getPriceText(place);
+  const text = priceText.length <= MAX_PRICE_LENGTH ? priceText : "";
+  return { kind: "pin", text };
+};
+
+const createStopPin = (index) => ({ kind: "stop", text: String(index + 1) });
+
+const getMarkerLabel = ({ kind, place, members }) => {
+  if (kind === "cluster") {
+    return i18n.t("map.markers.cluster", { count: members.length });
+  }
+  if (kind === "dot") {
+    return i18n.t("map.markers.dot", { name: place.name });
+  }
+  return [place.name, getPriceText(place)].filter(Boolean).join(", ");
+};
+
+/** Returns the markers of `places` at `zoom`. With `isRoute`, they are numbered in order. */
+export const buildMarkers = (places, { zoom, selectedPlaceId, isRoute }) => {
+  const pins = places.map((place, index) => ({
+    // A route can visit one place twice.
+    id: isRoute ? `${index}-${place.id}` : place.id,
+    lat: place.lat,
+    lng: place.lng,
+    place,
+    ...(isRoute ? createStopPin(index) : createPricePin(place)),
+    ...(place.id === selectedPlaceId && { kind: "selected" }),
+  }));
+  const selectedPins = pins.filter((pin) => pin.kind === "selected");
+  const otherPins = pins.filter((pin) => pin.kind !== "selected");
+  return layOutPins([...selectedPins, ...otherPins], zoom);
+};
+
+/** Returns the fields of `marker` that the map page draws. */
+export const serializeMarker = (marker, isDark) => {
+  const { id, lat, lng, kind, text, offset, place } = marker;
+  const { iconNode, color } = getPinStyle(place.category, isDark);
+  const hasIcon = kind === "pin" || kind === "selected";
+  return {
+    id,
+    lat,
+    lng,
+    kind,
+    text,
+    offset,
+    color,
+    iconNode: hasIcon ? iconNode : null,
+    label: getMarkerLabel(marker),
+  };
+};

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import ThemedText from "@components/ThemedText";
+import { useProfile } from "@hooks/useProfile";
+import { formatDistance } from "@utils/measures";
+import PlaceHours from "./PlaceHours";
+import PlacePrice from "./PlacePrice";
+
+/** Price, then hours, then distance. */
+const PlaceFacts = ({ place, hasSchedule }) => {
+  const { distanceUnit } = useProfile();
+
+  return (
+    <View style={styles.row}>
+      <PlacePrice place={place} />
+      <PlaceHours place={place} hasSchedule={hasSchedule} />
+      {Number.isFinite(place.distanceMeters) && (
+        <ThemedText variant="bodySmall" color="textSecondary">
+          {formatDistance(place.distanceMeters, distanceUnit)}
+        </ThemedText>
+      )}
+    </View>
+  );
+};
+
+export default PlaceFacts;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+    marginTop: spacing.tight,
+  },
+});

@@ -1,0 +1,63 @@
+import { FlashList } from "@shopify/flash-list";
+import { selectRowPalettes } from "@assets/illustrations";
+import ErrorBanner from "@components/ErrorBanner";
+import LoadingIndicator from "@components/LoadingIndicator";
+import QueryBoundary from "@components/QueryBoundary";
+import SkeletonRows from "@components/SkeletonRows";
+import PlaceRow from "./PlaceRow";
+
+/** The paged rows of a `usePlaceSearch` query. `onSelect` receives the place and its palette. */
+const PlaceList = ({
+  query,
+  onSelect,
+  contentContainerStyle,
+  ...listProps
+}) => {
+  const palettes = selectRowPalettes(query.data?.map(({ id }) => id) ?? []);
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  };
+
+  const renderRow = ({ item: place, index }) => (
+    <PlaceRow
+      place={place}
+      palette={palettes[index]}
+      onPress={() => onSelect(place, palettes[index])}
+    />
+  );
+
+  const footer = query.isFetchingNextPage ? (
+    <LoadingIndicator>
+      <SkeletonRows rowCount={1} />
+    </LoadingIndicator>
+  ) : (
+    <ErrorBanner
+      error={query.isFetchNextPageError && query.error}
+      onRetry={loadNextPage}
+    />
+  );
+
+  return (
+    <QueryBoundary query={query} fallbackStyle={contentContainerStyle}>
+      {(places) => (
+        <FlashList
+          data={places}
+          keyExtractor={(place) => place.id}
+          renderItem={renderRow}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={loadNextPage}
+          ListFooterComponent={footer}
+          contentContainerStyle={contentContainerStyle}
+          {...listProps}
+        />
+      )}
+    </QueryBoundary>
+  );
+};
+
+export default PlaceList;

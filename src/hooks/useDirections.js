@@ -1,0 +1,29 @@
+import { Platform } from "react-native";
+import { useOpenUrl } from "./useOpenUrl";
+import { useTravelEstimate } from "./usePlace";
+
+const APPLE_MAPS_MODES = { walk: "w", drive: "d" };
+
+const buildMapsAppUrl = ({ name, lat, lng }, mode) => {
+  if (Platform.OS === "ios") {
+    const modeParam = mode ? `&dirflg=${APPLE_MAPS_MODES[mode]}` : "";
+    return `maps://?daddr=${lat},${lng}${modeParam}`;
+  }
+  // Parentheses delimit the label of a geo URI.
+  const label = encodeURIComponent(name.replace(/[()]/g, ""));
+  return `geo:0,0?q=${lat},${lng}(${label})`;
+};
+
+/** Returns the travel `estimate` to `place`, and `openDirections`, which opens the maps app. */
+export const useDirections = (place) => {
+  const openUrl = useOpenUrl();
+  const estimate = useTravelEstimate(place.id);
+
+  const openDirections = () =>
+    openUrl(
+      buildMapsAppUrl(place, estimate?.mode),
+      `${place.lat}, ${place.lng}`,
+    );
+
+  return { estimate, openDirections };
+};

@@ -1,0 +1,31 @@
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { QUERY_KEYS } from "@api/queryKeys";
+import { searchPlaces } from "@api/services/placeService";
+import { roundCoordinates } from "@utils/coordinates";
+import { useIsOnline } from "./useIsOnline";
+import { usePosition } from "./useLocation";
+
+const listPageItems = ({ pages }) => pages.flatMap((page) => page.items);
+
+/** Queries pages of places around `center`. Distances are from the user's position. */
+export const usePlaceSearch = ({ center, ...filters }, { enabled } = {}) => {
+  const isOnline = useIsOnline();
+  const origin = roundCoordinates(usePosition().data);
+  const params = {
+    ...filters,
+    ...roundCoordinates(center),
+    originLat: origin?.lat,
+    originLng: origin?.lng,
+  };
+
+  return useInfiniteQuery({
+    queryKey: QUERY_KEYS.placeSearch(params),
+    queryFn: ({ pageParam }) => searchPlaces({ ...params, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    select: listPageItems,
+    // Offline, the previous results would pass for the answer to the new search.
+    placeholderData: isOnline ? keepPreviousData : undefined,
+    enabled,
+  });
+};

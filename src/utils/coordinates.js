@@ -1,0 +1,8 @@
+/** Returns `{ lat, lng }` of `point`, rounded so that nearby points share a query key. */
+export const roundCoordinates = (point, fractionDigits = 4) =>
+  point
+    ? {
+        lat: Number(point.lat.toFixed(fractionDigits)),
+        lng: Number(point.lng.toFixed(fractionDigits)),
+      }
+    : undefined;

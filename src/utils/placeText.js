@@ -1,0 +1,71 @@
+import i18n from "@i18n";
+import { formatCalendarDate } from "./dates";
+import { getHoursStatus, getLocalDate } from "./hoursStatus";
+
+// Beyond six days, a weekday alone would be ambiguous.
+const MAX_WEEKDAY_MINUTES = 6 * 24 * 60;
+
+export const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
+
+export const formatPrice = (place) =>
+  place.price?.text ?? i18n.t("places.price.unknown");
+
+/** Formats a place's kind and area as "Portuguese · Alfama". */
+export const formatPlaceSubtitle = (place) =>
+  joinFacts([place.kind, place.district ?? place.cityName]);
+
+/** Formats one day's intervals as "12:00–15:00, 19:00–23:00". `null` means unknown. */
+export const formatIntervals = (intervals) => {
+  if (!intervals) {
+    return i18n.t("places.notListed");
+  }
+  if (intervals.length === 0) {
+    return i18n.t("places.hours.closed.text");
+  }
+  return intervals
+    .map(({ start, end }) =>
+      start === "00:00" && ["00:00", "24:00"].includes(end)
+        ? i18n.t("places.hours.allDay")
+        : `${start}–${end}`,
+    )
+    .join(", ");
+};
+
+// After midnight, a place can be open on an interval that started the day before.
+const formatEvaluatedIntervals = ({ state, intervals, closesAt }) =>
+  state === "open" && !intervals?.length
+    ? i18n.t("places.hours.open.detail", { closesAt })
+    : formatIntervals(intervals);
+
+/**
+ * Returns the `tone` and wordings of a place's hours at `nowMs`: `text` ("Open until 23:00"),
+ * `schedule` ("Open 12:00–23:00"), and `headline` with `detail` ("Open", "until 23:00").
+ */
+export const describeHours = (place, nowMs) => {
+  const { hours } = place;
+  const { name, tone, minutesLeft } = getHoursStatus(place, nowMs);
+  const isToday = hours.date === getLocalDate(hours.evaluatedAt, nowMs);
+  const dayPattern =
+    hours.minutesToOpen > MAX_WEEKDAY_MINUTES ? "d MMM" : "EEE";
+  const values = {
+    minutesLeft,
+    closesAt: hours.closesAt,
+    opensAt: hours.opensAt,
+    opensOn: hours.opensOn && formatCalendarDate(hours.opensOn, dayPattern),
+    day: isToday ? i18n.t("places.today") : formatCalendarDate(hours.date),
+    intervals: formatEvaluatedIntervals(hours),
+  };
+  const translateWording = (wording) =>
+    i18n.t(
+      [`places.hours.${name}.${wording}`, `places.hours.${name}.text`],
+      values,
+    );
+
+  return {
+    tone,
+    text: translateWording("text"),
+    schedule: translateWording("schedule"),
+    headline: translateWording("headline"),
+    detail: translateWording("detail"),
+  };
+};
