@@ -1,45 +1,43 @@
 const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_DAY = 24 * 60;
 const CLOSING_SOON_MINUTES = 60;
-const MAX_CLOCK_SKEW_MINUTES = 5;
+const MAX_CLOCK_SKEW_MS = 5 * MS_PER_MINUTE;
 
-/** Returns the calendar date at `nowMs`, in the UTC offset that `isoDateTime` carries. */
-export const getLocalDate = (isoDateTime, nowMs) => {
-  const offsetMs =
-    Date.parse(`${isoDateTime.slice(0, 19)}Z`) - Date.parse(isoDateTime);
-  const roundedOffsetMs = Math.round(offsetMs / MS_PER_MINUTE) * MS_PER_MINUTE;
-  return new Date(nowMs + roundedOffsetMs).toISOString().slice(0, 10);
-};
+/** Returns the calendar date at `nowMs` in a zone that is `utcOffsetMinutes` ahead of UTC. */
+export const getDateAtOffset = (nowMs, utcOffsetMinutes) =>
+  new Date(nowMs + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 10);
 
-const getOpenStatus = (hours, elapsedMinutes) => {
-  const minutesLeft = (hours.minutesToClose ?? Infinity) - elapsedMinutes;
-  if (minutesLeft <= 0) {
-    return null;
+const getUtcOffsetMinutes = (isoDateTime) =>
+  (Date.parse(`${isoDateTime.slice(0, 19)}Z`) - Date.parse(isoDateTime)) /
+  MS_PER_MINUTE;
+
+/** Returns the instant that the server evaluated `hours` for, such as the time of a dinner. */
+const getEvaluationTime = ({ upcoming, minutesToClose, minutesToOpen }) =>
+  minutesToClose
+    ? Date.parse(upcoming[0].end) - minutesToClose * MS_PER_MINUTE
+    : Date.parse(upcoming[0].start) - minutesToOpen * MS_PER_MINUTE;
+
+const getPeriodStatus = (period, nowMs, today) => {
+  if (Date.parse(period.start) > nowMs) {
+    return period.start.startsWith(today)
+      ? { name: "opensLater", tone: "warning", period }
+      : { name: "closedUntil", tone: "danger", period };
   }
+  const minutesLeft = Math.ceil(
+    (Date.parse(period.end) - nowMs) / MS_PER_MINUTE,
+  );
   if (minutesLeft <= CLOSING_SOON_MINUTES) {
     return { name: "closingSoon", tone: "warning", minutesLeft };
   }
   const name = minutesLeft > MINUTES_PER_DAY ? "alwaysOpen" : "open";
-  return { name, tone: "success" };
-};
-
-const getClosedStatus = (hours, elapsedMinutes, today) => {
-  if (!hours.opensOn) {
-    return hours.date === today ? { name: "closed", tone: "danger" } : null;
-  }
-  if (hours.minutesToOpen <= elapsedMinutes) {
-    return null;
-  }
-  return hours.opensOn === today
-    ? { name: "opensLater", tone: "warning" }
-    : { name: "closedUntil", tone: "danger" };
+  return { name, tone: "success", period };
 };
 
 /**
- * Returns `{ name, tone }` for a place's hours at `nowMs`.
+ * Returns the `name` and `tone` of a place's status at `nowMs`.
  *
- * The server evaluates hours for one instant. If that instant is in the future, or its state has
- * since ended, the status describes the evaluated date and makes no claim about the present.
+ * Hours that were evaluated for a future time, or whose periods have all ended, get a "dated"
+ * status: it describes `hours.date` and makes no claim about the present.
  */
 export const getHoursStatus = ({ hours, isPermanentlyClosed }, nowMs) => {
   if (isPermanentlyClosed) {
@@ -51,18 +49,22 @@ export const getHoursStatus = ({ hours, isPermanentlyClosed }, nowMs) => {
   if (hours.isAlwaysOpen) {
     return { name: "alwaysOpen", tone: "success" };
   }
-
-  const isOpen = hours.state === "open";
-  const datedName = isOpen || hours.intervals?.length ? "dated" : "datedClosed";
-  const elapsedMinutes = Math.trunc(
-    (nowMs - Date.parse(hours.evaluatedAt)) / MS_PER_MINUTE,
-  );
-  if (elapsedMinutes < -MAX_CLOCK_SKEW_MINUTES) {
-    return { name: datedName, tone: isOpen ? "success" : "danger" };
+  if (hours.upcoming.length === 0) {
+    return { name: "closed", tone: "danger" };
   }
-  const today = getLocalDate(hours.evaluatedAt, nowMs);
-  const currentStatus = isOpen
-    ? getOpenStatus(hours, elapsedMinutes)
-    : getClosedStatus(hours, elapsedMinutes, today);
-  return currentStatus ?? { name: datedName, tone: "muted" };
+
+  const utcOffsetMinutes = getUtcOffsetMinutes(hours.upcoming[0].start);
+  const today = getDateAtOffset(nowMs, utcOffsetMinutes);
+  const isOpen = hours.state === "open";
+  const datedStatus = {
+    name: isOpen || hours.intervals?.length ? "dated" : "datedClosed",
+    isToday: hours.date === today,
+  };
+  if (getEvaluationTime(hours) > nowMs + MAX_CLOCK_SKEW_MS) {
+    return { ...datedStatus, tone: isOpen ? "success" : "danger" };
+  }
+  const period = hours.upcoming.find(({ end }) => Date.parse(end) > nowMs);
+  return period
+    ? getPeriodStatus(period, nowMs, today)
+    : { ...datedStatus, tone: "muted" };
 };

@@ -1,9 +1,9 @@
 import i18n from "@i18n";
-import { formatCalendarDate } from "./dates";
-import { getHoursStatus, getLocalDate } from "./hoursStatus";
+import { formatCalendarDate, formatClockTime } from "./dates";
+import { getHoursStatus } from "./hoursStatus";
 
 // Beyond six days, a weekday alone would be ambiguous.
-const MAX_WEEKDAY_MINUTES = 6 * 24 * 60;
+const MAX_WEEKDAY_DISTANCE_MS = 6 * 24 * 3_600_000;
 
 export const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
 
@@ -24,7 +24,7 @@ export const formatIntervals = (intervals) => {
   }
   return intervals
     .map(({ start, end }) =>
-      start === "00:00" && ["00:00", "24:00"].includes(end)
+      start === "00:00" && end === "24:00"
         ? i18n.t("places.hours.allDay")
         : `${start}–${end}`,
     )
@@ -37,21 +37,28 @@ const formatEvaluatedIntervals = ({ state, intervals, closesAt }) =>
     ? i18n.t("places.hours.open.detail", { closesAt })
     : formatIntervals(intervals);
 
+const formatPeriod = ({ start, end }, nowMs) => {
+  const isThisWeek = Date.parse(start) - nowMs < MAX_WEEKDAY_DISTANCE_MS;
+  return {
+    opensOn: formatCalendarDate(start, isThisWeek ? "EEE" : "d MMM"),
+    opensAt: formatClockTime(start),
+    closesAt: formatClockTime(end).replace("00:00", "24:00"),
+  };
+};
+
 /**
  * Returns the `tone` and wordings of a place's hours at `nowMs`: `text` ("Open until 23:00"),
  * `schedule` ("Open 12:00–23:00"), and `headline` with `detail` ("Open", "until 23:00").
  */
 export const describeHours = (place, nowMs) => {
   const { hours } = place;
-  const { name, tone, minutesLeft } = getHoursStatus(place, nowMs);
-  const isToday = hours.date === getLocalDate(hours.evaluatedAt, nowMs);
-  const dayPattern =
-    hours.minutesToOpen > MAX_WEEKDAY_MINUTES ? "d MMM" : "EEE";
+  const { name, tone, period, minutesLeft, isToday } = getHoursStatus(
+    place,
+    nowMs,
+  );
   const values = {
+    ...(period && formatPeriod(period, nowMs)),
     minutesLeft,
-    closesAt: hours.closesAt,
-    opensAt: hours.opensAt,
-    opensOn: hours.opensOn && formatCalendarDate(hours.opensOn, dayPattern),
     day: isToday ? i18n.t("places.today") : formatCalendarDate(hours.date),
     intervals: formatEvaluatedIntervals(hours),
   };

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radii, sizes, spacing } from "@assets/tokens";
 import SourcesSheet from "@components/places/SourcesSheet";
@@ -11,16 +12,15 @@ import { joinFacts } from "@utils/placeText";
 
 /** Credits the tiles and the place data in a map's corner. It opens the list of licences. */
 const MapAttribution = ({ style }) => {
+  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const tileAttribution = useConfig().data?.mapTileAttribution;
   const { data: sources = [] } = usePlaceSources();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const attributions = sources.map((source) => source.attribution);
-  const text = joinFacts([...new Set([tileAttribution, ...attributions])]);
+  // OpenStreetMap's licence requires its credit on the map itself.
+  const osmAttribution = sources.find(({ id }) => id === "osm")?.attribution;
+  const credits = joinFacts([...new Set([tileAttribution, osmAttribution])]);
 
-  if (!text) {
-    return null;
-  }
   return (
     <>
       <Touchable
@@ -34,7 +34,7 @@ const MapAttribution = ({ style }) => {
             maxFontSizeMultiplier={1.2}
             numberOfLines={2}
           >
-            {text}
+            {credits || t("map.sources.title")}
           </ThemedText>
         </View>
       </Touchable>
