@@ -36,6 +36,9 @@ def upgrade() -> None:
         sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("passenger_count", sa.Integer(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("hotel_id", sa.Text(), nullable=True),
+        sa.Column("booking_reference", sa.Uuid(), nullable=True),
         sa.Column("provider_name", sa.Text(), nullable=True),
         sa.Column("driver_phone", sa.Text(), nullable=True),
         sa.Column("external_ref", sa.Text(), nullable=True),
@@ -43,9 +46,13 @@ def upgrade() -> None:
         sa.Column("is_declined", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
+            ["hotel_id"], ["places.id"], name=op.f("fk_ride_requests_hotel_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_ride_requests_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ride_requests")),
+        sa.UniqueConstraint("booking_reference", name=op.f("uq_ride_requests_booking_reference")),
     )
     op.create_index(
         op.f("ix_ride_requests_user_id_pickup_at"),

@@ -34,6 +34,11 @@ class RideRequest(Base):
     pickup_at: Mapped[datetime]
     time_zone: Mapped[str]
     passenger_count: Mapped[int] = mapped_column(default=1)
+    city_id: Mapped[int]
+    hotel_id: Mapped[str | None] = mapped_column(ForeignKey("places.id"))
+    """The hotel of the user's Plan at the time of the quote, offered when the ride is changed."""
+    booking_reference: Mapped[UUID | None] = mapped_column(unique=True)
+    """Identifies one hand-off in the provider's link and reply. Each hand-off has a new value."""
     provider_name: Mapped[str | None]
     """The provider or catalogue driver that the ride was handed to. Null for a draft."""
     driver_phone: Mapped[str | None]

@@ -1,0 +1,146 @@
+"""Turns what the user said about a pickup or drop-off into a location."""
+
+import asyncio
+import re
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
+from roamlark.places.areas import AreaKind, resolve_area
+from roamlark.places.cities import City
+from roamlark.places.models import Place
+from roamlark.places.search import PlaceQuery, PlaceSort, search_places
+from roamlark.rides import airports
+from roamlark.rides.airports import Airport, split_words
+from roamlark.rides.quote_schemas import (
+    LocationField,
+    RideContext,
+    RideLocationInput,
+    RideLocationKind,
+    RideProblem,
+    RideQuestion,
+)
+from roamlark.rides.schemas import MAX_LOCATION_TEXT_LENGTH, RideLocation
+
+MAX_PLACE_DISTANCE_METERS = 60_000
+MAX_CITY_DISTANCE_METERS = 400_000
+LANDMARK_RADIUS_METERS = 200
+CITY_CENTER_PATTERN = re.compile(r"\b(the )?((city |town )?cent(re|er)|downtown)\b", re.IGNORECASE)
+
+
+def build_place_location(place: Place) -> RideLocation:
+    return RideLocation(
+        name=place.name[:MAX_LOCATION_TEXT_LENGTH],
+        address=place.address[:MAX_LOCATION_TEXT_LENGTH] if place.address else None,
+        lat=place.lat,
+        lng=place.lng,
+    )
+
+
+def build_airport_location(airport: Airport, text: str = "") -> RideLocation:
+    terminal = airports.TERMINAL_PATTERN.search(text)
+    name = f"{airport.label}, Terminal {terminal[1].upper()}" if terminal else airport.label
+    return RideLocation(name=name, lat=airport.lat, lng=airport.lng)
+
+
+async def find_airports(text: str, city: City) -> list[Airport]:
+    # The first search of a process reads the airport data, which takes about a second.
+    return await asyncio.to_thread(airports.search_airports, text, city, city.country_code)
+
+
+def is_near_city(point: HasCoordinates, city: City) -> bool:
+    return compute_distance_meters(point, city) <= MAX_PLACE_DISTANCE_METERS
+
+
+async def resolve_location(
+    db: AsyncSession,
+    *,
+    field: LocationField,
+    source: RideLocationInput | None,
+    context: RideContext,
+) -> RideLocation | RideQuestion:
+    if source is None:
+        return await _ask_for_location(field, context)
+    if source.kind == RideLocationKind.AIRPORT:
+        return await _resolve_airport(field, source.text or "", context.city)
+    if source.kind == RideLocationKind.CURRENT_POSITION:
+        if context.position is None:
+            return await _ask_for_location(field, context)
+        return await _describe_position(db, context.position)
+    if source.kind == RideLocationKind.HOTEL:
+        if context.hotel is None:
+            return await _ask_for_location(field, context)
+        return build_place_location(context.hotel)
+    if source.place_id and (place := await db.get(Place, source.place_id)):
+        return build_place_location(place)
+    if source.text:
+        return await _resolve_text(db, field, source.text, context.city)
+    return await _ask_for_location(field, context)
+
+
+async def _ask_for_location(field: LocationField, context: RideContext) -> RideQuestion:
+    options = [context.hotel.name] if context.hotel else []
+    options.append(f"{context.city.name} city centre")
+    if field == "dropoff":
+        options += [airport.label for airport in await find_airports("", context.city)]
+    return RideQuestion(RideProblem.MISSING_LOCATION, field, options)
+
+
+async def _resolve_airport(
+    field: LocationField, text: str, city: City
+) -> RideLocation | RideQuestion:
+    # "London airport" means any of London's, including those without the city in their name.
+    is_unspecific = split_words(text) - airports.GENERIC_WORDS <= split_words(city.name)
+    matches = await find_airports("" if is_unspecific else text, city)
+    if len(matches) == 1:
+        return build_airport_location(matches[0], text)
+    problem = RideProblem.AMBIGUOUS_AIRPORT if matches else RideProblem.NO_AIRPORT
+    options = matches or await find_airports("", city)
+    return RideQuestion(problem, field, [airport.label for airport in options])
+
+
+async def _resolve_text(
+    db: AsyncSession, field: LocationField, text: str, city: City
+) -> RideLocation | RideQuestion:
+    if await _is_airport_name(text, city):
+        return await _resolve_airport(field, text, city)
+    if CITY_CENTER_PATTERN.search(text) and (
+        split_words(CITY_CENTER_PATTERN.sub("", text)) <= split_words(city.name)
+    ):
+        return RideLocation(name=f"{city.name} city centre", lat=city.lat, lng=city.lng)
+
+    return await _locate_in_catalogue(db, text, city) or RideLocation(name=text)
+
+
+async def _is_airport_name(text: str, city: City) -> bool:
+    """Accept "the airport", "Orly" and "JFK", but not the city's own name or a district."""
+    words = split_words(text)
+    matches = await find_airports(text, city)
+    if "airport" in words:
+        return bool(matches) or words <= airports.GENERIC_WORDS
+    name_words = split_words(airports.TERMINAL_PATTERN.sub("", text)) - airports.GENERIC_WORDS
+    is_distinctive = bool(name_words - split_words(city.name) - {"city"})
+    return is_distinctive and any(name_words <= split_words(item.label) for item in matches)
+
+
+async def _locate_in_catalogue(db: AsyncSession, text: str, city: City) -> RideLocation | None:
+    area = await resolve_area(db, text=text, near=city)
+    if area is None:
+        return None
+    max_meters = (
+        MAX_CITY_DISTANCE_METERS if area.kind == AreaKind.CITY else MAX_PLACE_DISTANCE_METERS
+    )
+    if compute_distance_meters(area, city) > max_meters:
+        return None
+    if area.place_id:
+        return build_place_location(await db.get_one(Place, area.place_id))
+    return RideLocation(name=area.name, lat=area.lat, lng=area.lng)
+
+
+async def _describe_position(db: AsyncSession, position: Coordinates) -> RideLocation:
+    query = PlaceQuery(
+        center=position, radius_meters=LANDMARK_RADIUS_METERS, sort=PlaceSort.DISTANCE, limit=1
+    )
+    places = await search_places(db, query)
+    address = f"Near {places[0].name}"[:MAX_LOCATION_TEXT_LENGTH] if places else None
+    return RideLocation(name="Your location", address=address, lat=position.lat, lng=position.lng)
