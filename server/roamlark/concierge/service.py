@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
 from roamlark.concierge.cards import build_cards
-from roamlark.concierge.masking import mask_text
 from roamlark.concierge.models import RESERVATION_LIFETIME, Message, MessageRole, MessageStatus
 from roamlark.concierge.quota import get_usage, require_quota
 from roamlark.concierge.schemas import (
@@ -24,6 +23,7 @@ from roamlark.concierge.validation import validate_message_text
 from roamlark.consents.service import require_ai_consent
 from roamlark.core.errors import AppError, ConflictError, NotFoundError
 from roamlark.core.live_updates import Topic, notify_after_commit
+from roamlark.core.masking import mask_text
 from roamlark.core.runtime import Runtime
 from roamlark.users.models import User
 from roamlark.users.service import lock_user
