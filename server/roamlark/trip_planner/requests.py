@@ -9,12 +9,13 @@ from pydantic import Field
 from roamlark.core.schemas import RequestModel
 
 MAX_TRIP_DAY_COUNT = 30
+MAX_LABEL_COUNT = 40
 
 DayCount = Annotated[int, Field(ge=1, le=MAX_TRIP_DAY_COUNT)]
 PlaceName = Annotated[str, Field(min_length=1, max_length=120)]
 Label = Annotated[str, Field(min_length=1, max_length=40)]
 """A `Category` value or a catalogue tag, such as "museum" or "seafood"."""
-Labels = Annotated[list[Label], Field(max_length=40)]
+Labels = Annotated[list[Label], Field(max_length=MAX_LABEL_COUNT)]
 
 
 class Pace(StrEnum):

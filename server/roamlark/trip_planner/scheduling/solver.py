@@ -1,23 +1,18 @@
-"""Solves the team orienteering problem with time windows with PyVRP.
-
-Only planner worker processes and benchmarks import this module, because PyVRP loads NumPy.
-"""
+"""Solves an `OrienteeringProblem` with PyVRP's iterated local search."""
 
 from collections import defaultdict
-from collections.abc import Hashable, Sequence
-from dataclasses import dataclass
 
 import numpy as np
 import pyvrp
 from pyvrp import search, stop
 
-Matrix = Sequence[Sequence[int]]
+from roamlark.trip_planner.scheduling.orienteering import OrienteeringProblem
 
 SEED = 1
 # PyVRP's costs are integers. Scores are scaled so that one time unit is worth about this much.
 COST_PER_TIME_UNIT = 100
 NEIGHBOUR_COUNT = 30
-MAX_PERTURBATION_COUNT = 10
+MAX_PERTURBATION_COUNT = 25
 HISTORY_LENGTH = 50
 PENALTY_PARAMS = pyvrp.PenaltyParams(
     solutions_between_updates=50,
@@ -30,33 +25,6 @@ PENALTY_PARAMS = pyvrp.PenaltyParams(
 INITIAL_LATENESS_PENALTY = 3 * COST_PER_TIME_UNIT
 # Among tours of equal score, shorter ones leave room for further visits.
 TRAVEL_TIME_COST = 5
-
-
-@dataclass(frozen=True)
-class Visit:
-    location_index: int
-    duration: int
-    earliest_start: int
-    latest_start: int
-    score: int
-    group: Hashable | None = None
-    """At most one visit of a group is selected."""
-    demands: Sequence[int] = ()
-    """How much of each of the problem's `capacities` the visit uses."""
-
-
-@dataclass(frozen=True)
-class OrienteeringProblem:
-    """Every tour leaves location 0 no earlier than `start_time` and returns by `end_time`."""
-
-    visits: Sequence[Visit]
-    travel_times: Matrix
-    start_time: int
-    end_time: int
-    tour_count: int = 1
-    travel_costs: Matrix | None = None
-    """The score that is lost by going from one location to another."""
-    capacities: Sequence[int] = ()
 
 
 def solve_orienteering(

@@ -1,0 +1,85 @@
+"""Tells the traveller which of their conditions an itinerary does not meet."""
+
+from collections.abc import Iterator, Sequence
+
+from roamlark.places.categories import Category
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary
+from roamlark.trip_planner.scheduling.scoring import ADULT_LABELS, suits_diets
+from roamlark.trip_planner.scheduling.windows import list_known_spans
+from roamlark.trip_planner.wording import (
+    describe_count,
+    describe_day_numbers,
+    describe_label,
+    join_words,
+)
+
+
+def describe_day_shortfall(day: Day) -> str | None:
+    if day.lacks_sights:
+        return f"A shorter day: I know few other sights in {day.city.name} that are open then."
+    if day.lacks_meal:
+        return f"A meal is left to you: I know too few places to eat in {day.city.name}."
+    return None
+
+
+def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str]:
+    """Yield what falls short on `days`."""
+    if short_days := [day for day in days if day.lacks_sights]:
+        yield (
+            f"I kept {_describe_days(itinerary, short_days)} short, because I know few other "
+            f"sights in {_describe_cities(short_days)} that are open then."
+        )
+    if days_without_meal := [day for day in days if day.lacks_meal]:
+        yield (
+            f"I know too few places to eat in {_describe_cities(days_without_meal)} to fill every meal "
+            f"on {_describe_days(itinerary, days_without_meal)}."
+        )
+    meals = [stop.place for day in days for stop in day.stops if stop.role in MEAL_ROLES]
+    preferences = itinerary.preferences
+    if unlisted_count := sum(not suits_diets(place, preferences) for place in meals):
+        diets = join_words(map(describe_label, preferences.diets))
+        yield (
+            f"For {describe_count(unlisted_count, 'meal')} I found nowhere nearby that’s listed "
+            f"as {diets}, so check the menu first."
+        )
+
+
+def iterate_trip_notes(itinerary: Itinerary) -> Iterator[str]:
+    yield from iterate_day_notes(itinerary, itinerary.days)
+    yield from _iterate_interest_notes(itinerary)
+    meals = [stop.place for stop in itinerary.stops if stop.role in MEAL_ROLES]
+    unpriced_count = sum(place.price_level is None for place in meals)
+    if itinerary.preferences.budget and unpriced_count > len(meals) / 2:
+        yield "Most of these restaurants list no prices, so I couldn’t check your budget."
+    unknown_count = sum(
+        list_known_spans(stop.place, day.date) is None
+        for day in itinerary.days
+        for stop in day.stops
+    )
+    if unknown_count:
+        yield (
+            f"Hours aren’t listed for {describe_count(unknown_count, 'stop')}, "
+            "so I went by when such places are usually open."
+        )
+
+
+def _iterate_interest_notes(itinerary: Itinerary) -> Iterator[str]:
+    preferences = itinerary.preferences
+    labels = {label for stop in itinerary.stops for label in stop.place.labels}
+    if Category.RESTAURANT in labels:
+        labels.add("food")
+    if Category.BAR in labels:
+        labels.add(Category.NIGHTLIFE)
+    if preferences.has_children and not ADULT_LABELS.isdisjoint(preferences.interests):
+        labels.update(ADULT_LABELS)
+        yield "I left out bars and nightlife, since children are coming."
+    if missed := [interest for interest in preferences.interests if interest not in labels]:
+        yield f"I couldn’t fit in anything for {join_words(map(describe_label, missed))}."
+
+
+def _describe_days(itinerary: Itinerary, days: Sequence[Day]) -> str:
+    return describe_day_numbers([itinerary.get_day_number(day) for day in days])
+
+
+def _describe_cities(days: Sequence[Day]) -> str:
+    return join_words(dict.fromkeys(day.city.name for day in days))

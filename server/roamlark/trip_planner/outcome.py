@@ -1,0 +1,22 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from roamlark.trip_planner.itinerary import Itinerary
+
+
+@dataclass(frozen=True)
+class Outcome:
+    """A planned or revised itinerary. The traveller reads `summary` and `notes`."""
+
+    itinerary: Itinerary
+    summary: str
+    notes: Sequence[str] = ()
+
+
+class RefusalError(Exception):
+    """The request cannot be met. The traveller reads `reason` and can tap one of `suggestions`."""
+
+    def __init__(self, reason: str, suggestions: Sequence[str] = ()) -> None:
+        super().__init__(reason)
+        self.reason = reason
+        self.suggestions = list(suggestions)

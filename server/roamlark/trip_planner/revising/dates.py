@@ -1,0 +1,116 @@
+"""Revisions of a trip's dates and length."""
+
+from dataclasses import replace
+from datetime import date
+from uuid import UUID
+
+from roamlark.trip_planner.itinerary import Day, Itinerary, Role
+from roamlark.trip_planner.new_trip import require_day_count
+from roamlark.trip_planner.outcome import Outcome, RefusalError
+from roamlark.trip_planner.revising.context import RevisionContext
+from roamlark.trip_planner.revising.selection import select_day
+from roamlark.trip_planner.revisions import AddDays, MoveDates, RemoveDay
+from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_start_date
+from roamlark.trip_planner.scheduling.days import fill_day
+from roamlark.trip_planner.scheduling.quotas import build_quota, count_usage
+from roamlark.trip_planner.scheduling.windows import find_current_window
+from roamlark.trip_planner.wording import describe_count, describe_date, describe_day_numbers
+
+
+def add_days(itinerary: Itinerary, revision: AddDays, context: RevisionContext) -> Outcome:
+    require_day_count(len(itinerary.days) + revision.day_count)
+    last_day = itinerary.days[-1]
+    city = context.added_city or last_day.city
+    hotel = last_day.hotel if city.id == last_day.city.id else None
+    first_id = max(day.id for day in itinerary.days) + 1
+    new_days = [
+        Day(id=day_id, date=last_day.date, city=city, hotel=hotel)
+        for day_id in range(first_id, first_id + revision.day_count)
+    ]
+    added = "a day" if revision.day_count == 1 else f"{revision.day_count} days"
+    summary = f"I added {added} in {city.name}."
+    days = [*itinerary.days, *new_days]
+    return _reschedule(itinerary, days, itinerary.days[0].date, context, summary)
+
+
+def remove_day(itinerary: Itinerary, revision: RemoveDay, context: RevisionContext) -> Outcome:
+    removed_day = select_day(itinerary, revision.day)
+    if len(itinerary.days) == 1:
+        raise RefusalError("That’s the only day of this trip.", ["Redo day 1"])
+    day_number = itinerary.get_day_number(removed_day)
+    days = [day for day in itinerary.days if day.id != removed_day.id]
+
+    # Notes, rides and the hotel move to the nearest day, in the same city if there is one.
+    target_day = min(
+        days, key=lambda day: (day.city.id != removed_day.city.id, abs(day.date - removed_day.date))
+    )
+    moved_items = (replace(item, busy_span=None) for item in removed_day.fixed_items)
+    days[days.index(target_day)] = replace(
+        target_day, fixed_items=(*target_day.fixed_items, *moved_items)
+    )
+    summary = f"I removed day {day_number}, which leaves {describe_count(len(days), 'day')}."
+    return _reschedule(itinerary, days, days[0].date, context, summary)
+
+
+def move_dates(itinerary: Itinerary, revision: MoveDates, context: RevisionContext) -> Outcome:
+    start_date = revision.start_date
+    if start_date == itinerary.days[0].date:
+        raise RefusalError(f"The trip already starts on {describe_date(start_date)}.")
+    require_start_date(start_date, itinerary.days[0].city, context.now)
+    summary = f"Here’s the trip from {describe_date(start_date)}."
+    return _reschedule(itinerary, list(itinerary.days), start_date, context, summary)
+
+
+def _reschedule(
+    itinerary: Itinerary, days: list[Day], start_date: date, context: RevisionContext, summary: str
+) -> Outcome:
+    """Date `days` from `start_date`, fill the new ones and repair those that no longer work."""
+    old_days_by_id = {day.id: day for day in itinerary.days}
+    revised = apply_day_bounds(replace(itinerary, days=tuple(days)), start_date, context.now)
+    repaired_numbers = []
+    for number, day in enumerate(revised.days, start=1):
+        old_day = old_days_by_id.get(day.id)
+        if old_day is None or _has_more_time(day, old_day):
+            new_day = fill_day(revised, day, context.candidates)
+        elif _has_new_date_or_less_time(day, old_day):
+            new_day = _repair_day(revised, day, context)
+        else:
+            continue
+        revised = revised.replace_day(new_day)
+        if old_day and new_day.stops != day.stops:
+            repaired_numbers.append(number)
+
+    notes = []
+    if repaired_numbers:
+        notes.append(
+            f"I adjusted {describe_day_numbers(repaired_numbers)} to fit the opening hours "
+            "and the time you have."
+        )
+    if _get_ride_dates(revised) != _get_ride_dates(itinerary):
+        notes.append("Your rides keep their pickup times, so check that they still suit you.")
+    return Outcome(revised, summary, notes)
+
+
+def _has_more_time(day: Day, old_day: Day) -> bool:
+    return (
+        day.earliest_minute < old_day.earliest_minute or day.latest_minute > old_day.latest_minute
+    )
+
+
+def _has_new_date_or_less_time(day: Day, old_day: Day) -> bool:
+    return day.date != old_day.date or _has_more_time(old_day, day)
+
+
+def _repair_day(itinerary: Itinerary, day: Day, context: RevisionContext) -> Day:
+    """Move or replace the stops that no longer fit, without making the day fuller."""
+    if all(find_current_window(stop, day) for stop in day.upcoming_stops if stop.span):
+        return day
+    usage = count_usage(day.stops)
+    quota = build_quota(usage[Role.SIGHT], itinerary.preferences)
+    quota.update({role: usage[role] for role in Role})
+    return fill_day(itinerary, day, context.candidates, quota=quota)
+
+
+def _get_ride_dates(itinerary: Itinerary) -> dict[UUID, date]:
+    days = itinerary.days
+    return {item.item_id: day.date for day in days for item in day.fixed_items if item.is_ride}

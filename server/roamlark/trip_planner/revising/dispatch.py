@@ -1,0 +1,70 @@
+"""Applies any revision, then brings the titles and notes up to date."""
+
+from collections.abc import Callable
+from dataclasses import replace
+from typing import Any
+
+from roamlark.trip_planner import revisions
+from roamlark.trip_planner.itinerary import Itinerary
+from roamlark.trip_planner.notes import iterate_day_notes
+from roamlark.trip_planner.outcome import Outcome
+from roamlark.trip_planner.revising import conditions, dates, pace, stops
+from roamlark.trip_planner.revising.context import RevisionContext
+from roamlark.trip_planner.titles import build_trip_title, retitle_day
+from roamlark.trip_planner.wording import join_words
+
+HANDLERS: dict[type, Callable[[Itinerary, Any, RevisionContext], Outcome]] = {
+    revisions.ChangePace: pace.change_pace,
+    revisions.RedoDay: pace.redo_day,
+    revisions.SwapStop: stops.swap_stop,
+    revisions.RemoveStop: stops.remove_stop,
+    revisions.AddPlace: stops.add_place,
+    revisions.AddDays: dates.add_days,
+    revisions.RemoveDay: dates.remove_day,
+    revisions.MoveDates: dates.move_dates,
+    revisions.MakeCheaper: conditions.make_cheaper,
+    revisions.MoveIndoors: conditions.move_indoors,
+    revisions.AddPreferences: conditions.add_preferences,
+}
+
+
+def apply_revision(
+    itinerary: Itinerary, revision: revisions.Revision, context: RevisionContext
+) -> Outcome:
+    outcome = HANDLERS[type(revision)](itinerary, revision, context)
+    revised = _update_titles(itinerary, outcome.itinerary)
+
+    old_keys = {stop.key for stop in itinerary.stops}
+    old_day_ids = {day.id for day in itinerary.days}
+    has_new_diets = revised.preferences.diets != itinerary.preferences.diets
+    affected_days = [
+        day
+        for day in revised.days
+        if has_new_diets
+        or day.id not in old_day_ids
+        or any(stop.key not in old_keys for stop in day.stops)
+    ]
+    notes = [*outcome.notes, *iterate_day_notes(revised, affected_days)]
+    if lost_names := _list_lost_must_sees(itinerary, revised):
+        notes.append(f"That leaves out {join_words(lost_names)}, which you asked for.")
+    return Outcome(revised, outcome.summary, notes)
+
+
+def _update_titles(itinerary: Itinerary, revised: Itinerary) -> Itinerary:
+    """Retitle the days whose sights changed, and the trip unless its owner named it."""
+    old_sights_by_day_id = {day.id: set(day.sights) for day in itinerary.days}
+    for day in revised.days:
+        if set(day.sights) != old_sights_by_day_id.get(day.id):
+            revised = retitle_day(revised, day)
+    if itinerary.title == build_trip_title(itinerary):
+        return replace(revised, title=build_trip_title(revised))
+    return revised
+
+
+def _list_lost_must_sees(itinerary: Itinerary, revised: Itinerary) -> list[str]:
+    name_keys = {*(stop.place.name_key for stop in revised.stops), *revised.rejected_name_keys}
+    return [
+        stop.place.name
+        for stop in itinerary.stops
+        if stop.is_must_see and stop.place.name_key not in name_keys
+    ]

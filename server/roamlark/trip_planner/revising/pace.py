@@ -1,0 +1,101 @@
+"""Revisions that plan whole days again."""
+
+from dataclasses import replace
+
+from roamlark.trip_planner.itinerary import Day, Itinerary, Role
+from roamlark.trip_planner.outcome import Outcome, RefusalError
+from roamlark.trip_planner.requests import Pace
+from roamlark.trip_planner.revising.context import RevisionContext
+from roamlark.trip_planner.revising.selection import select_days, select_one_day
+from roamlark.trip_planner.revisions import ChangePace, RedoDay
+from roamlark.trip_planner.scheduling.days import (
+    LOOSE_TIME_SCORE,
+    fill_day,
+    list_kept_options,
+)
+from roamlark.trip_planner.scheduling.quotas import (
+    MEAL_QUOTA,
+    ORDINARY_SIGHT_EFFORT,
+    SIGHT_EFFORTS_BY_PACE,
+    build_quota,
+    build_sight_quota,
+    count_usage,
+)
+from roamlark.trip_planner.scheduling.routing import route_day
+from roamlark.trip_planner.scheduling.scoring import score_place
+from roamlark.trip_planner.wording import describe_count
+
+SLOWER_PACES = {Pace.PACKED: Pace.BALANCED, Pace.BALANCED: Pace.RELAXED, Pace.RELAXED: Pace.RELAXED}
+FASTER_PACES = {Pace.RELAXED: Pace.BALANCED, Pace.BALANCED: Pace.PACKED, Pace.PACKED: Pace.PACKED}
+
+
+def change_pace(itinerary: Itinerary, revision: ChangePace, context: RevisionContext) -> Outcome:
+    is_slower = revision.direction == "slower"
+    paces = SLOWER_PACES if is_slower else FASTER_PACES
+    revised = itinerary.replace_preferences(pace=paces[itinerary.preferences.pace])
+    for day in select_days(itinerary, revision.day):
+        new_day = _slow_day(revised, day) if is_slower else _quicken_day(revised, day, context)
+        revised = revised.replace_day(new_day)
+    if revision.day is not None:
+        revised = replace(revised, preferences=itinerary.preferences)
+
+    stops = describe_count(abs(len(revised.stops) - len(itinerary.stops)), "stop")
+    if len(revised.stops) < len(itinerary.stops):
+        return Outcome(revised, f"I took out {stops} and gave the rest more time.")
+    if len(revised.stops) > len(itinerary.stops):
+        return Outcome(revised, f"I kept everything and added {stops}.")
+    if is_slower:
+        raise RefusalError("That’s already as slow as I can make it. You can still remove a stop.")
+    raise RefusalError("Nothing more that I know of fits in.", ["Add a day"])
+
+
+def redo_day(itinerary: Itinerary, revision: RedoDay, context: RevisionContext) -> Outcome:
+    day = select_one_day(itinerary, revision.day, "Redo day {}")
+    day_number = itinerary.get_day_number(day)
+    old_stops = [
+        stop
+        for stop in day.upcoming_stops
+        if not stop.is_must_see and stop.place.labels.isdisjoint(revision.interests)
+    ]
+    cleared_day = day.remove_stops(old_stops)
+    old_sights = [stop for stop in old_stops if stop.role == Role.SIGHT]
+    itinerary = itinerary.replace_day(cleared_day).reject_stops(old_sights)
+    interests = revision.interests or itinerary.preferences.interests
+    new_day = fill_day(
+        itinerary.replace_preferences(interests=interests), cleared_day, context.candidates
+    )
+    if len(new_day.sights) <= len(cleared_day.sights):
+        raise RefusalError(
+            f"I know no other sights in {day.city.name} that fit day {day_number}, "
+            "so I’ve left it as it is."
+        )
+    return Outcome(itinerary.replace_day(new_day), f"Here’s a different day {day_number}.")
+
+
+def _slow_day(itinerary: Itinerary, day: Day) -> Day:
+    """Drop the weakest sights down to the pace, and at least one. Then spread out the rest."""
+    preferences = itinerary.preferences
+    weakest_first = sorted(
+        (stop for stop in day.upcoming_stops if stop.role == Role.SIGHT and not stop.is_must_see),
+        key=lambda stop: score_place(stop.place, preferences),
+    )
+    effort = count_usage(day.stops)[Role.SIGHT]
+    max_effort = min(SIGHT_EFFORTS_BY_PACE[preferences.pace], effort - 1)
+    slow_day = day
+    while effort > max_effort and weakest_first and len(slow_day.sights) > 1:
+        slow_day = slow_day.remove_stops([weakest_first.pop(0)])
+        effort = count_usage(slow_day.stops)[Role.SIGHT]
+    if slow_day == day:
+        return day
+    options = list_kept_options(slow_day, preferences, time_score=-LOOSE_TIME_SCORE)
+    spread_day = route_day(slow_day, options, MEAL_QUOTA | build_sight_quota(effort), preferences)
+    return spread_day if len(spread_day.stops) == len(slow_day.stops) else slow_day
+
+
+def _quicken_day(itinerary: Itinerary, day: Day, context: RevisionContext) -> Day:
+    preferences = itinerary.preferences
+    effort = count_usage(day.stops)[Role.SIGHT] + ORDINARY_SIGHT_EFFORT
+    quota = build_quota(max(effort, SIGHT_EFFORTS_BY_PACE[preferences.pace]), preferences)
+    new_day = fill_day(itinerary, day, context.candidates, quota=quota, time_score=LOOSE_TIME_SCORE)
+    has_more = len(new_day.stops) > len(day.stops) and not day.list_stops_absent_from(new_day)
+    return replace(new_day, lacks_sights=False) if has_more else day

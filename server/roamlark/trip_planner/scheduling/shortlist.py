@@ -1,0 +1,136 @@
+"""Chooses a day's neighbourhood, and the few places in it that the solver considers."""
+
+from collections import Counter
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+from roamlark.core.geometry import HasCoordinates, compute_distance_meters
+from roamlark.places.tags import CUISINE_TAGS
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, Stop, TripPlace
+from roamlark.trip_planner.scheduling.quotas import ORDINARY_SIGHT_EFFORT, Quota, get_sight_effort
+from roamlark.trip_planner.scheduling.routing import Option
+from roamlark.trip_planner.scheduling.scoring import DETOUR_COST_PER_METER, score_place
+from roamlark.trip_planner.scheduling.windows import is_visitable, list_windows
+
+PLACE_COUNTS = {Role.SIGHT: 16, Role.LUNCH: 7, Role.DINNER: 7, Role.COFFEE: 4, Role.EVENING: 5}
+SPARE_PLACE_COUNT_PER_CATEGORY = 2
+ROUTE_POINT_COUNT = 4
+NEIGHBOURHOOD_RADIUS_METERS = 1800
+# No later day can pick up a distant sight, so the last day in a city ranges further.
+LAST_DAY_RADIUS_METERS = 3000
+MUST_SEE_SCORE = 5000
+ANCHOR_SCORE = 1000
+NEW_CUISINE_SCORE = 50
+# Added to every option of a role. It exceeds the cost of the travel that the role justifies.
+ROLE_SCORES = {
+    Role.SIGHT: 120,
+    Role.LUNCH: 2500,
+    Role.DINNER: 2500,
+    Role.COFFEE: 0,
+    Role.EVENING: 200,
+}
+# A café only fills spare time, so it must score less than any sight.
+COFFEE_SCORE_FACTOR = 0.4
+
+
+@dataclass(frozen=True)
+class Shortlister:
+    itinerary: Itinerary
+    day: Day
+    quota: Quota
+    must_see_ids: frozenset[str]
+
+    def list_options(self, places: Sequence[TripPlace]) -> list[Option]:
+        options = self._list_sight_options([place for place in places if Role.SIGHT in place.roles])
+        sights = list(dict.fromkeys([*self.day.sights, *(option.stop.place for option in options)]))
+        route_points: Sequence[HasCoordinates] = sights[:ROUTE_POINT_COUNT]
+        route_points = route_points or [self.day.hotel or self.day.city]
+
+        venues = [place for place in places if Role.SIGHT not in place.roles]
+        scores = self._score_venues(venues)
+        venues.sort(key=lambda place: _compute_detour_cost(place, route_points) - scores[place.id])
+        for role in (*MEAL_ROLES, Role.COFFEE, Role.EVENING):
+            role_venues = (place for place in venues if role in place.roles)
+            options += self._take_best(role_venues, role, scores)
+        return options
+
+    def _list_sight_options(self, sights: list[TripPlace]) -> list[Option]:
+        """Centre the day on its sights so far, or else on the best sight that is open."""
+        scores = {place.id: self._score_sight(place) for place in sights}
+        sights.sort(key=lambda place: -scores[place.id])
+        anchors = self.day.sights
+        if not anchors:
+            preferences = self.itinerary.preferences
+            open_sights = (place for place in sights if is_visitable(place, self.day, preferences))
+            anchor = next(open_sights, None)
+            if anchor is None:
+                return []
+            scores[anchor.id] += ANCHOR_SCORE
+            anchors = [anchor]
+
+        radius_meters = self._get_radius_meters()
+        for place in sights:
+            distance_meters = min(compute_distance_meters(place, anchor) for anchor in anchors)
+            scores[place.id] /= 1 + (distance_meters / radius_meters) ** 2
+        sights.sort(key=lambda place: -scores[place.id])
+        return self._take_best(sights, Role.SIGHT, scores)
+
+    def _take_best(
+        self, ranked_places: Iterable[TripPlace], role: Role, scores: dict[str, float]
+    ) -> list[Option]:
+        options: list[Option] = []
+        counts: Counter[str] = Counter()
+        for place in ranked_places:
+            if counts.total() == PLACE_COUNTS[role] or self.quota[role] == 0:
+                break
+            limit = self.quota.get(place.category, PLACE_COUNTS[role])
+            if counts[place.category] >= limit + SPARE_PLACE_COUNT_PER_CATEGORY:
+                continue
+            if windows := list_windows(place, role, self.day, self.itinerary.preferences):
+                stop = Stop(place, role, is_must_see=place.id in self.must_see_ids)
+                effort = get_sight_effort(place) if role == Role.SIGHT else 1
+                factor = COFFEE_SCORE_FACTOR if role == Role.COFFEE else 1
+                score = round(ROLE_SCORES[role] * effort + scores[place.id] * factor)
+                options += [Option(stop, window, score) for window in windows]
+                counts[place.category] += 1
+        return options
+
+    def _score_place(self, place: TripPlace) -> float:
+        bonus = MUST_SEE_SCORE if place.id in self.must_see_ids else 0
+        return score_place(place, self.itinerary.preferences) + bonus
+
+    def _score_sight(self, place: TripPlace) -> float:
+        """Discount a brief sight, so that two statues do not displace a museum."""
+        return self._score_place(place) * min(1, get_sight_effort(place) / ORDINARY_SIGHT_EFFORT)
+
+    def _score_venues(self, venues: Sequence[TripPlace]) -> dict[str, float]:
+        """Favour the cuisines that the adjacent days lack or that the traveller asked for."""
+        recent_cuisines = {
+            tag
+            for day in self.itinerary.days
+            if abs((day.date - self.day.date).days) <= 1
+            for stop in day.stops
+            for tag in stop.place.labels & CUISINE_TAGS
+        }.difference(self.itinerary.preferences.interests)
+        return {
+            place.id: self._score_place(place)
+            + (NEW_CUISINE_SCORE if place.labels.isdisjoint(recent_cuisines) else 0)
+            for place in venues
+        }
+
+    def _get_radius_meters(self) -> int:
+        is_last_day = count_days_to_plan(self.itinerary, self.day) == 1
+        return LAST_DAY_RADIUS_METERS if is_last_day else NEIGHBOURHOOD_RADIUS_METERS
+
+
+def count_days_to_plan(itinerary: Itinerary, day: Day) -> int:
+    """Count `day` and the later empty days in its city, which share the remaining places."""
+    return 1 + sum(
+        other.city.id == day.city.id and other.date > day.date and not other.stops
+        for other in itinerary.days
+    )
+
+
+def _compute_detour_cost(place: TripPlace, route_points: Sequence[HasCoordinates]) -> float:
+    distance_meters = min(compute_distance_meters(place, point) for point in route_points)
+    return DETOUR_COST_PER_METER * distance_meters

@@ -1,0 +1,61 @@
+"""Phrases that the planner's sentences share."""
+
+from collections.abc import Iterable
+from datetime import date
+
+from babel.lists import format_list
+
+from roamlark.places.categories import Category
+from roamlark.trip_planner.itinerary import Transfer
+from roamlark.trip_planner.minutes import format_minute
+
+CATEGORY_PLURALS: dict[str, str] = {
+    Category.RESTAURANT: "restaurants",
+    Category.CAFE: "cafés",
+    Category.BAR: "bars",
+    Category.MUSEUM: "museums",
+    Category.LANDMARK: "landmarks",
+    Category.VIEWPOINT: "views",
+    Category.PARK: "parks",
+    Category.BEACH: "beaches",
+    Category.WORSHIP: "places of worship",
+    Category.MARKET: "markets",
+    Category.THEME_PARK: "theme parks",
+    Category.SPA: "spas",
+    Category.TOUR: "tours",
+}
+
+
+def join_words(words: Iterable[str]) -> str:
+    return format_list(list(words), locale="en_GB")
+
+
+def describe_label(label: str) -> str:
+    return CATEGORY_PLURALS.get(label, label.replace("_", " "))
+
+
+def describe_count(count: int, noun: str) -> str:
+    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
+
+
+def describe_date(value: date) -> str:
+    return f"{value:%A} {value.day} {value:%B}"
+
+
+def describe_day_numbers(numbers: list[int]) -> str:
+    """Return "day 2", "days 2 and 4" or "days 2 to 9"."""
+    if len(numbers) == 1:
+        return f"day {numbers[0]}"
+    if len(numbers) > 2 and numbers[-1] - numbers[0] == len(numbers) - 1:
+        return f"days {numbers[0]} to {numbers[-1]}"
+    return f"days {join_words(map(str, numbers))}"
+
+
+def describe_transfer(transfer: Transfer) -> str:
+    hours, minutes = divmod(transfer.duration_minutes, 60)
+    parts = [f"{count} {unit}" for count, unit in [(hours, "h"), (minutes, "min")] if count]
+    return (
+        f"{'Fly' if transfer.is_flight else 'Travel'} from {transfer.origin_name} to "
+        f"{transfer.destination_name}. Set off at {format_minute(transfer.departure_minute)} "
+        f"and allow {' '.join(parts)} door to door."
+    )
