@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { useOpenUrl } from "./useOpenUrl";
-import { useTravelEstimate } from "./usePlace";
+import { usePlace } from "./usePlace";
 
 const APPLE_MAPS_MODES = { walk: "w", drive: "d" };
 
@@ -14,10 +14,10 @@ const buildMapsAppUrl = ({ name, lat, lng }, mode) => {
   return `geo:0,0?q=${lat},${lng}(${label})`;
 };
 
-/** Returns the travel `estimate` to `place`, and `openDirections`, which opens the maps app. */
+/** Returns the server's travel `estimate` to `place`, and `openDirections` for the maps app. */
 export const useDirections = (place) => {
   const openUrl = useOpenUrl();
-  const estimate = useTravelEstimate(place.id);
+  const estimate = usePlace(place.id).data?.travel;
 
   const openDirections = () =>
     openUrl(

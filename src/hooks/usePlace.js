@@ -5,26 +5,26 @@ import { getPlace } from "@api/services/placeService";
 import { roundCoordinates } from "@utils/coordinates";
 import { usePosition } from "./useLocation";
 
-/** Queries a place. One that is in a stored Plan starts from that copy, so it opens offline. */
+/** Returns the place as loaded from another position or stored with a Plan, without a distance. */
+const findCachedPlace = (queryClient, placeId) => {
+  const place =
+    queryClient
+      .getQueriesData({ queryKey: QUERY_KEYS.place(placeId) })
+      .map(([, data]) => data)
+      .findLast(Boolean) ?? findStoredPlace(queryClient, placeId);
+  return place && { ...place, distanceMeters: null, travel: null };
+};
+
+/** Queries a place and the travel to it from the user. A Plan's places are available offline. */
 export const usePlace = (placeId) => {
   const queryClient = useQueryClient();
+  const origin = roundCoordinates(usePosition().data);
+
   return useQuery({
-    queryKey: QUERY_KEYS.place(placeId),
-    queryFn: () => getPlace(placeId),
-    initialData: () => findStoredPlace(queryClient, placeId),
+    queryKey: [...QUERY_KEYS.place(placeId), origin],
+    queryFn: () => getPlace(placeId, origin),
+    initialData: () => findCachedPlace(queryClient, placeId),
     initialDataUpdatedAt: 0,
     enabled: Boolean(placeId),
   });
-};
-
-/** Returns the server's estimate from the user's position, or undefined without a position. */
-export const useTravelEstimate = (placeId) => {
-  const origin = roundCoordinates(usePosition().data);
-  const { data: estimate } = useQuery({
-    queryKey: QUERY_KEYS.placeTravel(placeId, origin),
-    queryFn: () => getPlace(placeId, origin),
-    select: (place) => place.travel,
-    enabled: Boolean(placeId && origin),
-  });
-  return estimate;
 };

@@ -10,7 +10,6 @@ export const apiPaths = {
 
 export const queryKeys = {
   place: (placeId) => ["places", "detail", placeId],
-  placeTravel: (placeId, origin) => ["places", "travel", placeId, origin],
   placeSearch: (params) => ["places", "search", params],
   placePins: (params) => ["places", "pins", params],
   placeSources: ["places", "sources"],

@@ -6,3 +6,6 @@ export const roundCoordinates = (point, fractionDigits = 4) =>
         lng: Number(point.lng.toFixed(fractionDigits)),
       }
     : undefined;
+
+export const isInBounds = ({ lat, lng }, { south, west, north, east }) =>
+  lat >= south && lat <= north && lng >= west && lng <= east;

@@ -10,6 +10,25 @@ export const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
 export const formatPrice = (place) =>
   place.price?.text ?? i18n.t("places.price.unknown");
 
+const getPriceDetailKey = ({ isReported, isFree, admission, level }) => {
+  if (isReported) {
+    return "places.price.reported";
+  }
+  return isFree || admission || !level
+    ? "places.price.admission"
+    : `places.price.levels.${level}`;
+};
+
+/** Returns a place's price as a `headline` and a `detail`: "€€", "Moderate". */
+export const describePrice = ({ price }) =>
+  price
+    ? { headline: price.text, detail: i18n.t(getPriceDetailKey(price)) }
+    : {
+        headline: i18n.t("places.price.unknownHeadline"),
+        detail: i18n.t("places.price.unknownDetail"),
+        tone: "muted",
+      };
+
 /** Formats a place's kind and area as "Portuguese · Alfama". */
 export const formatPlaceSubtitle = (place) =>
   joinFacts([place.kind, place.district ?? place.cityName]);
@@ -29,6 +48,24 @@ export const formatIntervals = (intervals) => {
         : `${start}–${end}`,
     )
     .join(", ");
+};
+
+/** Summarises seven days of hours as "Closed on Monday" or "Open every day". */
+export const summarizeWeek = (week) => {
+  const closedDays = week.filter(({ intervals }) => intervals?.length === 0);
+  if (closedDays.length === week.length) {
+    return i18n.t("places.week.closedAllWeek");
+  }
+  if (closedDays.length > 0) {
+    const pattern = closedDays.length > 2 ? "EEE" : "EEEE";
+    const days = closedDays.map(({ date }) =>
+      formatCalendarDate(date, pattern),
+    );
+    return i18n.t("places.week.closedOn", { days: days.join(", ") });
+  }
+  return week.every(({ intervals }) => intervals)
+    ? i18n.t("places.week.everyDay")
+    : i18n.t("places.week.partlyListed");
 };
 
 // After midnight, a place can be open on an interval that started the day before.

@@ -23,6 +23,7 @@ const MapCanvas = ({
   camera,
   fitPoints,
   padding,
+  tileRetryCount,
   onSelectPlace,
   onPressMap,
   onViewportChange,
@@ -71,7 +72,7 @@ const MapCanvas = ({
           setTheme: { isDark, colors },
           setOptions: { ...ZOOM_RANGE, padding, isAnimated: !hasReducedMotion },
           setCamera: camera,
-          setTiles: { url: config?.mapTileUrl },
+          setTiles: { url: config?.mapTileUrl, tileRetryCount },
           setRoute: isRoute ? places.map(getCoordinates) : [],
           setMarkers: pageMarkers,
         }}

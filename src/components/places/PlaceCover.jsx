@@ -5,12 +5,14 @@ import PlacePhoto from "./PlacePhoto";
 
 const PlaceCover = ({
   place,
+  photo = place.photo,
   palette = selectPalette(place.id),
+  onPhotoError,
   style,
   children,
 }) => (
   <Cover scene={getPlaceScene(place)} palette={palette} style={style}>
-    {place.photo && <PlacePhoto photo={place.photo} />}
+    {photo && <PlacePhoto photo={photo} onError={onPhotoError} />}
     {children}
   </Cover>
 );

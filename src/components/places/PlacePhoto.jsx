@@ -3,9 +3,14 @@ import { Image, StyleSheet } from "react-native";
 import { useServices } from "@hooks/useServices";
 
 /** Fills its parent. If the download fails it renders nothing, so the cover below shows. */
-const PlacePhoto = ({ photo }) => {
+const PlacePhoto = ({ photo, onError }) => {
   const { Blurhash } = useServices();
   const [failedUrl, setFailedUrl] = useState(null);
+
+  const handleError = () => {
+    setFailedUrl(photo.url);
+    onError?.();
+  };
 
   if (failedUrl === photo.url) {
     return null;
@@ -19,7 +24,7 @@ const PlacePhoto = ({ photo }) => {
         aria-hidden
         source={{ uri: photo.url }}
         resizeMethod="resize"
-        onError={() => setFailedUrl(photo.url)}
+        onError={handleError}
         style={StyleSheet.absoluteFill}
       />
     </>

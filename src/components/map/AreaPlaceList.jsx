@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { spacing } from "@assets/tokens";
+import PlaceList from "@components/places/PlaceList";
+import SegmentedControl from "@components/SegmentedControl";
+import { usePosition } from "@hooks/useLocation";
+import { usePlaceSearch } from "@hooks/usePlaceSearch";
+import { isInBounds } from "@utils/coordinates";
+import EmptyAreaCard from "./EmptyAreaCard";
+
+const METERS_PER_DEGREE = 111_200;
+const MAX_RADIUS_METERS = 100_000;
+const SORT_ORDERS = ["best", "distance"];
+
+const computeRadiusMeters = ({ south, north }) =>
+  Math.min(
+    Math.round(((north - south) / 2) * METERS_PER_DEGREE),
+    MAX_RADIUS_METERS,
+  );
+
+/** The places of the map's `viewport` as rows, which a screen reader can use. */
+const AreaPlaceList = ({ viewport, filters, onSelectPlace, ...emptyProps }) => {
+  const { t } = useTranslation();
+  const { data: position } = usePosition();
+  const [sort, setSort] = useState("best");
+  // Rows show the distance from the user, so that order makes sense only where the user is.
+  const canSortByDistance = Boolean(
+    position && isInBounds(position, viewport.bounds),
+  );
+  const isSortedByDistance = canSortByDistance && sort === "distance";
+  const placesQuery = usePlaceSearch({
+    ...filters,
+    center: isSortedByDistance ? position : viewport.center,
+    radiusMeters: computeRadiusMeters(viewport.bounds),
+    sort: isSortedByDistance ? "distance" : "best",
+  });
+
+  const sortControl = (
+    <SegmentedControl
+      options={SORT_ORDERS.map((value) => ({
+        value,
+        label: t(`map.sort.${value}`),
+      }))}
+      value={sort}
+      onChange={setSort}
+      style={styles.sortControl}
+    />
+  );
+
+  return (
+    <PlaceList
+      query={placesQuery}
+      onSelect={onSelectPlace}
+      ListHeaderComponent={canSortByDistance ? sortControl : null}
+      ListEmptyComponent={
+        <EmptyAreaCard
+          center={viewport.center}
+          filters={filters}
+          {...emptyProps}
+        />
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+export default AreaPlaceList;
+
+const styles = StyleSheet.create({
+  // The bottom padding keeps the last row clear of the floating button.
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: 88 },
+  sortControl: { marginBottom: spacing.sm },
+});

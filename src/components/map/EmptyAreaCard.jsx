@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import Card from "@components/Card";
+import Chip from "@components/Chip";
+import Heading from "@components/Heading";
+import ThemedText from "@components/ThemedText";
+import { useCoveredCities } from "@hooks/useCities";
+
+/** Says that the area around `center` has no places, and offers cities that do. */
+const EmptyAreaCard = ({ center, filters, onChangeFilters, onSelectCity }) => {
+  const { t } = useTranslation();
+  const { data: cities = [] } = useCoveredCities(center);
+  const isFiltered = Boolean(filters.group || filters.openNow);
+  const reason = isFiltered ? "filtered" : "uncovered";
+
+  return (
+    <Card elevation="raised" style={styles.card}>
+      <View aria-live="polite" style={styles.text}>
+        <Heading variant="title3">{t(`map.empty.${reason}.title`)}</Heading>
+        <ThemedText variant="bodySmall" color="textSecondary">
+          {t(`map.empty.${reason}.message`)}
+        </ThemedText>
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {isFiltered && (
+          <Chip
+            label={t("map.filters.clear")}
+            variant="primary"
+            onPress={() => onChangeFilters({})}
+          />
+        )}
+        {cities.map((city) => (
+          <Chip
+            key={city.id}
+            label={city.name}
+            variant={isFiltered ? "muted" : "secondary"}
+            onPress={() => onSelectCity(city)}
+          />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+};
+
+export default EmptyAreaCard;
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingVertical: spacing.lg },
+  text: { gap: spacing.xxs, paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

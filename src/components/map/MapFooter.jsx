@@ -1,0 +1,55 @@
+import List from "lucide-react-native/icons/list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "@assets/tokens";
+import Button from "@components/Button";
+import { useFooterInset } from "@hooks/useFooterInset";
+import { useTheme } from "@hooks/useTheme";
+import MapAttribution from "./MapAttribution";
+import RecenterButton from "./RecenterButton";
+
+/** The controls along the bottom of the map, above an optional card (`children`). */
+const MapFooter = ({ onShowList, onLocate, children }) => {
+  const { t } = useTranslation();
+  const { elevation } = useTheme();
+  const paddingBottom = Math.max(useFooterInset(), spacing.md);
+
+  return (
+    <View style={[styles.footer, { paddingBottom }]}>
+      <View style={styles.controls}>
+        <MapAttribution style={styles.attribution} />
+        {onShowList && (
+          <Button
+            isCompact
+            label={t("map.showList")}
+            icon={List}
+            variant="surface"
+            onPress={onShowList}
+            style={elevation.floating}
+          />
+        )}
+        <RecenterButton onLocate={onLocate} />
+      </View>
+      {children && <View style={styles.card}>{children}</View>}
+    </View>
+  );
+};
+
+export default MapFooter;
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: spacing.md,
+    marginTop: "auto",
+    paddingHorizontal: spacing.md,
+    pointerEvents: "box-none",
+  },
+  controls: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  attribution: { marginRight: "auto" },
+  card: { alignSelf: "center", width: "100%", maxWidth: sizes.dialogWidth },
+});

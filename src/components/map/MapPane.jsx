@@ -1,0 +1,97 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import PlaceCard from "@components/places/PlaceCard";
+import { usePosition } from "@hooks/useLocation";
+import { useOpenPlace } from "@hooks/useOpenPlace";
+import { usePlacePins } from "@hooks/usePlacePins";
+import { isInBounds } from "@utils/coordinates";
+import EmptyAreaCard from "./EmptyAreaCard";
+import MapCanvas from "./MapCanvas";
+import MapFooter from "./MapFooter";
+import MapNotice from "./MapNotice";
+
+const FOOTER_HEIGHT = 70;
+const FOOTER_HEIGHT_WITH_CARD = 270;
+
+/** The Map tab's map, with its notices and bottom controls. Other controls cover `topInset`. */
+const MapPane = ({
+  viewport,
+  filters,
+  selectionQuery,
+  topInset,
+  isCovered,
+  onChangeFilters,
+  onClearSelection,
+  onSelectCity,
+  onShowList,
+  onLocate,
+  ...canvasProps
+}) => {
+  const openPlace = useOpenPlace();
+  const { data: position } = usePosition();
+  const pinsQuery = usePlacePins(viewport, filters);
+  const [hasTileFailure, setHasTileFailure] = useState(false);
+  const [tileRetryCount, setTileRetryCount] = useState(0);
+
+  const selectedPlace = selectionQuery.data;
+  const pins =
+    pinsQuery.data?.filter(({ id }) => id !== selectedPlace?.id) ?? [];
+  const isAreaEmpty =
+    pinsQuery.isSuccess &&
+    (pinsQuery.isPlaceholderData
+      ? pins.length === 0
+      : !pins.some((pin) => isInBounds(pin, viewport.bounds)));
+
+  const card = selectedPlace ? (
+    <PlaceCard
+      variant="compact"
+      place={selectedPlace}
+      onClose={onClearSelection}
+    />
+  ) : (
+    isAreaEmpty && (
+      <EmptyAreaCard
+        center={viewport.center}
+        filters={filters}
+        onChangeFilters={onChangeFilters}
+        onSelectCity={onSelectCity}
+      />
+    )
+  );
+
+  return (
+    <View
+      aria-hidden={isCovered}
+      style={[styles.pane, { paddingTop: topInset }]}
+    >
+      <MapCanvas
+        places={selectedPlace ? [selectedPlace, ...pins] : pins}
+        selectedPlaceId={selectedPlace?.id}
+        position={position}
+        padding={{
+          horizontal: spacing.xl,
+          top: topInset,
+          bottom: selectedPlace ? FOOTER_HEIGHT_WITH_CARD : FOOTER_HEIGHT,
+        }}
+        tileRetryCount={tileRetryCount}
+        onSelectPlace={openPlace}
+        onPressMap={onClearSelection}
+        onTilesLoad={({ failureCount }) => setHasTileFailure(failureCount > 0)}
+        {...canvasProps}
+      />
+      <MapNotice
+        queries={[selectionQuery, pinsQuery]}
+        hasTileFailure={hasTileFailure}
+        onRetryTiles={() => setTileRetryCount(tileRetryCount + 1)}
+      />
+      <MapFooter onShowList={onShowList} onLocate={onLocate}>
+        {card}
+      </MapFooter>
+    </View>
+  );
+};
+
+export default MapPane;
+
+const styles = StyleSheet.create({ pane: { flex: 1 } });

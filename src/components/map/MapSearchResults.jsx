@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import CityResults from "@components/places/CityResults";
+import CityRow from "@components/places/CityRow";
+import PlaceList from "@components/places/PlaceList";
+import SectionHeader from "@components/SectionHeader";
+import ThemedText from "@components/ThemedText";
+import { useCitySearch } from "@hooks/useCities";
+import { useDebouncedValue } from "@hooks/useDebouncedValue";
+import { usePlaceSearch } from "@hooks/usePlaceSearch";
+
+const MAX_CITY_COUNT_ABOVE_PLACES = 1;
+
+/** The cities and places that match `text`, or the covered cities while it is empty. */
+const MapSearchResults = ({ text, center, onSelectCity, onSelectPlace }) => {
+  const { t } = useTranslation();
+  const query = useDebouncedValue(text.trim());
+  const placesQuery = usePlaceSearch(
+    { query, center },
+    { enabled: query !== "" },
+  );
+  const { data: matchingCities = [] } = useCitySearch(query);
+
+  if (query === "") {
+    return (
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <SectionHeader title={t("map.search.coveredCities")} />
+        <CityResults text="" onSelect={onSelectCity} />
+      </ScrollView>
+    );
+  }
+
+  const cities = placesQuery.data?.length
+    ? matchingCities.slice(0, MAX_CITY_COUNT_ABOVE_PLACES)
+    : matchingCities;
+  const cityRows = cities.map((city) => (
+    <CityRow key={city.id} city={city} onPress={() => onSelectCity(city)} />
+  ));
+  const emptyMessage = (
+    <ThemedText color="textSecondary">
+      {t("common.noMatches", { query })}
+    </ThemedText>
+  );
+
+  return (
+    <PlaceList
+      query={placesQuery}
+      onSelect={onSelectPlace}
+      ListHeaderComponent={<View>{cityRows}</View>}
+      ListEmptyComponent={cities.length === 0 ? emptyMessage : null}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+export default MapSearchResults;
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,23 @@
+import BackButton from "@components/BackButton";
+import FullBleedScreen from "@components/FullBleedScreen";
+import LoadingIndicator from "@components/LoadingIndicator";
+import Skeleton from "@components/Skeleton";
+import SkeletonRows from "@components/SkeletonRows";
+import { COVER_FRACTION } from "./PlaceDetails";
+
+const PlaceDetailsSkeleton = () => (
+  <FullBleedScreen
+    cover={<Skeleton height="100%" />}
+    coverFraction={COVER_FRACTION}
+    leading={<BackButton variant="onCover" />}
+  >
+    <LoadingIndicator>
+      <Skeleton width="65%" height={28} />
+      <Skeleton width="40%" height={16} />
+      <Skeleton height={66} radius="lg" />
+      <SkeletonRows rowCount={3} />
+    </LoadingIndicator>
+  </FullBleedScreen>
+);
+
+export default PlaceDetailsSkeleton;
