@@ -10,18 +10,20 @@ import { completeOnboarding } from "@api/services/profileService";
 import { spacing } from "@assets/tokens";
 import Banner from "@components/Banner";
 import Button from "@components/Button";
-import Cover from "@components/Cover";
 import ErrorBanner from "@components/ErrorBanner";
 import FullBleedScreen from "@components/FullBleedScreen";
 import Heading from "@components/Heading";
 import IconButton from "@components/IconButton";
-import Illustration from "@components/Illustration";
 import PickerField from "@components/PickerField";
 import CurrencySheet from "@components/profile/CurrencySheet";
+import Companion from "@components/stars/Companion";
+import CompanionScene from "@components/stars/CompanionScene";
+import ReferralCodeField from "@components/stars/ReferralCodeField";
 import TextField from "@components/TextField";
 import ThemedText from "@components/ThemedText";
 import { useCurrencies } from "@hooks/useCurrencies";
 import { useProfile } from "@hooks/useProfile";
+import { useReferralCode } from "@hooks/useReferralCode";
 import { getDeviceCountryCode, getDeviceTimeZone } from "@utils/deviceLocale";
 
 const findDeviceCurrency = (currencies = []) => {
@@ -36,6 +38,7 @@ const OnboardingScreen = () => {
   const queryClient = useQueryClient();
   const profile = useProfile();
   const { data: currencies } = useCurrencies();
+  const referral = useReferralCode();
   const nameSuggestions = t("onboarding.nameSuggestions", {
     returnObjects: true,
   });
@@ -68,19 +71,18 @@ const OnboardingScreen = () => {
         companionName,
         currency,
         timeZone: getDeviceTimeZone(),
+        referralCode: referral.code,
       });
     }
   };
 
   return (
     <FullBleedScreen
-      coverFraction={0.32}
+      coverFraction={0.24}
       cover={
-        <Cover scene="backdrop" style={styles.cover}>
-          <View style={styles.egg}>
-            <Illustration name="stage-1-egg" width="100%" />
-          </View>
-        </Cover>
+        <CompanionScene>
+          <Companion stage={1} />
+        </CompanionScene>
       }
       footer={
         <>
@@ -137,6 +139,7 @@ const OnboardingScreen = () => {
           />
         }
       />
+      <ReferralCodeField {...referral} />
       <Banner
         icon={ShieldCheck}
         title={t("onboarding.consentTitle")}
@@ -156,8 +159,6 @@ const OnboardingScreen = () => {
 export default OnboardingScreen;
 
 const styles = StyleSheet.create({
-  cover: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  egg: { width: "70%", height: "76%", marginBottom: spacing.xl },
   introduction: { gap: spacing.tight },
   fieldRow: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
   nameField: { flexGrow: 3, flexBasis: 160 },

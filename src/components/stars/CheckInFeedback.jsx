@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import Banner from "@components/Banner";
+import ErrorBanner from "@components/ErrorBanner";
+import { openTab } from "@navigation/openTab";
+import { ROUTE_NAMES } from "@navigation/routeNames";
+
+const EXPLAINED_STATUSES = [
+  "noPermission",
+  "noPosition",
+  "imprecise",
+  "mocked",
+  "tooFar",
+];
+
+/** Explains why the latest tap on Check in earned nothing. */
+const CheckInFeedback = ({ checkIn }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, distanceText, radiusText } = checkIn;
+
+  if (!checkIn.hasAttempted || !EXPLAINED_STATUSES.includes(status)) {
+    return <ErrorBanner error={checkIn.error} />;
+  }
+  const action =
+    status === "noPermission"
+      ? {
+          label: t("stars.openMap"),
+          onPress: () => openTab(navigation, ROUTE_NAMES.MAP),
+        }
+      : { label: t("common.retry"), onPress: checkIn.submit };
+  return (
+    <Banner
+      message={t(`stars.checkIn.explanations.${status}`, {
+        distance: distanceText,
+        radius: radiusText,
+      })}
+      action={action}
+    />
+  );
+};
+
+export default CheckInFeedback;

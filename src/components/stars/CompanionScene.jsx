@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Cover from "@components/Cover";
+
+const BACKDROP_HEIGHT = 280;
+const GROUND_HEIGHT = 24;
+const MAX_HEIGHT_FRACTION = 0.78;
+const MAX_WIDTH_FRACTION = 0.8;
+
+/** The meadow cover. `children` fill the largest square that fits on its hill. */
+const CompanionScene = ({ palette, children }) => {
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const size = Math.min(
+    height * MAX_HEIGHT_FRACTION,
+    width * MAX_WIDTH_FRACTION,
+  );
+  const marginBottom = (height * GROUND_HEIGHT) / BACKDROP_HEIGHT;
+
+  return (
+    <View
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      style={styles.fill}
+    >
+      <Cover scene="backdrop" palette={palette} style={styles.cover}>
+        <View style={{ width: size, height: size, marginBottom }}>
+          {children}
+        </View>
+      </Cover>
+    </View>
+  );
+};
+
+export default CompanionScene;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  cover: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+});

@@ -1,0 +1,101 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { radii, sizes, spacing } from "@assets/tokens";
+import Card from "@components/Card";
+import ErrorBanner from "@components/ErrorBanner";
+import ThemedText from "@components/ThemedText";
+import { usePlaceRewards } from "@hooks/usePlaceRewards";
+import { useQueuedWrite } from "@hooks/useWriteQueue";
+
+const PRICE_LEVELS = [1, 2, 3, 4];
+
+/** Asks a visitor for the price level. It stays after the answer, so that a slip can be corrected. */
+const PricePrompt = ({ place }) => {
+  const { t } = useTranslation();
+  const { canReportPrice, ownPriceLevel, priceSymbol } = usePlaceRewards(
+    place.id,
+  );
+  const report = useQueuedWrite("savePriceReport");
+
+  if (!canReportPrice || (ownPriceLevel && report.isIdle)) {
+    return null;
+  }
+
+  const renderLevel = (priceLevel) => {
+    const isSelected = priceLevel === ownPriceLevel;
+    const label = t(`stars.price.levels.${priceLevel}`);
+    return (
+      <Card
+        key={priceLevel}
+        role="radio"
+        aria-label={label}
+        aria-checked={isSelected}
+        fill={isSelected ? "primary" : "surfaceMuted"}
+        onPress={() =>
+          report.mutate({
+            placeId: place.id,
+            placeName: place.name,
+            priceLevel,
+          })
+        }
+        style={styles.level}
+      >
+        <ThemedText
+          variant="bodyStrong"
+          color={isSelected ? "onPrimary" : "text"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {priceSymbol.repeat(priceLevel)}
+        </ThemedText>
+        <ThemedText
+          variant="caption"
+          color={isSelected ? "onPrimary" : "textSecondary"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {label}
+        </ThemedText>
+      </Card>
+    );
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <ThemedText variant="bodyStrong">
+          {t("stars.price.question")}
+        </ThemedText>
+        <ThemedText
+          aria-live="polite"
+          variant="bodySmall"
+          color={ownPriceLevel ? "success" : "textSecondary"}
+        >
+          {t(ownPriceLevel ? "stars.price.thanks" : "stars.price.hint")}
+        </ThemedText>
+      </View>
+      <View
+        role="radiogroup"
+        aria-label={t("stars.price.question")}
+        style={styles.levels}
+      >
+        {PRICE_LEVELS.map(renderLevel)}
+      </View>
+      <ErrorBanner error={report.error} />
+    </Card>
+  );
+};
+
+export default PricePrompt;
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.md },
+  levels: { flexDirection: "row", gap: spacing.tight },
+  level: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: sizes.control,
+    borderRadius: radii.sm,
+  },
+});

@@ -1,0 +1,47 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { QUERY_KEYS } from "@api/queryKeys";
+import { checkReferralCode } from "@api/services/starService";
+import { setPendingLinkPath } from "@redux/slices/sessionSlice";
+import { useDebouncedValue } from "./useDebouncedValue";
+
+const LOOKUP_DELAY_MS = 700;
+const REFERRAL_LINK_PATTERN = /(?:^|\/)referrals\/([^/?#\s]*)/i;
+const MAX_CODE_LENGTH = 8;
+
+/** Returns the code in typed text or in a pasted link. */
+const extractCode = (text) =>
+  (text.match(REFERRAL_LINK_PATTERN)?.[1] ?? text)
+    .replace(/[^a-z\d]/gi, "")
+    .slice(0, MAX_CODE_LENGTH);
+
+/**
+ * Holds the referral code of Onboarding, prefilled from the link that opened the app.
+ * `isValid` is undefined until the server has checked the current code.
+ */
+export const useReferralCode = () => {
+  const dispatch = useDispatch();
+  const pendingLinkPath = useSelector((state) => state.session.pendingLinkPath);
+  const [code, setCode] = useState("");
+  const debouncedCode = useDebouncedValue(code, LOOKUP_DELAY_MS);
+
+  useEffect(() => {
+    if (pendingLinkPath && REFERRAL_LINK_PATTERN.test(pendingLinkPath)) {
+      setCode(extractCode(pendingLinkPath));
+      dispatch(setPendingLinkPath(null));
+    }
+  }, [dispatch, pendingLinkPath]);
+
+  const { data } = useQuery({
+    queryKey: QUERY_KEYS.referralCode(code),
+    queryFn: () => checkReferralCode(code),
+    enabled: code !== "" && code === debouncedCode,
+  });
+
+  return {
+    code,
+    isValid: data?.isValid,
+    onChangeText: (text) => setCode(extractCode(text)),
+  };
+};

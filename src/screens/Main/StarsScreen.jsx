@@ -1,0 +1,96 @@
+import Pencil from "lucide-react-native/icons/pencil";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import BackButton from "@components/BackButton";
+import Banner from "@components/Banner";
+import FullBleedScreen from "@components/FullBleedScreen";
+import IconButton from "@components/IconButton";
+import OfflineBanner from "@components/OfflineBanner";
+import QueryBoundary from "@components/QueryBoundary";
+import BalanceHeader from "@components/stars/BalanceHeader";
+import CompanionScene from "@components/stars/CompanionScene";
+import InteractiveCompanion from "@components/stars/InteractiveCompanion";
+import Passport from "@components/stars/Passport";
+import RecentActivity from "@components/stars/RecentActivity";
+import ReferralCard from "@components/stars/ReferralCard";
+import RenameCompanionSheet from "@components/stars/RenameCompanionSheet";
+import StageProgress from "@components/stars/StageProgress";
+import WaysToEarn from "@components/stars/WaysToEarn";
+import { useNow } from "@hooks/useNow";
+import { useStars } from "@hooks/useStars";
+import { useTheme } from "@hooks/useTheme";
+import { isSleepTime } from "@utils/companion";
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+const StarsScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const starsQuery = useStars();
+  const isNight = isSleepTime(useNow(CLOCK_INTERVAL_MS));
+  const [isRenaming, setIsRenaming] = useState(false);
+  const companion = starsQuery.data?.companion;
+  const hasDarkCover = isNight || isDark;
+
+  const renderStars = (stars) => (
+    <>
+      <OfflineBanner message={t("stars.offline")} />
+      {route.params?.referralCode && (
+        <Banner message={t("stars.referral.existingAccount")} />
+      )}
+      <BalanceHeader stars={stars} />
+      <StageProgress
+        balance={stars.balance}
+        currentStage={companion.stage}
+        thresholds={stars.rules.stageThresholds}
+      />
+      <ReferralCard
+        code={stars.referralCode}
+        url={stars.referralUrl}
+        points={stars.rules.points.referral}
+      />
+      <RecentActivity
+        events={stars.recentEvents}
+        receipts={stars.recentReceipts}
+      />
+      <Passport stamps={stars.stamps} />
+      <WaysToEarn rules={stars.rules} referralUrl={stars.referralUrl} />
+      {isRenaming && (
+        <RenameCompanionSheet
+          currentName={companion.name}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <FullBleedScreen
+      coverFraction={0.34}
+      hasDarkCover={hasDarkCover}
+      cover={
+        <CompanionScene palette={hasDarkCover ? "night" : "day"}>
+          {companion && (
+            <InteractiveCompanion companion={companion} isSleepTime={isNight} />
+          )}
+        </CompanionScene>
+      }
+      leading={<BackButton variant="onCover" />}
+      trailing={
+        companion && (
+          <IconButton
+            label={t("stars.companion.rename")}
+            icon={Pencil}
+            variant="onCover"
+            onPress={() => setIsRenaming(true)}
+          />
+        )
+      }
+      onRefresh={starsQuery.refetch}
+    >
+      <QueryBoundary query={starsQuery}>{renderStars}</QueryBoundary>
+    </FullBleedScreen>
+  );
+};
+
+export default StarsScreen;
