@@ -1,9 +1,21 @@
 """SQL expressions that the place queries share."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Double, Integer, cast, func
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Double,
+    Integer,
+    SQLColumnExpression,
+    Text,
+    any_,
+    cast,
+    func,
+    literal,
+)
 
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places.grid import BoundingBox, list_covering_cell_ids
@@ -34,3 +46,8 @@ def build_possibly_open_filter(moment: datetime, time_zone: str) -> ColumnElemen
     local_time = moment.astimezone(ZoneInfo(time_zone))
     minute = local_time.weekday() * MINUTES_PER_DAY + local_time.hour * 60 + local_time.minute
     return Place.open_minutes.bool_op("@>")(cast(minute, Integer))
+
+
+def is_any_of(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, with one array parameter instead of one parameter per value."""
+    return column == any_(literal(list(values), ARRAY(Text)))

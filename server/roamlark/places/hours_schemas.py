@@ -35,6 +35,7 @@ class DayHoursRead(ResponseModel):
 
 
 class HoursStatusRead(DayHoursRead):
+    evaluated_at: dt.datetime
     state: OpenState
     upcoming: list[OpenPeriodRead]
     """The current and next periods with UTC offsets, from which the app updates the status."""
@@ -65,9 +66,11 @@ def build_week_hours(place: HasHours, first_day: dt.date) -> list[DayHoursRead] 
 
 
 def build_hours_status(place: HasHours, at: dt.datetime) -> HoursStatusRead:
-    today = at.astimezone(ZoneInfo(place.time_zone)).date()
+    local_time = at.astimezone(ZoneInfo(place.time_zone))
+    today = local_time.date()
     periods = iterate_open_periods(place, at, day_count=LOOKAHEAD_DAY_COUNT)
     status = HoursStatusRead(
+        evaluated_at=local_time,
         date=today,
         intervals=build_day_hours(place, today).intervals,
         state=get_open_state(place, at),

@@ -1,10 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, TypedDict
+from typing import Any
 
 from sqlalchemy import BigInteger, ForeignKey, Index, Integer, SmallInteger, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, Range
 from sqlalchemy.orm import Mapped, mapped_column
+from typing_extensions import TypedDict
 
 from roamlark.core.database import Base
 from roamlark.places.categories import Category
@@ -118,6 +119,7 @@ class MergedRecord(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     place_id: Mapped[str] = mapped_column(ForeignKey("places.id"), index=True)
     content: Mapped[dict[str, Any]]
+    content_hash: Mapped[int] = mapped_column(BigInteger)
 
 
 class CityCoverage(Base):

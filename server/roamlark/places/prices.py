@@ -34,8 +34,8 @@ def format_price(place: HasPrice) -> str | None:
     if place.is_free:
         return FREE_ENTRY_TEXT
     if place.admission:
-        is_short = len(place.admission) <= MAX_PRICE_TEXT_LENGTH
-        return place.admission if is_short else PAID_ENTRY_TEXT
+        first_tariff = place.admission.partition(";")[0]
+        return first_tariff if 0 < len(first_tariff) <= MAX_PRICE_TEXT_LENGTH else PAID_ENTRY_TEXT
     level = place.price_level or place.reported_price_level
     return get_price_symbol(place.country_code) * level if level else None
 

@@ -1,5 +1,6 @@
 """The format-independent values that file readers produce."""
 
+import re
 from collections.abc import Iterator
 from enum import StrEnum
 from hashlib import blake2b
@@ -51,11 +52,13 @@ class PlaceRecord(NamedTuple):
 class SkipReason(StrEnum):
     MALFORMED = "malformed"
     UNNAMED = "no name"
+    INCOMPLETE_GEOMETRY = "outline cut by the extract"
     UNSUPPORTED_CATEGORY = "not a travel category"
     PRIVATE = "not open to the public"
     LOW_CONFIDENCE = "low confidence"
     CLOSED = "permanently closed"
     DUPLICATE = "duplicate"
+    REPEATED_ID = "id of an earlier row"
 
 
 class SkippedRow(NamedTuple):
@@ -75,3 +78,10 @@ def derive_record_id(source: PlaceSource, name: str, lat: float, lng: float) -> 
     """Return a repeatable id for a row that has none of its own."""
     digest = blake2b(f"{name.casefold()}|{lat:.4f}|{lng:.4f}".encode(), digest_size=8)
     return f"{source}-{digest.hexdigest()}"
+
+
+def build_record_id(source: PlaceSource, source_id: str) -> str:
+    """Raise ValueError unless `source_id` is safe as a segment of a URL path."""
+    if not re.fullmatch(r"[A-Za-z0-9_-]{1,80}", source_id):
+        raise ValueError("an id has 1 to 80 ASCII letters, digits, hyphens and underscores")
+    return f"{source}-{source_id}"

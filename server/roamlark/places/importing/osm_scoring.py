@@ -1,0 +1,98 @@
+"""Estimates from OpenStreetMap tags how likely a visitor is to choose a place.
+
+The data has no ratings. Fame shows in encyclopedia links, translated names and heritage listings,
+and a well-run business shows in a complete listing.
+"""
+
+import math
+from collections.abc import Mapping
+
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
+from roamlark.places.importing.classification import PlaceType
+
+# Each weight is the share of the remaining distance to a score of 1 that its signal adds.
+LISTING_WEIGHTS = {
+    "opening_hours": 0.10,
+    "website": 0.08,
+    "contact:website": 0.08,
+    "phone": 0.03,
+    "contact:phone": 0.03,
+    "cuisine": 0.04,
+    "reservation": 0.03,
+    "description": 0.02,
+    "outdoor_seating": 0.01,
+    "wheelchair": 0.01,
+    "email": 0.01,
+    "contact:instagram": 0.01,
+    "check_date": 0.01,
+    "start_date": 0.02,
+    "fee": 0.04,
+    "stars": 0.06,
+    "award:michelin": 0.30,
+}
+FAME_WEIGHTS = {
+    "wikipedia": 0.18,
+    "wikidata": 0.10,
+    "heritage": 0.08,
+    "wikimedia_commons": 0.03,
+    "image": 0.03,
+    "architect": 0.04,
+    "historic": 0.04,
+}
+ATTRACTION_WEIGHT = 0.22
+CATHEDRAL_WEIGHT = 0.20
+WORLD_HERITAGE_WEIGHT = 0.25
+TRANSLATION_WEIGHT = 0.05
+MAX_TRANSLATION_COUNT = 40
+MAX_AREA_WEIGHT = 0.25
+# Sights from this footprint up gain score, reaching the maximum at 100 times the size.
+MIN_BUILDING_SQUARE_METERS = 500
+MIN_PARK_SQUARE_METERS = 10_000
+# Every station has an encyclopedia article, and every branch of a chain has translated names.
+STATION_FAME_FACTOR = 0.4
+CHAIN_FACTOR = 0.65
+
+
+def compute_quality_score(
+    tags: Mapping[str, str], place_type: PlaceType, *, area_square_meters: float, is_chain: bool
+) -> float:
+    category = place_type.category
+    weights = [LISTING_WEIGHTS[key] for key in tags if key in LISTING_WEIGHTS]
+    if not is_chain:
+        is_plain_station = category == Category.STATION and tags.get("tourism") != "attraction"
+        fame_factor = STATION_FAME_FACTOR if is_plain_station else 1
+        weights += [fame_factor * weight for weight in _list_fame_weights(tags)]
+    if area_square_meters and category in SIGHT_CATEGORIES:
+        weights.append(_compute_area_weight(category, area_square_meters))
+    score = combine_weights([place_type.base_score, *weights])
+    return round(score * get_chain_factor(category) if is_chain else score, 4)
+
+
+def combine_weights(weights: list[float]) -> float:
+    return 1 - math.prod(1 - weight for weight in weights)
+
+
+def get_chain_factor(category: Category) -> float:
+    """Visitors prefer independent places, except where a known brand is an assurance."""
+    return 1 if category in (Category.HOTEL, Category.PHARMACY, Category.CINEMA) else CHAIN_FACTOR
+
+
+def _list_fame_weights(tags: Mapping[str, str]) -> list[float]:
+    weights = [FAME_WEIGHTS[key] for key in tags if key in FAME_WEIGHTS]
+    if tags.get("tourism") == "attraction":
+        weights.append(ATTRACTION_WEIGHT)
+    if tags.get("building") in ("cathedral", "basilica"):
+        weights.append(CATHEDRAL_WEIGHT)
+    if tags.get("heritage") == "1":
+        weights.append(WORLD_HERITAGE_WEIGHT)
+    if weights:
+        # Without another sign of fame, translations only show that the country is multilingual.
+        translation_count = sum(len(key) == len("name:xx") and key[:5] == "name:" for key in tags)
+        weights += [TRANSLATION_WEIGHT] * min(translation_count, MAX_TRANSLATION_COUNT)
+    return weights
+
+
+def _compute_area_weight(category: Category, area_square_meters: float) -> float:
+    is_building = category in (Category.MUSEUM, Category.LANDMARK, Category.WORSHIP)
+    min_area = MIN_BUILDING_SQUARE_METERS if is_building else MIN_PARK_SQUARE_METERS
+    return MAX_AREA_WEIGHT * min(max(math.log(area_square_meters / min_area, 100), 0), 1)

@@ -1,0 +1,89 @@
+"""Computes the lowest map zoom at which each place is the best one in its pin cell."""
+
+from typing import Any
+
+import numpy as np
+from numpy.typing import NDArray
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.places.categories import Category
+from roamlark.places.expressions import IS_VISIBLE
+from roamlark.places.mercator import CELL_BITS_PER_TILE, compute_pin_cell
+from roamlark.places.models import MAX_ZOOM, Place
+
+CATEGORY_CODES = {category: code for code, category in enumerate(Category)}
+AXIS_BIT_COUNT = MAX_ZOOM + CELL_BITS_PER_TILE
+PIN_DTYPE = np.dtype([("column", "i4"), ("row", "i4"), ("category", "i1"), ("score", "f8")])
+FETCH_SIZE = 20_000
+
+
+def build_pin_array(places: Any) -> NDArray[np.void]:
+    """`places` is a sequence of records or rows with a position, category and score."""
+    return np.array(
+        [
+            (
+                *compute_pin_cell(place.lat, place.lng, MAX_ZOOM),
+                CATEGORY_CODES[place.category],
+                place.quality_score,
+            )
+            for place in places
+        ],
+        dtype=PIN_DTYPE,
+    )
+
+
+def compute_zoom_levels(pins: NDArray[np.void]) -> NDArray[np.int8]:
+    """Return one row of `min_zoom` and `category_min_zoom` per pin."""
+    best_first = np.lexsort((pins["column"], pins["row"], -pins["score"]))
+    groupings = (np.zeros_like(pins["category"]), pins["category"])
+    return np.column_stack([_compute_min_zooms(pins, groups, best_first) for groups in groupings])
+
+
+async def refresh_zoom_levels(db: AsyncSession) -> None:
+    """Recompute both zoom columns for the whole catalogue, and write those that changed."""
+    statement = select(
+        Place.id,
+        Place.lat,
+        Place.lng,
+        Place.category,
+        Place.quality_score,
+        Place.min_zoom,
+        Place.category_min_zoom,
+    ).where(IS_VISIBLE)
+    place_ids, pin_arrays, stored_levels = [], [], []
+    connection = await db.connection()
+    async for rows in (await connection.stream(statement)).partitions(FETCH_SIZE):
+        place_ids += [row.id for row in rows]
+        pin_arrays.append(build_pin_array(rows))
+        stored_levels.append(np.array([row[-2:] for row in rows], dtype=np.int8))
+    if not place_ids:
+        return
+    levels = compute_zoom_levels(np.concatenate(pin_arrays))
+    changed_indexes = np.flatnonzero((levels != np.concatenate(stored_levels)).any(axis=1))
+    for start in range(0, len(changed_indexes), FETCH_SIZE):
+        changes = [
+            {
+                "id": place_ids[index],
+                "min_zoom": int(levels[index, 0]),
+                "category_min_zoom": int(levels[index, 1]),
+            }
+            for index in changed_indexes[start : start + FETCH_SIZE]
+        ]
+        await db.execute(update(Place), changes)
+
+
+def _compute_min_zooms(
+    pins: NDArray[np.void], groups: NDArray[Any], best_first: NDArray[np.intp]
+) -> NDArray[np.int8]:
+    min_zooms = np.full(len(pins), MAX_ZOOM, dtype=np.int8)
+    winners = best_first
+    # Cells nest, so only the winners of one zoom compete at the next lower one.
+    for zoom in reversed(range(MAX_ZOOM)):
+        shift = MAX_ZOOM - zoom
+        keys = groups[winners].astype(np.int64) << AXIS_BIT_COUNT | pins["row"][winners] >> shift
+        keys = keys << AXIS_BIT_COUNT | pins["column"][winners] >> shift
+        _, first_indexes = np.unique(keys, return_index=True)
+        winners = winners[np.sort(first_indexes)]
+        min_zooms[winners] = zoom
+    return min_zooms
