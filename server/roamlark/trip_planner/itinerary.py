@@ -7,6 +7,7 @@ from enum import StrEnum
 from functools import cached_property
 from uuid import UUID
 
+from roamlark.core.geometry import compute_distance_meters
 from roamlark.places.categories import Category
 from roamlark.places.names import normalize_name
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span
@@ -82,6 +83,10 @@ class TripPlace:
 CandidatesByCity = Mapping[int, Sequence[TripPlace]]
 
 
+def find_nearest_trip_city(place: TripPlace, cities: Sequence[TripCity]) -> TripCity:
+    return min(cities, key=lambda city: compute_distance_meters(city, place))
+
+
 @dataclass(frozen=True)
 class Stop:
     place: TripPlace
@@ -113,6 +118,8 @@ class Transfer:
     destination_name: str
     departure_minute: int
     """On the wall clock of the origin."""
+    destination_span: Span
+    """The part of the journey that falls on the day, on the wall clock of the destination."""
     duration_minutes: int
     is_flight: bool
 

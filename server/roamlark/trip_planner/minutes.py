@@ -38,7 +38,7 @@ def parse_spans(text: str) -> list[Span]:
 
 
 def get_local_minute(instant: datetime, local_date: date, time_zone: str) -> int:
-    """Return `instant` on the wall clock of `local_date`. An earlier date gives a negative value."""
+    """Return `instant` on the wall clock of `local_date`. It is negative before that date."""
     wall_time = instant.astimezone(ZoneInfo(time_zone)).replace(tzinfo=None)
     return (wall_time - datetime.combine(local_date, time.min)) // timedelta(minutes=1)
 

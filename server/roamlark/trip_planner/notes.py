@@ -31,8 +31,8 @@ def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str
         )
     if days_without_meal := [day for day in days if day.lacks_meal]:
         yield (
-            f"I know too few places to eat in {_describe_cities(days_without_meal)} to fill every meal "
-            f"on {_describe_days(itinerary, days_without_meal)}."
+            f"I know too few places to eat in {_describe_cities(days_without_meal)} to fill "
+            f"every meal on {_describe_days(itinerary, days_without_meal)}."
         )
     meals = [stop.place for day in days for stop in day.stops if stop.role in MEAL_ROLES]
     preferences = itinerary.preferences

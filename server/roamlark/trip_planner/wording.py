@@ -54,8 +54,11 @@ def describe_day_numbers(numbers: list[int]) -> str:
 def describe_transfer(transfer: Transfer) -> str:
     hours, minutes = divmod(transfer.duration_minutes, 60)
     parts = [f"{count} {unit}" for count, unit in [(hours, "h"), (minutes, "min")] if count]
+    departure = format_minute(transfer.departure_minute)
+    if transfer.departure_minute != transfer.destination_span.start:
+        departure += f" {transfer.origin_name} time"
     return (
         f"{'Fly' if transfer.is_flight else 'Travel'} from {transfer.origin_name} to "
-        f"{transfer.destination_name}. Set off at {format_minute(transfer.departure_minute)} "
+        f"{transfer.destination_name}. Set off at {departure} "
         f"and allow {' '.join(parts)} door to door."
     )

@@ -4,8 +4,14 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import islice
 
-from roamlark.core.geometry import compute_distance_meters
-from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Stop, TripPlace
+from roamlark.trip_planner.itinerary import (
+    MEAL_ROLES,
+    Day,
+    Itinerary,
+    Stop,
+    TripPlace,
+    find_nearest_trip_city,
+)
 from roamlark.trip_planner.minutes import format_minute
 from roamlark.trip_planner.new_trip import explain_misfit
 from roamlark.trip_planner.outcome import Outcome, RefusalError
@@ -128,7 +134,7 @@ def _exchange_stop(
 
 
 def _add_named_place(itinerary: Itinerary, place: TripPlace, days: Sequence[Day]) -> Day:
-    city = min(itinerary.cities, key=lambda city: compute_distance_meters(city, place))
+    city = find_nearest_trip_city(place, itinerary.cities)
     city_days = [day for day in days if day.city.id == city.id]
     if not city_days:
         raise RefusalError(f"{place.name} is in {city.name}, and you aren’t there then.")

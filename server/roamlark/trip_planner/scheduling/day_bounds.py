@@ -9,7 +9,8 @@ from roamlark.places.travel import TravelMode, estimate_travel
 from roamlark.trip_planner.itinerary import Day, Itinerary, Transfer, TripCity
 from roamlark.trip_planner.minutes import (
     MINUTES_PER_DAY,
-    convert_to_minute,
+    STEP_MINUTES,
+    Span,
     get_local_minute,
     round_down,
     round_up,
@@ -24,6 +25,8 @@ CHECK_IN_MINUTES = 45
 # Travel to and from both airports, security and boarding.
 FLIGHT_OVERHEAD_MINUTES = 270
 FLIGHT_METERS_PER_MINUTE = 13_000
+# Below this distance a train is usually as fast, so the transfer is not called a flight.
+MIN_FLIGHT_METERS = 700_000
 
 
 def require_start_date(start_date: date, city: TripCity, now: datetime) -> None:
@@ -32,19 +35,6 @@ def require_start_date(start_date: date, city: TripCity, now: datetime) -> None:
         raise RefusalError(f"That date has already passed in {city.name}. When do you start?")
     if start_date > today + MAX_LEAD_TIME:
         raise RefusalError("I can plan up to three years ahead. When do you start?")
-
-
-def estimate_transfer(origin: TripCity, destination: TripCity, departure_time: time) -> Transfer:
-    ground_minutes = estimate_travel(origin, destination, TravelMode.DRIVE).duration_minutes
-    distance_meters = compute_distance_meters(origin, destination)
-    flight_minutes = FLIGHT_OVERHEAD_MINUTES + distance_meters / FLIGHT_METERS_PER_MINUTE
-    return Transfer(
-        origin_name=origin.name,
-        destination_name=destination.name,
-        departure_minute=convert_to_minute(departure_time),
-        duration_minutes=round_up(min(ground_minutes, flight_minutes)),
-        is_flight=flight_minutes < ground_minutes,
-    )
 
 
 def apply_day_bounds(itinerary: Itinerary, start_date: date, now: datetime) -> Itinerary:
@@ -64,8 +54,8 @@ def apply_day_bounds(itinerary: Itinerary, start_date: date, now: datetime) -> I
         day = replace(undated_day, date=start_date + timedelta(days=index))
         transfer = None
         if days and days[-1].city.id != day.city.id and day.allows_transfer:
-            transfer = estimate_transfer(days[-1].city, day.city, transfer_time)
             departure = _build_instant(day.date, transfer_time, days[-1].city)
+            transfer = _estimate_transfer(days[-1].city, day, departure)
             free_from = departure + timedelta(minutes=transfer.duration_minutes + CHECK_IN_MINUTES)
         earliest_minute = _get_day_minute(free_from, day) if free_from else 0
         latest_minute = _get_day_minute(free_until, day) if free_until else MINUTES_PER_DAY
@@ -79,6 +69,24 @@ def apply_day_bounds(itinerary: Itinerary, start_date: date, now: datetime) -> I
             )
         )
     return replace(itinerary, days=tuple(days))
+
+
+def _estimate_transfer(origin: TripCity, day: Day, departure: datetime) -> Transfer:
+    """Take the faster of driving and flying. The estimate knows no timetables."""
+    ground_minutes = estimate_travel(origin, day.city, TravelMode.DRIVE).duration_minutes
+    distance_meters = compute_distance_meters(origin, day.city)
+    flight_minutes = FLIGHT_OVERHEAD_MINUTES + distance_meters / FLIGHT_METERS_PER_MINUTE
+    duration_minutes = round_up(min(ground_minutes, flight_minutes))
+    arrival = departure + timedelta(minutes=duration_minutes)
+    start_minute = min(_get_day_minute(departure, day), MINUTES_PER_DAY - STEP_MINUTES)
+    return Transfer(
+        origin_name=origin.name,
+        destination_name=day.city.name,
+        departure_minute=get_local_minute(departure, day.date, origin.time_zone),
+        destination_span=Span(start_minute, _get_day_minute(arrival, day)),
+        duration_minutes=duration_minutes,
+        is_flight=distance_meters > MIN_FLIGHT_METERS,
+    )
 
 
 def _build_instant(local_date: date, local_time: time, city: TripCity) -> datetime:

@@ -90,6 +90,14 @@ def insert_stop(day: Day, new_stop: Stop, preferences: TripPreferences) -> Day |
     return new_day if any(stop.place == new_stop.place for stop in new_day.stops) else None
 
 
+def tidy_day(day: Day, preferences: TripPreferences) -> Day:
+    """Order and time the stops for the least travel. Those that cannot fit go last, untimed."""
+    options = list_kept_options(day, preferences, LOOSE_TIME_SCORE)
+    routed_day = route_day(day, options, MEAL_QUOTA, preferences, repetition_cost=0)
+    untimed_stops = (replace(stop, span=None) for stop in day.list_stops_absent_from(routed_day))
+    return replace(day, stops=(*routed_day.stops, *untimed_stops))
+
+
 def list_kept_options(day: Day, preferences: TripPreferences, time_score: int) -> list[Option]:
     """List the options of the day's own stops. `time_score` rewards an unchanged time."""
     options = []

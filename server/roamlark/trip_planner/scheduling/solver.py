@@ -1,6 +1,7 @@
 """Solves an `OrienteeringProblem` with PyVRP's iterated local search."""
 
 from collections import defaultdict
+from typing import Any
 
 import numpy as np
 import pyvrp
@@ -70,9 +71,9 @@ def _build_algorithm(data: pyvrp.ProblemData) -> pyvrp.IteratedLocalSearch:
 
 
 def _build_problem_data(problem: OrienteeringProblem) -> pyvrp.ProblemData:
-    travel_times = np.array(problem.travel_times, dtype=np.int64)
+    travel_times: np.ndarray[Any] = np.array(problem.travel_times, dtype=np.int64)
     cost_per_score = _compute_cost_per_score(problem)
-    travel_costs = TRAVEL_TIME_COST * travel_times
+    travel_costs: np.ndarray[Any] = TRAVEL_TIME_COST * travel_times
     if problem.travel_costs is not None:
         travel_costs += cost_per_score * np.array(problem.travel_costs, dtype=np.int64)
 

@@ -1,0 +1,103 @@
+"""Reads the places and cities that the planner needs, as values that a worker can receive."""
+
+from collections import Counter
+from collections.abc import Sequence
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.core.geometry import compute_distance_meters
+from roamlark.places.categories import Category
+from roamlark.places.cities import get_city
+from roamlark.places.coverage import is_city_covered, list_covered_cities
+from roamlark.places.models import Place, PlaceState
+from roamlark.places.name_search import search_places_by_name
+from roamlark.places.names import normalize_name
+from roamlark.places.tags import TAGS
+from roamlark.places.trip_candidates import list_trip_candidates
+from roamlark.trip_planner.itinerary import (
+    STOP_CATEGORIES,
+    CandidatesByCity,
+    TripCity,
+    TripPlace,
+)
+from roamlark.trip_planner.outcome import RefusalError
+
+BASE_CANDIDATE_COUNT = 900
+CANDIDATE_COUNT_PER_DAY = 30
+MAX_NAMED_PLACE_METERS = 60_000
+SUGGESTED_CITY_COUNT = 4
+
+
+def get_trip_city(city_id: int) -> TripCity:
+    city = get_city(city_id)
+    return TripCity(city.id, city.name, city.lat, city.lng, city.time_zone)
+
+
+def build_trip_place(place: Place) -> TripPlace:
+    return TripPlace(
+        id=place.id,
+        name=place.name,
+        kind=place.kind,
+        category=place.category,
+        tags=tuple(place.tags),
+        lat=place.lat,
+        lng=place.lng,
+        district=place.district,
+        country_code=place.country_code,
+        time_zone=place.time_zone,
+        opening_hours="off" if place.state == PlaceState.CLOSED else place.opening_hours,
+        price_level=place.effective_price_level,
+        has_entry_fee=bool(place.admission),
+        visit_minutes=place.visit_minutes,
+        is_indoor=place.is_indoor,
+        quality_score=place.quality_score,
+    )
+
+
+async def load_candidates(
+    db: AsyncSession, *, day_city_ids: Sequence[int], labels: Sequence[str]
+) -> CandidatesByCity:
+    """Load each city's best places, and its best with any of `labels`."""
+    candidates = {}
+    for city_id, day_count in Counter(day_city_ids).items():
+        places = await list_trip_candidates(
+            db,
+            city_id=city_id,
+            limit=BASE_CANDIDATE_COUNT + CANDIDATE_COUNT_PER_DAY * day_count,
+            tags=TAGS.intersection(labels),
+        )
+        candidates[city_id] = [build_trip_place(place) for place in places]
+    return candidates
+
+
+async def require_coverage(db: AsyncSession, *, city: TripCity) -> None:
+    if await is_city_covered(db, city_id=city.id):
+        return
+    other_cities = await list_covered_cities(db, limit=SUGGESTED_CITY_COUNT, near=city)
+    raise RefusalError(
+        f"I don’t know any places in {city.name} yet, so I can’t plan days there.",
+        [f"Plan 3 days in {other.name}" for other in other_cities],
+    )
+
+
+async def find_named_place(
+    db: AsyncSession,
+    *,
+    name: str,
+    cities: Sequence[TripCity],
+    categories: Sequence[Category] = STOP_CATEGORIES,
+) -> TripPlace | None:
+    """Return the place in or near one of `cities` that `name` most likely means."""
+    text = normalize_name(name).removeprefix("the ")
+    matches = []
+    for city in cities:
+        places = await search_places_by_name(db, text=text, center=city, categories=categories)
+        nearby_places = [
+            place
+            for place in places
+            if compute_distance_meters(place, city) <= MAX_NAMED_PLACE_METERS
+        ]
+        matches += [build_trip_place(place) for place in nearby_places[:1]]
+    return max(
+        matches, key=lambda place: (text in place.name_key, place.quality_score), default=None
+    )

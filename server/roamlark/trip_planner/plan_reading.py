@@ -1,0 +1,104 @@
+"""Reads a saved Plan as an itinerary that can be revised."""
+
+from dataclasses import replace
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.plans.agenda import find_hotel
+from roamlark.plans.models import Plan, PlanItem
+from roamlark.plans.schedule import get_item_time
+from roamlark.rides.models import RideStatus
+from roamlark.trip_planner.catalogue import build_trip_place, get_trip_city
+from roamlark.trip_planner.itinerary import (
+    STOP_CATEGORIES,
+    Day,
+    FixedItem,
+    Itinerary,
+    Role,
+    Stop,
+    TripPlace,
+)
+from roamlark.trip_planner.minutes import Span, convert_to_minute, parse_minute
+from roamlark.trip_planner.models import TripDraft
+from roamlark.trip_planner.outcome import RefusalError
+from roamlark.trip_planner.requests import TripPreferences
+from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
+
+DEFAULT_RIDE_MINUTES = 30
+LATEST_LUNCH_MINUTE = parse_minute("16:00")
+
+
+async def read_plan_itinerary(db: AsyncSession, *, plan: Plan, now: datetime) -> Itinerary:
+    """Combine the Plan's current items with the wishes of the draft that last shaped it."""
+    city_ids = [plan_day.city_id for plan_day in plan.days if plan_day.city_id]
+    if not city_ids:
+        raise RefusalError("That Plan has no city yet. Give it one in Plans, then ask me again.")
+    source = await db.scalar(
+        select(TripDraft.itinerary)
+        .where(TripDraft.plan_id == plan.id, TripDraft.accepted_at.is_not(None))
+        .order_by(TripDraft.plan_version.desc().nulls_last())
+        .limit(1)
+    )
+    source = source or Itinerary(title=plan.title, days=(), preferences=TripPreferences())
+    must_see_ids = {stop.place.id for stop in source.stops if stop.is_must_see}
+    days = tuple(
+        _read_day(plan, plan_day.day, plan_day.city_id or city_ids[0], must_see_ids)
+        for plan_day in plan.days
+    )
+    itinerary = apply_day_bounds(replace(source, title=plan.title, days=days), plan.start_date, now)
+    days = tuple(
+        replace(day, allows_transfer=_has_room_for_transfer(day)) for day in itinerary.days
+    )
+    return apply_day_bounds(replace(itinerary, days=days), plan.start_date, now)
+
+
+def _read_day(plan: Plan, number: int, city_id: int, must_see_ids: set[str]) -> Day:
+    stops, fixed_items = [], []
+    for item in plan.list_day_items(number):
+        if item.place and item.place.category in STOP_CATEGORIES:
+            stops.append(_read_stop(item, build_trip_place(item.place), must_see_ids))
+        else:
+            fixed_items.append(_read_fixed_item(item))
+    hotel = find_hotel(plan, number)
+    return Day(
+        id=number,
+        date=plan.get_date(number),
+        city=get_trip_city(city_id),
+        title=plan.days[number - 1].title,
+        hotel=build_trip_place(hotel) if hotel else None,
+        stops=tuple(stops),
+        fixed_items=tuple(fixed_items),
+    )
+
+
+def _read_stop(item: PlanItem, place: TripPlace, must_see_ids: set[str]) -> Stop:
+    span = _read_span(item, item.duration_minutes or place.visit_minutes)
+    is_lunch = Role.LUNCH in place.roles and span and span.start < LATEST_LUNCH_MINUTE
+    return Stop(
+        place=place,
+        role=Role.LUNCH if is_lunch else place.roles[-1],
+        span=span,
+        # A note on a stop shows that the owner means to go there.
+        is_must_see=place.id in must_see_ids or bool(item.note),
+        item_id=item.id,
+    )
+
+
+def _read_fixed_item(item: PlanItem) -> FixedItem:
+    is_ride = item.ride is not None and item.ride.status != RideStatus.CANCELLED
+    duration_minutes = item.duration_minutes or (DEFAULT_RIDE_MINUTES if is_ride else 0)
+    busy_span = _read_span(item, duration_minutes) if duration_minutes else None
+    return FixedItem(item.id, busy_span, is_ride)
+
+
+def _read_span(item: PlanItem, duration_minutes: int) -> Span | None:
+    start_time = get_item_time(item)
+    if start_time is None:
+        return None
+    return Span(convert_to_minute(start_time), convert_to_minute(start_time) + duration_minutes)
+
+
+def _has_room_for_transfer(day: Day) -> bool:
+    return all(stop.span.start >= day.earliest_minute for stop in day.stops if stop.span)

@@ -1,0 +1,144 @@
+"""Plans and revises trips for the concierge. Each result is stored as a draft.
+
+These functions commit `db` before the solver runs, so that they hold no connection meanwhile.
+"""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.core.runtime import Runtime
+from roamlark.plans.models import Plan
+from roamlark.plans.queries import get_visible_plan
+from roamlark.trip_planner.cards import get_draft_card, get_draft_cards
+from roamlark.trip_planner.drafts import get_draft
+from roamlark.trip_planner.inputs import load_revision_context, load_trip_inputs
+from roamlark.trip_planner.itinerary import Itinerary
+from roamlark.trip_planner.models import TripDraft
+from roamlark.trip_planner.new_trip import build_trip
+from roamlark.trip_planner.outcome import Outcome, RefusalError
+from roamlark.trip_planner.plan_reading import read_plan_itinerary
+from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, Pace, TripRequest
+from roamlark.trip_planner.revising.dispatch import apply_revision
+from roamlark.trip_planner.revisions import Revision
+from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
+from roamlark.trip_planner.schemas import TripDraftRead
+
+__all__ = ["TripResult", "get_draft_cards", "plan_trip", "revise_draft", "revise_plan"]
+
+
+@dataclass(frozen=True)
+class TripResult:
+    """The user reads the text fields. Without a `draft`, `summary` says why or asks a question."""
+
+    draft: TripDraftRead | None
+    summary: str
+    notes: list[str] = field(default_factory=list)
+    suggestions: list[str] = field(default_factory=list)
+
+
+async def plan_trip(
+    db: AsyncSession, runtime: Runtime, *, user_id: UUID, request: TripRequest
+) -> TripResult:
+    now = runtime.clock.now()
+    try:
+        inputs = await load_trip_inputs(db, request=request)
+        await db.commit()
+        outcome = await runtime.planner_pool.run(
+            build_trip, request, inputs.stays, inputs.candidates, now
+        )
+    except RefusalError as refusal:
+        return _report_refusal(refusal)
+    draft = TripDraft(user_id=user_id, itinerary=outcome.itinerary, created_at=now)
+    return await _store_draft(db, draft, outcome.summary, [*inputs.notes, *outcome.notes])
+
+
+async def revise_draft(
+    db: AsyncSession, runtime: Runtime, *, user_id: UUID, draft_id: UUID, revision: Revision
+) -> TripResult:
+    """Revise a draft or a pending proposal. Once it is saved, propose a change to its Plan."""
+    draft = await get_draft(db, draft_id=draft_id, user_id=user_id)
+    if draft.plan_id:
+        plan_version = await db.scalar(select(Plan.version).filter_by(id=draft.plan_id))
+        if draft.plan_version != plan_version:
+            return await revise_plan(
+                db, runtime, user_id=user_id, plan_id=draft.plan_id, revision=revision
+            )
+    elif draft.is_proposal:
+        return TripResult(None, "That Plan has been deleted. I can plan a new trip instead.")
+
+    try:
+        outcome = await _run_revision(db, runtime, draft.itinerary, revision)
+    except RefusalError as refusal:
+        return _report_refusal(refusal)
+    draft.is_superseded = True
+    new_draft = TripDraft(
+        user_id=user_id,
+        itinerary=outcome.itinerary,
+        base_itinerary=draft.base_itinerary if draft.is_proposal else draft.itinerary,
+        plan_id=draft.plan_id,
+        plan_version=draft.plan_version,
+        created_at=runtime.clock.now(),
+    )
+    return await _store_draft(db, new_draft, outcome.summary, outcome.notes)
+
+
+async def revise_plan(
+    db: AsyncSession, runtime: Runtime, *, user_id: UUID, plan_id: UUID, revision: Revision
+) -> TripResult:
+    """Propose a change to a saved Plan. The Plan changes only when its owner applies it."""
+    now = runtime.clock.now()
+    plan = await get_visible_plan(db, plan_id=plan_id, user_id=user_id)
+    if plan.owner_id != user_id:
+        return TripResult(None, "You’re a guest on that Plan, and only its owner can change it.")
+    try:
+        itinerary = await read_plan_itinerary(db, plan=plan, now=now)
+        outcome = await _run_revision(db, runtime, itinerary, revision)
+    except RefusalError as refusal:
+        return _report_refusal(refusal)
+    proposal = TripDraft(
+        user_id=user_id,
+        itinerary=outcome.itinerary,
+        base_itinerary=itinerary,
+        plan_id=plan.id,
+        plan_version=plan.version,
+        created_at=now,
+    )
+    return await _store_draft(db, proposal, outcome.summary, outcome.notes)
+
+
+async def _run_revision(
+    db: AsyncSession, runtime: Runtime, itinerary: Itinerary, revision: Revision
+) -> Outcome:
+    now = runtime.clock.now()
+    context = await load_revision_context(db, itinerary=itinerary, revision=revision, now=now)
+    await db.commit()
+    current_itinerary = apply_day_bounds(itinerary, itinerary.days[0].date, now)
+    return await runtime.planner_pool.run(apply_revision, current_itinerary, revision, context)
+
+
+async def _store_draft(
+    db: AsyncSession, draft: TripDraft, summary: str, notes: Sequence[str]
+) -> TripResult:
+    db.add(draft)
+    await db.flush()
+    card = await get_draft_card(db, user_id=draft.user_id, draft_id=draft.id)
+    if draft.is_proposal:
+        return TripResult(card, summary, [*notes, "Tap Apply to update your Plan."])
+    return TripResult(card, summary, list(notes), _suggest_revisions(draft.itinerary))
+
+
+def _report_refusal(refusal: RefusalError) -> TripResult:
+    return TripResult(None, refusal.reason, suggestions=refusal.suggestions)
+
+
+def _suggest_revisions(itinerary: Itinerary) -> list[str]:
+    suggestions = ["Faster" if itinerary.preferences.pace == Pace.RELAXED else "Slower"]
+    if len(itinerary.days) < MAX_TRIP_DAY_COUNT:
+        suggestions.append("Add a day")
+    if any((stop.place.price_level or 0) > 1 for stop in itinerary.stops):
+        suggestions.append("Make it cheaper")
+    return suggestions
