@@ -11,6 +11,7 @@ import IconButton from "@components/IconButton";
 import IconTile from "@components/IconTile";
 import ListItem from "@components/ListItem";
 import OfflineBanner from "@components/OfflineBanner";
+import PlaceRewardTiles from "@components/stars/PlaceRewardTiles";
 import ThemedText from "@components/ThemedText";
 import { useConfig } from "@hooks/useConfig";
 import { useServices } from "@hooks/useServices";
@@ -80,6 +81,7 @@ const PlaceDetails = ({
         {!place.isPermanentlyClosed && <WeekHours place={place} />}
         <AddressRow place={place} />
       </View>
+      {!place.isPermanentlyClosed && <PlaceRewardTiles place={place} />}
       {Boolean(place.description) && (
         <ThemedText>{place.description}</ThemedText>
       )}
