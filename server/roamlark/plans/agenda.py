@@ -33,7 +33,7 @@ class Stay:
     hotel: Place | None
 
 
-def _select_attended_plans(user_id: UUID) -> Select[tuple[Plan]]:
+def _select_attended_plans(user_id: UUID) -> Select[Plan]:
     has_declined = Plan.guests.any(user_id=user_id, rsvp=Rsvp.DECLINED)
     return (
         select_plans()

@@ -48,7 +48,7 @@ async def remove_guest(db: AsyncSession, runtime: Runtime, *, plan: Plan, guest_
         return
     if guest.user_id:
         db.add(GuestRemoval(plan_id=plan.id, user_id=guest.user_id))
-    await _delete_guest(db, runtime, plan, guest)
+    await delete_guest(db, runtime, plan=plan, guest=guest)
 
 
 async def regenerate_links(db: AsyncSession, runtime: Runtime, *, plan: Plan) -> None:
@@ -71,7 +71,7 @@ async def update_rsvp(
 
 async def leave_plan(db: AsyncSession, runtime: Runtime, *, plan_id: UUID, user_id: UUID) -> None:
     plan, guest = await _lock_membership(db, plan_id, user_id)
-    await _delete_guest(db, runtime, plan, guest)
+    await delete_guest(db, runtime, plan=plan, guest=guest)
 
 
 async def _lock_membership(db: AsyncSession, plan_id: UUID, user_id: UUID) -> tuple[Plan, Guest]:
@@ -82,8 +82,8 @@ async def _lock_membership(db: AsyncSession, plan_id: UUID, user_id: UUID) -> tu
     return plan, guest
 
 
-async def _delete_guest(db: AsyncSession, runtime: Runtime, plan: Plan, guest: Guest) -> None:
-    # `save_change` notifies only the members who remain.
+async def delete_guest(db: AsyncSession, runtime: Runtime, *, plan: Plan, guest: Guest) -> None:
+    # `save_change` would notify only the members who remain.
     notify_members(db, runtime, plan=plan)
     plan.guests.remove(guest)
     plan.updated_at = runtime.clock.now()

@@ -73,7 +73,8 @@ async def _require_valid_link(db: AsyncSession, plan: Plan | None, token: str, u
         return plan
     if personal_guest and personal_guest.user_id:
         raise InvitationUsedError(f"another user has joined as guest_id={personal_guest.id}")
-    if personal_guest is None and await db.get(GuestRemoval, (plan.id, user.id)):
+    removal = await db.get(GuestRemoval, (plan.id, user.id))
+    if removal and personal_guest is None:
         raise GuestRemovedError(f"the user was removed from plan_id={plan.id}")
     return plan
 

@@ -5,12 +5,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roamlark.core.errors import ConflictError, NotFoundError
+from roamlark.core.errors import ConflictError
 from roamlark.core.runtime import Runtime
-from roamlark.places.models import Place
+from roamlark.places.service import get_place
 from roamlark.plans.changes import save_itinerary_change
 from roamlark.plans.days import adopt_place_city
 from roamlark.plans.errors import DayOutOfRangeError, ItemLimitError, ItemNotFoundError
@@ -18,7 +17,7 @@ from roamlark.plans.models import MAX_ITEM_COUNT, ItemKind, Plan, PlanItem
 from roamlark.plans.ordering import assign_positions, is_in_time_order, position_item
 from roamlark.plans.request_schemas import PlanItemUpdate
 from roamlark.plans.schedule import get_item_time
-from roamlark.rides.models import RideRequest
+from roamlark.rides.service import get_ride
 
 
 @dataclass(frozen=True)
@@ -83,15 +82,13 @@ async def add_item(
     require_day(plan, day)
     require_item_capacity(len(plan.items) + 1)
 
-    item = PlanItem(
-        **vars(new_item),
-        place=await _get_place(db, new_item.place_id) if new_item.place_id else None,
-        ride=await _get_ride(db, new_item.ride_id, plan.owner_id) if new_item.ride_id else None,
-    )
+    item = PlanItem(**vars(new_item))
+    if new_item.place_id:
+        adopt_place_city(plan, await get_place(db, place_id=new_item.place_id))
+    if new_item.ride_id:
+        item.ride = await get_ride(db, ride_id=new_item.ride_id, user_id=plan.owner_id)
     position_item(plan, item, day=day, index=index)
     plan.items.append(item)
-    if item.place:
-        adopt_place_city(plan, item.place)
     await save_itinerary_change(db, runtime, plan=plan)
 
 
@@ -124,17 +121,3 @@ async def delete_item(db: AsyncSession, runtime: Runtime, *, plan: Plan, item_id
 def _is_item_in_time_order(plan: Plan, item: PlanItem) -> bool:
     day_items = plan.list_day_items(item.day)
     return is_in_time_order(list(map(get_item_time, day_items)), day_items.index(item))
-
-
-async def _get_place(db: AsyncSession, place_id: str) -> Place:
-    place = await db.get(Place, place_id)
-    if place is None:
-        raise NotFoundError("placeId is not in the catalogue")
-    return place
-
-
-async def _get_ride(db: AsyncSession, ride_id: UUID, user_id: UUID) -> RideRequest:
-    ride = await db.scalar(select(RideRequest).filter_by(id=ride_id, user_id=user_id))
-    if ride is None:
-        raise NotFoundError(f"ride_id={ride_id} does not belong to the user")
-    return ride

@@ -17,7 +17,7 @@ def build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
     return Plan.id.in_(union_all(owned_ids, joined_ids))
 
 
-def select_plans_without_items() -> Select[tuple[Plan]]:
+def select_plans_without_items() -> Select[Plan]:
     return select(Plan).options(
         joinedload(Plan.owner, innerjoin=True),
         selectinload(Plan.days),
@@ -25,7 +25,7 @@ def select_plans_without_items() -> Select[tuple[Plan]]:
     )
 
 
-def select_plans() -> Select[tuple[Plan]]:
+def select_plans() -> Select[Plan]:
     return select_plans_without_items().options(
         selectinload(Plan.items).options(joinedload(PlanItem.place), joinedload(PlanItem.ride))
     )

@@ -3,9 +3,11 @@
 import datetime as dt
 from uuid import UUID
 
+from pydantic import Field
+
 from roamlark.core.schemas import ResponseModel
 from roamlark.places.schemas import CityRead, PlaceSummary, TravelRead
-from roamlark.plans.models import ItemKind, Rsvp
+from roamlark.plans.models import MAX_GUEST_COUNT, ItemKind, Rsvp
 from roamlark.plans.timeline import ItemWarning
 from roamlark.rides.models import RideStatus
 
@@ -81,7 +83,7 @@ class PlanDetail(PlanSummary):
     version: int
     share_url: str | None
     days: list[PlanDayRead]
-    guests: list[GuestRead]
+    guests: list[GuestRead] = Field(max_length=MAX_GUEST_COUNT)
 
 
 class PlanPage(ResponseModel):

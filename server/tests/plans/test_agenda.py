@@ -1,20 +1,16 @@
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime
 
 from roamlark.places.categories import Category
 from roamlark.places.cities import find_city
 from roamlark.plans.agenda import find_current_stay, list_items_by_date
-from roamlark.plans.items import NewItem, replace_day_items
-from roamlark.plans.models import ItemKind
+from roamlark.plans.items import replace_day_items
 from roamlark.plans.queries import load_plan, lock_owned_plan
 from roamlark.plans.service import NewDay, replace_itinerary
-
-
-def build_note(text, **fields):
-    return NewItem(ItemKind.NOTE, note=text, **fields)
+from tests.plans.support import build_note, build_stop
 
 
 async def test_items_by_date_omit_other_dates(db, user, create_plan):
-    items_by_day = {1: [build_note("Arrive")], 2: [build_note("Market", time=time(9))]}
+    items_by_day = {1: [build_note("Arrive")], 2: [build_note("Market", at="09:00")]}
     await create_plan(owner=user, items_by_day=items_by_day)
     saturday = date(2027, 5, 15)
 
@@ -27,10 +23,7 @@ async def test_items_by_date_omit_other_dates(db, user, create_plan):
 
 async def test_current_stay_has_latest_hotel(db, runtime, user, create_plan, create_place):
     hotels = [await create_place(name=name, category=Category.HOTEL) for name in "ABC"]
-    items_by_day = {
-        day: [NewItem(ItemKind.PLACE, place_id=hotel.id)]
-        for day, hotel in zip([1, 2, 4], hotels, strict=True)
-    }
+    items_by_day = {day: [build_stop(hotel)] for day, hotel in zip([1, 2, 4], hotels, strict=True)}
     await create_plan(
         owner=user, start_date=date(2027, 5, 12), day_count=4, items_by_day=items_by_day
     )
