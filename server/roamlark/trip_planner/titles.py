@@ -11,7 +11,8 @@ from roamlark.trip_planner.requests import Pace
 from roamlark.trip_planner.wording import join_words
 
 MAX_LISTED_CITY_COUNT = 3
-MAX_DAY_TITLE_LENGTH = 34
+MAX_DAY_TITLE_LENGTH = 36
+MIN_DISTRICT_SHARE = 0.75
 NUMBER_WORDS = dict(
     enumerate(["Two", "Three", "Four", "Five", "Six", "Seven", "Eight", "Nine", "Ten"], start=2)
 )
@@ -61,21 +62,18 @@ def _iterate_day_titles(day: Day) -> Iterator[str]:
     if not day.sights:
         yield _build_title_without_sights(day)
         return
-    district_counts = Counter(place.district for place in day.sights if place.district)
-    main_districts = dict(district_counts.most_common(2))
-    if sum(main_districts.values()) > len(day.sights) / 2:
-        districts = [district for district in district_counts if district in main_districts]
-        yield join_words(districts) if len(districts) > 1 else f"Around {districts[0]}"
-
     highlight, *others = sorted(day.sights, key=lambda place: -place.quality_score)
+    [(district, sight_count)] = Counter(place.district for place in day.sights).most_common(1)
+    if district and others and sight_count >= MIN_DISTRICT_SHARE * len(day.sights):
+        yield f"Around {district}"
     themes = (
         theme
         for place in others
         for label, theme in THEMES.items()
         if label in place.labels - highlight.labels
     )
-    for theme in themes:
-        if len(title := f"{highlight.name} and {theme}") <= MAX_DAY_TITLE_LENGTH:
+    for ending in [*(place.name for place in others[:1]), *themes]:
+        if len(title := f"{highlight.name} and {ending}") <= MAX_DAY_TITLE_LENGTH:
             yield title
     yield highlight.name
 

@@ -3,6 +3,9 @@
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from functools import cached_property
+from heapq import nlargest
+from itertools import islice
 
 from roamlark.core.geometry import HasCoordinates, compute_distance_meters
 from roamlark.places.tags import CUISINE_TAGS
@@ -15,6 +18,8 @@ from roamlark.trip_planner.scheduling.windows import is_visitable, list_windows
 PLACE_COUNTS = {Role.SIGHT: 16, Role.LUNCH: 7, Role.DINNER: 7, Role.COFFEE: 4, Role.EVENING: 5}
 SPARE_PLACE_COUNT_PER_CATEGORY = 2
 ROUTE_POINT_COUNT = 4
+TOP_SIGHT_COUNT = 30
+ANCHOR_CANDIDATE_COUNT = 5
 NEIGHBOURHOOD_RADIUS_METERS = 1800
 # No later day can pick up a distant sight, so the last day in a city ranges further.
 LAST_DAY_RADIUS_METERS = 3000
@@ -55,25 +60,36 @@ class Shortlister:
         return options
 
     def _list_sight_options(self, sights: list[TripPlace]) -> list[Option]:
-        """Centre the day on its sights so far, or else on the best sight that is open."""
+        """Discount each sight by its distance from the day's own sights, or from a new anchor."""
         scores = {place.id: self._score_sight(place) for place in sights}
-        sights.sort(key=lambda place: -scores[place.id])
         anchors = self.day.sights
         if not anchors:
-            preferences = self.itinerary.preferences
-            open_sights = (place for place in sights if is_visitable(place, self.day, preferences))
-            anchor = next(open_sights, None)
+            anchor = self._choose_anchor(sights, scores)
             if anchor is None:
                 return []
             scores[anchor.id] += ANCHOR_SCORE
             anchors = [anchor]
-
-        radius_meters = self._get_radius_meters()
         for place in sights:
-            distance_meters = min(compute_distance_meters(place, anchor) for anchor in anchors)
-            scores[place.id] /= 1 + (distance_meters / radius_meters) ** 2
+            scores[place.id] *= max(self._compute_proximity(place, anchor) for anchor in anchors)
         sights.sort(key=lambda place: -scores[place.id])
         return self._take_best(sights, Role.SIGHT, scores)
+
+    def _choose_anchor(self, sights: list[TripPlace], scores: dict[str, float]) -> TripPlace | None:
+        """Return the open sight that is best in itself and has the best sights around it."""
+        open_sights = (
+            place
+            for place in sorted(sights, key=lambda place: -scores[place.id])
+            if is_visitable(place, self.day, self.itinerary.preferences)
+        )
+        top_sights = list(islice(open_sights, TOP_SIGHT_COUNT))
+
+        def score_neighbourhood(anchor: TripPlace) -> float:
+            nearby_scores = (
+                scores[place.id] * self._compute_proximity(place, anchor) for place in top_sights
+            )
+            return scores[anchor.id] + sum(nlargest(ROUTE_POINT_COUNT, nearby_scores))
+
+        return max(top_sights[:ANCHOR_CANDIDATE_COUNT], key=score_neighbourhood, default=None)
 
     def _take_best(
         self, ranked_places: Iterable[TripPlace], role: Role, scores: dict[str, float]
@@ -118,7 +134,12 @@ class Shortlister:
             for place in venues
         }
 
-    def _get_radius_meters(self) -> int:
+    def _compute_proximity(self, place: TripPlace, anchor: TripPlace) -> float:
+        """Return 1 at `anchor`, falling to 0.5 at the edge of its neighbourhood."""
+        return 1 / (1 + (compute_distance_meters(place, anchor) / self._radius_meters) ** 2)
+
+    @cached_property
+    def _radius_meters(self) -> int:
         is_last_day = count_days_to_plan(self.itinerary, self.day) == 1
         return LAST_DAY_RADIUS_METERS if is_last_day else NEIGHBOURHOOD_RADIUS_METERS
 

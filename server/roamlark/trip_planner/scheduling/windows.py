@@ -46,12 +46,15 @@ DAY_STARTS = {Pace.RELAXED: "10:30", Pace.BALANCED: "09:30", Pace.PACKED: "09:00
 AFTERNOON_START = parse_minute("13:00")
 START_SPANS = {
     Role.SIGHT: parse_spans("00:00-12:55,13:00-18:30"),
-    Role.LUNCH: parse_spans("12:00-14:00"),
-    Role.COFFEE: parse_spans("14:30-17:45"),
-    Role.DINNER: parse_spans("18:30-21:00"),
-    Role.EVENING: parse_spans("20:15-22:30"),
+    Role.LUNCH: parse_spans("12:30-14:00"),
+    Role.COFFEE: parse_spans("15:00-17:45"),
+    Role.DINNER: parse_spans("19:00-21:00"),
+    Role.EVENING: parse_spans("20:30-22:30"),
 }
-FAMILY_START_SPANS = START_SPANS | {Role.DINNER: parse_spans("18:00-20:00")}
+FAMILY_START_SPANS = START_SPANS | {
+    Role.LUNCH: parse_spans("12:00-13:30"),
+    Role.DINNER: parse_spans("18:00-20:00"),
+}
 MIN_MEAL_MINUTES = {Role.LUNCH: 45, Role.DINNER: 60}
 MAX_LUNCH_MINUTES = 75
 MAX_EXTENSION_MINUTES = 30
