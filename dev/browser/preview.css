@@ -127,3 +127,8 @@ textarea {
   color: #0a60d0;
   font: inherit;
 }
+
+/* A multiline text input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -4,11 +4,13 @@ export const apiPaths = {
   nonces: "/auth/nonces",
   platformSessions: "/auth/platform-sessions",
   subscriptions: "/subscriptions",
+  placeSources: "/place-sources",
   events: "/events",
 };
 
 export const queryKeys = {
   callingCodes: ["callingCodes"],
+  placeSources: ["placeSources"],
   subscriptionPrices: ["subscriptionPrices"],
 };
 

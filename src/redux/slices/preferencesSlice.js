@@ -9,6 +9,8 @@ export const preferencesSlice = createSlice({
     /** The `CityRead` chosen on the Map tab. */
     mapCity: null,
     hasRequestedLocation: false,
+    /** Distinguishes a revoked speech consent from one that was never given. */
+    hasUsedVoice: false,
     sendsCrashReports: true,
   },
   reducers: {
@@ -20,6 +22,7 @@ export const preferencesSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(markSignedOut, (state) => {
       state.mapCity = null;
+      state.hasUsedVoice = false;
     }),
 });
 

@@ -1,0 +1,16 @@
+import { Switch } from "react-native";
+import { useTheme } from "@hooks/useTheme";
+
+const Toggle = ({ label, ...switchProps }) => {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      thumbColor={colors.white}
+      trackColor={{ false: colors.borderStrong, true: colors.link }}
+      {...switchProps}
+    />
+  );
+};
+
+export default Toggle;

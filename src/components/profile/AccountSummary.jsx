@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import Avatar from "@components/Avatar";
+import Heading from "@components/Heading";
+import ThemedText from "@components/ThemedText";
+import { useProfile } from "@hooks/useProfile";
+
+const AccountSummary = () => {
+  const { displayName, contact } = useProfile();
+
+  return (
+    <View style={styles.row}>
+      <Avatar name={displayName} size={64} />
+      <View style={styles.text}>
+        <Heading variant="title2">{displayName}</Heading>
+        <ThemedText variant="bodySmall" color="textSecondary">
+          {contact}
+        </ThemedText>
+      </View>
+    </View>
+  );
+};
+
+export default AccountSummary;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  text: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import Pencil from "lucide-react-native/icons/pencil";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { spacing } from "@assets/tokens";
+import IconButton from "@components/IconButton";
+import LegalDocument from "@components/legal/LegalDocument";
+import OfflineBanner from "@components/OfflineBanner";
+import AccountActions from "@components/profile/AccountActions";
+import AccountSummary from "@components/profile/AccountSummary";
+import ConsentList from "@components/profile/ConsentList";
+import DisplayNameSheet from "@components/profile/DisplayNameSheet";
+import DisplaySettings from "@components/profile/DisplaySettings";
+import PrivacyList from "@components/profile/PrivacyList";
+import SettingsList from "@components/profile/SettingsList";
+import SubscriptionCard from "@components/profile/SubscriptionCard";
+import Screen from "@components/Screen";
+import ScrollContent from "@components/ScrollContent";
+import SplitView from "@components/SplitView";
+import { useBreakpoint } from "@hooks/useBreakpoint";
+import { ROUTE_NAMES } from "@navigation/routeNames";
+
+const ProfileScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { hasTwoPanes } = useBreakpoint();
+  const [isEditingName, setIsEditingName] = useState(false);
+  const [paneDocumentName, setPaneDocumentName] = useState("privacy");
+
+  const openDocument = (documentName) =>
+    hasTwoPanes
+      ? setPaneDocumentName(documentName)
+      : navigation.navigate(ROUTE_NAMES.LEGAL_DOCUMENT, { documentName });
+
+  return (
+    <SplitView
+      detail={
+        <LegalDocument key={paneDocumentName} documentName={paneDocumentName} />
+      }
+    >
+      <Screen
+        title={t("profile.title")}
+        hasBackButton
+        trailing={
+          <IconButton
+            label={t("profile.editName")}
+            icon={Pencil}
+            onPress={() => setIsEditingName(true)}
+          />
+        }
+      >
+        <ScrollContent style={styles.content}>
+          <OfflineBanner message={t("profile.offline")} />
+          <AccountSummary />
+          <SubscriptionCard />
+          <SettingsList />
+          <ConsentList />
+          <DisplaySettings />
+          <PrivacyList onOpenDocument={openDocument} />
+          <AccountActions />
+        </ScrollContent>
+        {isEditingName && (
+          <DisplayNameSheet onClose={() => setIsEditingName(false)} />
+        )}
+      </Screen>
+    </SplitView>
+  );
+};
+
+export default ProfileScreen;
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });
