@@ -28,10 +28,14 @@ export const usePendingLinkNavigation = () => {
     if (pendingLinkPath === null) {
       return;
     }
-    const action = getLinkAction(pendingLinkPath);
-    if (action) {
-      navigation.dispatch(action);
-    }
-    dispatch(setPendingLinkPath(null));
+    // Navigators store their initial state after this effect, which would overwrite the action.
+    const timer = setTimeout(() => {
+      const action = getLinkAction(pendingLinkPath);
+      if (action) {
+        navigation.dispatch(action);
+      }
+      dispatch(setPendingLinkPath(null));
+    });
+    return () => clearTimeout(timer);
   }, [dispatch, navigation, pendingLinkPath]);
 };

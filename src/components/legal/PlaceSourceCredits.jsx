@@ -24,10 +24,11 @@ const PlaceSourceCredits = () => {
       <QueryBoundary query={sourcesQuery}>
         {(sources) => (
           <ListGroup>
-            {sources.map(({ attribution, url }) => (
+            {sources.map(({ attribution, license, url }) => (
               <ListItem
                 key={attribution}
                 title={attribution}
+                subtitle={license}
                 onPress={url && (() => openUrl(url))}
               />
             ))}
