@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+import { sizes } from "@assets/tokens";
+import RideCard from "@components/rides/RideCard";
+import PlaceCarousel from "./PlaceCarousel";
+import PlanItemsCard from "./PlanItemsCard";
+
+/** Each component takes the card's other fields as props. */
+const COMPONENTS_BY_CARD_TYPE = {
+  places: PlaceCarousel,
+  plan_items: PlanItemsCard,
+  ride: RideCard,
+};
+
+const MessageCard = ({ card: { type, ...cardProps } }) => {
+  const CardComponent = COMPONENTS_BY_CARD_TYPE[type];
+
+  // A newer server can send a type that this version does not know.
+  if (!CardComponent) {
+    return null;
+  }
+  return (
+    <View style={type !== "places" && styles.singleCard}>
+      <CardComponent {...cardProps} />
+    </View>
+  );
+};
+
+export default MessageCard;
+
+const styles = StyleSheet.create({
+  singleCard: { maxWidth: sizes.dialogWidth },
+});

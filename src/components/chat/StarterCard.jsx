@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import Card from "@components/Card";
+import Cover from "@components/Cover";
+import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
+
+/** A first-run suggestion. Two share a row, except with large text. */
+const StarterCard = ({ title, text, scene, palette, disabled, onPress }) => {
+  const { hasLargeText, isShort, isTablet } = useBreakpoint();
+  const hasWideCover = hasLargeText || isShort || isTablet;
+
+  return (
+    <Card
+      aria-label={`${title}: ${text}`}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        hasLargeText ? styles.fullWidth : styles.halfWidth,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Cover
+        scene={scene}
+        palette={palette}
+        style={hasWideCover ? styles.wideCover : styles.cover}
+      />
+      <View style={styles.text}>
+        <ThemedText variant="bodyStrong">{title}</ThemedText>
+        <ThemedText variant="bodySmall" color="textSecondary">
+          {text}
+        </ThemedText>
+      </View>
+    </Card>
+  );
+};
+
+export default StarterCard;
+
+const styles = StyleSheet.create({
+  halfWidth: { flexBasis: "40%", flexGrow: 1 },
+  fullWidth: { width: "100%" },
+  disabled: { opacity: 0.5 },
+  cover: { aspectRatio: 1.5 },
+  wideCover: { aspectRatio: 2 },
+  text: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+});

@@ -1,0 +1,31 @@
+import MicOff from "lucide-react-native/icons/mic-off";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+import Banner from "@components/Banner";
+import { useServices } from "@hooks/useServices";
+
+const VoiceProblemBanner = ({ problem }) => {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const message = t(`chat.voice.problems.${problem}`);
+  const settingsAction = {
+    label: t("common.openSettings"),
+    onPress: () => links.openSettings(),
+  };
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Banner
+      tone="warning"
+      icon={MicOff}
+      message={message}
+      action={problem === "denied" ? settingsAction : undefined}
+    />
+  );
+};
+
+export default VoiceProblemBanner;

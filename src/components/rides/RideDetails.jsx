@@ -1,0 +1,31 @@
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import Note from "@components/Note";
+import { useIsOnline } from "@hooks/useIsOnline";
+import { useRideState } from "@hooks/useRideState";
+import RideActions from "./RideActions";
+import RideHeadline from "./RideHeadline";
+import RideRoute from "./RideRoute";
+import RideStateBanner from "./RideStateBanner";
+
+/** The content that `RideCard` and `RideSheet` share. */
+const RideDetails = ({ ride }) => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const state = useRideState(ride);
+
+  return (
+    <>
+      <RideHeadline ride={ride} />
+      <RideRoute ride={ride} />
+      <RideStateBanner ride={ride} state={state} />
+      <RideActions ride={ride} state={state} />
+      {!isOnline && <Note icon={WifiOff} text={t("rides.offline")} />}
+      {isOnline && state === "draft" && ride.providerName && (
+        <Note text={t("rides.draftNote", { provider: ride.providerName })} />
+      )}
+    </>
+  );
+};
+
+export default RideDetails;

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import ThemedText from "@components/ThemedText";
+import { useThemedStyles } from "@hooks/useTheme";
+import { formatCalendarDate, formatClockTime } from "@utils/dates";
+import { joinFacts } from "@utils/placeText";
+
+const describeEstimate = (t, { estimate, durationMinutes, providerName }) => {
+  if (!estimate) {
+    return t(`rides.fare.${durationMinutes ? "askDriver" : "notLocated"}`);
+  }
+  return joinFacts([
+    t(`rides.fare.${estimate.isSample ? "sampleEstimate" : "estimate"}`),
+    estimate.vehicleCount > 1 && t("rides.fare.vehicles", estimate),
+    providerName,
+  ]);
+};
+
+/** The fare, then the pickup time. */
+const RideHeadline = ({ ride }) => {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <View style={styles.headline}>
+      <View accessible style={styles.fare}>
+        <ThemedText variant="title2">
+          {ride.estimate?.text ?? t("rides.fare.none")}
+        </ThemedText>
+        <ThemedText variant="bodySmall" color="textSecondary">
+          {describeEstimate(t, ride)}
+        </ThemedText>
+      </View>
+      <View accessible>
+        <ThemedText variant="title2" align="right">
+          {formatClockTime(ride.pickupAt)}
+        </ThemedText>
+        <ThemedText variant="bodySmall" color="textSecondary" align="right">
+          {formatCalendarDate(ride.pickupAt)}
+        </ThemedText>
+      </View>
+    </View>
+  );
+};
+
+export default RideHeadline;
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    headline: {
+      flexDirection: "row",
+      gap: spacing.md,
+      paddingBottom: spacing.md,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border,
+    },
+    fare: { flex: 1 },
+  });

@@ -1,0 +1,98 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+import { useSelector } from "react-redux";
+import { QUERY_KEYS } from "@api/queryKeys";
+import { sendMessage } from "@api/services/chatService";
+import { addTurnToPages } from "@utils/chatThread";
+import { usePosition } from "./useLocation";
+
+// The server stored nothing, and the same request would be refused again.
+const isRefusal = (error) =>
+  ["consent_required", "chat_limit_reached"].includes(error.code) ||
+  [413, 422].includes(error.status);
+
+const useMessageLocation = () => {
+  const { data: position, refetch } = usePosition();
+  const mapCityId = useSelector((state) => state.preferences.mapCity?.id);
+
+  // The tab stays mounted while the user travels.
+  useFocusEffect(
+    useCallback(() => {
+      refetch({ cancelRefetch: false });
+    }, [refetch]),
+  );
+
+  return {
+    position: position && { lat: position.lat, lng: position.lng },
+    mapCityId,
+  };
+};
+
+const storeTurn = async (queryClient, turn) => {
+  const queryKey = QUERY_KEYS.chatMessages;
+  queryClient.setQueryData(QUERY_KEYS.chatUsage, turn.usage);
+  // A fetch that began before the turn would overwrite it.
+  await queryClient.cancelQueries({ queryKey });
+  const data = queryClient.getQueryData(queryKey);
+  const hasNewestPage = data?.pageParams[0].length === 0;
+  if (hasNewestPage) {
+    queryClient.setQueryData(queryKey, addTurnToPages(data, turn));
+  } else {
+    await queryClient.resetQueries({ queryKey });
+  }
+};
+
+/**
+ * Sends `{ id, text, isRetry }`. Until the server returns its masked copy, a message is in
+ * `unconfirmedMessages`, which stay in memory so that raw text never reaches the phone's storage.
+ */
+export const useMessageDelivery = ({ onRefusal }) => {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const location = useMessageLocation();
+  const [unconfirmedMessages, setUnconfirmedMessages] = useState([]);
+
+  const removeUnconfirmed = ({ id }) =>
+    setUnconfirmedMessages((messages) =>
+      messages.filter((message) => message.id !== id),
+    );
+
+  const setUnconfirmed = ({ id, text }, status) => {
+    const createdAt = new Date().toISOString();
+    removeUnconfirmed({ id });
+    setUnconfirmedMessages((messages) => [
+      ...messages,
+      { id, role: "user", status, text, cards: [], suggestions: [], createdAt },
+    ]);
+  };
+
+  const { mutate: deliver, isPending } = useMutation({
+    mutationFn: ({ id, text }) => sendMessage({ id, text, ...location }),
+    onMutate: (message) => setUnconfirmed(message, "sending"),
+    onSuccess: async (turn, message) => {
+      await storeTurn(queryClient, turn);
+      removeUnconfirmed(message);
+      AccessibilityInfo.announceForAccessibility(
+        turn.reply?.text ?? t("chat.message.notSent"),
+      );
+    },
+    onError: (error, message) => {
+      setUnconfirmed(message, "failed");
+      if (isRefusal(error)) {
+        if (!message.isRetry) {
+          removeUnconfirmed(message);
+        }
+        onRefusal(error, message);
+        return;
+      }
+      AccessibilityInfo.announceForAccessibility(t("chat.message.notSent"));
+      // The server may have answered although its response was lost.
+      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.chatMessages });
+    },
+  });
+
+  return { deliver, isDelivering: isPending, unconfirmedMessages };
+};
