@@ -16,6 +16,8 @@ from roamlark.games.rummy.transitions import (
     list_face_uses,
 )
 
+STATES_PER_DEADLINE_CHECK = 1024
+
 # Face index; open runs per colour, starting with that face's colour; unused jokers; tiles in the
 # current value's groups; the most of those tiles in one colour. A plain tuple, for speed.
 SearchState = tuple[int, tuple[OpenRuns, ...], int, int, int]
@@ -94,9 +96,10 @@ class TileSearch:
             if count < best_count:
                 best_count, best_transition = count, transition
 
+        state_count = len(self._results)
+        if state_count % STATES_PER_DEADLINE_CHECK == 0 and time.process_time() > self._deadline:
+            raise SolverTimeoutError(f"deadline={self._deadline} passed at {state_count=}")
         self._results[state, min_total] = best_count, best_transition
-        if len(self._results) % 1024 == 0 and time.process_time() > self._deadline:
-            raise SolverTimeoutError(f"deadline passed at state_count={len(self._results)}")
         return best_count
 
     def _iterate_transitions(self, state: SearchState) -> Iterator[Transition]:

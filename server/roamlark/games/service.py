@@ -1,0 +1,138 @@
+"""Creates, joins and lists rooms."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.core.errors import AppError
+from roamlark.core.rate_limits import RateLimit
+from roamlark.core.runtime import Runtime
+from roamlark.core.short_codes import generate_short_code, normalize_short_code
+from roamlark.games.errors import RoomNotFoundError, RoomStartedError
+from roamlark.games.lobby import add_seat
+from roamlark.games.models import ROOM_CODE_LENGTH, GameRecord, GameRoom, GameSeat, RoomStatus
+from roamlark.games.presence import resume_if_paused
+from roamlark.games.schemas import (
+    GameRecordRead,
+    GameRoomCreate,
+    GameRoomSummary,
+    GamesOverview,
+    RoomSnapshot,
+)
+from roamlark.games.snapshots import build_snapshot
+from roamlark.games.store import ROOMS_WITH_NAMES_QUERY, load_room, lock_room, parse_state
+from roamlark.games.turns import start_match
+from roamlark.users.service import lock_user
+
+FAILED_JOIN_LIMIT = RateLimit("failed_room_join", "10/minute")
+ROOM_CREATION_LIMIT = RateLimit("room_creation", "60/hour")
+MAX_LISTED_ROOM_COUNT = 20
+
+
+async def create_room(
+    db: AsyncSession, runtime: Runtime, *, user_id: UUID, body: GameRoomCreate
+) -> RoomSnapshot:
+    await runtime.rate_limiter.consume(ROOM_CREATION_LIMIT, str(user_id))
+    if await _insert_room(db, runtime, body):
+        transaction = await lock_room(db, runtime, room_id=body.id)
+        add_seat(transaction, user_id=user_id)
+        if body.solo_opponents:
+            for _ in range(body.solo_opponents.count):
+                add_seat(transaction, bot_level=body.solo_opponents.level)
+            await db.flush()
+            start_match(transaction)
+        transaction.publish_change()
+        transaction.refresh_overviews()
+    return await _get_snapshot(db, runtime, room_id=body.id, user_id=user_id)
+
+
+async def join_room(
+    db: AsyncSession, runtime: Runtime, *, user_id: UUID, code: str
+) -> RoomSnapshot:
+    # The lock keeps concurrent attempts from all passing the limit before one is counted.
+    await lock_user(db, user_id=user_id)
+    await runtime.rate_limiter.require_capacity(FAILED_JOIN_LIMIT, str(user_id))
+    try:
+        room_id = await _take_seat(db, runtime, user_id=user_id, code=normalize_short_code(code))
+    except AppError:
+        await runtime.rate_limiter.consume(FAILED_JOIN_LIMIT, str(user_id))
+        raise
+    return await _get_snapshot(db, runtime, room_id=room_id, user_id=user_id)
+
+
+async def get_overview(db: AsyncSession, *, user_id: UUID) -> GamesOverview:
+    rooms = await db.scalars(
+        ROOMS_WITH_NAMES_QUERY.where(
+            GameRoom.seats.any(GameSeat.user_id == user_id), GameRoom.status != RoomStatus.FINISHED
+        )
+        .order_by(GameRoom.updated_at.desc())
+        .limit(MAX_LISTED_ROOM_COUNT)
+    )
+    records = await db.scalars(select(GameRecord).where(GameRecord.user_id == user_id))
+    return GamesOverview(
+        rooms=[_build_summary(room, user_id) for room in rooms.unique()],
+        records=[GameRecordRead.model_validate(record) for record in records],
+    )
+
+
+async def _insert_room(db: AsyncSession, runtime: Runtime, body: GameRoomCreate) -> bool:
+    """Insert the room under an unused code. Return False if `body.id` already exists."""
+    now = runtime.clock.now()
+    options = body.options
+    if body.solo_opponents:
+        options = options.model_copy(update={"has_hints": True})
+
+    while not await db.scalar(select(exists().where(GameRoom.id == body.id))):
+        statement = insert(GameRoom).values(
+            id=body.id,
+            code=None if body.solo_opponents else generate_short_code(ROOM_CODE_LENGTH),
+            game=body.game,
+            options=options.model_dump(mode="json"),
+            next_deadline_at=now,
+            updated_at=now,
+        )
+        if await db.scalar(statement.on_conflict_do_nothing().returning(GameRoom.id)):
+            return True
+    return False
+
+
+async def _take_seat(db: AsyncSession, runtime: Runtime, *, user_id: UUID, code: str) -> UUID:
+    room_id = await db.scalar(select(GameRoom.id).where(GameRoom.code == code))
+    if room_id is None:
+        raise RoomNotFoundError("no room has the given code")
+
+    transaction = await lock_room(db, runtime, room_id=room_id)
+    if transaction.room.find_seat(user_id) is None:
+        if transaction.room.status is not RoomStatus.WAITING:
+            raise RoomStartedError(f"room has status={transaction.room.status}")
+        resume_if_paused(transaction)
+        add_seat(transaction, user_id=user_id)
+        transaction.publish_change()
+        transaction.refresh_overviews()
+    return room_id
+
+
+async def _get_snapshot(
+    db: AsyncSession, runtime: Runtime, *, room_id: UUID, user_id: UUID
+) -> RoomSnapshot:
+    room = await load_room(db, room_id=room_id)
+    seat = room.find_seat(user_id)
+    if seat is None:
+        raise RoomNotFoundError(f"room_id={room_id} not found")
+    return build_snapshot(runtime, room, seat)
+
+
+def _build_summary(room: GameRoom, user_id: UUID) -> GameRoomSummary:
+    current_seat = parse_state(room).current_seat if room.status is RoomStatus.PLAYING else None
+    return GameRoomSummary(
+        id=room.id,
+        code=room.code,
+        game=room.game,
+        status=room.status,
+        other_player_names=[
+            seat.user.display_name for seat in room.seats if seat.user and seat.user_id != user_id
+        ],
+        is_own_turn=current_seat is not None and room.seats[current_seat].user_id == user_id,
+    )
