@@ -1,6 +1,8 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient } from "@tanstack/react-query";
 import { PERSISTENCE_KEYS } from "@config/persistenceKeys";
+import { createChunkedStorage } from "./createChunkedStorage";
+import { QUERY_KEYS } from "./queryKeys";
 
 /** Spread into a query's options to keep its data on the phone for offline use. */
 export const PERSISTED_QUERY_OPTIONS = {
@@ -24,7 +26,7 @@ export const createQueryClient = () =>
 
 export const createPersistOptions = (storage) => ({
   persister: createAsyncStoragePersister({
-    storage,
+    storage: createChunkedStorage(storage),
     key: PERSISTENCE_KEYS.queryCache,
   }),
   maxAge: Infinity,
@@ -36,3 +38,13 @@ export const createPersistOptions = (storage) => ({
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 });
+
+/** Removes the signed-in user's data from memory and from `storage`. */
+export const clearUserData = (queryClient, storage) => {
+  // The configuration is public, and Sign-in may already be observing it.
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey[0] !== QUERY_KEYS.config[0],
+  });
+  queryClient.getMutationCache().clear();
+  return createChunkedStorage(storage).removeItem(PERSISTENCE_KEYS.queryCache);
+};

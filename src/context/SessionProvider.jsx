@@ -2,8 +2,8 @@ import { useIsRestoring, useQueryClient } from "@tanstack/react-query";
 import { createContext, useEffect, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { setApiSession, setApiUrl } from "@api/httpClient";
+import { clearUserData } from "@api/queryClient";
 import { QUERY_KEYS } from "@api/queryKeys";
-import { PERSISTENCE_KEYS } from "@config/persistenceKeys";
 import { useServices } from "@hooks/useServices";
 import { markSignedIn, markSignedOut } from "@redux/slices/sessionSlice";
 import { restorePreferences } from "@redux/store";
@@ -13,16 +13,14 @@ export const SessionContext = createContext(null);
 const createSessionActions = ({ services, queryClient, dispatch }) => {
   const { apiUrl, credentialStore, storage } = services;
 
-  const clearQueryCache = () => {
-    queryClient.clear();
-    return storage.removeItem(PERSISTENCE_KEYS.queryCache);
-  };
-
   /** Removes the session from this device. Queued writes stay for the user's next sign-in. */
   const endSession = async () => {
     setApiSession(null);
     dispatch(markSignedOut());
-    await Promise.all([clearQueryCache(), credentialStore.deleteCredentials()]);
+    await Promise.all([
+      clearUserData(queryClient, storage),
+      credentialStore.deleteCredentials(),
+    ]);
   };
 
   const activateSession = ({ userId, token }) => {
@@ -32,7 +30,7 @@ const createSessionActions = ({ services, queryClient, dispatch }) => {
 
   const startSession = async ({ token, profile }) => {
     const credentials = { userId: profile.id, token };
-    await clearQueryCache();
+    await clearUserData(queryClient, storage);
     await credentialStore.saveCredentials(credentials);
     queryClient.setQueryData(QUERY_KEYS.profile, profile);
     activateSession(credentials);

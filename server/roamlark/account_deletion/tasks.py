@@ -7,8 +7,11 @@ from roamlark.account_deletion.models import AppleTokenRevocation
 from roamlark.core.encryption import decrypt_text
 from roamlark.core.runtime import Runtime
 from roamlark.core.tasks import PeriodicTask, isolate_row_failure
+from roamlark.plans import erasure as plan_erasure
+from roamlark.stars import erasure as star_erasure
 from roamlark.users.models import User
 
+FEATURES_WITH_ERASURE = [plan_erasure, star_erasure]
 REVOCATION_RETRY_PERIOD = timedelta(days=14)
 
 
@@ -34,6 +37,8 @@ async def revoke_apple_tokens(runtime: Runtime) -> None:
 
 async def _erase_user(runtime: Runtime, user_id: UUID) -> None:
     async with runtime.open_transaction() as db:
+        for feature in FEATURES_WITH_ERASURE:
+            await feature.erase_user_data(db, runtime, user_id=user_id)
         # Foreign keys delete or detach all remaining rows.
         await db.execute(delete(User).filter_by(id=user_id))
 
