@@ -132,3 +132,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* The web renderer ignores `thumbColor` while a switch is on. */
+div:has(+ [role="switch"]) {
+  background: #fff !important;
+}

@@ -12,8 +12,6 @@ from roamlark.core.runtime import open_runtime
 from roamlark.core.task_queue import create_task_queue
 from roamlark.core.tasks import PeriodicTask
 from roamlark.esims import tasks as esims_tasks
-from roamlark.games import tasks as games_tasks
-from roamlark.rides import tasks as rides_tasks
 from roamlark.settings import Settings
 from roamlark.stars import tasks as stars_tasks
 from roamlark.subscriptions import tasks as subscriptions_tasks
@@ -24,8 +22,6 @@ TASKS = [
     *auth_tasks.TASKS,
     *concierge_tasks.TASKS,
     *esims_tasks.TASKS,
-    *games_tasks.TASKS,
-    *rides_tasks.TASKS,
     *stars_tasks.TASKS,
     *subscriptions_tasks.TASKS,
 ]

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import { useTheme } from "@hooks/useTheme";
 import Heading from "./Heading";
 import Illustration from "./Illustration";
 import ThemedText from "./ThemedText";
 
 /** An illustration, a title and one sentence. `children` are the actions. */
 const EmptyState = ({ illustration, title, message, style, children }) => {
+  const { isDark } = useTheme();
   const { isShort } = useBreakpoint();
   const illustrationWidth = isShort ? 180 : 290;
 
@@ -15,6 +17,7 @@ const EmptyState = ({ illustration, title, message, style, children }) => {
       <View style={styles.illustration}>
         <Illustration
           name={illustration}
+          palette={isDark ? "dimmed" : "day"}
           width={illustrationWidth}
           height={illustrationWidth * 0.75}
         />

@@ -5,11 +5,11 @@ import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 
 /** `options` is a list of `{ value, label }`. */
-const SegmentedControl = ({ options, value, onChange, style }) => {
+const SegmentedControl = ({ label, options, value, onChange, style }) => {
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View role="radiogroup" style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

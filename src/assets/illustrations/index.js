@@ -5,15 +5,28 @@ import palettes from "./palettes.json";
 const PALETTE_NAMES = Object.keys(palettes);
 const COLOR_PATTERN = /#[0-9A-F]{6,8}/g;
 
-const paletteKeysByDayColor = new Map(
-  Object.entries(palettes.day).map(([key, color]) => [color, key]),
-);
+const mapDayColorsTo = (palette) =>
+  Object.fromEntries(
+    Object.entries(palettes.day).map(([key, dayColor]) => [
+      dayColor,
+      palette[key],
+    ]),
+  );
+
+const COLOR_REPLACEMENTS = {
+  dawn: mapDayColorsTo(palettes.dawn),
+  day: {},
+  dusk: mapDayColorsTo(palettes.dusk),
+  night: mapDayColorsTo(palettes.night),
+  // For empty states in the dark theme. Only the pale shape behind the subject changes.
+  dimmed: { "#EAF5FB": "#35607D" },
+};
 
 /** Returns the SVG named `name`. Source files use the `day` palette. */
 export const getIllustrationXml = (name, paletteName = "day") =>
   illustrations[name].replace(
     COLOR_PATTERN,
-    (color) => palettes[paletteName][paletteKeysByDayColor.get(color)] ?? color,
+    (color) => COLOR_REPLACEMENTS[paletteName][color] ?? color,
   );
 
 /** Returns a stable palette name for `id` that differs from `previousPalette`. */

@@ -24,6 +24,7 @@ const DisplaySettings = () => {
     <>
       <Field label={t("profile.distanceUnit.label")}>
         <SegmentedControl
+          label={t("profile.distanceUnit.label")}
           options={buildOptions("distanceUnit", ["metric", "imperial"])}
           value={distanceUnit}
           onChange={(value) => profileUpdate.mutate({ distanceUnit: value })}
@@ -32,6 +33,7 @@ const DisplaySettings = () => {
       <ErrorBanner error={profileUpdate.error} />
       <Field label={t("profile.appearance.label")}>
         <SegmentedControl
+          label={t("profile.appearance.label")}
           options={buildOptions("appearance", ["system", "light", "dark"])}
           value={appearance}
           onChange={(value) =>

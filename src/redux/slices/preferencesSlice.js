@@ -12,6 +12,8 @@ export const preferencesSlice = createSlice({
     /** Distinguishes a revoked speech consent from one that was never given. */
     hasUsedVoice: false,
     sendsCrashReports: true,
+    /** The last solo set-up of each game, by game name. */
+    soloGameSetups: {},
   },
   reducers: {
     updatePreferences: (state, { payload: changes }) => ({

@@ -1,3 +1,0 @@
-from roamlark.core.tasks import PeriodicTask
-
-TASKS: list[PeriodicTask] = []
