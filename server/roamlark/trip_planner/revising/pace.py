@@ -16,10 +16,10 @@ from roamlark.trip_planner.scheduling.days import (
 from roamlark.trip_planner.scheduling.quotas import (
     MEAL_QUOTA,
     ORDINARY_SIGHT_EFFORT,
-    SIGHT_EFFORTS_BY_PACE,
     build_quota,
     build_sight_quota,
     count_usage,
+    get_daily_effort,
 )
 from roamlark.trip_planner.scheduling.routing import route_day
 from roamlark.trip_planner.scheduling.scoring import score_place
@@ -80,7 +80,7 @@ def _slow_day(itinerary: Itinerary, day: Day) -> Day:
         key=lambda stop: score_place(stop.place, preferences),
     )
     effort = count_usage(day.stops)[Role.SIGHT]
-    max_effort = min(SIGHT_EFFORTS_BY_PACE[preferences.pace], effort - 1)
+    max_effort = min(get_daily_effort(preferences), effort - 1)
     slow_day = day
     while effort > max_effort and weakest_first and len(slow_day.sights) > 1:
         slow_day = slow_day.remove_stops([weakest_first.pop(0)])
@@ -95,7 +95,7 @@ def _slow_day(itinerary: Itinerary, day: Day) -> Day:
 def _quicken_day(itinerary: Itinerary, day: Day, context: RevisionContext) -> Day:
     preferences = itinerary.preferences
     effort = count_usage(day.stops)[Role.SIGHT] + ORDINARY_SIGHT_EFFORT
-    quota = build_quota(max(effort, SIGHT_EFFORTS_BY_PACE[preferences.pace]), preferences)
+    quota = build_quota(max(effort, get_daily_effort(preferences)), preferences)
     new_day = fill_day(itinerary, day, context.candidates, quota=quota, time_score=LOOSE_TIME_SCORE)
     has_more = len(new_day.stops) > len(day.stops) and not day.list_stops_absent_from(new_day)
     return replace(new_day, lacks_sights=False) if has_more else day

@@ -18,10 +18,10 @@ from roamlark.trip_planner.minutes import intersect_spans, parse_spans, sum_minu
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.quotas import (
     MEAL_QUOTA,
-    SIGHT_EFFORTS_BY_PACE,
     Quota,
     build_quota,
     count_usage,
+    get_daily_effort,
     get_sight_effort,
 )
 from roamlark.trip_planner.scheduling.routing import Option, route_day
@@ -123,7 +123,7 @@ def _ration_places(itinerary: Itinerary, day: Day, places: Sequence[TripPlace]) 
     sights = [*day.sights, *(place for place in distinct_places if Role.SIGHT in place.roles)]
     efforts = [get_sight_effort(place) for place in sights]
     daily_share = max([math.ceil(sum(efforts) / day_count), *efforts])
-    sight_effort = min(SIGHT_EFFORTS_BY_PACE[itinerary.preferences.pace], daily_share)
+    sight_effort = min(get_daily_effort(itinerary.preferences), daily_share)
     quota = build_quota(sight_effort, itinerary.preferences)
     restaurant_count = sum(Role.DINNER in place.roles for place in distinct_places)
     if day_count > 1 and restaurant_count <= day_count:
@@ -138,7 +138,7 @@ def _mark_shortfalls(day: Day, preferences: TripPreferences) -> Day:
     sight_spans = intersect_spans(SIGHTSEEING_SPANS, list_start_spans(Role.SIGHT, preferences))
     free_minutes = sum_minutes(intersect_spans(free_spans, sight_spans))
     free_ratio = free_minutes / sum_minutes(SIGHTSEEING_SPANS)
-    expected_effort = SIGHT_EFFORTS_BY_PACE[preferences.pace] * free_ratio
+    expected_effort = get_daily_effort(preferences) * free_ratio
     lacks_sights = (
         free_ratio > 0.5
         and usage[Role.SIGHT] < MIN_FILL_RATIO * expected_effort

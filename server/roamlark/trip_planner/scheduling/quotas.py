@@ -19,7 +19,8 @@ AFTERNOON = "afternoon"
 ORDINARY_SIGHT_EFFORT = 2
 MAX_BRIEF_SIGHT_MINUTES = 20
 MIN_LONG_SIGHT_MINUTES = 120
-SIGHT_EFFORTS_BY_PACE = {Pace.RELAXED: 7, Pace.BALANCED: 11, Pace.PACKED: 16}
+SIGHT_EFFORTS_BY_PACE = {Pace.RELAXED: 7, Pace.BALANCED: 12, Pace.PACKED: 17}
+FAMILY_SIGHT_EFFORTS_BY_PACE = {Pace.RELAXED: 6, Pace.BALANCED: 9, Pace.PACKED: 13}
 MEAL_QUOTA: Quota = {Role.LUNCH: 1, Role.DINNER: 1}
 SIGHT_LABEL_LIMITS: Quota = {
     Category.LANDMARK: 4,
@@ -38,6 +39,11 @@ SIGHT_LABEL_LIMITS: Quota = {
 }
 # An interest in one of these allows one more a day.
 REPEATABLE_LABELS = (Category.MUSEUM, Category.WORSHIP, Category.MARKET, Category.SHOPPING)
+
+
+def get_daily_effort(preferences: TripPreferences) -> int:
+    efforts = FAMILY_SIGHT_EFFORTS_BY_PACE if preferences.has_children else SIGHT_EFFORTS_BY_PACE
+    return efforts[preferences.pace]
 
 
 def get_sight_effort(place: TripPlace) -> int:
@@ -70,7 +76,7 @@ def build_sight_quota(sight_effort: int) -> Quota:
     return {
         Role.SIGHT: sight_effort,
         MORNING: max(round(0.42 * sight_effort), ORDINARY_SIGHT_EFFORT + 1),
-        AFTERNOON: max(math.ceil(0.7 * sight_effort), 2 * ORDINARY_SIGHT_EFFORT),
+        AFTERNOON: max(math.ceil(0.66 * sight_effort), 2 * ORDINARY_SIGHT_EFFORT),
     }
 
 

@@ -13,9 +13,10 @@ INTEREST_SCORE = 300
 DIET_SCORE = 600
 KNOWN_HOURS_SCORE = 60
 BUDGET_SCORE = 150
-COST_PER_TRAVEL_MINUTE = 8
-COST_PER_DRIVE = 100
-DETOUR_COST_PER_METER = 0.2
+COST_PER_TRAVEL_MINUTE = 12
+# Waiting for a taxi or a bus, and its fare. The shortest drive costs as much as the longest walk.
+COST_PER_DRIVE = 170
+DETOUR_COST_PER_METER = 0.3
 
 DEFAULT_CATEGORIES = frozenset(
     [*SIGHT_CATEGORIES, Category.MARKET, Category.RESTAURANT, Category.CAFE]
@@ -98,12 +99,14 @@ def score_place(place: TripPlace, preferences: TripPreferences) -> int:
         score += INTEREST_SCORE
     if preferences.has_children and place.labels & FAMILY_LABELS:
         score += INTEREST_SCORE
+    if preferences.has_children and "fine_dining" in place.labels:
+        score -= INTEREST_SCORE
     score += _score_price(place, preferences.budget)
     if preferences.diets and Role.DINNER in place.roles and suits_diets(place, preferences):
         score += DIET_SCORE
     for label in place.labels & LABEL_FACTORS.keys():
         score *= LABEL_FACTORS[label]
-    return round(score)
+    return max(1, round(score))
 
 
 def measure_leg(
@@ -117,13 +120,13 @@ def measure_leg(
     if travel.mode == TravelMode.DRIVE:
         cost += COST_PER_DRIVE
     elif preferences.has_limited_mobility:
-        cost *= 3
+        cost *= 2
     return max(round_up(travel.duration_minutes), STEP_MINUTES), cost
 
 
 def _score_price(place: TripPlace, budget: Budget | None) -> int:
     if (place.price_level or 0) > MAX_PRICE_LEVELS[budget]:
-        return -BUDGET_SCORE
+        return -2 * BUDGET_SCORE
     if budget == Budget.LUXURY and "fine_dining" in place.labels:
         return BUDGET_SCORE
     return BUDGET_SCORE if budget and place.price_level in PREFERRED_PRICE_LEVELS[budget] else 0

@@ -20,7 +20,7 @@ SPARE_PLACE_COUNT_PER_CATEGORY = 2
 ROUTE_POINT_COUNT = 4
 TOP_SIGHT_COUNT = 30
 ANCHOR_CANDIDATE_COUNT = 5
-NEIGHBOURHOOD_RADIUS_METERS = 1800
+NEIGHBOURHOOD_RADIUS_METERS = 1500
 # No later day can pick up a distant sight, so the last day in a city ranges further.
 LAST_DAY_RADIUS_METERS = 3000
 MUST_SEE_SCORE = 5000
@@ -28,14 +28,14 @@ ANCHOR_SCORE = 1000
 NEW_CUISINE_SCORE = 50
 # Added to every option of a role. It exceeds the cost of the travel that the role justifies.
 ROLE_SCORES = {
-    Role.SIGHT: 120,
-    Role.LUNCH: 2500,
-    Role.DINNER: 2500,
+    Role.SIGHT: 170,
+    Role.LUNCH: 3500,
+    Role.DINNER: 3500,
     Role.COFFEE: 0,
-    Role.EVENING: 200,
+    Role.EVENING: 300,
 }
 # A café only fills spare time, so it must score less than any sight.
-COFFEE_SCORE_FACTOR = 0.4
+COFFEE_SCORE_FACTOR = 0.25
 
 
 @dataclass(frozen=True)

@@ -19,13 +19,13 @@ PENALTY_PARAMS = pyvrp.PenaltyParams(
     solutions_between_updates=50,
     penalty_increase=1.3,
     penalty_decrease=0.85,
-    target_feasible=0.5,
+    target_feasible=0.3,
     min_penalty=1,
     max_penalty=1e9,
 )
 INITIAL_LATENESS_PENALTY = 3 * COST_PER_TIME_UNIT
 # Among tours of equal score, shorter ones leave room for further visits.
-TRAVEL_TIME_COST = 5
+TRAVEL_TIME_COST = 10
 
 
 def solve_orienteering(
@@ -49,11 +49,12 @@ def solve_orienteering(
 
 def _build_algorithm(data: pyvrp.ProblemData) -> pyvrp.IteratedLocalSearch:
     neighbourhood = search.NeighbourhoodParams(num_neighbours=NEIGHBOUR_COUNT)
+    perturbation_count = min(MAX_PERTURBATION_COUNT, max(3, data.num_locations // 4))
     local_search = search.LocalSearch(
         data,
         pyvrp.RandomNumberGenerator(seed=SEED),
         search.compute_neighbours(data, neighbourhood),
-        search.PerturbationManager(search.PerturbationParams(1, MAX_PERTURBATION_COUNT)),
+        search.PerturbationManager(search.PerturbationParams(1, perturbation_count)),
     )
     for operator in search.OPERATORS:
         if operator.supports(data):

@@ -1,0 +1,35 @@
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import Note from "@components/Note";
+import ConfirmNote from "@components/places/ConfirmNote";
+import TripLeg from "./TripLeg";
+import TripStop from "./TripStop";
+import TripTransfer from "./TripTransfer";
+
+const TripTimeline = ({ day, stops }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.timeline}>
+      <View>
+        {day.transfer && <TripTransfer transfer={day.transfer} />}
+        {stops.map((stop, index) => (
+          <Fragment key={index}>
+            {stop.travel && <TripLeg stop={stop} isFromHotel={index === 0} />}
+            <TripStop stop={stop} />
+          </Fragment>
+        ))}
+      </View>
+      {day.note && <Note tone="warning" text={day.note} />}
+      {stops.length > 0 ? <ConfirmNote /> : <Note text={t("trips.emptyDay")} />}
+    </View>
+  );
+};
+
+export default TripTimeline;
+
+const styles = StyleSheet.create({
+  timeline: { gap: spacing.sm, paddingVertical: spacing.sm },
+});
