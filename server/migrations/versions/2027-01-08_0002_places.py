@@ -123,8 +123,8 @@ def upgrade() -> None:
         sa.Column("visit_minutes", sa.SmallInteger(), nullable=False),
         sa.Column("is_indoor", sa.Boolean(), nullable=True),
         sa.Column("quality_score", sa.Double(), nullable=False),
-        sa.Column("cached_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column("cached_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("grid_cell_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("open_minutes", postgresql.INT4MULTIRANGE(), nullable=True),
         sa.Column("min_zoom", sa.SmallInteger(), nullable=False),
@@ -156,7 +156,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_places_top_score_name",
         "places",
-        ["search_name"],
+        ["grid_cell_ids", "search_name"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},

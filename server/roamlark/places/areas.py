@@ -8,15 +8,19 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import HasCoordinates, compute_distance_meters
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.cities import City, find_city, find_nearest_city, get_city, list_named_entries
 from roamlark.places.models import District, Place
 from roamlark.places.name_search import search_places_by_name
 from roamlark.places.names import normalize_name
 
 PLACE_RADIUS_METERS = 1_200
+# A district is denser than a whole city of the same population.
+DISTRICT_RADIUS_FACTOR = 0.7
 LOCAL_RADIUS_METERS = 40_000
 # A city this large is meant even where a local district or place shares its name.
 MAJOR_CITY_POPULATION = 100_000
+LOCATOR_CATEGORIES = (*SIGHT_CATEGORIES, Category.STATION, Category.MARKET)
 PLACE_CANDIDATE_COUNT = 5
 MIN_WORD_SIMILARITY = 80
 
@@ -51,28 +55,32 @@ async def resolve_area(
         area = await resolve_area(db, text=name, near=city)
         return area if area and _is_local(area, city) else None
 
-    areas = [*await _list_district_areas(db, text), *map(_build_entry_area, entries)]
+    areas = [*map(_build_entry_area, entries), *await _list_district_areas(db, text)]
     if local_area := next((area for area in areas if _is_local(area, near)), None):
         return local_area
-    if areas:
-        return areas[0]
-    return await _find_place_area(db, text, near)
+    place = await _find_named_place(db, text, near)
+    # Hyde Park in London outranks a town of that name, but a restaurant called Amalfi does not.
+    if place and (not areas or _is_local_sight(place, text, near)):
+        return _build_place_area(place)
+    return areas[0] if areas else None
 
 
-def _is_local(area: Area, near: HasCoordinates | None) -> bool:
+def _is_local(area: HasCoordinates, near: HasCoordinates | None) -> bool:
     return near is not None and compute_distance_meters(area, near) <= LOCAL_RADIUS_METERS
 
 
 def _build_entry_area(entry: City) -> Area:
-    kind = AreaKind.DISTRICT if entry.parent_id else AreaKind.CITY
-    return Area(kind, entry.name, get_city(entry.id), entry.lat, entry.lng, entry.radius_meters)
+    if entry.parent_id is None:
+        return Area(AreaKind.CITY, entry.name, entry, entry.lat, entry.lng, entry.radius_meters)
+    radius_meters = round(DISTRICT_RADIUS_FACTOR * entry.radius_meters)
+    city = get_city(entry.parent_id)
+    return Area(AreaKind.DISTRICT, entry.name, city, entry.lat, entry.lng, radius_meters)
 
 
 async def _list_district_areas(db: AsyncSession, text: str) -> list[Area]:
-    name = normalize_name(text)
     districts = await db.scalars(
         select(District)
-        .where(District.normalized_name.in_([name, name.removeprefix("the ")]))
+        .where(District.normalized_name.in_([normalize_name(text), _remove_article(text)]))
         .order_by(District.place_count.desc())
     )
     return [
@@ -83,21 +91,33 @@ async def _list_district_areas(db: AsyncSession, text: str) -> list[Area]:
     ]
 
 
-async def _find_place_area(db: AsyncSession, text: str, near: HasCoordinates | None) -> Area | None:
-    name = normalize_name(text).removeprefix("the ")
+async def _find_named_place(
+    db: AsyncSession, text: str, near: HasCoordinates | None
+) -> Place | None:
+    name = _remove_article(text)
     places = await search_places_by_name(db, text=name, center=near, limit=PLACE_CANDIDATE_COUNT)
-    place = next((place for place in places if _has_all_words(place, name)), None)
-    if place is None:
-        return None
+    return next((place for place in places if _has_all_words(place, name)), None)
+
+
+def _is_local_sight(place: Place, text: str, near: HasCoordinates | None) -> bool:
+    has_exact_name = _remove_article(place.name) == _remove_article(text)
+    return has_exact_name and place.category in LOCATOR_CATEGORIES and _is_local(place, near)
+
+
+def _build_place_area(place: Place) -> Area:
     city = find_nearest_city(place)
     return Area(
         AreaKind.PLACE, place.name, city, place.lat, place.lng, PLACE_RADIUS_METERS, place.id
     )
 
 
+def _remove_article(text: str) -> str:
+    return normalize_name(text).removeprefix("the ")
+
+
 def _has_all_words(place: Place, name: str) -> bool:
     """Name search also returns prefixes and loose spellings, which are too weak to geocode by."""
-    place_words = normalize_name(f"{place.name} {place.local_name or ''}").split()
+    place_words = place.search_name.split()
     return all(
         any(fuzz.ratio(word, place_word) >= MIN_WORD_SIMILARITY for place_word in place_words)
         for word in name.split()

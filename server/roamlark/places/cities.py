@@ -1,7 +1,8 @@
 """In-memory lookup of cities by id, name and position."""
 
-from bisect import bisect_left
-from collections.abc import Iterable, Iterator
+import math
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterable
 from functools import cache
 from typing import NamedTuple
 
@@ -21,11 +22,20 @@ __all__ = [
     "search_cities",
 ]
 
-# A city matched by an alternate name ranks as if it had this share of its population.
 ALTERNATE_NAME_WEIGHT = 0.1
-PREFIX_WEIGHT = 0.02
+PREFIX_WEIGHT = 0.05
+LAST_CHARACTER = "\U0010ffff"
 MIN_TYPO_QUERY_LENGTH = 4
 MAX_QUALIFIER_WORD_COUNT = 3
+# Names that travellers use and GeoNames lacks, or lists only among a city's many spellings.
+COMMON_NAMES_BY_CITY_ID = {
+    109223: ("medina",),
+    1566083: ("saigon",),
+    1645528: ("bali",),
+    2512989: ("mallorca", "majorca"),
+    4140963: ("washington dc",),
+    5128581: ("new york", "nyc"),
+}
 COUNTRY_CODES_BY_ALIAS = {
     "america": "US",
     "britain": "GB",
@@ -87,7 +97,8 @@ def load_name_index() -> NameIndex:
     for entry in load_city_index().entries_by_id.values():
         alternate_names = map(normalize_name, entry.alternate_names.splitlines())
         weights_by_name = dict.fromkeys(filter(None, alternate_names), ALTERNATE_NAME_WEIGHT)
-        weights_by_name[normalize_name(entry.name)] = 1
+        for name in (entry.name, *COMMON_NAMES_BY_CITY_ID.get(entry.id, ())):
+            weights_by_name[normalize_name(name)] = 1
         names.extend(weights_by_name)
         weights.extend(weights_by_name.values())
         entries.extend([entry] * len(weights_by_name))
@@ -114,16 +125,20 @@ def _match_query(query: str, *, is_prefix: bool) -> list[NameMatch]:
     return []
 
 
-def _match_name(name: str, *, is_prefix: bool) -> Iterator[NameMatch]:
+def _match_name(name: str, *, is_prefix: bool) -> list[NameMatch]:
     names, entries, weights = load_name_index()
-    for index in range(bisect_left(names, name), len(names)):
+    end = bisect_right(names, name + LAST_CHARACTER if is_prefix else name)
+    matches, weak_matches = [], []
+    for index in range(bisect_left(names, name), end):
+        entry, weight = entries[index], weights[index]
         if names[index] == name:
-            yield NameMatch(entries[index], weights[index])
-        elif is_prefix and names[index].startswith(name):
-            # Squared, because the start of a transliteration is weak evidence.
-            yield NameMatch(entries[index], PREFIX_WEIGHT * weights[index] ** 2)
+            matches.append(NameMatch(entry, weight))
+        elif weight == 1 and entry.parent_id is None:
+            matches.append(NameMatch(entry, PREFIX_WEIGHT))
         else:
-            return
+            # The start of a nickname or of a district: "New York van Java" is Jakarta.
+            weak_matches.append(NameMatch(entry, weight))
+    return matches or weak_matches
 
 
 def _match_with_typo(name: str) -> list[NameMatch]:
@@ -131,7 +146,7 @@ def _match_with_typo(name: str) -> list[NameMatch]:
         return []
     names, entries, weights = load_name_index()
     # Only names with the same first character are compared, which keeps this to milliseconds.
-    start, end = bisect_left(names, name[0]), bisect_left(names, name[0] + "\uffff")
+    start, end = bisect_left(names, name[0]), bisect_left(names, name[0] + LAST_CHARACTER)
     results = process.extract(
         name, names[start:end], scorer=OSA.distance, score_cutoff=1, limit=None
     )
@@ -139,8 +154,8 @@ def _match_with_typo(name: str) -> list[NameMatch]:
 
 
 def _is_located_in(entry: City, qualifier: str, *, is_prefix: bool) -> bool:
-    if COUNTRY_CODES_BY_ALIAS.get(qualifier) == entry.country_code:
-        return True
+    if qualifier in COUNTRY_CODES_BY_ALIAS:
+        return COUNTRY_CODES_BY_ALIAS[qualifier] == entry.country_code
     labels = [entry.country_name, entry.country_code]
     if entry.region:
         labels += [entry.region, entry.region_code]
@@ -149,5 +164,10 @@ def _is_located_in(entry: City, qualifier: str, *, is_prefix: bool) -> bool:
 
 
 def _rank_matches(matches: Iterable[NameMatch]) -> list[City]:
-    ranked_matches = sorted(matches, key=lambda match: -match.weight * match.entry.population)
-    return [match.entry for match in ranked_matches]
+    return [match.entry for match in sorted(matches, key=_compute_match_score, reverse=True)]
+
+
+def _compute_match_score(match: NameMatch) -> float:
+    """Famous cities have names in more languages: Valencia in Spain outranks a larger namesake."""
+    name_count = match.entry.alternate_names.count("\n") + 1
+    return match.weight * math.sqrt(match.entry.population + 1) * name_count

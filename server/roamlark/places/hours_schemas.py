@@ -35,7 +35,6 @@ class DayHoursRead(ResponseModel):
 
 
 class HoursStatusRead(DayHoursRead):
-    evaluated_at: dt.datetime
     state: OpenState
     upcoming: list[OpenPeriodRead]
     """The current and next periods with UTC offsets, from which the app updates the status."""
@@ -66,11 +65,9 @@ def build_week_hours(place: HasHours, first_day: dt.date) -> list[DayHoursRead] 
 
 
 def build_hours_status(place: HasHours, at: dt.datetime) -> HoursStatusRead:
-    local_time = at.astimezone(ZoneInfo(place.time_zone))
-    today = local_time.date()
+    today = at.astimezone(ZoneInfo(place.time_zone)).date()
     periods = iterate_open_periods(place, at, day_count=LOOKAHEAD_DAY_COUNT)
     status = HoursStatusRead(
-        evaluated_at=local_time,
         date=today,
         intervals=build_day_hours(place, today).intervals,
         state=get_open_state(place, at),

@@ -46,6 +46,7 @@ class Place(Base):
         ),
         Index(
             "ix_places_top_score_name",
+            "grid_cell_ids",
             "search_name",
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
@@ -91,10 +92,11 @@ class Place(Base):
     is_indoor: Mapped[bool | None]
     quality_score: Mapped[float]
     """How likely a visitor is to choose the place, from 0 to 1."""
+    search_name: Mapped[str]
+    """All names of the place, normalized."""
     cached_at: Mapped[datetime]
 
     # The remaining columns serve indexes and the importer, and are not loaded with the row.
-    search_name: Mapped[str] = mapped_column(deferred_raiseload=True)
     grid_cell_ids: Mapped[list[int]] = mapped_column(ARRAY(Integer), deferred_raiseload=True)
     open_minutes: Mapped[list[Range[int]] | None] = mapped_column(
         INT4MULTIRANGE, deferred_raiseload=True

@@ -5,7 +5,7 @@ import unicodedata
 
 ACCENT_PATTERN = re.compile("[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f'’ʼ`]")
 # Han, kana, Thai and Lao are written without spaces, so each character is indexed as a word.
-UNSPACED_CHARACTER_PATTERN = re.compile("[\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff]")
+UNSPACED_SCRIPT_PATTERN = re.compile("[\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff]+")
 # `\W` alone would also match the vowel signs of Indic scripts and Thai.
 SEPARATOR_PATTERN = re.compile(r"(?:[^\w\u0900-\u0eff]|_)+")
 LETTER_REPLACEMENTS = str.maketrans(
@@ -15,10 +15,12 @@ LETTER_REPLACEMENTS = str.maketrans(
 
 def normalize_name(name: str) -> str:
     """Return the lower-case, unaccented words of `name`, separated by single spaces."""
+    if name.isascii() and name.replace(" ", "").isalnum():
+        return " ".join(name.lower().split())
     text = ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", name).casefold())
     if not text.isascii():
         text = unicodedata.normalize("NFC", text).translate(LETTER_REPLACEMENTS)
-        text = UNSPACED_CHARACTER_PATTERN.sub(r" \g<0> ", text)
+        text = UNSPACED_SCRIPT_PATTERN.sub(lambda run: f" {' '.join(run[0])} ", text)
     return SEPARATOR_PATTERN.sub(" ", text).strip()
 
 

@@ -1,7 +1,8 @@
-"""Stores one batch of neighbouring records from one source."""
+"""Compares one batch of neighbouring records from one source with the stored places."""
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import NamedTuple
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,15 +13,19 @@ from roamlark.places.importing.report import ImportReport
 from roamlark.places.importing.storage import (
     StoredRecord,
     find_stored_records,
-    insert_places,
     update_places,
 )
 
 
-async def store_batch(
+class BatchResult(NamedTuple):
+    new_records: list[PlaceRecord]
+    stored_place_ids: set[str]
+
+
+async def reconcile_batch(
     db: AsyncSession, records: Sequence[PlaceRecord], report: ImportReport, now: datetime
-) -> set[str]:
-    """Add, update or merge each record. Return the ids of the places that the records describe."""
+) -> BatchResult:
+    """Apply the records that describe stored places, and return the others for insertion."""
     stored = await find_stored_records(db, [record.id for record in records])
     known_records = [record for record in records if record.id in stored]
     new_records = [record for record in records if record.id not in stored]
@@ -28,8 +33,18 @@ async def store_batch(
     report.count_skipped(SkipReason.DUPLICATE, len(new_records) - len(distinct_records))
 
     await _update_known_records(db, known_records, stored, report, now)
-    place_ids = await _store_new_records(db, distinct_records, report, now)
-    return place_ids | {entry.place_id for entry in stored.values()}
+
+    place_ids = await find_matching_places(db, distinct_records)
+    matches = {
+        place_ids[record.id]: record for record in distinct_records if record.id in place_ids
+    }
+    await update_places(db, await save_merged_records(db, matches), now)
+    report.merged_count += len(matches)
+
+    unmatched_records = [record for record in distinct_records if record.id not in place_ids]
+    open_records = [record for record in unmatched_records if not record.is_closed]
+    report.count_skipped(SkipReason.CLOSED, len(unmatched_records) - len(open_records))
+    return BatchResult(open_records, {*matches, *(entry.place_id for entry in stored.values())})
 
 
 async def _update_known_records(
@@ -54,19 +69,3 @@ async def _update_known_records(
         else:
             single_records[entry.place_id] = [record]
     await update_places(db, single_records | await save_merged_records(db, merged_records), now)
-
-
-async def _store_new_records(
-    db: AsyncSession, records: Sequence[PlaceRecord], report: ImportReport, now: datetime
-) -> set[str]:
-    place_ids = await find_matching_places(db, records)
-    matches = {place_ids[record.id]: record for record in records if record.id in place_ids}
-    await update_places(db, await save_merged_records(db, matches), now)
-    report.merged_count += len(matches)
-
-    unmatched_records = [record for record in records if record.id not in place_ids]
-    open_records = [record for record in unmatched_records if not record.is_closed]
-    await insert_places(db, open_records, now)
-    report.added_count += len(open_records)
-    report.count_skipped(SkipReason.CLOSED, len(unmatched_records) - len(open_records))
-    return {*matches, *(record.id for record in open_records)}

@@ -6,7 +6,7 @@ from typing import Any
 from tzfpy import get_tz
 
 from roamlark.core.geometry import compute_distance_meters
-from roamlark.places.city_index import find_district_name, find_nearest_city
+from roamlark.places.city_index import find_nearest_city
 from roamlark.places.grid import list_point_cell_ids
 from roamlark.places.importing.records import PlaceRecord, compute_content_hash
 from roamlark.places.kinds import derive_is_indoor, derive_kind, derive_visit_minutes
@@ -37,7 +37,7 @@ def derive_columns(record: PlaceRecord) -> dict[str, Any]:
         "lat": record.lat,
         "lng": record.lng,
         "city_id": city.id if meters_outside_city <= MAX_METERS_OUTSIDE_CITY else None,
-        "district": record.district or find_district_name(record, city),
+        "district": record.district,
         "address": record.address,
         "country_code": city.country_code,
         "time_zone": get_tz(record.lng, record.lat) or city.time_zone,

@@ -5,6 +5,7 @@ and a well-run business shows in a complete listing.
 """
 
 import math
+import re
 from collections.abc import Mapping
 
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
@@ -31,15 +32,18 @@ LISTING_WEIGHTS = {
     "award:michelin": 0.30,
 }
 FAME_WEIGHTS = {
-    "wikipedia": 0.18,
-    "wikidata": 0.10,
+    "wikipedia": 0.14,
+    "wikidata": 0.08,
     "heritage": 0.08,
     "wikimedia_commons": 0.03,
     "image": 0.03,
     "architect": 0.04,
     "historic": 0.04,
 }
-ATTRACTION_WEIGHT = 0.22
+ATTRACTION_WEIGHT = 0.18
+# Wikidata began with the subjects that many Wikipedias cover, so a low item number suggests fame.
+MAX_EARLY_ITEM_WEIGHT = 0.30
+EARLY_ITEM_NUMBER = 50_000
 CATHEDRAL_WEIGHT = 0.20
 WORLD_HERITAGE_WEIGHT = 0.25
 TRANSLATION_WEIGHT = 0.05
@@ -54,9 +58,14 @@ CHAIN_FACTOR = 0.65
 
 
 def compute_quality_score(
-    tags: Mapping[str, str], place_type: PlaceType, *, area_square_meters: float, is_chain: bool
+    tags: Mapping[str, str],
+    place_types: list[PlaceType],
+    *,
+    area_square_meters: float,
+    is_chain: bool,
 ) -> float:
-    category = place_type.category
+    """`place_types` lists every type that the element has, its main one first."""
+    category = place_types[0].category
     weights = [LISTING_WEIGHTS[key] for key in tags if key in LISTING_WEIGHTS]
     if not is_chain:
         is_plain_station = category == Category.STATION and tags.get("tourism") != "attraction"
@@ -64,7 +73,7 @@ def compute_quality_score(
         weights += [fame_factor * weight for weight in _list_fame_weights(tags)]
     if area_square_meters and category in SIGHT_CATEGORIES:
         weights.append(_compute_area_weight(category, area_square_meters))
-    score = combine_weights([place_type.base_score, *weights])
+    score = combine_weights([max(each.base_score for each in place_types), *weights])
     return round(score * get_chain_factor(category) if is_chain else score, 4)
 
 
@@ -81,6 +90,8 @@ def _list_fame_weights(tags: Mapping[str, str]) -> list[float]:
     weights = [FAME_WEIGHTS[key] for key in tags if key in FAME_WEIGHTS]
     if tags.get("tourism") == "attraction":
         weights.append(ATTRACTION_WEIGHT)
+    if item := re.fullmatch(r"Q([1-9][0-9]{0,11})", tags.get("wikidata", "")):
+        weights.append(MAX_EARLY_ITEM_WEIGHT * (1 - _scale_ratio(int(item[1]) / EARLY_ITEM_NUMBER)))
     if tags.get("building") in ("cathedral", "basilica"):
         weights.append(CATHEDRAL_WEIGHT)
     if tags.get("heritage") == "1":
@@ -95,4 +106,9 @@ def _list_fame_weights(tags: Mapping[str, str]) -> list[float]:
 def _compute_area_weight(category: Category, area_square_meters: float) -> float:
     is_building = category in (Category.MUSEUM, Category.LANDMARK, Category.WORSHIP)
     min_area = MIN_BUILDING_SQUARE_METERS if is_building else MIN_PARK_SQUARE_METERS
-    return MAX_AREA_WEIGHT * min(max(math.log(area_square_meters / min_area, 100), 0), 1)
+    return MAX_AREA_WEIGHT * _scale_ratio(area_square_meters / min_area)
+
+
+def _scale_ratio(ratio: float) -> float:
+    """Map ratios from 1 to 100 logarithmically onto 0 to 1."""
+    return min(max(math.log(ratio, 100), 0), 1)

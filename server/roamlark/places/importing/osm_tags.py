@@ -97,7 +97,7 @@ def convert_element(element: OsmElement, today: date) -> PlaceRecord | SkippedRo
     if tags.get("access") in ("private", "no"):
         return SkippedRow(SkipReason.PRIVATE)
 
-    place_type = place_types[0]._replace(base_score=max(each.base_score for each in place_types))
+    place_type = place_types[0]
     # A flagship with its own article is not an ordinary branch.
     is_chain = ("brand" in tags or "brand:wikidata" in tags) and "wikipedia" not in tags
     price_level, is_free, admission = _read_price(tags)
@@ -109,7 +109,7 @@ def convert_element(element: OsmElement, today: date) -> PlaceRecord | SkippedRo
         lat=round(element.lat, 7),
         lng=round(element.lng, 7),
         quality_score=compute_quality_score(
-            tags, place_type, area_square_meters=element.area_square_meters, is_chain=is_chain
+            tags, place_types, area_square_meters=element.area_square_meters, is_chain=is_chain
         ),
         local_name=local_name if local_name != name else None,
         alternate_names=tuple(

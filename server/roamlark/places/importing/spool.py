@@ -8,7 +8,9 @@ import pickle
 import sqlite3
 from collections.abc import Iterator
 
+from roamlark.places.categories import Category
 from roamlark.places.importing.records import PlaceRecord
+from roamlark.places.sources import PlaceSource
 
 COORDINATE_STEP_COUNT = (1 << 20) - 1
 
@@ -24,7 +26,7 @@ class RecordSpool:
         """Return False, and store nothing, if a record with the same id was added before."""
         cursor = self._connection.execute(
             "INSERT OR IGNORE INTO records VALUES (?, ?, ?)",
-            (record.id, _compute_z_order(record), pickle.dumps(record)),
+            (record.id, _compute_z_order(record), _serialize_record(record)),
         )
         self.record_count += cursor.rowcount
         return cursor.rowcount == 1
@@ -32,10 +34,21 @@ class RecordSpool:
     def iterate_batches(self, batch_size: int) -> Iterator[list[PlaceRecord]]:
         cursor = self._connection.execute("SELECT content FROM records ORDER BY z_order, id")
         while rows := cursor.fetchmany(batch_size):
-            yield [pickle.loads(content) for (content,) in rows]
+            yield [_deserialize_record(content) for (content,) in rows]
 
     def close(self) -> None:
         self._connection.close()
+
+
+def _serialize_record(record: PlaceRecord) -> bytes:
+    # Built-in types pickle several times faster than a named tuple with enum members.
+    record_id, source, name, category, *other_values = record
+    return pickle.dumps((record_id, str(source), name, str(category), other_values))
+
+
+def _deserialize_record(content: bytes) -> PlaceRecord:
+    record_id, source, name, category, other_values = pickle.loads(content)
+    return PlaceRecord(record_id, PlaceSource(source), name, Category(category), *other_values)
 
 
 def _compute_z_order(record: PlaceRecord) -> int:

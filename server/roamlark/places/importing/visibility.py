@@ -23,9 +23,10 @@ class ImportExtent:
         self.place_ids: set[str] = set()
         self.cell_ids_by_source: dict[PlaceSource, set[int]] = defaultdict(set)
 
-    def add_batch(self, records: Sequence[PlaceRecord], place_ids: set[str]) -> None:
-        self.place_ids |= place_ids
+    def add_batch(self, records: Sequence[PlaceRecord], stored_place_ids: set[str]) -> None:
+        self.place_ids |= stored_place_ids
         for record in records:
+            self.place_ids.add(record.id)
             cell_id = FINE_GRID.get_cell_id(record.lat, record.lng)
             self.cell_ids_by_source[record.source].add(cell_id)
 

@@ -1,5 +1,6 @@
 """Computes the lowest map zoom at which each place is the best one in its pin cell."""
 
+from collections.abc import Iterable
 from typing import Any
 
 import numpy as np
@@ -18,16 +19,12 @@ PIN_DTYPE = np.dtype([("column", "i4"), ("row", "i4"), ("category", "i1"), ("sco
 FETCH_SIZE = 20_000
 
 
-def build_pin_array(places: Any) -> NDArray[np.void]:
-    """`places` is a sequence of records or rows with a position, category and score."""
+def build_pin_array(places: Iterable[tuple[float, float, Category, float]]) -> NDArray[np.void]:
+    """`places` yields the latitude, longitude, category and score of each place."""
     return np.array(
         [
-            (
-                *compute_pin_cell(place.lat, place.lng, MAX_ZOOM),
-                CATEGORY_CODES[place.category],
-                place.quality_score,
-            )
-            for place in places
+            (*compute_pin_cell(lat, lng, MAX_ZOOM), CATEGORY_CODES[category], score)
+            for lat, lng, category, score in places
         ],
         dtype=PIN_DTYPE,
     )
@@ -54,9 +51,9 @@ async def refresh_zoom_levels(db: AsyncSession) -> None:
     place_ids, pin_arrays, stored_levels = [], [], []
     connection = await db.connection()
     async for rows in (await connection.stream(statement)).partitions(FETCH_SIZE):
-        place_ids += [row.id for row in rows]
-        pin_arrays.append(build_pin_array(rows))
-        stored_levels.append(np.array([row[-2:] for row in rows], dtype=np.int8))
+        place_ids += [row[0] for row in rows]
+        pin_arrays.append(build_pin_array(row[1:5] for row in rows))
+        stored_levels.append(np.array([row[5:] for row in rows], dtype=np.int8))
     if not place_ids:
         return
     levels = compute_zoom_levels(np.concatenate(pin_arrays))
