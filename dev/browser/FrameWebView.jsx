@@ -3,6 +3,17 @@ import { StyleSheet, View } from "react-native";
 
 const FRAME_STYLE = { width: "100%", height: "100%", border: 0 };
 
+// A phone's WebView has Roboto: bundled with the app on iOS, and as the system font on Android.
+const copyFontFaces = (frameDocument) => {
+  const style = frameDocument.createElement("style");
+  style.textContent = [...document.styleSheets]
+    .flatMap((styleSheet) => [...styleSheet.cssRules])
+    .filter((rule) => rule instanceof CSSFontFaceRule)
+    .map((rule) => rule.cssText)
+    .join("");
+  frameDocument.head.append(style);
+};
+
 /**
  * An iframe with the part of react-native-webview's interface that the app uses. The document
  * must have the preview's origin, and gets `window.ReactNativeWebView` just before `onLoadEnd`.
@@ -30,6 +41,7 @@ const FrameWebView = ({
     frameRef.current.contentWindow.ReactNativeWebView = {
       postMessage: (data) => onMessageRef.current?.({ nativeEvent: { data } }),
     };
+    copyFontFaces(frameRef.current.contentDocument);
     onLoadEnd?.();
   };
 

@@ -4,9 +4,9 @@ import { listPlacePins } from "@api/services/placeService";
 
 const OPEN_NOW_REFETCH_INTERVAL_MS = 5 * 60_000;
 
-/** Rounds `bounds` outwards to a quarter of a tile, so that a short pan reuses the last response. */
+/** Rounds `bounds` outwards to half a tile, so that a short pan reuses the last response. */
 const expandBounds = ({ south, west, north, east }, zoom) => {
-  const step = 360 / 2 ** (zoom + 2);
+  const step = 360 / 2 ** (zoom + 1);
   return {
     south: Math.floor(south / step) * step,
     west: Math.floor(west / step) * step,
@@ -17,7 +17,8 @@ const expandBounds = ({ south, west, north, east }, zoom) => {
 
 /** Queries the pins of `viewport`, which is null until the map has loaded. */
 export const usePlacePins = (viewport, filters) => {
-  const zoom = viewport && Math.round(viewport.zoom);
+  // The next zoom level's pins fill the gaps between labels, and the rest become dots.
+  const zoom = viewport && Math.floor(viewport.zoom) + 1;
   const params = viewport && {
     ...expandBounds(viewport.bounds, zoom),
     ...filters,

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import Chip from "@components/Chip";
 import Heading from "@components/Heading";
 import ThemedText from "@components/ThemedText";
 import { useCoveredCities } from "@hooks/useCities";
+import CityChips from "./CityChips";
 
 /** Says that the area around `center` has no places, and offers cities that do. */
 const EmptyAreaCard = ({ center, filters, onChangeFilters, onSelectCity }) => {
@@ -22,11 +23,7 @@ const EmptyAreaCard = ({ center, filters, onChangeFilters, onSelectCity }) => {
           {t(`map.empty.${reason}.message`)}
         </ThemedText>
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <CityChips cities={cities} onSelect={onSelectCity}>
         {isFiltered && (
           <Chip
             label={t("map.filters.clear")}
@@ -34,15 +31,7 @@ const EmptyAreaCard = ({ center, filters, onChangeFilters, onSelectCity }) => {
             onPress={() => onChangeFilters({})}
           />
         )}
-        {cities.map((city) => (
-          <Chip
-            key={city.id}
-            label={city.name}
-            variant={isFiltered ? "muted" : "secondary"}
-            onPress={() => onSelectCity(city)}
-          />
-        ))}
-      </ScrollView>
+      </CityChips>
     </Card>
   );
 };
@@ -51,6 +40,5 @@ export default EmptyAreaCard;
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingVertical: spacing.lg },
-  text: { gap: spacing.xxs, paddingHorizontal: spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  text: { gap: spacing.xxs, paddingHorizontal: spacing.gutter },
 });

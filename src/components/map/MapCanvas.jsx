@@ -14,12 +14,14 @@ const getCoordinates = ({ lat, lng }) => ({ lat, lng });
 /**
  * Fills its parent with tiles, the pins of `places` and the user's `position`.
  * `camera` and `fitPoints` come from `useMapCamera`; `padding` is the area that controls cover.
+ * Set `hasClusters` only if `places` is complete: a count of the server's thinned pins would mislead.
  */
 const MapCanvas = ({
   places,
   selectedPlaceId,
   position,
   isRoute = false,
+  hasClusters = false,
   camera,
   fitPoints,
   padding,
@@ -37,7 +39,7 @@ const MapCanvas = ({
   const [zoom, setZoom] = useState(null);
 
   const markers = zoom
-    ? buildMarkers(places, { zoom, selectedPlaceId, isRoute })
+    ? buildMarkers(places, { zoom, selectedPlaceId, isRoute, hasClusters })
     : [];
   const pageMarkers = markers.map((marker) => serializeMarker(marker, isDark));
   if (zoom && position) {

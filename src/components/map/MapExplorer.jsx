@@ -14,7 +14,7 @@ import MapSearchBar from "./MapSearchBar";
 import MapSearchResults from "./MapSearchResults";
 
 const CITY_ZOOM = 13.5;
-const NEIGHBORHOOD_ZOOM = 15;
+const NEIGHBORHOOD_ZOOM = 15.5;
 const PLACE_ZOOM = 16;
 
 /** The Map tab once it has a `startPoint`. Each new `selection` object moves the camera. */

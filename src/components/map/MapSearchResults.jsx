@@ -9,8 +9,7 @@ import ThemedText from "@components/ThemedText";
 import { useCitySearch } from "@hooks/useCities";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
 import { usePlaceSearch } from "@hooks/usePlaceSearch";
-
-const MAX_CITY_COUNT_ABOVE_PLACES = 1;
+import CityChips from "./CityChips";
 
 /** The cities and places that match `text`, or the covered cities while it is empty. */
 const MapSearchResults = ({ text, center, onSelectCity, onSelectPlace }) => {
@@ -20,7 +19,7 @@ const MapSearchResults = ({ text, center, onSelectCity, onSelectPlace }) => {
     { query, center },
     { enabled: query !== "" },
   );
-  const { data: matchingCities = [] } = useCitySearch(query);
+  const { data: cities = [] } = useCitySearch(query);
 
   if (query === "") {
     return (
@@ -35,24 +34,36 @@ const MapSearchResults = ({ text, center, onSelectCity, onSelectPlace }) => {
     );
   }
 
-  const cities = placesQuery.data?.length
-    ? matchingCities.slice(0, MAX_CITY_COUNT_ABOVE_PLACES)
-    : matchingCities;
-  const cityRows = cities.map((city) => (
-    <CityRow key={city.id} city={city} onPress={() => onSelectCity(city)} />
-  ));
+  const cityChips = (
+    <CityChips
+      cities={cities}
+      hasCountryNames
+      onSelect={onSelectCity}
+      style={styles.cityChips}
+    />
+  );
+  const cityRows = (
+    <View>
+      {cities.map((city) => (
+        <CityRow key={city.id} city={city} onPress={() => onSelectCity(city)} />
+      ))}
+    </View>
+  );
   const emptyMessage = (
     <ThemedText color="textSecondary">
       {t("common.noMatches", { query })}
     </ThemedText>
   );
+  const hasCities = cities.length > 0;
 
   return (
     <PlaceList
       query={placesQuery}
       onSelect={onSelectPlace}
-      ListHeaderComponent={<View>{cityRows}</View>}
-      ListEmptyComponent={cities.length === 0 ? emptyMessage : null}
+      ListHeaderComponent={
+        hasCities && placesQuery.data?.length ? cityChips : null
+      }
+      ListEmptyComponent={hasCities ? cityRows : emptyMessage}
       contentContainerStyle={styles.content}
     />
   );
@@ -62,4 +73,5 @@ export default MapSearchResults;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  cityChips: { marginHorizontal: -spacing.gutter, marginBottom: spacing.sm },
 });

@@ -39,6 +39,7 @@ const PlacesMap = ({
   return (
     <View style={[styles.container, style]}>
       <MapCanvas
+        hasClusters
         places={places}
         position={position}
         camera={camera}

@@ -26,8 +26,11 @@ const getMarkerLabel = ({ kind, place, members }) => {
   return [place.name, getPriceText(place)].filter(Boolean).join(", ");
 };
 
-/** Returns the markers of `places` at `zoom`. With `isRoute`, they are numbered in order. */
-export const buildMarkers = (places, { zoom, selectedPlaceId, isRoute }) => {
+/** Returns the markers of `places`. With `isRoute`, they are numbered in order. */
+export const buildMarkers = (
+  places,
+  { selectedPlaceId, isRoute, ...layoutOptions },
+) => {
   const pins = places.map((place, index) => ({
     // A route can visit one place twice.
     id: isRoute ? `${index}-${place.id}` : place.id,
@@ -39,7 +42,7 @@ export const buildMarkers = (places, { zoom, selectedPlaceId, isRoute }) => {
   }));
   const selectedPins = pins.filter((pin) => pin.kind === "selected");
   const otherPins = pins.filter((pin) => pin.kind !== "selected");
-  return layOutPins([...selectedPins, ...otherPins], zoom);
+  return layOutPins([...selectedPins, ...otherPins], layoutOptions);
 };
 
 /** Returns the fields of `marker` that the map page draws. */

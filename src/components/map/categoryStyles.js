@@ -8,7 +8,6 @@ import * as coffee from "lucide-react-native/icons/coffee";
 import * as compass from "lucide-react-native/icons/compass";
 import * as drama from "lucide-react-native/icons/drama";
 import * as ferrisWheel from "lucide-react-native/icons/ferris-wheel";
-import * as flame from "lucide-react-native/icons/flame";
 import * as flower from "lucide-react-native/icons/flower-2";
 import * as landmark from "lucide-react-native/icons/landmark";
 import * as martini from "lucide-react-native/icons/martini";
@@ -40,7 +39,7 @@ const STYLES_BY_CATEGORY = {
   museum: { icon: landmark, hue: "blue" },
   landmark: { icon: camera, hue: "blue" },
   viewpoint: { icon: binoculars, hue: "blue" },
-  worship: { icon: flame, hue: "blue" },
+  worship: { icon: landmark, hue: "blue" },
   park: { icon: trees, hue: "green" },
   beach: { icon: palm, hue: "green" },
   theatre: { icon: drama, hue: "violet" },

@@ -7,9 +7,9 @@ const PIN_GAP = 4;
 
 // Upper bounds, in points, of the sizes that page/mapPage.css produces.
 const METRICS_BY_KIND = {
-  pin: { baseWidth: 36, characterWidth: 9, height: 32 },
-  selected: { baseWidth: 48, characterWidth: 11, height: 56 },
-  stop: { baseWidth: 24, characterWidth: 8, height: 32 },
+  pin: { baseWidth: 36, characterWidth: 8, height: 32, rise: 0 },
+  selected: { baseWidth: 48, characterWidth: 11, height: 50, rise: 25 },
+  stop: { baseWidth: 24, characterWidth: 8, height: 32, rise: 0 },
 };
 
 const OFFSET_STEP = 38;
@@ -37,10 +37,10 @@ const projectPoint = ({ lat, lng }, zoom) => {
 };
 
 const computeBox = (pin, zoom, offset = { x: 0, y: 0 }) => {
-  const { baseWidth, characterWidth, height } = METRICS_BY_KIND[pin.kind];
+  const { baseWidth, characterWidth, height, rise } = METRICS_BY_KIND[pin.kind];
   const { x, y } = projectPoint(pin, zoom);
   const width = baseWidth + characterWidth * pin.text.length;
-  return { x: x + offset.x, y: y + offset.y, width, height };
+  return { x: x + offset.x, y: y + offset.y - rise, width, height };
 };
 
 const doBoxesOverlap = (first, second) =>
@@ -55,9 +55,9 @@ const findFreeOffset = (groups, pin, zoom) =>
     (offset) => !findOverlappingGroup(groups, computeBox(pin, zoom, offset)),
   );
 
-const listGroupMarkers = ({ pin, coveredPins }) => {
+const listGroupMarkers = ({ pin, coveredPins }, hasClusters) => {
   const members = [pin, ...coveredPins];
-  if (pin.kind === "pin" && members.length >= MIN_CLUSTER_SIZE) {
+  if (hasClusters && pin.kind === "pin" && members.length >= MIN_CLUSTER_SIZE) {
     return [{ ...pin, kind: "cluster", text: String(members.length), members }];
   }
   const dots = coveredPins.map((coveredPin) => ({
@@ -72,11 +72,11 @@ const listGroupMarkers = ({ pin, coveredPins }) => {
 /**
  * Takes `pins` (`{ lat, lng, kind, text }`), most important first, and returns their markers.
  *
- * A pin that an earlier one covers becomes a "dot", and several become one "cluster"; both list
- * the `members` that zooming in separates. A route's stop, and any pin at the maximum zoom, gets
- * an `offset` instead.
+ * A pin that an earlier one covers becomes a "dot" and, with `hasClusters`, several become one
+ * "cluster"; both list the `members` that zooming in separates. A route's stop, and any pin at the
+ * maximum zoom, gets an `offset` instead.
  */
-export const layOutPins = (pins, zoom) => {
+export const layOutPins = (pins, { zoom, hasClusters }) => {
   const groups = [];
   for (const pin of pins) {
     const coveringGroup = findOverlappingGroup(groups, computeBox(pin, zoom));
@@ -92,5 +92,5 @@ export const layOutPins = (pins, zoom) => {
       groups.push({ pin: { ...pin, offset }, box, coveredPins: [] });
     }
   }
-  return groups.flatMap(listGroupMarkers);
+  return groups.flatMap((group) => listGroupMarkers(group, hasClusters));
 };

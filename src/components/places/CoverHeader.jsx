@@ -27,7 +27,12 @@ const CoverHeader = ({ place, palette, onPress }) => {
           />
         )}
       </PlaceCover>
-      <PlaceOverview place={place} hasSchedule style={styles.text} />
+      <PlaceOverview
+        place={place}
+        hasSampleLabel={false}
+        hasSchedule
+        style={styles.text}
+      />
     </Touchable>
   );
 };

@@ -29,7 +29,7 @@ body,
   border-radius: 999px;
   box-shadow: 0 2px 8px #1b31483d;
   font:
-    600 13px/1 Roboto-Medium,
+    500 13px/1 Roboto-Medium,
     Roboto,
     system-ui,
     sans-serif;
@@ -77,6 +77,8 @@ body,
   color: var(--onPrimary);
   background: var(--primary);
   font-size: 16px;
+  /* The tip points at the place. */
+  transform: translate(-50%, -50px);
 }
 
 .selected svg {

@@ -3,7 +3,7 @@
  * The app calls the functions of `window.mapPage`; the page answers with `postMessage`.
  */
 const SVG_NAMESPACE = "http://www.w3.org/2000/svg";
-const Z_INDEX_OFFSETS = { dot: -20000, position: -10000, selected: 10000 };
+const Z_INDEX_OFFSETS = { position: -20000, dot: -10000, selected: 10000 };
 
 const map = L.map("map", {
   attributionControl: false,
@@ -22,13 +22,20 @@ const sendMessage = (type, payload) =>
 
 const hasVisibleArea = () => window.innerWidth > 0 && window.innerHeight > 0;
 
+/** Returns the map's bounds without the strip that the app's top controls cover. */
+const getUncoveredBounds = () =>
+  L.latLngBounds(
+    map.containerPointToLatLng([0, fitOptions.paddingTopLeft[1]]),
+    map.getBounds().getSouthEast(),
+  );
+
 const sendViewport = () => {
   if (!hasVisibleArea()) {
     return;
   }
-  const bounds = map.wrapLatLngBounds(map.getBounds());
+  const bounds = map.wrapLatLngBounds(getUncoveredBounds());
   sendMessage("viewportChange", {
-    center: map.getCenter().wrap(),
+    center: bounds.getCenter(),
     zoom: map.getZoom(),
     bounds: {
       south: bounds.getSouth(),
@@ -149,6 +156,7 @@ window.addEventListener(
   "resize",
   () => pendingCamera && setCamera(pendingCamera),
 );
+window.addEventListener("online", () => tileLayer?.redraw());
 
 window.mapPage = {
   setCamera,
