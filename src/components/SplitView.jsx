@@ -6,14 +6,12 @@ import { useThemedStyles } from "@hooks/useTheme";
 /** Shows `children` alone, or as a list pane beside `detail` in a wide window. */
 const SplitView = ({ detail, children }) => {
   const styles = useThemedStyles(createStyles);
-  const { hasTwoPanes } = useBreakpoint();
+  const isSplit = useBreakpoint().hasTwoPanes && Boolean(detail);
 
   return (
     <View style={styles.row}>
-      <View style={hasTwoPanes ? styles.listPane : styles.fill}>
-        {children}
-      </View>
-      {hasTwoPanes && <View style={styles.fill}>{detail}</View>}
+      <View style={isSplit ? styles.listPane : styles.fill}>{children}</View>
+      {isSplit && <View style={styles.fill}>{detail}</View>}
     </View>
   );
 };

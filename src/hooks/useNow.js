@@ -1,12 +1,18 @@
+import { focusManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
-/** Returns the current time in epoch milliseconds, updated every `intervalMs`. */
+/** Returns epoch milliseconds, updated every `intervalMs` and on return to the foreground. */
 export const useNow = (intervalMs) => {
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), intervalMs);
-    return () => clearInterval(timer);
+    const updateNow = () => setNow(Date.now());
+    const timer = setInterval(updateNow, intervalMs);
+    const unsubscribe = focusManager.subscribe(updateNow);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [intervalMs]);
 
   return now;
