@@ -16,11 +16,12 @@ from sqlalchemy import (
     func,
     literal,
 )
+from tzfpy import get_tz
 
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places.grid import BoundingBox, list_covering_cell_ids
 from roamlark.places.models import Place, PlaceState
-from roamlark.places.schedule import MINUTES_PER_DAY
+from roamlark.places.time_spans import MINUTES_PER_DAY
 
 IS_VISIBLE = Place.state == PlaceState.VISIBLE
 
@@ -41,11 +42,14 @@ def build_cell_filter(box: BoundingBox) -> ColumnElement[bool]:
     return Place.grid_cell_ids.overlap(list_covering_cell_ids(box))
 
 
-def build_possibly_open_filter(moment: datetime, time_zone: str) -> ColumnElement[bool]:
+def build_possibly_open_filter(moment: datetime, center: HasCoordinates) -> ColumnElement[bool]:
     """Narrow by the weekly index. The caller still evaluates each row's hours for the date."""
+    time_zone = get_tz(center.lng, center.lat) or "UTC"
     local_time = moment.astimezone(ZoneInfo(time_zone))
     minute = local_time.weekday() * MINUTES_PER_DAY + local_time.hour * 60 + local_time.minute
-    return Place.open_minutes.bool_op("@>")(cast(minute, Integer))
+    # The minute does not apply to a place across a time zone border.
+    is_in_other_zone = Place.open_minutes.is_not(None) & (Place.time_zone != time_zone)
+    return Place.open_minutes.bool_op("@>")(cast(minute, Integer)) | is_in_other_zone
 
 
 def is_any_of(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:

@@ -8,12 +8,12 @@ from zoneinfo import ZoneInfo
 
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places.schedule import (
-    SOLAR_EVENT_PATTERN,
     Schedule,
     SolarLocation,
     list_day_spans,
     parse_schedule,
 )
+from roamlark.places.time_spans import SOLAR_EVENT_PATTERN
 
 
 class OpenState(StrEnum):

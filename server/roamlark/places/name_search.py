@@ -1,8 +1,8 @@
 """Search by name as the user types: word prefixes first, then similar spellings."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Double, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import HasCoordinates
@@ -11,6 +11,15 @@ from roamlark.places.expressions import IS_VISIBLE, build_cell_filter, build_dis
 from roamlark.places.grid import compute_circle_box
 from roamlark.places.models import NOTABLE_SCORE, Place
 from roamlark.places.names import normalize_name
+from roamlark.places.statements import build_unindexed_category_filter
+
+NEIGHBORHOOD_RADIUS_METERS = 1_200
+REGION_RADIUS_METERS = 25_000
+MIN_WORLDWIDE_QUERY_LENGTH = 3
+MIN_TYPO_QUERY_LENGTH = 4
+SIMILARITY_WEIGHT = 0.6
+DISTANCE_WEIGHT = 0.05
+IS_NOTABLE = Place.quality_score >= NOTABLE_SCORE
 
 
 async def search_places_by_name(
@@ -25,15 +34,41 @@ async def search_places_by_name(
     name = normalize_name(text)
     if not name:
         return []
-    scope: ColumnElement[bool] = Place.quality_score >= NOTABLE_SCORE
-    rank = func.similarity(name, Place.search_name) + Place.quality_score
-    if center:
-        scope |= build_cell_filter(compute_circle_box(center, 25_000))
-        rank -= 0.05 * func.ln(1 + build_distance(center) / 1000)
-    statement = select(Place).where(IS_VISIBLE, scope).order_by(rank.desc()).limit(limit)
+    statement = select(Place).where(IS_VISIBLE).order_by(_build_rank(name, center), Place.id)
+    statement = statement.limit(limit)
     if categories:
-        statement = statement.where(Place.category.in_(categories))
-    prefixes = [Place.search_name.like(f"% {word}%") for word in name.split()]
-    return list(await db.scalars(statement.where(*prefixes))) or list(
-        await db.scalars(statement.where(Place.search_name.bool_op("%>")(name)))
-    )
+        statement = statement.where(build_unindexed_category_filter(categories))
+
+    prefix_statement = statement.where(*_list_prefix_filters(text))
+    for scope in _iterate_scopes(name, center):
+        places = list(await db.scalars(prefix_statement.where(scope)))
+        if len(places) == limit:
+            break
+    if places or len(name) < MIN_TYPO_QUERY_LENGTH:
+        return places
+    return list(await db.scalars(statement.where(scope, Place.search_name.bool_op("%>")(name))))
+
+
+def _list_prefix_filters(text: str) -> list[ColumnElement[bool]]:
+    # Splitting before normalizing keeps the characters of a CJK or Thai word in sequence.
+    words = filter(None, map(normalize_name, text.split()))
+    return [Place.search_name.like(f"% {word}%") for word in words]
+
+
+def _iterate_scopes(name: str, center: HasCoordinates | None) -> Iterator[ColumnElement[bool]]:
+    """Yield widening scopes. A short or common prefix fills its page in the first one."""
+    if center is None:
+        yield IS_NOTABLE
+        return
+    in_neighborhood = build_cell_filter(compute_circle_box(center, NEIGHBORHOOD_RADIUS_METERS))
+    in_region = build_cell_filter(compute_circle_box(center, REGION_RADIUS_METERS))
+    yield in_neighborhood | (in_region & IS_NOTABLE)
+    yield in_region | IS_NOTABLE if len(name) >= MIN_WORLDWIDE_QUERY_LENGTH else in_region
+
+
+def _build_rank(name: str, center: HasCoordinates | None) -> ColumnElement[float]:
+    similarity = func.similarity(name, Place.search_name, type_=Double)
+    rank = Place.quality_score + SIMILARITY_WEIGHT * similarity
+    if center:
+        rank -= DISTANCE_WEIGHT * func.ln(1 + build_distance(center) * 0.001, type_=Double)
+    return rank.desc()

@@ -7,7 +7,6 @@ from roamlark.core.dependencies import AppRuntime, Database
 from roamlark.core.geometry import Coordinates, Latitude, Longitude
 from roamlark.places import cities, coverage, pins, search, service
 from roamlark.places.grid import build_bounding_box
-from roamlark.places.name_search import search_places_by_name
 from roamlark.places.parameters import (
     MAX_OFFSET,
     MAX_QUERY_LENGTH,
@@ -25,6 +24,7 @@ from roamlark.places.schemas import (
     build_place_detail,
     build_place_summary,
 )
+from roamlark.places.text_search import search_places_by_text
 
 router = APIRouter(tags=["places"], dependencies=[Depends(get_authenticated_user)])
 
@@ -48,13 +48,7 @@ async def search_places(
         offset=parameters.offset,
     )
     if parameters.query:
-        places = await search_places_by_name(
-            db,
-            text=parameters.query,
-            center=query.center or (cities.get_city(query.city_id) if query.city_id else None),
-            categories=query.categories,
-            limit=parameters.limit,
-        )
+        places = await search_places_by_text(db, text=parameters.query, query=query)
     else:
         places = await search.search_places(db, query)
     page, next_offset = places[: parameters.limit], parameters.offset + parameters.limit

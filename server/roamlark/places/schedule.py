@@ -15,7 +15,17 @@ from zoneinfo import ZoneInfo
 import opening_hours
 from opening_hours import OpeningHours, State
 
-MINUTES_PER_DAY = 24 * 60
+from roamlark.places.hours_syntax import normalize_expression
+from roamlark.places.time_spans import (
+    MINUTES_PER_DAY,
+    OPEN_END_PATTERN,
+    PLACEHOLDER_MINUTE_COUNT,
+    SOLAR_EVENT_PATTERN,
+    clip_at_midnight,
+    keep_after_midnight,
+    remove_open_ends,
+)
+
 MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
 MAX_EXPRESSION_LENGTH = 1_000
 REFERENCE_MONDAY = date(2024, 1, 1)
@@ -24,15 +34,9 @@ REFERENCE_MONDAY = date(2024, 1, 1)
 ParserError = opening_hours.ParserError  # type: ignore[attr-defined]
 UnknownCountryError = opening_hours.UnknownCountryError  # type: ignore[attr-defined]
 
-SOLAR_EVENT_PATTERN = re.compile("dawn|sunrise|sunset|dusk")
-NOMINAL_SOLAR_MINUTES = {"dawn": 330, "sunrise": 360, "sunset": 1080, "dusk": 1110}
-TIME = rf"\d\d?:\d\d|{SOLAR_EVENT_PATTERN.pattern}|\(\w+ ?[+-] ?\d\d:\d\d\)"
-TIME_SPAN_PATTERN = re.compile(rf"(?P<start>{TIME}) ?- ?(?P<end>{TIME})")
 CALENDAR_SELECTOR_PATTERN = re.compile(
     r"[PS]H|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|easter|week|\[|\d{4}", re.IGNORECASE
 )
-# Replaces a span that ends by midnight, so that its rule still overrides earlier rules.
-PLACEHOLDER_SPAN = "23:59-24:00"
 
 
 class MinuteSpan(NamedTuple):
@@ -49,10 +53,16 @@ class SolarLocation(NamedTuple):
     time_zone: str
 
 
-@dataclass(frozen=True, eq=False)
-class Schedule:
+class Layer(NamedTuple):
     until_midnight: OpeningHours
     after_midnight: OpeningHours | None
+    is_certain: bool = True
+
+
+@dataclass(frozen=True, eq=False)
+class Schedule:
+    layers: list[Layer]
+    """A later layer applies only at times when the earlier ones are closed."""
 
 
 @lru_cache(maxsize=8192)
@@ -62,26 +72,26 @@ def parse_schedule(
     """Return None if `expression` is invalid. Only solar times need `location`."""
     if len(expression) > MAX_EXPRESSION_LENGTH:
         return None
-    clipped = TIME_SPAN_PATTERN.sub(_clip_at_midnight, expression)
-    overflow = TIME_SPAN_PATTERN.sub(_keep_after_midnight, expression)
+    layers = []
     try:
-        return Schedule(
-            _parse_expression(clipped, country_code, location),
-            _parse_expression(overflow, country_code, location) if clipped != expression else None,
-        )
+        for rules in normalize_expression(expression).split("||"):
+            layers.append(_parse_layer(remove_open_ends(rules), country_code, location))
+            if OPEN_END_PATTERN.search(rules):
+                layer = _parse_layer(rules, country_code, location)
+                layers.append(layer._replace(is_certain=False))
     except ParserError:
         return None
+    return Schedule(layers)
 
 
 @lru_cache(maxsize=32768)
 def list_day_spans(schedule: Schedule, day: date) -> tuple[MinuteSpan, ...]:
     """Return the spans that start on `day`, in order."""
-    spans = _evaluate_day(schedule.until_midnight, day)
-    if schedule.after_midnight and spans and spans[-1].end == MINUTES_PER_DAY:
-        for overflow in _evaluate_day(schedule.after_midnight, day):
-            if overflow.start == 0 and overflow.end < MINUTES_PER_DAY:
-                spans[-1] = spans[-1]._replace(end=MINUTES_PER_DAY + overflow.end)
-    return tuple(spans)
+    spans: list[MinuteSpan] = []
+    for layer in schedule.layers:
+        for span in _evaluate_layer(layer, day):
+            spans = sorted(spans + _subtract_spans(span, spans))
+    return tuple(_join_adjacent_spans(spans))
 
 
 def compute_week_minutes(expression: str) -> tuple[tuple[int, int], ...] | None:
@@ -102,12 +112,21 @@ def compute_week_minutes(expression: str) -> tuple[tuple[int, int], ...] | None:
     return tuple(ranges)
 
 
+def _parse_layer(rules: str, country_code: str | None, location: SolarLocation | None) -> Layer:
+    clipped_rules = clip_at_midnight(rules)
+    until_midnight = _parse_expression(clipped_rules, country_code, location)
+    if clipped_rules == rules:
+        return Layer(until_midnight, None)
+    overflow_rules = keep_after_midnight(rules)
+    return Layer(until_midnight, _parse_expression(overflow_rules, country_code, location))
+
+
 def _parse_expression(
     expression: str, country_code: str | None, location: SolarLocation | None
 ) -> OpeningHours:
     try:
         return OpeningHours(
-            expression,
+            expression.strip(),
             timezone=ZoneInfo(location.time_zone) if location else None,
             country=country_code,
             coords=(location.lat, location.lng) if location else None,
@@ -118,46 +137,44 @@ def _parse_expression(
         return _parse_expression(expression, None, location)
 
 
+def _evaluate_layer(layer: Layer, day: date) -> list[MinuteSpan]:
+    spans = _evaluate_day(layer.until_midnight, day)
+    if layer.after_midnight and spans and spans[-1].end == MINUTES_PER_DAY:
+        for overflow in _evaluate_day(layer.after_midnight, day):
+            if overflow.start == 0 and overflow.end < MINUTES_PER_DAY:
+                spans[-1] = spans[-1]._replace(end=MINUTES_PER_DAY + overflow.end)
+    return spans if layer.is_certain else [span._replace(is_certain=False) for span in spans]
+
+
 def _evaluate_day(hours: OpeningHours, day: date) -> list[MinuteSpan]:
     midnight = datetime.combine(day, time.min)
-    spans: list[MinuteSpan] = []
-    for start, end, state, _ in hours.intervals(midnight, midnight + timedelta(days=1)):
-        if state == State.CLOSED:
-            continue
-        span = MinuteSpan(_get_minute(start, day), _get_minute(end, day), state == State.OPEN)
-        if spans and (spans[-1].end, spans[-1].is_certain) == (span.start, span.is_certain):
-            span = span._replace(start=spans.pop().start)
-        spans.append(span)
-    return spans
+    spans = [
+        MinuteSpan(_get_minute(start, day), _get_minute(end, day), state == State.OPEN)
+        for start, end, state, _ in hours.intervals(midnight, midnight + timedelta(days=1))
+        if state != State.CLOSED
+    ]
+    return [span for span in spans if span.end - span.start > PLACEHOLDER_MINUTE_COUNT]
+
+
+def _subtract_spans(span: MinuteSpan, sorted_spans: list[MinuteSpan]) -> list[MinuteSpan]:
+    parts, start = [], span.start
+    for other in sorted_spans:
+        parts.append(span._replace(start=start, end=min(span.end, other.start)))
+        start = max(start, other.end)
+    parts.append(span._replace(start=start))
+    return [part for part in parts if part.start < part.end]
+
+
+def _join_adjacent_spans(spans: list[MinuteSpan]) -> list[MinuteSpan]:
+    joined: list[MinuteSpan] = []
+    for span in spans:
+        if joined and (joined[-1].end, joined[-1].is_certain) == (span.start, span.is_certain):
+            span = span._replace(start=joined.pop().start)
+        joined.append(span)
+    return joined
 
 
 def _get_minute(moment: datetime | None, day: date) -> int:
     if moment is None or moment.date() > day:
         return MINUTES_PER_DAY
     return moment.hour * 60 + moment.minute
-
-
-def _parse_nominal_minute(text: str) -> int:
-    if event := SOLAR_EVENT_PATTERN.search(text):
-        return NOMINAL_SOLAR_MINUTES[event[0]]
-    hours, minutes = text.split(":")
-    return int(hours) * 60 + int(minutes)
-
-
-def _find_end_after_midnight(span: re.Match[str]) -> str | None:
-    """Return the time on the next day at which `span` ends, if it passes midnight."""
-    start, end = _parse_nominal_minute(span["start"]), _parse_nominal_minute(span["end"])
-    if SOLAR_EVENT_PATTERN.search(span["end"]):
-        return span["end"] if end < MINUTES_PER_DAY // 2 <= start else None
-    if MINUTES_PER_DAY < end < 2 * MINUTES_PER_DAY:
-        return f"{end // 60 - 24:02}:{end % 60:02}"
-    return span["end"] if 0 < end <= start else None
-
-
-def _clip_at_midnight(span: re.Match[str]) -> str:
-    return f"{span['start']}-24:00" if _find_end_after_midnight(span) else span[0]
-
-
-def _keep_after_midnight(span: re.Match[str]) -> str:
-    end = _find_end_after_midnight(span)
-    return f"00:00-{end}" if end else PLACEHOLDER_SPAN

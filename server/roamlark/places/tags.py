@@ -117,6 +117,8 @@ def expand_tags(tags: Iterable[str], category: Category, search_name: str) -> li
     expanded_tags = set(tags)
     if category in FOOD_AND_DRINK_CATEGORIES:
         expanded_tags.update(TAG_BY_KEYWORD[word] for word in KEYWORD_PATTERN.findall(search_name))
+    if category == Category.CAFE and expanded_tags.isdisjoint(DISH_TAGS):
+        expanded_tags.add("coffee")
     for tag in list(expanded_tags):
         while tag in PARENT_TAGS:
             tag = PARENT_TAGS[tag]

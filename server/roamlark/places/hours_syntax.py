@@ -1,0 +1,45 @@
+"""Rewrites common misspellings of `opening_hours` expressions into the strict grammar.
+
+Each rewrite has one possible meaning. Anything ambiguous stays invalid, and so unknown.
+"""
+
+import re
+import unicodedata
+from collections.abc import Callable
+
+WEEKDAY = "(?:Mo|Tu|We|Th|Fr|Sa|Su|PH|SH)"
+WEEKDAY_NAME = (
+    r"(?i)(?<![a-z])(mon?|tu(?:es?)?|we(?:d|dnes)?|th(?:ur?s?)?|fri?|sa(?:t|tur)?|sun?)"
+    r"(?:days?)?(?![a-z])\.?"
+)
+
+
+def _convert_to_24_hours(match: re.Match[str]) -> str:
+    hour = int(match[1]) % 12 + (12 if match[3].lower() == "p" else 0)
+    return f"{hour:02}:{match[2] or '00'}"
+
+
+REWRITES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
+    # The specification makes a rule uncertain if it has a comment and no explicit state.
+    (r'\b(open|closed|off|unknown) *"[^"]*"', r"\1"),
+    (r' *"[^"]*"', " unknown"),
+    (r"(?i) *[-–—~〜] *| to ", "-"),
+    (r"(?i)^(open )?24 ?(h|hours)$", "24/7"),
+    (r"(?i)\b(daily|every ?day)\b", "Mo-Su"),
+    (WEEKDAY_NAME, lambda match: match[1][:2].title()),
+    (r"(?i)(?<![\d:])(0?\d|1[0-2])(?:[:.](\d\d))? ?([ap])\.?m\b\.?", _convert_to_24_hours),
+    (r"(?<![\d:])(\d:\d\d)", r"0\1"),
+    (rf"({WEEKDAY}) *:? *(?=\d\d:)", r"\1 "),
+    (rf"({WEEKDAY}) +\[", r"\1["),
+    # The library reads "Sa, Su 10:00-18:00" as two rules, the first being all of Saturday.
+    (rf"({WEEKDAY}) *[,&] *(?={WEEKDAY})", r"\1,"),
+    (rf"(:\d\d),(?={WEEKDAY}[^;|]*\d:\d\d)", r"\1, "),
+    (r" *;[; ]*", "; "),
+]
+
+
+def normalize_expression(expression: str) -> str:
+    text = unicodedata.normalize("NFKC", expression)
+    for pattern, replacement in REWRITES:
+        text = re.sub(pattern, replacement, text)
+    return text.strip(" ;,")
