@@ -1,10 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import { QUERY_KEYS } from "@api/queryKeys";
 import {
   applyTripDraft,
   getTripDraft,
   saveTripDraft,
 } from "@api/services/tripService";
+import { displayToast } from "@utils/displayToast";
 
 export const useTripDraft = (draftId) =>
   useQuery({
@@ -14,6 +16,7 @@ export const useTripDraft = (draftId) =>
 
 /** Saves a draft as a Plan, or applies a proposed change to its Plan. */
 export const useAcceptTripDraft = (trip) => {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const queryKeys = [
     QUERY_KEYS.chatMessages,
@@ -24,6 +27,7 @@ export const useAcceptTripDraft = (trip) => {
   return useMutation({
     mutationFn: () =>
       trip.isProposal ? applyTripDraft(trip.id) : saveTripDraft(trip.id),
+    onSuccess: ({ status }) => displayToast(t(`trips.status.${status}`)),
     // The mutation stays pending until the thread has the card's new status.
     onSettled: () =>
       Promise.all(

@@ -3,7 +3,8 @@
 from collections.abc import Iterator, Sequence
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Stop
+from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.scoring import ADULT_LABELS, suits_diets
 from roamlark.trip_planner.scheduling.windows import list_known_spans
 from roamlark.trip_planner.wording import (
@@ -46,10 +47,11 @@ def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str
 
 def iterate_trip_notes(itinerary: Itinerary) -> Iterator[str]:
     yield from iterate_day_notes(itinerary, itinerary.days)
-    yield from _iterate_interest_notes(itinerary)
+    preferences = itinerary.preferences
+    yield from iterate_interest_notes(itinerary.stops, preferences.interests, preferences)
     meals = [stop.place for stop in itinerary.stops if stop.role in MEAL_ROLES]
     unpriced_count = sum(place.price_level is None for place in meals)
-    if itinerary.preferences.budget and unpriced_count > len(meals) / 2:
+    if preferences.budget and unpriced_count > len(meals) / 2:
         yield "Most of these restaurants list no prices, so I couldn’t check your budget."
     unknown_count = sum(
         list_known_spans(stop.place, day.date) is None
@@ -63,17 +65,18 @@ def iterate_trip_notes(itinerary: Itinerary) -> Iterator[str]:
         )
 
 
-def _iterate_interest_notes(itinerary: Itinerary) -> Iterator[str]:
-    preferences = itinerary.preferences
-    labels = {label for stop in itinerary.stops for label in stop.place.labels}
+def iterate_interest_notes(
+    stops: Sequence[Stop], interests: Sequence[str], preferences: TripPreferences
+) -> Iterator[str]:
+    labels = {label for stop in stops for label in stop.place.labels}
     if Category.RESTAURANT in labels:
         labels.add("food")
     if Category.BAR in labels:
         labels.add(Category.NIGHTLIFE)
-    if preferences.has_children and not ADULT_LABELS.isdisjoint(preferences.interests):
+    if preferences.has_children and not ADULT_LABELS.isdisjoint(interests):
         labels.update(ADULT_LABELS)
         yield "I left out bars and nightlife, since children are coming."
-    if missed := [interest for interest in preferences.interests if interest not in labels]:
+    if missed := [interest for interest in interests if interest not in labels]:
         yield f"I couldn’t fit in anything for {join_words(map(describe_label, missed))}."
 
 

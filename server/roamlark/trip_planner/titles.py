@@ -28,7 +28,7 @@ THEMES = {
     Category.TOUR: "a tour",
     Category.PARK: "a stroll",
     "history": "history",
-    Category.MUSEUM: "culture",
+    Category.MUSEUM: "a museum",
 }
 
 

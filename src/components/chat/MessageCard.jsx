@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { sizes } from "@assets/tokens";
 import RideCard from "@components/rides/RideCard";
+import TripDraftCard from "@components/trips/TripDraftCard";
 import PlaceCarousel from "./PlaceCarousel";
 import PlanItemsCard from "./PlanItemsCard";
 
@@ -9,6 +10,7 @@ const COMPONENTS_BY_CARD_TYPE = {
   places: PlaceCarousel,
   plan_items: PlanItemsCard,
   ride: RideCard,
+  trip: TripDraftCard,
 };
 
 const MessageCard = ({ card: { type, ...cardProps } }) => {

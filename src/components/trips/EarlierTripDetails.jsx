@@ -4,6 +4,7 @@ import { spacing } from "@assets/tokens";
 import Banner from "@components/Banner";
 import ErrorBanner from "@components/ErrorBanner";
 import LoadingIndicator from "@components/LoadingIndicator";
+import SkeletonRows from "@components/SkeletonRows";
 import { useTheme } from "@hooks/useTheme";
 import { useTripDraft } from "@hooks/useTripDraft";
 import TripActions from "./TripActions";
@@ -23,7 +24,11 @@ const EarlierTripDetails = ({ draftId }) => {
           {!trip.isProposal && <TripActions trip={trip} />}
         </>
       )}
-      {query.isLoading && <LoadingIndicator />}
+      {query.isLoading && (
+        <LoadingIndicator>
+          <SkeletonRows rowCount={3} />
+        </LoadingIndicator>
+      )}
       {query.isLoadingError && (
         <ErrorBanner error={query.error} onRetry={query.refetch} />
       )}

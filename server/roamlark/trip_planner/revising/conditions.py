@@ -142,11 +142,11 @@ def _replace_unsuitable_meals(itinerary: Itinerary, day: Day, context: RevisionC
 
 
 def _list_costly_stops(day: Day) -> list[Stop]:
-    """List food, drink and paid sights, except the best paid sight, which the day is built on."""
+    """List food and drink, and the weakest paid sight unless it is the only one."""
     stops = [stop for stop in day.upcoming_stops if not stop.is_must_see]
     paid_sights = [stop for stop in stops if stop.role == Role.SIGHT and stop.place.has_entry_fee]
     paid_sights.sort(key=lambda stop: stop.place.quality_score)
-    return [stop for stop in stops if stop.role != Role.SIGHT or stop in paid_sights[:-1]]
+    return [stop for stop in stops if stop.role != Role.SIGHT or stop in paid_sights[:-1][:1]]
 
 
 def _is_cheaper(stop: Stop, place: TripPlace) -> bool:

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from roamlark.trip_planner.itinerary import Day, Itinerary, Role
+from roamlark.trip_planner.notes import iterate_interest_notes
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.requests import Pace
 from roamlark.trip_planner.revising.context import RevisionContext
@@ -69,7 +70,11 @@ def redo_day(itinerary: Itinerary, revision: RedoDay, context: RevisionContext) 
             f"I know no other sights in {day.city.name} that fit day {day_number}, "
             "so I’ve left it as it is."
         )
-    return Outcome(itinerary.replace_day(new_day), f"Here’s a different day {day_number}.")
+    return Outcome(
+        itinerary.replace_day(new_day),
+        f"Here’s a different day {day_number}.",
+        list(iterate_interest_notes(new_day.stops, revision.interests, itinerary.preferences)),
+    )
 
 
 def _slow_day(itinerary: Itinerary, day: Day) -> Day:

@@ -6,12 +6,12 @@ from dataclasses import dataclass
 from roamlark.trip_planner.itinerary import Day, Role, Stop, TripPlace
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, round_up
 from roamlark.trip_planner.requests import TripPreferences
+from roamlark.trip_planner.scheduling.quotas import SIGHT_LABEL_LIMITS
 from roamlark.trip_planner.scheduling.routing import REPETITION_COST, is_repetitive
 from roamlark.trip_planner.scheduling.scoring import measure_leg, score_place
 from roamlark.trip_planner.scheduling.windows import Window, list_windows
 
 MIN_SIGHT_DURATION_RATIO = 2 / 3
-MAX_SAME_CATEGORY_COUNT = 3
 
 Predicate = Callable[[Stop, TripPlace], bool]
 
@@ -121,4 +121,7 @@ def replace_stops(
 def _adds_variety(place: TripPlace, other_places: Sequence[TripPlace]) -> bool:
     if any(other.name_key == place.name_key for other in other_places):
         return False
-    return sum(other.category == place.category for other in other_places) < MAX_SAME_CATEGORY_COUNT
+    return all(
+        sum(label in other.labels for other in other_places) < SIGHT_LABEL_LIMITS[label]
+        for label in place.labels & SIGHT_LABEL_LIMITS.keys()
+    )

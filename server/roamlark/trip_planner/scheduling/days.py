@@ -35,9 +35,13 @@ from roamlark.trip_planner.scheduling.windows import (
 )
 
 # Keeping a stop outweighs any new place, and keeping a meal or a must-see outweighs any sight.
-KEPT_SCORE_PER_EFFORT = 20_000
+KEPT_STOP_SCORE = 20_000
 ESSENTIAL_STOP_SCORE = 200_000
-FIRM_TIME_SCORE = 2000
+KEPT_PLACE_SCORE_FACTOR = 50
+KEPT_ROLE_SCORE = 5000
+# Rewards for leaving a stop's time unchanged.
+FIRM_TIME_SCORE = 5000
+MODERATE_TIME_SCORE = 100
 LOOSE_TIME_SCORE = 5
 BOOKABLE_CATEGORIES = (
     Category.RESTAURANT,
@@ -85,7 +89,7 @@ def insert_stop(day: Day, new_stop: Stop, preferences: TripPreferences) -> Day |
     ]
     if not new_options:
         return None
-    options = list_kept_options(day, preferences, FIRM_TIME_SCORE // 20) + new_options
+    options = list_kept_options(day, preferences, MODERATE_TIME_SCORE) + new_options
     new_day = route_day(day, options, MEAL_QUOTA, preferences)
     return new_day if any(stop.place == new_stop.place for stop in new_day.stops) else None
 
@@ -103,16 +107,17 @@ def list_kept_options(day: Day, preferences: TripPreferences, time_score: int) -
     options = []
     for stop in day.upcoming_stops:
         place = stop.place
-        score = KEPT_SCORE_PER_EFFORT * get_sight_effort(place) + score_place(place, preferences)
+        score = KEPT_STOP_SCORE + KEPT_PLACE_SCORE_FACTOR * score_place(place, preferences)
         if stop.is_must_see or stop.role in MEAL_ROLES:
             score += ESSENTIAL_STOP_SCORE
         for role in place.roles:
             windows = list_windows(place, role, day, preferences)
-            options += [Option(stop, window, score) for window in windows]
+            bonus = KEPT_ROLE_SCORE if stop.span and role == stop.role else 0
+            options += [Option(stop, window, score + bonus) for window in windows]
         if window := find_current_window(stop, day):
             may_be_booked = stop.item_id and place.category in BOOKABLE_CATEGORIES
             bonus = FIRM_TIME_SCORE if may_be_booked else time_score
-            options.append(Option(stop, window, score + bonus))
+            options.append(Option(stop, window, score + KEPT_ROLE_SCORE + bonus))
     return options
 
 

@@ -8,6 +8,7 @@ from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import Day, Stop, TripPlace
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY
 from roamlark.trip_planner.requests import TripPreferences
+from roamlark.trip_planner.scheduling.greedy_tour import build_greedy_tour
 from roamlark.trip_planner.scheduling.orienteering import Matrix, OrienteeringProblem, Visit
 from roamlark.trip_planner.scheduling.quotas import Quota, count_demands
 from roamlark.trip_planner.scheduling.scoring import measure_leg
@@ -58,7 +59,10 @@ def route_day(
         capacities=list(quota.values()),
     )
     tours = solve_orienteering(
-        problem, max_seconds=MAX_SOLVER_SECONDS, max_iteration_count=MAX_ITERATION_COUNT
+        problem,
+        max_seconds=MAX_SOLVER_SECONDS,
+        max_iteration_count=MAX_ITERATION_COUNT,
+        initial_tour=build_greedy_tour(problem),
     )
     tour = tours[0] if tours else []
 

@@ -13,7 +13,7 @@ from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, St
 from roamlark.trip_planner.scheduling.quotas import ORDINARY_SIGHT_EFFORT, Quota, get_sight_effort
 from roamlark.trip_planner.scheduling.routing import Option
 from roamlark.trip_planner.scheduling.scoring import DETOUR_COST_PER_METER, score_place
-from roamlark.trip_planner.scheduling.windows import is_visitable, list_windows
+from roamlark.trip_planner.scheduling.windows import AFTERNOON_START, is_visitable, list_windows
 
 PLACE_COUNTS = {Role.SIGHT: 16, Role.LUNCH: 7, Role.DINNER: 7, Role.COFFEE: 4, Role.EVENING: 5}
 SPARE_PLACE_COUNT_PER_CATEGORY = 2
@@ -89,7 +89,9 @@ class Shortlister:
             )
             return scores[anchor.id] + sum(nlargest(ROUTE_POINT_COUNT, nearby_scores))
 
-        return max(top_sights[:ANCHOR_CANDIDATE_COUNT], key=score_neighbourhood, default=None)
+        # The last day is the last chance for the best sight, wherever it is.
+        anchors = top_sights[: 1 if self._is_last_day else ANCHOR_CANDIDATE_COUNT]
+        return max(anchors, key=score_neighbourhood, default=None)
 
     def _take_best(
         self, ranked_places: Iterable[TripPlace], role: Role, scores: dict[str, float]
@@ -136,18 +138,21 @@ class Shortlister:
 
     def _compute_proximity(self, place: TripPlace, anchor: TripPlace) -> float:
         """Return 1 at `anchor`, falling to 0.5 at the edge of its neighbourhood."""
-        return 1 / (1 + (compute_distance_meters(place, anchor) / self._radius_meters) ** 2)
+        radius_meters = LAST_DAY_RADIUS_METERS if self._is_last_day else NEIGHBOURHOOD_RADIUS_METERS
+        return 1 / (1 + (compute_distance_meters(place, anchor) / radius_meters) ** 2)
 
     @cached_property
-    def _radius_meters(self) -> int:
-        is_last_day = count_days_to_plan(self.itinerary, self.day) == 1
-        return LAST_DAY_RADIUS_METERS if is_last_day else NEIGHBOURHOOD_RADIUS_METERS
+    def _is_last_day(self) -> bool:
+        return count_days_to_plan(self.itinerary, self.day) == 1
 
 
 def count_days_to_plan(itinerary: Itinerary, day: Day) -> int:
     """Count `day` and the later empty days in its city, which share the remaining places."""
     return 1 + sum(
-        other.city.id == day.city.id and other.date > day.date and not other.stops
+        other.city.id == day.city.id
+        and other.date > day.date
+        and not other.stops
+        and other.latest_minute > AFTERNOON_START
         for other in itinerary.days
     )
 

@@ -1,6 +1,7 @@
 """Solves an `OrienteeringProblem` with PyVRP's iterated local search."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from typing import Any
 
 import numpy as np
@@ -29,25 +30,35 @@ TRAVEL_TIME_COST = 10
 
 
 def solve_orienteering(
-    problem: OrienteeringProblem, *, max_seconds: float, max_iteration_count: int | None = None
+    problem: OrienteeringProblem,
+    *,
+    max_seconds: float,
+    max_iteration_count: int | None = None,
+    initial_tour: Sequence[int] = (),
 ) -> list[list[int]]:
     """Return the non-empty tours of the best feasible solution, as indexes of `problem.visits`.
 
-    The result depends only on the arguments, unless `max_seconds` ends the search.
+    `initial_tour` must be feasible. The result depends only on the arguments, unless
+    `max_seconds` ends the search.
     """
     if not problem.visits:
         return []
     criteria: list[stop.StoppingCriterion] = [stop.MaxRuntime(max_seconds)]
     if max_iteration_count is not None:
         criteria.append(stop.MaxIterations(max_iteration_count))
-    algorithm = _build_algorithm(_build_problem_data(problem))
+    data = _build_problem_data(problem)
+    # The initial solution is feasible, so the best solution always is.
+    initial_solution = pyvrp.Solution(data, [list(initial_tour)] if initial_tour else [])
+    algorithm = _build_algorithm(data, initial_solution)
     solution = algorithm.run(stop.MultipleCriteria(criteria), collect_stats=False).best
     return [
         [activity.idx for activity in route if activity.is_client()] for route in solution.routes()
     ]
 
 
-def _build_algorithm(data: pyvrp.ProblemData) -> pyvrp.IteratedLocalSearch:
+def _build_algorithm(
+    data: pyvrp.ProblemData, initial_solution: pyvrp.Solution
+) -> pyvrp.IteratedLocalSearch:
     neighbourhood = search.NeighbourhoodParams(num_neighbours=NEIGHBOUR_COUNT)
     perturbation_count = min(MAX_PERTURBATION_COUNT, max(3, data.num_locations // 4))
     local_search = search.LocalSearch(
@@ -65,8 +76,6 @@ def _build_algorithm(data: pyvrp.ProblemData) -> pyvrp.IteratedLocalSearch:
     penalty_manager = pyvrp.PenaltyManager(
         (load_penalties * data.num_load_dimensions, INITIAL_LATENESS_PENALTY, 0), PENALTY_PARAMS
     )
-    # The empty solution is feasible, so the best solution always is.
-    initial_solution = pyvrp.Solution(data, [])
     params = pyvrp.IteratedLocalSearchParams(history_length=HISTORY_LENGTH)
     return pyvrp.IteratedLocalSearch(data, penalty_manager, local_search, initial_solution, params)
 
