@@ -31,7 +31,7 @@ async def get_draft_cards(
         .outerjoin(Plan, Plan.id == TripDraft.plan_id)
         .where(TripDraft.id.in_(list(draft_ids)), TripDraft.user_id == user_id)
     )
-    rows = result.tuples().all()
+    rows = result.all()
     place_ids = {
         stop.place.id
         for draft, _ in rows

@@ -134,6 +134,8 @@ class Day:
     hotel: TripPlace | None = None
     stops: tuple[Stop, ...] = ()
     fixed_items: tuple[FixedItem, ...] = ()
+    saved_item_ids: tuple[UUID, ...] = ()
+    """The order of the stops and fixed items when the day was read from its Plan."""
     transfer: Transfer | None = None
     allows_transfer: bool = True
     """False if the owner's own times show that they reach the city before this day."""

@@ -56,7 +56,8 @@ async def read_plan_itinerary(db: AsyncSession, *, plan: Plan, now: datetime) ->
 
 def _read_day(plan: Plan, number: int, city_id: int, must_see_ids: set[str]) -> Day:
     stops, fixed_items = [], []
-    for item in plan.list_day_items(number):
+    items = plan.list_day_items(number)
+    for item in items:
         if item.place and item.place.category in STOP_CATEGORIES:
             stops.append(_read_stop(item, build_trip_place(item.place), must_see_ids))
         else:
@@ -70,6 +71,7 @@ def _read_day(plan: Plan, number: int, city_id: int, must_see_ids: set[str]) -> 
         hotel=build_trip_place(hotel) if hotel else None,
         stops=tuple(stops),
         fixed_items=tuple(fixed_items),
+        saved_item_ids=tuple(item.id for item in items),
     )
 
 

@@ -1,12 +1,11 @@
 """Converts an itinerary to the days and items of a Plan."""
 
 from dataclasses import fields, replace
-from uuid import UUID
 
 from roamlark.places.cities import get_city
 from roamlark.plans.items import NewItem
 from roamlark.plans.models import MAX_NOTE_LENGTH, ItemKind, Plan, PlanItem
-from roamlark.plans.ordering import find_insertion_index
+from roamlark.plans.ordering import find_insertion_index, is_in_time_order
 from roamlark.plans.schedule import get_item_time
 from roamlark.plans.service import NewDay
 from roamlark.trip_planner.itinerary import Day, Itinerary, Stop, Transfer
@@ -71,8 +70,8 @@ class PlanRewriter:
             row = self._rows_by_id[fixed_item.item_id]
             if row.note in obsolete_notes:
                 continue
-            if row.day == day.id:
-                items.insert(self._find_index(row, items), _copy_row(row))
+            if row.id in day.saved_item_ids:
+                items.insert(self._find_index(row, items, day), _copy_row(row))
             else:
                 items.append(replace(_copy_row(row), time=None))
         return items
@@ -85,20 +84,23 @@ class PlanRewriter:
             return _copy_row(row)
         return replace(_build_stop_item(stop), id=row.id, note=row.note)
 
-    def _find_index(self, row: PlanItem, items: list[NewItem]) -> int:
-        """Position a timed row by its time, and an untimed one after the item that it followed."""
-        if row_time := get_item_time(row):
-            times = [
-                get_item_time(self._rows_by_id[item.id]) if item.ride_id else item.time
-                for item in items
-            ]
-            return find_insertion_index(times, row_time)
-        item_ids: list[UUID] = [item.id for item in items]
-        day_rows = self._plan.list_day_items(row.day)
-        for earlier_row in reversed(day_rows[: day_rows.index(row)]):
-            if earlier_row.id in item_ids:
-                return item_ids.index(earlier_row.id) + 1
-        return 0
+    def _find_index(self, row: PlanItem, items: list[NewItem], day: Day) -> int:
+        """Keep `row` after the item that it followed, unless its time contradicts that."""
+        earlier_ids = day.saved_item_ids[: day.saved_item_ids.index(row.id)]
+        indexes_by_id = {item.id: index for index, item in enumerate(items)}
+        earlier_indexes = [
+            indexes_by_id[item_id] for item_id in earlier_ids if item_id in indexes_by_id
+        ]
+        index = earlier_indexes[-1] + 1 if earlier_indexes else 0
+
+        row_time = get_item_time(row)
+        times = [
+            get_item_time(self._rows_by_id[item.id]) if item.ride_id else item.time
+            for item in items
+        ]
+        if is_in_time_order([*times[:index], row_time, *times[index:]], index):
+            return index
+        return find_insertion_index(times, row_time)
 
 
 def _list_contents(day: Day) -> list[object]:

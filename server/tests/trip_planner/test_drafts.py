@@ -1,0 +1,136 @@
+import asyncio
+
+import pytest
+
+from roamlark.places.categories import Category
+from roamlark.trip_planner.requests import CityStay, TripRequest
+from roamlark.trip_planner.revisions import RemoveDay, RemoveStop, StopSelector
+from roamlark.trip_planner.service import get_draft_cards, plan_trip, revise_draft
+from tests.fixtures.places import LISBON_ID
+from tests.trip_planner.builders import TUESDAY
+
+PORTO_ID = 2735943
+REMOVE_CASTLE = RemoveStop(stop=StopSelector(name="castle"))
+
+
+@pytest.fixture
+async def request_trip(create_place, call_service):
+    await create_place(name="Old Castle", category=Category.LANDMARK)
+    await create_place(name="Tavern", opening_hours="19:00-23:00", price_level=2)
+
+    async def request(**values):
+        values = {"stays": [CityStay(city_id=LISBON_ID)], "day_count": 1, **values}
+        return await call_service(plan_trip, request=TripRequest(start_date=TUESDAY, **values))
+
+    return request
+
+
+@pytest.fixture
+async def draft(request_trip):
+    return (await request_trip()).draft
+
+
+@pytest.fixture
+async def two_city_draft(request_trip, create_place):
+    await create_place(name="Cellar", lat=41.145, lng=-8.61)
+    stays = [CityStay(city_id=LISBON_ID, day_count=1), CityStay(city_id=PORTO_ID, day_count=2)]
+    return (await request_trip(stays=stays)).draft
+
+
+async def save_draft(client, draft):
+    response = await client.post(f"/v1/trip-drafts/{draft.id}/save")
+    return response.raise_for_status().json()["planId"]
+
+
+async def test_card_shows_price_and_marks_unknown_hours(draft):
+    castle, tavern = draft.days[0].stops
+
+    assert draft.typical_price == "€€"
+    assert (castle.place.hours.state, tavern.place.hours.state) == ("unknown", "open")
+
+
+async def test_uncovered_city_offers_covered_ones(request_trip):
+    result = await request_trip(stays=[CityStay(city_id=PORTO_ID)])
+
+    assert (result.draft, result.suggestions) == (None, ["Plan 3 days in Lisbon"])
+
+
+async def test_unknown_must_see_is_reported(request_trip):
+    result = await request_trip(must_see_names=["the old castle", "Louvre"])
+
+    assert result.notes[0] == "I couldn’t find “Louvre” where you’re going."
+
+
+async def test_saved_plan_has_the_stops_and_times_of_the_draft(client, draft, reload_plan):
+    plan = await reload_plan(await save_draft(client, draft))
+
+    assert [(item.place_id, f"{item.time:%H:%M}") for item in plan.items] == [
+        (stop.place.id, stop.time) for stop in draft.days[0].stops
+    ]
+
+
+async def test_saved_plan_starts_with_the_hotel(client, request_trip, create_place, reload_plan):
+    hotel = await create_place(name="Hotel Miradouro", category=Category.HOTEL)
+    result = await request_trip(hotel_name="miradouro")
+
+    plan = await reload_plan(await save_draft(client, result.draft))
+
+    assert plan.items[0].place_id == hotel.id
+
+
+async def test_transfer_is_saved_as_a_note(client, two_city_draft, reload_plan):
+    plan = await reload_plan(await save_draft(client, two_city_draft))
+
+    assert plan.list_day_items(2)[0].note.startswith("Travel from Lisbon to Porto")
+
+
+async def test_removing_the_transfer_day_leaves_one_transfer_note(
+    client, two_city_draft, call_service, reload_plan
+):
+    plan_id = await save_draft(client, two_city_draft)
+    result = await call_service(revise_draft, draft_id=two_city_draft.id, revision=RemoveDay(day=2))
+
+    await client.post(f"/v1/trip-drafts/{result.draft.id}/apply")
+
+    plan = await reload_plan(plan_id)
+    assert (plan.day_count, [item.day for item in plan.items if item.note]) == (2, [2])
+
+
+async def test_parallel_saves_create_one_plan(client, draft):
+    plan_ids = await asyncio.gather(*(save_draft(client, draft) for _ in range(3)))
+
+    assert len(set(plan_ids)) == 1
+
+
+async def test_draft_can_be_saved_again_after_its_plan_is_deleted(client, draft):
+    plan_id = await save_draft(client, draft)
+    await client.delete(f"/v1/plans/{plan_id}")
+
+    assert await save_draft(client, draft) not in (None, plan_id)
+
+
+async def test_revision_supersedes_the_draft(db, user, draft, call_service):
+    await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)
+
+    cards = await get_draft_cards(db, user_id=user.id, draft_ids=[draft.id])
+
+    assert (cards[draft.id].status, cards[draft.id].days) == ("superseded", [])
+
+
+async def test_revision_of_a_saved_draft_is_a_proposal(client, draft, call_service):
+    await save_draft(client, draft)
+
+    result = await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)
+
+    assert result.draft.status == "proposed"
+
+
+@pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/save"), ("POST", "/apply")])
+async def test_draft_of_another_user_is_not_found(
+    draft, create_user, create_client, method, suffix
+):
+    other_client = await create_client(await create_user())
+
+    response = await other_client.request(method, f"/v1/trip-drafts/{draft.id}{suffix}")
+
+    assert response.status_code == 404
