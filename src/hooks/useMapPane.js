@@ -1,11 +1,11 @@
 import { useMemo, useState } from "react";
-import { findLatestPlacesCard } from "@utils/chatThread";
+import { listLatestPlaces } from "@utils/chatThread";
 
-const NO_PLACES = [];
+const NO_MESSAGES = [];
 
 /** Shows the first place of the latest answer, until the user selects another or asks again. */
-export const useMapPane = (messages = []) => {
-  const latestPlaces = findLatestPlacesCard(messages)?.places ?? NO_PLACES;
+export const useMapPane = (messages = NO_MESSAGES) => {
+  const latestPlaces = useMemo(() => listLatestPlaces(messages), [messages]);
   const latestMessageId = messages.at(-1)?.id;
   const [selection, setSelection] = useState(null);
 

@@ -2,6 +2,11 @@ import { toCalendarDate } from "./dates";
 
 const getLocalDate = (message) => toCalendarDate(new Date(message.createdAt));
 
+const listCardPlaces = (card) => {
+  const stops = card.trip?.days.flatMap((day) => day.stops) ?? card.items ?? [];
+  return card.places ?? stops.map((stop) => stop.place).filter(Boolean);
+};
+
 /** Returns the query's paged `data` with the messages of `turn` as its newest. */
 export const addTurnToPages = (data, { message, reply }) => {
   const turnMessages = reply ? [reply, message] : [message];
@@ -54,7 +59,11 @@ export const getSeparatorDate = (message, previousMessage) => {
     : date;
 };
 
-export const findLatestPlacesCard = (messages) =>
-  messages
+/** Returns the places of the latest card that has any, each once. */
+export const listLatestPlaces = (messages) => {
+  const places = messages
     .flatMap((message) => message.cards)
-    .findLast((card) => card.type === "places");
+    .map(listCardPlaces)
+    .findLast((cardPlaces) => cardPlaces.length > 0);
+  return [...new Map(places?.map((place) => [place.id, place])).values()];
+};

@@ -76,7 +76,6 @@ const MessageThread = ({ messages, query, canSend, onSend, onRetry }) => {
         onEndReached={loadNewerMessages}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
         {...listProps}
       />
       {(isFarFromEnd || hasNewerMessages) && (
@@ -97,8 +96,7 @@ export default MessageThread;
 const createStyles = ({ elevation }) =>
   StyleSheet.create({
     thread: { flex: 1 },
-    content: { paddingBottom: spacing.xs },
-    row: { ...contentColumn, gap: spacing.md, paddingTop: spacing.md },
+    row: { ...contentColumn, gap: spacing.md, paddingVertical: spacing.tight },
     jumpButton: {
       ...elevation.floating,
       position: "absolute",

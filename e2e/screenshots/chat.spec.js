@@ -1,0 +1,77 @@
+import {
+  getComposer,
+  launchChat,
+  sendChatMessage,
+  waitForTurn,
+} from "../support/chat";
+import { expect, test } from "../support/fixtures";
+
+test.beforeEach(({ server }) => server.setTime("2027-05-14T16:20:00Z"));
+
+test("first run, consent and answers", async ({ app, captureScreen }) => {
+  await app.launchSignedIn({
+    link: "roamlark://chat",
+    controls: { locationPermission: "granted" },
+  });
+  await expect(app.getText("Find a table")).toBeVisible();
+  await captureScreen("chat-first-run");
+
+  await getComposer(app).fill(
+    "Table for four tonight. Call me on 555 123 4567 or write to maya@example.com.",
+  );
+  await captureScreen("chat-typing");
+  await app.getButton("Send").click();
+  await expect(app.getText("[phone]")).toBeVisible();
+  await captureScreen("chat-consent");
+
+  await waitForTurn(app, () => app.getButton("Allow").click());
+  await captureScreen("chat-tables");
+
+  await sendChatMessage(app, "Museums in Paris");
+  await captureScreen("chat-places");
+
+  await sendChatMessage(app, "A taxi to the airport in London");
+  await captureScreen("chat-question");
+});
+
+test("sending, failed, offline and paused", async ({
+  app,
+  server,
+  captureScreen,
+}) => {
+  await launchChat(app);
+  await server.setControl("ai", "slow");
+  await getComposer(app).fill("Coffee open now");
+  await waitForTurn(app, async () => {
+    await app.getButton("Send").click();
+    await captureScreen("chat-sending");
+  });
+
+  await server.setControl("ai", "failing");
+  await sendChatMessage(app, "And a car from the port?");
+  await captureScreen("chat-failed");
+
+  await app.goOffline();
+  await captureScreen("chat-offline");
+  await app.goOnline();
+
+  const [consent] = await app.callApi("GET", "/consents");
+  await app.callApi("DELETE", `/consents/${consent.id}`);
+  await expect(app.getText("Chat is paused")).toBeVisible();
+  await captureScreen("chat-paused");
+});
+
+test("voice", async ({ app, captureScreen }) => {
+  await launchChat(app, { controls: { microphonePermission: "granted" } });
+  await app.getButton("Speak your request").click();
+  await captureScreen("chat-voice-consent");
+
+  await app.getButton("Allow").click();
+  await expect(app.getText("Dinner for two")).toBeVisible();
+  await captureScreen("chat-voice-recording");
+
+  await app.getButton("Discard recording").click();
+  await app.setControl("microphonePermission", "blocked");
+  await app.getButton("Speak your request").click();
+  await captureScreen("chat-voice-denied");
+});
