@@ -1,9 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { checkReferralCode } from "@api/services/starService";
 import { setPendingLinkPath } from "@redux/slices/sessionSlice";
+import { displayToast } from "@utils/displayToast";
 import { useDebouncedValue } from "./useDebouncedValue";
 
 const LOOKUP_DELAY_MS = 700;
@@ -21,6 +23,7 @@ const extractCode = (text) =>
  * `isValid` is undefined until the server has checked the current code.
  */
 export const useReferralCode = () => {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const pendingLinkPath = useSelector((state) => state.session.pendingLinkPath);
   const [code, setCode] = useState("");
@@ -33,14 +36,26 @@ export const useReferralCode = () => {
     }
   }, [dispatch, pendingLinkPath]);
 
-  const { data } = useQuery({
+  const { data, refetch } = useQuery({
     queryKey: QUERY_KEYS.referralCode(code),
     queryFn: () => checkReferralCode(code),
     enabled: code !== "" && code === debouncedCode,
   });
 
+  /** Covers a code that was submitted before its lookup had answered. */
+  const reportUncheckedCode = async () => {
+    if (code === "" || data) {
+      return;
+    }
+    const result = await refetch();
+    if (result.data?.isValid === false) {
+      displayToast(t("onboarding.referralCodeIgnored"), { tone: "warning" });
+    }
+  };
+
   return {
     code,
+    reportUncheckedCode,
     isValid: data?.isValid,
     onChangeText: (text) => setCode(extractCode(text)),
   };

@@ -20,6 +20,7 @@ async def find_referrer(db: AsyncSession, *, code: str, new_user: User) -> User 
             User.referral_code == normalize_short_code(code),
             User.id != new_user.id,
             User.onboarded_at.is_not(None),
+            User.deleted_at.is_(None),
         )
     )
     return referrers.one_or_none()

@@ -9,7 +9,7 @@ import { useQueuedWrite } from "@hooks/useWriteQueue";
 
 const PRICE_LEVELS = [1, 2, 3, 4];
 
-/** Asks a visitor for the price level. It stays after the answer, so that a slip can be corrected. */
+/** Asks a visitor for the price level. It stays after the answer, so that it can be changed. */
 const PricePrompt = ({ place }) => {
   const { t } = useTranslation();
   const { canReportPrice, ownPriceLevel, priceSymbol } = usePlaceRewards(
@@ -23,12 +23,11 @@ const PricePrompt = ({ place }) => {
 
   const renderLevel = (priceLevel) => {
     const isSelected = priceLevel === ownPriceLevel;
-    const label = t(`stars.price.levels.${priceLevel}`);
     return (
       <Card
         key={priceLevel}
         role="radio"
-        aria-label={label}
+        aria-label={t(`places.price.levels.${priceLevel}`)}
         aria-checked={isSelected}
         fill={isSelected ? "primary" : "surfaceMuted"}
         onPress={() =>
@@ -47,14 +46,6 @@ const PricePrompt = ({ place }) => {
           adjustsFontSizeToFit
         >
           {priceSymbol.repeat(priceLevel)}
-        </ThemedText>
-        <ThemedText
-          variant="caption"
-          color={isSelected ? "onPrimary" : "textSecondary"}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {label}
         </ThemedText>
       </Card>
     );
@@ -81,6 +72,13 @@ const PricePrompt = ({ place }) => {
       >
         {PRICE_LEVELS.map(renderLevel)}
       </View>
+      <View aria-hidden style={styles.scaleLabels}>
+        {[PRICE_LEVELS[0], PRICE_LEVELS.at(-1)].map((priceLevel) => (
+          <ThemedText key={priceLevel} variant="caption" color="textSecondary">
+            {t(`places.price.levels.${priceLevel}`)}
+          </ThemedText>
+        ))}
+      </View>
       <ErrorBanner error={report.error} />
     </Card>
   );
@@ -89,13 +87,14 @@ const PricePrompt = ({ place }) => {
 export default PricePrompt;
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.md },
   levels: { flexDirection: "row", gap: spacing.tight },
+  scaleLabels: { flexDirection: "row", justifyContent: "space-between" },
   level: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    minHeight: sizes.control,
+    minHeight: sizes.touchTarget,
     borderRadius: radii.sm,
   },
 });

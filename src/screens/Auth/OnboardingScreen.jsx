@@ -52,8 +52,10 @@ const OnboardingScreen = () => {
 
   const onboarding = useMutation({
     mutationFn: completeOnboarding,
-    onSuccess: (onboardedProfile) =>
-      queryClient.setQueryData(QUERY_KEYS.profile, onboardedProfile),
+    onSuccess: (onboardedProfile) => {
+      referral.reportUncheckedCode();
+      queryClient.setQueryData(QUERY_KEYS.profile, onboardedProfile);
+    },
   });
 
   const suggestNextName = () =>

@@ -1,0 +1,110 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { QUERY_KEYS } from "@api/queryKeys";
+import StarCelebrations from "@components/stars/StarCelebrations";
+import { ROUTE_NAMES } from "@navigation/routeNames";
+import { httpMock, listRequestBodies } from "../support/httpMock";
+import { advanceTime, renderScreen } from "../support/render";
+import { mockStars } from "../support/stars";
+
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useReducedMotion: jest.fn(),
+}));
+
+beforeEach(() => useReducedMotion.mockReturnValue(false));
+
+const renderCelebrations = async ({ celebratedStage = 3 } = {}) => {
+  mockStars({ companion: { celebratedStage } });
+  httpMock.onPatch("/companion").reply(({ data }) => {
+    const companion = { name: "Pip", stage: 3, ...JSON.parse(data) };
+    mockStars({ companion });
+    return [200, companion];
+  });
+  const handles = {};
+  const Subject = ({ navigation }) => {
+    Object.assign(handles, { navigation, queryClient: useQueryClient() });
+    return <StarCelebrations />;
+  };
+  const { getCurrentRoute } = await renderScreen(Subject);
+  await advanceTime(10);
+
+  return {
+    getCurrentRoute,
+    openRoute: async (routeName) => {
+      await act(async () => handles.navigation.navigate(routeName));
+      await advanceTime(10);
+    },
+    receiveBalance: async (balance) => {
+      mockStars({ balance });
+      handles.queryClient.invalidateQueries({ queryKey: QUERY_KEYS.stars });
+      await advanceTime(10);
+    },
+  };
+};
+
+const queryBurstAnimation = () =>
+  screen.queryByTestId("star-burst", { includeHiddenElements: true });
+
+test("an increase of the balance is animated", async () => {
+  const { receiveBalance } = await renderCelebrations();
+
+  await receiveBalance(440);
+
+  expect(screen.getByText("+20 Stars")).toBeOnTheScreen();
+  expect(queryBurstAnimation()).not.toBeNull();
+});
+
+test("with Reduce Motion an award has no Lottie animation", async () => {
+  useReducedMotion.mockReturnValue(true);
+  const { receiveBalance } = await renderCelebrations();
+
+  await receiveBalance(440);
+
+  expect(screen.getByText("+20 Stars")).toBeOnTheScreen();
+  expect(queryBurstAnimation()).toBeNull();
+});
+
+test("the first loaded balance is not an award", async () => {
+  await renderCelebrations();
+
+  expect(screen.queryByText(/Stars/)).toBeNull();
+});
+
+test("stages earned while the app was closed are celebrated once each, in order", async () => {
+  const { openRoute, getCurrentRoute } = await renderCelebrations({
+    celebratedStage: 1,
+  });
+  const openedStages = [];
+
+  for (let visitIndex = 0; visitIndex < 3; visitIndex += 1) {
+    await openRoute(ROUTE_NAMES.TODAY);
+    openedStages.push(getCurrentRoute().params?.stage);
+  }
+
+  expect(openedStages).toEqual([2, 3, undefined]);
+});
+
+test("a celebration is recorded on the server", async () => {
+  const { openRoute } = await renderCelebrations({ celebratedStage: 2 });
+
+  await openRoute(ROUTE_NAMES.TODAY);
+
+  await waitFor(() =>
+    expect(listRequestBodies("patch", "/companion")).toEqual([
+      { celebratedStage: 3 },
+    ]),
+  );
+});
+
+test("a celebration does not interrupt a form", async () => {
+  const { openRoute, getCurrentRoute } = await renderCelebrations({
+    celebratedStage: 2,
+  });
+
+  await openRoute(ROUTE_NAMES.PLAN_FORM);
+
+  expect(getCurrentRoute().name).toBe(ROUTE_NAMES.PLAN_FORM);
+});
