@@ -1,61 +1,36 @@
-import asyncio
-import email
-import re
-
 import pytest
-from aiosmtpd.smtp import SMTP
 
-from roamlark.adapters.mail import SmtpMailSender
-from tests.fixtures.api import build_client
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-        self.reply = "250 OK"
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (named by aiosmtpd)
-        self.messages.append(email.message_from_bytes(envelope.content))
-        return self.reply
+from dev.settings import load_dev_settings
+from roamlark.adapters.mail import MailDeliveryError, SmtpMailSender
+from tests.fixtures.smtp import Inbox, serve_smtp
 
 
-@pytest.fixture
-def inbox():
-    return Inbox()
+async def send_test_mail(inbox, *, security="none"):
+    async with serve_smtp(inbox) as port:
+        settings = load_dev_settings(
+            smtp_host="127.0.0.1",
+            smtp_port=port,
+            smtp_security=security,
+            smtp_sender="Roamlark <hello@roamlark.example>",
+        )
+        await SmtpMailSender(settings).send_mail(
+            recipient="ana@example.com", subject="Your code", body="It is 123456."
+        )
 
 
-@pytest.fixture
-async def smtp_client(inbox, settings, start_app):
-    """An API client whose server sends mail to `inbox` through a local SMTP server."""
-    loop = asyncio.get_running_loop()
-    server = await loop.create_server(lambda: SMTP(inbox, hostname="localhost"), "127.0.0.1", 0)
-    smtp_settings = settings.model_copy(
-        update={
-            "smtp_host": "127.0.0.1",
-            "smtp_port": server.sockets[0].getsockname()[1],
-            "smtp_security": "none",
-            "smtp_sender": "Roamlark <hello@roamlark.example>",
-        }
-    )
-    async with server:
-        yield build_client(await start_app(mail_sender=SmtpMailSender(smtp_settings)))
+async def test_message_reaches_the_recipient():
+    inbox = Inbox()
+
+    await send_test_mail(inbox)
+
+    assert (inbox.messages[0]["To"], inbox.get_last_code()) == ("ana@example.com", "123456")
 
 
-async def test_code_delivered_by_smtp_signs_in(smtp_client, inbox):
-    challenge = await smtp_client.post("/v1/auth/email-codes", json={"email": "ana@example.com"})
-    [message] = inbox.messages
-    code = re.search(r"\d{6}", message.get_payload())[0]
-
-    response = await smtp_client.post(
-        "/v1/auth/sessions", json={"challengeId": challenge.json()["challengeId"], "code": code}
-    )
-
-    assert response.json()["profile"]["contact"] == message["To"] == "ana@example.com"
+async def test_refusal_raises_a_delivery_error():
+    with pytest.raises(MailDeliveryError):
+        await send_test_mail(Inbox(reply="554 Transaction failed"))
 
 
-async def test_smtp_refusal_is_reported(smtp_client, inbox):
-    inbox.reply = "554 Transaction failed"
-
-    response = await smtp_client.post("/v1/auth/email-codes", json={"email": "ana@example.com"})
-
-    assert response.json()["code"] == "mail_delivery_failed"
+async def test_starttls_does_not_fall_back_to_plain_text():
+    with pytest.raises(MailDeliveryError):
+        await send_test_mail(Inbox(), security="starttls")
