@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import BackButton from "@components/BackButton";
 import Banner from "@components/Banner";
-import CompanionCover from "@components/CompanionCover";
 import FullBleedScreen from "@components/FullBleedScreen";
 import Heading from "@components/Heading";
-import Illustration from "@components/Illustration";
 import QueryBoundary from "@components/QueryBoundary";
+import Companion from "@components/stars/Companion";
+import CompanionScene from "@components/stars/CompanionScene";
 import TierOffers from "@components/subscriptions/TierOffers";
 import ThemedText from "@components/ThemedText";
 import { useHasSubscriptions, usePrices } from "@hooks/useBilling";
@@ -26,9 +26,9 @@ const PaywallScreen = ({ navigation, route }) => {
       hasDarkCover
       coverFraction={0.36}
       cover={
-        <CompanionCover palette="night">
-          <Illustration name="stage-5-voyager" width="100%" />
-        </CompanionCover>
+        <CompanionScene palette="night">
+          <Companion stage={5} />
+        </CompanionScene>
       }
       leading={
         <BackButton label={t("common.close")} icon={X} variant="onCover" />
