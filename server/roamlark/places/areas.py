@@ -18,11 +18,12 @@ PLACE_RADIUS_METERS = 1_200
 # A district is denser than a whole city of the same population.
 DISTRICT_RADIUS_FACTOR = 0.7
 LOCAL_RADIUS_METERS = 40_000
-# A city this large is meant even where a local district or place shares its name.
+# A city this large or famous is meant even where a local district or place shares its name.
 MAJOR_CITY_POPULATION = 100_000
+MAJOR_CITY_NAME_COUNT = 30
 LOCATOR_CATEGORIES = (*SIGHT_CATEGORIES, Category.STATION, Category.MARKET)
 PLACE_CANDIDATE_COUNT = 5
-MIN_WORD_SIMILARITY = 80
+MIN_WORD_SIMILARITY = 85
 
 
 class AreaKind(StrEnum):
@@ -47,7 +48,7 @@ async def resolve_area(
 ) -> Area | None:
     """Resolve text such as "Porto", "Soho, London" or "the Louvre". `near` breaks ties."""
     entries = list_named_entries(text)
-    if entries and entries[0].parent_id is None and entries[0].population >= MAJOR_CITY_POPULATION:
+    if entries and _is_major_city(entries[0]):
         return _build_entry_area(entries[0])
 
     name, _, qualifier = text.rpartition(",")
@@ -60,9 +61,14 @@ async def resolve_area(
         return local_area
     place = await _find_named_place(db, text, near)
     # Hyde Park in London outranks a town of that name, but a restaurant called Amalfi does not.
-    if place and (not areas or _is_local_sight(place, text, near)):
+    if place and (not areas or _is_local_sight(place, near)):
         return _build_place_area(place)
     return areas[0] if areas else None
+
+
+def _is_major_city(entry: City) -> bool:
+    is_famous = entry.name_count >= MAJOR_CITY_NAME_COUNT
+    return entry.parent_id is None and (is_famous or entry.population >= MAJOR_CITY_POPULATION)
 
 
 def _is_local(area: HasCoordinates, near: HasCoordinates | None) -> bool:
@@ -99,9 +105,8 @@ async def _find_named_place(
     return next((place for place in places if _has_all_words(place, name)), None)
 
 
-def _is_local_sight(place: Place, text: str, near: HasCoordinates | None) -> bool:
-    has_exact_name = _remove_article(place.name) == _remove_article(text)
-    return has_exact_name and place.category in LOCATOR_CATEGORIES and _is_local(place, near)
+def _is_local_sight(place: Place, near: HasCoordinates | None) -> bool:
+    return place.category in LOCATOR_CATEGORIES and _is_local(place, near)
 
 
 def _build_place_area(place: Place) -> Area:

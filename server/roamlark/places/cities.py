@@ -168,6 +168,5 @@ def _rank_matches(matches: Iterable[NameMatch]) -> list[City]:
 
 
 def _compute_match_score(match: NameMatch) -> float:
-    """Famous cities have names in more languages: Valencia in Spain outranks a larger namesake."""
-    name_count = match.entry.alternate_names.count("\n") + 1
-    return match.weight * math.sqrt(match.entry.population + 1) * name_count
+    """Valencia in Spain outranks its larger namesake in Venezuela."""
+    return match.weight * math.sqrt(match.entry.population + 1) * match.entry.name_count

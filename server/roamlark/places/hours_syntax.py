@@ -39,7 +39,17 @@ REWRITES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
 
 
 def normalize_expression(expression: str) -> str:
-    text = unicodedata.normalize("NFKC", expression)
+    text = " ".join(unicodedata.normalize("NFKC", expression).split())
     for pattern, replacement in REWRITES:
         text = re.sub(pattern, replacement, text)
     return text.strip(" ;,")
+
+
+def split_fallbacks(expression: str) -> list[str]:
+    """Turn `A || B; C` into `A; C` and `B; C`, because `C` overrides both `A` and its fallback."""
+    alternatives: list[str] = []
+    for part in expression.split("||"):
+        _, separator, later_rules = part.strip().partition(";")
+        alternatives = [rules + separator + later_rules for rules in alternatives]
+        alternatives.append(part.strip())
+    return alternatives

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 
-from sqlalchemy import ColumnElement, Double, func, select
+from sqlalchemy import ColumnElement, Double, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import HasCoordinates
@@ -34,7 +34,7 @@ async def search_places_by_name(
     name = normalize_name(text)
     if not name:
         return []
-    statement = select(Place).where(IS_VISIBLE).order_by(_build_rank(name, center), Place.id)
+    statement = select(Place).where(IS_VISIBLE).order_by(_build_rank(text, center), Place.id)
     statement = statement.limit(limit)
     if categories:
         statement = statement.where(build_unindexed_category_filter(categories))
@@ -66,9 +66,10 @@ def _iterate_scopes(name: str, center: HasCoordinates | None) -> Iterator[Column
     yield in_region | IS_NOTABLE if len(name) >= MIN_WORLDWIDE_QUERY_LENGTH else in_region
 
 
-def _build_rank(name: str, center: HasCoordinates | None) -> ColumnElement[float]:
-    similarity = func.similarity(name, Place.search_name, type_=Double)
-    rank = Place.quality_score + SIMILARITY_WEIGHT * similarity
+def _build_rank(text: str, center: HasCoordinates | None) -> ColumnElement[float]:
+    similarity = func.similarity(normalize_name(text), Place.search_name, type_=Double)
+    is_exact = func.lower(Place.name) == text.lower()
+    rank = Place.quality_score + SIMILARITY_WEIGHT * case((is_exact, 1.0), else_=similarity)
     if center:
         rank -= DISTANCE_WEIGHT * func.ln(1 + build_distance(center) * 0.001, type_=Double)
     return rank.desc()

@@ -15,7 +15,7 @@ from zoneinfo import ZoneInfo
 import opening_hours
 from opening_hours import OpeningHours, State
 
-from roamlark.places.hours_syntax import normalize_expression
+from roamlark.places.hours_syntax import normalize_expression, split_fallbacks
 from roamlark.places.time_spans import (
     MINUTES_PER_DAY,
     OPEN_END_PATTERN,
@@ -74,7 +74,7 @@ def parse_schedule(
         return None
     layers = []
     try:
-        for rules in normalize_expression(expression).split("||"):
+        for rules in split_fallbacks(normalize_expression(expression)):
             layers.append(_parse_layer(remove_open_ends(rules), country_code, location))
             if OPEN_END_PATTERN.search(rules):
                 layer = _parse_layer(rules, country_code, location)
@@ -126,7 +126,7 @@ def _parse_expression(
 ) -> OpeningHours:
     try:
         return OpeningHours(
-            expression.strip(),
+            expression,
             timezone=ZoneInfo(location.time_zone) if location else None,
             country=country_code,
             coords=(location.lat, location.lng) if location else None,

@@ -5,8 +5,7 @@ from typing import Any
 
 from tzfpy import get_tz
 
-from roamlark.core.geometry import compute_distance_meters
-from roamlark.places.city_index import find_nearest_city
+from roamlark.places.city_index import compute_edge_distance, find_nearest_city
 from roamlark.places.grid import list_point_cell_ids
 from roamlark.places.importing.records import PlaceRecord, compute_content_hash
 from roamlark.places.kinds import derive_is_indoor, derive_kind, derive_visit_minutes
@@ -21,7 +20,7 @@ MAX_METERS_OUTSIDE_CITY = 30_000
 def derive_columns(record: PlaceRecord) -> dict[str, Any]:
     """Return every column that depends on `record` alone."""
     city = find_nearest_city(record)
-    meters_outside_city = compute_distance_meters(record, city) - city.radius_meters
+    meters_outside_city = compute_edge_distance(record, city)
     search_name = build_search_name(record.name, record.local_name, *record.alternate_names)
     tags = expand_tags(record.tags, record.category, search_name)
     is_indoor = record.is_indoor

@@ -30,6 +30,7 @@ MATCH_RADII_METERS = {
 DEFAULT_MATCH_RADIUS_METERS = 80
 SAME_BUILDING_METERS = 30
 MIN_NAME_SIMILARITY = 88
+MIN_WORD_SIMILARITY = 78
 MIN_CONTAINED_NAME_LENGTH = 4
 COMPARED_PHONE_DIGIT_COUNT = 7
 MATCH_GRID = Grid(cells_per_degree=1_000)
@@ -151,9 +152,20 @@ def _remove_generic_words(name: str) -> str:
 
 
 def _are_names_similar(first: str, second: str) -> bool:
-    similarity = max(fuzz.ratio(first, second), fuzz.token_sort_ratio(first, second))
-    # "Pier 25" and "Pier 26" are different places.
-    return similarity >= MIN_NAME_SIMILARITY and _extract_digits(first) == _extract_digits(second)
+    if max(fuzz.ratio(first, second), fuzz.token_sort_ratio(first, second)) < MIN_NAME_SIMILARITY:
+        return False
+    # Shared words must not hide a real difference, as in "Pier 25" and "Pier 26".
+    shared_words = {*first.split()} & {*second.split()}
+    first_rest, second_rest = (
+        "".join(word for word in name.split() if word not in shared_words)
+        for name in (first, second)
+    )
+    if _extract_digits(first_rest) != _extract_digits(second_rest):
+        return False
+    return (
+        not (first_rest and second_rest)
+        or fuzz.ratio(first_rest, second_rest) >= MIN_WORD_SIMILARITY
+    )
 
 
 def _is_name_contained(first: str, second: str) -> bool:

@@ -1,0 +1,108 @@
+from datetime import date
+
+import pytest
+
+from roamlark.places.importing.osm_tags import OsmElement, convert_element
+from roamlark.places.importing.records import SkipReason
+
+MUSEUM = {"tourism": "museum"}
+RESTAURANT = {"amenity": "restaurant"}
+FULL_LISTING = {"opening_hours": "24/7", "website": "example.com", "phone": "+1 212 555 0100"}
+
+
+def convert_tags(tags, node_id=1):
+    element = OsmElement("node", node_id, {"name": "Sol", **tags}, 38.71, -9.13)
+    return convert_element(element, date(2027, 5, 14))
+
+
+def test_english_name_is_shown_with_the_local_one():
+    record = convert_tags(MUSEUM | {"name": "京都国立博物館", "name:en": "Kyoto National Museum"})
+
+    assert (record.name, record.local_name) == ("Kyoto National Museum", "京都国立博物館")
+
+
+@pytest.mark.parametrize(
+    ("tags", "is_free", "admission"),
+    [
+        ({"fee": "no"}, True, None),
+        ({"fee": "yes"}, False, "Paid entry"),
+        ({"fee": "yes", "charge": "7.2EUR"}, False, "€7.20"),
+        ({"charge": "1200 JPY/adult; 600 JPY/child"}, False, "¥1,200; 600 JPY/child"),
+        ({}, None, None),
+    ],
+)
+def test_admission(tags, is_free, admission):
+    record = convert_tags(MUSEUM | tags)
+
+    assert (record.is_free, record.admission) == (is_free, admission)
+
+
+@pytest.mark.parametrize(
+    ("website", "expected"),
+    [
+        ("www.example.com", "https://www.example.com"),
+        ("http://example.com/a;http://example.org", "http://example.com/a"),
+        ("javascript:alert(1)", None),
+        ("ftp://example.com", None),
+    ],
+)
+def test_website_is_http_or_https(website, expected):
+    assert convert_tags(MUSEUM | {"website": website}).website == expected
+
+
+def test_commons_file_becomes_a_credited_photo():
+    [photo] = convert_tags(MUSEUM | {"wikimedia_commons": "File:Sé de Lisboa.jpg"}).photos
+
+    assert photo["url"].endswith("/Special:FilePath/S%C3%A9%20de%20Lisboa.jpg?width=960")
+    assert photo["credit"] == "Wikimedia Commons: Sé de Lisboa.jpg"
+
+
+def test_commons_category_and_web_page_are_not_photos():
+    tags = {"wikimedia_commons": "Category:Lisbon", "image": "https://example.com/gallery"}
+
+    assert convert_tags(MUSEUM | tags).photos == ()
+
+
+@pytest.mark.parametrize(
+    ("better", "worse"),
+    [
+        (RESTAURANT, {"amenity": "fast_food", "brand": "Burger Chain"} | FULL_LISTING),
+        (RESTAURANT | FULL_LISTING, RESTAURANT),
+        (MUSEUM, {"historic": "memorial", "memorial": "plaque", "wikidata": "Q99000000"}),
+        (MUSEUM | {"wikipedia": "en:Sol", "wikidata": "Q19675"}, MUSEUM | FULL_LISTING),
+    ],
+)
+def test_score_prefers_what_a_visitor_would_choose(better, worse):
+    assert convert_tags(better).quality_score > convert_tags(worse).quality_score
+
+
+@pytest.mark.parametrize(
+    ("tags", "reason"),
+    [
+        ({"amenity": "bench"}, SkipReason.UNSUPPORTED_CATEGORY),
+        (MUSEUM | {"name": " \x00"}, SkipReason.UNNAMED),
+        ({"leisure": "garden", "access": "private"}, SkipReason.PRIVATE),
+    ],
+)
+def test_unusable_element_is_skipped(tags, reason):
+    assert convert_tags(tags).reason == reason
+
+
+@pytest.mark.parametrize(
+    ("tags", "expected"),
+    [
+        (RESTAURANT | {"end_date": "2026-03-08"}, True),
+        (RESTAURANT | {"end_date": "2027"}, None),
+        (RESTAURANT | {"disused:shop": "books"}, None),
+        ({"historic": "ruins", "abandoned": "yes"}, None),
+    ],
+)
+def test_permanent_closure(tags, expected):
+    assert convert_tags(tags).is_closed is expected
+
+
+def test_negative_ids_of_different_files_do_not_collide():
+    first = convert_tags(MUSEUM | {"name": "First"}, node_id=-1)
+    second = convert_tags(MUSEUM | {"name": "Second"}, node_id=-1)
+
+    assert first.id != second.id
