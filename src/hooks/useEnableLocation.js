@@ -14,6 +14,7 @@ export const useEnableLocation = () => {
       message: t("map.location.unavailable"),
       action: {
         label: t("map.location.retry"),
+        isLoading: positionQuery.isFetching,
         onPress: () => positionQuery.refetch(),
       },
     };

@@ -18,7 +18,7 @@ const MapScreen = ({ navigation, route }) => {
 
   // The map stays open once it has a start, even if the selection or the position goes away.
   const [startPoint, setStartPoint] = useState(null);
-  const isLocating = isAwaitingPermission || positionQuery.isPending;
+  const isLocating = isAwaitingPermission || !positionQuery.isFetched;
   const availablePoint =
     selectionQuery.data ?? positionQuery.data ?? (isLocating ? null : mapCity);
   if (!startPoint && availablePoint) {
