@@ -1,8 +1,10 @@
 /** Puts the result of a write into every query that shows the Plan, before any refetch. */
-import { getPlanPeriod, summarizePlan } from "@utils/plans/summaries";
+import {
+  getPlanPeriod,
+  PLAN_PERIODS,
+  summarizePlan,
+} from "@utils/plans/summaries";
 import { QUERY_KEYS } from "./queryKeys";
-
-const PERIODS = ["upcoming", "past"];
 
 const replaceSummary = (summaries, planId, replacements) => [
   ...replacements,
@@ -28,7 +30,7 @@ export const storePlan = async (queryClient, planId, plan) => {
   await queryClient.cancelQueries({ queryKey: QUERY_KEYS.plan(planId) });
   queryClient.setQueryData(QUERY_KEYS.plan(planId), plan);
 
-  for (const period of PERIODS) {
+  for (const period of PLAN_PERIODS) {
     queryClient.setQueryData(
       QUERY_KEYS.planList(period),
       (list) =>

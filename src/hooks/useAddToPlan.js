@@ -1,7 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ROUTE_NAMES } from "@navigation/routeNames";
 import { formatCalendarDate } from "@utils/dates";
 import { displayToast } from "@utils/displayToast";
 import {
@@ -9,13 +7,12 @@ import {
   clampDay,
   countDays,
   getDayNumber,
+  includesDate,
 } from "@utils/plans/planDates";
 import { getDayNumberAt } from "@utils/plans/summaries";
+import { useOpenPlan } from "./useOpenPlan";
 import { usePlanList } from "./usePlans";
 import { usePlanWrite } from "./usePlanWrite";
-
-const includesDate = (plan, date) =>
-  plan.startDate <= date && date <= plan.endDate;
 
 const suggestPlan = (plans, { cityId, date }) => {
   const cityPlans = plans.filter((plan) => cityId && plan.city?.id === cityId);
@@ -31,7 +28,7 @@ const suggestDay = (plan, date) =>
 /** Holds the Plan and day that an item goes to. They start as the best fit for `cityId` and `date`. */
 export const useAddToPlan = ({ cityId, date, onAdded }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPlan = useOpenPlan();
   const plansQuery = usePlanList("upcoming");
   const [selection, setSelection] = useState({});
 
@@ -43,15 +40,18 @@ export const useAddToPlan = ({ cityId, date, onAdded }) => {
   const dayDate = plan && addCalendarDays(plan.startDate, day - 1);
 
   const confirmAddition = ({ isQueued }) => {
-    const openPlan = () =>
-      navigation.navigate(ROUTE_NAMES.PLAN_DETAIL, { planId: plan.id, day });
     onAdded();
     displayToast(
       t(isQueued ? "plans.add.queued" : "plans.add.done", {
         title: plan.title,
         date: formatCalendarDate(dayDate),
       }),
-      { action: { label: t("plans.add.view"), onPress: openPlan } },
+      {
+        action: {
+          label: t("plans.add.view"),
+          onPress: () => openPlan(plan.id, day),
+        },
+      },
     );
   };
   const addition = usePlanWrite("addPlanItem", plan, {

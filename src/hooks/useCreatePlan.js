@@ -3,22 +3,22 @@ import { createId } from "@utils/createId";
 import { useProfile } from "./useProfile";
 import { useQueuedWrite } from "./useWriteQueue";
 
-/** Creates one Plan from the values of `usePlanForm`, then calls `onCreated(planId)`. */
-export const useCreatePlan = (onCreated) => {
+/** Returns `createPlan(values, mutateOptions)` for one new Plan, with its id and its mutation. */
+export const useCreatePlan = () => {
   const { displayName } = useProfile();
   const [planId] = useState(createId);
-  const { mutate, isPending, error } = useQueuedWrite("createPlan");
+  const creation = useQueuedWrite("createPlan");
 
-  const createPlan = ({ title, city, range }) =>
-    mutate(
+  const createPlan = ({ title, city, range }, mutateOptions) =>
+    creation.mutate(
       {
         planId,
         planTitle: title.trim(),
         ownerName: displayName,
         fields: { title: title.trim(), city, ...range },
       },
-      { onSuccess: () => onCreated(planId) },
+      mutateOptions,
     );
 
-  return { createPlan, isPending, error };
+  return { planId, creation, createPlan };
 };

@@ -1,5 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
+import { displayToast } from "@utils/displayToast";
+import { getErrorMessage } from "@utils/getErrorMessage";
 import { useWriteQueue } from "./useWriteQueue";
+
+/** Mutation options for a write that has no form in which to show a refusal. */
+export const TOAST_ON_ERROR = {
+  onError: (error) => displayToast(getErrorMessage(error), { tone: "danger" }),
+};
 
 /**
  * Returns a mutation for one of `planWrites` on `plan`. The write shows at once and can unmount

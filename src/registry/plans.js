@@ -27,4 +27,4 @@ export const queryKeys = {
   invitation: (token) => ["invitations", token],
 };
 
-export const routeNames = {};
+export const routeNames = { EDIT_PLAN: "EditPlan" };

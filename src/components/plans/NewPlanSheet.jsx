@@ -13,15 +13,19 @@ const NewPlanSheet = ({ city, date, onCreated, onClose }) => {
     city,
     range: date && { startDate: date, endDate: date },
   });
-  const { createPlan, isPending, error } = useCreatePlan(onCreated);
+  const { planId, creation, createPlan } = useCreatePlan();
+
+  const submit = () =>
+    form.validate() &&
+    createPlan(form.values, { onSuccess: () => onCreated(planId) });
 
   const footer = (
     <>
-      <ErrorBanner error={error} />
+      <ErrorBanner error={creation.error} />
       <Button
         label={t("plans.form.create")}
-        isLoading={isPending}
-        onPress={() => form.validate() && createPlan(form.values)}
+        isLoading={creation.isPending}
+        onPress={submit}
       />
     </>
   );

@@ -66,7 +66,13 @@ const inviteGuest = (plan, { guest }) =>
         ...plan,
         guests: [
           ...plan.guests,
-          { ...guest, rsvp: "invited", isInvitedByName: true, isPending: true },
+          {
+            ...guest,
+            rsvp: "invited",
+            isInvitedByName: true,
+            invitationUrl: null,
+            isPending: true,
+          },
         ],
       };
 

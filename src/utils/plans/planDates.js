@@ -18,6 +18,9 @@ export const getDayNumber = (startDate, date) =>
 export const countDays = ({ startDate, endDate }) =>
   getDayNumber(startDate, endDate);
 
+export const includesDate = ({ startDate, endDate }, date) =>
+  startDate <= date && date <= endDate;
+
 export const listDates = (range) =>
   Array.from({ length: countDays(range) }, (_, index) =>
     addCalendarDays(range.startDate, index),

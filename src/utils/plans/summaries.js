@@ -1,5 +1,7 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+export const PLAN_PERIODS = ["upcoming", "past"];
+
 export const listPlanItems = (plan) => plan.days.flatMap((day) => day.items);
 
 /** Converts a `PlanDetail` to a `PlanSummary`, with the counts of its current days and guests. */
@@ -36,4 +38,12 @@ export const sortPlans = (plans, period) => {
       direction * first.startDate.localeCompare(second.startDate) ||
       first.id.localeCompare(second.id),
   );
+};
+
+/** Returns those of `rides` that are not an item of any of `plans`. */
+export const listUnplannedRides = (plans, rides) => {
+  const plannedRideIds = new Set(
+    plans.flatMap(listPlanItems).map((item) => item.ride?.id),
+  );
+  return rides.filter((ride) => !plannedRideIds.has(ride.id));
 };

@@ -1,0 +1,149 @@
+import { expect, test } from "../support/fixtures";
+import {
+  addLisbonStop,
+  addNote,
+  addPlanItem,
+  createEmptyPlan,
+  createLisbonPlan,
+  FRIDAY_MORNING,
+  joinPlan,
+  openPlan,
+} from "../support/plans";
+
+const TOKYO_ID = 1850147;
+const GUESTS = [
+  { displayName: "Jonas", rsvp: "going" },
+  { displayName: "Amara", rsvp: "going" },
+  { displayName: "Tomás", rsvp: "maybe" },
+];
+
+const launchWithTrip = async (app) => {
+  await app.launchSignedIn();
+  const plan = await createLisbonPlan(app);
+  for (const guest of GUESTS) {
+    await joinPlan(app.server, plan, guest);
+  }
+  return plan;
+};
+
+const createTokyoPlan = (app) =>
+  createEmptyPlan(app, {
+    title: "東京 and the mountains with the whole family, at last",
+    cityId: TOKYO_ID,
+    startDate: "2027-06-18",
+    endDate: "2027-07-02",
+  });
+
+test.beforeEach(({ server }) => server.setTime(FRIDAY_MORNING));
+
+test("Today and the Plans list", async ({ app, page, captureScreen }) => {
+  await app.launchSignedIn();
+  await app.openTab("Plans");
+  await expect(app.getText("Nothing coming up")).toBeVisible();
+  await captureScreen("plans-empty");
+
+  await createTokyoPlan(app);
+  await app.openTab("Today");
+  await expect(app.getText("35 days to go")).toBeVisible();
+  await captureScreen("today-countdown");
+
+  await joinPlan(app.server, await createLisbonPlan(app), GUESTS[0]);
+  await expect(app.getText("Table for 4")).toBeVisible();
+  await captureScreen("today");
+
+  await app.openTab("Plans");
+  await captureScreen("plans");
+
+  await app.openLink("roamlark://places/sample-lisbon-terraco-azul");
+  await app.getButton("Add to Plan").click();
+  await page.getByLabel("Time (optional)").fill("22:00");
+  await captureScreen("plan-add-to-plan");
+});
+
+test("Plan detail and guests", async ({ app, page, captureScreen }) => {
+  const plan = await launchWithTrip(app);
+  await openPlan(app);
+  await expect(app.getText("1 maybe")).toBeVisible();
+  await captureScreen("plan-detail");
+
+  await app.getButton("Guests").click();
+  await captureScreen("plan-guests");
+  await app.getButton("Invite someone").click();
+  await page.getByLabel("Their name").fill("Inês");
+  await app.getButton("Create invitation").click();
+  await expect(app.getButton("Send link")).toBeEnabled();
+  await captureScreen("plan-invite");
+  await app.getButton("Done").click();
+  await app.getButton("Close").click();
+
+  await page.getByRole("button", { name: "Torre de Belém" }).click();
+  await captureScreen("plan-item");
+  await app.getButton("Close").click();
+
+  await addPlanItem(app, plan, {
+    kind: "note",
+    note: "Buy stamps, and a tin of sardines for Dad",
+  });
+  await addLisbonStop(app, plan, { slug: "maat", time: "20:05" });
+  await expect(app.getText("Closed at 20:05")).toBeVisible();
+  await app.getText("Confirm hours and prices").scrollIntoViewIfNeeded();
+  await captureScreen("plan-day-map");
+});
+
+test("Plan forms", async ({ app, page, captureScreen }) => {
+  await launchWithTrip(app);
+  await openPlan(app);
+  await app.getButton("Plan options").click();
+  await captureScreen("plan-menu");
+  await app.getButton("Edit Plan").click();
+  await captureScreen("plan-form");
+
+  await page.getByRole("button", { name: "Dates" }).click();
+  await app.getButton("Saturday 15 May 2027").click();
+  await app.getButton("Sunday 16 May 2027").click();
+  await captureScreen("plan-dates");
+  await app.getButton("Use 15–16 May").click();
+  await app.getButton("Save changes").click();
+  await captureScreen("plan-date-change");
+});
+
+test("queued and refused writes", async ({ app, page, captureScreen }) => {
+  const plan = await launchWithTrip(app);
+  await openPlan(app);
+  await page.getByRole("radio", { name: "Sunday 16 May" }).click();
+  await captureScreen("plan-free-day");
+  await app.goOffline();
+  await addNote(app, "Leave the keys in the box");
+  await captureScreen("plan-offline");
+
+  await app.callApi("PATCH", `/plans/${plan.id}`, { endDate: "2027-05-15" });
+  await app.goOnline();
+  await app.getButton("Review").first().click();
+  await captureScreen("plan-refused-write");
+});
+
+test("a guest's screens and pages", async ({
+  app,
+  otherApp,
+  page,
+  captureScreen,
+}) => {
+  const plan = await launchWithTrip(otherApp);
+  await app.launchSignedIn({
+    login: { displayName: "Inês" },
+    link: plan.shareUrl,
+  });
+  await expect(app.getText("Maya invited you")).toBeVisible();
+  await captureScreen("plan-invitation");
+  await app.getButton("I’m going").click();
+  await expect(app.getText("Planned by Maya")).toBeVisible();
+  await captureScreen("plan-detail-guest");
+
+  await page.goto(plan.shareUrl);
+  await captureScreen("plan-guest-page");
+  await page.getByRole("link", { name: "Fri 14" }).click();
+  await captureScreen("plan-guest-page-day");
+  await otherApp.callApi("POST", `/plans/${plan.id}/links`);
+  await page.reload();
+  await captureScreen("plan-guest-page-revoked");
+});

@@ -1,0 +1,31 @@
+import Check from "lucide-react-native/icons/check";
+import Copy from "lucide-react-native/icons/copy";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useServices } from "@hooks/useServices";
+import Button from "./Button";
+
+/** Copies `text` and confirms in its own label, for use in a sheet, which covers toasts. */
+const CopyButton = ({ label, text, ...buttonProps }) => {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const [copiedText, setCopiedText] = useState();
+  const isCopied = copiedText === text;
+
+  const copyText = () => {
+    clipboard.copyText(text);
+    setCopiedText(text);
+  };
+
+  return (
+    <Button
+      label={isCopied ? t("common.copied") : label}
+      icon={isCopied ? Check : Copy}
+      isCompact
+      onPress={copyText}
+      {...buttonProps}
+    />
+  );
+};
+
+export default CopyButton;

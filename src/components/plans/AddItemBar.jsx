@@ -1,0 +1,68 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "@components/Button";
+import ButtonRow from "@components/ButtonRow";
+import PlaceSearchSheet from "@components/places/PlaceSearchSheet";
+import { TOAST_ON_ERROR, usePlanWrite } from "@hooks/usePlanWrite";
+import {
+  buildNoteItem,
+  buildPlaceItem,
+  buildRideItem,
+} from "@utils/plans/newItems";
+import ItemSheet from "./ItemSheet";
+import RidePickerSheet from "./RidePickerSheet";
+
+const ITEM_KINDS = ["place", "ride", "note"];
+
+const AddItemBar = ({ plan, day, onSelectDay }) => {
+  const { t } = useTranslation();
+  const [openKind, setOpenKind] = useState(null);
+  const addition = usePlanWrite("addPlanItem", plan, TOAST_ON_ERROR);
+  const addItem = (item) => addition.mutate({ item, day: day.day });
+  const closeSheet = () => setOpenKind(null);
+
+  return (
+    <>
+      <ButtonRow>
+        {ITEM_KINDS.map((kind) => (
+          <Button
+            key={kind}
+            label={t(`plans.add.${kind}`)}
+            aria-label={t(`plans.add.${kind}Label`)}
+            icon={Plus}
+            variant="muted"
+            isCompact
+            onPress={() => setOpenKind(kind)}
+          />
+        ))}
+      </ButtonRow>
+      {openKind === "place" && (
+        <PlaceSearchSheet
+          title={t("plans.add.placeLabel")}
+          center={day.city ?? undefined}
+          onSelect={(place) => addItem(buildPlaceItem(place))}
+          onClose={closeSheet}
+        />
+      )}
+      {openKind === "ride" && (
+        <RidePickerSheet
+          plan={plan}
+          onSelect={(ride) => addItem(buildRideItem(ride))}
+          onClose={closeSheet}
+        />
+      )}
+      {openKind === "note" && (
+        <ItemSheet
+          plan={plan}
+          day={day.day}
+          item={buildNoteItem()}
+          onSaved={onSelectDay}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+};
+
+export default AddItemBar;

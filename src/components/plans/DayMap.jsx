@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Card from "@components/Card";
+import PlacesMap from "@components/map/PlacesMap";
+import CitySearchSheet from "@components/places/CitySearchSheet";
+import ConfirmNote from "@components/places/ConfirmNote";
+import SectionHeader from "@components/SectionHeader";
+import TextLink from "@components/TextLink";
+import { TOAST_ON_ERROR, usePlanWrite } from "@hooks/usePlanWrite";
+import { formatCalendarDate } from "@utils/dates";
+import { joinFacts } from "@utils/placeText";
+
+/** The city of `day`, which the owner can change, and its stops on a map. */
+const DayMap = ({ plan, day }) => {
+  const { t } = useTranslation();
+  const [isChangingCity, setIsChangingCity] = useState(false);
+  const cityChange = usePlanWrite("changePlanCity", plan, TOAST_ON_ERROR);
+  const places = day.items.map((item) => item.place).filter(Boolean);
+
+  const cityLink = (
+    <TextLink
+      label={t(day.city ? "plans.day.changeCity" : "plans.day.setCity")}
+      onPress={() => setIsChangingCity(true)}
+    />
+  );
+
+  return (
+    <>
+      <SectionHeader
+        title={joinFacts([day.city?.name ?? t("plans.day.noCity"), day.title])}
+        trailing={plan.isOwner && cityLink}
+      />
+      {places.length > 0 && (
+        <>
+          <Card>
+            <PlacesMap
+              places={places}
+              isRoute
+              isInteractive={false}
+              style={styles.map}
+            />
+          </Card>
+          <ConfirmNote />
+        </>
+      )}
+      {isChangingCity && (
+        <CitySearchSheet
+          title={t("plans.day.cityTitle", {
+            date: formatCalendarDate(day.date),
+          })}
+          onSelect={(city) => cityChange.mutate({ day: day.day, city })}
+          onClose={() => setIsChangingCity(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default DayMap;
+
+const styles = StyleSheet.create({ map: { height: 260 } });

@@ -1,0 +1,71 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "@components/Button";
+import ErrorBanner from "@components/ErrorBanner";
+import TextField from "@components/TextField";
+import { PLAN_LIMITS } from "@config/planLimits";
+import { usePlanWrite } from "@hooks/usePlanWrite";
+import { createId } from "@utils/createId";
+import FormSheet from "./FormSheet";
+import PersonalLinkCard from "./PersonalLinkCard";
+
+/** Asks for a guest's name, then shows their personal link. */
+const InviteSheet = ({ plan, onClose }) => {
+  const { t } = useTranslation();
+  const [guestId] = useState(createId);
+  const [nameText, setNameText] = useState("");
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const invitation = usePlanWrite("inviteGuest", plan);
+  const name = nameText.trim();
+  const guest =
+    invitation.isSuccess && plan.guests.find(({ id }) => id === guestId);
+
+  const submit = () => {
+    setIsSubmitted(true);
+    if (name) {
+      invitation.mutate({ guest: { id: guestId, name } });
+    }
+  };
+
+  const footer = guest ? (
+    <Button label={t("common.done")} variant="outline" onPress={onClose} />
+  ) : (
+    <>
+      <ErrorBanner error={invitation.error} />
+      <Button
+        label={t("plans.guests.createInvitation")}
+        isLoading={invitation.isPending}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <FormSheet
+      title={t("plans.guests.inviteSomeone")}
+      subtitle={plan.title}
+      footer={footer}
+      isDirty={Boolean(name) && !guest}
+      onClose={onClose}
+    >
+      {guest ? (
+        <PersonalLinkCard plan={plan} guest={guest} />
+      ) : (
+        <TextField
+          label={t("plans.guests.name")}
+          hint={t("plans.guests.nameHint")}
+          error={isSubmitted && !name && t("plans.guests.nameRequired")}
+          value={nameText}
+          maxLength={PLAN_LIMITS.guestNameLength}
+          autoFocus
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onChangeText={setNameText}
+          onSubmitEditing={submit}
+        />
+      )}
+    </FormSheet>
+  );
+};
+
+export default InviteSheet;

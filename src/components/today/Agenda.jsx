@@ -1,0 +1,64 @@
+import { useState } from "react";
+import RideSheet from "@components/rides/RideSheet";
+import CheckInButton from "@components/stars/CheckInButton";
+import { useOpenPlace } from "@hooks/useOpenPlace";
+import { useOpenPlan } from "@hooks/useOpenPlan";
+import DepartureBanner from "./DepartureBanner";
+import MainEntryCard from "./MainEntryCard";
+import NextTripRow from "./NextTripRow";
+import TodayColumns from "./TodayColumns";
+import TripCard from "./TripCard";
+import UpNext from "./UpNext";
+
+/** The data of `useAgenda`. `children` are further sections, which follow Up next. */
+const Agenda = ({
+  agenda: { plans, mainEntry, nextEntries, departureEntry },
+  nowMs,
+  children,
+}) => {
+  const openPlace = useOpenPlace();
+  const openPlan = useOpenPlan();
+  const [openRideId, setOpenRideId] = useState(null);
+  const featuredPlan = mainEntry ? undefined : plans[0];
+
+  const openEntry = ({ item, plan, day }, palette) => {
+    if (item.place) {
+      openPlace(item.place, palette);
+    } else if (item.ride && (!plan || plan.isOwner)) {
+      setOpenRideId(item.ride.id);
+    } else {
+      openPlan(plan.id, day);
+    }
+  };
+
+  const main = (
+    <>
+      {mainEntry && <MainEntryCard entry={mainEntry} onOpen={openEntry} />}
+      {mainEntry?.item.place && (
+        <CheckInButton key={mainEntry.item.id} place={mainEntry.item.place} />
+      )}
+      {featuredPlan && <TripCard plan={featuredPlan} nowMs={nowMs} />}
+      {departureEntry && (
+        <DepartureBanner entry={departureEntry} nowMs={nowMs} />
+      )}
+    </>
+  );
+
+  return (
+    <TodayColumns main={main}>
+      {nextEntries.length > 0 && (
+        <UpNext entries={nextEntries} onOpen={openEntry} />
+      )}
+      {children}
+      <NextTripRow
+        plans={plans.filter((plan) => plan !== featuredPlan)}
+        nowMs={nowMs}
+      />
+      {openRideId && (
+        <RideSheet rideId={openRideId} onClose={() => setOpenRideId(null)} />
+      )}
+    </TodayColumns>
+  );
+};
+
+export default Agenda;

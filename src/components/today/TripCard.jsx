@@ -1,0 +1,35 @@
+import Sun from "lucide-react-native/icons/sun";
+import { useTranslation } from "react-i18next";
+import Banner from "@components/Banner";
+import PlanCard from "@components/plans/PlanCard";
+import { useOpenPlan } from "@hooks/useOpenPlan";
+import { useTheme } from "@hooks/useTheme";
+import { formatPlanStatus } from "@utils/plans/planText";
+import { getDayNumberAt } from "@utils/plans/summaries";
+
+/** The countdown to a trip, or the trip in progress when nothing is left for today. */
+const TripCard = ({ plan, nowMs }) => {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const openPlan = useOpenPlan();
+  const daysToGo = 1 - getDayNumberAt(plan, nowMs);
+
+  return (
+    <>
+      <PlanCard
+        plan={plan}
+        palette={isDark ? "night" : undefined}
+        statusText={
+          daysToGo > 0
+            ? t("today.countdown", { count: daysToGo })
+            : formatPlanStatus(plan, nowMs)
+        }
+        isFeatured
+        onPress={() => openPlan(plan.id)}
+      />
+      {daysToGo <= 0 && <Banner icon={Sun} title={t("today.nothingLeft")} />}
+    </>
+  );
+};
+
+export default TripCard;

@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+import { selectPalette } from "@assets/illustrations";
+import BackButton from "@components/BackButton";
+import FullBleedScreen from "@components/FullBleedScreen";
+import PlanContent from "@components/plans/PlanContent";
+import PlanCover from "@components/plans/PlanCover";
+import PlanFallbackScreen from "@components/plans/PlanFallbackScreen";
+import PlanMenuButton from "@components/plans/PlanMenuButton";
+import { usePlan } from "@hooks/usePlans";
+
+const COVER_FRACTION = 0.3;
+
+const PlanDetailScreen = ({ navigation, route }) => {
+  const { planId, day, palette = selectPalette(planId) } = route.params;
+  const planQuery = usePlan(planId);
+  const plan = planQuery.data;
+
+  if (!plan) {
+    return <PlanFallbackScreen query={planQuery} />;
+  }
+  return (
+    <FullBleedScreen
+      cover={<PlanCover plan={plan} palette={palette} style={styles.cover} />}
+      coverFraction={COVER_FRACTION}
+      hasDarkCover={palette === "night"}
+      leading={<BackButton variant="onCover" />}
+      trailing={<PlanMenuButton plan={plan} onRemoved={navigation.goBack} />}
+      onRefresh={planQuery.refetch}
+    >
+      <PlanContent key={`${planId}/${day}`} plan={plan} initialDay={day} />
+    </FullBleedScreen>
+  );
+};
+
+export default PlanDetailScreen;
+
+const styles = StyleSheet.create({ cover: { flex: 1 } });
