@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import compute_distance_meters
-from roamlark.places.categories import Category
+from roamlark.places.categories import CATEGORY_DEFAULTS, Category
 from roamlark.places.cities import get_city
 from roamlark.places.coverage import is_city_covered, list_covered_cities
 from roamlark.places.models import Place, PlaceState
@@ -26,6 +26,15 @@ BASE_CANDIDATE_COUNT = 900
 CANDIDATE_COUNT_PER_DAY = 30
 MAX_NAMED_PLACE_METERS = 60_000
 SUGGESTED_CITY_COUNT = 4
+MAJOR_QUALITY_SCORE = 0.9
+MAJOR_VISIT_MINUTES = {Category.MUSEUM: 135, Category.PARK: 75}
+MINOR_QUALITY_SCORE = 0.6
+MINOR_VISIT_MINUTES = {
+    Category.LANDMARK: 25,
+    Category.MUSEUM: 60,
+    Category.PARK: 30,
+    Category.WORSHIP: 25,
+}
 
 
 def get_trip_city(city_id: int) -> TripCity:
@@ -48,7 +57,7 @@ def build_trip_place(place: Place) -> TripPlace:
         opening_hours="off" if place.state == PlaceState.CLOSED else place.opening_hours,
         price_level=place.effective_price_level,
         has_entry_fee=bool(place.admission),
-        visit_minutes=place.visit_minutes,
+        visit_minutes=_estimate_visit_minutes(place),
         is_indoor=place.is_indoor,
         quality_score=place.quality_score,
     )
@@ -101,3 +110,14 @@ async def find_named_place(
     return max(
         matches, key=lambda place: (text in place.name_key, place.quality_score), default=None
     )
+
+
+def _estimate_visit_minutes(place: Place) -> int:
+    """Adjust a category's default visit length to how important the place is."""
+    if place.visit_minutes != CATEGORY_DEFAULTS[place.category].visit_minutes:
+        return place.visit_minutes
+    if place.quality_score >= MAJOR_QUALITY_SCORE:
+        return MAJOR_VISIT_MINUTES.get(place.category, place.visit_minutes)
+    if place.quality_score < MINOR_QUALITY_SCORE:
+        return MINOR_VISIT_MINUTES.get(place.category, place.visit_minutes)
+    return place.visit_minutes

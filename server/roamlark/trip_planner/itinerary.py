@@ -73,7 +73,8 @@ class TripPlace:
     @cached_property
     def name_key(self) -> str:
         """Equal for the branches of a chain and for duplicate records of one place."""
-        return normalize_name(self.name).removeprefix("the ")
+        name = self.name if Role.SIGHT in self.roles else self.name.partition(" - ")[0]
+        return normalize_name(name).removeprefix("the ") or self.id
 
     @property
     def roles(self) -> tuple[Role, ...]:

@@ -8,6 +8,7 @@ from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import Day, Itinerary
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY
 from roamlark.trip_planner.requests import Pace
+from roamlark.trip_planner.scheduling.scoring import GUIDEBOOK_QUALITY_SCORE
 from roamlark.trip_planner.wording import join_words
 
 MAX_LISTED_CITY_COUNT = 3
@@ -49,22 +50,24 @@ def build_trip_title(itinerary: Itinerary) -> str:
 
 
 def retitle_day(itinerary: Itinerary, day: Day) -> Itinerary:
-    other_titles = {other.title for other in itinerary.days if other.id != day.id}
-    titles = list(_iterate_day_titles(day))
+    other_districts = {
+        place.district for other in itinerary.days if other.id != day.id for place in other.sights
+    }
+    titles = list(_iterate_day_titles(day, other_districts))
     if day.title in titles:
         return itinerary
-    title = next((title for title in titles if title not in other_titles), titles[-1])
-    return itinerary.replace_day(replace(day, title=title))
+    return itinerary.replace_day(replace(day, title=titles[0]))
 
 
-def _iterate_day_titles(day: Day) -> Iterator[str]:
+def _iterate_day_titles(day: Day, other_districts: set[str | None]) -> Iterator[str]:
     """Yield the possible titles, best first."""
     if not day.sights:
         yield _build_title_without_sights(day)
         return
     highlight, *others = sorted(day.sights, key=lambda place: -place.quality_score)
     [(district, sight_count)] = Counter(place.district for place in day.sights).most_common(1)
-    if district and others and sight_count >= MIN_DISTRICT_SHARE * len(day.sights):
+    is_main_district = sight_count >= max(2, MIN_DISTRICT_SHARE * len(day.sights))
+    if district and is_main_district and district not in other_districts:
         yield f"Around {district}"
     themes = (
         theme
@@ -72,7 +75,10 @@ def _iterate_day_titles(day: Day) -> Iterator[str]:
         for label, theme in THEMES.items()
         if label in place.labels - highlight.labels
     )
-    for ending in [*(place.name for place in others[:1]), *themes]:
+    famous_names = (
+        place.name for place in others[:2] if place.quality_score >= GUIDEBOOK_QUALITY_SCORE
+    )
+    for ending in [*famous_names, *themes]:
         if len(title := f"{highlight.name} and {ending}") <= MAX_DAY_TITLE_LENGTH:
             yield title
     yield highlight.name

@@ -8,7 +8,7 @@ from collections import Counter
 from collections.abc import Iterable
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import Role, Stop, TripPlace
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Role, Stop, TripPlace
 from roamlark.trip_planner.requests import Pace, TripPreferences
 from roamlark.trip_planner.scheduling.windows import AFTERNOON_START
 
@@ -37,6 +37,7 @@ SIGHT_LABEL_LIMITS: Quota = {
     Category.TOUR: 1,
     "monument": 2,
 }
+DISH_LIMITS: Quota = dict.fromkeys(["burger", "pizza", "ramen", "seafood", "steak", "sushi"], 1)
 # An interest in one of these allows one more a day.
 REPEATABLE_LABELS = (Category.MUSEUM, Category.WORSHIP, Category.MARKET, Category.SHOPPING)
 
@@ -55,6 +56,8 @@ def get_sight_effort(place: TripPlace) -> int:
 
 
 def count_demands(place: TripPlace, role: Role, start_minute: int) -> Counter[str]:
+    if role in MEAL_ROLES:
+        return Counter([role, *(place.labels & DISH_LIMITS.keys())])
     if role != Role.SIGHT:
         return Counter([role])
     demands = Counter(place.labels & SIGHT_LABEL_LIMITS.keys())
@@ -87,6 +90,7 @@ def build_quota(sight_effort: int, preferences: TripPreferences) -> Quota:
         Role.EVENING: 2 if Category.BAR in preferences.interests else 1,
         **build_sight_quota(sight_effort),
         **SIGHT_LABEL_LIMITS,
+        **DISH_LIMITS,
     }
     for label in REPEATABLE_LABELS:
         if label in preferences.interests:

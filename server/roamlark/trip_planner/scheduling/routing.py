@@ -1,5 +1,6 @@
 """States one day as an orienteering problem, and turns the solver's tour into timed stops."""
 
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import combinations, pairwise
@@ -15,8 +16,8 @@ from roamlark.trip_planner.scheduling.scoring import measure_leg
 from roamlark.trip_planner.scheduling.timing import assign_spans
 from roamlark.trip_planner.scheduling.windows import Window, get_day_start
 
-MAX_ITERATION_COUNT = 250
-MAX_SOLVER_SECONDS = 0.3
+MAX_ITERATION_COUNT = 200
+MAX_SOLVER_SECONDS = 0.2
 REPETITION_COST = 140
 FOOD_CATEGORIES = {Category.RESTAURANT, Category.CAFE}
 
@@ -28,6 +29,9 @@ class Option:
     stop: Stop
     window: Window
     score: int
+
+    def count_demands(self) -> Counter[str]:
+        return count_demands(self.stop.place, self.window.role, self.window.earliest_start)
 
 
 def route_day(
@@ -43,6 +47,7 @@ def route_day(
     from roamlark.trip_planner.scheduling.solver import solve_orienteering
 
     origin, start_minute = _find_departure(day, preferences)
+    quota = _select_binding_limits(quota, options)
     places = list({option.stop.place.id: option.stop.place for option in options}.values())
     location_indexes = {place.id: index for index, place in enumerate(places, start=1)}
     travel_times, travel_costs = _build_matrices(day, origin, places, preferences, repetition_cost)
@@ -91,9 +96,17 @@ def _find_departure(day: Day, preferences: TripPreferences) -> tuple[TripPlace |
     return past_stops[-1].place if past_stops else day.hotel, max([start_minute, *end_minutes])
 
 
+def _select_binding_limits(quota: Quota, options: Sequence[Option]) -> Quota:
+    """Drop the limits that `options` cannot exceed, because each one slows the solver."""
+    demands: Counter[str] = Counter()
+    for option in options:
+        demands += option.count_demands()
+    return {key: limit for key, limit in quota.items() if demands[key] > limit}
+
+
 def _build_visit(option: Option, location_index: int, quota: Quota) -> Visit:
     stop, window = option.stop, option.window
-    demands = count_demands(stop.place, window.role, window.earliest_start)
+    demands = option.count_demands()
     return Visit(
         location_index=location_index,
         duration=window.duration,

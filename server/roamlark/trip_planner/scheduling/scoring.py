@@ -28,7 +28,7 @@ FAMILY_LABELS = frozenset(
 )
 MEAT_TAGS = frozenset(["barbecue", "burger", "chicken", "kebab", "seafood", "steak", "sushi"])
 MEAT_FREE_DIETS = frozenset(["vegan", "vegetarian"])
-LABEL_FACTORS = {"chain": 0.5, "fast_food": 0.5}
+LABEL_FACTORS = {"chain": 0.5, "fast_food": 0.5, "memorial": 0.7}
 MAX_PRICE_LEVELS = {Budget.CHEAP: 2, Budget.MODERATE: 3, Budget.LUXURY: 4, None: 3}
 PREFERRED_PRICE_LEVELS = {Budget.CHEAP: (0, 1), Budget.MODERATE: (2,), Budget.LUXURY: (3, 4)}
 TROPICS_LATITUDE = 28
@@ -51,8 +51,7 @@ def is_acceptable(place: TripPlace, preferences: TripPreferences) -> bool:
         return False
     if preferences.budget and (place.price_level or 0) > MAX_PRICE_LEVELS[preferences.budget]:
         return False
-    is_meat_free = not MEAT_FREE_DIETS.isdisjoint(preferences.diets)
-    return not (is_meat_free and place.labels & MEAT_TAGS) or suits_diets(place, preferences)
+    return not _serves_unwanted_meat(place, preferences) or suits_diets(place, preferences)
 
 
 def is_of_interest(place: TripPlace, preferences: TripPreferences) -> bool:
@@ -103,7 +102,8 @@ def score_place(place: TripPlace, preferences: TripPreferences) -> int:
         score -= INTEREST_SCORE
     score += _score_price(place, preferences.budget)
     if preferences.diets and Role.DINNER in place.roles and suits_diets(place, preferences):
-        score += DIET_SCORE
+        # A steak house with one vegan dish is a worse choice than a vegan kitchen.
+        score += DIET_SCORE / 2 if _serves_unwanted_meat(place, preferences) else DIET_SCORE
     for label in place.labels & LABEL_FACTORS.keys():
         score *= LABEL_FACTORS[label]
     return max(1, round(score))
@@ -122,6 +122,10 @@ def measure_leg(
     elif preferences.has_limited_mobility:
         cost *= 2
     return max(round_up(travel.duration_minutes), STEP_MINUTES), cost
+
+
+def _serves_unwanted_meat(place: TripPlace, preferences: TripPreferences) -> bool:
+    return bool(MEAT_FREE_DIETS.intersection(preferences.diets) and place.labels & MEAT_TAGS)
 
 
 def _score_price(place: TripPlace, budget: Budget | None) -> int:

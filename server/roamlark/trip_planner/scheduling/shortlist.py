@@ -31,7 +31,7 @@ ROLE_SCORES = {
     Role.SIGHT: 170,
     Role.LUNCH: 3500,
     Role.DINNER: 3500,
-    Role.COFFEE: 0,
+    Role.COFFEE: 70,
     Role.EVENING: 300,
 }
 # A café only fills spare time, so it must score less than any sight.

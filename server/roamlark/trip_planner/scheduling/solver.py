@@ -14,7 +14,7 @@ SEED = 1
 # PyVRP's costs are integers. Scores are scaled so that one time unit is worth about this much.
 COST_PER_TIME_UNIT = 100
 NEIGHBOUR_COUNT = 30
-MAX_PERTURBATION_COUNT = 25
+MAX_PERTURBATION_COUNT = 40
 HISTORY_LENGTH = 50
 PENALTY_PARAMS = pyvrp.PenaltyParams(
     solutions_between_updates=50,
