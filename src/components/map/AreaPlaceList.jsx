@@ -11,7 +11,7 @@ import EmptyAreaCard from "./EmptyAreaCard";
 
 const METERS_PER_DEGREE = 111_200;
 const MAX_RADIUS_METERS = 100_000;
-const SORT_ORDERS = ["best", "distance"];
+const SORT_ORDERS = ["top", "distance"];
 
 const computeRadiusMeters = ({ south, north }) =>
   Math.min(
@@ -23,7 +23,7 @@ const computeRadiusMeters = ({ south, north }) =>
 const AreaPlaceList = ({ viewport, filters, onSelectPlace, ...emptyProps }) => {
   const { t } = useTranslation();
   const { data: position } = usePosition();
-  const [sort, setSort] = useState("best");
+  const [sort, setSort] = useState("top");
   // Rows show the distance from the user, so that order makes sense only where the user is.
   const canSortByDistance = Boolean(
     position && isInBounds(position, viewport.bounds),
@@ -33,7 +33,7 @@ const AreaPlaceList = ({ viewport, filters, onSelectPlace, ...emptyProps }) => {
     ...filters,
     center: isSortedByDistance ? position : viewport.center,
     radiusMeters: computeRadiusMeters(viewport.bounds),
-    sort: isSortedByDistance ? "distance" : "best",
+    sort: isSortedByDistance ? "distance" : "top",
   });
 
   const sortControl = (

@@ -13,9 +13,9 @@ import MapPanel from "./MapPanel";
 import MapSearchBar from "./MapSearchBar";
 import MapSearchResults from "./MapSearchResults";
 
-const CITY_ZOOM = 13.5;
-const NEIGHBORHOOD_ZOOM = 15.5;
-const PLACE_ZOOM = 16;
+const CITY_ZOOM = 13;
+const NEIGHBORHOOD_ZOOM = 16;
+const PLACE_ZOOM = 17;
 
 /** The Map tab once it has a `startPoint`. Each new `selection` object moves the camera. */
 const MapExplorer = ({

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import PlaceCard from "@components/places/PlaceCard";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { usePosition } from "@hooks/useLocation";
 import { useOpenPlace } from "@hooks/useOpenPlace";
 import { usePlacePins } from "@hooks/usePlacePins";
@@ -28,6 +29,7 @@ const MapPane = ({
   onLocate,
   ...canvasProps
 }) => {
+  const { hasTwoPanes } = useBreakpoint();
   const openPlace = useOpenPlace();
   const { data: position } = usePosition();
   const pinsQuery = usePlacePins(viewport, filters);
@@ -35,12 +37,14 @@ const MapPane = ({
   const [tileRetryCount, setTileRetryCount] = useState(0);
 
   const selectedPlace = selectionQuery.data;
-  const pins =
-    pinsQuery.data?.filter(({ id }) => id !== selectedPlace?.id) ?? [];
+  // Pins north of the viewport's bounds would show between the search controls.
+  const pins = (pinsQuery.data ?? []).filter(
+    ({ id, lat }) => id !== selectedPlace?.id && lat <= viewport.bounds.north,
+  );
   const isAreaEmpty =
     pinsQuery.isSuccess &&
     (pinsQuery.isPlaceholderData
-      ? pins.length === 0
+      ? pinsQuery.data.length === 0
       : !pins.some((pin) => isInBounds(pin, viewport.bounds)));
 
   const card = selectedPlace ? (
@@ -50,7 +54,8 @@ const MapPane = ({
       onClose={onClearSelection}
     />
   ) : (
-    isAreaEmpty && (
+    isAreaEmpty &&
+    !hasTwoPanes && (
       <EmptyAreaCard
         center={viewport.center}
         filters={filters}

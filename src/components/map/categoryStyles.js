@@ -11,7 +11,7 @@ import * as ferrisWheel from "lucide-react-native/icons/ferris-wheel";
 import * as flower from "lucide-react-native/icons/flower-2";
 import * as landmark from "lucide-react-native/icons/landmark";
 import * as martini from "lucide-react-native/icons/martini";
-import * as music from "lucide-react-native/icons/music";
+import * as music from "lucide-react-native/icons/eighth-notes";
 import * as pill from "lucide-react-native/icons/pill";
 import * as shoppingBag from "lucide-react-native/icons/shopping-bag";
 import * as store from "lucide-react-native/icons/store";

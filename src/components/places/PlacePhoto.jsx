@@ -2,6 +2,9 @@ import { useState } from "react";
 import { Image, StyleSheet } from "react-native";
 import { useServices } from "@hooks/useServices";
 
+// Wikimedia Commons requires a User-Agent that identifies the app.
+const REQUEST_HEADERS = { "User-Agent": "Roamlark" };
+
 /** Fills its parent. If the download fails it renders nothing, so the cover below shows. */
 const PlacePhoto = ({ photo, onError }) => {
   const { Blurhash } = useServices();
@@ -22,7 +25,7 @@ const PlacePhoto = ({ photo, onError }) => {
       )}
       <Image
         aria-hidden
-        source={{ uri: photo.url }}
+        source={{ uri: photo.url, headers: REQUEST_HEADERS }}
         resizeMethod="resize"
         onError={handleError}
         style={StyleSheet.absoluteFill}

@@ -14,7 +14,12 @@ body,
 
 /* Tile servers draw light maps, so the dark theme inverts them and keeps their hues. */
 .dark .leaflet-tile-pane {
-  filter: invert(1) hue-rotate(180deg) brightness(1.5) contrast(0.86);
+  filter: invert(1) hue-rotate(180deg) saturate(0.7) brightness(1.7);
+  opacity: 0.55;
+}
+
+.dark #map {
+  background: var(--accentSubtle);
 }
 
 .marker {

@@ -8,7 +8,6 @@ const Z_INDEX_OFFSETS = { position: -20000, dot: -10000, selected: 10000 };
 const map = L.map("map", {
   attributionControl: false,
   zoomControl: false,
-  zoomSnap: 0.5,
   worldCopyJump: true,
 });
 const routeLine = L.polyline([], { className: "route", interactive: false });
