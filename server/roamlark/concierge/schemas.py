@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
-from roamlark.concierge.cards import Card
+from roamlark.concierge.card_schemas import Card
 from roamlark.concierge.models import MessageRole, MessageStatus
 from roamlark.core.geometry import Coordinates
 from roamlark.core.schemas import ResponseModel

@@ -11,6 +11,7 @@ import httpx
 
 from roamlark.adapters.ai import AiProviderError, Completion, Conversation
 from roamlark.concierge.providers.chat_messages import build_messages, parse_completion
+from roamlark.core.http import open_http_client
 from roamlark.settings import Settings
 
 MAX_RETRY_COUNT = 2
@@ -22,8 +23,6 @@ class ChatCompletionsProvider:
     def __init__(self, settings: Settings) -> None:
         self.recipient = settings.ai_recipient
         self._settings = settings
-        # Loading the certificate store takes longer than the rest of creating a client.
-        self._ssl_context = httpx.create_ssl_context()
 
     async def complete(self, conversation: Conversation) -> Completion:
         try:
@@ -37,11 +36,10 @@ class ChatCompletionsProvider:
 
     def _create_client(self) -> httpx.AsyncClient:
         api_key = self._settings.ai_api_key
-        return httpx.AsyncClient(
+        return open_http_client(
             base_url=str(self._settings.ai_base_url),
             headers={"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {},
             timeout=self._settings.chat_turn_timeout_seconds,
-            verify=self._ssl_context,
         )
 
     def _build_body(self, conversation: Conversation) -> dict[str, Any]:

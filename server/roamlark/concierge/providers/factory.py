@@ -1,14 +1,7 @@
-from roamlark.adapters.ai import AiProvider, Completion, Conversation
+from roamlark.adapters.ai import AiProvider
 from roamlark.concierge.providers.chat_completions import ChatCompletionsProvider
-from roamlark.concierge.settings import BUILT_IN_RECIPIENT
+from roamlark.concierge.providers.rule_based.provider import RuleBasedProvider
 from roamlark.settings import Settings
-
-
-class RuleBasedProvider:
-    recipient = BUILT_IN_RECIPIENT
-
-    async def complete(self, conversation: Conversation) -> Completion:
-        return Completion(text="Which city?", suggestions=["Lisbon", "Paris"])
 
 
 def create_ai_provider(settings: Settings) -> AiProvider:

@@ -1,0 +1,78 @@
+"""What the tools of one turn know about the user, and what they add to the reply."""
+
+from collections.abc import Sequence
+from contextlib import suppress
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.adapters.ai import ToolResult
+from roamlark.concierge.card_references import CardReference, TripReference, parse_card_references
+from roamlark.concierge.models import Message
+from roamlark.concierge.schemas import MessageCreate
+from roamlark.core.errors import NotFoundError
+from roamlark.core.geometry import Coordinates
+from roamlark.core.runtime import Runtime
+from roamlark.places.cities import City, find_nearest_city, get_city
+from roamlark.plans.agenda import find_current_stay
+from roamlark.users.models import User
+
+
+@dataclass(kw_only=True)
+class TurnContext:
+    runtime: Runtime
+    user: User
+    now: datetime
+    position: Coordinates | None
+    discussed_city: City | None
+    fallback_city: City | None
+    """The city of the position, else of the current Plan, else of the Map."""
+    draft_id: UUID | None
+    """The trip draft under discussion."""
+    cards: list[CardReference] = field(default_factory=list)
+    tool_results: list[ToolResult] = field(default_factory=list)
+    answer_options: list[str] = field(default_factory=list)
+    """The answers to the question that the last tool call raised."""
+
+    @property
+    def default_city(self) -> City | None:
+        return self.discussed_city or self.fallback_city
+
+
+async def load_turn_context(
+    db: AsyncSession,
+    runtime: Runtime,
+    *,
+    user: User,
+    message: MessageCreate,
+    replies: Sequence[Message],
+) -> TurnContext:
+    """`replies` are the recent replies of the thread, oldest first."""
+    cards = [card for reply in replies for card in parse_card_references(reply.cards)]
+    draft_ids = [card.draft_id for card in cards if isinstance(card, TripReference)]
+    return TurnContext(
+        runtime=runtime,
+        user=user,
+        now=runtime.clock.now(),
+        position=message.position,
+        discussed_city=_find_city_by_id(replies[-1].city_id) if replies else None,
+        fallback_city=await _find_fallback_city(db, runtime, user, message),
+        draft_id=draft_ids[-1] if draft_ids else None,
+    )
+
+
+async def _find_fallback_city(
+    db: AsyncSession, runtime: Runtime, user: User, message: MessageCreate
+) -> City | None:
+    if message.position:
+        return find_nearest_city(message.position)
+    stay = await find_current_stay(db, runtime, user_id=user.id)
+    return (stay.city if stay else None) or _find_city_by_id(message.map_city_id)
+
+
+def _find_city_by_id(city_id: int | None) -> City | None:
+    with suppress(NotFoundError):
+        return get_city(city_id) if city_id else None
+    return None

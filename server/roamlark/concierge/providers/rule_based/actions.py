@@ -1,0 +1,120 @@
+"""Decides how to answer one request: with a tool call, or with a fixed reply."""
+
+from pydantic import BaseModel
+
+from roamlark.concierge.providers.rule_based import lookups, rides, searches, trips
+from roamlark.concierge.providers.rule_based.schedules import build_day_input
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE
+from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
+from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.intents import Intent, classify_intent
+from roamlark.concierge.understanding.request import ParsedRequest
+
+Action = BaseModel | Reply
+
+SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
+SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "masked_value")
+
+
+def choose_action(request: ParsedRequest, state: DialogueState) -> Action:
+    intent = classify_intent(request)
+    return (
+        _check_request(request, intent)
+        or rides.answer_location_question(request, intent, state)
+        or _explain_card_action(request, intent, state)
+        or trips.build_revision(request, intent, state)
+        or lookups.build_lookup(request, intent, state)
+        or _act_on_intent(request, intent, state)
+        or _reply_to_special_topic(request)
+        or _continue_conversation(request, state)
+        or _reply_to_small_talk(request)
+        or lookups.guess_place_name(request)
+        or get_fixed_reply("other_booking" if _is_other_booking(request) else "off_topic")
+    )
+
+
+def _check_request(request: ParsedRequest, intent: Intent | None) -> Reply | None:
+    utterance, date = request.utterance, request.timing.date
+    if utterance.contains("emergency") and intent is None:
+        return get_fixed_reply("emergency")
+    if date and date.start is None:
+        return get_fixed_reply("invalid_date", subject=date.text)
+    if intent and (request.party_size or 0) > MAX_PARTY_SIZE:
+        return get_fixed_reply("party_too_large", subject=str(MAX_PARTY_SIZE))
+    return None
+
+
+def _explain_card_action(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> Reply | None:
+    """Only a tap saves, books or cancels, so say where to tap."""
+    utterance = request.utterance
+    if utterance.contains("cancel_request"):
+        return get_fixed_reply("cancel_ride" if intent != Intent.BOOK_TABLE else "cancel_table")
+    if state.problem or state.last_query is None:
+        return None
+    if utterance.contains("save_request"):
+        is_trip = isinstance(state.last_query, TripQuery)
+        return get_fixed_reply("save_trip" if is_trip else "save_place")
+    if utterance.contains("confirmation") and isinstance(state.last_query, RideQuery):
+        return get_fixed_reply("book_ride")
+    return None
+
+
+def _act_on_intent(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> Action | None:
+    match intent:
+        case Intent.FIND_PLACES | Intent.BOOK_TABLE:
+            return searches.build_search(request, state, is_table=intent == Intent.BOOK_TABLE)
+        case Intent.BOOK_RIDE:
+            return rides.build_ride_query(request, state)
+        case Intent.PLAN_TRIP:
+            return trips.build_trip_query(request, state)
+        case Intent.SHOW_PLAN:
+            return _build_plan_item_query(request, state)
+        case Intent.FIND_ESIM:
+            return get_fixed_reply("esim_store")
+        case None:
+            return None
+
+
+def _continue_conversation(request: ParsedRequest, state: DialogueState) -> Action | None:
+    if request.utterance.contains("off_topic"):
+        return None
+    match state.last_query:
+        case RideQuery() as query if action := rides.refine_ride_query(request, query, state):
+            return action
+        case TripQuery() if action := trips.refine_trip_query(request, state):
+            return action
+        case PlanItemQuery() if request.timing.date and not request.place.unparsed_words:
+            return _build_plan_item_query(request, state)
+    return lookups.refine_lookup(request, state) or searches.refine_search(request, state)
+
+
+def _build_plan_item_query(request: ParsedRequest, state: DialogueState) -> PlanItemQuery:
+    is_week = request.timing.date is not None and request.timing.date.text.lower().endswith("week")
+    day_count = (
+        MAX_AGENDA_DAY_COUNT if is_week else min(request.day_count or 1, MAX_AGENDA_DAY_COUNT)
+    )
+    return PlanItemQuery(date=build_day_input(request.timing.date, state), day_count=day_count)
+
+
+def _reply_to_special_topic(request: ParsedRequest) -> Reply | None:
+    names = filter(request.utterance.contains, SPECIAL_TOPIC_PHRASES)
+    return next(map(get_fixed_reply, names), None)
+
+
+def _reply_to_small_talk(request: ParsedRequest) -> Reply | None:
+    utterance = request.utterance.restore()
+    names = [name for name in SMALL_TALK_PHRASES if utterance.consume_all(name)]
+    return (
+        get_fixed_reply(names[0]) if names and len(utterance.list_unparsed_words()) <= 1 else None
+    )
+
+
+def _is_other_booking(request: ParsedRequest) -> bool:
+    return request.utterance.contains("transport_booking")

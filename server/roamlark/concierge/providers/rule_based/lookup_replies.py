@@ -1,0 +1,102 @@
+"""Words the result of `get_place` as the answer to the question that was asked."""
+
+from roamlark.concierge.providers.rule_based.search_subjects import describe_tag
+from roamlark.concierge.providers.rule_based.wording import (
+    Reply,
+    describe_time,
+    describe_visit,
+    join_list,
+    join_sentences,
+    spell_number,
+)
+from roamlark.concierge.tools.place_facts import PlaceFacts
+from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
+from roamlark.concierge.understanding.questions import QuestionTopic
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
+from roamlark.places.hours import OpenState
+from roamlark.places.prices import FREE_ENTRY_TEXT, PAID_ENTRY_TEXT
+
+PRICE_LEVEL_NAMES = {1: "cheap", 2: "mid-priced", 3: "upmarket", 4: "top of the range"}
+
+
+def describe_place(request: ParsedRequest, lookup: PlaceLookup, result: PlaceLookupResult) -> Reply:
+    is_closed = result.place.open_state == OpenState.CLOSED
+    if not lookup.is_table_request:
+        return Reply(_answer_question(request, result), ["A car there", "Coffee near there"])
+    if is_closed and result.visit_date:
+        return Reply(_describe_hours(result), ["Find another table"])
+    party = f" for {spell_number(lookup.party_size)}" if lookup.party_size else ""
+    text = join_sentences(
+        _describe_hours(result),
+        f"I can’t reserve the table{party} myself.",
+        _describe_contact(result.place),
+    )
+    return Reply(text, ["A car there", "Find another table"])
+
+
+def _answer_question(request: ParsedRequest, result: PlaceLookupResult) -> str:
+    place = result.place
+    if terms := [term for term in request.place.list_terms() if term.tag]:
+        return _describe_feature(terms[0], result)
+    match request.place.topic:
+        case QuestionTopic.PRICE:
+            return _describe_price(place)
+        case QuestionTopic.CONTACT:
+            return _describe_contact(place)
+        case QuestionTopic.ADDRESS:
+            area = ", ".join(filter(None, [result.district, result.city]))
+            address = f"at {result.address}, " if result.address else ""
+            return f"{place.name} is {address}in {area}. Open in Map shows the way."
+    if request.place.topic == QuestionTopic.HOURS or request.timing.is_stated:
+        return _describe_hours(result)
+    introduction = f"{_get_priced_name(place)} is in {result.district or result.city}."
+    return join_sentences(introduction, result.description, _describe_hours(result, subject="It"))
+
+
+def _describe_hours(result: PlaceLookupResult, *, subject: str | None = None) -> str:
+    place = result.place
+    name = subject or _get_priced_name(place)
+    when = describe_visit(result.visit_date, result.visit_at, result.local_now) or "now"
+    if place.open_state == OpenState.UNKNOWN:
+        return f"{name} lists no hours, so check before you go."
+    if place.open_state == OpenState.OPEN:
+        if result.visit_date and not result.visit_at and place.hours:
+            intervals = join_list(f"{item.start}–{item.end}" for item in place.hours)
+            return f"{name} is open {when}, {intervals}."
+        closing = f"until {place.closes_at}" if place.closes_at else "as it is around the clock"
+        return f"{name} is open {when}, {closing}."
+    if place.closes_at:
+        return f"{name} closes at {place.closes_at}, too soon for a visit {when}."
+    reopening = result.next_opening and describe_time(result.next_opening, result.local_now)
+    return f"{name} is closed {when}{f' and next opens {reopening}' if reopening else ''}."
+
+
+def _describe_price(place: PlaceFacts) -> str:
+    if place.price is None:
+        return f"{place.name} lists no price."
+    if place.price == FREE_ENTRY_TEXT:
+        return f"{place.name} is free."
+    if place.price == PAID_ENTRY_TEXT:
+        return f"{place.name} charges for entry. Tap the card for what it lists."
+    if any(map(str.isdigit, place.price)) or place.price_level not in PRICE_LEVEL_NAMES:
+        return f"{place.price} for {place.name}."
+    return f"{place.price}: {place.name} is {PRICE_LEVEL_NAMES[place.price_level]}."
+
+
+def _describe_contact(place: PlaceFacts) -> str:
+    channels = {"call them": place.has_phone, "open their website": place.has_website}
+    if actions := [action for action, is_listed in channels.items() if is_listed]:
+        return f"Use the card to {join_list(actions, 'or')}."
+    return "They list no phone number or website, so ask in person."
+
+
+def _describe_feature(term: Term, result: PlaceLookupResult) -> str:
+    feature = term.label if term.kind == TermKind.FEATURE else f"for {describe_tag(str(term.tag))}"
+    if term.tag in result.tags:
+        return f"Yes, {result.place.name} is listed among places {feature}."
+    return f"{result.place.name} isn’t listed among places {feature}, so it’s best to ask them."
+
+
+def _get_priced_name(place: PlaceFacts) -> str:
+    return f"{place.name} ({place.price.lower()})" if place.price else place.name

@@ -1,0 +1,85 @@
+"""Builds the arguments of `get_place` for a request about one place."""
+
+from roamlark.concierge.providers.rule_based.schedules import changes_schedule, read_party_size
+from roamlark.concierge.providers.rule_based.searches import read_city_answer, update_visit
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.tools.locations import Location
+from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.questions import QuestionTopic
+from roamlark.concierge.understanding.request import ParsedRequest
+
+MAX_GUESSED_NAME_WORD_COUNT = 6
+
+
+def build_lookup(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> PlaceLookup | Reply | None:
+    place, utterance = request.place, request.utterance
+    if intent not in (None, Intent.FIND_PLACES, Intent.BOOK_TABLE) or utterance.contains(
+        "off_topic"
+    ):
+        return None
+    is_table = intent == Intent.BOOK_TABLE or utterance.contains("booking_verb")
+    if place.reference.name and (intent or place.topic):
+        lookup = PlaceLookup(name=place.reference.name, is_table_request=is_table)
+        return lookup.model_copy(update=update_visit(lookup, request, state))
+    if place.whereabouts.is_stated or len(place.unparsed_words) > 1:
+        return None
+
+    if position := place.reference.position:
+        place_id = state.get_listed_place_id(position)
+        if place_id is None:
+            return get_fixed_reply(
+                "unknown_position" if state.listed_place_ids else "nothing_listed"
+            )
+    elif place.reference.is_pronoun and _asks_about_place(request, is_table=is_table):
+        place_id = state.focused_place_id
+    else:
+        return None
+    return (
+        _build_reference_lookup(place_id, request, state, is_table=is_table) if place_id else None
+    )
+
+
+def refine_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
+    """Repeat the last question about a place for another day, party or city."""
+    previous = state.last_query
+    if not isinstance(previous, PlaceLookup):
+        return None
+    if state.is_awaiting_city and (area := read_city_answer(request)):
+        return previous.model_copy(update={"location": Location(area=area)})
+    has_change = changes_schedule(request) or read_party_size(request, state) or request.place.topic
+    if request.place.unparsed_words or not has_change:
+        return None
+    return previous.model_copy(update=update_visit(previous, request, state))
+
+
+def guess_place_name(request: ParsedRequest) -> PlaceLookup | None:
+    """Try a short message that nothing else explains, such as "Eiffel Tower", as a name."""
+    utterance = request.utterance
+    is_short = len(utterance.normalized.split()) <= MAX_GUESSED_NAME_WORD_COUNT
+    if is_short and utterance.contains("bare_name") and request.place.unparsed_words:
+        return PlaceLookup(name=utterance.get_source((0, len(utterance.normalized))))
+    return None
+
+
+def _asks_about_place(request: ParsedRequest, *, is_table: bool) -> bool:
+    place = request.place
+    is_question = place.topic or is_table or request.utterance.contains("feature_question")
+    return bool(is_question) and not place.list_kinds()
+
+
+def _build_reference_lookup(
+    place_id: str, request: ParsedRequest, state: DialogueState, *, is_table: bool
+) -> PlaceLookup:
+    lookup = PlaceLookup(place_id=place_id, is_table_request=is_table)
+    previous = state.last_query
+    # "Is it open on Sunday?" is about the whole day, not about the time of the last search.
+    has_own_day = request.place.topic == QuestionTopic.HOURS and request.timing.is_stated
+    if isinstance(previous, Visit) and not has_own_day and not state.problem:
+        lookup.schedule, lookup.party_size = previous.schedule, previous.party_size
+        lookup.is_table_request |= previous.is_table_request and request.place.topic is None
+    return lookup.model_copy(update=update_visit(lookup, request, state))

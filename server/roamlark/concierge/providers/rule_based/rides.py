@@ -1,0 +1,169 @@
+"""Builds the arguments of `quote_ride` from a request and the ride before it."""
+
+import re
+
+from roamlark.concierge.providers.rule_based.schedules import (
+    changes_schedule,
+    read_party_size,
+    update_schedule,
+)
+from roamlark.concierge.providers.rule_based.searches import read_city_answer
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.tools.base import ProblemCode
+from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.rides import RideQuery, TimeKind
+from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, build_endpoint
+from roamlark.concierge.understanding.times import TimeRole
+from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
+from roamlark.rides.schemas import MAX_LOCATION_TEXT_LENGTH, MAX_PASSENGER_COUNT
+
+PICKUP_PROBLEMS = (
+    ProblemCode.PICKUP_REQUIRED,
+    ProblemCode.PICKUP_AIRPORT_REQUIRED,
+    ProblemCode.PICKUP_EQUALS_DROPOFF,
+)
+DROPOFF_PROBLEMS = (ProblemCode.DROPOFF_REQUIRED, ProblemCode.DROPOFF_AIRPORT_REQUIRED)
+TIME_KINDS: dict[TimeRole | None, TimeKind] = {
+    TimeRole.FLIGHT: "flight_at",
+    TimeRole.ARRIVAL: "arrive_by",
+}
+FIRST_HOUR_ON_LATER_DAY = 5
+
+
+def build_ride_query(request: ParsedRequest, state: DialogueState) -> RideQuery | Reply:
+    previous, route = state.last_query, request.route
+    base = RideQuery()
+    if isinstance(previous, RideQuery) and (state.problem or not route.dropoff):
+        base = previous
+    elif isinstance(previous, Visit) and _is_ride_to_visit(request, state):
+        base = RideQuery(
+            dropoff=_build_place_input(request, state),
+            schedule=previous.schedule if previous.is_table_request else base.schedule,
+            time_kind="arrive_by" if previous.is_table_request else "pickup_at",
+            passenger_count=min(previous.party_size or 1, MAX_PASSENGER_COUNT),
+        )
+    return _apply_request(base, request, state)
+
+
+def refine_ride_query(
+    request: ParsedRequest, previous: RideQuery, state: DialogueState
+) -> RideQuery | Reply | None:
+    if state.is_awaiting_city and (city := read_city_answer(request)):
+        return previous.model_copy(update={"city": city})
+    route = request.route
+    if request.utterance.contains("return_ride") and not route.dropoff:
+        dropoff = previous.pickup or RideLocationInput(kind=RideLocationKind.CURRENT_POSITION)
+        swapped_ends = {"pickup": previous.dropoff, "dropoff": dropoff, "time_kind": "pickup_at"}
+        return _apply_request(previous.model_copy(update=swapped_ends), request, state)
+    has_change = changes_schedule(request) or read_party_size(request, state)
+    if route.is_whole_message and (has_change or route.pickup or route.dropoff):
+        return _apply_request(previous, request, state)
+    return None
+
+
+def answer_location_question(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> RideQuery | None:
+    """Take the whole message as the pickup or drop-off that the last reply asked for."""
+    previous, text = state.last_query, request.utterance.text
+    is_asked = state.is_awaiting(*PICKUP_PROBLEMS, *DROPOFF_PROBLEMS)
+    if not (is_asked and state.problem and isinstance(previous, RideQuery)):
+        return None
+    if text in state.problem.options:
+        location: RideLocationInput | None = RideLocationInput(
+            kind=RideLocationKind.TEXT, text=text
+        )
+    elif _is_location_answer(request, intent):
+        endpoint = build_endpoint(text[:MAX_LOCATION_TEXT_LENGTH].rstrip(".!"))
+        location = _build_location_input(endpoint, request, state)
+    else:
+        return None
+    field_name = "pickup" if state.is_awaiting(*PICKUP_PROBLEMS) else "dropoff"
+    return previous.model_copy(update={field_name: location})
+
+
+def _is_location_answer(request: ParsedRequest, intent: Intent | None) -> bool:
+    utterance, place = request.utterance, request.place
+    if build_endpoint(utterance.text).kind in (EndpointKind.POSITION, EndpointKind.HOTEL):
+        return True
+    if not utterance.contains("bare_name") or utterance.contains("small_talk"):
+        return False
+    # "Hotel Miradouro" is a name, but "museums" is a new request.
+    is_name = intent is None or bool(place.unparsed_words) or len(place.terms) > 1
+    return intent in (None, Intent.FIND_PLACES) and is_name and not changes_schedule(request)
+
+
+def _is_ride_to_visit(request: ParsedRequest, state: DialogueState) -> bool:
+    dropoff = request.route.dropoff
+    return dropoff.kind == EndpointKind.REFERENCE if dropoff else state.is_mid_message
+
+
+def _apply_request(
+    base: RideQuery, request: ParsedRequest, state: DialogueState
+) -> RideQuery | Reply:
+    route, timing = request.route, request.timing
+    passenger_count = read_party_size(request, state) or base.passenger_count
+    if passenger_count > MAX_PASSENGER_COUNT:
+        return get_fixed_reply("too_many_passengers", subject=str(MAX_PASSENGER_COUNT))
+
+    time_kind = base.time_kind
+    if timing.times:
+        is_correction = request.utterance.contains("continuation") or state.problem is not None
+        default_kind = time_kind if is_correction else "pickup_at"
+        time_kind = TIME_KINDS.get(timing.times[0].role, default_kind)
+    elif timing.offset:
+        time_kind = "pickup_at"
+    pickup = _build_location_input(route.pickup, request, state) or base.pickup
+    dropoff = _build_location_input(route.dropoff, request, state) or base.dropoff
+    airport = RideLocationInput(kind=RideLocationKind.AIRPORT)
+    if request.utterance.contains("landing"):
+        pickup, time_kind = pickup or airport, "flight_at"
+    elif time_kind == "flight_at":
+        dropoff = dropoff or airport
+    first_hour = _get_first_hour(request, state)
+    return RideQuery(
+        city=route.city or (None if state.is_awaiting_city else base.city),
+        pickup=pickup,
+        dropoff=dropoff,
+        schedule=update_schedule(base.schedule, request, state, first_hour=first_hour),
+        time_kind=time_kind,
+        passenger_count=passenger_count,
+    )
+
+
+def _get_first_hour(request: ParsedRequest, state: DialogueState) -> int:
+    """Read "at 6" as its next occurrence, or on a later day as a time from 05:00 to 16:59."""
+    timing, now = request.timing, state.local_time
+    if not timing.times or (timing.date and timing.date.start != now.date()):
+        return FIRST_HOUR_ON_LATER_DAY
+    mention = timing.times[0]
+    is_evening_next = mention.value <= now.time() < mention.resolve(first_hour=12)
+    return 12 if is_evening_next or (timing.date and now.hour >= 12) else 0
+
+
+def _build_location_input(
+    endpoint: Endpoint | None, request: ParsedRequest, state: DialogueState
+) -> RideLocationInput | None:
+    if endpoint is None:
+        return None
+    match endpoint.kind:
+        case EndpointKind.POSITION:
+            return RideLocationInput(kind=RideLocationKind.CURRENT_POSITION)
+        case EndpointKind.HOTEL:
+            return RideLocationInput(kind=RideLocationKind.HOTEL)
+        case EndpointKind.AIRPORT:
+            name = re.sub(r"(my|our|the) (flight|plane)", "", endpoint.text, flags=re.IGNORECASE)
+            return RideLocationInput(kind=RideLocationKind.AIRPORT, text=name.strip() or None)
+        case EndpointKind.REFERENCE:
+            return _build_place_input(request, state)
+        case None:
+            return RideLocationInput(kind=RideLocationKind.TEXT, text=endpoint.text)
+
+
+def _build_place_input(request: ParsedRequest, state: DialogueState) -> RideLocationInput | None:
+    position = request.place.reference.position
+    place_id = state.get_listed_place_id(position) if position else state.focused_place_id
+    return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id) if place_id else None

@@ -1,0 +1,83 @@
+"""Converts the parsed words about time into a tool's `Schedule`."""
+
+import datetime as dt
+
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.base import ProblemCode
+from roamlark.concierge.tools.schedule import (
+    MAX_MINUTES_FROM_NOW,
+    TIMES_BY_DAY_PART,
+    DayInput,
+    Schedule,
+)
+from roamlark.concierge.understanding.dates import DateMention
+from roamlark.concierge.understanding.request import ParsedRequest, Refinement
+from roamlark.concierge.understanding.times import TimeMention
+
+DEFAULT_SHIFT_MINUTES = 60
+SHIFT_DIRECTIONS: dict[Refinement | None, int] = {Refinement.LATER: 1, Refinement.EARLIER: -1}
+RELATIVE_DAYS: dict[int, DayInput] = {0: "today", 1: "tomorrow"}
+
+
+def build_day_input(mention: DateMention | None, state: DialogueState) -> DayInput | None:
+    if mention is None or mention.start is None:
+        return None
+    day_offset = (mention.start - state.local_time.date()).days
+    return RELATIVE_DAYS.get(day_offset, mention.start) if mention.is_relative else mention.start
+
+
+def changes_schedule(request: ParsedRequest) -> bool:
+    return request.timing.is_stated or request.place.refinement in SHIFT_DIRECTIONS
+
+
+def read_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
+    """A bare number is the party size, unless it answers a question about the time."""
+    is_time = state.is_awaiting(ProblemCode.TIME_REQUIRED)
+    return request.party_size or (None if is_time else request.bare_number)
+
+
+def update_schedule(
+    previous: Schedule, request: ParsedRequest, state: DialogueState, *, first_hour: int
+) -> Schedule:
+    """Apply the message to `previous`. A time such as "at 7" is read as `first_hour` or later."""
+    timing = request.timing
+    date = build_day_input(timing.date, state)
+    if timing.is_unrestricted:
+        return Schedule()
+    if mention := _find_time_mention(request, state):
+        # "At 8 instead" stays in the same half of the day.
+        if previous_time := _get_clock_time(previous):
+            first_hour = min(max(previous_time.hour - 6, 0), 12)
+        return Schedule(date=date or previous.date, time=mention.resolve(first_hour=first_hour))
+    if timing.offset and (timing.offset.minutes or not date):
+        return Schedule(minutes_from_now=min(timing.offset.minutes, MAX_MINUTES_FROM_NOW))
+    if timing.day_part:
+        return Schedule(date=date or previous.date, day_part=timing.day_part)
+    if date:
+        return Schedule(date=date, time=previous.time, day_part=previous.day_part)
+    if direction := SHIFT_DIRECTIONS.get(request.place.refinement):
+        return _shift_schedule(
+            previous, direction * (timing.shift_minutes or DEFAULT_SHIFT_MINUTES)
+        )
+    return previous
+
+
+def _find_time_mention(request: ParsedRequest, state: DialogueState) -> TimeMention | None:
+    if request.timing.times:
+        return request.timing.times[0]
+    hour = request.bare_number
+    if hour and hour < 24 and state.is_awaiting(ProblemCode.TIME_REQUIRED):
+        return TimeMention(str(hour), dt.time(hour), is_ambiguous=hour < 12, role=None)
+    return None
+
+
+def _get_clock_time(schedule: Schedule) -> dt.time | None:
+    return schedule.time or (schedule.day_part and TIMES_BY_DAY_PART[schedule.day_part].usual)
+
+
+def _shift_schedule(schedule: Schedule, minutes: int) -> Schedule:
+    if time := _get_clock_time(schedule):
+        minute_of_day = (time.hour * 60 + time.minute + minutes) % (24 * 60)
+        return Schedule(date=schedule.date, time=dt.time(*divmod(minute_of_day, 60)))
+    minutes_from_now = (schedule.minutes_from_now or 0) + minutes
+    return Schedule(minutes_from_now=min(max(minutes_from_now, 0), MAX_MINUTES_FROM_NOW))

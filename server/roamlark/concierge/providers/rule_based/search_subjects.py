@@ -1,0 +1,81 @@
+"""Names what a search looked for, such as "cheap Italian restaurants with a view"."""
+
+import re
+from collections.abc import Collection
+from functools import cache
+
+from roamlark.concierge.providers.rule_based.wording import join_list, join_phrases
+from roamlark.concierge.tools.place_matches import get_tag_condition
+from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch
+from roamlark.concierge.understanding.request import GENERAL_SIGHTS_LABEL
+from roamlark.concierge.understanding.vocabulary.terms import (
+    FOOD_CATEGORIES,
+    TermKind,
+    get_terms_by_phrase,
+)
+from roamlark.places.categories import SIGHT_CATEGORIES
+from roamlark.places.tags import REGIONAL_CUISINE_TAGS
+
+COUNTABLE_FOOD_TAGS = {"bagel", "burger", "crepe", "donut", "kebab"}
+MAX_NAMED_CATEGORY_COUNT = 3
+PLURAL_NOUN_PATTERN = re.compile(r"(?<=\w{2})(ies|(?<=ch)es|(?<![su])s)\b")
+
+
+def describe_subject(
+    search: PlaceSearch, dropped: Collection[Condition] = (), *, is_singular: bool = False
+) -> str:
+    noun = _describe_kind(search, dropped)
+    if is_singular:
+        head, separator, tail = noun.partition(" for ")
+        head = PLURAL_NOUN_PATTERN.sub(lambda match: "y" if match[0] == "ies" else "", head)
+        noun = head.replace(" and ", " or ") + separator + tail
+    tags = [tag for tag in search.tags if get_tag_condition(tag) not in dropped]
+    is_indoor = None if Condition.INDOOR in dropped else search.is_indoor
+    return join_phrases(
+        None if Condition.PRICE in dropped else describe_price(search),
+        {True: "indoor", False: "outdoor", None: None}[is_indoor],
+        noun,
+        join_list(_get_labels(TermKind.FEATURE).get(tag, tag) for tag in tags) if tags else None,
+    )
+
+
+def describe_price(search: PlaceSearch) -> str | None:
+    if search.max_price_level is None:
+        return None if search.min_price_level is None else "upmarket"
+    if search.max_price_level <= 1:
+        return ("free", "cheap")[search.max_price_level]
+    return "mid-priced" if search.min_price_level else "affordable"
+
+
+def describe_tag(tag: str) -> str:
+    name = tag.replace("_", " ") + ("s" if tag in COUNTABLE_FOOD_TAGS else "")
+    return name.title() if tag in REGIONAL_CUISINE_TAGS - {"local"} else name
+
+
+def _describe_kind(search: PlaceSearch, dropped: Collection[Condition]) -> str:
+    if search.keyword and Condition.KEYWORD not in dropped:
+        return f"places {'for' if search.categories else 'called'} {search.keyword}"
+    tags = [] if Condition.ANY_TAGS in dropped else search.any_tags
+    kind_labels = _get_labels(TermKind.ACTIVITY) | _get_labels(TermKind.VENUE)
+    if tags and REGIONAL_CUISINE_TAGS.issuperset(tags):
+        return f"{join_list(map(describe_tag, tags), 'or')} restaurants"
+    if tags and all(tag in kind_labels for tag in tags):
+        return join_list(kind_labels[tag] for tag in tags)
+    if tags:
+        return f"places for {join_list(map(describe_tag, tags), 'or')}"
+    if tuple(search.categories) == FOOD_CATEGORIES:
+        return "places to eat"
+    if 0 < len(search.categories) <= MAX_NAMED_CATEGORY_COUNT:
+        return join_list(kind_labels[category] for category in search.categories)
+    return GENERAL_SIGHTS_LABEL if set(search.categories) & set(SIGHT_CATEGORIES) else "places"
+
+
+@cache
+def _get_labels(kind: TermKind) -> dict[str, str]:
+    """Return the labels of the terms of `kind`, by their tag or else their only category."""
+    terms = [term for term in get_terms_by_phrase().values() if term.kind == kind]
+    return {
+        term.tag or term.categories[0]: term.label
+        for term in terms
+        if term.tag or len(term.categories) == 1
+    }

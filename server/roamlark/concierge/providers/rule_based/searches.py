@@ -1,0 +1,208 @@
+"""Builds the arguments of `search_places` from a request and the search before it."""
+
+from typing import Any
+
+from roamlark.concierge.providers.rule_based.schedules import (
+    changes_schedule,
+    read_party_size,
+    update_schedule,
+)
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.locations import Anchor, Location
+from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_search_schemas import (
+    MAX_EXCLUDED_PLACE_COUNT,
+    PlaceSearch,
+    Visit,
+)
+from roamlark.concierge.tools.schedule import Schedule
+from roamlark.concierge.understanding.quantities import Price, convert_amount_to_price
+from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
+from roamlark.places.search import PlaceSort
+from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
+
+PRICE_LEVELS: dict[Price, tuple[int | None, int | None]] = {
+    Price.ANY: (None, None),
+    Price.FREE: (None, 0),
+    Price.CHEAP: (None, 1),
+    Price.MODERATE: (2, 2),
+    Price.EXPENSIVE: (3, None),
+}
+# The earliest hour that a time without "am" or "pm" can mean.
+FIRST_HOURS = {Category.RESTAURANT: 11, Category.BAR: 12, Category.NIGHTLIFE: 12, Category.CAFE: 6}
+DEFAULT_FIRST_HOUR = 8
+MAX_CITY_NAME_WORD_COUNT = 3
+
+
+def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool) -> PlaceSearch:
+    previous = state.search if isinstance(state.last_query, Visit) else None
+    if previous and _is_refinement(request, previous, is_table=is_table):
+        base = previous.model_copy(
+            update={"is_table_request": is_table or previous.is_table_request}
+        )
+    else:
+        base = PlaceSearch(
+            categories=[Category.RESTAURANT] if is_table else list(SIGHT_CATEGORIES),
+            location=previous.location if previous and not state.problem else Location(),
+            schedule=_inherit_schedule(request, previous, state),
+            is_table_request=is_table,
+        )
+        if is_table and isinstance(lookup := state.last_query, PlaceLookup):
+            base.schedule, base.party_size = lookup.schedule, lookup.party_size
+        if not (is_table or request.place.terms or request.utterance.contains("place_request")):
+            # "Nearest Zara" names no kind of place.
+            base.categories, base.keyword = [], " ".join(request.place.unparsed_words)[:80]
+    return _apply_request(base, request, state)
+
+
+def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch | None:
+    """Continue the last search with a message that has no intent of its own."""
+    place = request.place
+    previous = state.search if isinstance(state.last_query, Visit) else None
+    if previous and state.is_awaiting_city and (area := read_city_answer(request)):
+        return _apply_request(previous, request, state).model_copy(
+            update={"location": Location(area=area, near=previous.location.near)}
+        )
+    if place.unparsed_words:
+        return None
+    has_condition = (
+        changes_schedule(request)
+        or place.whereabouts.is_stated
+        or any([place.whereabouts.wants_nearest, place.terms, place.price, place.refinement])
+        or any([place.is_indoor, request.money_amount, read_party_size(request, state)])
+    )
+    if previous and has_condition:
+        return _apply_request(previous, request, state)
+    if place.whereabouts.is_stated or place.is_indoor:
+        return _apply_request(PlaceSearch(categories=list(SIGHT_CATEGORIES)), request, state)
+    if any(mention.term.kind == TermKind.FOOD for mention in place.terms):
+        return _apply_request(PlaceSearch(categories=[Category.RESTAURANT]), request, state)
+    return None
+
+
+def read_city_answer(request: ParsedRequest) -> str | None:
+    """Return the city in the answer to "Which city?", even one that is misspelt."""
+    utterance = request.utterance
+    is_name = utterance.contains("bare_name") and not utterance.contains("small_talk")
+    is_short = len(utterance.text.split()) <= MAX_CITY_NAME_WORD_COUNT
+    if is_name and is_short and not changes_schedule(request) and not request.place.refinement:
+        return utterance.get_source((0, len(utterance.normalized.removesuffix(" ."))))
+    return request.place.whereabouts.area
+
+
+def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) -> dict[str, Any]:
+    """Return the new values of the fields that searches and lookups share."""
+    categories = previous.categories if isinstance(previous, PlaceSearch) else []
+    category = next(iter(categories), Category.RESTAURANT if previous.is_table_request else None)
+    first_hour = FIRST_HOURS.get(category, DEFAULT_FIRST_HOUR) if category else DEFAULT_FIRST_HOUR
+    return {
+        "location": _update_location(previous.location, request.place, state),
+        "schedule": update_schedule(previous.schedule, request, state, first_hour=first_hour),
+        "party_size": read_party_size(request, state) or previous.party_size,
+    }
+
+
+def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: bool) -> bool:
+    place, utterance = request.place, request.utterance
+    if place.whereabouts.area and not utterance.contains("continuation"):
+        return False
+    if place.list_kinds():
+        is_same_kind = place.list_categories() == previous.categories
+        return is_same_kind and bool(place.refinement or utterance.contains("continuation"))
+    if is_table or place.list_terms(TermKind.FOOD, TermKind.DISH):
+        return Category.RESTAURANT in previous.categories
+    if utterance.contains("place_request"):
+        return place.refinement is not None
+    is_food_feature = Category.RESTAURANT in place.list_categories()
+    return bool(place.terms) and (_serves_food(previous) or not is_food_feature)
+
+
+def _inherit_schedule(
+    request: ParsedRequest, previous: PlaceSearch | None, state: DialogueState
+) -> Schedule:
+    if previous and state.is_mid_message:
+        return Schedule(date=previous.schedule.date)
+    if previous and request.utterance.contains("continuation"):
+        return previous.schedule
+    return Schedule(minutes_from_now=0) if request.utterance.contains("implies_now") else Schedule()
+
+
+def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueState) -> PlaceSearch:
+    place = request.place
+    search = base.model_copy(update=_read_subject(base, request))
+    search = search.model_copy(update=update_visit(search, request, state))
+    search.min_price_level, search.max_price_level = _read_price_levels(base, request)
+    if place.whereabouts.wants_nearest or place.whereabouts.is_stated:
+        is_nearest = request.utterance.contains("nearest")
+        search.sort = PlaceSort.DISTANCE if is_nearest else PlaceSort.BEST
+    if place.is_indoor and not _serves_food(search):
+        search.is_indoor = True
+    if "outdoor_seating" in search.tags and not _serves_food(search):
+        search.tags.remove("outdoor_seating")
+        search.is_indoor = False
+
+    is_next_page = place.refinement == Refinement.MORE and search == base
+    shown_ids = [*base.excluded_place_ids, *state.listed_place_ids] if is_next_page else []
+    search.excluded_place_ids = shown_ids[-MAX_EXCLUDED_PLACE_COUNT:]
+    return search
+
+
+def _read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
+    place = request.place
+    negated_tags = {item.term.tag for item in place.terms if item.is_negated and item.term.tag}
+    requested_tags = {term.tag for term in place.list_terms() if term.tag}
+    feature_tags = {term.tag for term in place.list_terms(TermKind.FEATURE) if term.tag}
+    subject: dict[str, Any] = {
+        "tags": sorted({*base.tags, *feature_tags} - negated_tags),
+        "any_tags": [tag for tag in base.any_tags if tag not in negated_tags],
+        "excluded_tags": sorted({*base.excluded_tags, *negated_tags} - requested_tags),
+    }
+    foods, kinds = place.list_terms(TermKind.FOOD, TermKind.DISH), place.list_kinds()
+    if foods or kinds:
+        tags = [term.tag for term in foods or kinds]
+        subject["any_tags"] = list(dict.fromkeys(tags)) if all(tags) else []
+        subject["keyword"] = next((term.label for term in place.list_terms(TermKind.DISH)), None)
+    is_general = base.categories == list(SIGHT_CATEGORIES)
+    is_feature_only = (
+        is_general and feature_tags and not request.utterance.contains("place_request")
+    )
+    if foods or kinds or (is_feature_only and place.list_categories()):
+        subject["categories"] = place.list_categories()
+
+    negated_kinds = [item.term for item in place.terms if item.is_negated and not item.term.tag]
+    negated_categories = {category for term in negated_kinds for category in term.categories}
+    categories = subject.get("categories", base.categories)
+    remaining_categories = [item for item in categories if item not in negated_categories]
+    return subject | {"categories": remaining_categories or categories}
+
+
+def _read_price_levels(base: PlaceSearch, request: ParsedRequest) -> tuple[int | None, int | None]:
+    if request.place.refinement == Refinement.CHEAPER:
+        # Sights have an admission fee in place of a price level, so cheaper means free.
+        is_sight = set(SIGHT_CATEGORIES).issuperset(base.categories)
+        return None, 0 if is_sight else (base.min_price_level or 2) - 1
+    if request.place.refinement == Refinement.FANCIER:
+        return min((base.min_price_level or base.max_price_level or 2) + 1, 4), None
+    if price := request.place.price or convert_amount_to_price(request.money_amount):
+        min_level, max_level = PRICE_LEVELS[price]
+        return None if request.money_amount else min_level, max_level
+    return base.min_price_level, base.max_price_level
+
+
+def _update_location(previous: Location, place: PlaceDetails, state: DialogueState) -> Location:
+    where = place.whereabouts
+    if where.is_near_reference:
+        position = place.reference.position
+        place_id = state.get_listed_place_id(position) if position else state.focused_place_id
+        return Location(near_place_id=place_id) if place_id else previous
+    if where.is_stated:
+        return Location(area=where.area, near=where.near, anchor=where.anchor)
+    if where.wants_nearest and not (previous.near or previous.near_place_id or previous.anchor):
+        return Location(anchor=Anchor.USER)
+    return previous
+
+
+def _serves_food(search: PlaceSearch) -> bool:
+    return not set(FOOD_AND_DRINK_CATEGORIES).isdisjoint(search.categories)

@@ -1,0 +1,84 @@
+from dataclasses import dataclass, field
+from datetime import datetime
+
+from pydantic import BaseModel, ValidationError
+
+from roamlark.adapters.ai import ToolResult
+from roamlark.concierge.tools.base import Problem, ProblemCode
+from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.plan_items import PlanItemQuery
+from roamlark.concierge.tools.registry import TOOLS_BY_NAME
+from roamlark.concierge.tools.trips import TripQuery
+
+CITY_PROBLEMS = {
+    ProblemCode.CITY_REQUIRED,
+    ProblemCode.POSITION_UNKNOWN,
+    ProblemCode.LOCATION_NOT_FOUND,
+    ProblemCode.LOCATION_NOT_COVERED,
+    ProblemCode.COUNTRY_HAS_SEVERAL_CITIES,
+    ProblemCode.DESTINATION_REQUIRED,
+}
+
+
+@dataclass
+class DialogueState:
+    """What a follow-up can refer to, rebuilt from the tool results of the conversation."""
+
+    local_time: datetime
+    city_name: str | None
+    last_query: BaseModel | None = None
+    problem: Problem | None = None
+    """The question that `last_query` raised."""
+    search: PlaceSearch | None = None
+    listed_place_ids: list[str] = field(default_factory=list)
+    focused_place_id: str | None = None
+    trip: TripQuery | None = None
+    """The request of the last new trip."""
+    trip_day_count: int | None = None
+    is_mid_message: bool = False
+    """Whether `last_query` came from the current message."""
+
+    @property
+    def is_awaiting_city(self) -> bool:
+        return self.is_awaiting(*CITY_PROBLEMS)
+
+    def is_awaiting(self, *codes: ProblemCode) -> bool:
+        return self.problem is not None and self.problem.problem in codes
+
+    def get_listed_place_id(self, position: int) -> str | None:
+        """`position` counts from 1, and -1 is the last place."""
+        place_ids = self.listed_place_ids
+        index = position - 1 if position > 0 else len(place_ids) - 1
+        return place_ids[index] if 0 <= index < len(place_ids) else None
+
+    def record_result(self, result: ToolResult) -> None:
+        content = result.content
+        try:
+            arguments_type = TOOLS_BY_NAME[result.call.name].arguments_type
+            arguments = arguments_type.model_validate_json(result.call.arguments)
+        except (KeyError, ValidationError):
+            # The call was invalid, or was stored by a release with other tools.
+            return
+        is_table = isinstance(arguments, PlaceLookup) and arguments.is_table_request
+        if content.get("problem") == ProblemCode.PLACE_NOT_FOUND and not is_table:
+            return
+        self.last_query = arguments
+        self.problem = Problem.model_validate(content) if "problem" in content else None
+        match self.last_query:
+            case PlaceSearch() as search:
+                self.search = search
+                self._set_listed_places([place["id"] for place in content.get("places", [])])
+            case PlaceLookup() if not self.problem:
+                self.focused_place_id = content["place"]["id"]
+            case PlanItemQuery():
+                items = content.get("items", [])
+                self._set_listed_places([item["place_id"] for item in items if "place_id" in item])
+            case TripQuery() as query:
+                self.trip = self.trip if query.revisions else query
+                self.trip_day_count = content.get("day_count", self.trip_day_count)
+
+    def _set_listed_places(self, place_ids: list[str]) -> None:
+        if place_ids:
+            self.listed_place_ids = place_ids
+            self.focused_place_id = place_ids[0]

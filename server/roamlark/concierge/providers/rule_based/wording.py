@@ -1,0 +1,65 @@
+"""Building blocks of the built-in provider's sentences."""
+
+import datetime as dt
+import tomllib
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from pathlib import Path
+
+from roamlark.concierge.understanding.vocabulary import load_vocabulary
+
+REPLIES = tomllib.loads(Path(__file__).with_name("replies.toml").read_text(encoding="utf-8"))
+MAX_SPELLED_NUMBER = 12
+EVENING_START_HOUR = 18
+
+
+@dataclass(frozen=True)
+class Reply:
+    text: str
+    suggestions: list[str] = field(default_factory=list)
+
+
+def get_fixed_reply(name: str, *, subject: str = "") -> Reply:
+    if name in REPLIES["with_starters"]:
+        return Reply(REPLIES["with_starters"][name], REPLIES["starters"])
+    return Reply((REPLIES["plain"] | REPLIES["problem"])[name].format(subject=subject))
+
+
+def join_sentences(*sentences: str | None) -> str:
+    return " ".join(sentence[0].upper() + sentence[1:] for sentence in sentences if sentence)
+
+
+def join_phrases(*phrases: str | None) -> str:
+    return " ".join(filter(None, phrases))
+
+
+def join_list(items: Iterable[str], conjunction: str = "and") -> str:
+    *leading_items, last_item = dict.fromkeys(items)
+    return f"{', '.join(leading_items)} {conjunction} {last_item}" if leading_items else last_item
+
+
+def spell_number(number: int) -> str:
+    words: list[str] = load_vocabulary("words")["cardinals"].split()
+    return words[number] if number <= MAX_SPELLED_NUMBER else str(number)
+
+
+def describe_day(date: dt.date, today: dt.date) -> str:
+    day_offset = (date - today).days
+    if day_offset in (0, 1):
+        return ("today", "tomorrow")[day_offset]
+    return f"on {date:%A} {date.day} {date:%B}"
+
+
+def describe_time(moment: dt.datetime, now: dt.datetime) -> str:
+    if moment == now:
+        return "now"
+    is_tonight = moment.date() == now.date() and moment.hour >= EVENING_START_HOUR
+    return (
+        f"at {moment:%H:%M} {'tonight' if is_tonight else describe_day(moment.date(), now.date())}"
+    )
+
+
+def describe_visit(date: dt.date | None, start: dt.datetime | None, now: dt.datetime) -> str | None:
+    if start:
+        return describe_time(start, now)
+    return describe_day(date, now.date()) if date else None

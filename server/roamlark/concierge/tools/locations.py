@@ -1,0 +1,132 @@
+"""Resolves the location of a tool call: from its arguments first, then from the turn's context."""
+
+from dataclasses import dataclass, replace
+from enum import StrEnum
+
+from pydantic import Field
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.concierge.context import TurnContext
+from roamlark.concierge.tools.base import NameText, ProblemCode
+from roamlark.concierge.tools.destinations import ask_for_city, resolve_city
+from roamlark.concierge.understanding.gazetteer import is_country_or_region
+from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
+from roamlark.core.schemas import RequestModel
+from roamlark.places.areas import PLACE_RADIUS_METERS, Area, AreaKind, resolve_area
+from roamlark.places.cities import City, find_nearest_city
+from roamlark.places.models import Place
+from roamlark.places.schemas import PlaceId
+from roamlark.plans.agenda import find_current_stay
+
+NEARBY_RADIUS_METERS = 2_000
+MAX_LOCAL_DISTANCE_METERS = 60_000
+
+
+class Anchor(StrEnum):
+    USER = "user"
+    HOTEL = "hotel"
+    CENTRE = "centre"
+
+
+class Location(RequestModel):
+    """Leave every field out to use the default city."""
+
+    area: NameText | None = Field(default=None, description="A city, district or country")
+    near: NameText | None = Field(default=None, description="A landmark or another named place")
+    near_place_id: PlaceId | None = None
+    anchor: Anchor | None = Field(
+        default=None, description="Near the user, their Plan's hotel or the city centre"
+    )
+
+
+@dataclass(frozen=True)
+class Scope:
+    city: City
+    label: str
+    """How a reply refers to the scope: "in Alfama" or "near you"."""
+    center: HasCoordinates | None = None
+    """None covers the whole city."""
+    radius_meters: int = NEARBY_RADIUS_METERS
+    is_requested: bool = True
+    """False if the centre is the user's position and the user did not ask for that."""
+    unresolved_name: str | None = None
+
+
+def build_city_scope(city: City) -> Scope:
+    return Scope(city, f"in {city.name}")
+
+
+def get_local_position(context: TurnContext, city: HasCoordinates) -> Coordinates | None:
+    position = context.position
+    is_local = position and compute_distance_meters(position, city) <= MAX_LOCAL_DISTANCE_METERS
+    return position if is_local else None
+
+
+async def find_plan_hotel(db: AsyncSession, context: TurnContext) -> Place | None:
+    stay = await find_current_stay(db, context.runtime, user_id=context.user.id)
+    return stay.hotel if stay else None
+
+
+async def resolve_scope(db: AsyncSession, context: TurnContext, location: Location) -> Scope:
+    area_scope = await _resolve_area_scope(db, context, location.area) if location.area else None
+    city = area_scope.city if area_scope else context.default_city
+    point_scope = await _find_point_scope(db, context, location, city)
+    if point_scope and (area_scope is None or _are_close(point_scope.city, area_scope.city)):
+        return point_scope
+    if city is None:
+        if location.near:
+            raise await ask_for_city(db, ProblemCode.LOCATION_NOT_FOUND, subject=location.near)
+        is_near_user = location.anchor == Anchor.USER
+        code = ProblemCode.POSITION_UNKNOWN if is_near_user else ProblemCode.CITY_REQUIRED
+        raise await ask_for_city(db, code)
+
+    unresolved_name = "your hotel" if location.anchor == Anchor.HOTEL else location.near
+    return replace(
+        area_scope or _build_default_scope(context, city), unresolved_name=unresolved_name
+    )
+
+
+def _build_default_scope(context: TurnContext, city: City) -> Scope:
+    if context.position and find_nearest_city(context.position) == city:
+        return Scope(city, "near you", context.position, is_requested=False)
+    return build_city_scope(city)
+
+
+async def _resolve_area_scope(db: AsyncSession, context: TurnContext, text: str) -> Scope:
+    if not is_country_or_region(text) and (
+        area := await resolve_area(db, text=text, near=context.default_city)
+    ):
+        return _build_area_scope(area)
+    name, _, qualifier = text.rpartition(",")
+    if name and not is_country_or_region(qualifier):
+        scope = await _resolve_area_scope(db, context, qualifier.strip())
+        return replace(scope, unresolved_name=name)
+    return build_city_scope(await resolve_city(db, name or text))
+
+
+async def _find_point_scope(
+    db: AsyncSession, context: TurnContext, location: Location, city: City | None
+) -> Scope | None:
+    if location.near:
+        area = await resolve_area(db, text=location.near, near=city)
+        return _build_area_scope(area) if area else None
+    if location.near_place_id and (place := await db.get(Place, location.near_place_id)):
+        return Scope(find_nearest_city(place), f"near {place.name}", place, PLACE_RADIUS_METERS)
+    if location.anchor == Anchor.HOTEL and (hotel := await find_plan_hotel(db, context)):
+        return Scope(find_nearest_city(hotel), "near your hotel", hotel, PLACE_RADIUS_METERS)
+    if location.anchor == Anchor.USER and context.position:
+        return Scope(find_nearest_city(context.position), "near you", context.position)
+    if location.anchor == Anchor.CENTRE and city:
+        return Scope(city, f"in central {city.name}", city)
+    return None
+
+
+def _build_area_scope(area: Area) -> Scope:
+    if area.kind == AreaKind.CITY:
+        return build_city_scope(area.city)
+    preposition = "in" if area.kind == AreaKind.DISTRICT else "near"
+    return Scope(area.city, f"{preposition} {area.name}", area, area.radius_meters)
+
+
+def _are_close(first: City, second: City) -> bool:
+    return compute_distance_meters(first, second) <= MAX_LOCAL_DISTANCE_METERS

@@ -1,0 +1,146 @@
+"""Runs a place search, dropping conditions one at a time until something matches."""
+
+from collections.abc import Iterator, Sequence
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.concierge.tools.locations import (
+    MAX_LOCAL_DISTANCE_METERS,
+    Scope,
+)
+from roamlark.concierge.tools.place_facts import (
+    get_visit_duration,
+    get_visit_state,
+)
+from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch
+from roamlark.concierge.tools.schedule import Moment
+from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
+from roamlark.core.geometry import compute_distance_meters
+from roamlark.places import search as catalogue
+from roamlark.places.areas import Area
+from roamlark.places.hours import OpenState
+from roamlark.places.models import Place
+from roamlark.places.name_search import search_places_by_name
+from roamlark.places.names import normalize_name
+
+RESULT_COUNT = 5
+MIN_NEARBY_RESULT_COUNT = 3
+# Searches that are filtered after the query read this many rows.
+CANDIDATE_COUNT = 30
+NEED_TAGS = DIET_TAGS | {"wheelchair"}
+
+
+async def find_best_matches(
+    db: AsyncSession, search: PlaceSearch, scope: Scope, moment: Moment
+) -> tuple[list[Place], list[Condition]]:
+    """Return the places that meet the most conditions, and the conditions that were dropped."""
+    places = await _find_places(db, search, scope, moment, dropped=[])
+    if scope.center and not scope.is_requested and len(places) < MIN_NEARBY_RESULT_COUNT:
+        city_places = await _find_places(db, search, scope, moment, [Condition.LOCATION])
+        if len(city_places) > len(places):
+            return city_places, [Condition.LOCATION]
+
+    dropped: list[Condition] = []
+    relaxations = _iterate_relaxations(search, scope)
+    while not places and (relaxation := next(relaxations, None)):
+        dropped = relaxation
+        places = await _find_places(db, search, scope, moment, dropped)
+    return places, dropped
+
+
+def _iterate_relaxations(search: PlaceSearch, scope: Scope) -> Iterator[list[Condition]]:
+    """Yield each condition alone, then ever more of them. The time is never dropped."""
+    is_active = {
+        Condition.KEYWORD: search.keyword and search.categories,
+        Condition.LOCATION: scope.center,
+        Condition.INDOOR: search.is_indoor is not None,
+        Condition.FEATURES: set(search.tags) - NEED_TAGS,
+        Condition.PRICE: (search.min_price_level, search.max_price_level) != (None, None),
+        Condition.ANY_TAGS: search.any_tags and search.categories,
+        Condition.NEEDS: NEED_TAGS.intersection(search.tags),
+    }
+    conditions = [condition for condition in Condition if is_active[condition]]
+    # A diet or an access need goes only after everything else.
+    yield from ([condition] for condition in conditions if condition != Condition.NEEDS)
+    first_count = 1 if conditions[:1] == [Condition.NEEDS] else 2
+    yield from (conditions[:count] for count in range(first_count, len(conditions) + 1))
+
+
+async def _find_places(
+    db: AsyncSession,
+    search: PlaceSearch,
+    scope: Scope,
+    moment: Moment,
+    dropped: Sequence[Condition],
+) -> list[Place]:
+    duration = get_visit_duration(search.is_table_request)
+    query = _build_query(search, scope, moment, dropped)
+    if search.keyword and Condition.KEYWORD not in dropped:
+        places = await _find_by_keyword(db, search.keyword, query, scope)
+    else:
+        places = await catalogue.search_places(db, query)
+    states = {place.id: get_visit_state(place, moment, duration) for place in places}
+    places = [place for place in places if states[place.id] != OpenState.CLOSED]
+    return sorted(places, key=lambda place: states[place.id] == OpenState.UNKNOWN)
+
+
+def _build_query(
+    search: PlaceSearch, scope: Scope, moment: Moment, dropped: Sequence[Condition]
+) -> catalogue.PlaceQuery:
+    has_price = Condition.PRICE not in dropped
+    center_id = scope.center.place_id if isinstance(scope.center, Area) else None
+    center_ids = filter(None, [center_id, search.location.near_place_id])
+    return catalogue.PlaceQuery(
+        center=None if Condition.LOCATION in dropped else scope.center,
+        radius_meters=scope.radius_meters,
+        city_id=scope.city.id,
+        categories=search.categories,
+        tags=[tag for tag in search.tags if get_tag_condition(tag) not in dropped],
+        any_tags=() if Condition.ANY_TAGS in dropped else search.any_tags,
+        excluded_tags=search.excluded_tags,
+        min_price_level=search.min_price_level if has_price else None,
+        max_price_level=search.max_price_level if has_price else None,
+        open_at=moment.start,
+        open_until=moment.start and moment.start + get_visit_duration(search.is_table_request),
+        is_indoor=None if Condition.INDOOR in dropped else search.is_indoor,
+        sort=search.sort,
+        excluded_ids=[*search.excluded_place_ids, *center_ids],
+        limit=CANDIDATE_COUNT if moment.date and not moment.start else RESULT_COUNT + 1,
+    )
+
+
+def get_tag_condition(tag: str) -> Condition:
+    return Condition.NEEDS if tag in NEED_TAGS else Condition.FEATURES
+
+
+async def _find_by_keyword(
+    db: AsyncSession, keyword: str, query: catalogue.PlaceQuery, scope: Scope
+) -> list[Place]:
+    center = query.center or scope.city
+    radius_meters = query.radius_meters if query.center else MAX_LOCAL_DISTANCE_METERS
+    candidates = await search_places_by_name(
+        db, text=keyword, center=center, categories=query.categories, limit=CANDIDATE_COUNT
+    )
+    places = [
+        place
+        for place in candidates
+        if f" {normalize_name(keyword)}" in f" {normalize_name(place.name)}"
+        and compute_distance_meters(center, place) <= radius_meters
+        and _meets_filters(place, query)
+    ]
+    if query.sort == catalogue.PlaceSort.DISTANCE:
+        places.sort(key=lambda place: compute_distance_meters(center, place))
+    return places
+
+
+def _meets_filters(place: Place, query: catalogue.PlaceQuery) -> bool:
+    """Apply the filters that the catalogue's name search lacks."""
+    level, max_level = place.effective_price_level, query.max_price_level
+    is_affordable = level is None or max_level is None or level <= max_level
+    return (
+        is_affordable
+        and (level is None or level >= (query.min_price_level or 0))
+        and place.id not in query.excluded_ids
+        and set(query.tags).issubset(place.tags)
+        and set(query.excluded_tags).isdisjoint(place.tags)
+    )

@@ -1,0 +1,84 @@
+from datetime import timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.concierge.context import TurnContext
+from roamlark.concierge.tools.base import ProblemCode, ToolProblemError
+from roamlark.concierge.tools.destinations import require_coverage
+from roamlark.concierge.tools.locations import build_city_scope, resolve_scope
+from roamlark.concierge.tools.place_facts import (
+    add_places_card,
+    build_place_facts,
+    get_visit_duration,
+    get_visit_state,
+)
+from roamlark.concierge.tools.place_matches import RESULT_COUNT, find_best_matches
+from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
+from roamlark.concierge.tools.schedule import Moment, resolve_schedule
+from roamlark.places import search as catalogue
+from roamlark.places.hours import OpenState
+from roamlark.places.models import Place
+
+TABLE_TIMES = ("13:00", "19:00", "20:00", "21:00")
+
+
+async def search_places(
+    db: AsyncSession, context: TurnContext, search: PlaceSearch
+) -> PlaceSearchResult:
+    """Find places or tables by category, cuisine, price and opening time."""
+    scope = await resolve_scope(db, context, search.location)
+    local_now = context.now.astimezone(ZoneInfo(scope.city.time_zone))
+    moment = resolve_schedule(search.schedule, local_now)
+    if search.is_table_request and moment.start is None:
+        await require_coverage(db, scope.city)
+        context.discussed_city = scope.city
+        raise _ask_for_table_time(moment, f"{local_now:%H:%M}", moment.date == local_now.date())
+
+    places, dropped_conditions = await find_best_matches(db, search, scope, moment)
+    if not places:
+        await require_coverage(db, scope.city)
+    context.discussed_city = scope.city
+
+    duration = get_visit_duration(search.is_table_request)
+    shown_places = places[:RESULT_COUNT]
+    if search.sort == catalogue.PlaceSort.BEST:
+        shown_places.sort(key=lambda place: _get_display_order(place, moment, duration))
+    if shown_places:
+        add_places_card(
+            context,
+            shown_places,
+            moment,
+            party_size=search.party_size,
+            is_table_request=search.is_table_request,
+        )
+    is_widened = Condition.LOCATION in dropped_conditions
+    if is_widened and not scope.is_requested:
+        dropped_conditions.remove(Condition.LOCATION)
+    return PlaceSearchResult(
+        places=[build_place_facts(place, moment, duration, context.now) for place in shown_places],
+        where=(build_city_scope(scope.city) if is_widened else scope).label,
+        requested_where=scope.label,
+        local_now=local_now,
+        visit_date=moment.date,
+        visit_at=moment.start,
+        unmet_conditions=dropped_conditions,
+        unresolved_location=scope.unresolved_name,
+        has_more=len(places) > RESULT_COUNT,
+        is_position_known=context.position is not None,
+    )
+
+
+def _ask_for_table_time(moment: Moment, current_time: str, is_today: bool) -> ToolProblemError:
+    if moment.date and not is_today:
+        options = [f"At {time}" for time in TABLE_TIMES]
+    else:
+        later_times = [time for time in TABLE_TIMES if time > current_time]
+        options = ["Now", *(f"Today at {time}" for time in later_times[:3]), "Tomorrow at 20:00"]
+    return ToolProblemError(ProblemCode.TIME_REQUIRED, options=options)
+
+
+def _get_display_order(place: Place, moment: Moment, duration: timedelta) -> tuple[bool, bool, int]:
+    is_unknown = get_visit_state(place, moment, duration) == OpenState.UNKNOWN
+    level = place.effective_price_level
+    return is_unknown, level is None, level or 0

@@ -1,0 +1,133 @@
+import datetime as dt
+from typing import Literal
+from zoneinfo import ZoneInfo
+
+from pydantic import BaseModel, Field
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.concierge.card_references import RideReference
+from roamlark.concierge.context import TurnContext
+from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
+from roamlark.concierge.tools.locations import Location, find_plan_hotel, resolve_scope
+from roamlark.concierge.tools.schedule import Schedule, resolve_schedule
+from roamlark.core.masking import mask_text
+from roamlark.core.schemas import RequestModel
+from roamlark.places.areas import resolve_area
+from roamlark.places.cities import City, find_nearest_city
+from roamlark.rides import quotes
+from roamlark.rides.cards import build_ride_read
+from roamlark.rides.locations import is_near_city
+from roamlark.rides.quote_schemas import (
+    RideContext,
+    RideLocationInput,
+    RideLocationKind,
+    RideProblem,
+    RideQuestion,
+    RideQuoteInput,
+)
+from roamlark.rides.schemas import PassengerCount, RideRead
+
+TimeKind = Literal["pickup_at", "arrive_by", "flight_at"]
+
+PICKUP_TIME_OPTIONS = ["At 06:00", "At 09:00", "At 13:00", "At 18:00"]
+
+
+class RideQuery(RequestModel):
+    city: NameText | None = None
+    pickup: RideLocationInput | None = Field(
+        default=None, description="Defaults to the user's position or hotel"
+    )
+    dropoff: RideLocationInput | None = None
+    schedule: Schedule = Field(default_factory=Schedule)
+    time_kind: TimeKind = Field(default="pickup_at", description="What `schedule` is the time of")
+    passenger_count: PassengerCount = 1
+
+
+class RideQuote(BaseModel):
+    pickup: str
+    dropoff: str
+    pickup_at: dt.datetime
+    local_now: dt.datetime
+    unlocated_address: str | None = None
+    has_estimate: bool
+    estimate: str | None = None
+    arrival_at: dt.datetime | None = None
+    """Like `estimate`, left out when it would reveal the user's distance from a place."""
+
+
+async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -> RideQuote:
+    """Draft a ride with a fare estimate. The user books it by tapping the card."""
+    city = context.discussed_city = await _resolve_city(db, context, query)
+    local_now = context.now.astimezone(ZoneInfo(city.time_zone))
+    moment = resolve_schedule(query.schedule, local_now)
+    if moment.date and not moment.start:
+        raise ToolProblemError(ProblemCode.TIME_REQUIRED, options=PICKUP_TIME_OPTIONS)
+
+    request = RideQuoteInput(
+        pickup=query.pickup, dropoff=query.dropoff, passenger_count=query.passenger_count
+    )
+    if moment.start and moment.start > local_now:
+        request = request.model_copy(update={query.time_kind: moment.start.replace(tzinfo=None)})
+    hotel = await find_plan_hotel(db, context)
+    local_hotel = hotel if hotel and is_near_city(hotel, city) else None
+    ride = await quotes.quote_ride(
+        db,
+        context.runtime,
+        user_id=context.user.id,
+        request=request,
+        context=RideContext(city, context.position, local_hotel),
+    )
+    if isinstance(ride, RideQuestion):
+        raise _convert_question(ride)
+    context.cards.append(RideReference(ride_id=ride.id))
+    return _build_quote(build_ride_read(ride, context.runtime), context, local_now)
+
+
+async def _resolve_city(db: AsyncSession, context: TurnContext, query: RideQuery) -> City:
+    pickup = query.pickup
+    if pickup and pickup.kind == RideLocationKind.CURRENT_POSITION and context.position:
+        return find_nearest_city(context.position)
+    if query.city is None and (city := await _find_route_city(db, context, query)):
+        return city
+    return (await resolve_scope(db, context, Location(area=query.city))).city
+
+
+async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQuery) -> City | None:
+    """Return Paris for "from the Louvre to the Eiffel Tower", wherever the user is."""
+    names = [end.text for end in (query.pickup, query.dropoff) if end and end.text]
+    if len(names) < (2 if context.default_city else 1):
+        return None
+    areas = [await resolve_area(db, text=name, near=context.default_city) for name in names]
+    cities = [area.city for area in areas if area]
+    is_certain = len(cities) == len(names) or context.default_city is None
+    return cities[0] if cities and is_certain else None
+
+
+def _convert_question(question: RideQuestion) -> ToolProblemError:
+    match question.problem:
+        case RideProblem.PICKUP_IN_PAST:
+            return ToolProblemError(ProblemCode.PICKUP_IN_PAST, options=["Now", "Tomorrow instead"])
+        case RideProblem.PICKUP_TOO_FAR_AHEAD:
+            return ToolProblemError(ProblemCode.TOO_FAR_AHEAD, options=["Tomorrow instead"])
+        case RideProblem.SAME_LOCATION:
+            return ToolProblemError(ProblemCode.PICKUP_EQUALS_DROPOFF)
+    is_airport = question.problem != RideProblem.MISSING_LOCATION and bool(question.options)
+    code = ProblemCode(f"{question.field}{'_airport' if is_airport else ''}_required")
+    return ToolProblemError(code, options=question.options)
+
+
+def _build_quote(ride: RideRead, context: TurnContext, local_now: dt.datetime) -> RideQuote:
+    ends = (ride.pickup, ride.dropoff)
+    unlocated_names = [end.name for end in ends if end.coordinates is None]
+    quote = RideQuote(
+        pickup=mask_text(ride.pickup.name),
+        dropoff=mask_text(ride.dropoff.name),
+        pickup_at=ride.pickup_at,
+        local_now=local_now,
+        unlocated_address=mask_text(unlocated_names[0]) if unlocated_names else None,
+        has_estimate=ride.estimate is not None,
+    )
+    if all(end.coordinates != context.position for end in ends):
+        quote.estimate = ride.estimate.text if ride.estimate else None
+        quote.arrival_at = ride.arrival_at
+    return quote

@@ -1,0 +1,174 @@
+import datetime as dt
+from typing import Annotated
+from zoneinfo import ZoneInfo
+
+from pydantic import BaseModel, Field
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.concierge.card_references import TripReference
+from roamlark.concierge.context import TurnContext
+from roamlark.concierge.tools import destinations
+from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
+from roamlark.concierge.tools.schedule import DayInput, resolve_future_day
+from roamlark.core.geometry import compute_distance_meters
+from roamlark.core.masking import mask_text
+from roamlark.core.schemas import RequestModel
+from roamlark.places.cities import City, get_city
+from roamlark.plans.agenda import find_current_stay
+from roamlark.trip_planner import service as planner
+from roamlark.trip_planner.requests import (
+    CityStay,
+    DayCount,
+    PlaceName,
+    TripPreferences,
+    TripRequest,
+)
+from roamlark.trip_planner.revisions import AddDays, Revision
+from roamlark.trip_planner.service import TripResult
+
+MAX_STAY_COUNT = 10
+MAX_REVISION_COUNT = 3
+MAX_MUST_SEE_COUNT = 20
+MAX_CITIES_PER_COUNTRY = 3
+MIN_DAYS_PER_CITY = 3
+MIN_CITY_SEPARATION_METERS = 40_000
+
+
+class Stay(RequestModel):
+    destination: NameText = Field(description="A city or a country")
+    day_count: DayCount | None = None
+
+
+class TripQuery(RequestModel):
+    stays: Annotated[list[Stay], Field(max_length=MAX_STAY_COUNT)] = Field(default_factory=list)
+    start_date: DayInput = "tomorrow"
+    day_count: DayCount | None = None
+    preferences: TripPreferences = Field(default_factory=TripPreferences)
+    must_see_names: list[PlaceName] = Field(default_factory=list, max_length=MAX_MUST_SEE_COUNT)
+    arrival_time: dt.time | None = None
+    departure_time: dt.time | None = None
+    hotel_name: PlaceName | None = None
+    revisions: list[Revision] = Field(
+        default_factory=list,
+        max_length=MAX_REVISION_COUNT,
+        description="Changes to the latest draft. With add_days, `stays` can name another city.",
+    )
+    is_for_saved_plan: bool = Field(
+        default=False, description="Apply `revisions` to the user's current Plan, not to a draft"
+    )
+
+
+class TripOutcome(BaseModel):
+    day_count: int | None = None
+    """None if there is no new draft."""
+    summary: str
+    notes: list[str] = Field(default_factory=list)
+    suggestions: list[str] = Field(default_factory=list)
+
+
+async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) -> TripOutcome:
+    """Draft a day-by-day trip, or revise one. The user saves or applies it by tapping the card."""
+    if query.revisions:
+        results = await _revise_trip(db, context, query)
+    else:
+        results = [await _create_trip(db, context, query)]
+    drafts = [result.draft for result in results if result.draft]
+    if drafts:
+        context.draft_id = drafts[-1].id
+        context.cards.append(TripReference(draft_id=drafts[-1].id))
+    # The planner's sentences can quote a Plan's title or notes.
+    return TripOutcome(
+        day_count=len(drafts[-1].days) if drafts else None,
+        summary=mask_text(" ".join(result.summary for result in results)),
+        notes=list(map(mask_text, results[-1].notes)),
+        suggestions=list(map(mask_text, results[-1].suggestions)),
+    )
+
+
+async def _create_trip(db: AsyncSession, context: TurnContext, query: TripQuery) -> TripResult:
+    stays = await _resolve_stays(db, context, query)
+    city = context.discussed_city = get_city(stays[0].city_id)
+    local_now = context.now.astimezone(ZoneInfo(city.time_zone))
+    request = TripRequest(
+        stays=stays[:MAX_STAY_COUNT],
+        start_date=resolve_future_day(query.start_date, local_now),
+        day_count=query.day_count,
+        preferences=query.preferences,
+        must_see_names=query.must_see_names,
+        arrival_time=query.arrival_time,
+        departure_time=query.departure_time,
+        hotel_name=query.hotel_name,
+    )
+    return await planner.plan_trip(db, context.runtime, user_id=context.user.id, request=request)
+
+
+async def _resolve_stays(
+    db: AsyncSession, context: TurnContext, query: TripQuery
+) -> list[CityStay]:
+    if not query.stays:
+        # "Plan two days" is about the default city; "plan a trip" could go anywhere.
+        if context.default_city is None or query.day_count is None:
+            raise await destinations.ask_for_city(db, ProblemCode.DESTINATION_REQUIRED)
+        await destinations.require_coverage(db, context.default_city)
+        return [CityStay(city_id=context.default_city.id)]
+
+    stays = []
+    for stay in query.stays:
+        cities = await destinations.resolve_cities(db, stay.destination)
+        day_count = stay.day_count or (query.day_count or 0) // len(query.stays)
+        if len({city.country_code for city in cities}) > 1:
+            raise destinations.build_city_choice(stay.destination, cities)
+        cities = _choose_cities(cities, day_count)
+        for city in cities:
+            await destinations.require_coverage(db, city)
+            own_day_count = stay.day_count if len(cities) == 1 else None
+            stays.append(CityStay(city_id=city.id, day_count=own_day_count))
+    return stays
+
+
+def _choose_cities(cities: list[City], day_count: int) -> list[City]:
+    """Choose as many of a country's cities as `day_count` has room for, skipping suburbs."""
+    max_count = min(max(1, day_count // MIN_DAYS_PER_CITY), MAX_CITIES_PER_COUNTRY)
+    chosen_cities: list[City] = []
+    for city in cities:
+        distances = (compute_distance_meters(city, other) for other in chosen_cities)
+        is_separate = all(distance > MIN_CITY_SEPARATION_METERS for distance in distances)
+        if len(chosen_cities) < max_count and is_separate:
+            chosen_cities.append(city)
+    return chosen_cities
+
+
+async def _revise_trip(
+    db: AsyncSession, context: TurnContext, query: TripQuery
+) -> list[TripResult]:
+    """Apply each revision to the outcome of the one before it."""
+    runtime, user_id, draft_id = context.runtime, context.user.id, context.draft_id
+    prefers_plan = query.is_for_saved_plan or draft_id is None
+    stay = await find_current_stay(db, runtime, user_id=user_id) if prefers_plan else None
+    results = []
+    for revision in await _resolve_added_cities(db, query):
+        if stay:
+            result = await planner.revise_plan(
+                db, runtime, user_id=user_id, plan_id=stay.plan.id, revision=revision
+            )
+        elif draft_id:
+            result = await planner.revise_draft(
+                db, runtime, user_id=user_id, draft_id=draft_id, revision=revision
+            )
+        else:
+            raise ToolProblemError(ProblemCode.NO_TRIP_TO_REVISE, options=["Plan a trip"])
+        if result.draft:
+            stay, draft_id = None, result.draft.id
+        results.append(result)
+    return results
+
+
+async def _resolve_added_cities(db: AsyncSession, query: TripQuery) -> list[Revision]:
+    if not query.stays:
+        return query.revisions
+    city = await destinations.resolve_city(db, query.stays[0].destination)
+    await destinations.require_coverage(db, city)
+    return [
+        AddDays(day_count=item.day_count, city_id=city.id) if isinstance(item, AddDays) else item
+        for item in query.revisions
+    ]

@@ -1,0 +1,141 @@
+import calendar
+import re
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass, replace
+from datetime import date, timedelta
+
+from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amount
+from roamlark.concierge.understanding.utterance import Match, Utterance
+from roamlark.concierge.understanding.vocabulary import compile_word_pattern, load_vocabulary
+
+MONTH_PREFIXES = [name.lower() for name in calendar.month_abbr]
+WEEKDAY_PREFIXES = [name.lower() for name in calendar.day_abbr]
+MAX_RANGE = timedelta(days=90)
+
+DateRange = tuple[date, date | None]
+
+
+@dataclass(frozen=True)
+class DateMention:
+    text: str
+    start: date | None
+    """None if the calendar has no such date, as with "30 February"."""
+    end: date | None = None
+    is_relative: bool = False
+    """Whether the words are "today" or "tomorrow", whose date depends on the destination's zone."""
+
+
+def extract_date(utterance: Utterance, today: date) -> DateMention | None:
+    """Return the first date of the message. A later date ends its range."""
+    entries = sorted(_consume_dates(utterance, today), key=lambda entry: entry[0].start())
+    if not entries:
+        return None
+    (first_match, first), (last_match, last) = entries[0], entries[-1]
+    if utterance.has_prefix(last_match.start(), "correction"):
+        return last
+    if first.start is None or last.start is None or first.start == last.start:
+        return first
+    # In "Friday to Monday", said on a Sunday, the next Monday comes before the next Friday.
+    end = last.start if last.start > first.start else last.start + timedelta(weeks=1)
+    if not first.start < end <= first.start + MAX_RANGE:
+        return first
+    text = utterance.get_source((first_match.start(), last_match.end()))
+    return replace(first, text=text, end=end)
+
+
+def _consume_dates(utterance: Utterance, today: date) -> Iterator[tuple[Match, DateMention]]:
+    for phrase_name, resolve_dates in RESOLVERS.items():
+        for match in utterance.consume_all(phrase_name):
+            text = utterance.get_source(match.span())
+            try:
+                start, end = resolve_dates(match, today)
+            except ValueError:
+                yield match, DateMention(text, start=None)
+            else:
+                yield match, DateMention(text, start, end, phrase_name == "relative_day")
+
+    holidays = load_vocabulary("holidays")
+    names = "|".join(sorted(holidays, key=len, reverse=True))
+    if holiday := compile_word_pattern(f"({names})(?! market)").search(utterance.remaining):
+        utterance.consume_span(holiday.span())
+        start = _find_next_date(today, *holidays[holiday[0]])
+        yield holiday, DateMention(utterance.get_source(holiday.span()), start)
+
+
+def _resolve_calendar_date(match: Match, today: date) -> DateRange:
+    groups = match.groupdict()
+    day = parse_amount(match["day"])
+    if not groups.get("month"):
+        is_next_month = groups.get("next") or day < today.day
+        return (_get_next_month_start(today) if is_next_month else today).replace(day=day), None
+
+    month = int(match["month"]) if match["month"].isdigit() else _parse_month(match["month"])
+    if month > 12:
+        day, month = month, day
+    if groups.get("year"):
+        return date(int(match["year"]), month, day), None
+    return _find_next_date(today, month, day), None
+
+
+def _resolve_date_range(match: Match, today: date) -> DateRange:
+    start, _ = _resolve_calendar_date(match, today)
+    end_day = parse_amount(match["end_day"])
+    if end_day >= start.day:
+        return start, start.replace(day=end_day)
+    if match.start("month") < match.start("day"):
+        return start, _get_next_month_start(start).replace(day=end_day)
+    previous_month_end = start.replace(day=1) - timedelta(days=1)
+    return previous_month_end.replace(day=start.day), start.replace(day=end_day)
+
+
+def _resolve_relative_day(match: Match, today: date) -> DateRange:
+    day_offset = len(re.findall("after|tomorrow", match[0]))
+    return today + timedelta(days=day_offset), None
+
+
+def _resolve_weekday(match: Match, today: date) -> DateRange:
+    groups = match.groupdict()
+    day_offset = WEEKDAY_PREFIXES.index(match["weekday"][:3]) - today.weekday()
+    is_next_week = groups.get("next_week") or (groups.get("next") and day_offset == 0)
+    return today + timedelta(days=day_offset + 7 if is_next_week else day_offset % 7), None
+
+
+def _resolve_offset(match: Match, today: date) -> DateRange:
+    return today + timedelta(days=parse_amount(match["amount"]) * DAYS_BY_UNIT[match["unit"]]), None
+
+
+def _resolve_period(match: Match, today: date) -> DateRange:
+    is_next = match.groupdict().get("which") == "next"
+    monday = today + timedelta(days=7 * is_next - today.weekday())
+    match match["period"]:
+        case "weekend":
+            return max(today, monday + timedelta(days=5)), monday + timedelta(days=6)
+        case "week":
+            return max(today, monday), None
+        case "month":
+            return _get_next_month_start(today) if is_next else today, None
+    month = _parse_month(match["period"])
+    return today if month == today.month else _find_next_date(today, month, 1), None
+
+
+def _parse_month(word: str) -> int:
+    return MONTH_PREFIXES.index(word[:3])
+
+
+def _find_next_date(today: date, month: int, day: int) -> date:
+    has_passed = (month, day) < (today.month, today.day)
+    return date(today.year + has_passed, month, day)
+
+
+def _get_next_month_start(day: date) -> date:
+    return (day.replace(day=1) + timedelta(days=31)).replace(day=1)
+
+
+RESOLVERS: dict[str, Callable[[Match, date], DateRange]] = {
+    "date_range": _resolve_date_range,
+    "calendar_date": _resolve_calendar_date,
+    "date_offset": _resolve_offset,
+    "relative_day": _resolve_relative_day,
+    "weekday_date": _resolve_weekday,
+    "date_period": _resolve_period,
+}

@@ -1,0 +1,87 @@
+"""Finds the cities and countries of a message, in order."""
+
+import re
+from collections.abc import Callable
+from dataclasses import dataclass, replace
+
+from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
+from roamlark.concierge.understanding.quantities import Duration
+from roamlark.concierge.understanding.terms import is_generic_name
+from roamlark.concierge.understanding.utterance import Span, Utterance, contains_phrase
+
+MAX_NAME_WORD_COUNT = 4
+WORD_PATTERN = re.compile(r"(?<!\S)[^\W\d]+(?!\S)")
+WORD_RUN_PATTERN = re.compile(rf"[^\W\d]+(?: [^\W\d]+){{0,{MAX_NAME_WORD_COUNT - 1}}}(?!\S)")
+
+
+@dataclass(frozen=True)
+class Destination:
+    name: str
+    span: Span
+    day_count: int | None = None
+
+
+def extract_known_destinations(utterance: Utterance) -> list[Destination]:
+    destinations: list[Destination] = []
+    for word in WORD_PATTERN.finditer(utterance.remaining):
+        is_introduced = utterance.has_prefix(word.start(), "destination_prefix")
+        is_known = is_destination if is_introduced else is_well_known_destination
+        span = find_destination_span(utterance, word.start(), is_known)
+        if span is None:
+            continue
+        name = utterance.get_source(span)
+        is_generic = is_generic_name(utterance.remaining[slice(*span)])
+        if is_generic and not (is_introduced and name.istitle()) and name != "the US":
+            continue
+        if utterance.has_prefix(span[0], "correction"):
+            destinations = destinations[:-1]
+        if not utterance.has_prefix(span[0], "negation_prefix"):
+            destinations.append(Destination(name, span))
+        utterance.consume_span(span)
+    return destinations
+
+
+def extract_destinations(utterance: Utterance) -> list[Destination]:
+    """Return where a trip goes, leaving out where it starts from."""
+    with_origin = utterance.copy()
+    utterance.consume_all("origin")
+    return (
+        extract_known_destinations(utterance)
+        or _extract_unknown_destination(utterance)
+        or extract_known_destinations(with_origin)
+    )
+
+
+def assign_durations(
+    destinations: list[Destination], durations: list[Duration]
+) -> list[Destination]:
+    """Pair the parts of "2 days in Rome and 3 in Paris" or "Rome 2 days, Paris 3 days"."""
+    if len(destinations) < 2 or len(durations) < len(destinations):
+        return destinations
+    # One duration more than there are destinations is the total, which comes first.
+    return [
+        replace(destination, day_count=duration.day_count)
+        for destination, duration in zip(destinations, durations[-len(destinations) :], strict=True)
+    ]
+
+
+def find_destination_span(
+    utterance: Utterance, offset: int, is_known: Callable[[str], bool]
+) -> Span | None:
+    """Return the longest run of unconsumed words from `offset` that satisfies `is_known`."""
+    run = WORD_RUN_PATTERN.match(utterance.remaining, offset)
+    words = run[0].split() if run else []
+    for word_count in range(len(words), 0, -1):
+        span = (offset, offset + len(" ".join(words[:word_count])))
+        if is_known(utterance.get_source(span)):
+            return span
+    return None
+
+
+def _extract_unknown_destination(utterance: Utterance) -> list[Destination]:
+    for match in utterance.find_matches("destination"):
+        is_verb = contains_phrase(match["name"].split()[0], "ride_verb")
+        if not (is_verb or is_generic_name(match["name"]) or match["name"].endswith("ing")):
+            utterance.consume_span(match.span())
+            return [Destination(utterance.get_source(match.span("name")), match.span("name"))]
+    return []

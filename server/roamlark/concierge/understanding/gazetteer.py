@@ -1,0 +1,62 @@
+"""Recognises the names of cities, countries and regions. The tools resolve them."""
+
+from functools import cache
+
+from babel import Locale
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from roamlark.concierge.understanding.vocabulary import load_vocabulary
+from roamlark.places.cities import find_city
+from roamlark.places.names import normalize_name
+
+WELL_KNOWN_POPULATION = 100_000
+METROPOLIS_POPULATION = 500_000
+MIN_FUZZY_NAME_LENGTH = 5
+
+
+def find_country_code(name: str, *, allow_typo: bool = False) -> str | None:
+    codes = _get_country_codes_by_name()
+    key = normalize_name(name)
+    if code := codes.get(key) or codes.get(key.removeprefix("the ")):
+        return code
+    if allow_typo and len(key) >= MIN_FUZZY_NAME_LENGTH:
+        match = process.extractOne(key, list(codes), scorer=OSA.distance, score_cutoff=1)
+        return codes[match[0]] if match else None
+    return None
+
+
+def get_country_name(country_code: str) -> str:
+    return str(Locale("en").territories[country_code])
+
+
+def list_region_country_codes(name: str) -> list[str]:
+    regions: dict[str, str] = load_vocabulary("regions")["regions"]
+    return regions.get(normalize_name(name).removeprefix("the "), "").split()
+
+
+def is_country_or_region(name: str) -> bool:
+    return bool(find_country_code(name) or list_region_country_codes(name))
+
+
+def is_destination(name: str) -> bool:
+    return is_country_or_region(name) or find_city(name) is not None
+
+
+def is_well_known_destination(name: str) -> bool:
+    """Whether `name` is safe to read as a destination with no preposition before it."""
+    if is_country_or_region(name):
+        return True
+    city = find_city(name)
+    if city is None:
+        return False
+    # Alternate names, which exist in many languages, often coincide with English words.
+    is_primary_name = normalize_name(city.name) == normalize_name(name)
+    return city.population >= (WELL_KNOWN_POPULATION if is_primary_name else METROPOLIS_POPULATION)
+
+
+@cache
+def _get_country_codes_by_name() -> dict[str, str]:
+    territories = Locale("en").territories.items()
+    codes = {normalize_name(name): code for code, name in territories if code.isalpha()}
+    return codes | dict(load_vocabulary("regions")["countries"])

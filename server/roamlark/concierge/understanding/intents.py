@@ -1,0 +1,126 @@
+"""Decides what a request asks for, without the conversation's context."""
+
+from collections.abc import Callable
+from enum import StrEnum
+
+from roamlark.concierge.understanding.gazetteer import is_destination
+from roamlark.concierge.understanding.questions import QuestionTopic
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.places.categories import Category
+
+TABLE_CATEGORIES = {Category.RESTAURANT, Category.CAFE, Category.BAR}
+
+
+class Intent(StrEnum):
+    FIND_ESIM = "find_esim"
+    SHOW_PLAN = "show_plan"
+    PLAN_TRIP = "plan_trip"
+    BOOK_RIDE = "book_ride"
+    BOOK_TABLE = "book_table"
+    FIND_PLACES = "find_places"
+
+
+def classify_intent(request: ParsedRequest) -> Intent | None:
+    """Return None for a follow-up, small talk or an off-topic message."""
+    return next((intent for intent, applies_to in RULES if applies_to(request)), None)
+
+
+def _is_esim_request(request: ParsedRequest) -> bool:
+    utterance = request.utterance
+    if utterance.contains("esim_request"):
+        return not utterance.contains("off_topic")
+    is_abroad = _has_known_destination(request) or utterance.contains("own_trip")
+    return utterance.contains("esim_topic") and is_abroad and not request.place.terms
+
+
+def _is_agenda_request(request: ParsedRequest) -> bool:
+    return request.utterance.contains("agenda_request")
+
+
+def _is_explicit_trip_request(request: ParsedRequest) -> bool:
+    utterance = request.utterance
+    is_about_booking = utterance.contains("table_request") or utterance.contains("ride_request")
+    return utterance.contains("trip_request") and (bool(request.day_count) or not is_about_booking)
+
+
+def _is_ride_request(request: ParsedRequest) -> bool:
+    utterance = request.utterance
+    has_flight_time = utterance.contains("flight_mention") and bool(request.timing.times)
+    return utterance.contains("ride_request") or (has_flight_time and not request.day_count)
+
+
+def _is_table_request(request: ParsedRequest) -> bool:
+    utterance, place = request.utterance, request.place
+    kinds = place.list_terms(TermKind.VENUE, TermKind.ACTIVITY)
+    is_about_food = bool(place.list_terms(TermKind.FOOD, TermKind.DISH)) or any(
+        TABLE_CATEGORIES.issuperset(term.categories[:1] or [None]) for term in kinds
+    )
+    if is_about_food:
+        is_meal_for_party = request.party_size is not None and (
+            utterance.contains("meal_for_party") or bool(request.timing.times)
+        )
+        is_booking = utterance.contains("table_request") or utterance.contains("booking_verb")
+        return is_booking or (is_meal_for_party and not request.trip.day_count)
+    if utterance.contains("other_booking") or utterance.contains("off_topic"):
+        return False
+    if utterance.contains("table_request"):
+        return not any(Category.HOTEL in term.categories for term in kinds)
+    has_details = bool(place.reference.name or request.party_size)
+    return utterance.contains("booking_command") and has_details and not kinds
+
+
+def _is_implicit_trip_request(request: ParsedRequest) -> bool:
+    utterance, trip = request.utterance, request.trip
+    if utterance.contains("off_topic") or utterance.contains("weather"):
+        return False
+    if any(Category.HOTEL in term.categories for term in request.place.list_terms()[:1]):
+        return False
+    if trip.day_count:
+        is_plain = bool(trip.destinations) and len(request.place.unparsed_words) <= 1
+        return _has_known_destination(request) or is_plain
+    if request.place.list_terms(TermKind.VENUE) or utterance.contains("other_booking"):
+        return False
+    if utterance.contains("place_request") or request.place.list_terms():
+        return utterance.contains("trip_word") and _has_known_destination(request)
+    is_trip_like = utterance.contains("trip_topic") or bool(request.day_count)
+    return (
+        is_trip_like and _has_known_destination(request) and len(request.place.unparsed_words) < 4
+    )
+
+
+def _is_place_request(request: ParsedRequest) -> bool:
+    utterance, place = request.utterance, request.place
+    if utterance.contains("off_topic"):
+        return False
+    if place.reference.name and place.topic == QuestionTopic.HOURS:
+        return True
+    whereabouts = place.whereabouts
+    has_context = (
+        utterance.contains("place_context")
+        or bool(whereabouts.anchor or whereabouts.wants_nearest)
+        or is_destination(whereabouts.area or "")
+    )
+    # The weaker the evidence, the fewer unknown words the message may have.
+    unparsed_count = len(place.unparsed_words)
+    if place.list_terms(TermKind.VENUE) or utterance.contains("place_request"):
+        return has_context or unparsed_count <= 2 or utterance.contains("unmistakable_venue")
+    if place.list_terms():
+        is_plain = unparsed_count <= 1 and not utterance.contains("general_question")
+        return unparsed_count == 0 or is_plain or (has_context and unparsed_count <= 3)
+    return bool(whereabouts.anchor or whereabouts.wants_nearest) and unparsed_count in (1, 2)
+
+
+def _has_known_destination(request: ParsedRequest) -> bool:
+    return any(is_destination(destination.name) for destination in request.trip.destinations)
+
+
+RULES: list[tuple[Intent, Callable[[ParsedRequest], bool]]] = [
+    (Intent.FIND_ESIM, _is_esim_request),
+    (Intent.SHOW_PLAN, _is_agenda_request),
+    (Intent.PLAN_TRIP, _is_explicit_trip_request),
+    (Intent.BOOK_RIDE, _is_ride_request),
+    (Intent.BOOK_TABLE, _is_table_request),
+    (Intent.PLAN_TRIP, _is_implicit_trip_request),
+    (Intent.FIND_PLACES, _is_place_request),
+]

@@ -1,0 +1,88 @@
+"""Finds where a place request is about."""
+
+import re
+from dataclasses import dataclass
+
+from roamlark.concierge.tools.locations import Anchor
+from roamlark.concierge.understanding.destinations import find_destination_span
+from roamlark.concierge.understanding.gazetteer import is_destination
+from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
+from roamlark.concierge.understanding.utterance import Span, Utterance
+from roamlark.concierge.understanding.vocabulary import get_patterns
+
+
+@dataclass(frozen=True)
+class Whereabouts:
+    area: str | None = None
+    """A city, district or country, with any qualifier: "Soho, London"."""
+    near: str | None = None
+    anchor: Anchor | None = None
+    is_near_reference: bool = False
+    """Whether the message says "near there" or "near the second one"."""
+    wants_nearest: bool = False
+
+    @property
+    def is_stated(self) -> bool:
+        return bool(self.area or self.near or self.anchor or self.is_near_reference)
+
+
+def extract_whereabouts(utterance: Utterance) -> Whereabouts:
+    is_near_reference = utterance.consume_phrase("near_reference") is not None
+    anchor = utterance.consume_member("anchor", [Anchor.USER, Anchor.HOTEL])
+    utterance.consume_all("vague_area")
+    near = extract_name(utterance, "near_place") or extract_name(utterance, "current_place")
+    if near and re.fullmatch(r"(the )?((city|town) )?cent(re|er)( of town)?", near, re.IGNORECASE):
+        near, anchor = None, Anchor.CENTRE
+    anchor = anchor or utterance.consume_member("anchor", [Anchor.CENTRE])
+    return Whereabouts(
+        area=_extract_area(utterance),
+        near=near,
+        anchor=anchor,
+        is_near_reference=is_near_reference,
+        wants_nearest=bool(utterance.consume_all("nearby")),
+    )
+
+
+def extract_name(utterance: Utterance, phrase_name: str) -> str | None:
+    """Consume the first match of the phrase whose `name` group is a proper name, and return it."""
+    for match in utterance.find_matches(phrase_name):
+        if not is_generic_name(match["name"]):
+            utterance.consume_span(match.span())
+            return utterance.get_source(match.span("name"))
+    return None
+
+
+def _extract_area(utterance: Utterance) -> str | None:
+    names = []
+    for match in utterance.find_matches("in_area"):
+        span = _trim_trailing_terms(utterance, match.span("name"))
+        name = utterance.get_source(span)
+        # "Nice" and "Bath" are cities as well as common words.
+        if is_generic_name(utterance.remaining[slice(*span)]) and not is_destination(name):
+            continue
+        names += [name, *_extract_qualifier(utterance, offset=span[1] + 1)]
+        utterance.consume_span((match.start(), span[1]))
+    return ", ".join(names[:2]) or None
+
+
+def _trim_trailing_terms(utterance: Utterance, span: Span) -> Span:
+    """Cut "lisbon sushi" after the city, but keep "London Bridge" and "Mexico City" whole."""
+    city_span = find_destination_span(utterance, span[0], is_destination)
+    if city_span is None or city_span[1] >= span[1]:
+        return span
+    rest_span = (city_span[1] + 1, span[1])
+    rest = get_term_pattern().sub("", utterance.remaining[slice(*rest_span)])
+    is_part_of_name = utterance.get_source(rest_span).istitle() or not is_generic_name(rest)
+    return span if is_part_of_name else city_span
+
+
+def _extract_qualifier(utterance: Utterance, *, offset: int) -> list[str]:
+    [pattern] = get_patterns("area_qualifier")
+    match = pattern.match(utterance.remaining, offset)
+    if match is None or is_generic_name(match["name"]):
+        return []
+    name = utterance.get_source(match.span("name"))
+    if not (name[0].isupper() or is_destination(name)):
+        return []
+    utterance.consume_span(match.span())
+    return [name]

@@ -1,0 +1,140 @@
+"""Runs the parsing steps in order, and splits a message that holds several requests."""
+
+from dataclasses import replace
+from datetime import date
+from itertools import islice
+
+from roamlark.concierge.understanding import quantities, questions, times
+from roamlark.concierge.understanding.dates import DateMention, extract_date
+from roamlark.concierge.understanding.destinations import extract_known_destinations
+from roamlark.concierge.understanding.intents import Intent, classify_intent
+from roamlark.concierge.understanding.locations import extract_name, extract_whereabouts
+from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement, Timing
+from roamlark.concierge.understanding.revisions import extract_revisions
+from roamlark.concierge.understanding.routes import extract_route
+from roamlark.concierge.understanding.terms import extract_terms, extract_unlisted_food
+from roamlark.concierge.understanding.trips import extract_trip_details
+from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
+
+MAX_REQUEST_COUNT = 3
+MAX_SEPARATOR_COUNT = 6
+MAX_SPLIT_TEXT_LENGTH = 400
+PLACE_INTENTS = {Intent.FIND_PLACES, Intent.BOOK_TABLE}
+
+
+def parse_message(text: str, today: date) -> list[ParsedRequest]:
+    requests = [parse_request(text, today)]
+    while len(requests) < MAX_REQUEST_COUNT and (parts := _split_request(requests[-1], today)):
+        requests[-1:] = parts
+    return requests
+
+
+def parse_request(text: str, today: date) -> ParsedRequest:
+    utterance = Utterance(text)
+    revisions = extract_revisions(utterance.copy(), today)
+    bare_number = next(utterance.find_matches("bare_number"), None)
+    data_amount = utterance.consume_phrase("data_amount")
+    money_amount = quantities.extract_money_amount(utterance)
+    durations = _extract_durations(utterance)
+    timing = _extract_timing(utterance, today)
+    party_size = quantities.extract_party_size(utterance)
+    return ParsedRequest(
+        utterance=utterance,
+        timing=timing,
+        party_size=party_size,
+        bare_number=int(bare_number["count"]) if bare_number else None,
+        money_amount=money_amount,
+        data_gb=float(data_amount["amount"]) if data_amount else None,
+        place=_extract_place_details(utterance.copy()),
+        route=extract_route(utterance.copy()),
+        trip=extract_trip_details(utterance.copy(), durations),
+        revisions=revisions,
+    )
+
+
+def _extract_durations(utterance: Utterance) -> list[quantities.Duration]:
+    durations = quantities.extract_durations(utterance)
+    # "Rome in 3 days" is a length, but "dinner in 3 days" is a date.
+    if durations or any(map(utterance.contains, ("meal", "booking_verb", "table_request"))):
+        return durations
+    if utterance.contains("ride_request"):
+        return []
+    return quantities.extract_durations(utterance, phrase_name="duration_within")
+
+
+def _extract_timing(utterance: Utterance, today: date) -> Timing:
+    shift = utterance.consume_phrase("shift_amount")
+    date_mention = extract_date(utterance, today)
+    if date_mention is None and (match := next(utterance.find_matches("implies_today"), None)):
+        date_mention = DateMention(utterance.get_source(match.span()), today, is_relative=True)
+    day_part = times.find_day_part(utterance)
+    return Timing(
+        date=date_mention,
+        offset=times.extract_time_offset(utterance),
+        times=times.extract_times(utterance, day_part),
+        day_part=day_part,
+        shift_minutes=quantities.parse_minutes(shift) if shift else None,
+        is_unrestricted=utterance.consume_phrase("any_time") is not None,
+    )
+
+
+def _extract_place_details(utterance: Utterance) -> PlaceDetails:
+    position = questions.extract_position(utterance.copy())
+    comparison = utterance.consume_member("refinement", [Refinement.CHEAPER, Refinement.FANCIER])
+    price = utterance.consume_member("price", quantities.Price)
+    name = questions.extract_questioned_name(utterance)
+    whereabouts = extract_whereabouts(utterance)
+    utterance.consume_all("ordinal_reference")
+    utterance.consume_all("table_word")
+    name = name or extract_name(utterance, "venue")
+    unchecked_conditions = [match[0] for match in utterance.consume_all("unchecked_condition")]
+    is_indoor = bool(utterance.consume_all("indoors"))
+    terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
+    if not whereabouts.area and (destinations := extract_known_destinations(utterance)):
+        whereabouts = replace(whereabouts, area=destinations[0].name)
+    refinement = comparison or utterance.consume_member("refinement", Refinement)
+    return PlaceDetails(
+        whereabouts=whereabouts,
+        terms=terms,
+        price=price,
+        reference=questions.PlaceReference(name, position, utterance.contains("pronoun_reference")),
+        topic=questions.find_question_topic(utterance),
+        refinement=refinement,
+        is_indoor=is_indoor,
+        unchecked_conditions=unchecked_conditions,
+        unparsed_words=[word[0] for word in utterance.list_unparsed_words()],
+    )
+
+
+def _split_request(request: ParsedRequest, today: date) -> list[ParsedRequest]:
+    """Return two requests if a separator in `request` has a complete one on each side."""
+    utterance = request.utterance
+    if len(utterance.text) > MAX_SPLIT_TEXT_LENGTH:
+        return []
+    for separator in islice(utterance.find_matches("request_separator"), MAX_SEPARATOR_COUNT):
+        start, end = utterance.get_source_span(separator.span())
+        first = parse_request(utterance.text[:start], today)
+        if classify_intent(first) is None or first.utterance.contains("narrative"):
+            continue
+        second = parse_request(utterance.text[end:], today)
+        if _are_separate_requests(first, second, separator[0]):
+            return [first, second]
+    return []
+
+
+def _are_separate_requests(first: ParsedRequest, second: ParsedRequest, separator: str) -> bool:
+    first_intent, second_intent = classify_intent(first), classify_intent(second)
+    if second_intent is None:
+        return False
+    is_sequence = contains_phrase(separator, "sequence_word")
+    if {first_intent, second_intent} <= PLACE_INTENTS:
+        are_both_timed = first.timing.is_stated and second.timing.is_stated
+        is_later = is_sequence or are_both_timed or second.utterance.contains("sequence_word")
+        kinds = [request.place.list_terms()[:1] for request in (first, second)]
+        return is_later and bool(kinds[1]) and kinds[0] != kinds[1] and separator not in ",."
+    if Intent.FIND_PLACES in (first_intent, second_intent):
+        # Places are usually the interests of a trip, or the destination of a ride.
+        is_trip = Intent.PLAN_TRIP in (first_intent, second_intent)
+        is_new_clause = is_sequence or second.utterance.contains("request_opening")
+        return not is_trip and separator not in ",." and is_new_clause
+    return first_intent != second_intent and not second.utterance.contains("existing_booking")

@@ -1,0 +1,97 @@
+from dataclasses import dataclass
+from enum import StrEnum
+
+from roamlark.concierge.tools.schedule import DayPart
+from roamlark.concierge.understanding.dates import DateMention
+from roamlark.concierge.understanding.locations import Whereabouts
+from roamlark.concierge.understanding.quantities import Price
+from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
+from roamlark.concierge.understanding.routes import Route
+from roamlark.concierge.understanding.terms import TermMention
+from roamlark.concierge.understanding.times import TimeMention, TimeOffset
+from roamlark.concierge.understanding.trips import TripDetails
+from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
+from roamlark.places.categories import Category
+from roamlark.trip_planner.revisions import Revision
+
+GENERAL_SIGHTS_LABEL = "sights"
+
+
+class Refinement(StrEnum):
+    CHEAPER = "cheaper"
+    FANCIER = "fancier"
+    LATER = "later"
+    EARLIER = "earlier"
+    MORE = "more"
+
+
+@dataclass(frozen=True)
+class Timing:
+    date: DateMention | None
+    times: list[TimeMention]
+    offset: TimeOffset | None
+    day_part: DayPart | None
+    shift_minutes: int | None
+    """The amount in "half an hour later"."""
+    is_unrestricted: bool
+    """Whether the message says "any time"."""
+
+    @property
+    def is_stated(self) -> bool:
+        return bool(self.date or self.times or self.offset or self.day_part or self.is_unrestricted)
+
+
+@dataclass(frozen=True)
+class PlaceDetails:
+    whereabouts: Whereabouts
+    terms: list[TermMention]
+    price: Price | None
+    reference: PlaceReference
+    topic: QuestionTopic | None
+    refinement: Refinement | None
+    is_indoor: bool
+    unchecked_conditions: list[str]
+    """Wishes that the catalogue holds no data for, such as "parking"."""
+    unparsed_words: list[str]
+
+    def list_terms(self, *kinds: TermKind) -> list[Term]:
+        """Return the requested terms of `kinds`, or of every kind if none is given."""
+        terms = (mention.term for mention in self.terms if not mention.is_negated)
+        return [term for term in terms if term.kind in (kinds or tuple(TermKind))]
+
+    def list_kinds(self) -> list[Term]:
+        """Return the terms that say what kind of place is meant. "Pub" outranks "lunch"."""
+        venues = self.list_terms(TermKind.VENUE)
+        terms = self.list_terms(TermKind.VENUE, TermKind.ACTIVITY)
+        specific_terms = [term for term in terms if term.label != GENERAL_SIGHTS_LABEL]
+        return [term for term in specific_terms if term in venues] or specific_terms or terms
+
+    def list_categories(self) -> list[Category]:
+        foods = self.list_terms(TermKind.FOOD, TermKind.DISH)
+        terms = self.list_kinds() or foods or self.list_terms(TermKind.FEATURE)[:1]
+        return list(dict.fromkeys(category for term in terms for category in term.categories))
+
+
+@dataclass(frozen=True)
+class ParsedRequest:
+    """One request, read in every way. The intent and the conversation select the reading."""
+
+    utterance: Utterance
+    timing: Timing
+    party_size: int | None
+    bare_number: int | None
+    """The number in a message such as "make it 6", whose meaning depends on the conversation."""
+    money_amount: int | None
+    data_gb: float | None
+    place: PlaceDetails
+    route: Route
+    trip: TripDetails
+    revisions: list[Revision]
+
+    @property
+    def day_count(self) -> int | None:
+        dates = self.timing.date
+        if self.trip.day_count is None and dates and dates.start and dates.end:
+            return (dates.end - dates.start).days + 1
+        return self.trip.day_count

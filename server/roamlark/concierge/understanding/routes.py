@@ -1,0 +1,55 @@
+"""Finds where a ride starts and ends."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+from roamlark.concierge.understanding.destinations import find_destination_span
+from roamlark.concierge.understanding.gazetteer import is_destination
+from roamlark.concierge.understanding.utterance import Utterance
+
+
+class EndpointKind(StrEnum):
+    POSITION = "position"
+    HOTEL = "hotel"
+    AIRPORT = "airport"
+    REFERENCE = "reference"
+
+
+@dataclass(frozen=True)
+class Endpoint:
+    text: str
+    kind: EndpointKind | None
+    """None for a place name or an address."""
+
+
+@dataclass(frozen=True)
+class Route:
+    pickup: Endpoint | None
+    dropoff: Endpoint | None
+    city: str | None
+    is_whole_message: bool
+    """Whether the message has no words besides the route, the time and the party."""
+
+
+def extract_route(utterance: Utterance) -> Route:
+    pickup = _extract_endpoint(utterance, "pickup")
+    dropoff = _extract_endpoint(utterance, "dropoff")
+    city = _extract_city(utterance)
+    return Route(pickup, dropoff, city, is_whole_message=not utterance.list_unparsed_words())
+
+
+def build_endpoint(text: str) -> Endpoint:
+    return Endpoint(text, Utterance(text).consume_member("ride_location", EndpointKind))
+
+
+def _extract_endpoint(utterance: Utterance, phrase_name: str) -> Endpoint | None:
+    match = utterance.consume_phrase(phrase_name)
+    return build_endpoint(utterance.get_source(match.span("name"))) if match else None
+
+
+def _extract_city(utterance: Utterance) -> str | None:
+    for match in utterance.find_matches("area_qualifier"):
+        if span := find_destination_span(utterance, match.start("name"), is_destination):
+            utterance.consume_span(span)
+            return utterance.get_source(span)
+    return None

@@ -1,0 +1,59 @@
+"""Corrects misspelt keywords. Without a dictionary, short words allow only the safest edits."""
+
+import re
+from functools import cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from roamlark.concierge.understanding.gazetteer import is_well_known_destination
+from roamlark.concierge.understanding.vocabulary import get_words, load_phrases
+from roamlark.concierge.understanding.vocabulary.terms import get_terms_by_phrase
+
+MIN_WORD_LENGTH = 4
+MIN_LENGTH_FOR_ONE_EDIT = 6
+MIN_LENGTH_FOR_TWO_EDITS = 9
+
+
+def correct_spelling(word: str) -> str:
+    if len(word) < MIN_WORD_LENGTH or not word.isalpha() or _is_known_word(word):
+        return word
+    candidates = process.extract(word, _list_targets(), scorer=OSA.distance, score_cutoff=2)
+    for target, distance, _ in candidates:
+        if _is_likely_typo(word, target, int(distance)):
+            return word if is_well_known_destination(word) else target
+    return word
+
+
+def _is_likely_typo(word: str, target: str, distance: int) -> bool:
+    if word[0] != target[0]:
+        return False
+    if _collapse_repeats(word) == _collapse_repeats(target):
+        return True
+    if distance == 2:
+        return min(len(word), len(target)) >= MIN_LENGTH_FOR_TWO_EDITS
+    if len(word) == len(target):
+        return sorted(word) == sorted(target) or len(target) > MIN_LENGTH_FOR_ONE_EDIT
+    return len(target) >= MIN_LENGTH_FOR_ONE_EDIT
+
+
+def _collapse_repeats(word: str) -> str:
+    return re.sub(r"(.)\1+", r"\1", word)
+
+
+def _is_known_word(word: str) -> bool:
+    return not _get_known_words().isdisjoint({word, word.removesuffix("s")})
+
+
+@cache
+def _list_targets() -> list[str]:
+    term_words = {word for phrase in get_terms_by_phrase() for word in phrase.split()}
+    plurals = {f"{word}s" for word in term_words if len(word) >= MIN_LENGTH_FOR_ONE_EDIT}
+    return [*sorted(get_words("spelling_targets")), *sorted(term_words), *sorted(plurals)]
+
+
+@cache
+def _get_known_words() -> frozenset[str]:
+    sources = [*get_terms_by_phrase(), *(" ".join(phrases) for phrases in load_phrases().values())]
+    word_lists = map(get_words, ("boundaries", "fillers", "protected", "spelling_targets"))
+    return frozenset(re.findall("[a-z]+", " ".join(sources))).union(*word_lists)

@@ -1,0 +1,60 @@
+"""Finds the kinds of places, foods and features that a message asks for or rules out."""
+
+import re
+from dataclasses import dataclass
+from functools import cache
+
+from roamlark.concierge.understanding.gazetteer import is_well_known_destination
+from roamlark.concierge.understanding.utterance import Utterance, is_common_word
+from roamlark.concierge.understanding.vocabulary import compile_word_pattern
+from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind, get_terms_by_phrase
+
+NEGATED_LIST_CONNECTORS = ("or", "nor", ", or")
+
+
+@dataclass(frozen=True)
+class TermMention:
+    term: Term
+    text: str
+    is_negated: bool = False
+
+
+def extract_terms(utterance: Utterance) -> list[TermMention]:
+    mentions: list[TermMention] = []
+    previous_end = 0
+    for match in get_term_pattern().finditer(utterance.remaining):
+        connector = utterance.normalized[previous_end : match.start()].strip()
+        is_negated = utterance.has_prefix(match.start(), "negation_prefix") or (
+            bool(mentions) and mentions[-1].is_negated and connector in NEGATED_LIST_CONNECTORS
+        )
+        term = get_terms_by_phrase()[match["phrase"]]
+        mentions.append(TermMention(term, utterance.get_source(match.span()), is_negated))
+        utterance.consume_span(match.span())
+        previous_end = match.end()
+    return mentions
+
+
+def extract_unlisted_food(utterance: Utterance) -> list[TermMention]:
+    """Find a food that the vocabulary lacks by its position, as in "that serves bougatsa"."""
+    known_spans = [match.span() for match in get_term_pattern().finditer(utterance.remaining)]
+    for match in utterance.find_matches("unlisted_food"):
+        start, end = match.span("name")
+        is_known = any(start < span[1] and span[0] < end for span in known_spans)
+        if is_known or is_generic_name(match["name"]) or is_well_known_destination(match["name"]):
+            continue
+        utterance.consume_span((start, end))
+        text = utterance.get_source((start, end))
+        return [TermMention(Term(TermKind.DISH, text.lower()), text)]
+    return []
+
+
+def is_generic_name(normalized_name: str) -> bool:
+    """Whether the words describe a kind of place ("the best pub") and name none."""
+    other_words = get_term_pattern().sub("", normalized_name, count=1).split()
+    return all(is_common_word(word) or word[0].isdigit() for word in other_words)
+
+
+@cache
+def get_term_pattern() -> re.Pattern[str]:
+    phrases = sorted(get_terms_by_phrase(), key=len, reverse=True)
+    return compile_word_pattern(f"(?P<phrase>{'|'.join(phrases)})(?:s|(?<=[hsx])es)?")

@@ -1,0 +1,83 @@
+"""Finds the destinations, length and conditions of a trip."""
+
+import re
+from dataclasses import dataclass
+
+from roamlark.concierge.understanding.destinations import (
+    Destination,
+    assign_durations,
+    extract_destinations,
+)
+from roamlark.concierge.understanding.gazetteer import is_well_known_destination
+from roamlark.concierge.understanding.locations import extract_name
+from roamlark.concierge.understanding.quantities import Duration
+from roamlark.concierge.understanding.terms import TermMention, extract_terms, is_generic_name
+from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.trip_planner.requests import Pace
+
+LIST_ITEM_PATTERN = re.compile(r"(?!and |, )\S.*?(?= , | and |$)")
+ELLIPTIC_DURATION_PATTERN = re.compile(r"(?<!\S)(\d{1,2})(?= in )")
+
+
+@dataclass(frozen=True)
+class TripDetails:
+    destinations: list[Destination]
+    day_count: int | None
+    terms: list[TermMention]
+    must_see_names: list[str]
+    hotel_name: str | None
+    pace: Pace | None
+    has_children: bool
+    has_limited_mobility: bool
+
+
+def extract_trip_details(utterance: Utterance, durations: list[Duration]) -> TripDetails:
+    hotel_name = extract_name(utterance, "hotel_name")
+    must_see_names = _extract_must_see_names(utterance)
+    if durations:
+        durations = _add_elliptic_durations(utterance, durations)
+    for phrase_name in ("trip_word", "esim_request", "pace_relaxed", "pace_packed"):
+        utterance.consume_all(phrase_name)
+    destinations = assign_durations(extract_destinations(utterance), durations)
+    paces = (pace for pace in (Pace.RELAXED, Pace.PACKED) if utterance.contains(f"pace_{pace}"))
+    return TripDetails(
+        destinations=destinations,
+        day_count=_count_days(destinations, durations),
+        terms=extract_terms(utterance),
+        must_see_names=must_see_names,
+        hotel_name=hotel_name,
+        pace=next(paces, None),
+        has_children=utterance.contains("children"),
+        has_limited_mobility=utterance.contains("limited_mobility"),
+    )
+
+
+def _extract_must_see_names(utterance: Utterance) -> list[str]:
+    names = []
+    for match in utterance.find_matches("must_see"):
+        position, end = match.span("name")
+        while item := LIST_ITEM_PATTERN.match(utterance.remaining, position, end):
+            name = utterance.get_source(item.span())
+            is_count = item[0][0].isdigit()
+            if not (is_count or is_generic_name(item[0]) or is_well_known_destination(name)):
+                names.append(name)
+                utterance.consume_span(item.span())
+            separator = re.match(r" (, and|,|and) |", utterance.remaining[item.end() : end])
+            position = item.end() + len(separator[0] if separator else "")
+    return names
+
+
+def _add_elliptic_durations(utterance: Utterance, durations: list[Duration]) -> list[Duration]:
+    """Add the second duration of "3 days in Rome and 2 in Paris"."""
+    elliptic_durations = [
+        Duration(int(match[1]), is_in_nights=False, span=match.span())
+        for match in ELLIPTIC_DURATION_PATTERN.finditer(utterance.remaining, durations[0].span[1])
+    ]
+    return sorted([*durations, *elliptic_durations], key=lambda duration: duration.span)
+
+
+def _count_days(destinations: list[Destination], durations: list[Duration]) -> int | None:
+    if total := sum(destination.day_count or 0 for destination in destinations):
+        return total
+    # Three nights span four days.
+    return durations[0].day_count + durations[0].is_in_nights if durations else None
