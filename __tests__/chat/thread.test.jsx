@@ -7,7 +7,6 @@ import {
   buildMessage,
   getButton,
   getComposer,
-  pressButton,
   renderChat,
 } from "../support/chat";
 import { advanceTime } from "../support/render";
@@ -24,7 +23,8 @@ const getList = () => screen.UNSAFE_getByType(FlashList.type);
 const listLoadedIds = () => getList().props.data.map((message) => message.id);
 
 /** Serves an endless thread whose ids count down from 1000. */
-const listEndlessThread = ({ params: { before = 1001 } }) => {
+const listEndlessThread = ({ params }) => {
+  const before = params.before ?? 1001;
   const items = Array.from({ length: 30 }, (_, index) =>
     buildMessage({ id: String(before - 1 - index) }),
   );
@@ -90,19 +90,22 @@ test("a failed load offers to try again", async () => {
   expect(screen.getByText("Your chat didn’t load")).toBeOnTheScreen();
 });
 
-test("paging back keeps at most five pages", async () => {
+test("reaching the start loads older messages", async () => {
   await renderChat({ listMessages: listEndlessThread });
 
-  await loadOlderPages(6);
+  await loadOlderPages(1);
 
-  expect(listLoadedIds()).toHaveLength(150);
+  expect(listLoadedIds()[0]).toBe("941");
 });
 
-test("the jump button returns to the newest page after it was dropped", async () => {
+test("returning to the end keeps only the newest three pages", async () => {
   await renderChat({ listMessages: listEndlessThread });
-  await loadOlderPages(6);
+  await loadOlderPages(4);
+  expect(listLoadedIds()).toHaveLength(150);
 
-  await pressButton("Jump to the latest message");
+  fireEvent(getList(), "endReached");
+  await advanceTime(10);
 
+  expect(listLoadedIds()).toHaveLength(90);
   expect(listLoadedIds().at(-1)).toBe("1000");
 });

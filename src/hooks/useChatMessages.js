@@ -3,7 +3,7 @@ import { PERSISTED_QUERY_OPTIONS } from "@api/queryClient";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { listMessages } from "@api/services/chatService";
 
-const MAX_CACHED_PAGE_COUNT = 5;
+const RETAINED_PAGE_COUNT = 3;
 const UNANSWERED_POLL_INTERVAL_MS = 5000;
 
 const listOldestFirst = ({ pages }) =>
@@ -12,22 +12,13 @@ const listOldestFirst = ({ pages }) =>
 const hasUnansweredMessage = (data) =>
   data?.pages[0].items.some((message) => message.status === "sending");
 
-/**
- * Queries a sliding window of the thread; the data is its messages, oldest first.
- *
- * The "next" page is the older one. The API pages in that direction only, so a page parameter is
- * the list of all cursors that lead to the page, and removing its last gives the newer page.
- */
+/** Queries the thread. The data is its loaded messages, oldest first; the next page is older. */
 export const useChatMessages = () =>
   useInfiniteQuery({
     queryKey: QUERY_KEYS.chatMessages,
-    queryFn: ({ pageParam: cursors }) => listMessages(cursors.at(-1)),
-    initialPageParam: [],
-    getNextPageParam: (page, _pages, cursors) =>
-      page.nextCursor === null ? null : [...cursors, page.nextCursor],
-    getPreviousPageParam: (_page, _pages, cursors) =>
-      cursors.length === 0 ? null : cursors.slice(0, -1),
-    maxPages: MAX_CACHED_PAGE_COUNT,
+    queryFn: ({ pageParam }) => listMessages(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
     select: listOldestFirst,
     // After a restart, no request is waiting for the outcome of a turn in progress.
     refetchInterval: (query) =>
@@ -35,8 +26,21 @@ export const useChatMessages = () =>
     ...PERSISTED_QUERY_OPTIONS,
   });
 
-/** Returns a function that moves the window back to the newest page. */
-export const useResetChatMessages = () => {
+/**
+ * Returns a function that drops all but the newest pages from the cache.
+ *
+ * The `maxPages` option would drop the newest pages instead, which are the ones needed offline,
+ * and FlashList loses its position when rows are replaced without a change in their count.
+ */
+export const useDropOldMessages = () => {
   const queryClient = useQueryClient();
-  return () => queryClient.resetQueries({ queryKey: QUERY_KEYS.chatMessages });
+  return () =>
+    queryClient.setQueryData(QUERY_KEYS.chatMessages, (data) =>
+      data?.pages.length > RETAINED_PAGE_COUNT
+        ? {
+            pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
+            pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
+          }
+        : undefined,
+    );
 };

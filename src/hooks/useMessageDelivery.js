@@ -37,11 +37,10 @@ const storeTurn = async (queryClient, turn) => {
   // A fetch that began before the turn would overwrite it.
   await queryClient.cancelQueries({ queryKey });
   const data = queryClient.getQueryData(queryKey);
-  const hasNewestPage = data?.pageParams[0].length === 0;
-  if (hasNewestPage) {
+  if (data) {
     queryClient.setQueryData(queryKey, addTurnToPages(data, turn));
   } else {
-    await queryClient.resetQueries({ queryKey });
+    await queryClient.refetchQueries({ queryKey });
   }
 };
 

@@ -4,20 +4,20 @@ import { useReducedMotion } from "react-native-reanimated";
 const END_TOLERANCE = 80;
 
 /** Keeps the current turn of `messages` in view. Spread `listProps` into the thread's FlashList. */
-export const useThreadScroll = (messages, { hasNewerMessages }) => {
+export const useThreadScroll = (messages) => {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const isAtEndRef = useRef(true);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   const { id, status } = messages.at(-1);
-  const turnKey = hasNewerMessages ? null : `${id}:${status}`;
+  const turnKey = `${id}:${status}`;
   const turnIndex = messages.findLastIndex(({ role }) => role === "user");
   const shownTurnKeyRef = useRef(turnKey);
 
   // Scrolling to the question, not the end, lets a long reply be read from its first line.
   useEffect(() => {
-    if (turnKey && turnKey !== shownTurnKeyRef.current) {
+    if (turnKey !== shownTurnKeyRef.current) {
       shownTurnKeyRef.current = turnKey;
       listRef.current.scrollToIndex({
         index: turnIndex,

@@ -5,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { contentColumn, spacing } from "@assets/tokens";
 import ErrorBanner from "@components/ErrorBanner";
 import IconButton from "@components/IconButton";
-import { useResetChatMessages } from "@hooks/useChatMessages";
-import { useIsOnline } from "@hooks/useIsOnline";
+import { useDropOldMessages } from "@hooks/useChatMessages";
 import { useThemedStyles } from "@hooks/useTheme";
 import { useThreadScroll } from "@hooks/useThreadScroll";
 import { getSeparatorDate } from "@utils/chatThread";
@@ -24,21 +23,15 @@ const getMessageType = (message) => message.cards[0]?.type ?? message.role;
 const MessageThread = ({ messages, query, canSend, onSend, onRetry }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const isOnline = useIsOnline();
-  const resetMessages = useResetChatMessages();
-  const hasNewerMessages = query.hasPreviousPage;
-  const { isFarFromEnd, scrollToEnd, listProps } = useThreadScroll(messages, {
-    hasNewerMessages,
-  });
+  const dropOldMessages = useDropOldMessages();
+  const { isFarFromEnd, scrollToEnd, listProps } = useThreadScroll(messages);
 
   const loadOlderMessages = () =>
     query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
-  const loadNewerMessages = () =>
-    hasNewerMessages && !query.isFetching && query.fetchPreviousPage();
 
   const renderMessage = ({ item: message, index }) => {
     const separatorDate = getSeparatorDate(message, messages[index - 1]);
-    const isNewest = index === messages.length - 1 && !hasNewerMessages;
+    const isNewest = index === messages.length - 1;
     return (
       <View style={styles.row}>
         {separatorDate && <DaySeparator date={separatorDate} />}
@@ -73,17 +66,17 @@ const MessageThread = ({ messages, query, canSend, onSend, onRetry }) => {
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
-        onEndReached={loadNewerMessages}
+        onEndReached={dropOldMessages}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         {...listProps}
       />
-      {(isFarFromEnd || hasNewerMessages) && (
+      {isFarFromEnd && (
         <IconButton
           label={t("chat.jumpToLatest")}
           icon={ArrowDown}
           variant="surface"
-          onPress={hasNewerMessages && isOnline ? resetMessages : scrollToEnd}
+          onPress={scrollToEnd}
           style={styles.jumpButton}
         />
       )}
