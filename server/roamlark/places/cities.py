@@ -93,7 +93,9 @@ def search_cities(query: str, limit: int = 10) -> list[City]:
 
 @cache
 def load_name_index() -> NameIndex:
-    names, entries, weights = [], [], []
+    names: list[str] = []
+    entries: list[City] = []
+    weights: list[float] = []
     for entry in load_city_index().entries_by_id.values():
         alternate_names = map(normalize_name, entry.alternate_names.splitlines())
         weights_by_name = dict.fromkeys(filter(None, alternate_names), ALTERNATE_NAME_WEIGHT)

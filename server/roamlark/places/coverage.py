@@ -65,7 +65,7 @@ async def _refresh_cities(db: AsyncSession) -> None:
         .where(IS_VISIBLE, Place.city_id.is_not(None))
         .group_by(Place.city_id, Place.source, Place.merged_sources)
     )
-    rows: dict[int, CityCoverage] = {}
+    rows: dict[int | None, CityCoverage] = {}
     for city_id, sources, place_count in await db.execute(groups):
         row = rows.setdefault(city_id, CityCoverage(city_id=city_id, place_count=0, sources=[]))
         row.place_count += place_count

@@ -1,6 +1,6 @@
 """SQL expressions that the place queries share."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
@@ -19,7 +19,7 @@ from sqlalchemy import (
 from tzfpy import get_tz
 
 from roamlark.core.geometry import HasCoordinates
-from roamlark.places.grid import BoundingBox, list_covering_cell_ids
+from roamlark.places.grid import COARSE_GRID, FINE_GRID, BoundingBox, list_covering_cell_ids
 from roamlark.places.models import Place, PlaceState
 from roamlark.places.time_spans import MINUTES_PER_DAY
 
@@ -39,7 +39,16 @@ def build_box_filter(box: BoundingBox) -> ColumnElement[bool]:
 
 
 def build_cell_filter(box: BoundingBox) -> ColumnElement[bool]:
-    return Place.grid_cell_ids.overlap(list_covering_cell_ids(box))
+    return Place.grid_cell_ids.bool_op("&&")(list_covering_cell_ids(box))
+
+
+def build_fine_cell_filter(cell_ids: Collection[int]) -> ColumnElement[bool]:
+    """Match thousands of fine cells. GIN slows with each key, so it gets only their parents."""
+    coarse_ids = {COARSE_GRID.get_cell_id(*FINE_GRID.get_center(cell_id)) for cell_id in cell_ids}
+    is_listed: ColumnElement[bool] = Place.grid_cell_ids[2] == any_(
+        literal(list(cell_ids), ARRAY(Integer))
+    )
+    return Place.grid_cell_ids.bool_op("&&")(list(coarse_ids)) & is_listed
 
 
 def build_possibly_open_filter(moment: datetime, center: HasCoordinates) -> ColumnElement[bool]:

@@ -27,6 +27,12 @@ class Grid:
     def get_cell_id(self, lat: float, lng: float) -> int:
         return self._encode_cell(self._get_row(lat), self._get_column(lng))
 
+    def get_center(self, cell_id: int) -> tuple[float, float]:
+        row, column = divmod(cell_id - self.first_cell_id, 360 * self.cells_per_degree)
+        return (row + 0.5) / self.cells_per_degree - 90, (
+            column + 0.5
+        ) / self.cells_per_degree - 180
+
     def list_cell_ids(self, box: BoundingBox) -> list[int]:
         rows, columns = self._get_ranges(box)
         return [self._encode_cell(row, column) for row in rows for column in columns]

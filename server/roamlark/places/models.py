@@ -98,6 +98,7 @@ class Place(Base):
 
     # The remaining columns serve indexes and the importer, and are not loaded with the row.
     grid_cell_ids: Mapped[list[int]] = mapped_column(ARRAY(Integer), deferred_raiseload=True)
+    """The coarse cell, then the fine cell."""
     open_minutes: Mapped[list[Range[int]] | None] = mapped_column(
         INT4MULTIRANGE, deferred_raiseload=True
     )

@@ -1,6 +1,7 @@
 """Parsers for the cells of an operator's CSV. Each raises ValueError with the expected form."""
 
 import re
+import unicodedata
 from collections.abc import Callable
 from functools import partial
 from typing import Any
@@ -12,7 +13,7 @@ from roamlark.places.importing import values
 from roamlark.places.names import normalize_name
 from roamlark.places.schedule import parse_schedule
 
-NUMBER_PATTERN = re.compile(r"[+-]?[0-9]*[.,]?[0-9]+")
+NUMBER_PATTERN = re.compile(r"[+-]?[0-9]*[.,]?[0-9]+([eE][+-]?[0-9]+)?")
 YES_NO_VALUES = {"yes": True, "true": True, "1": True, "no": False, "false": False, "0": False}
 
 
@@ -24,7 +25,7 @@ def parse_text(text: str, max_length: int = values.MAX_NAME_LENGTH) -> str:
 
 def parse_number(text: str, minimum: float, maximum: float) -> float:
     # No column reaches 1,000, so a comma is always a decimal separator.
-    text = text.replace("\N{MINUS SIGN}", "-")
+    text = unicodedata.normalize("NFKC", text).replace("\N{MINUS SIGN}", "-")
     if NUMBER_PATTERN.fullmatch(text):
         number = float(text.replace(",", "."))
         if minimum <= number <= maximum:

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import Coordinates, compute_distance_meters
 from roamlark.places.categories import CATEGORY_DEFAULTS
-from roamlark.places.expressions import is_any_of
+from roamlark.places.expressions import build_fine_cell_filter, is_any_of
 from roamlark.places.grid import FINE_GRID, compute_circle_box
 from roamlark.places.importing.matching import MATCH_RADII_METERS, RecordIndex, is_same_place
 from roamlark.places.importing.records import PlaceRecord, compute_content_hash
@@ -65,7 +65,7 @@ async def find_matching_places(db: AsyncSession, records: Sequence[PlaceRecord])
     names = {record.name for record in records}
     lacks_source = (Place.source != source) & ~Place.merged_sources.contains([source.value])
     statement = select(*COMPARED_COLUMNS).where(
-        Place.grid_cell_ids.overlap(_list_surrounding_cell_ids(records)),
+        build_fine_cell_filter(_list_surrounding_cell_ids(records)),
         Place.source != PlaceSource.SAMPLE,
         lacks_source | ((Place.source == source) & is_any_of(Place.name, names)),
     )
@@ -118,13 +118,13 @@ async def save_merged_records(
     return groups
 
 
-def _list_surrounding_cell_ids(records: Sequence[PlaceRecord]) -> list[int]:
+def _list_surrounding_cell_ids(records: Sequence[PlaceRecord]) -> set[int]:
     positions = {(round(record.lat, 2), round(record.lng, 2)) for record in records}
     boxes = (
         compute_circle_box(Coordinates(*position), CANDIDATE_MARGIN_METERS)
         for position in positions
     )
-    return list({cell_id for box in boxes for cell_id in FINE_GRID.list_cell_ids(box)})
+    return {cell_id for box in boxes for cell_id in FINE_GRID.list_cell_ids(box)}
 
 
 def _restore_record(columns: dict[str, Any]) -> PlaceRecord:

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roamlark.places.expressions import IS_VISIBLE, is_any_of
+from roamlark.places.expressions import IS_VISIBLE, build_fine_cell_filter, is_any_of
 from roamlark.places.grid import FINE_GRID
 from roamlark.places.importing.records import PlaceRecord
 from roamlark.places.models import CityCoverage, MergedRecord, Place, PlaceState
@@ -40,7 +40,7 @@ async def close_missing_places(db: AsyncSession, extent: ImportExtent) -> int:
                 IS_VISIBLE,
                 Place.source == source,
                 func.cardinality(Place.merged_sources) == 0,
-                Place.grid_cell_ids.overlap(list(cell_ids)),
+                build_fine_cell_filter(cell_ids),
             )
         )
         missing_ids += [
