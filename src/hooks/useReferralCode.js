@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
+import INPUT_LIMITS from "@generated/inputLimits.json";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { checkReferralCode } from "@api/services/starService";
 import { setPendingLinkPath } from "@redux/slices/sessionSlice";
@@ -10,7 +11,7 @@ import { useDebouncedValue } from "./useDebouncedValue";
 
 const LOOKUP_DELAY_MS = 700;
 const REFERRAL_LINK_PATTERN = /(?:^|\/)referrals\/([^/?#\s]*)/i;
-const MAX_CODE_LENGTH = 8;
+const MAX_CODE_LENGTH = INPUT_LIMITS.OnboardingCreate.referralCode.maxLength;
 
 /** Returns the code in typed text or in a pasted link. */
 const extractCode = (text) =>

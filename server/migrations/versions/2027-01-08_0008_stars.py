@@ -21,8 +21,8 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "place_id", "local_date", name=op.f("pk_check_ins")),
+        sa.UniqueConstraint("user_id", "request_id", name=op.f("uq_check_ins_user_id_request_id")),
     )
-    op.create_index(op.f("ix_check_ins_request_id"), "check_ins", ["request_id"], unique=False)
     op.create_index(
         op.f("ix_check_ins_user_id_occurred_at"),
         "check_ins",

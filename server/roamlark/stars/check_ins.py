@@ -3,6 +3,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import Coordinates
@@ -36,27 +37,26 @@ async def create_check_in(
     validate_age(occurred_at, now)
     validate_position(request.position, place)
     local_date = get_local_date(place, occurred_at)
+    next_check_in_at = get_next_midnight(place, local_date)
 
+    # The row lock prevents concurrent check-ins in two cities from both passing the speed check.
     await lock_user(db, user_id=user_id)
-    is_same_visit = (CheckIn.place_id == place.id) & (CheckIn.local_date == local_date)
-    existing_date = await db.scalar(
-        select(CheckIn.local_date).where(
-            CheckIn.user_id == user_id, is_same_visit | (CheckIn.request_id == request.id)
-        )
-    )
-    if existing_date is not None:
-        return CheckInRead(points=0, next_check_in_at=get_next_midnight(place, existing_date))
-
     await _validate_adjacent_check_ins(db, user_id=user_id, place=place, occurred_at=occurred_at)
-    db.add(
-        CheckIn(
+    inserted_id = await db.scalar(
+        insert(CheckIn)
+        .values(
             user_id=user_id,
             place_id=place.id,
             local_date=local_date,
             request_id=request.id,
             occurred_at=occurred_at,
         )
+        .on_conflict_do_nothing()
+        .returning(CheckIn.request_id)
     )
+    if inserted_id is None:
+        return CheckInRead(points=0, next_check_in_at=next_check_in_at)
+
     await stamp_passport(db, user_id=user_id, place=place, visit_date=local_date)
     await award_stars(
         db,
@@ -67,8 +67,7 @@ async def create_check_in(
         place_id=place.id,
     )
     return CheckInRead(
-        points=POINTS_BY_KIND[StarEventKind.VISIT],
-        next_check_in_at=get_next_midnight(place, local_date),
+        points=POINTS_BY_KIND[StarEventKind.VISIT], next_check_in_at=next_check_in_at
     )
 
 

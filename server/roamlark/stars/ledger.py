@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.core.live_updates import Topic, notify_after_commit
 from roamlark.core.runtime import Runtime
 from roamlark.stars.models import Companion, StarEvent, StarEventKind
-from roamlark.users.service import lock_user
+from roamlark.users.models import User
 
 POINTS_BY_KIND = {StarEventKind.VISIT: 10, StarEventKind.RECEIPT: 20, StarEventKind.REFERRAL: 50}
 STAGE_THRESHOLDS = [0, 100, 300, 700, 1500]
@@ -31,29 +31,32 @@ async def award_stars(
     referred_user_id: UUID | None = None,
 ) -> None:
     """Add one event and its points. A repeated `kind` and `ref_id` changes nothing."""
-    # The lock also makes a user's event ids increase in commit order, which paging relies on.
-    user = await lock_user(db, user_id=user_id)
-    points = await db.scalar(
+    points = POINTS_BY_KIND[kind]
+    event_id = await db.scalar(
         insert(StarEvent)
         .values(
             user_id=user_id,
             kind=kind,
-            points=POINTS_BY_KIND[kind],
+            points=points,
             ref_id=ref_id,
             place_id=place_id,
             referred_user_id=referred_user_id,
             created_at=runtime.clock.now(),
         )
         .on_conflict_do_nothing()
-        .returning(StarEvent.points)
+        .returning(StarEvent.id)
     )
-    if points is None:
+    if event_id is None:
         return
 
-    previous_stage = get_stage(user.star_balance)
-    user.star_balance += points
-    stage = get_stage(user.star_balance)
-    if stage != previous_stage:
+    balances = await db.scalars(
+        update(User)
+        .filter_by(id=user_id)
+        .values(star_balance=User.star_balance + points)
+        .returning(User.star_balance)
+    )
+    balance = balances.one()
+    stage = get_stage(balance)
+    if stage != get_stage(balance - points):
         await db.execute(update(Companion).filter_by(user_id=user_id).values(stage=stage))
-    await db.flush()
     notify_after_commit(db, runtime, user_ids=[user_id], topics=[Topic.STARS, Topic.PROFILE])

@@ -84,14 +84,17 @@ class CheckIn(Base):
     """A verified visit. The user's position is not stored."""
 
     __tablename__ = "check_ins"
-    __table_args__ = (Index(None, "user_id", "occurred_at"),)
+    __table_args__ = (
+        UniqueConstraint("user_id", "request_id"),
+        Index(None, "user_id", "occurred_at"),
+    )
 
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     place_id: Mapped[str] = mapped_column(ForeignKey("places.id"), primary_key=True)
     local_date: Mapped[date] = mapped_column(primary_key=True)
-    request_id: Mapped[UUID] = mapped_column(index=True)
+    request_id: Mapped[UUID]
     occurred_at: Mapped[datetime]
 
 

@@ -129,3 +129,9 @@ async def test_lookup_accepts_the_code_of_another_user(new_client, user):
 
 async def test_lookup_reports_an_unknown_code(new_client):
     assert not (await new_client.get("/v1/referral-codes/UNKNOWN0")).json()["isValid"]
+
+
+async def test_lookup_refuses_the_code_of_a_deleted_user(new_client, create_user, clock):
+    code = (await create_user(deleted_at=clock.now())).referral_code
+
+    assert not (await new_client.get(f"/v1/referral-codes/{code}")).json()["isValid"]

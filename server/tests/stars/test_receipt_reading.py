@@ -17,11 +17,13 @@ from dev.receipt_images import (
 )
 from roamlark.core.errors import ConflictError
 from roamlark.stars.receipts.decisions import approve_receipt
+from roamlark.stars.receipts.duplicates import list_similar_image_paths
 from roamlark.stars.receipts.reading import (
     MAX_READ_ATTEMPT_COUNT,
     READ_LEASE_DURATION,
     read_due_receipts,
 )
+from roamlark.stars.receipts.similarity import compute_image_hash
 
 
 async def test_matching_receipt_awards_20_stars(upload_and_read, get_stars):
@@ -138,3 +140,10 @@ async def test_repeated_failures_leave_the_receipt_for_review(
         await read_due_receipts(runtime)
 
     assert (await get_latest_receipt())["isInReview"]
+
+
+async def test_duplicate_search_skips_dissimilar_receipts(upload_and_read, db):
+    await upload_and_read()
+    image_hash = compute_image_hash(draw_receipt(generate_sale("Café Andorinha", seed=1)))
+
+    assert await list_similar_image_paths(db, image_hash=image_hash) == []

@@ -50,10 +50,12 @@ export const starWrites = {
   },
   savePriceReport: {
     send: savePriceReport,
-    updateCache: (queryClient, result, { placeId, priceLevel }) =>
+    updateCache: (queryClient, result, { placeId, priceLevel }) => {
       mergeAndRefetch(queryClient, QUERY_KEYS.placeRewards(placeId), {
         ownPriceLevel: priceLevel,
-      }),
+      });
+      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.place(placeId) });
+    },
     describe: ({ placeName }) => ({
       title: i18n.t("stars.price.writeTitle", { placeName }),
     }),

@@ -17,7 +17,8 @@ const PricePrompt = ({ place }) => {
   );
   const report = useQueuedWrite("savePriceReport");
 
-  if (!canReportPrice || (ownPriceLevel && report.isIdle)) {
+  const wasAnsweredEarlier = Boolean(ownPriceLevel) && report.isIdle;
+  if (!canReportPrice || wasAnsweredEarlier || place.price?.isFree) {
     return null;
   }
 

@@ -42,7 +42,7 @@ const StageCelebrationScreen = ({ navigation, route }) => {
 
   return (
     <FullBleedScreen
-      coverFraction={isShort || hasLargeText ? 0.5 : 0.63}
+      coverFraction={isShort || hasLargeText ? 0.5 : 0.66}
       cover={
         <CompanionScene palette="dawn">
           <GrowingCompanion stage={stage} />
