@@ -26,7 +26,7 @@ from roamlark.core.runtime import Runtime
 from roamlark.core.schemas import UNSTORABLE_CHARACTER_PATTERN
 from roamlark.users.models import User
 
-MAX_ROUND_COUNT = 4
+MAX_ROUND_COUNT = 6
 MAX_CALLS_PER_ROUND = 6
 MAX_HISTORY_TURN_COUNT = 10
 MAX_HISTORY_AGE = timedelta(hours=12)

@@ -17,7 +17,7 @@ from roamlark.concierge.tools.schedule import Moment
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.places import search as catalogue
-from roamlark.places.areas import Area
+from roamlark.places.areas import Area, AreaKind
 from roamlark.places.hours import OpenState
 from roamlark.places.models import Place
 from roamlark.places.name_search import search_places_by_name
@@ -88,8 +88,9 @@ def _build_query(
     search: PlaceSearch, scope: Scope, moment: Moment, dropped: Sequence[Condition]
 ) -> catalogue.PlaceQuery:
     has_price = Condition.PRICE not in dropped
-    center_id = scope.center.place_id if isinstance(scope.center, Area) else None
-    center_ids = filter(None, [center_id, search.location.near_place_id])
+    area = scope.center if isinstance(scope.center, Area) else None
+    center_ids = filter(None, [area.place_id if area else None, search.location.near_place_id])
+    is_district = area is not None and area.kind == AreaKind.DISTRICT
     return catalogue.PlaceQuery(
         center=None if Condition.LOCATION in dropped else scope.center,
         radius_meters=scope.radius_meters,
@@ -103,7 +104,7 @@ def _build_query(
         open_at=moment.start,
         open_until=moment.start and moment.start + get_visit_duration(search.is_table_request),
         is_indoor=None if Condition.INDOOR in dropped else search.is_indoor,
-        sort=search.sort,
+        sort=catalogue.PlaceSort.TOP if is_district else search.sort,
         excluded_ids=[*search.excluded_place_ids, *center_ids],
         limit=CANDIDATE_COUNT if moment.date and not moment.start else RESULT_COUNT + 1,
     )

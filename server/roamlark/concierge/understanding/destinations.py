@@ -7,7 +7,8 @@ from dataclasses import dataclass, replace
 from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
 from roamlark.concierge.understanding.quantities import Duration
 from roamlark.concierge.understanding.terms import is_generic_name
-from roamlark.concierge.understanding.utterance import Span, Utterance, contains_phrase
+from roamlark.concierge.understanding.utterance import Match, Span, Utterance, contains_phrase
+from roamlark.concierge.understanding.vocabulary import get_words
 
 MAX_NAME_WORD_COUNT = 4
 WORD_PATTERN = re.compile(r"(?<!\S)[^\W\d]+(?!\S)")
@@ -24,19 +25,13 @@ class Destination:
 def extract_known_destinations(utterance: Utterance) -> list[Destination]:
     destinations: list[Destination] = []
     for word in WORD_PATTERN.finditer(utterance.remaining):
-        is_introduced = utterance.has_prefix(word.start(), "destination_prefix")
-        is_known = is_destination if is_introduced else is_well_known_destination
-        span = find_destination_span(utterance, word.start(), is_known)
+        span = None if word[0] in get_words("boundaries") else _match_destination(utterance, word)
         if span is None:
-            continue
-        name = utterance.get_source(span)
-        is_generic = is_generic_name(utterance.remaining[slice(*span)])
-        if is_generic and not (is_introduced and name.istitle()) and name != "the US":
             continue
         if utterance.has_prefix(span[0], "correction"):
             destinations = destinations[:-1]
         if not utterance.has_prefix(span[0], "negation_prefix"):
-            destinations.append(Destination(name, span))
+            destinations.append(Destination(utterance.get_source(span), span))
         utterance.consume_span(span)
     return destinations
 
@@ -76,6 +71,16 @@ def find_destination_span(
         if is_known(utterance.get_source(span)):
             return span
     return None
+
+
+def _match_destination(utterance: Utterance, first_word: Match) -> Span | None:
+    is_introduced = utterance.has_prefix(first_word.start(), "destination_prefix")
+    is_known = is_destination if is_introduced else is_well_known_destination
+    span = find_destination_span(utterance, first_word.start(), is_known)
+    if span and is_generic_name(utterance.remaining[slice(*span)]):
+        # "Nice", "LA" and "the US" are also common words, so they need a capital letter.
+        return span if is_introduced and not utterance.get_source(span).islower() else None
+    return span
 
 
 def _extract_unknown_destination(utterance: Utterance) -> list[Destination]:

@@ -6,12 +6,13 @@ from babel import Locale
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from roamlark.concierge.understanding.vocabulary import load_vocabulary
-from roamlark.places.cities import find_city
+from roamlark.concierge.understanding.vocabulary import get_words, load_vocabulary
+from roamlark.places.cities import City, find_city
 from roamlark.places.names import normalize_name
 
 WELL_KNOWN_POPULATION = 100_000
 METROPOLIS_POPULATION = 500_000
+MAX_CODE_LENGTH = 3
 MIN_FUZZY_NAME_LENGTH = 5
 
 
@@ -40,19 +41,27 @@ def is_country_or_region(name: str) -> bool:
 
 
 def is_destination(name: str) -> bool:
-    return is_country_or_region(name) or find_city(name) is not None
+    return is_country_or_region(name) or _find_named_city(name) is not None
 
 
 def is_well_known_destination(name: str) -> bool:
     """Whether `name` is safe to read as a destination with no preposition before it."""
     if is_country_or_region(name):
         return True
-    city = find_city(name)
+    city = _find_named_city(name)
     if city is None:
         return False
     # Alternate names, which exist in many languages, often coincide with English words.
     is_primary_name = normalize_name(city.name) == normalize_name(name)
     return city.population >= (WELL_KNOWN_POPULATION if is_primary_name else METROPOLIS_POPULATION)
+
+
+def _find_named_city(name: str) -> City | None:
+    """Ignore short alternate names such as "dad" and "sun", which are airport codes."""
+    city = find_city(name)
+    if city is None or len(name) > MAX_CODE_LENGTH or name.lower() == city.name.lower():
+        return city
+    return city if name.lower() in get_words("city_abbreviations") else None
 
 
 @cache

@@ -5,10 +5,12 @@ from dataclasses import dataclass
 
 from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.understanding.destinations import find_destination_span
-from roamlark.concierge.understanding.gazetteer import is_destination
+from roamlark.concierge.understanding.gazetteer import is_country_or_region, is_destination
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
 from roamlark.concierge.understanding.utterance import Span, Utterance
 from roamlark.concierge.understanding.vocabulary import get_patterns
+
+STATE_CODE_SEPARATOR_PATTERN = re.compile(r"(?<=[a-z]) (?=[A-Z]{2}$)")
 
 
 @dataclass(frozen=True)
@@ -62,6 +64,8 @@ def _extract_area(utterance: Utterance) -> str | None:
             continue
         names += [name, *_extract_qualifier(utterance, offset=span[1] + 1)]
         utterance.consume_span((match.start(), span[1]))
+    names = [part for name in names for part in STATE_CODE_SEPARATOR_PATTERN.split(name)]
+    names.sort(key=lambda name: len(name) == 2 or is_country_or_region(name))
     return ", ".join(names[:2]) or None
 
 

@@ -124,17 +124,17 @@ def _split_request(request: ParsedRequest, today: date) -> list[ParsedRequest]:
 
 def _are_separate_requests(first: ParsedRequest, second: ParsedRequest, separator: str) -> bool:
     first_intent, second_intent = classify_intent(first), classify_intent(second)
-    if second_intent is None:
-        return False
+    intents = {first_intent, second_intent}
     is_sequence = contains_phrase(separator, "sequence_word")
-    if {first_intent, second_intent} <= PLACE_INTENTS:
+    if second_intent is None or not (is_sequence or second.utterance.contains("request_opening")):
+        return False
+    is_punctuation = separator in (",", ".")
+    if intents <= PLACE_INTENTS:
         are_both_timed = first.timing.is_stated and second.timing.is_stated
         is_later = is_sequence or are_both_timed or second.utterance.contains("sequence_word")
-        kinds = [request.place.list_terms()[:1] for request in (first, second)]
-        return is_later and bool(kinds[1]) and kinds[0] != kinds[1] and separator not in ",."
-    if Intent.FIND_PLACES in (first_intent, second_intent):
+        is_other_kind = first.place.list_categories()[:1] != second.place.list_categories()[:1]
+        return is_later and is_other_kind and not is_punctuation
+    if Intent.FIND_PLACES in intents:
         # Places are usually the interests of a trip, or the destination of a ride.
-        is_trip = Intent.PLAN_TRIP in (first_intent, second_intent)
-        is_new_clause = is_sequence or second.utterance.contains("request_opening")
-        return not is_trip and separator not in ",." and is_new_clause
+        return Intent.PLAN_TRIP not in intents and not is_punctuation
     return first_intent != second_intent and not second.utterance.contains("existing_booking")

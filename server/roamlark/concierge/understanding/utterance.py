@@ -14,6 +14,7 @@ Span = tuple[int, int]
 Member = TypeVar("Member", bound=StrEnum)
 
 MAX_NAME_LENGTH = 120
+MAX_PREFIX_LENGTH = 80
 
 
 class Utterance:
@@ -74,7 +75,8 @@ class Utterance:
 
     def has_prefix(self, offset: int, phrase_name: str) -> bool:
         """Whether the sentence before `offset` contains the phrase."""
-        return contains_phrase(self.normalized[:offset].rpartition(" . ")[2], phrase_name)
+        prefix = self.normalized[max(0, offset - MAX_PREFIX_LENGTH) : offset]
+        return contains_phrase(prefix.rpartition(" . ")[2], phrase_name)
 
     def get_source_span(self, span: Span) -> Span:
         first_token = self._tokens[bisect_right(self._offsets, span[0]) - 1]

@@ -6,7 +6,7 @@ from roamlark.concierge.providers.rule_based import lookups, rides, searches, tr
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
-from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE
+from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE, PlaceSearch
 from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trips import TripQuery
@@ -19,7 +19,15 @@ SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement"
 SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "masked_value")
 
 
-def choose_action(request: ParsedRequest, state: DialogueState) -> Action:
+def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
+    """Return the ways to answer, in order. The next applies if a guessed place is not found."""
+    action = _choose_action(request, state)
+    may_be_name = isinstance(action, PlaceSearch) or action == get_fixed_reply("off_topic")
+    guess = lookups.guess_place_name(request) if may_be_name and not state.problem else None
+    return [guess, action] if guess else [action]
+
+
+def _choose_action(request: ParsedRequest, state: DialogueState) -> Action:
     intent = classify_intent(request)
     return (
         _check_request(request, intent)
@@ -31,7 +39,6 @@ def choose_action(request: ParsedRequest, state: DialogueState) -> Action:
         or _reply_to_special_topic(request)
         or _continue_conversation(request, state)
         or _reply_to_small_talk(request)
-        or lookups.guess_place_name(request)
         or get_fixed_reply("other_booking" if _is_other_booking(request) else "off_topic")
     )
 

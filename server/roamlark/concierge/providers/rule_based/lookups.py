@@ -10,6 +10,7 @@ from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.places.categories import SIGHT_CATEGORIES
 
 MAX_GUESSED_NAME_WORD_COUNT = 6
 
@@ -58,10 +59,14 @@ def refine_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup |
 
 
 def guess_place_name(request: ParsedRequest) -> PlaceLookup | None:
-    """Try a short message that nothing else explains, such as "Eiffel Tower", as a name."""
-    utterance = request.utterance
+    """Read a short message, such as "Eiffel Tower" or "British Museum", as a place's name."""
+    utterance, place = request.utterance, request.place
     is_short = len(utterance.normalized.split()) <= MAX_GUESSED_NAME_WORD_COUNT
-    if is_short and utterance.contains("bare_name") and request.place.unparsed_words:
+    if not (is_short and utterance.contains("bare_name")) or request.timing.is_stated:
+        return None
+    is_sight = not set(SIGHT_CATEGORIES).isdisjoint(place.list_categories())
+    has_qualified_sight = is_sight and len(place.terms) > 1
+    if place.unparsed_words or has_qualified_sight:
         return PlaceLookup(name=utterance.get_source((0, len(utterance.normalized))))
     return None
 

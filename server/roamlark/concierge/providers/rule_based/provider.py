@@ -1,17 +1,21 @@
 """The built-in provider. It keeps no state: each round replays the turn from the conversation."""
 
+import asyncio
+from collections.abc import Iterator
 from itertools import chain
 
 from pydantic import BaseModel
 
-from roamlark.adapters.ai import Completion, Conversation, ToolCall
-from roamlark.concierge.providers.rule_based.actions import choose_action
+from roamlark.adapters.ai import Completion, Conversation, ToolCall, ToolResult
+from roamlark.concierge.providers.rule_based.actions import Action, list_actions
 from roamlark.concierge.providers.rule_based.replies import describe_result
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.settings import BUILT_IN_RECIPIENT
+from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.registry import TOOLS_BY_NAME
 from roamlark.concierge.understanding.parser import parse_message
+from roamlark.concierge.understanding.request import ParsedRequest
 
 MAX_SUGGESTION_COUNT = 6
 TOOL_NAMES_BY_ARGUMENTS_TYPE = {tool.arguments_type: name for name, tool in TOOLS_BY_NAME.items()}
@@ -21,28 +25,42 @@ class RuleBasedProvider:
     recipient = BUILT_IN_RECIPIENT
 
     async def complete(self, conversation: Conversation) -> Completion:
-        state = DialogueState(conversation.local_time, conversation.city_name)
-        for result in chain.from_iterable(turn.tool_results for turn in conversation.history):
-            state.record_result(result)
+        # A long message, or the first of a process, would stall the event loop.
+        return await asyncio.to_thread(_complete_turn, conversation)
 
-        replies = []
-        tool_rounds = iter(conversation.rounds)
-        for request in parse_message(conversation.user_text, conversation.local_time.date()):
-            action = choose_action(request, state)
-            if isinstance(action, Reply):
-                replies.append(action)
-            elif tool_round := next(tool_rounds, None):
-                [result] = tool_round.results
-                replies.append(describe_result(request, action, result.content, state))
-                state.record_result(result)
-                state.is_mid_message = True
-            else:
-                return Completion(tool_calls=[_build_tool_call(action, len(conversation.rounds))])
-        return Completion(
-            text="\n\n".join(dict.fromkeys(reply.text for reply in replies)),
-            # A follow-up applies to the last request, so only its suggestions work.
-            suggestions=replies[-1].suggestions[:MAX_SUGGESTION_COUNT],
-        )
+
+def _complete_turn(conversation: Conversation) -> Completion:
+    state = DialogueState(conversation.local_time)
+    for result in chain.from_iterable(turn.tool_results for turn in conversation.history):
+        state.record_result(result)
+
+    replies = []
+    results = chain.from_iterable(tool_round.results for tool_round in conversation.rounds)
+    for request in parse_message(conversation.user_text, conversation.local_time.date()):
+        outcome = _answer_request(request, state, results)
+        if not isinstance(outcome, Reply):
+            return Completion(tool_calls=[_build_tool_call(outcome, len(conversation.rounds))])
+        replies.append(outcome)
+        state.is_mid_message = True
+    return Completion(
+        text="\n\n".join(dict.fromkeys(reply.text for reply in replies)),
+        # A follow-up applies to the last request, so only its suggestions work.
+        suggestions=replies[-1].suggestions[:MAX_SUGGESTION_COUNT],
+    )
+
+
+def _answer_request(
+    request: ParsedRequest, state: DialogueState, results: Iterator[ToolResult]
+) -> Action:
+    """Return the reply, or the arguments of the first tool call that `results` does not cover."""
+    for action in list_actions(request, state):
+        if isinstance(action, Reply) or (result := next(results, None)) is None:
+            return action
+        reply = describe_result(request, action, result.content, state)
+        state.record_result(result)
+        if result.content.get("problem") != ProblemCode.PLACE_NOT_FOUND:
+            break
+    return reply
 
 
 def _build_tool_call(arguments: BaseModel, index: int) -> ToolCall:

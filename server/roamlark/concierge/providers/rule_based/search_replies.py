@@ -42,9 +42,7 @@ def describe_search(
         _describe_unknown_prices(search, result),
         _describe_hours(search, result.places, when),
         _describe_unchecked_conditions(request),
-        "I can’t reserve for you, so book with the restaurant."
-        if search.is_table_request
-        else None,
+        _describe_reservation(search) if search.is_table_request else None,
     )
     return Reply(text, _suggest_refinements(search, result)[:MAX_SUGGESTION_COUNT])
 
@@ -78,7 +76,6 @@ def _describe_matches(search: PlaceSearch, result: PlaceSearchResult) -> str:
         describe_subject(search, dropped, is_singular=len(places) == 1),
         f"(no {join_list(exclusions, 'or')})" if exclusions else None,
         result.where,
-        f"for {spell_number(search.party_size)}" if search.party_size else None,
         "instead" if result.unmet_conditions else None,
     )
     return f"{headline}{_describe_order(search, places)}."
@@ -125,6 +122,11 @@ def _describe_hours(search: PlaceSearch, places: list[PlaceFacts], when: str | N
 
 def _describe_all(place_count: int) -> str:
     return {1: "It’s", 2: "Both are"}.get(place_count, "All are")
+
+
+def _describe_reservation(search: PlaceSearch) -> str:
+    party = f" for {spell_number(search.party_size)}" if search.party_size else ""
+    return f"To reserve{party}, call them or use their website."
 
 
 def _describe_unchecked_conditions(request: ParsedRequest) -> str | None:

@@ -26,7 +26,6 @@ class DialogueState:
     """What a follow-up can refer to, rebuilt from the tool results of the conversation."""
 
     local_time: datetime
-    city_name: str | None
     last_query: BaseModel | None = None
     problem: Problem | None = None
     """The question that `last_query` raised."""
