@@ -176,6 +176,8 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_place_merged_records_place_id"), "place_merged_records", ["place_id"], unique=False
     )
+    # Starting parallel workers takes longer than any search of this table.
+    op.execute("ALTER TABLE places SET (parallel_workers = 0)")
 
 
 def downgrade() -> None:

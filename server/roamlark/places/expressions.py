@@ -1,8 +1,11 @@
-"""SQL expressions that the place queries share."""
+"""SQL expressions that the place queries share.
+
+They are constants with named parameters, because building a statement takes longer than running
+it. Each search builds a statement once per combination of conditions and binds values per call.
+"""
 
 from collections.abc import Collection, Iterable
-from datetime import datetime
-from zoneinfo import ZoneInfo
+from typing import Any
 
 from sqlalchemy import (
     ARRAY,
@@ -12,53 +15,65 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     any_,
-    cast,
+    bindparam,
     func,
     literal,
 )
-from tzfpy import get_tz
 
 from roamlark.core.geometry import HasCoordinates
-from roamlark.places.grid import COARSE_GRID, FINE_GRID, BoundingBox, list_covering_cell_ids
+from roamlark.places.categories import Category
+from roamlark.places.grid import COARSE_GRID, FINE_GRID, BoundingBox
 from roamlark.places.models import Place, PlaceState
-from roamlark.places.time_spans import MINUTES_PER_DAY
+
+Filters = tuple[ColumnElement[bool], ...]
+Parameters = dict[str, Any]
+
+LIMIT = bindparam("limit", type_=Integer)
+CATEGORIES = bindparam("categories", type_=ARRAY(Text))
+# In metres. The places migration defines the SQL function.
+DISTANCE = func.compute_distance_meters(
+    Place.lat,
+    Place.lng,
+    bindparam("lat", type_=Double),
+    bindparam("lng", type_=Double),
+    type_=Double,
+)
 
 IS_VISIBLE = Place.state == PlaceState.VISIBLE
+HAS_CATEGORY = Place.category == any_(CATEGORIES)
+# Beside a GIN condition, HAS_CATEGORY makes the planner also scan each category worldwide.
+HAS_CATEGORY_UNINDEXED = func.array_position(CATEGORIES, Place.category).is_not(None)
+
+_IN_LATITUDES = Place.lat.between(bindparam("south"), bindparam("north"))
+_IS_EAST_OF_WEST_EDGE = Place.lng >= bindparam("west")
+_IS_WEST_OF_EAST_EDGE = Place.lng <= bindparam("east")
+_IN_BOX = _IN_LATITUDES & _IS_EAST_OF_WEST_EDGE & _IS_WEST_OF_EAST_EDGE
+_IN_ANTIMERIDIAN_BOX = _IN_LATITUDES & (_IS_EAST_OF_WEST_EDGE | _IS_WEST_OF_EAST_EDGE)
 
 
-def build_distance(center: HasCoordinates) -> ColumnElement[float]:
-    """Return metres from `center`. The places migration defines the SQL function."""
-    return func.compute_distance_meters(Place.lat, Place.lng, center.lat, center.lng, type_=Double)
+def get_box_filter(box: BoundingBox) -> ColumnElement[bool]:
+    """The filter's parameters are `box._asdict()`."""
+    return _IN_BOX if box.west <= box.east else _IN_ANTIMERIDIAN_BOX
 
 
-def build_box_filter(box: BoundingBox) -> ColumnElement[bool]:
-    lat_filter = Place.lat.between(box.south, box.north)
-    if box.west <= box.east:
-        return lat_filter & Place.lng.between(box.west, box.east)
-    return lat_filter & ((Place.lng >= box.west) | (Place.lng <= box.east))
+def bind_center(center: HasCoordinates) -> Parameters:
+    return {"lat": center.lat, "lng": center.lng}
 
 
-def build_cell_filter(box: BoundingBox) -> ColumnElement[bool]:
-    return Place.grid_cell_ids.bool_op("&&")(list_covering_cell_ids(box))
+def bind_categories(categories: Collection[Category]) -> Parameters:
+    return {"categories": [category.value for category in categories or Category]}
+
+
+def build_cell_filter(parameter_name: str) -> ColumnElement[bool]:
+    return Place.grid_cell_ids.bool_op("&&")(bindparam(parameter_name, type_=ARRAY(Integer)))
 
 
 def build_fine_cell_filter(cell_ids: Collection[int]) -> ColumnElement[bool]:
     """Match thousands of fine cells. GIN slows with each key, so it gets only their parents."""
     coarse_ids = {COARSE_GRID.get_cell_id(*FINE_GRID.get_center(cell_id)) for cell_id in cell_ids}
-    is_listed: ColumnElement[bool] = Place.grid_cell_ids[2] == any_(
-        literal(list(cell_ids), ARRAY(Integer))
-    )
+    fine_cell_id: ColumnElement[int] = Place.grid_cell_ids[2]
+    is_listed = fine_cell_id == any_(literal(list(cell_ids), ARRAY(Integer)))
     return Place.grid_cell_ids.bool_op("&&")(list(coarse_ids)) & is_listed
-
-
-def build_possibly_open_filter(moment: datetime, center: HasCoordinates) -> ColumnElement[bool]:
-    """Narrow by the weekly index. The caller still evaluates each row's hours for the date."""
-    time_zone = get_tz(center.lng, center.lat) or "UTC"
-    local_time = moment.astimezone(ZoneInfo(time_zone))
-    minute = local_time.weekday() * MINUTES_PER_DAY + local_time.hour * 60 + local_time.minute
-    # The minute does not apply to a place across a time zone border.
-    is_in_other_zone = Place.open_minutes.is_not(None) & (Place.time_zone != time_zone)
-    return Place.open_minutes.bool_op("@>")(cast(minute, Integer)) | is_in_other_zone
 
 
 def is_any_of(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:

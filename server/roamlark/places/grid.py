@@ -2,15 +2,15 @@
 
 import math
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from roamlark.core.geometry import EARTH_RADIUS_METERS, HasCoordinates
 
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
-MAX_FINE_CELL_COUNT = 25
+MAX_FINE_CELL_COUNT = 56
 
 
-@dataclass(frozen=True)
-class BoundingBox:
+class BoundingBox(NamedTuple):
     """`west` is greater than `east` when the box crosses the antimeridian."""
 
     south: float

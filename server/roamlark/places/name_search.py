@@ -1,25 +1,50 @@
 """Search by name as the user types: word prefixes first, then similar spellings."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
+from functools import lru_cache
 
-from sqlalchemy import ColumnElement, Double, case, func, select
+from sqlalchemy import ColumnElement, Double, Select, Text, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places.categories import Category
-from roamlark.places.expressions import IS_VISIBLE, build_cell_filter, build_distance
-from roamlark.places.grid import compute_circle_box
+from roamlark.places.expressions import (
+    DISTANCE,
+    HAS_CATEGORY_UNINDEXED,
+    IS_VISIBLE,
+    LIMIT,
+    Filters,
+    Parameters,
+    bind_categories,
+    bind_center,
+    build_cell_filter,
+)
+from roamlark.places.grid import compute_circle_box, list_covering_cell_ids
 from roamlark.places.models import NOTABLE_SCORE, Place
 from roamlark.places.names import normalize_name
-from roamlark.places.statements import build_unindexed_category_filter
 
-NEIGHBORHOOD_RADIUS_METERS = 1_200
-REGION_RADIUS_METERS = 25_000
+CELL_RADII_METERS = {"neighborhood_cell_ids": 1_200, "region_cell_ids": 25_000}
 MIN_WORLDWIDE_QUERY_LENGTH = 3
 MIN_TYPO_QUERY_LENGTH = 4
+MAX_WORD_COUNT = 8
 SIMILARITY_WEIGHT = 0.6
 DISTANCE_WEIGHT = 0.05
+
+NAME = bindparam("name", type_=Text)
+HAS_WORD_PREFIXES = tuple(
+    Place.search_name.like(bindparam(f"pattern_{index}")) for index in range(MAX_WORD_COUNT)
+)
+HAS_SIMILAR_NAME = Place.search_name.bool_op("%>")(NAME)
+HAS_EXACT_NAME = func.lower(Place.name) == func.lower(bindparam("text", type_=Text))
+
 IS_NOTABLE = Place.quality_score >= NOTABLE_SCORE
+IN_REGION = build_cell_filter("region_cell_ids")
+IN_NARROW_SCOPE = build_cell_filter("neighborhood_cell_ids") | (IN_REGION & IS_NOTABLE)
+IN_WIDE_SCOPE = IN_REGION | IS_NOTABLE
+
+SIMILARITY = case((HAS_EXACT_NAME, 1.0), else_=func.similarity(NAME, Place.search_name))
+WORLDWIDE_RANK = Place.quality_score + SIMILARITY_WEIGHT * SIMILARITY
+LOCAL_RANK = WORLDWIDE_RANK - DISTANCE_WEIGHT * func.ln(1 + DISTANCE * 0.001, type_=Double)
 
 
 async def search_places_by_name(
@@ -31,45 +56,53 @@ async def search_places_by_name(
     limit: int = 20,
 ) -> list[Place]:
     """Search all places within 25 km of `center`, and notable places worldwide."""
-    name = normalize_name(text)
-    if not name:
+    # Splitting before normalizing keeps the characters of a CJK or Thai word in sequence.
+    words = list(filter(None, map(normalize_name, text.split())))[:MAX_WORD_COUNT]
+    if not words:
         return []
-    statement = select(Place).where(IS_VISIBLE).order_by(_build_rank(text, center), Place.id)
-    statement = statement.limit(limit)
-    if categories:
-        statement = statement.where(build_unindexed_category_filter(categories))
+    name = " ".join(words)
+    parameters = {
+        "text": text,
+        "name": name,
+        "limit": limit,
+        **{f"pattern_{index}": f"% {word}%" for index, word in enumerate(words)},
+        **bind_categories(categories),
+        **(_bind_scopes(center) if center else {}),
+    }
+    filters = (IS_VISIBLE, HAS_CATEGORY_UNINDEXED) if categories else (IS_VISIBLE,)
 
-    prefix_statement = statement.where(*_list_prefix_filters(text))
-    for scope in _iterate_scopes(name, center):
-        places = list(await db.scalars(prefix_statement.where(scope)))
+    async def find_places(*conditions: ColumnElement[bool]) -> list[Place]:
+        statement = _build_statement((*filters, *conditions), has_center=center is not None)
+        return list(await db.scalars(statement, parameters))
+
+    scopes = _list_scopes(name, center)
+    for scope in scopes:
+        places = await find_places(scope, *HAS_WORD_PREFIXES[: len(words)])
         if len(places) == limit:
             break
     if places or len(name) < MIN_TYPO_QUERY_LENGTH:
         return places
-    return list(await db.scalars(statement.where(scope, Place.search_name.bool_op("%>")(name))))
+    return await find_places(scopes[-1], HAS_SIMILAR_NAME)
 
 
-def _list_prefix_filters(text: str) -> list[ColumnElement[bool]]:
-    # Splitting before normalizing keeps the characters of a CJK or Thai word in sequence.
-    words = filter(None, map(normalize_name, text.split()))
-    return [Place.search_name.like(f"% {word}%") for word in words]
-
-
-def _iterate_scopes(name: str, center: HasCoordinates | None) -> Iterator[ColumnElement[bool]]:
-    """Yield widening scopes. A short or common prefix fills its page in the first one."""
+def _list_scopes(name: str, center: HasCoordinates | None) -> Filters:
+    """Return widening scopes. A short or common prefix fills its page in the first one."""
     if center is None:
-        yield IS_NOTABLE
-        return
-    in_neighborhood = build_cell_filter(compute_circle_box(center, NEIGHBORHOOD_RADIUS_METERS))
-    in_region = build_cell_filter(compute_circle_box(center, REGION_RADIUS_METERS))
-    yield in_neighborhood | (in_region & IS_NOTABLE)
-    yield in_region | IS_NOTABLE if len(name) >= MIN_WORLDWIDE_QUERY_LENGTH else in_region
+        return (IS_NOTABLE,)
+    return (
+        IN_NARROW_SCOPE,
+        IN_WIDE_SCOPE if len(name) >= MIN_WORLDWIDE_QUERY_LENGTH else IN_REGION,
+    )
 
 
-def _build_rank(text: str, center: HasCoordinates | None) -> ColumnElement[float]:
-    similarity = func.similarity(normalize_name(text), Place.search_name, type_=Double)
-    is_exact = func.lower(Place.name) == text.lower()
-    rank = Place.quality_score + SIMILARITY_WEIGHT * case((is_exact, 1.0), else_=similarity)
-    if center:
-        rank -= DISTANCE_WEIGHT * func.ln(1 + build_distance(center) * 0.001, type_=Double)
-    return rank.desc()
+def _bind_scopes(center: HasCoordinates) -> Parameters:
+    return bind_center(center) | {
+        parameter_name: list_covering_cell_ids(compute_circle_box(center, radius_meters))
+        for parameter_name, radius_meters in CELL_RADII_METERS.items()
+    }
+
+
+@lru_cache(maxsize=256)
+def _build_statement(filters: Filters, *, has_center: bool) -> Select[Place]:
+    rank = LOCAL_RANK if has_center else WORLDWIDE_RANK
+    return select(Place).where(*filters).order_by(rank.desc(), Place.id).limit(LIMIT)

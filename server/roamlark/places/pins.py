@@ -2,17 +2,24 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, select
+from sqlalchemy import ARRAY, ColumnElement, Select, SmallInteger, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.places.categories import Category
-from roamlark.places.expressions import IS_VISIBLE, build_box_filter
+from roamlark.places.expressions import (
+    HAS_CATEGORY,
+    IS_VISIBLE,
+    LIMIT,
+    bind_categories,
+    get_box_filter,
+)
 from roamlark.places.grid import BoundingBox
 from roamlark.places.hours import OpenState, get_open_state
 from roamlark.places.mercator import compute_pin_cell
-from roamlark.places.models import MAX_ZOOM, Place
+from roamlark.places.models import Place
 from roamlark.places.prices import format_price
 from roamlark.places.schemas import PlacePin
 
@@ -46,9 +53,21 @@ async def list_pins(
     open_at: datetime | None = None,
 ) -> list[PlacePin]:
     """Return pins, most prominent first. With `open_at`, only places known to be open."""
-    statement = _build_statement(box, zoom, categories, is_open_required=open_at is not None)
+    max_zoom, limit = zoom, MAX_PIN_COUNT * max(len(categories), 1)
+    if open_at:
+        max_zoom, limit = zoom + OPEN_NOW_EXTRA_ZOOM, MAX_OPEN_NOW_CANDIDATE_COUNT
+    statement = _build_statement(
+        get_box_filter(box), has_categories=bool(categories), requires_hours=open_at is not None
+    )
+    parameters = {
+        **box._asdict(),
+        **bind_categories(categories),
+        "zooms": list(range(max_zoom + 1)),
+        "limit": limit,
+    }
     pins_by_cell: dict[tuple[int, int], PlacePin] = {}
-    for row in await db.execute(statement):
+    connection = await db.connection()
+    for row in (await connection.execute(statement, parameters)).all():
         cell = compute_pin_cell(row.lat, row.lng, zoom)
         if cell in pins_by_cell or (open_at and get_open_state(row, open_at) != OpenState.OPEN):
             continue
@@ -63,17 +82,15 @@ async def list_pins(
     return list(pins_by_cell.values())[:MAX_PIN_COUNT]
 
 
+@cache
 def _build_statement(
-    box: BoundingBox, zoom: int, categories: Sequence[Category], *, is_open_required: bool
+    box_filter: ColumnElement[bool], *, has_categories: bool, requires_hours: bool
 ) -> Select[*tuple[Any, ...]]:
-    statement = PIN_STATEMENT.where(build_box_filter(box))
-    min_zoom = Place.category_min_zoom if categories else Place.min_zoom
-    limit = MAX_PIN_COUNT * max(len(categories), 1)
-    if categories:
-        statement = statement.where(Place.category.in_(categories))
-    if is_open_required:
-        statement = statement.where(Place.open_minutes.is_not(None))
-        zoom, limit = min(zoom + OPEN_NOW_EXTRA_ZOOM, MAX_ZOOM), MAX_OPEN_NOW_CANDIDATE_COUNT
-    # IN gives one index range per zoom, where `<=` would scan every latitude.
-    statement = statement.where(min_zoom.in_(range(zoom + 1)))
-    return statement.order_by(Place.quality_score.desc(), Place.id).limit(limit)
+    min_zoom = Place.category_min_zoom if has_categories else Place.min_zoom
+    # A list of zooms gives one index range for each, where `<=` would scan every latitude.
+    filters = [box_filter, min_zoom == any_(bindparam("zooms", type_=ARRAY(SmallInteger)))]
+    if has_categories:
+        filters.append(HAS_CATEGORY)
+    if requires_hours:
+        filters.append(Place.open_minutes.is_not(None))
+    return PIN_STATEMENT.where(*filters).order_by(Place.quality_score.desc(), Place.id).limit(LIMIT)

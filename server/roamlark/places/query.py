@@ -5,22 +5,45 @@ from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import NamedTuple
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, case, func
+from sqlalchemy import ARRAY, Integer, Text, all_, bindparam, case, func
+from tzfpy import get_tz
 
 from roamlark.core.errors import InvalidRequestError
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places.categories import Category
 from roamlark.places.cities import get_city
-from roamlark.places.expressions import IS_VISIBLE, build_possibly_open_filter
+from roamlark.places.expressions import (
+    IS_VISIBLE,
+    Filters,
+    Parameters,
+    bind_categories,
+    bind_center,
+)
 from roamlark.places.models import Place
+from roamlark.places.schedule import get_week_minute
 
 MAX_PRICE_LEVEL = 4
+
+HAS_ALL_TAGS = Place.tags.contains(bindparam("tags"))
+HAS_ANY_TAG = Place.tags.overlap(bindparam("any_tags"))
+HAS_NO_EXCLUDED_TAG = ~Place.tags.overlap(bindparam("excluded_tags"))
+HAS_NO_EXCLUDED_ID = Place.id != all_(bindparam("excluded_ids", type_=ARRAY(Text)))
+HAS_INDOOR_VALUE = Place.is_indoor == bindparam("is_indoor")
+
 PRICE_LEVEL = case(
     (Place.is_free, 0), else_=func.coalesce(Place.price_level, Place.reported_price_level)
 )
+HAS_MATCHING_PRICE = PRICE_LEVEL.between(bindparam("min_price_level"), bindparam("max_price_level"))
+HAS_UNKNOWN_PRICE = PRICE_LEVEL.is_(None)
+MAY_BE_FREE = HAS_UNKNOWN_PRICE & Place.admission.is_(None)
 
-Filters = list[ColumnElement[bool]]
+HAS_UNKNOWN_HOURS = Place.open_minutes.is_(None)
+# The minute is local to the centre of the search, so it cannot narrow places in another zone.
+MAY_BE_OPEN = Place.open_minutes.bool_op("@>")(bindparam("week_minute", type_=Integer)) | (
+    ~HAS_UNKNOWN_HOURS & (Place.time_zone != bindparam("time_zone"))
+)
 
 
 class PlaceSort(StrEnum):
@@ -70,40 +93,56 @@ class Tier(NamedTuple):
     filters: Filters
 
 
-def list_filters(query: PlaceQuery) -> Filters:
-    """Return the conditions other than area, category, time and price."""
-    filters = [IS_VISIBLE]
-    if query.tags:
-        filters.append(Place.tags.contains(list(query.tags)))
-    if query.any_tags:
-        filters.append(Place.tags.overlap(list(query.any_tags)))
-    if query.excluded_tags:
-        filters.append(~Place.tags.overlap(list(query.excluded_tags)))
-    if query.excluded_ids:
-        filters.append(Place.id.not_in(list(query.excluded_ids)))
-    if query.is_indoor is not None:
-        filters.append(Place.is_indoor == query.is_indoor)
-    return filters
-
-
 def list_tiers(query: PlaceQuery) -> list[Tier]:
     """Return the tiers in ranking order. Known hours count for more than a known price."""
-    hours_tiers = [Tier(False, [])]
+    hours_tiers = [Tier(False, ())]
     if query.open_at:
-        is_open = build_possibly_open_filter(query.open_at, query.get_center())
-        hours_tiers = [Tier(True, [is_open]), Tier(False, [Place.open_minutes.is_(None)])]
+        hours_tiers = [Tier(True, (MAY_BE_OPEN,)), Tier(False, (HAS_UNKNOWN_HOURS,))]
+    common_filters = _list_common_filters(query)
     return [
-        Tier(tier.has_known_hours, tier.filters + price_filters)
+        Tier(tier.has_known_hours, common_filters + tier.filters + price_filters)
         for tier in hours_tiers
         for price_filters in _list_price_filters(query)
     ]
 
 
+def bind_query(query: PlaceQuery) -> Parameters:
+    center = query.get_center()
+    max_price_level = MAX_PRICE_LEVEL if query.max_price_level is None else query.max_price_level
+    parameters = {
+        **bind_center(center),
+        **bind_categories(query.categories),
+        "city_id": query.city_id,
+        "tags": list(query.tags),
+        "any_tags": list(query.any_tags),
+        "excluded_tags": list(query.excluded_tags),
+        "excluded_ids": list(query.excluded_ids),
+        "is_indoor": query.is_indoor,
+        "min_price_level": query.min_price_level or 0,
+        "max_price_level": max_price_level,
+    }
+    if query.open_at:
+        time_zone = get_tz(center.lng, center.lat) or "UTC"
+        week_minute = get_week_minute(query.open_at.astimezone(ZoneInfo(time_zone)))
+        parameters.update(time_zone=time_zone, week_minute=week_minute)
+    return parameters
+
+
+def _list_common_filters(query: PlaceQuery) -> Filters:
+    optional_filters = [
+        (HAS_ALL_TAGS, query.tags),
+        (HAS_ANY_TAG, query.any_tags),
+        (HAS_NO_EXCLUDED_TAG, query.excluded_tags),
+        (HAS_NO_EXCLUDED_ID, query.excluded_ids),
+        (HAS_INDOOR_VALUE, query.is_indoor is not None),
+    ]
+    return (IS_VISIBLE, *(condition for condition, is_used in optional_filters if is_used))
+
+
 def _list_price_filters(query: PlaceQuery) -> list[Filters]:
     if query.min_price_level is None and query.max_price_level is None:
-        return [[]]
-    max_level = MAX_PRICE_LEVEL if query.max_price_level is None else query.max_price_level
-    unknown_filters: Filters = [PRICE_LEVEL.is_(None)]
-    if max_level == 0:
-        unknown_filters.append(Place.admission.is_(None))
-    return [[PRICE_LEVEL.between(query.min_price_level or 0, max_level)], unknown_filters]
+        return [()]
+    return [
+        (HAS_MATCHING_PRICE,),
+        (MAY_BE_FREE if query.max_price_level == 0 else HAS_UNKNOWN_PRICE,),
+    ]

@@ -96,10 +96,14 @@ def list_day_spans(schedule: Schedule, day: date) -> tuple[MinuteSpan, ...]:
 
 def compute_week_minutes(expression: str) -> tuple[tuple[int, int], ...] | None:
     """Return ranges of minutes from Monday 00:00 that include every possible opening time."""
-    schedule = parse_schedule(expression)
-    if schedule is None:
+    if parse_schedule(expression) is None:
         return None
-    if CALENDAR_SELECTOR_PATTERN.search(expression) or SOLAR_EVENT_PATTERN.search(expression):
+    # Without exceptions such as "Dec 25 off", most expressions repeat every week.
+    rules = normalize_expression(expression).split("; ")
+    weekly_rules = "; ".join(rule for rule in rules if not _is_calendar_closure(rule))
+    schedule = parse_schedule(weekly_rules)
+    patterns = (CALENDAR_SELECTOR_PATTERN, SOLAR_EVENT_PATTERN)
+    if schedule is None or any(pattern.search(weekly_rules) for pattern in patterns):
         return ((0, MINUTES_PER_WEEK),)
     ranges = []
     for weekday in range(7):
@@ -110,6 +114,15 @@ def compute_week_minutes(expression: str) -> tuple[tuple[int, int], ...] | None:
             if end > MINUTES_PER_WEEK:
                 ranges.append((0, end - MINUTES_PER_WEEK))
     return tuple(ranges)
+
+
+def get_week_minute(local_time: datetime) -> int:
+    return local_time.weekday() * MINUTES_PER_DAY + local_time.hour * 60 + local_time.minute
+
+
+def _is_calendar_closure(rule: str) -> bool:
+    is_single_closure = rule.endswith((" off", " closed")) and not re.search(r", |\|\|", rule)
+    return is_single_closure and bool(CALENDAR_SELECTOR_PATTERN.search(rule))
 
 
 def _parse_layer(rules: str, country_code: str | None, location: SolarLocation | None) -> Layer:

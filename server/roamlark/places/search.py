@@ -7,9 +7,10 @@ from dataclasses import replace
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.places.cities import get_city
+from roamlark.places.expressions import Filters
 from roamlark.places.hours import OpenState, get_open_state
 from roamlark.places.models import Place
-from roamlark.places.query import Filters, PlaceQuery, PlaceSort, list_filters, list_tiers
+from roamlark.places.query import PlaceQuery, PlaceSort, bind_query, list_tiers
 from roamlark.places.statements import iterate_statements
 from roamlark.places.trip_candidates import list_trip_candidates
 
@@ -34,13 +35,12 @@ async def search_places(db: AsyncSession, query: PlaceQuery) -> list[Place]:
 
 
 async def _iterate_matches(db: AsyncSession, query: PlaceQuery) -> AsyncGenerator[Place]:
-    filters = list_filters(query)
     # Places that list hours, but not definite ones for this time, such as "by appointment".
     uncertain_places: list[Place] = []
     for tier in list_tiers(query):
         while uncertain_places and not tier.has_known_hours:
             yield uncertain_places.pop(0)
-        async with aclosing(_iterate_rows(db, query, filters + tier.filters)) as places:
+        async with aclosing(_iterate_rows(db, query, tier.filters)) as places:
             async for place in places:
                 state = OpenState.OPEN
                 if query.open_at and tier.has_known_hours:
@@ -55,10 +55,12 @@ async def _iterate_rows(
     db: AsyncSession, query: PlaceQuery, filters: Filters
 ) -> AsyncGenerator[Place]:
     first_limit = (query.offset + query.limit) * (HOURS_OVERFETCH_FACTOR if query.open_at else 1)
-    for build_statement in iterate_statements(query, filters):
+    query_parameters = bind_query(query)
+    for statement, area_parameters in iterate_statements(query, filters):
         read_count, limit = 0, max(first_limit, 1)
         while True:
-            places = (await db.scalars(build_statement(limit))).all()
+            parameters = {**query_parameters, **area_parameters, "limit": limit}
+            places = (await db.scalars(statement, parameters)).all()
             for place in places[read_count:]:
                 yield place
             if len(places) < limit:

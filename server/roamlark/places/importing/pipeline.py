@@ -13,7 +13,7 @@ from pathlib import Path
 from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from roamlark.core.errors import ConflictError
+from roamlark.core.errors import ConflictError, UnavailableError
 from roamlark.core.runtime import Runtime
 from roamlark.places.coverage import refresh_coverage
 from roamlark.places.importing.batches import reconcile_batch
@@ -45,6 +45,7 @@ async def import_places(
     """Import files given as paths or URLs. Raise PlaceFileError at the first unreadable one."""
     job = ImportJob(runtime, csv_source, on_progress, ImportExtent() if close_missing else None)
     async with _hold_import_lock(runtime) as connection:
+        await _require_utf8_locale(connection)
         for location in map(str, locations):
             try:
                 await job.import_file(location)
@@ -111,6 +112,14 @@ class ImportJob:
                     self.extent.add_batch(records, result.stored_place_ids)
                 stored_count += len(records)
                 self.on_progress("Storing", stored_count, spool.record_count)
+
+
+async def _require_utf8_locale(connection: AsyncConnection) -> None:
+    if not await connection.scalar(select(func.show_trgm("寿"))):
+        raise UnavailableError(
+            "the database's LC_CTYPE is not a UTF-8 locale, so non-Latin names cannot be indexed; "
+            "create it with `createdb --template=template0 --locale=C.UTF-8`"
+        )
 
 
 @asynccontextmanager
