@@ -102,3 +102,14 @@ test("a refused replay is kept with its error and does not block later writes", 
     { payload: "a", error: { code: "not_found" } },
   ]);
 });
+
+test("a refused write can be sent again", async () => {
+  const { queue, sendEntry, reconnect } = await startQueue({ isOnline: false });
+  await queue.submit("note", "a");
+  sendEntry.mockRejectedValueOnce(REFUSAL);
+  await reconnect();
+
+  await queue.retry(queue.getEntries()[0].id);
+
+  expect(queue.getEntries()).toEqual([]);
+});

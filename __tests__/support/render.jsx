@@ -77,6 +77,7 @@ export const renderOnFakeDevice = async (
       subscribe: (listener) => {
         networkListener = listener;
         listener(true);
+        return () => {};
       },
     },
     storage: createMemoryStorage(),

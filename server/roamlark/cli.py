@@ -1,3 +1,4 @@
+import gc
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
@@ -6,6 +7,7 @@ import typer
 import uvicorn
 
 from roamlark.celery_app import create_celery_app
+from roamlark.concierge.preload import preload_language_data
 from roamlark.core.commands import EntryPoint, load_command_settings
 from roamlark.core.logs import configure_logging
 from roamlark.core.migrations import apply_migrations
@@ -36,6 +38,10 @@ def create_cli(entry_point: EntryPoint) -> typer.Typer:
         settings = load_command_settings(context)
         require_redis(settings.redis_url)
         app = entry_point.create_app(settings, entry_point.create_adapters(settings))
+        preload_language_data()
+        # Excludes the preloaded objects from garbage collection, which would stall requests.
+        gc.collect()
+        gc.freeze()
         uvicorn.run(
             app,
             host=host,

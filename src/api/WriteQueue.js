@@ -60,6 +60,12 @@ export class WriteQueue {
     return this.#removeEntries((entry) => entry.id === entryId);
   }
 
+  /** Returns a refused entry to the pending writes. */
+  async retry(entryId) {
+    await this.#setError(entryId, undefined);
+    await this.replay();
+  }
+
   clear() {
     return this.#removeEntries(() => true);
   }
@@ -106,7 +112,7 @@ export class WriteQueue {
       }
       await (caller
         ? this.remove(entry.id)
-        : this.#markRefused(entry.id, error));
+        : this.#setError(entry.id, { code: error.code, params: error.params }));
       caller?.reject(error);
     }
   }
@@ -119,10 +125,10 @@ export class WriteQueue {
     removedEntries.forEach((entry) => this.#options.onRemove(entry));
   }
 
-  #markRefused(entryId, { code, params }) {
+  #setError(entryId, error) {
     return this.#storeEntries(
       this.#entries.map((entry) =>
-        entry.id === entryId ? { ...entry, error: { code, params } } : entry,
+        entry.id === entryId ? { ...entry, error } : entry,
       ),
     );
   }
