@@ -1,1 +1,3 @@
-export const createFakeHaptics = (device) => ({ device });
+export const createFakeHaptics = (device) => ({
+  signalTurn: () => device.recordEvent("signalTurn"),
+});

@@ -1,5 +1,15 @@
-export const apiPaths = {};
+export const apiPaths = {
+  games: "/games",
+  gameRooms: "/games/rooms",
+  gameRoomJoin: "/games/rooms/join",
+  gameRoomSocket: (roomId) => `/games/rooms/${roomId}/socket`,
+};
 
-export const queryKeys = {};
+export const queryKeys = {
+  games: ["games"],
+  draftCheck: (draft) => ["draftCheck", draft],
+};
 
-export const routeNames = {};
+export const routeNames = {
+  GAME_ROOM: "GameRoom",
+};

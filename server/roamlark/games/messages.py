@@ -6,10 +6,11 @@ from uuid import UUID
 from pydantic import Field, TypeAdapter, ValidationError
 
 from roamlark.core.schemas import RequestModel, ResponseModel
-from roamlark.games.actions import GameAction, TileSets
+from roamlark.games.actions import GameAction, TileId, TileSets
 from roamlark.games.errors import InvalidMessageError
 from roamlark.games.options import MAX_SEAT_COUNT, BotLevel, GameOptions
 from roamlark.games.rummy.drafts import DraftCheck
+from roamlark.games.rummy.tiles import MAX_TILE_COUNT
 
 MAX_MESSAGE_LENGTH = 8192
 
@@ -70,6 +71,7 @@ class DraftRequest(RequestModel):
     type: Literal["check_draft"]
     request_id: UUID
     sets: TileSets
+    selected_tiles: list[TileId] = Field(default_factory=list, max_length=MAX_TILE_COUNT)
 
 
 class HintRequest(RequestModel):

@@ -118,7 +118,7 @@ class RoomSocket:
             raise IllegalActionError(
                 f"game={snapshot.game} in status={snapshot.status} has no draft"
             )
-        check = check_draft(snapshot.view, request.sets)
+        check = check_draft(snapshot.view, request.sets, request.selected_tiles)
         return DraftReply(request_id=request.request_id, **dict(check))
 
     async def _compute_hint(self, request: HintRequest) -> HintReply:

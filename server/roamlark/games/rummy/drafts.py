@@ -24,20 +24,42 @@ class DraftCheck(ResponseModel):
     """The total of the valid sets that consist of rack tiles only."""
     error: TableError | None
     can_submit: bool
+    fitting_set_indexes: list[int]
+    """The sets that would be valid with the selected tiles added."""
 
 
-def check_draft(view: RummyView, sets: Sequence[Sequence[str]]) -> DraftCheck:
+def check_draft(
+    view: RummyView, sets: Sequence[Sequence[str]], selected_tiles: Sequence[str] = ()
+) -> DraftCheck:
     """Raise `IllegalActionError` if `sets` repeats a tile or has one that the seat cannot see."""
     tiles = flatten_sets(sets)
     if len(set(tiles)) < len(tiles):
         raise IllegalActionError("sets contain a repeated tile id")
-    if not set(tiles) <= {*view.hand, *flatten_sets(view.table)}:
-        raise IllegalActionError("sets contain a tile that is on neither the table nor the rack")
+    if not {*tiles, *selected_tiles} <= {*view.hand, *flatten_sets(view.table)}:
+        raise IllegalActionError("draft has a tile that is on neither the table nor the rack")
 
     readings = [read_set(tile_set, view.max_value) for tile_set in sets]
     meld_total = sum(reading.total for reading in readings if set(reading.tiles) <= set(view.hand))
     error = _find_table_error(view, readings, meld_total)
-    return DraftCheck(sets=readings, meld_total=meld_total, error=error, can_submit=error is None)
+    return DraftCheck(
+        sets=readings,
+        meld_total=meld_total,
+        error=error,
+        can_submit=error is None,
+        fitting_set_indexes=[
+            index
+            for index, tile_set in enumerate(sets)
+            if _can_add_tiles(view, tile_set, selected_tiles)
+        ],
+    )
+
+
+def _can_add_tiles(view: RummyView, tile_set: Sequence[str], tiles: Sequence[str]) -> bool:
+    if not tiles or set(tiles) & set(tile_set):
+        return False
+    if view.required_meld_total and not set(tile_set) <= set(view.hand):
+        return False
+    return read_set([*tile_set, *tiles], view.max_value).error is None
 
 
 def _find_table_error(

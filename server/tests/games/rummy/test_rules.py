@@ -90,6 +90,15 @@ def test_initial_meld(sets, expected_total, expected_error):
     assert (check.meld_total, check.error) == (expected_total, expected_error)
 
 
+@pytest.mark.parametrize(("mode", "expected_indexes"), [("quick", [0, 2]), ("classic", [])])
+def test_draft_check_lists_the_sets_that_a_selected_tile_fits(mode, expected_indexes):
+    state = build_state("r4", "b1", table="r1 r2 r3 | g1 g2 g3 | b4 g4 k4", mode=mode)
+
+    check = check_draft(build_view(state, 0), state.table, parse_tiles("r4"))
+
+    assert check.fitting_set_indexes == expected_indexes
+
+
 def test_initial_meld_is_required_once_per_seat():
     state = build_state("r10 r11 r12 b1", "g1", mode="classic")
 

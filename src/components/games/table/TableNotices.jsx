@@ -1,0 +1,46 @@
+import Bot from "lucide-react-native/icons/bot";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { contentColumn, spacing } from "@assets/tokens";
+import Banner from "@components/Banner";
+import ConnectionBanner from "@components/games/ConnectionBanner";
+import { useRoom } from "@hooks/useRoom";
+import { listOtherSeatIndexes } from "@utils/games/rooms";
+import AbsenceNotice from "./AbsenceNotice";
+
+/** Says when the connection is down, someone is away or the computer has taken a seat. */
+const TableNotices = () => {
+  const { t } = useTranslation();
+  const { snapshot, isConnected, sendCommand } = useRoom();
+  const { seats, ownSeatIndex } = snapshot;
+  const absentSeats = listOtherSeatIndexes(snapshot)
+    .map((seatIndex) => seats[seatIndex])
+    .filter(
+      (seat) => seat.replacementReason || seat.replacementRemainingMs !== null,
+    );
+
+  return (
+    <View style={styles.notices}>
+      <ConnectionBanner />
+      {isConnected && seats[ownSeatIndex].replacementReason && (
+        <Banner
+          tone="warning"
+          icon={Bot}
+          title={t("games.table.computerPlaying_own")}
+          action={{
+            label: t("games.table.reclaim"),
+            onPress: () => sendCommand({ type: "reclaim_seat" }),
+          }}
+        />
+      )}
+      {isConnected &&
+        absentSeats.map((seat) => <AbsenceNotice key={seat.id} seat={seat} />)}
+    </View>
+  );
+};
+
+export default TableNotices;
+
+const styles = StyleSheet.create({
+  notices: { ...contentColumn, gap: spacing.xs, paddingHorizontal: spacing.sm },
+});
