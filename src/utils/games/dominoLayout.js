@@ -19,7 +19,7 @@ const ROW_OVERHANG = 1.5;
 const MIN_ROW_REACH = 4.5;
 // These keep a spinner arm clear of its neighbour's doubles, with room for a row between them.
 const QUADRANT_MIN_X = 3;
-const MIN_QUADRANT_REACH = 5.5;
+const MIN_QUADRANT_REACH = 6.5;
 
 const reversePlacement = (placement) => ({
   ...placement,
