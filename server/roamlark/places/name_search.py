@@ -27,6 +27,8 @@ CELL_RADII_METERS = {"neighborhood_cell_ids": 1_200, "region_cell_ids": 25_000}
 MIN_WORLDWIDE_QUERY_LENGTH = 3
 MIN_TYPO_QUERY_LENGTH = 4
 MAX_WORD_COUNT = 8
+# Fixed, so that every page of one search comes from the same scope.
+SUFFICIENT_MATCH_COUNT = 20
 SIMILARITY_WEIGHT = 0.6
 DISTANCE_WEIGHT = 0.05
 
@@ -78,7 +80,7 @@ async def search_places_by_name(
     scopes = _list_scopes(name, center)
     for scope in scopes:
         places = await find_places(scope, *HAS_WORD_PREFIXES[: len(words)])
-        if len(places) == limit:
+        if len(places) >= min(limit, SUFFICIENT_MATCH_COUNT):
             break
     if places or len(name) < MIN_TYPO_QUERY_LENGTH:
         return places

@@ -33,11 +33,19 @@ def format_price(place: HasPrice) -> str | None:
     """Return text such as "Free", "€15" or "€€", or None if no price is known."""
     if place.is_free:
         return FREE_ENTRY_TEXT
-    if place.admission:
-        first_tariff = place.admission.partition(";")[0]
-        return first_tariff if 0 < len(first_tariff) <= MAX_PRICE_TEXT_LENGTH else PAID_ENTRY_TEXT
-    level = place.price_level or place.reported_price_level
-    return get_price_symbol(place.country_code) * level if level else None
+    if tariff := get_short_tariff(place):
+        return tariff
+    if level := place.price_level or place.reported_price_level:
+        return get_price_symbol(place.country_code) * level
+    return PAID_ENTRY_TEXT if place.admission else None
+
+
+def get_short_tariff(place: HasPrice) -> str | None:
+    """Return the first admission tariff, if it is a real one that fits on a pin."""
+    tariff = (place.admission or "").partition(";")[0]
+    return (
+        tariff if 0 < len(tariff) <= MAX_PRICE_TEXT_LENGTH and tariff != PAID_ENTRY_TEXT else None
+    )
 
 
 @cache

@@ -28,6 +28,7 @@ from roamlark.places.time_spans import (
 
 MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
 MAX_EXPRESSION_LENGTH = 1_000
+ALWAYS_CLOSED = "closed"
 REFERENCE_MONDAY = date(2024, 1, 1)
 
 # The library's type stubs omit its exception classes.

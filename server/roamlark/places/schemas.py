@@ -15,7 +15,7 @@ from roamlark.places.hours_schemas import (
     build_week_hours,
 )
 from roamlark.places.models import Place, PlaceState
-from roamlark.places.prices import format_price
+from roamlark.places.prices import format_price, get_short_tariff
 from roamlark.places.sources import SOURCE_CREDITS, PlaceSource
 from roamlark.places.travel import TravelMode, estimate_travel
 
@@ -125,7 +125,7 @@ def build_place_price(place: Place) -> PlacePriceRead | None:
         level=place.effective_price_level or None,
         is_free=place.is_free,
         admission=place.admission,
-        is_reported=not (place.is_free or place.admission or place.price_level),
+        is_reported=not (place.is_free or get_short_tariff(place) or place.price_level),
     )
 
 

@@ -11,7 +11,7 @@ from roamlark.places.importing.records import PlaceRecord, compute_content_hash
 from roamlark.places.kinds import derive_is_indoor, derive_kind, derive_visit_minutes
 from roamlark.places.models import PlaceState
 from roamlark.places.names import build_search_name
-from roamlark.places.schedule import compute_week_minutes
+from roamlark.places.schedule import ALWAYS_CLOSED, compute_week_minutes
 from roamlark.places.tags import expand_tags
 
 MAX_METERS_OUTSIDE_CITY = 30_000
@@ -23,6 +23,7 @@ def derive_columns(record: PlaceRecord) -> dict[str, Any]:
     meters_outside_city = compute_edge_distance(record, city)
     search_name = build_search_name(record.name, record.local_name, *record.alternate_names)
     tags = expand_tags(record.tags, record.category, search_name)
+    opening_hours = ALWAYS_CLOSED if record.is_closed else record.opening_hours
     is_indoor = record.is_indoor
     return {
         "id": record.id,
@@ -40,7 +41,7 @@ def derive_columns(record: PlaceRecord) -> dict[str, Any]:
         "address": record.address,
         "country_code": city.country_code,
         "time_zone": get_tz(record.lng, record.lat) or city.time_zone,
-        "opening_hours": record.opening_hours,
+        "opening_hours": opening_hours,
         "price_level": record.price_level,
         "is_free": bool(record.is_free),
         "admission": record.admission,
@@ -53,7 +54,7 @@ def derive_columns(record: PlaceRecord) -> dict[str, Any]:
         "quality_score": record.quality_score,
         "search_name": search_name,
         "grid_cell_ids": list_point_cell_ids(record.lat, record.lng),
-        "open_minutes": _format_open_minutes(record.opening_hours),
+        "open_minutes": _format_open_minutes(opening_hours),
         "content_hash": compute_content_hash(record),
     }
 

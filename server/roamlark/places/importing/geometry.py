@@ -31,7 +31,7 @@ def _reduce_geometry(geometry: Any) -> Footprint:
         return Footprint(float(geometry["coordinates"][1]), float(geometry["coordinates"][0]))
     outline = shape(geometry)
     point = outline.centroid
-    if not outline.is_valid or not outline.contains(point):
+    if outline.area and not (outline.is_valid and outline.contains(point)):
         point = outline.representative_point()
     area_square_meters = outline.area * METERS_PER_DEGREE**2 * math.cos(math.radians(point.y))
     return Footprint(point.y, point.x, area_square_meters)

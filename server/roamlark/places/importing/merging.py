@@ -21,6 +21,7 @@ from roamlark.places.sources import PlaceSource
 RECORD_ADAPTER = TypeAdapter(PlaceRecord)
 SOURCE_PRECEDENCE = list(PlaceSource)
 CATEGORY_DEPENDENT_FIELDS = frozenset({"kind", "visit_minutes", "is_indoor"})
+PRICE_FIELDS = frozenset({"price_level", "is_free", "admission"})
 CANDIDATE_FETCH_SIZE = 5_000
 # The largest match radius, plus the error of rounding a position to 0.01°.
 CANDIDATE_MARGIN_METERS = max(MATCH_RADII_METERS.values()) + 800
@@ -43,9 +44,13 @@ def merge_records(records: Sequence[PlaceRecord]) -> PlaceRecord:
     primary, *others = sorted(records, key=lambda record: SOURCE_PRECEDENCE.index(record.source))
     fields = primary._asdict()
     for other in others:
+        # Mixing these across sources could make a place both free and priced, or mislabel it.
+        has_price = any(fields[name] is not None for name in PRICE_FIELDS)
+        settled_fields = set(PRICE_FIELDS if has_price else ())
+        if other.category != primary.category:
+            settled_fields |= CATEGORY_DEPENDENT_FIELDS
         for name, value in other._asdict().items():
-            applies = other.category == primary.category or name not in CATEGORY_DEPENDENT_FIELDS
-            if fields[name] is None and applies:
+            if fields[name] is None and name not in settled_fields:
                 fields[name] = value
         fields["alternate_names"] += (other.name, *other.alternate_names)
         fields["tags"] += other.tags
@@ -133,7 +138,8 @@ def _restore_record(columns: dict[str, Any]) -> PlaceRecord:
     main_names = build_search_name(columns["name"], columns["local_name"])
     other_names = columns["search_name"].removeprefix(main_names).strip()
     fields["alternate_names"] = [other_names] if other_names else []
-    fields["is_closed"] = columns["state"] == PlaceState.CLOSED or None
+    if columns["state"] == PlaceState.CLOSED:
+        fields.update(is_closed=True, opening_hours=None)
     if not columns["is_free"] and not columns["admission"]:
         fields["is_free"] = None
     if columns["kind"] == CATEGORY_DEFAULTS[columns["category"]].kind:

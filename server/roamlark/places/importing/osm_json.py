@@ -56,7 +56,7 @@ def _parse_overpass_element(element: Any) -> OsmElement:
         case {"lat": lat, "lon": lng} | {"center": {"lat": lat, "lon": lng}}:
             geometry = {"type": "Point", "coordinates": [lng, lat]}
         case {"bounds": {"minlat": south, "minlon": west, "maxlat": north, "maxlon": east}}:
-            geometry = {"type": "Point", "coordinates": [(west + east) / 2, (south + north) / 2]}
+            geometry = {"type": "LineString", "coordinates": [[west, south], [east, north]]}
         case _:
             raise ValueError("element has no position; end the Overpass query with `out center`")
     identifier = f"{element.get('type')}/{element.get('id')}"

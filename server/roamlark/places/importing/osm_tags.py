@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from datetime import date
 from typing import NamedTuple
 
-from roamlark.places.categories import Category
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.importing import values
 from roamlark.places.importing.classification import OSM_PLACE_TYPES, PlaceType
 from roamlark.places.importing.osm_scoring import compute_quality_score
@@ -73,6 +73,10 @@ TAGS_BY_OSM_TAG = {
 }
 ALTERNATE_NAME_KEYS = ("short_name", "alt_name", "int_name", "name:ja-Latn", "name:ja_rm")
 DISTRICT_KEYS = ("addr:suburb", "addr:district")
+# On a restaurant or a station, `fee=no` does not mean that the meal or the ride is free.
+TICKETED_CATEGORIES = frozenset(
+    {*SIGHT_CATEGORIES, Category.THEATRE, Category.SPORTS, Category.SPA}
+)
 ADMISSION_KEYS = ("charge", "charge:adult", "fee:price", "price", "price_range", "cost")
 
 
@@ -100,7 +104,7 @@ def convert_element(element: OsmElement, today: date) -> PlaceRecord | SkippedRo
     place_type = place_types[0]
     # A flagship with its own article is not an ordinary branch.
     is_chain = ("brand" in tags or "brand:wikidata" in tags) and "wikipedia" not in tags
-    price_level, is_free, admission = _read_price(tags)
+    price_level, is_free, admission = _read_price(tags, place_type.category)
     return PlaceRecord(
         id=_build_id(element, name),
         source=PlaceSource.OSM,
@@ -190,14 +194,14 @@ def _read_website(tags: Tags) -> str | None:
     return values.parse_web_url(text.partition(";")[0]) if text else None
 
 
-def _read_price(tags: Tags) -> tuple[int | None, bool | None, str | None]:
+def _read_price(tags: Tags, category: Category) -> tuple[int | None, bool | None, str | None]:
     """Return the price level, whether entry is free, and the admission text."""
     text = _get_text(tags, *ADMISSION_KEYS)
     if text and (level := values.parse_price_signs(text)):
         return level, None, None
     if text and not values.FREE_ADMISSION_PATTERN.fullmatch(text):
         return None, False, values.format_admission(text)
-    fee = tags.get("fee", "").partition(";")[0]
+    fee = tags.get("fee", "").partition(";")[0] if category in TICKETED_CATEGORIES else None
     if text or fee in ("no", "donation"):
         return None, True, None
     return (None, False, PAID_ENTRY_TEXT) if fee == "yes" else (None, None, None)

@@ -46,14 +46,16 @@ async def import_places(
     job = ImportJob(runtime, csv_source, on_progress, ImportExtent() if close_missing else None)
     async with _hold_import_lock(runtime) as connection:
         await _require_utf8_locale(connection)
-        for location in map(str, locations):
+        for file_index, location in enumerate(map(str, locations)):
             try:
                 await job.import_file(location)
             except PlaceFileError as error:
-                # Earlier files are already committed.
-                await job.refresh_derived_data()
+                if file_index > 0:
+                    # Earlier files are already committed.
+                    await job.refresh_derived_data()
                 raise PlaceFileError(f"{location}: {error.detail}") from None
-        if job.extent:
+        # The place of a malformed row would look missing.
+        if job.extent and not job.report.errors:
             async with runtime.open_transaction() as db:
                 job.report.closed_count += await close_missing_places(db, job.extent)
         await job.refresh_derived_data()

@@ -10,6 +10,7 @@ from roamlark.places.expressions import IS_VISIBLE, build_fine_cell_filter, is_a
 from roamlark.places.grid import FINE_GRID
 from roamlark.places.importing.records import PlaceRecord
 from roamlark.places.models import CityCoverage, MergedRecord, Place, PlaceState
+from roamlark.places.schedule import ALWAYS_CLOSED
 from roamlark.places.sources import PlaceSource
 
 # No record has this hash, so a place that reappears in a later file is updated and reopens.
@@ -49,7 +50,9 @@ async def close_missing_places(db: AsyncSession, extent: ImportExtent) -> int:
     await db.execute(
         update(Place)
         .where(is_any_of(Place.id, missing_ids))
-        .values(state=PlaceState.CLOSED, content_hash=INVALID_CONTENT_HASH)
+        .values(
+            state=PlaceState.CLOSED, opening_hours=ALWAYS_CLOSED, content_hash=INVALID_CONTENT_HASH
+        )
     )
     await db.execute(
         update(MergedRecord)

@@ -3,6 +3,7 @@ import pytest
 from roamlark.places.categories import Category
 from roamlark.places.grid import METERS_PER_DEGREE
 from roamlark.places.importing.matching import is_same_place
+from roamlark.places.importing.merging import merge_records
 from roamlark.places.importing.records import SkipReason
 from roamlark.places.sources import PlaceSource
 from tests.fixtures.places import DEFAULT_RECORD, build_feature
@@ -46,6 +47,14 @@ def test_names_that_differ_by_a_number_do_not_match():
     first = build_record("Waterfront Pier 25", source=PlaceSource.OSM)
 
     assert not is_same_place(first, build_record("Waterfront Pier 26"))
+
+
+def test_price_comes_from_one_source_only():
+    operator_record = build_record("Museum", source=PlaceSource.OPERATOR, price_level=2)
+
+    merged = merge_records([build_record("Museum", is_free=True), operator_record])
+
+    assert (merged.price_level, merged.is_free) == (2, None)
 
 
 async def test_second_source_adds_its_values_to_the_place(

@@ -50,6 +50,10 @@ def test_website_is_http_or_https(website, expected):
     assert convert_tags(MUSEUM | {"website": website}).website == expected
 
 
+def test_restaurant_without_an_entry_fee_is_not_free():
+    assert convert_tags(RESTAURANT | {"fee": "no"}).is_free is None
+
+
 def test_commons_file_becomes_a_credited_photo():
     [photo] = convert_tags(MUSEUM | {"wikimedia_commons": "File:Sé de Lisboa.jpg"}).photos
 

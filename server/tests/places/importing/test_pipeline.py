@@ -4,12 +4,13 @@ import pytest
 from starlette.responses import Response
 
 from roamlark.core.errors import ConflictError
+from roamlark.places.hours import OpenState, get_open_state
 from roamlark.places.importing import insertion, pipeline
 from roamlark.places.importing.pipeline import import_places
 from roamlark.places.importing.records import PlaceFileError, SkipReason
 from roamlark.places.models import PlaceState
 from roamlark.places.sources import PlaceSource
-from tests.fixtures.api import serve_on_loopback
+from tests.fixtures.api import START_TIME, serve_on_loopback
 from tests.fixtures.places import LISBON_ID, build_feature, format_features
 
 FEATURES = [build_feature(number, f"Place {number}") for number in range(1, 6)]
@@ -46,7 +47,8 @@ async def test_disused_place_is_closed_but_kept(import_features, list_places):
 
     await import_features(build_feature(amenity=None, **{"disused:amenity": "restaurant"}))
 
-    assert [place.state for place in await list_places()] == [PlaceState.CLOSED]
+    [place] = await list_places()
+    assert (place.state, get_open_state(place, START_TIME)) == (PlaceState.CLOSED, OpenState.CLOSED)
 
 
 async def test_close_missing_is_limited_to_the_area_of_the_file(import_features, list_places):
