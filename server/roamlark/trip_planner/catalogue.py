@@ -22,8 +22,8 @@ from roamlark.trip_planner.itinerary import (
 )
 from roamlark.trip_planner.outcome import RefusalError
 
-BASE_CANDIDATE_COUNT = 900
-CANDIDATE_COUNT_PER_DAY = 30
+BASE_CANDIDATE_COUNT = 600
+CANDIDATE_COUNT_PER_DAY = 35
 MAX_NAMED_PLACE_METERS = 60_000
 SUGGESTED_CITY_COUNT = 4
 MAJOR_QUALITY_SCORE = 0.9

@@ -108,6 +108,14 @@ def test_museum_without_hours_is_planned_in_usual_hours():
     assert "Hours aren’t listed for 1 stop" in outcome.notes[-1]
 
 
+def test_restaurant_with_uncertain_evening_hours_is_not_planned_for_lunch():
+    grill = build_place("Grill", Category.RESTAURANT, opening_hours='17:00-23:00 "by request"')
+
+    outcome = plan_days([grill, build_place("Tower")], departure_time=time(20))
+
+    assert list_names(outcome.itinerary.stops) == ["Tower"]
+
+
 def test_park_is_not_planned_after_dark():
     outcome = plan_days(
         start_date=date(2027, 12, 14), arrival_time=time(15, 30), interests=["park"]

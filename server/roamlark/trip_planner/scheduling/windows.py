@@ -1,13 +1,15 @@
 """When a place can be visited on a day: its hours, daylight, meal times and the day's bounds."""
 
 from dataclasses import dataclass, replace
-from datetime import date, timedelta
+from datetime import date, datetime, time, timedelta
 from functools import lru_cache
+from zoneinfo import ZoneInfo
 
 from roamlark.places.categories import Category
-from roamlark.places.hours import list_open_intervals
+from roamlark.places.hours import OpenInterval, iterate_open_periods, list_open_intervals
 from roamlark.trip_planner.itinerary import Day, Role, Stop, TripPlace
 from roamlark.trip_planner.minutes import (
+    MINUTES_PER_DAY,
     Span,
     convert_to_minute,
     get_local_minute,
@@ -79,13 +81,14 @@ def list_known_spans(place: TripPlace, local_date: date) -> list[Span] | None:
     if intervals is None:
         return None
     overnight_intervals = list_open_intervals(place, local_date - timedelta(days=1)) or []
-    return [
-        Span(
-            round_up(get_local_minute(interval.start, local_date, place.time_zone)),
-            round_down(get_local_minute(interval.end, local_date, place.time_zone)),
-        )
-        for interval in [*overnight_intervals, *intervals]
-    ]
+    return _convert_intervals([*overnight_intervals, *intervals], local_date, place.time_zone)
+
+
+def list_possible_spans(place: TripPlace, local_date: date) -> list[Span]:
+    """Return when a place with unknown hours may be open, as in `17:00-23:00 "by request"`."""
+    midnight = datetime.combine(local_date, time.min, ZoneInfo(place.time_zone))
+    periods = list(iterate_open_periods(place, midnight, day_count=1, is_certain=False))
+    return _convert_intervals(periods, local_date, place.time_zone) or [Span(0, MINUTES_PER_DAY)]
 
 
 def list_usual_spans(place: TripPlace, local_date: date) -> list[Span]:
@@ -107,7 +110,8 @@ def list_free_spans(day: Day) -> list[Span]:
 def list_visitable_spans(place: TripPlace, day: Day) -> list[Span]:
     spans = list_known_spans(place, day.date)
     if spans is None:
-        spans = list_usual_spans(place, day.date)
+        usual_spans = list_usual_spans(place, day.date)
+        spans = intersect_spans(usual_spans, list_possible_spans(place, day.date))
     if place.category in DAYLIGHT_CATEGORIES:
         daylight = list_known_spans(replace(place, opening_hours="sunrise-sunset"), day.date)
         spans = intersect_spans(spans, daylight or [])
@@ -164,3 +168,15 @@ def find_current_window(stop: Stop, day: Day) -> Window | None:
     if not any(span.start <= start and end <= span.end for span in spans):
         return None
     return Window(stop.role, start, start, end - start, end - start, end)
+
+
+def _convert_intervals(
+    intervals: list[OpenInterval], local_date: date, time_zone: str
+) -> list[Span]:
+    return [
+        Span(
+            round_up(get_local_minute(interval.start, local_date, time_zone)),
+            round_down(get_local_minute(interval.end, local_date, time_zone)),
+        )
+        for interval in intervals
+    ]
