@@ -17,7 +17,7 @@ from roamlark.trip_planner.wording import (
 
 def describe_day_shortfall(day: Day) -> str | None:
     if day.lacks_sights:
-        return f"A shorter day: I know few other sights in {day.city.name} that are open then."
+        return f"A shorter day: I know few other sights in {day.city.name} that fit it."
     if day.lacks_meal:
         return f"A meal is left to you: I know too few places to eat in {day.city.name}."
     return None
@@ -28,7 +28,7 @@ def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str
     if short_days := [day for day in days if day.lacks_sights]:
         yield (
             f"I kept {_describe_days(itinerary, short_days)} short, because I know few other "
-            f"sights in {_describe_cities(short_days)} that are open then."
+            f"sights in {_describe_cities(short_days)} that are nearby and open then."
         )
     if days_without_meal := [day for day in days if day.lacks_meal]:
         yield (

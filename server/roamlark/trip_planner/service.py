@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from roamlark.core.live_updates import Topic, notify_after_commit
 from roamlark.core.runtime import Runtime
 from roamlark.plans.models import Plan
 from roamlark.plans.queries import get_visible_plan
@@ -75,6 +76,7 @@ async def revise_draft(
     except RefusalError as refusal:
         return _report_refusal(refusal)
     draft.is_superseded = True
+    notify_after_commit(db, runtime, user_ids=[user_id], topics=[Topic.CHAT])
     new_draft = TripDraft(
         user_id=user_id,
         itinerary=outcome.itinerary,

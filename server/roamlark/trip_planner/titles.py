@@ -12,7 +12,7 @@ from roamlark.trip_planner.scheduling.scoring import GUIDEBOOK_QUALITY_SCORE
 from roamlark.trip_planner.wording import join_words
 
 MAX_LISTED_CITY_COUNT = 3
-MAX_DAY_TITLE_LENGTH = 36
+MAX_DAY_TITLE_LENGTH = 28
 MIN_DISTRICT_SHARE = 0.75
 NUMBER_WORDS = dict(
     enumerate(["Two", "Three", "Four", "Five", "Six", "Seven", "Eight", "Nine", "Ten"], start=2)

@@ -112,6 +112,10 @@ def list_kept_options(day: Day, preferences: TripPreferences, time_score: int) -
             score += ESSENTIAL_STOP_SCORE
         for role in place.roles:
             windows = list_windows(place, role, day, preferences)
+            if role == Role.COFFEE and not windows:
+                # A café that closes before the afternoon break is visited when a sight would be.
+                sight_windows = list_windows(place, Role.SIGHT, day, preferences)
+                windows = [replace(window, role=role) for window in sight_windows]
             bonus = KEPT_ROLE_SCORE if stop.span and role == stop.role else 0
             options += [Option(stop, window, score + bonus) for window in windows]
         if window := find_current_window(stop, day):

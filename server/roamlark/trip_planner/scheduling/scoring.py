@@ -14,8 +14,8 @@ DIET_SCORE = 600
 KNOWN_HOURS_SCORE = 60
 BUDGET_SCORE = 150
 COST_PER_TRAVEL_MINUTE = 12
-# Waiting for a taxi or a bus, and its fare. The shortest drive costs as much as the longest walk.
-COST_PER_DRIVE = 170
+# Waiting for a taxi or a bus, and its fare. Any drive costs more than the longest walk.
+COST_PER_DRIVE = 270
 DETOUR_COST_PER_METER = 0.3
 
 DEFAULT_CATEGORIES = frozenset(

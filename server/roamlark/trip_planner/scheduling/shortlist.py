@@ -75,7 +75,7 @@ class Shortlister:
         return self._take_best(sights, Role.SIGHT, scores)
 
     def _choose_anchor(self, sights: list[TripPlace], scores: dict[str, float]) -> TripPlace | None:
-        """Return the open sight that is best in itself and has the best sights around it."""
+        """Return the best open sight of the neighbourhood that has the best open sights."""
         open_sights = (
             place
             for place in sorted(sights, key=lambda place: -scores[place.id])
@@ -90,8 +90,11 @@ class Shortlister:
             return scores[anchor.id] + sum(nlargest(ROUTE_POINT_COUNT, nearby_scores))
 
         # The last day is the last chance for the best sight, wherever it is.
-        anchors = top_sights[: 1 if self._is_last_day else ANCHOR_CANDIDATE_COUNT]
-        return max(anchors, key=score_neighbourhood, default=None)
+        centres = top_sights[: 1 if self._is_last_day else ANCHOR_CANDIDATE_COUNT]
+        centre = max(centres, key=score_neighbourhood, default=None)
+        if centre is None:
+            return None
+        return next(place for place in top_sights if self._compute_proximity(place, centre) > 0.5)
 
     def _take_best(
         self, ranked_places: Iterable[TripPlace], role: Role, scores: dict[str, float]
