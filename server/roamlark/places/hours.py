@@ -45,9 +45,9 @@ def list_open_intervals(place: HasHours, day: date) -> list[OpenInterval] | None
     schedule = _get_schedule(place)
     if schedule is None:
         return None
-    intervals = _list_day_intervals(place, schedule, day, is_certain=True)
+    intervals = _list_day_intervals(schedule, day, place.time_zone, is_certain=True)
     is_uncertain = not intervals and bool(list_day_spans(schedule, day))
-    return None if is_uncertain else intervals
+    return None if is_uncertain else list(intervals)
 
 
 def iterate_open_periods(
@@ -64,7 +64,7 @@ def iterate_open_periods(
     period = None
     for day_offset in range(-1, day_count):
         day = first_day + timedelta(days=day_offset)
-        for interval in _list_day_intervals(place, schedule, day, is_certain=is_certain):
+        for interval in _list_day_intervals(schedule, day, place.time_zone, is_certain=is_certain):
             if period and interval.start <= period.end:
                 interval = OpenInterval(period.start, max(period.end, interval.end))
             elif period and period.end > start:
@@ -101,15 +101,16 @@ def _get_schedule(place: HasHours) -> Schedule | None:
     return parse_schedule(expression, country_code, location)
 
 
+@lru_cache(maxsize=32768)
 def _list_day_intervals(
-    place: HasHours, schedule: Schedule, day: date, *, is_certain: bool
-) -> list[OpenInterval]:
-    midnight = datetime.combine(day, time.min, ZoneInfo(place.time_zone))
-    return [
+    schedule: Schedule, day: date, time_zone: str, *, is_certain: bool
+) -> tuple[OpenInterval, ...]:
+    midnight = datetime.combine(day, time.min, ZoneInfo(time_zone))
+    return tuple(
         OpenInterval(_add_minutes(midnight, span.start), _add_minutes(midnight, span.end))
         for span in list_day_spans(schedule, day)
         if span.is_certain == is_certain
-    ]
+    )
 
 
 def _add_minutes(midnight: datetime, minute_count: int) -> datetime:
