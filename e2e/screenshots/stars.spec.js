@@ -61,6 +61,22 @@ test("a stage earned while the app was closed, at night", async ({
   await captureScreen("stars-asleep");
 });
 
+test("Stars just earned", async ({ app, page, captureScreen }) => {
+  await page.clock.install();
+  await launchAtNearbyPlace(app);
+  await app.getButton("Check in, You’re close enough").waitFor();
+  // A paused clock keeps the award on screen for as long as the screenshot takes.
+  await page.clock.pauseAt(Date.now() + 10_000);
+
+  await app.getButton(/^Check in/).click();
+  await expect(async () => {
+    await page.clock.runFor(50);
+    expect(await app.getText("+10 Stars").count()).toBe(1);
+  }).toPass();
+  await page.clock.runFor(600);
+  await captureScreen("stars-award");
+});
+
 test("check-in and receipt", async ({ app, page, captureScreen }) => {
   await launchAtNearbyPlace(app);
   await scrollToCenter(app.getButton(/^Check in/));
@@ -68,8 +84,8 @@ test("check-in and receipt", async ({ app, page, captureScreen }) => {
 
   await app.getButton(/^Check in/).click();
   await scrollToCenter(app.getText("How were the prices?"));
-  await captureScreen("stars-award");
   await page.getByRole("radio", { name: "Moderate" }).click();
+  await captureScreen("stars-price-prompt");
 
   await app.getButton(/^Upload receipt/).click();
   await captureScreen("stars-receipt-sources");

@@ -6,17 +6,19 @@ import Button from "@components/Button";
 import Card from "@components/Card";
 import IconButton from "@components/IconButton";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useCopyText } from "@hooks/useCopyText";
 import { useServices } from "@hooks/useServices";
 
 const ReferralCard = ({ code, url, points }) => {
   const { t } = useTranslation();
   const { sharing } = useServices();
+  const { hasLargeText } = useBreakpoint();
   const copyText = useCopyText();
 
   return (
     <Card fill="warningSubtle" style={styles.card}>
-      <View style={styles.text}>
+      <View style={hasLargeText ? styles.fullWidth : styles.fill}>
         <ThemedText variant="bodySmall" color="warning">
           {t("stars.referral.invite", { points })}
         </ThemedText>
@@ -57,7 +59,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingLeft: spacing.lg,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  fill: { flex: 1 },
+  fullWidth: { width: "100%" },
   code: { letterSpacing: 2 },
   actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });
