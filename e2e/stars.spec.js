@@ -43,7 +43,6 @@ test("an uploaded receipt is approved and adds 20 Stars live", async ({
 
 test("a check-in and a receipt made offline are sent after a restart", async ({
   app,
-  page,
 }) => {
   await launchAtNearbyPlace(app);
   await app.getButton("Check in, You’re close enough").waitFor();
