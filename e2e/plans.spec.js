@@ -70,7 +70,7 @@ test("a Plan and note made offline survive a restart and are saved once", async 
   app,
   page,
 }) => {
-  await waitUntilStored(app, '["plans","list","upcoming"]');
+  await waitUntilStored(app, "nextOffset");
   await app.goOffline();
   await app.getButton("New Plan").click();
   await page.getByLabel("Title").fill("Porto by train");

@@ -88,6 +88,8 @@ test("Plan detail and guests", async ({ app, page, captureScreen }) => {
   await expect(app.getText("Closed at 20:05")).toBeVisible();
   await app.getText("Confirm hours and prices").scrollIntoViewIfNeeded();
   await captureScreen("plan-day-map");
+  await app.getButton("Open the map of this day").click();
+  await captureScreen("plan-day-map-sheet");
 });
 
 test("Plan forms", async ({ app, page, captureScreen }) => {

@@ -11,16 +11,15 @@ from roamlark.places.cities import City
 
 ARTWORK_DIRECTORY = Path(__file__).parent / "artwork"
 COLOR_PATTERN = re.compile("#[0-9A-F]{6,8}")
-# The balloon scene suggests no city. A scene with a landmark suits only that landmark's city.
-NEUTRAL_SCENE = "tour"
-SCENES_BY_CITY = {("Lisbon", "PT"): "destination-city"}
+# Keys are GeoNames ids. A scene with a landmark suits only that landmark's city.
+SCENES_BY_CITY_ID = {2267057: "destination-city"}
+# Every other category has a scene of its own name.
 SCENES_BY_CATEGORY = {
-    Category.NIGHTLIFE: "bar",
-    Category.SHOPPING: "market",
     Category.DRIVER: "ride",
-    Category.STATION: "ride",
-    Category.WORSHIP: "landmark",
-    Category.THEATRE: "museum",
+    Category.LANDMARK: "monument",
+    Category.PHARMACY: "shopping",
+    Category.THEME_PARK: "theme-park",
+    Category.WORSHIP: "sanctuary",
 }
 
 
@@ -37,12 +36,15 @@ def list_artwork_names() -> frozenset[str]:
 
 
 def get_category_scene(category: Category) -> str:
-    scene = SCENES_BY_CATEGORY.get(category, category.value)
-    return scene if scene in list_artwork_names() else NEUTRAL_SCENE
+    return SCENES_BY_CATEGORY.get(category, category.value)
 
 
 def get_destination_scene(city: City | None) -> str:
-    return (city and SCENES_BY_CITY.get((city.name, city.country_code))) or NEUTRAL_SCENE
+    if city is None:
+        return "tour"
+    is_european = city.time_zone.startswith("Europe/")
+    region_scene = "destination-old-town" if is_european else "destination-skyline"
+    return SCENES_BY_CITY_ID.get(city.id, region_scene)
 
 
 @cache

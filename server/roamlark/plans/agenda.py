@@ -53,7 +53,7 @@ async def list_items_by_date(
     )
     dated_items = [
         DatedItem(plan, plan.get_date(item.day), item, get_item_start(plan, item))
-        for plan in plans
+        for plan in plans.unique()
         for item in plan.items
         if start_date <= plan.get_date(item.day) <= end_date
     ]

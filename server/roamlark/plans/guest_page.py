@@ -12,7 +12,8 @@ from roamlark.places.sources import SOURCE_CREDITS
 from roamlark.places.travel import TravelMode
 from roamlark.plans.models import Plan, PlanDay, PlanItem, Rsvp
 from roamlark.plans.public_text import hide_contact_details
-from roamlark.plans.timeline import ItemWarning, Leg, TimelineEntry, build_timeline
+from roamlark.plans.timeline import Leg, TimelineEntry, build_timelines
+from roamlark.plans.visits import ItemWarning
 from roamlark.rides.models import RideStatus
 
 LOCALE = "en_GB"
@@ -67,6 +68,7 @@ class GuestPage:
 def build_guest_page(plan: Plan) -> GuestPage:
     owner_and_guest_answers = [Rsvp.GOING, *(guest.rsvp for guest in plan.guests)]
     sources = sorted({item.place.source for item in plan.items if item.place})
+    timelines = build_timelines(plan)
     return GuestPage(
         title=hide_contact_details(plan.title),
         owner_name=hide_contact_details(plan.owner.display_name),
@@ -75,7 +77,7 @@ def build_guest_page(plan: Plan) -> GuestPage:
         going_count=owner_and_guest_answers.count(Rsvp.GOING),
         maybe_count=owner_and_guest_answers.count(Rsvp.MAYBE),
         attribution=_join_parts(*(SOURCE_CREDITS[source].attribution for source in sources)),
-        days=[_build_day(plan, plan_day) for plan_day in plan.days],
+        days=[_build_day(plan, plan_day, timelines[plan_day.day]) for plan_day in plan.days],
     )
 
 
@@ -83,14 +85,14 @@ def _get_day_city(plan_day: PlanDay) -> City | None:
     return get_city(plan_day.city_id) if plan_day.city_id else None
 
 
-def _build_day(plan: Plan, plan_day: PlanDay) -> PageDay:
+def _build_day(plan: Plan, plan_day: PlanDay, timeline: list[TimelineEntry]) -> PageDay:
     date = plan.get_date(plan_day.day)
     city = _get_day_city(plan_day)
     return PageDay(
         date_text=format_date(date, "EEEE d MMMM", locale=LOCALE),
         short_date_text=format_date(date, "EEE d", locale=LOCALE),
         subtitle=_join_parts(f"Day {plan_day.day}", city.name if city else None, plan_day.title),
-        stops=[_build_stop(entry) for entry in build_timeline(plan, plan_day.day)],
+        stops=[_build_stop(entry) for entry in timeline],
     )
 
 

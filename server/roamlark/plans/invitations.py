@@ -18,7 +18,8 @@ from roamlark.users.models import User
 
 
 async def find_plan_by_token(db: AsyncSession, *, token: str) -> Plan | None:
-    return (await db.scalars(select_plans().where(_build_token_condition(token)))).one_or_none()
+    plans = await db.scalars(select_plans().where(_build_token_condition(token)))
+    return plans.unique().one_or_none()
 
 
 async def get_invitation(db: AsyncSession, *, token: str, user: User) -> InvitationRead:

@@ -46,7 +46,7 @@ async def list_plans(
         statement = statement.where(Plan.ends_at <= now).order_by(Plan.start_date.desc(), Plan.id)
 
     result = await db.execute(statement.add_columns(stop_count).offset(offset).limit(limit + 1))
-    rows = result.all()
+    rows = result.unique().all()
     return PlanPage(
         items=[
             build_plan_summary(plan, viewer_id=user_id, stop_count=plan_stop_count)

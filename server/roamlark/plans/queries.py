@@ -20,7 +20,8 @@ def build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
 def select_plans_without_items() -> Select[Plan]:
     return select(Plan).options(
         joinedload(Plan.owner, innerjoin=True),
-        selectinload(Plan.days),
+        # In the same statement, so that a concurrent change of dates cannot separate the two.
+        joinedload(Plan.days),
         selectinload(Plan.guests).joinedload(Guest.user),
     )
 
@@ -34,7 +35,7 @@ def select_plans() -> Select[Plan]:
 async def load_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
     """Read a Plan again after a change or a lock. The caller has checked access."""
     statement = select_plans().where(Plan.id == plan_id).execution_options(populate_existing=True)
-    return (await db.scalars(statement)).one()
+    return (await db.scalars(statement)).unique().one()
 
 
 async def get_visible_plan(db: AsyncSession, *, plan_id: UUID, user_id: UUID) -> Plan:

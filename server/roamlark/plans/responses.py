@@ -1,10 +1,9 @@
 """Builds what one viewer may see of a Plan."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from roamlark.places.cities import get_city
-from roamlark.places.schemas import CityRead, build_place_summary
+from roamlark.places.schemas import CityRead
 from roamlark.plans.models import Guest, ItemKind, Plan, PlanDay, Rsvp
 from roamlark.plans.response_schemas import (
     GuestRead,
@@ -16,7 +15,8 @@ from roamlark.plans.response_schemas import (
     PlanSummary,
 )
 from roamlark.plans.schedule import get_day_end, get_day_start
-from roamlark.plans.timeline import TimelineEntry, build_timeline
+from roamlark.plans.timeline import TimelineEntry, build_timelines
+from roamlark.plans.visits import summarize_visited_place
 from roamlark.rides.models import RideRequest
 
 
@@ -49,11 +49,14 @@ def build_plan_summary(plan: Plan, *, viewer_id: UUID, stop_count: int) -> PlanS
 
 def build_plan_detail(plan: Plan, *, viewer_id: UUID, public_url: str) -> PlanDetail:
     summary = build_plan_summary(plan, viewer_id=viewer_id, stop_count=count_stops(plan))
+    timelines = build_timelines(plan)
     return PlanDetail(
         **dict(summary),
         version=plan.version,
         share_url=build_invitation_url(public_url, plan.share_token) if summary.is_owner else None,
-        days=[_build_day(plan, plan_day, viewer_id) for plan_day in plan.days],
+        days=[
+            _build_day(plan, plan_day, timelines[plan_day.day], viewer_id) for plan_day in plan.days
+        ],
         guests=[_build_guest(plan, guest, viewer_id, public_url) for guest in plan.guests],
     )
 
@@ -73,7 +76,9 @@ def _build_city(plan_day: PlanDay) -> CityRead | None:
     return CityRead.model_validate(get_city(plan_day.city_id)) if plan_day.city_id else None
 
 
-def _build_day(plan: Plan, plan_day: PlanDay, viewer_id: UUID) -> PlanDayRead:
+def _build_day(
+    plan: Plan, plan_day: PlanDay, timeline: list[TimelineEntry], viewer_id: UUID
+) -> PlanDayRead:
     day = plan_day.day
     return PlanDayRead(
         day=day,
@@ -82,13 +87,12 @@ def _build_day(plan: Plan, plan_day: PlanDay, viewer_id: UUID) -> PlanDayRead:
         city=_build_city(plan_day),
         starts_at=get_day_start(plan, day),
         ends_at=get_day_end(plan, day),
-        items=[_build_item(plan, entry, viewer_id) for entry in build_timeline(plan, day)],
+        items=[_build_item(entry, viewer_id) for entry in timeline],
     )
 
 
-def _build_item(plan: Plan, entry: TimelineEntry, viewer_id: UUID) -> PlanItemRead:
+def _build_item(entry: TimelineEntry, viewer_id: UUID) -> PlanItemRead:
     item = entry.item
-    visit_at = entry.starts_at or get_day_start(plan, item.day) + timedelta(hours=12)
     return PlanItemRead(
         id=item.id,
         kind=item.kind,
@@ -96,7 +100,7 @@ def _build_item(plan: Plan, entry: TimelineEntry, viewer_id: UUID) -> PlanItemRe
         starts_at=entry.starts_at,
         duration_minutes=item.duration_minutes,
         note=item.note,
-        place=build_place_summary(item.place, at=visit_at) if item.place else None,
+        place=summarize_visited_place(entry.visit) if entry.visit else None,
         ride=build_plan_ride(item.ride, viewer_id=viewer_id) if item.ride else None,
         leg=PlanLegRead.model_validate(entry.leg) if entry.leg else None,
         warning=entry.warning,

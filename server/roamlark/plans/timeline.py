@@ -1,24 +1,15 @@
 """Travel between a day's stops, and the reasons why a stop will not work."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, datetime
-from enum import StrEnum
 from uuid import UUID
 
-from roamlark.places.hours import OpenState, get_open_state, list_open_intervals
-from roamlark.places.models import Place, PlaceState
 from roamlark.places.travel import TravelMode, estimate_travel
 from roamlark.plans.models import Plan, PlanItem
 from roamlark.plans.schedule import add_minutes, get_item_start
+from roamlark.plans.visits import ItemWarning, Visit, build_visit, find_closure
 from roamlark.rides.models import RideStatus
-
-
-class ItemWarning(StrEnum):
-    PERMANENTLY_CLOSED = "permanently_closed"
-    CLOSED_ALL_DAY = "closed_all_day"
-    CLOSED_AT_TIME = "closed_at_time"
-    CLOSES_DURING_VISIT = "closes_during_visit"
-    RIDE_ON_OTHER_DATE = "ride_on_other_date"
 
 
 @dataclass(frozen=True)
@@ -33,17 +24,27 @@ class Leg:
 class TimelineEntry:
     item: PlanItem
     starts_at: datetime | None
+    visit: Visit | None
     leg: Leg | None
     warning: ItemWarning | None
     late_minutes: int
     """How long after `starts_at` the earlier items and travel allow arrival."""
 
 
-def build_timeline(plan: Plan, day: int) -> list[TimelineEntry]:
+def build_timelines(plan: Plan) -> dict[int, list[TimelineEntry]]:
+    """Return the timeline of each day number of a freshly loaded Plan."""
+    items_by_day = defaultdict(list)
+    for item in plan.items:
+        items_by_day[item.day].append(item)
+    days = range(1, plan.day_count + 1)
+    return {day: _build_timeline(plan, plan.get_date(day), items_by_day[day]) for day in days}
+
+
+def _build_timeline(plan: Plan, day_date: date, items: list[PlanItem]) -> list[TimelineEntry]:
     entries = []
     previous_stop: PlanItem | None = None
     ready_at: datetime | None = None
-    for item in plan.list_day_items(day):
+    for item in items:
         starts_at = get_item_start(plan, item)
         leg = _estimate_leg(previous_stop, item)
         late_minutes = 0
@@ -53,8 +54,13 @@ def build_timeline(plan: Plan, day: int) -> list[TimelineEntry]:
             if begins_at := starts_at or arrives_at:
                 ready_at = add_minutes(begins_at, item.duration_minutes or 0)
             previous_stop = item
-        warning = _find_warning(item, plan.get_date(day), starts_at)
-        entries.append(TimelineEntry(item, starts_at, leg, warning, late_minutes))
+        visit = (
+            build_visit(item.place, day_date, starts_at, item.duration_minutes)
+            if item.place
+            else None
+        )
+        warning = find_closure(visit) if visit else _find_ride_warning(item, day_date)
+        entries.append(TimelineEntry(item, starts_at, visit, leg, warning, late_minutes))
     return entries
 
 
@@ -77,25 +83,7 @@ def _count_late_minutes(starts_at: datetime | None, arrives_at: datetime | None)
     return max(0, round((arrives_at.timestamp() - starts_at.timestamp()) / 60))
 
 
-def _find_warning(item: PlanItem, day_date: date, starts_at: datetime | None) -> ItemWarning | None:
-    if item.place:
-        return _find_closure(item.place, day_date, starts_at, item.duration_minutes)
+def _find_ride_warning(item: PlanItem, day_date: date) -> ItemWarning | None:
     if item.ride and _occupies_time(item) and item.ride.local_pickup_at.date() != day_date:
         return ItemWarning.RIDE_ON_OTHER_DATE
     return None
-
-
-def _find_closure(
-    place: Place, day_date: date, starts_at: datetime | None, duration_minutes: int | None
-) -> ItemWarning | None:
-    if place.state == PlaceState.CLOSED:
-        return ItemWarning.PERMANENTLY_CLOSED
-    if starts_at:
-        ends_at = add_minutes(starts_at, duration_minutes) if duration_minutes else None
-        if get_open_state(place, starts_at, ends_at) != OpenState.CLOSED:
-            return None
-        if get_open_state(place, starts_at) == OpenState.OPEN:
-            return ItemWarning.CLOSES_DURING_VISIT
-    if list_open_intervals(place, day_date) == []:
-        return ItemWarning.CLOSED_ALL_DAY
-    return ItemWarning.CLOSED_AT_TIME if starts_at else None

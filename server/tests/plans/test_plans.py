@@ -3,8 +3,8 @@ from datetime import UTC, date, datetime
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
+from dev.statements import record_statements
 from roamlark.places.cities import find_city
 from roamlark.rides.models import RideStatus
 from tests.fixtures.places import LISBON_ID
@@ -22,14 +22,8 @@ async def list_titles(client, **params):
 
 
 async def count_statements(runtime, client, path):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
-    (await client.get(path)).raise_for_status()
-    event.remove(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
+    with record_statements(runtime) as statements:
+        (await client.get(path)).raise_for_status()
     return len(statements)
 
 

@@ -1,7 +1,10 @@
+import Maximize2 from "lucide-react-native/icons/maximize-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { spacing } from "@assets/tokens";
 import Card from "@components/Card";
+import IconButton from "@components/IconButton";
 import PlacesMap from "@components/map/PlacesMap";
 import CitySearchSheet from "@components/places/CitySearchSheet";
 import ConfirmNote from "@components/places/ConfirmNote";
@@ -10,11 +13,13 @@ import TextLink from "@components/TextLink";
 import { TOAST_ON_ERROR, usePlanWrite } from "@hooks/usePlanWrite";
 import { formatCalendarDate } from "@utils/dates";
 import { joinFacts } from "@utils/placeText";
+import DayMapSheet from "./DayMapSheet";
 
 /** The city of `day`, which the owner can change, and its stops on a map. */
 const DayMap = ({ plan, day }) => {
   const { t } = useTranslation();
   const [isChangingCity, setIsChangingCity] = useState(false);
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const cityChange = usePlanWrite("changePlanCity", plan, TOAST_ON_ERROR);
   const places = day.items.map((item) => item.place).filter(Boolean);
 
@@ -40,9 +45,23 @@ const DayMap = ({ plan, day }) => {
               isInteractive={false}
               style={styles.map}
             />
+            <IconButton
+              label={t("plans.day.openMap")}
+              icon={Maximize2}
+              variant="surface"
+              onPress={() => setIsMapOpen(true)}
+              style={styles.expandButton}
+            />
           </Card>
           <ConfirmNote />
         </>
+      )}
+      {isMapOpen && (
+        <DayMapSheet
+          date={day.date}
+          places={places}
+          onClose={() => setIsMapOpen(false)}
+        />
       )}
       {isChangingCity && (
         <CitySearchSheet
@@ -59,4 +78,7 @@ const DayMap = ({ plan, day }) => {
 
 export default DayMap;
 
-const styles = StyleSheet.create({ map: { height: 260 } });
+const styles = StyleSheet.create({
+  map: { height: 260 },
+  expandButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
+});

@@ -49,7 +49,20 @@ const TimelineItem = ({
       ]}
     >
       <Row accessible onPress={onPress} style={styles.row} {...rowProps}>
-        {hasTimeColumn && <View style={styles.timeColumn}>{timeText}</View>}
+        {hasTimeColumn && (
+          <View style={styles.timeColumn}>
+            {timeText ?? (
+              <ThemedText
+                variant="caption"
+                color="textSecondary"
+                align="right"
+                style={styles.anyTime}
+              >
+                {t("plans.item.anyTime")}
+              </ThemedText>
+            )}
+          </View>
+        )}
         <ItemThumbnail item={item} palette={palette} size={THUMBNAIL_SIZE} />
         <View style={styles.text}>
           {!hasTimeColumn && timeText}
@@ -119,6 +132,7 @@ const createStyles = ({ colors, elevation }) =>
       minWidth: TIME_COLUMN_WIDTH,
       height: THUMBNAIL_SIZE,
     },
+    anyTime: { width: TIME_COLUMN_WIDTH },
     text: { flex: 1, justifyContent: "center" },
     titleRow: {
       flexDirection: "row",

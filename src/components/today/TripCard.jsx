@@ -1,3 +1,4 @@
+import MapPin from "lucide-react-native/icons/map-pin";
 import Sun from "lucide-react-native/icons/sun";
 import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
@@ -28,6 +29,17 @@ const TripCard = ({ plan, nowMs }) => {
         onPress={() => openPlan(plan.id)}
       />
       {daysToGo <= 0 && <Banner icon={Sun} title={t("today.nothingLeft")} />}
+      {daysToGo > 0 && plan.stopCount === 0 && plan.isOwner && (
+        <Banner
+          icon={MapPin}
+          title={t("today.noStops.title")}
+          message={t("today.noStops.message")}
+          action={{
+            label: t("today.noStops.action"),
+            onPress: () => openPlan(plan.id),
+          }}
+        />
+      )}
     </>
   );
 };

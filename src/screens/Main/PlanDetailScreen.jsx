@@ -7,6 +7,8 @@ import PlanCover from "@components/plans/PlanCover";
 import PlanFallbackScreen from "@components/plans/PlanFallbackScreen";
 import PlanMenuButton from "@components/plans/PlanMenuButton";
 import { usePlan } from "@hooks/usePlans";
+import { openTab } from "@navigation/openTab";
+import { ROUTE_NAMES } from "@navigation/routeNames";
 
 const COVER_FRACTION = 0.3;
 
@@ -24,7 +26,12 @@ const PlanDetailScreen = ({ navigation, route }) => {
       coverFraction={COVER_FRACTION}
       hasDarkCover={palette === "night"}
       leading={<BackButton variant="onCover" />}
-      trailing={<PlanMenuButton plan={plan} onRemoved={navigation.goBack} />}
+      trailing={
+        <PlanMenuButton
+          plan={plan}
+          onRemoved={() => openTab(navigation, ROUTE_NAMES.PLANS)}
+        />
+      }
       onRefresh={planQuery.refetch}
     >
       <PlanContent key={`${planId}/${day}`} plan={plan} initialDay={day} />

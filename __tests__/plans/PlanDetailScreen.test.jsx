@@ -1,0 +1,258 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import EditPlanScreen from "@screens/Main/EditPlanScreen";
+import PlanDetailScreen from "@screens/Main/PlanDetailScreen";
+import PlanInvitationScreen from "@screens/Main/PlanInvitationScreen";
+import { summarizePlan } from "@utils/plans/summaries";
+import { httpMock, listRequestBodies } from "../support/httpMock";
+import {
+  buildNote,
+  buildPlan,
+  buildRideItem,
+  buildStop,
+  mockPlans,
+  parseMayTime,
+} from "../support/plans";
+import { advanceTime, renderScreen } from "../support/render";
+
+const PLAN = buildPlan([[buildNote("Stamps"), buildNote("Postcards")], []]);
+const GUEST = {
+  id: "guest-1",
+  name: "Jonas",
+  rsvp: "going",
+  isInvitedByName: false,
+};
+const JOINED_PLAN = {
+  ...PLAN,
+  isOwner: false,
+  rsvp: "going",
+  guests: [{ ...GUEST, isViewer: true }],
+};
+
+const getButton = (name) => screen.getByRole("button", { name });
+
+const renderPlan = async (plan, ScreenComponent = PlanDetailScreen) => {
+  mockPlans([plan]);
+  const result = await renderScreen(ScreenComponent, {
+    params: { planId: plan.id },
+  });
+  await advanceTime(1);
+  return result;
+};
+
+beforeEach(() => jest.setSystemTime(parseMayTime("14T09:41")));
+
+describe("Plan detail", () => {
+  test("warns about a stop that is closed and cannot be reached in time", async () => {
+    const stop = buildStop("Museum", "19:00", {
+      warning: "closed_at_time",
+      lateMinutes: 12,
+    });
+
+    await renderPlan(buildPlan([[stop]]));
+
+    expect(screen.getByText("Closed at 19:00")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Can’t be reached in time: 12 min late"),
+    ).toBeOnTheScreen();
+  });
+
+  test("a screen-reader action moves an item", async () => {
+    await renderPlan(PLAN);
+
+    fireEvent(getButton(/Stamps/), "accessibilityAction", {
+      nativeEvent: { actionName: "moveDown" },
+    });
+    await advanceTime(1);
+
+    expect(listRequestBodies("patch", "/plans/plan-1/items/Stamps")).toEqual([
+      { index: 1 },
+    ]);
+  });
+
+  test("Undo restores a deleted item at its index", async () => {
+    httpMock.onDelete().reply(200, buildPlan([[buildNote("Postcards")], []]));
+    const { user } = await renderPlan(PLAN);
+    await user.press(getButton(/Stamps/));
+    await user.press(getButton("Delete"));
+
+    await user.press(getButton("Undo"));
+
+    expect(listRequestBodies("post", "/plans/plan-1/items")).toMatchObject([
+      { id: "Stamps", note: "Stamps", day: 1, index: 0 },
+    ]);
+  });
+
+  test("closing a typed note asks first", async () => {
+    const { user } = await renderPlan(PLAN);
+    await user.press(getButton("Add a note"));
+    fireEvent.changeText(screen.getByLabelText("Note"), "Tram tickets");
+
+    await user.press(getButton("Close"));
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  test("a refused note stays in its sheet with the reason", async () => {
+    httpMock.onPost().reply(409, { code: "plan_day_out_of_range" });
+    const { user } = await renderPlan(PLAN);
+    await user.press(getButton("Add a note"));
+    fireEvent.changeText(screen.getByLabelText("Note"), "Tram tickets");
+
+    await user.press(getButton("Save"));
+
+    expect(
+      await screen.findByText(/no longer part of the Plan/),
+    ).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("Tram tickets")).toBeOnTheScreen();
+  });
+
+  test("deleting the Plan needs confirmation", async () => {
+    const { user } = await renderPlan(PLAN);
+    await user.press(getButton("Plan options"));
+    await user.press(getButton("Delete Plan"));
+    expect(httpMock.history.delete).toHaveLength(0);
+
+    await user.press(getButton("Delete for everyone"));
+
+    expect(httpMock.history.delete).toMatchObject([{ url: "/plans/plan-1" }]);
+  });
+
+  test("Add to calendar shares the exported file", async () => {
+    httpMock.onGet("/plans/plan-1/calendar").reply(200, "BEGIN:VCALENDAR");
+    const { user, device } = await renderPlan(PLAN);
+    await user.press(getButton("Plan options"));
+
+    await user.press(getButton("Add to calendar"));
+
+    expect(device.events.at(-1).detail).toMatchObject({
+      mimeType: "text/calendar",
+      text: "BEGIN:VCALENDAR",
+    });
+  });
+
+  test("the owner removes a guest", async () => {
+    const { user } = await renderPlan({ ...PLAN, guests: [GUEST] });
+
+    for (const name of ["Guests", /Jonas/, "Remove from Plan", "Remove"]) {
+      await user.press(getButton(name));
+    }
+
+    expect(httpMock.history.delete).toMatchObject([
+      { url: "/plans/plan-1/guests/guest-1" },
+    ]);
+  });
+
+  test("a guest has no editing controls", async () => {
+    await renderPlan(JOINED_PLAN);
+
+    expect(screen.getByText("Stamps")).toBeOnTheScreen();
+    expect(
+      screen.queryByRole("button", { name: /Add a note|Invite|Stamps/ }),
+    ).toBeNull();
+  });
+
+  test("a guest's answer shows at once offline", async () => {
+    const { user, setOnline } = await renderPlan(JOINED_PLAN);
+    await setOnline(false);
+
+    await user.press(screen.getByRole("radio", { name: "Maybe" }));
+
+    expect(await screen.findByText("1 maybe")).toBeOnTheScreen();
+  });
+
+  test("says that a deleted Plan is gone", async () => {
+    httpMock.onGet("/plans/plan-1").reply(404, { code: "plan_not_found" });
+
+    await renderScreen(PlanDetailScreen, { params: { planId: "plan-1" } });
+
+    expect(
+      await screen.findByText("This Plan is no longer here"),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("Edit Plan", () => {
+  test("new dates that affect items and a ride are confirmed before saving", async () => {
+    const { user } = await renderPlan(
+      buildPlan([[buildRideItem()], [buildNote("Market")]]),
+      EditPlanScreen,
+    );
+
+    for (const name of [
+      /^Dates/,
+      "Friday 21 May 2027",
+      "Use 21 May",
+      "Save changes",
+    ]) {
+      await user.press(screen.getByLabelText(name));
+    }
+
+    expect(screen.getByText("1 item moves to Fri 21 May")).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Ride to Airport is still on Fri 14 May at 18:00/),
+    ).toBeOnTheScreen();
+    expect(httpMock.history.patch).toHaveLength(0);
+  });
+
+  test("the calendar refuses more than 30 days", async () => {
+    const { user } = await renderPlan(PLAN, EditPlanScreen);
+
+    for (const name of [
+      /^Dates/,
+      "Saturday 1 May 2027",
+      "Monday 31 May 2027",
+    ]) {
+      await user.press(screen.getByLabelText(name));
+    }
+
+    expect(screen.getByText(/more than 30 days/)).toBeOnTheScreen();
+  });
+});
+
+describe("invitation", () => {
+  const renderInvitation = async (status, body) => {
+    httpMock.onGet("/invitations/token-1").reply(status, body);
+    const result = await renderScreen(PlanInvitationScreen, {
+      params: { token: "token-1" },
+    });
+    await advanceTime(1);
+    return result;
+  };
+
+  test("sends the invited name that the user picks", async () => {
+    const plan = { ...summarizePlan(PLAN), isOwner: false };
+    const { user } = await renderInvitation(200, {
+      plan,
+      invitees: [GUEST],
+      suggestedGuestId: null,
+    });
+
+    await user.press(screen.getByRole("radio", { name: "Jonas" }));
+    await user.press(getButton("Maybe"));
+
+    expect(listRequestBodies("put", "/invitations/token-1/answer")).toEqual([
+      { rsvp: "maybe", guestId: "guest-1" },
+    ]);
+  });
+
+  test("opens the Plan for a user who has already joined", async () => {
+    const invitation = {
+      plan: summarizePlan(JOINED_PLAN),
+      invitees: [],
+      suggestedGuestId: null,
+    };
+
+    const { getCurrentRoute } = await renderInvitation(200, invitation);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: "PlanDetail",
+      params: { planId: "plan-1" },
+    });
+  });
+
+  test("explains a revoked link", async () => {
+    await renderInvitation(404, { code: "invitation_not_found" });
+
+    expect(screen.getByText("This link no longer works")).toBeOnTheScreen();
+  });
+});
