@@ -57,12 +57,13 @@ const PlanHeading = ({ plan }) => {
           )}
         </Touchable>
         {plan.isOwner && (
-          <View style={styles.row}>
+          <View style={[styles.row, styles.growing]}>
             <Button
               label={t("plans.detail.invite")}
               variant="outline"
               isCompact
               onPress={() => setOpenSheet("invite")}
+              style={styles.growing}
             />
             <Button
               label={t("plans.detail.shareLink")}
@@ -70,6 +71,7 @@ const PlanHeading = ({ plan }) => {
               isCompact
               disabled={!plan.shareUrl}
               onPress={() => shareLink()}
+              style={styles.growing}
             />
           </View>
         )}
@@ -100,10 +102,12 @@ const createStyles = ({ colors }) =>
       flexDirection: "row",
       flexShrink: 1,
       flexWrap: "wrap",
-      justifyContent: "space-between",
       gap: spacing.sm,
     },
+    growing: { flexGrow: 1 },
+    // Takes the spare width, so the buttons grow only on a line of their own.
     members: {
+      flexGrow: 100,
       flexDirection: "row",
       flexShrink: 1,
       alignItems: "center",
