@@ -50,6 +50,8 @@ const AreaPlaceList = ({ viewport, filters, onSelectPlace, ...emptyProps }) => {
 
   return (
     <PlaceList
+      // A new filter starts at the top of the list.
+      key={JSON.stringify(filters)}
       query={placesQuery}
       onSelect={onSelectPlace}
       ListHeaderComponent={canSortByDistance ? sortControl : null}

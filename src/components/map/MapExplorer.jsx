@@ -51,7 +51,10 @@ const MapExplorer = ({
     }
   }, [selection, isSelectionLoaded]);
 
-  const selectPlace = (place) => onSelectPlace(place.id);
+  const selectPlace = (place) => {
+    onSelectPlace(place.id);
+    showMap();
+  };
   const clearSelection = () => onSelectPlace(undefined);
   const selectCity = (city) => {
     onSelectCity(city);

@@ -43,6 +43,7 @@ const MapPane = ({
   );
   const isAreaEmpty =
     pinsQuery.isSuccess &&
+    !pinsQuery.isPaused &&
     (pinsQuery.isPlaceholderData
       ? pinsQuery.data.length === 0
       : !pins.some((pin) => isInBounds(pin, viewport.bounds)));

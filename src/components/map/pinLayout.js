@@ -3,7 +3,7 @@ export const ZOOM_RANGE = { minZoom: 3, maxZoom: 19 };
 
 const TILE_SIZE = 256;
 const MIN_CLUSTER_SIZE = 4;
-const PIN_GAP = 4;
+const PIN_GAP = 8;
 
 // Upper bounds, in points, of the sizes that page/mapPage.css produces.
 const METRICS_BY_KIND = {

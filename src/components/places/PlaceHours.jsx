@@ -4,12 +4,12 @@ import ThemedText from "@components/ThemedText";
 import { useHoursDescription } from "@hooks/useHoursDescription";
 
 /** `hasSchedule` shows the whole day's intervals in place of the next opening or closing time. */
-const PlaceHours = ({ place, variant = "label", hasSchedule = false }) => {
+const PlaceHours = ({ place, hasSchedule = false }) => {
   const { tone, text, schedule } = useHoursDescription(place);
 
   return (
     <ThemedText
-      variant={tone === "muted" ? "bodySmall" : variant}
+      variant={tone === "muted" ? "bodySmall" : "label"}
       color={tones[tone].foreground}
       style={styles.text}
     >
