@@ -46,10 +46,8 @@ test("pins are legible and open Place Detail while tiles fail", async ({
   page,
 }) => {
   await page.route("**/dev/tiles/**", (route) => route.abort());
-  await app.launchSignedIn({
-    controls: LOCATION_GRANTED,
-    link: "roamlark://map",
-  });
+  await app.launchSignedIn({ controls: LOCATION_GRANTED });
+  await app.openTab("Map");
   const pin = getMapFrame(page).getByLabel("Praça do Comércio, Free");
   await expect(pin).toBeVisible();
   await expect(app.getText("The streets didn’t load")).toBeVisible();
@@ -90,10 +88,8 @@ test("catalogue text in a pin is not parsed as markup", async ({
     route.fulfill({ json: [pin] }),
   );
 
-  await app.launchSignedIn({
-    controls: LOCATION_GRANTED,
-    link: "roamlark://map",
-  });
+  await app.launchSignedIn({ controls: LOCATION_GRANTED });
+  await app.openTab("Map");
 
   await expect(getMapFrame(page).getByLabel(pin.name)).toHaveText(
     pin.priceText,

@@ -16,6 +16,12 @@ test("pins with room keep their labels", () => {
   expect(listKinds(buildPins(2, 0.002))).toEqual(["pin", "pin"]);
 });
 
+test("a place without a price shows the start of its name", () => {
+  const place = { id: "1", name: "Madame Tussauds New York", lat: 0, lng: 0 };
+
+  expect(buildMarkers([place], { zoom: 16 })[0].text).toBe("Madame Tussauds…");
+});
+
 test("a pin under a more important one becomes a dot", () => {
   expect(listKinds(buildPins(2, 0.0005))).toEqual(["pin", "dot"]);
 });

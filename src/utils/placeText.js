@@ -10,12 +10,15 @@ export const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
 export const formatPrice = (place) =>
   place.price?.text ?? i18n.t("places.price.unknown");
 
-const getPriceDetailKey = ({ isReported, isFree, admission, level }) => {
+const getPriceDetailKey = ({ text, isReported, isFree, admission, level }) => {
   if (isReported) {
     return "places.price.reported";
   }
-  return isFree || admission || !level
-    ? "places.price.admission"
+  if (isFree || /\d/.test(text)) {
+    return "places.price.admission";
+  }
+  return admission || !level
+    ? "places.price.unknownAmount"
     : `places.price.levels.${level}`;
 };
 

@@ -8,7 +8,6 @@ import Touchable from "@components/Touchable";
 import { useConfig } from "@hooks/useConfig";
 import { usePlaceSources } from "@hooks/usePlaceSources";
 import { useThemedStyles } from "@hooks/useTheme";
-import { joinFacts } from "@utils/placeText";
 
 /** Credits the tiles and the place data in a map's corner. It opens the list of licences. */
 const MapAttribution = ({ style }) => {
@@ -19,7 +18,9 @@ const MapAttribution = ({ style }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // OpenStreetMap's licence requires its credit on the map itself.
   const osmAttribution = sources.find(({ id }) => id === "osm")?.attribution;
-  const credits = joinFacts([...new Set([tileAttribution, osmAttribution])]);
+  const credits = [...new Set([tileAttribution, osmAttribution])]
+    .filter(Boolean)
+    .join("\n");
 
   return (
     <>
@@ -32,7 +33,6 @@ const MapAttribution = ({ style }) => {
             variant="caption"
             color="textSecondary"
             maxFontSizeMultiplier={1.2}
-            numberOfLines={2}
           >
             {credits || t("map.sources.title")}
           </ThemedText>

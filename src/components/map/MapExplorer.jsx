@@ -13,9 +13,12 @@ import MapPanel from "./MapPanel";
 import MapSearchBar from "./MapSearchBar";
 import MapSearchResults from "./MapSearchResults";
 
+const MIN_SINGLE_CITY_ZOOM = 10;
 const CITY_ZOOM = 13;
-const NEIGHBORHOOD_ZOOM = 16;
-const PLACE_ZOOM = 17;
+const NEIGHBORHOOD_ZOOM = 15;
+const PLACE_ZOOM = 16;
+// The height at the default text size, used until the controls are measured.
+const DEFAULT_CONTROLS_HEIGHT = 132;
 
 /** The Map tab once it has a `startPoint`. Each new `selection` object moves the camera. */
 const MapExplorer = ({
@@ -32,7 +35,9 @@ const MapExplorer = ({
   const { mode, setMode, searchText, setSearchText, showMap } = useMapMode();
   const [viewport, setViewport] = useState(null);
   const [filters, setFilters] = useState({});
-  const [controlsHeight, setControlsHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(
+    insets.top + DEFAULT_CONTROLS_HEIGHT,
+  );
   const isSearching = mode === "search";
   const isSelectionLoaded = Boolean(selectionQuery.data);
 
@@ -72,7 +77,7 @@ const MapExplorer = ({
   const controls = (
     <>
       <MapSearchBar
-        center={viewport?.center}
+        center={viewport?.zoom >= MIN_SINGLE_CITY_ZOOM ? viewport.center : null}
         value={searchText}
         isSearching={isSearching}
         onChangeText={setSearchText}
@@ -98,7 +103,7 @@ const MapExplorer = ({
     <View style={styles.screen}>
       <MapPanel
         controls={controls}
-        onControlsLayout={setControlsHeight}
+        onControlsLayout={(height) => !isSearching && setControlsHeight(height)}
         onShowMap={mode === "list" && !hasTwoPanes && showMap}
       >
         {list}

@@ -12,6 +12,8 @@ import MapCanvas from "./MapCanvas";
 import MapFooter from "./MapFooter";
 import MapNotice from "./MapNotice";
 
+const PIN_MARGIN = 8;
+const SELECTED_PIN_HEIGHT = 50;
 const FOOTER_HEIGHT = 70;
 const FOOTER_HEIGHT_WITH_CARD = 270;
 
@@ -77,7 +79,7 @@ const MapPane = ({
         position={position}
         padding={{
           horizontal: spacing.xl,
-          top: topInset,
+          top: topInset + (selectedPlace ? SELECTED_PIN_HEIGHT : PIN_MARGIN),
           bottom: selectedPlace ? FOOTER_HEIGHT_WITH_CARD : FOOTER_HEIGHT,
         }}
         tileRetryCount={tileRetryCount}

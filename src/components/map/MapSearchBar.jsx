@@ -23,7 +23,7 @@ const MapSearchBar = ({ center, isSearching, onCancel, ...fieldProps }) => {
       )}
       <SearchField
         placeholder={
-          city
+          center && city
             ? t("map.search.inCity", { city: city.name })
             : t("map.search.anywhere")
         }

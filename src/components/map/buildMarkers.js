@@ -2,16 +2,31 @@ import i18n from "@i18n";
 import { getPinStyle } from "./categoryStyles";
 import { layOutPins } from "./pinLayout";
 
-// A longer admission text, such as "Adults €12, children €6", is shown only in Place Detail.
 const MAX_PRICE_LENGTH = 7;
+const MAX_NAME_LENGTH = 16;
 
 // `place` is a `PlacePin` or a `PlaceSummary`.
 const getPriceText = (place) => place.priceText ?? place.price?.text ?? "";
 
-const createPricePin = (place) => {
+const shortenName = (name) => {
+  const characters = [...name];
+  return characters.length > MAX_NAME_LENGTH
+    ? `${characters
+        .slice(0, MAX_NAME_LENGTH - 1)
+        .join("")
+        .trimEnd()}…`
+    : name;
+};
+
+// Most open data has no prices, and an icon alone does not tell places apart.
+const createPlacePin = (place) => {
   const priceText = getPriceText(place);
-  const text = priceText.length <= MAX_PRICE_LENGTH ? priceText : "";
-  return { kind: "pin", text };
+  const hasShortPrice =
+    priceText !== "" && priceText.length <= MAX_PRICE_LENGTH;
+  return {
+    kind: "pin",
+    text: hasShortPrice ? priceText : shortenName(place.name),
+  };
 };
 
 const createStopPin = (index) => ({ kind: "stop", text: String(index + 1) });
@@ -37,7 +52,7 @@ export const buildMarkers = (
     lat: place.lat,
     lng: place.lng,
     place,
-    ...(isRoute ? createStopPin(index) : createPricePin(place)),
+    ...(isRoute ? createStopPin(index) : createPlacePin(place)),
     ...(place.id === selectedPlaceId && { kind: "selected" }),
   }));
   const selectedPins = pins.filter((pin) => pin.kind === "selected");

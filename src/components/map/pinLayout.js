@@ -3,9 +3,10 @@ export const ZOOM_RANGE = { minZoom: 3, maxZoom: 19 };
 
 const TILE_SIZE = 256;
 const MIN_CLUSTER_SIZE = 4;
+const MAX_DOTS_PER_PIN = 3;
 const PIN_GAP = 8;
 
-// Upper bounds, in points, of the sizes that page/mapPage.css produces.
+// Generous estimates, in points, of the sizes that page/mapPage.css produces.
 const METRICS_BY_KIND = {
   pin: { baseWidth: 36, characterWidth: 8, height: 32, rise: 0 },
   selected: { baseWidth: 48, characterWidth: 11, height: 50, rise: 25 },
@@ -36,10 +37,13 @@ const projectPoint = ({ lat, lng }, zoom) => {
   };
 };
 
+/** Returns the width of `text` in Latin characters. A CJK character counts as two. */
+const measureText = (text) => text.replace(/[\u2E80-\uFFEF]/g, "xx").length;
+
 const computeBox = (pin, zoom, offset = { x: 0, y: 0 }) => {
   const { baseWidth, characterWidth, height, rise } = METRICS_BY_KIND[pin.kind];
   const { x, y } = projectPoint(pin, zoom);
-  const width = baseWidth + characterWidth * pin.text.length;
+  const width = baseWidth + characterWidth * measureText(pin.text);
   return { x: x + offset.x, y: y + offset.y - rise, width, height };
 };
 
@@ -60,7 +64,7 @@ const listGroupMarkers = ({ pin, coveredPins }, hasClusters) => {
   if (hasClusters && pin.kind === "pin" && members.length >= MIN_CLUSTER_SIZE) {
     return [{ ...pin, kind: "cluster", text: String(members.length), members }];
   }
-  const dots = coveredPins.map((coveredPin) => ({
+  const dots = coveredPins.slice(0, MAX_DOTS_PER_PIN).map((coveredPin) => ({
     ...coveredPin,
     kind: "dot",
     text: "",

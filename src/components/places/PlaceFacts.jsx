@@ -6,6 +6,9 @@ import { formatDistance } from "@utils/measures";
 import PlaceHours from "./PlaceHours";
 import PlacePrice from "./PlacePrice";
 
+// From further away, every place in a city would show the same distance.
+const MAX_DISTANCE_METERS = 500_000;
+
 /** Price, then hours, then distance. */
 const PlaceFacts = ({ place, hasSchedule }) => {
   const { distanceUnit } = useProfile();
@@ -14,7 +17,7 @@ const PlaceFacts = ({ place, hasSchedule }) => {
     <View style={styles.row}>
       <PlacePrice place={place} />
       <PlaceHours place={place} hasSchedule={hasSchedule} />
-      {Number.isFinite(place.distanceMeters) && (
+      {(place.distanceMeters ?? Infinity) <= MAX_DISTANCE_METERS && (
         <ThemedText variant="bodySmall" color="textSecondary">
           {formatDistance(place.distanceMeters, distanceUnit)}
         </ThemedText>

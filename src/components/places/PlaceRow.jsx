@@ -1,16 +1,29 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "@assets/tokens";
 import Touchable from "@components/Touchable";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import PlaceOverview from "./PlaceOverview";
 import PlaceThumbnail from "./PlaceThumbnail";
 
-const PlaceRow = ({ place, palette, trailing, onPress }) => (
-  <Touchable onPress={onPress} style={styles.row}>
-    <PlaceThumbnail place={place} palette={palette} size={72} />
-    <PlaceOverview place={place} nameVariant="bodyStrong" style={styles.text} />
-    {trailing}
-  </Touchable>
-);
+const PlaceRow = ({ place, palette, trailing, onPress }) => {
+  const { isNarrow } = useBreakpoint();
+
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <PlaceThumbnail
+        place={place}
+        palette={palette}
+        size={isNarrow ? 52 : 72}
+      />
+      <PlaceOverview
+        place={place}
+        nameVariant="bodyStrong"
+        style={styles.text}
+      />
+      {trailing}
+    </Touchable>
+  );
+};
 
 export default PlaceRow;
 

@@ -65,6 +65,11 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     card: { rowGap: spacing.md, paddingVertical: spacing.md },
     row: { flexDirection: "row" },
-    column: { flex: 1, paddingHorizontal: spacing.xs },
+    column: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: "28%",
+      paddingHorizontal: spacing.xs,
+    },
     dividedColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },
   });

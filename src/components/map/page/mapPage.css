@@ -14,8 +14,8 @@ body,
 
 /* Tile servers draw light maps, so the dark theme inverts them and keeps their hues. */
 .dark .leaflet-tile-pane {
-  filter: invert(1) hue-rotate(180deg) saturate(0.7) brightness(1.7);
-  opacity: 0.55;
+  filter: invert(1) hue-rotate(180deg) saturate(0.7) brightness(2.1);
+  opacity: 0.62;
 }
 
 .dark #map {
