@@ -128,6 +128,17 @@ describe("queued writes", () => {
     });
   });
 
+  test("Retry sends a refused write again", async () => {
+    const { user } = await renderWithRefusedFirstNote();
+    await user.press(await screen.findByLabelText("Review"));
+
+    await user.press(screen.getByLabelText("Retry"));
+
+    expect(listRequestBodies("post", "/plans/plan-1/items").at(-1).note).toBe(
+      "Door code",
+    );
+  });
+
   test("a refused write does not block the next one", async () => {
     await renderWithRefusedFirstNote();
 

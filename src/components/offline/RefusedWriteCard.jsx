@@ -1,27 +1,23 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { WRITE_DEFINITIONS } from "@api/writes";
 import { spacing } from "@assets/tokens";
 import Button from "@components/Button";
 import ButtonRow from "@components/ButtonRow";
 import Card from "@components/Card";
 import CopyButton from "@components/CopyButton";
+import ErrorBanner from "@components/ErrorBanner";
 import ThemedText from "@components/ThemedText";
-import { getErrorMessage } from "@utils/getErrorMessage";
 
 /** What was refused and why, with the text that the user had typed. */
-const RefusedWriteCard = ({ entry, onDiscard }) => {
+const RefusedWriteCard = ({ entry, onRetry, onDiscard }) => {
   const { t } = useTranslation();
   const { title, text } = WRITE_DEFINITIONS[entry.kind].describe(entry.payload);
 
   return (
     <Card isPadded style={styles.card}>
-      <View>
-        <ThemedText variant="bodyStrong">{title}</ThemedText>
-        <ThemedText variant="bodySmall" color="danger">
-          {getErrorMessage(entry.error)}
-        </ThemedText>
-      </View>
+      <ThemedText variant="bodyStrong">{title}</ThemedText>
+      <ErrorBanner error={entry.error} onRetry={onRetry} />
       {Boolean(text) && (
         <Card isPadded fill="surfaceMuted">
           <ThemedText selectable>{text}</ThemedText>

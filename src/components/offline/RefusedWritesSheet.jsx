@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import BottomSheet from "@components/BottomSheet";
 import { useRefusedWrites } from "@hooks/useRefusedWrites";
@@ -8,13 +9,13 @@ const RefusedWritesSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const writeQueue = useWriteQueue();
   const entries = useRefusedWrites();
+  const isEmpty = entries.length === 0;
 
-  const discardEntry = (entry) => {
-    writeQueue.remove(entry.id);
-    if (entries.length === 1) {
+  useEffect(() => {
+    if (isEmpty) {
       onClose();
     }
-  };
+  }, [isEmpty, onClose]);
 
   return (
     <BottomSheet
@@ -26,7 +27,8 @@ const RefusedWritesSheet = ({ onClose }) => {
         <RefusedWriteCard
           key={entry.id}
           entry={entry}
-          onDiscard={() => discardEntry(entry)}
+          onRetry={() => writeQueue.retry(entry.id)}
+          onDiscard={() => writeQueue.remove(entry.id)}
         />
       ))}
     </BottomSheet>
