@@ -105,8 +105,9 @@ def _spell_out_separators(run: str) -> str:
 def _mask_run(run: str) -> str:
     """Mask all of `run`. A card number can share its run with a phone number or a security code."""
     groups = re.findall(r"\d+", run)
-    for start in range(len(groups)):
-        for end in range(min(len(groups), start + max(CARD_DIGIT_COUNTS)), start, -1):
+    for group_count in range(1, max(CARD_DIGIT_COUNTS) + 1):
+        for start in range(len(groups) - group_count + 1):
+            end = start + group_count
             digits = "".join(groups[start:end])
             if len(digits) in CARD_DIGIT_COUNTS and is_luhn_valid(digits):
                 before, after = _mask_remainder(groups[:start]), _mask_remainder(groups[end:])

@@ -5,12 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.concierge.tools.base import ProblemCode, ToolProblemError
 from roamlark.concierge.understanding.gazetteer import (
     find_country_code,
+    find_misspelt_city,
     get_country_name,
     is_country_or_region,
     list_region_country_codes,
 )
 from roamlark.core.geometry import HasCoordinates
-from roamlark.places.cities import City, find_city, search_cities
+from roamlark.places.cities import City, find_city
 from roamlark.places.coverage import is_city_covered, list_covered_cities
 
 SUGGESTED_CITY_COUNT = 6
@@ -41,8 +42,8 @@ async def resolve_cities(db: AsyncSession, name: str) -> list[City]:
         if city := find_city(name):
             return [city]
         if not find_country_code(name, allow_typo=True):
-            if cities := search_cities(name, limit=1):
-                return cities
+            if city := find_misspelt_city(name):
+                return [city]
             raise await ask_for_city(db, ProblemCode.LOCATION_NOT_FOUND, subject=name)
 
     country_code = find_country_code(name, allow_typo=not is_country_or_region(name))

@@ -9,7 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import NameText, ProblemCode
 from roamlark.concierge.tools.destinations import ask_for_city, resolve_city
-from roamlark.concierge.understanding.gazetteer import is_country_or_region
+from roamlark.concierge.understanding.gazetteer import (
+    find_misspelt_city,
+    is_country_or_region,
+    separate_trailing_city,
+)
 from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
 from roamlark.core.schemas import RequestModel
 from roamlark.places.areas import PLACE_RADIUS_METERS, Area, AreaKind, resolve_area
@@ -93,10 +97,14 @@ def _build_default_scope(context: TurnContext, city: City) -> Scope:
 
 
 async def _resolve_area_scope(db: AsyncSession, context: TurnContext, text: str) -> Scope:
-    if not is_country_or_region(text) and (
-        area := await resolve_area(db, text=text, near=context.default_city)
-    ):
-        return _build_area_scope(area)
+    if is_country_or_region(text):
+        return build_city_scope(await resolve_city(db, text))
+    if area := await resolve_area(db, text=text, near=context.default_city):
+        # "Lisbn" means the city, although it also resembles the names of places.
+        city = find_misspelt_city(text) if area.kind == AreaKind.PLACE else None
+        return build_city_scope(city) if city else _build_area_scope(area)
+    if qualified_text := separate_trailing_city(text):
+        return await _resolve_area_scope(db, context, qualified_text)
     name, _, qualifier = text.rpartition(",")
     if name and not is_country_or_region(qualifier):
         scope = await _resolve_area_scope(db, context, qualifier.strip())
@@ -109,6 +117,8 @@ async def _find_point_scope(
 ) -> Scope | None:
     if location.near:
         area = await resolve_area(db, text=location.near, near=city)
+        if area is None and (qualified_text := separate_trailing_city(location.near)):
+            area = await resolve_area(db, text=qualified_text)
         return _build_area_scope(area) if area else None
     if location.near_place_id and (place := await db.get(Place, location.near_place_id)):
         return Scope(find_nearest_city(place), f"near {place.name}", place, PLACE_RADIUS_METERS)

@@ -61,9 +61,10 @@ def _iterate_relaxations(search: PlaceSearch, scope: Scope) -> Iterator[list[Con
     }
     conditions = [condition for condition in Condition if is_active[condition]]
     # A diet or an access need goes only after everything else.
-    yield from ([condition] for condition in conditions if condition != Condition.NEEDS)
-    first_count = 1 if conditions[:1] == [Condition.NEEDS] else 2
-    yield from (conditions[:count] for count in range(first_count, len(conditions) + 1))
+    for condition in conditions:
+        if condition != Condition.NEEDS or len(conditions) == 1:
+            yield [condition]
+    yield from (conditions[:count] for count in range(2, len(conditions) + 1))
 
 
 async def _find_places(

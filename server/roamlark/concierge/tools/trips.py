@@ -60,7 +60,8 @@ class TripQuery(RequestModel):
 
 class TripOutcome(BaseModel):
     day_count: int | None = None
-    """None if there is no new draft."""
+    start_date: dt.date | None = None
+    """Like `day_count`, None if there is no new draft."""
     summary: str
     notes: list[str] = Field(default_factory=list)
     suggestions: list[str] = Field(default_factory=list)
@@ -79,6 +80,7 @@ async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) ->
     # The planner's sentences can quote a Plan's title or notes.
     return TripOutcome(
         day_count=len(drafts[-1].days) if drafts else None,
+        start_date=drafts[-1].start_date if drafts else None,
         summary=mask_text(" ".join(result.summary for result in results)),
         notes=list(map(mask_text, results[-1].notes)),
         suggestions=list(map(mask_text, results[-1].suggestions)),
@@ -141,7 +143,7 @@ def _choose_cities(cities: list[City], day_count: int) -> list[City]:
 async def _revise_trip(
     db: AsyncSession, context: TurnContext, query: TripQuery
 ) -> list[TripResult]:
-    """Apply each revision to the outcome of the one before it."""
+    """Apply each revision to the outcome of the one before it, until one is refused."""
     runtime, user_id, draft_id = context.runtime, context.user.id, context.draft_id
     prefers_plan = query.is_for_saved_plan or draft_id is None
     stay = await find_current_stay(db, runtime, user_id=user_id) if prefers_plan else None
@@ -157,9 +159,10 @@ async def _revise_trip(
             )
         else:
             raise ToolProblemError(ProblemCode.NO_TRIP_TO_REVISE, options=["Plan a trip"])
-        if result.draft:
-            stay, draft_id = None, result.draft.id
         results.append(result)
+        if result.draft is None:
+            break
+        stay, draft_id = None, result.draft.id
     return results
 
 

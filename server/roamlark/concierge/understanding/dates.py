@@ -89,7 +89,7 @@ def _resolve_date_range(match: Match, today: date) -> DateRange:
 
 
 def _resolve_relative_day(match: Match, today: date) -> DateRange:
-    day_offset = len(re.findall("after|tomorrow", match[0]))
+    day_offset = -1 if match[0] == "yesterday" else len(re.findall("after|tomorrow", match[0]))
     return today + timedelta(days=day_offset), None
 
 

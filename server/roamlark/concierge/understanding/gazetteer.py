@@ -7,7 +7,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from roamlark.concierge.understanding.vocabulary import get_words, load_vocabulary
-from roamlark.places.cities import City, find_city
+from roamlark.places.cities import City, find_city, search_cities
 from roamlark.places.names import normalize_name
 
 WELL_KNOWN_POPULATION = 100_000
@@ -54,6 +54,26 @@ def is_well_known_destination(name: str) -> bool:
     # Alternate names, which exist in many languages, often coincide with English words.
     is_primary_name = normalize_name(city.name) == normalize_name(name)
     return city.population >= (WELL_KNOWN_POPULATION if is_primary_name else METROPOLIS_POPULATION)
+
+
+def find_misspelt_city(name: str) -> City | None:
+    """Return the well-known city that `name` misspells ("lisbn") or shortens ("San Fran")."""
+    key = normalize_name(name)
+    for city in search_cities(name) if len(key) > MAX_CODE_LENGTH else []:
+        city_key = normalize_name(city.name)
+        is_similar = city_key.startswith(key) or OSA.distance(key, city_key[: len(key) + 1]) <= 1
+        if is_similar and city.population >= WELL_KNOWN_POPULATION:
+            return city
+    return None
+
+
+def separate_trailing_city(name: str) -> str | None:
+    """Return "east village, nyc" for "east village nyc", or None if no city ends `name`."""
+    words = name.split()
+    for index in range(1, 0 if "," in name else len(words)):
+        if is_well_known_destination(city_name := " ".join(words[index:])):
+            return f"{' '.join(words[:index])}, {city_name}"
+    return None
 
 
 def _find_named_city(name: str) -> City | None:

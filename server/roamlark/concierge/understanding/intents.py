@@ -28,8 +28,10 @@ def classify_intent(request: ParsedRequest) -> Intent | None:
 
 def _is_esim_request(request: ParsedRequest) -> bool:
     utterance = request.utterance
+    if utterance.contains("off_topic") or utterance.contains("esim_not_needed"):
+        return False
     if utterance.contains("esim_request"):
-        return not utterance.contains("off_topic")
+        return True
     is_abroad = _has_known_destination(request) or utterance.contains("own_trip")
     return utterance.contains("esim_topic") and is_abroad and not request.place.terms
 
@@ -74,9 +76,10 @@ def _is_implicit_trip_request(request: ParsedRequest) -> bool:
     utterance, trip = request.utterance, request.trip
     if utterance.contains("off_topic") or utterance.contains("weather"):
         return False
-    if any(Category.HOTEL in term.categories for term in request.place.list_terms()[:1]):
+    is_hotel = any(Category.HOTEL in term.categories for term in request.place.list_terms()[:1])
+    if is_hotel and not (utterance.contains("place_request") or trip.hotel_name):
         return False
-    if trip.day_count:
+    if trip.day_count or (trip.must_see_names and request.day_count):
         is_plain = bool(trip.destinations) and len(request.place.unparsed_words) <= 1
         return _has_known_destination(request) or is_plain
     if request.place.list_terms(TermKind.VENUE) or utterance.contains("other_booking"):
@@ -91,24 +94,35 @@ def _is_implicit_trip_request(request: ParsedRequest) -> bool:
 
 def _is_place_request(request: ParsedRequest) -> bool:
     utterance, place = request.utterance, request.place
-    if utterance.contains("off_topic"):
+    if utterance.contains("off_topic") or utterance.contains("emergency"):
         return False
+    if not place.terms and any(
+        map(utterance.contains, ("weather", "transport_booking", "unlisted_service"))
+    ):
+        return utterance.contains("place_request")
     if place.reference.name and place.topic == QuestionTopic.HOURS:
         return True
     whereabouts = place.whereabouts
-    has_context = (
-        utterance.contains("place_context")
-        or bool(whereabouts.anchor or whereabouts.wants_nearest)
-        or is_destination(whereabouts.area or "")
-    )
+    is_nearby = bool(whereabouts.anchor or whereabouts.wants_nearest)
+    is_located = is_nearby or bool(whereabouts.near) or is_destination(whereabouts.area or "")
+    has_context = is_located or utterance.contains("place_context")
     # The weaker the evidence, the fewer unknown words the message may have.
     unparsed_count = len(place.unparsed_words)
     if place.list_terms(TermKind.VENUE) or utterance.contains("place_request"):
         return has_context or unparsed_count <= 2 or utterance.contains("unmistakable_venue")
     if place.list_terms():
-        is_plain = unparsed_count <= 1 and not utterance.contains("general_question")
-        return unparsed_count == 0 or is_plain or (has_context and unparsed_count <= 3)
-    return bool(whereabouts.anchor or whereabouts.wants_nearest) and unparsed_count in (1, 2)
+        is_question = utterance.contains("general_question")
+        if is_question and place.list_terms() == place.list_terms(TermKind.FEATURE):
+            return unparsed_count == 0
+        is_plain = unparsed_count <= 1 and not is_question
+        is_explicit = is_located and utterance.contains("place_context")
+        return (
+            unparsed_count == 0 or is_plain or is_explicit or (has_context and unparsed_count <= 3)
+        )
+    # A brand or an unlisted kind of place, as in "nearest Zara" or "launderette in Porto".
+    is_in_city = is_destination(whereabouts.area or "") and utterance.contains("name_in_area")
+    is_near = is_nearby or utterance.contains("name_near_place")
+    return (is_in_city or is_near) and unparsed_count in (1, 2)
 
 
 def _has_known_destination(request: ParsedRequest) -> bool:

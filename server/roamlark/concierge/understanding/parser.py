@@ -65,7 +65,7 @@ def _extract_durations(utterance: Utterance) -> list[quantities.Duration]:
 def _extract_timing(utterance: Utterance, today: date) -> Timing:
     shift = utterance.consume_phrase("shift_amount")
     date_mention = extract_date(utterance, today)
-    if date_mention is None and (match := next(utterance.find_matches("implies_today"), None)):
+    if date_mention is None and (match := utterance.restore().consume_phrase("implies_today")):
         date_mention = DateMention(utterance.get_source(match.span()), today, is_relative=True)
     day_part = times.find_day_part(utterance)
     return Timing(

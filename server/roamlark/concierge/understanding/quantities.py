@@ -7,6 +7,7 @@ from enum import StrEnum
 from roamlark.concierge.understanding.utterance import Match, Span, Utterance
 
 DAYS_BY_UNIT = {
+    "d": 1,
     "day": 1,
     "night": 1,
     "weekend": 2,
@@ -14,6 +15,7 @@ DAYS_BY_UNIT = {
     "week": 7,
     "fortnight": 14,
     "month": 30,
+    "year": 365,
 }
 AMOUNTS_BY_PHRASE = {"a couple": 2, "a couple of": 2, "a few": 3, "last": -1, "final": -1}
 PARTY_SIZES_BY_PHRASE = {"party_of_three": 3, "party_of_two": 2, "party_of_one": 1}

@@ -70,6 +70,9 @@ class PlaceDetails:
     def list_categories(self) -> list[Category]:
         foods = self.list_terms(TermKind.FOOD, TermKind.DISH)
         terms = self.list_kinds() or foods or self.list_terms(TermKind.FEATURE)[:1]
+        # "Steak and wine" needs a kitchen, although "wine" alone means a bar.
+        if foods and not self.list_terms(TermKind.VENUE) and Category.BAR in terms[0].categories:
+            terms = foods
         return list(dict.fromkeys(category for term in terms for category in term.categories))
 
 

@@ -1,5 +1,6 @@
 """Reads a message as changes to a trip."""
 
+import re
 from collections.abc import Iterator
 from datetime import date
 
@@ -72,6 +73,11 @@ def _extract_stop_changes(utterance: Utterance, day: Day) -> Iterator[Revision]:
     for match in utterance.consume_all("revision_remove"):
         if stop := _read_stop(utterance, match, "stop", day):
             yield revisions.RemoveStop(stop=stop)
+    for match in utterance.consume_all("revision_move"):
+        stop = _read_stop(utterance, match, "stop", day=None)
+        if stop and day and (stop.name or stop.label):
+            yield revisions.RemoveStop(stop=stop)
+            yield revisions.AddPlace(name=stop.name, label=stop.label, day=day)
     for match in utterance.consume_all("revision_add"):
         stop = _read_stop(utterance, match, "stop", day)
         if stop and (stop.name or stop.label):
@@ -82,7 +88,7 @@ def _read_stop(utterance: Utterance, match: Match, group: str, day: Day) -> Stop
     # The day, already consumed, can end the group, as in "swap the museum on Friday".
     words = (match.groupdict().get(group) or "").lstrip("# ")
     start = match.end(group) - len(words) if words else 0
-    words = words.partition(" #")[0].removesuffix(" on").removesuffix(" for")
+    words = re.sub(r"( (on|for|to))?( #.*)?$", "", words)
     if not words:
         return None
 

@@ -17,18 +17,28 @@ Action = BaseModel | Reply
 
 SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
 SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "masked_value")
+UNSUPPORTED_TOPIC_PHRASES = ("transport_booking", "unlisted_service", "opinion")
+HINTS_BY_QUERY_TYPE: dict[type, str] = {
+    PlaceSearch: "search_hint",
+    RideQuery: "ride_hint",
+    TripQuery: "trip_hint",
+}
 
 
 def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
     """Return the ways to answer, in order. The next applies if a guessed place is not found."""
     action = _choose_action(request, state)
-    may_be_name = isinstance(action, PlaceSearch) or action == get_fixed_reply("off_topic")
+    may_be_name = action is None or isinstance(action, PlaceSearch)
     guess = lookups.guess_place_name(request) if may_be_name and not state.problem else None
+    action = action or _reply_to_unknown_request(request, state)
     return [guess, action] if guess else [action]
 
 
-def _choose_action(request: ParsedRequest, state: DialogueState) -> Action:
+def _choose_action(request: ParsedRequest, state: DialogueState) -> Action | None:
     intent = classify_intent(request)
+    # After a ride, "from the Ritz hotel" changes the pickup and is no search for hotels.
+    if isinstance(state.last_query, RideQuery) and request.utterance.contains("route_change"):
+        intent = None if intent == Intent.FIND_PLACES else intent
     return (
         _check_request(request, intent)
         or rides.answer_location_question(request, intent, state)
@@ -39,7 +49,6 @@ def _choose_action(request: ParsedRequest, state: DialogueState) -> Action:
         or _reply_to_special_topic(request)
         or _continue_conversation(request, state)
         or _reply_to_small_talk(request)
-        or get_fixed_reply("other_booking" if _is_other_booking(request) else "off_topic")
     )
 
 
@@ -93,10 +102,10 @@ def _continue_conversation(request: ParsedRequest, state: DialogueState) -> Acti
     if request.utterance.contains("off_topic"):
         return None
     match state.last_query:
-        case RideQuery() as query if action := rides.refine_ride_query(request, query, state):
-            return action
-        case TripQuery() if action := trips.refine_trip_query(request, state):
-            return action
+        case RideQuery() as query if ride := rides.refine_ride_query(request, query, state):
+            return ride
+        case TripQuery() if trip := trips.refine_trip_query(request, state):
+            return trip
         case PlanItemQuery() if request.timing.date and not request.place.unparsed_words:
             return _build_plan_item_query(request, state)
     return lookups.refine_lookup(request, state) or searches.refine_search(request, state)
@@ -123,5 +132,13 @@ def _reply_to_small_talk(request: ParsedRequest) -> Reply | None:
     )
 
 
-def _is_other_booking(request: ParsedRequest) -> bool:
-    return request.utterance.contains("transport_booking")
+def _reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Reply:
+    utterance = request.utterance
+    if name := next(filter(utterance.contains, UNSUPPORTED_TOPIC_PHRASES), None):
+        return get_fixed_reply(name)
+    is_off_topic = utterance.contains("off_topic") or len(request.place.unparsed_words) > 1
+    hint_name = None if is_off_topic else HINTS_BY_QUERY_TYPE.get(type(state.last_query))
+    if hint_name and state.problem:
+        question = get_fixed_reply(state.problem.problem, subject=state.problem.subject)
+        return Reply(question.text, state.problem.options)
+    return get_fixed_reply(hint_name or "off_topic")

@@ -29,7 +29,7 @@ def describe_place(request: ParsedRequest, lookup: PlaceLookup, result: PlaceLoo
     party = f" for {spell_number(lookup.party_size)}" if lookup.party_size else ""
     text = join_sentences(
         _describe_hours(result),
-        f"I can’t reserve the table{party} myself.",
+        f"I can’t make the reservation{party} myself.",
         _describe_contact(result.place),
     )
     return Reply(text, ["A car there", "Find another table"])
@@ -37,7 +37,8 @@ def describe_place(request: ParsedRequest, lookup: PlaceLookup, result: PlaceLoo
 
 def _answer_question(request: ParsedRequest, result: PlaceLookupResult) -> str:
     place = result.place
-    if terms := [term for term in request.place.list_terms() if term.tag]:
+    terms = [term for term in request.place.list_terms() if term.tag]
+    if terms and request.utterance.contains("feature_question"):
         return _describe_feature(terms[0], result)
     match request.place.topic:
         case QuestionTopic.PRICE:
@@ -62,14 +63,20 @@ def _describe_hours(result: PlaceLookupResult, *, subject: str | None = None) ->
         return f"{name} lists no hours, so check before you go."
     if place.open_state == OpenState.OPEN:
         if result.visit_date and not result.visit_at and place.hours:
-            intervals = join_list(f"{item.start}–{item.end}" for item in place.hours)
-            return f"{name} is open {when}, {intervals}."
+            return f"{name} is open {when}, {_list_intervals(place)}."
         closing = f"until {place.closes_at}" if place.closes_at else "as it is around the clock"
         return f"{name} is open {when}, {closing}."
     if place.closes_at:
         return f"{name} closes at {place.closes_at}, too soon for a visit {when}."
     reopening = result.next_opening and describe_time(result.next_opening, result.local_now)
-    return f"{name} is closed {when}{f' and next opens {reopening}' if reopening else ''}."
+    return join_sentences(
+        f"{name} is closed {when}{f' and next opens {reopening}' if reopening else ''}.",
+        f"The day’s hours are {_list_intervals(place)}." if place.hours else None,
+    )
+
+
+def _list_intervals(place: PlaceFacts) -> str:
+    return join_list(f"{interval.start}–{interval.end}" for interval in place.hours or [])
 
 
 def _describe_price(place: PlaceFacts) -> str:
@@ -80,8 +87,8 @@ def _describe_price(place: PlaceFacts) -> str:
     if place.price == PAID_ENTRY_TEXT:
         return f"{place.name} charges for entry. Tap the card for what it lists."
     if any(map(str.isdigit, place.price)) or place.price_level not in PRICE_LEVEL_NAMES:
-        return f"{place.price} for {place.name}."
-    return f"{place.price}: {place.name} is {PRICE_LEVEL_NAMES[place.price_level]}."
+        return f"{place.name} costs {place.price}."
+    return f"{place.name} is {PRICE_LEVEL_NAMES[place.price_level]} ({place.price})."
 
 
 def _describe_contact(place: PlaceFacts) -> str:

@@ -86,5 +86,6 @@ def _build_reference_lookup(
     has_own_day = request.place.topic == QuestionTopic.HOURS and request.timing.is_stated
     if isinstance(previous, Visit) and not has_own_day and not state.problem:
         lookup.schedule, lookup.party_size = previous.schedule, previous.party_size
-        lookup.is_table_request |= previous.is_table_request and request.place.topic is None
+        is_question = request.place.topic or request.utterance.contains("feature_question")
+        lookup.is_table_request |= previous.is_table_request and not is_question
     return lookup.model_copy(update=update_visit(lookup, request, state))

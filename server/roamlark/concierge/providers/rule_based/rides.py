@@ -3,6 +3,7 @@
 import re
 
 from roamlark.concierge.providers.rule_based.schedules import (
+    SHIFT_DIRECTIONS,
     changes_schedule,
     read_party_size,
     update_schedule,
@@ -13,6 +14,7 @@ from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_rep
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import RideQuery, TimeKind
+from roamlark.concierge.tools.schedule import Schedule
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, build_endpoint
@@ -39,10 +41,11 @@ def build_ride_query(request: ParsedRequest, state: DialogueState) -> RideQuery 
     if isinstance(previous, RideQuery) and (state.problem or not route.dropoff):
         base = previous
     elif isinstance(previous, Visit) and _is_ride_to_visit(request, state):
+        has_time = bool(previous.schedule.time or previous.schedule.day_part)
         base = RideQuery(
             dropoff=_build_place_input(request, state),
-            schedule=previous.schedule if previous.is_table_request else base.schedule,
-            time_kind="arrive_by" if previous.is_table_request else "pickup_at",
+            schedule=previous.schedule if has_time else Schedule(),
+            time_kind="arrive_by" if has_time else "pickup_at",
             passenger_count=min(previous.party_size or 1, MAX_PASSENGER_COUNT),
         )
     return _apply_request(base, request, state)
@@ -58,7 +61,11 @@ def refine_ride_query(
         dropoff = previous.pickup or RideLocationInput(kind=RideLocationKind.CURRENT_POSITION)
         swapped_ends = {"pickup": previous.dropoff, "dropoff": dropoff, "time_kind": "pickup_at"}
         return _apply_request(previous.model_copy(update=swapped_ends), request, state)
-    has_change = changes_schedule(request) or read_party_size(request, state)
+    if request.place.refinement in SHIFT_DIRECTIONS and (pickup_at := state.pickup_at):
+        # "Earlier" moves the pickup, even if the time that was given is that of a flight.
+        schedule = Schedule(date=pickup_at.date(), time=pickup_at.time())
+        previous = previous.model_copy(update={"schedule": schedule, "time_kind": "pickup_at"})
+    has_change = changes_schedule(request) or request.party_size or request.bare_number
     if route.is_whole_message and (has_change or route.pickup or route.dropoff):
         return _apply_request(previous, request, state)
     return None

@@ -72,7 +72,9 @@ def _find_time_mention(request: ParsedRequest, state: DialogueState) -> TimeMent
 
 
 def _get_clock_time(schedule: Schedule) -> dt.time | None:
-    return schedule.time or (schedule.day_part and TIMES_BY_DAY_PART[schedule.day_part].usual)
+    if schedule.time is None and schedule.day_part:
+        return TIMES_BY_DAY_PART[schedule.day_part].usual
+    return schedule.time
 
 
 def _shift_schedule(schedule: Schedule, minutes: int) -> Schedule:

@@ -32,7 +32,7 @@ def describe_search(
         text = join_sentences(location_note, _describe_shortfall(search, result, when))
         return Reply(text, _suggest_alternatives(search, result))
 
-    is_repeat = {place.id for place in result.places} <= set(previous_ids)
+    is_repeat = {place.id for place in result.places} == set(previous_ids)
     is_cheapest = is_repeat and request.place.refinement == Refinement.CHEAPER
     text = join_sentences(
         location_note,
@@ -59,7 +59,7 @@ def _describe_location_problem(search: PlaceSearch, result: PlaceSearchResult) -
 
 def _describe_shortfall(search: PlaceSearch, result: PlaceSearchResult, when: str | None) -> str:
     quantifier = "no more" if search.excluded_place_ids else "no"
-    hours = when and f"open {'for a whole meal ' if search.is_table_request else ''}{when}"
+    hours = when and _describe_opening(search, when)
     subject = join_phrases(quantifier, describe_subject(search), result.requested_where, hours)
     return f"I found {subject}."
 
@@ -101,7 +101,12 @@ def _describe_unknown_prices(search: PlaceSearch, result: PlaceSearchResult) -> 
         return None
     if unknown_count == len(result.places):
         return f"No prices are listed, so I can’t promise {adjective}."
-    return f"{spell_number(unknown_count)} {'lists' if unknown_count == 1 else 'list'} no price."
+    known_count = len(result.places) - unknown_count
+    return f"{_count_subject(known_count)} listed as {adjective}; the rest list no price."
+
+
+def _count_subject(count: int) -> str:
+    return f"{spell_number(count)} {'is' if count == 1 else 'are'}"
 
 
 def _describe_hours(search: PlaceSearch, places: list[PlaceFacts], when: str | None) -> str | None:
@@ -112,12 +117,16 @@ def _describe_hours(search: PlaceSearch, places: list[PlaceFacts], when: str | N
         are_closed = all(place.open_state == OpenState.CLOSED for place in places)
         return f"{_describe_all(len(places))} closed right now." if are_closed else None
 
-    state = f"open {when or 'now'}{' and for the whole meal' if search.is_table_request else ''}"
+    state = _describe_opening(search, when or "now")
     if open_count == len(places):
         return f"{_describe_all(open_count)} {state}."
-    subject = f"{spell_number(open_count)} {'is' if open_count == 1 else 'are'}"
+    subject = _count_subject(open_count)
     others = "the other lists" if len(places) - open_count == 1 else "the others list"
     return f"{subject} {state}; {others} no hours." if when else f"{subject} {state}."
+
+
+def _describe_opening(search: PlaceSearch, when: str) -> str:
+    return f"open for a full meal {when}" if search.is_table_request else f"open {when}"
 
 
 def _describe_all(place_count: int) -> str:

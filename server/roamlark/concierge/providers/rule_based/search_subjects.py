@@ -16,8 +16,10 @@ from roamlark.concierge.understanding.vocabulary.terms import (
 from roamlark.places.categories import SIGHT_CATEGORIES
 from roamlark.places.tags import REGIONAL_CUISINE_TAGS
 
-COUNTABLE_FOOD_TAGS = {"bagel", "burger", "crepe", "donut", "kebab"}
-MAX_NAMED_CATEGORY_COUNT = 3
+PLURAL_SUFFIXES = dict.fromkeys(["bagel", "burger", "crepe", "donut", "kebab"], "s") | {
+    "sandwich": "es"
+}
+MAX_NAMED_CATEGORY_COUNT = 2
 PLURAL_NOUN_PATTERN = re.compile(r"(?<=\w{2})(ies|(?<=ch)es|(?<![su])s)\b")
 
 
@@ -48,7 +50,7 @@ def describe_price(search: PlaceSearch) -> str | None:
 
 
 def describe_tag(tag: str) -> str:
-    name = tag.replace("_", " ") + ("s" if tag in COUNTABLE_FOOD_TAGS else "")
+    name = tag.replace("_", " ") + PLURAL_SUFFIXES.get(tag, "")
     return name.title() if tag in REGIONAL_CUISINE_TAGS - {"local"} else name
 
 
@@ -63,7 +65,7 @@ def _describe_kind(search: PlaceSearch, dropped: Collection[Condition]) -> str:
         return join_list(kind_labels[tag] for tag in tags)
     if tags:
         return f"places for {join_list(map(describe_tag, tags), 'or')}"
-    if tuple(search.categories) == FOOD_CATEGORIES:
+    if set(search.categories) == set(FOOD_CATEGORIES):
         return "places to eat"
     if 0 < len(search.categories) <= MAX_NAMED_CATEGORY_COUNT:
         return join_list(kind_labels[category] for category in search.categories)

@@ -44,7 +44,7 @@ def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool
         )
     else:
         base = PlaceSearch(
-            categories=[Category.RESTAURANT] if is_table else list(SIGHT_CATEGORIES),
+            categories=_list_default_categories(request, is_table=is_table),
             location=previous.location if previous and not state.problem else Location(),
             schedule=_inherit_schedule(request, previous, state),
             is_table_request=is_table,
@@ -71,7 +71,7 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         changes_schedule(request)
         or place.whereabouts.is_stated
         or any([place.whereabouts.wants_nearest, place.terms, place.price, place.refinement])
-        or any([place.is_indoor, request.money_amount, read_party_size(request, state)])
+        or any([place.is_indoor, request.money_amount, request.party_size, request.bare_number])
     )
     if previous and has_condition:
         return _apply_request(previous, request, state)
@@ -102,6 +102,13 @@ def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) 
         "schedule": update_schedule(previous.schedule, request, state, first_hour=first_hour),
         "party_size": read_party_size(request, state) or previous.party_size,
     }
+
+
+def _list_default_categories(request: ParsedRequest, *, is_table: bool) -> list[Category]:
+    if is_table:
+        return [Category.RESTAURANT]
+    is_about_food = request.utterance.contains("anything_open")
+    return list(FOOD_AND_DRINK_CATEGORIES if is_about_food else SIGHT_CATEGORIES)
 
 
 def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: bool) -> bool:
@@ -142,6 +149,10 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     if "outdoor_seating" in search.tags and not _serves_food(search):
         search.tags.remove("outdoor_seating")
         search.is_indoor = False
+
+    has_time = search.schedule.time or search.schedule.day_part
+    if search.party_size and has_time and Category.RESTAURANT in search.categories:
+        search.is_table_request = True
 
     is_next_page = place.refinement == Refinement.MORE and search == base
     shown_ids = [*base.excluded_place_ids, *state.listed_place_ids] if is_next_page else []
@@ -193,7 +204,8 @@ def _read_price_levels(base: PlaceSearch, request: ParsedRequest) -> tuple[int |
 
 def _update_location(previous: Location, place: PlaceDetails, state: DialogueState) -> Location:
     where = place.whereabouts
-    if where.is_near_reference:
+    is_near_last_place = isinstance(state.last_query, PlaceLookup) and not where.is_stated
+    if where.is_near_reference or (where.wants_nearest and is_near_last_place):
         position = place.reference.position
         place_id = state.get_listed_place_id(position) if position else state.focused_place_id
         return Location(near_place_id=place_id) if place_id else previous

@@ -9,7 +9,8 @@ from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.plan_items import PlanItemQuery
 from roamlark.concierge.tools.registry import TOOLS_BY_NAME
-from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.tools.rides import RideQuery, RideQuote
+from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 
 CITY_PROBLEMS = {
     ProblemCode.CITY_REQUIRED,
@@ -32,9 +33,9 @@ class DialogueState:
     search: PlaceSearch | None = None
     listed_place_ids: list[str] = field(default_factory=list)
     focused_place_id: str | None = None
+    pickup_at: datetime | None = None
     trip: TripQuery | None = None
-    """The request of the last new trip."""
-    trip_day_count: int | None = None
+    """The request of the last new trip, with the dates of its latest draft."""
     is_mid_message: bool = False
     """Whether `last_query` came from the current message."""
 
@@ -70,12 +71,19 @@ class DialogueState:
                 self._set_listed_places([place["id"] for place in content.get("places", [])])
             case PlaceLookup() if not self.problem:
                 self.focused_place_id = content["place"]["id"]
+            case RideQuery():
+                self.pickup_at = None if self.problem else RideQuote(**content).pickup_at
             case PlanItemQuery():
                 items = content.get("items", [])
                 self._set_listed_places([item["place_id"] for item in items if "place_id" in item])
             case TripQuery() as query:
-                self.trip = self.trip if query.revisions else query
-                self.trip_day_count = content.get("day_count", self.trip_day_count)
+                self._record_trip(query, None if self.problem else TripOutcome(**content))
+
+    def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
+        self.trip = self.trip if query.revisions else query
+        if self.trip and outcome and outcome.day_count:
+            dates = {"day_count": outcome.day_count, "start_date": outcome.start_date}
+            self.trip = self.trip.model_copy(update=dates)
 
     def _set_listed_places(self, place_ids: list[str]) -> None:
         if place_ids:

@@ -108,7 +108,8 @@ def _read_implied_revisions(request: ParsedRequest, state: DialogueState) -> lis
     """Read "make it five days", "no churches" or "we're vegan" as changes to the draft."""
     if request.place.unparsed_words or request.place.whereabouts.is_stated:
         return []
-    day_count, current_count = _read_day_count(request) or 0, state.trip_day_count
+    day_count = _read_day_count(request) or 0
+    current_count = state.trip.day_count if state.trip else None
     if current_count and current_count < day_count <= MAX_TRIP_DAY_COUNT:
         return [AddDays(day_count=day_count - current_count)]
     preferences = _update_preferences(TripPreferences(), request)

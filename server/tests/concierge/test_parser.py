@@ -1,0 +1,132 @@
+from datetime import date, time
+
+import pytest
+
+from roamlark.concierge.understanding.intents import Intent, classify_intent
+from roamlark.concierge.understanding.parser import parse_message, parse_request
+from roamlark.concierge.understanding.vocabulary.terms import get_terms_by_phrase
+from roamlark.places.tags import TAGS
+from roamlark.trip_planner import revisions
+from roamlark.trip_planner.revisions import StopSelector
+
+FRIDAY = date(2027, 5, 14)
+
+
+def parse_text(text):
+    return parse_request(text, FRIDAY)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_intents"),
+    [
+        ("resturant near the louvre", [Intent.FIND_PLACES]),
+        ("tabel for 2 tmrw", [Intent.BOOK_TABLE]),
+        ("my flight is at 9", [Intent.BOOK_RIDE]),
+        ("rome in 3 days", [Intent.PLAN_TRIP]),
+        ("data for my trip", [Intent.FIND_ESIM]),
+        ("what am i doing on sunday", [Intent.SHOW_PLAN]),
+        ("find me a pizza recipe", [None]),
+        ("5 days in tokyo and an esim for japan", [Intent.PLAN_TRIP, Intent.FIND_ESIM]),
+        ("lunch then a museum", [Intent.FIND_PLACES, Intent.FIND_PLACES]),
+        ("3 days in paris and some museums", [Intent.PLAN_TRIP]),
+    ],
+)
+def test_intents(text, expected_intents):
+    assert list(map(classify_intent, parse_message(text, FRIDAY))) == expected_intents
+
+
+@pytest.mark.parametrize(
+    ("text", "start", "end"),
+    [
+        ("tonight", FRIDAY, None),
+        ("the day after tomorrow", date(2027, 5, 16), None),
+        ("next friday", date(2027, 5, 21), None),
+        ("on the 3rd", date(2027, 6, 3), None),
+        ("march twenty-second", date(2028, 3, 22), None),
+        ("12/06", date(2027, 6, 12), None),
+        ("this weekend", date(2027, 5, 15), date(2027, 5, 16)),
+        ("June 12-15", date(2027, 6, 12), date(2027, 6, 15)),
+        ("thursday to monday", date(2027, 5, 20), date(2027, 5, 24)),
+        ("30 february", None, None),
+    ],
+)
+def test_dates(text, start, end):
+    mention = parse_text(text).timing.date
+
+    assert (mention.start, mention.end) == (start, end)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("dinner at half seven", time(19, 30)),
+        ("quarter to 8 in the morning", time(7, 45)),
+        ("7.15pm", time(19, 15)),
+        ("lunch at 12", time(12)),
+        ("12am", time(0)),
+        ("tonight at 1", time(1)),
+        ("20h30", time(20, 30)),
+    ],
+)
+def test_times(text, expected):
+    [mention] = parse_text(text).timing.times
+
+    assert (mention.value, mention.is_ambiguous) == (expected, False)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("for me and my wife", 2),
+        ("me and 3 friends", 4),
+        ("2 adults and 2 kids", 4),
+        ("table for 6 at 8", 6),
+        ("table for 8pm", None),
+        ("rome for 3 days", None),
+    ],
+)
+def test_party_sizes(text, expected):
+    assert parse_text(text).party_size == expected
+
+
+def test_words_inside_a_landmarks_name_are_not_conditions():
+    place = parse_text("coffee near the British Museum").place
+
+    assert (place.whereabouts.near, place.list_categories()) == ("the British Museum", ["cafe"])
+
+
+def test_each_city_of_a_trip_keeps_its_own_length():
+    trip = parse_text("from Madrid, 2 days in Rome and 3 in Paris").trip
+
+    assert [(item.name, item.day_count) for item in trip.destinations] == [
+        ("Rome", 2),
+        ("Paris", 3),
+    ]
+
+
+def test_esim_request_has_destinations_days_and_data():
+    request = parse_text("5gb esim for japan and south korea, two weeks")
+
+    assert [item.name for item in request.trip.destinations] == ["japan", "south korea"]
+    assert (request.day_count, request.data_gb) == (14, 5)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("slower", revisions.ChangePace(direction="slower")),
+        ("add a day", revisions.AddDays()),
+        ("remove day 2", revisions.RemoveDay(day=2)),
+        ("redo day 2", revisions.RedoDay(day=2)),
+        ("swap the museum on day 2", revisions.SwapStop(stop=StopSelector(day=2, label="museum"))),
+        ("Remove Belém Tower", revisions.RemoveStop(stop=StopSelector(name="Belém Tower"))),
+        ("it's raining, change tomorrow", revisions.MoveIndoors(day=date(2027, 5, 15))),
+        ("start on 3 June", revisions.MoveDates(start_date=date(2027, 6, 3))),
+    ],
+)
+def test_revisions(text, expected):
+    assert parse_text(text).revisions == [expected]
+
+
+def test_vocabulary_uses_only_catalogue_tags():
+    assert {term.tag for term in get_terms_by_phrase().values() if term.tag} <= TAGS

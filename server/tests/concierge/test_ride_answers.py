@@ -1,0 +1,60 @@
+"""Ride answers of the built-in provider. The clock reads 13:00 on Friday 14 May in Lisbon."""
+
+import pytest
+
+LONDON = {"lat": 51.5074, "lng": -0.1278}
+
+
+@pytest.mark.parametrize(
+    ("texts", "expected_time"),
+    [
+        (["a car to the airport at 6"], "2027-05-14T18:00"),
+        (["a car to the airport tomorrow at 6"], "2027-05-15T06:00"),
+        (["taxi to the airport in half an hour"], "2027-05-14T13:30"),
+        (["a car to the airport at 6", "tomorrow instead"], "2027-05-15T18:00"),
+        (["a car to the airport at 6", "30 minutes earlier"], "2027-05-14T17:30"),
+        (["a car to the airport on sunday", "7"], "2027-05-16T07:00"),
+    ],
+)
+async def test_pickup_time_is_understood(chat, texts, expected_time):
+    assert (await chat.get_card(*texts))["ride"]["pickupAt"].startswith(expected_time)
+
+
+async def test_flight_time_works_back_to_a_pickup(chat):
+    ride = (await chat.get_card("my flight is at 9 tomorrow morning"))["ride"]
+
+    assert "2027-05-15T06:00" < ride["pickupAt"] < "2027-05-15T07:00"
+
+
+async def test_city_with_several_airports_asks_which(chat):
+    chat.position = LONDON
+    question = await chat.get_reply("cab for 3 to the airport")
+
+    ride = (await chat.get_card("gatwick"))["ride"]
+
+    assert ride["dropoff"]["name"] in question["suggestions"]
+    assert ride["passengerCount"] == 3
+
+
+async def test_past_pickup_time_is_refused_with_the_reason(chat):
+    reply = await chat.get_reply("taxi to the airport today at 9am")
+
+    assert reply["cards"] == []
+    assert "already passed" in reply["text"]
+
+
+async def test_second_request_of_a_message_refers_to_the_first(chat, create_place):
+    await create_place(name="Tasquinha")
+
+    table_card, ride_card = (await chat.get_reply("table for 4 at 8 and a taxi there"))["cards"]
+
+    assert table_card["places"][0]["name"] == ride_card["ride"]["dropoff"]["name"]
+    assert ride_card["ride"]["passengerCount"] == 4
+
+
+async def test_typing_book_it_leaves_the_ride_a_draft(chat):
+    await chat.get_reply("a car to the airport", "book it")
+
+    [card] = [card for message in await chat.list_messages() for card in message["cards"]]
+
+    assert card["ride"]["status"] == "draft"

@@ -1,0 +1,32 @@
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from roamlark.concierge.providers.rule_based.actions import list_actions
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.wording import REPLIES
+from roamlark.concierge.tools.base import ProblemCode
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.parser import parse_message
+from tests.fixtures.api import START_TIME
+
+FRAGMENTS = (
+    "table for|taxi to|from|near|in|at|on|plan|swap|add|remove|day|days|the|and|then|not|,|.|-|"
+    "0|1|12|24|31|999|2nd|9999|99/99|half|may|february|tomorrow|sunday|last|more|later|instead|€|"
+    "sushi|museum|airport|Rome|Japan|東京|[phone]|weekend|staying at|must see|weeks|twenty|ß|ﷺ"
+)
+messages = st.lists(st.sampled_from(FRAGMENTS.split("|")), min_size=1, max_size=7).map(" ".join)
+last_queries = st.sampled_from([None, PlaceSearch(), RideQuery(), TripQuery()])
+
+
+@settings(max_examples=200)
+@given(messages, last_queries)
+def test_any_message_has_an_action(text, last_query):
+    state = DialogueState(START_TIME, last_query, search=PlaceSearch(), trip=TripQuery())
+
+    assert all(list_actions(request, state) for request in parse_message(text, START_TIME.date()))
+
+
+def test_every_problem_has_a_question():
+    assert set(ProblemCode) <= REPLIES["problem"].keys()
