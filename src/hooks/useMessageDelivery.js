@@ -37,10 +37,14 @@ const storeTurn = async (queryClient, turn) => {
   // A fetch that began before the turn would overwrite it.
   await queryClient.cancelQueries({ queryKey });
   const data = queryClient.getQueryData(queryKey);
-  if (data) {
-    queryClient.setQueryData(queryKey, addTurnToPages(data, turn));
-  } else {
+  if (!data) {
     await queryClient.refetchQueries({ queryKey });
+    return;
+  }
+  queryClient.setQueryData(queryKey, addTurnToPages(data, turn));
+  // A revised trip supersedes an earlier card.
+  if (turn.reply?.cards.some((card) => card.type === "trip")) {
+    queryClient.invalidateQueries({ queryKey });
   }
 };
 

@@ -7,6 +7,7 @@ const END_TOLERANCE = 80;
 export const useThreadScroll = (messages) => {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
+  const heightRef = useRef(0);
   const isAtEndRef = useRef(true);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
@@ -35,8 +36,12 @@ export const useThreadScroll = (messages) => {
   };
 
   // The list shrinks when the keyboard opens or the composer grows.
-  const keepEndVisible = () =>
-    isAtEndRef.current && listRef.current?.scrollToEnd({ animated: false });
+  const keepEndVisible = ({ nativeEvent: { layout } }) => {
+    if (isAtEndRef.current && layout.height < heightRef.current) {
+      listRef.current.scrollToEnd({ animated: false });
+    }
+    heightRef.current = layout.height;
+  };
 
   return {
     isFarFromEnd,

@@ -3,7 +3,6 @@
 import re
 from collections.abc import Iterable
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -53,16 +52,6 @@ async def load_ride_reads(
         select(RideRequest).where(RideRequest.user_id == user_id, RideRequest.id.in_(ride_ids))
     )
     return {ride.id: build_ride_read(ride, runtime) for ride in rides}
-
-
-def summarize_ride_for_provider(ride: RideRead) -> dict[str, Any]:
-    """Omit names, addresses, coordinates and the travel time, which locate the user."""
-    return {
-        "status": "not booked",
-        "pickup_at": ride.pickup_at.strftime("%A %d %B %H:%M"),
-        "passenger_count": ride.passenger_count,
-        "has_estimate_on_card": ride.estimate is not None,
-    }
 
 
 def _get_route(ride: RideRequest) -> tuple[RideLocation, RideLocation]:

@@ -8,7 +8,7 @@ import IconButton from "@components/IconButton";
 import { useDropOldMessages } from "@hooks/useChatMessages";
 import { useThemedStyles } from "@hooks/useTheme";
 import { useThreadScroll } from "@hooks/useThreadScroll";
-import { getSeparatorDate } from "@utils/chatThread";
+import { getSeparatorDate, hasUsableSuggestions } from "@utils/chatThread";
 import AssistantMessage from "./AssistantMessage";
 import DaySeparator from "./DaySeparator";
 import SuggestionChips from "./SuggestionChips";
@@ -40,7 +40,7 @@ const MessageThread = ({ messages, query, canSend, onSend, onRetry }) => {
         ) : (
           <AssistantMessage message={message} />
         )}
-        {isNewest && message.suggestions.length > 0 && (
+        {isNewest && hasUsableSuggestions(message) && (
           <SuggestionChips
             message={message}
             disabled={!canSend}

@@ -14,7 +14,7 @@ const PlanItemsCard = ({ items }) => {
   }
   return (
     <ListGroup>
-      {items.map(({ id, kind, title, time, place, planId, planTitle, day }) => (
+      {items.map(({ id, kind, title, time, place, planId, planTitle }) => (
         <ListItem
           key={id}
           title={title}
@@ -25,7 +25,7 @@ const PlanItemsCard = ({ items }) => {
             <ItemThumbnail item={{ place, ride: kind === "ride" && { id } }} />
           }
           onPress={() =>
-            navigation.navigate(ROUTE_NAMES.PLAN_DETAIL, { planId, day })
+            navigation.navigate(ROUTE_NAMES.PLAN_DETAIL, { planId })
           }
         />
       ))}

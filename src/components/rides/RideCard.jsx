@@ -37,7 +37,7 @@ const RideCard = ({ ride }) => (
 export default RideCard;
 
 const styles = StyleSheet.create({
-  cover: { width: "100%", aspectRatio: 2.2 },
+  cover: { width: "100%", aspectRatio: 2.4 },
   badge: { position: "absolute", top: spacing.md, left: spacing.md },
   details: { gap: spacing.md, padding: spacing.lg },
 });
