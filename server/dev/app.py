@@ -1,6 +1,7 @@
 from fastapi import FastAPI
 
 from dev.fakes import entitlement, identity, payment, ride, tiles
+from dev.game_positions import router as game_position_router
 from dev.router import router as panel_router
 from roamlark.adapters.container import Adapters
 from roamlark.app import create_app
@@ -8,6 +9,7 @@ from roamlark.settings import Settings
 
 DEV_ROUTERS = [
     panel_router,
+    game_position_router,
     identity.router,
     tiles.router,
     ride.router,

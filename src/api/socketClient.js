@@ -25,6 +25,7 @@ export const openSocket = ({
   path,
   pingIntervalMs,
   finalCloseCodes = [],
+  onOpen,
   onMessage,
   onDisconnect,
 }) => {
@@ -80,7 +81,10 @@ export const openSocket = ({
     releaseSocket();
     restartIdleTimer();
     socket = new WebSocket(url);
-    socket.onopen = () => send({ type: "authenticate", token: session.token });
+    socket.onopen = () => {
+      send({ type: "authenticate", token: session.token });
+      onOpen?.();
+    };
     socket.onclose = (event) => handleClose(event.code);
     socket.onmessage = (event) => {
       failureCount = 0;
