@@ -1,6 +1,5 @@
 """Operator commands. They import the importer on use, so API processes do not load it."""
 
-import gc
 from functools import partial
 from typing import Annotated
 
@@ -25,8 +24,6 @@ def import_place_files(
     """Import OpenStreetMap (PBF, GeoJSON, Overpass JSON), Overture GeoParquet or CSV files."""
     from roamlark.places.importing.pipeline import import_places
 
-    # Batches allocate many short-lived objects, and each full collection rescans the city index.
-    gc.set_threshold(100_000)
     with Progress(
         "{task.description}",
         BarColumn(),

@@ -29,6 +29,9 @@ MIN_TYPO_QUERY_LENGTH = 4
 MAX_WORD_COUNT = 8
 # Fixed, so that every page of one search comes from the same scope.
 SUFFICIENT_MATCH_COUNT = 20
+TRIGRAMS_PER_TYPO = 4
+MIN_SIMILARITY_THRESHOLD = 0.5
+MAX_SIMILARITY_THRESHOLD = 0.7
 SIMILARITY_WEIGHT = 0.6
 DISTANCE_WEIGHT = 0.05
 
@@ -37,6 +40,9 @@ HAS_WORD_PREFIXES = tuple(
     Place.search_name.like(bindparam(f"pattern_{index}")) for index in range(MAX_WORD_COUNT)
 )
 HAS_SIMILAR_NAME = Place.search_name.bool_op("%>")(NAME)
+SET_SIMILARITY_THRESHOLD = select(
+    func.set_config("pg_trgm.word_similarity_threshold", bindparam("threshold", type_=Text), True)
+)
 HAS_EXACT_NAME = func.lower(Place.name) == func.lower(bindparam("text", type_=Text))
 
 IS_NOTABLE = Place.quality_score >= NOTABLE_SCORE
@@ -84,7 +90,14 @@ async def search_places_by_name(
             break
     if places or len(name) < MIN_TYPO_QUERY_LENGTH:
         return places
+    await db.execute(SET_SIMILARITY_THRESHOLD, {"threshold": str(_compute_threshold(name))})
     return await find_places(scopes[-1], HAS_SIMILAR_NAME)
+
+
+def _compute_threshold(name: str) -> float:
+    """A typo costs a long name less similarity, and a fixed limit would admit thousands of rows."""
+    similarity = (len(name) - TRIGRAMS_PER_TYPO) / (len(name) + TRIGRAMS_PER_TYPO)
+    return min(max(similarity, MIN_SIMILARITY_THRESHOLD), MAX_SIMILARITY_THRESHOLD)
 
 
 def _list_scopes(name: str, center: HasCoordinates | None) -> Filters:

@@ -5,7 +5,7 @@ from typing import Any
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import select, update
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.places.categories import Category
@@ -17,6 +17,12 @@ CATEGORY_CODES = {category: code for code, category in enumerate(Category)}
 AXIS_BIT_COUNT = MAX_ZOOM + CELL_BITS_PER_TILE
 PIN_DTYPE = np.dtype([("column", "i4"), ("row", "i4"), ("category", "i1"), ("score", "f8")])
 FETCH_SIZE = 20_000
+UPDATE_STATEMENT = text("""
+    UPDATE places SET min_zoom = changes.min_zoom, category_min_zoom = changes.category_min_zoom
+    FROM unnest(CAST(:ids AS text[]), :min_zooms, :category_min_zooms)
+        AS changes (id, min_zoom, category_min_zoom)
+    WHERE places.id = changes.id
+""")
 
 
 def build_pin_array(places: Iterable[tuple[float, float, Category, float]]) -> NDArray[np.void]:
@@ -59,15 +65,13 @@ async def refresh_zoom_levels(db: AsyncSession) -> None:
     levels = compute_zoom_levels(np.concatenate(pin_arrays))
     changed_indexes = np.flatnonzero((levels != np.concatenate(stored_levels)).any(axis=1))
     for start in range(0, len(changed_indexes), FETCH_SIZE):
-        changes = [
-            {
-                "id": place_ids[index],
-                "min_zoom": int(levels[index, 0]),
-                "category_min_zoom": int(levels[index, 1]),
-            }
-            for index in changed_indexes[start : start + FETCH_SIZE]
-        ]
-        await db.execute(update(Place), changes)
+        indexes = changed_indexes[start : start + FETCH_SIZE]
+        parameters = {
+            "ids": [place_ids[index] for index in indexes],
+            "min_zooms": levels[indexes, 0].tolist(),
+            "category_min_zooms": levels[indexes, 1].tolist(),
+        }
+        await db.execute(UPDATE_STATEMENT, parameters)
 
 
 def _compute_min_zooms(
