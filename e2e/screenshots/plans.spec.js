@@ -1,4 +1,7 @@
+import { randomUUID } from "node:crypto";
+import { grantAiConsent } from "../support/chat";
 import { expect, test } from "../support/fixtures";
+import { getMapFrame } from "../support/map";
 import {
   addLisbonStop,
   addNote,
@@ -89,6 +92,7 @@ test("Plan detail and guests", async ({ app, page, captureScreen }) => {
   await app.getText("Confirm hours and prices").scrollIntoViewIfNeeded();
   await captureScreen("plan-day-map");
   await app.getButton("Open the map of this day").click();
+  await getMapFrame(page.getByRole("dialog")).locator(".selected").waitFor();
   await captureScreen("plan-day-map-sheet");
 });
 
@@ -107,6 +111,30 @@ test("Plan forms", async ({ app, page, captureScreen }) => {
   await app.getButton("Use 15–16 May").click();
   await app.getButton("Save changes").click();
   await captureScreen("plan-date-change");
+});
+
+test("a booked ride in Today and a Plan", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await app.launchSignedIn();
+  await createLisbonPlan(app);
+  await grantAiConsent(app);
+  const { reply } = await app.callApi("POST", "/chat/messages", {
+    id: randomUUID(),
+    text: "A car to the airport today at 1 pm",
+    position: { lat: 38.7115, lng: -9.13 },
+  });
+  await app.callApi("POST", `/rides/${reply.cards[0].ride.id}/booking`, {});
+  await expect(app.getText("Ride to")).toBeVisible();
+  await captureScreen("today-ride");
+
+  await app.getButton("See plan").click();
+  await app.getButton("Add a ride").click();
+  await captureScreen("plan-add-ride");
+  await page.getByRole("button", { name: "Ride to" }).click();
+  await captureScreen("plan-ride");
 });
 
 test("queued and refused writes", async ({ app, page, captureScreen }) => {
