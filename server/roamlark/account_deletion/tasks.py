@@ -7,12 +7,13 @@ from roamlark.account_deletion.models import AppleTokenRevocation
 from roamlark.core.encryption import decrypt_text
 from roamlark.core.runtime import Runtime
 from roamlark.core.tasks import PeriodicTask, isolate_row_failure
+from roamlark.esims import erasure as esim_erasure
 from roamlark.games import erasure as game_erasure
 from roamlark.plans import erasure as plan_erasure
 from roamlark.stars import erasure as star_erasure
 from roamlark.users.models import User
 
-FEATURES_WITH_ERASURE = [game_erasure, plan_erasure, star_erasure]
+FEATURES_WITH_ERASURE = [esim_erasure, game_erasure, plan_erasure, star_erasure]
 REVOCATION_RETRY_PERIOD = timedelta(days=14)
 
 
