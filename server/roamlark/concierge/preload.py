@@ -1,9 +1,11 @@
 from roamlark.concierge.understanding.vocabulary import get_patterns, load_phrases
 from roamlark.places.cities import load_name_index
+from roamlark.rides.airports import load_airports
 
 
 def preload_language_data() -> None:
-    """Load the city names and compile the phrases, which the first message would wait for."""
+    """Load the cities, airports and phrases that the first message would otherwise wait for."""
     load_name_index()
+    load_airports()
     for phrase_name in load_phrases():
         get_patterns(phrase_name)

@@ -11,6 +11,8 @@ MASKS = (EMAIL_MASK, CARD_MASK, PHONE_MASK)
 
 MIN_PHONE_DIGIT_COUNT = 7
 CARD_DIGIT_COUNTS = range(13, 20)
+CARD_GROUP_LENGTH = 4
+MAX_CARD_GROUP_COUNT = 5
 
 DASHES = r"\-\u058a\u05be\u2010-\u2015\u2043\u2212\u2e3a\u2e3b\u301c\u30fc\ufe58\ufe63\uff0d"
 INVISIBLES = r"\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u20e3\ufe0f\ufeff"
@@ -105,14 +107,20 @@ def _spell_out_separators(run: str) -> str:
 def _mask_run(run: str) -> str:
     """Mask all of `run`. A card number can share its run with a phone number or a security code."""
     groups = re.findall(r"\d+", run)
-    for group_count in range(1, max(CARD_DIGIT_COUNTS) + 1):
-        for start in range(len(groups) - group_count + 1):
-            end = start + group_count
-            digits = "".join(groups[start:end])
-            if len(digits) in CARD_DIGIT_COUNTS and is_luhn_valid(digits):
+    if _is_card_number("".join(groups)):
+        return CARD_MASK
+    for start, first_group in enumerate(groups):
+        for end in range(start + 1, start + MAX_CARD_GROUP_COUNT + 1):
+            if len(first_group) >= CARD_GROUP_LENGTH and _is_card_number(
+                "".join(groups[start:end])
+            ):
                 before, after = _mask_remainder(groups[:start]), _mask_remainder(groups[end:])
                 return f"{before} {CARD_MASK} {after}".strip()
     return PHONE_MASK
+
+
+def _is_card_number(digits: str) -> bool:
+    return len(digits) in CARD_DIGIT_COUNTS and is_luhn_valid(digits)
 
 
 def _mask_remainder(groups: list[str]) -> str:

@@ -2,6 +2,10 @@
 
 import pytest
 
+from roamlark.places.categories import Category
+from roamlark.plans.items import NewItem
+from roamlark.plans.models import ItemKind
+
 LONDON = {"lat": 51.5074, "lng": -0.1278}
 
 
@@ -58,3 +62,15 @@ async def test_typing_book_it_leaves_the_ride_a_draft(chat):
     [card] = [card for message in await chat.list_messages() for card in message["cards"]]
 
     assert card["ride"]["status"] == "draft"
+
+
+async def test_plans_hotel_is_on_the_card_but_hidden_from_the_provider(
+    chat, create_place, create_plan, user
+):
+    hotel = await create_place(name="Hotel Miradouro", category=Category.HOTEL)
+    await create_plan(owner=user, items_by_day={1: [NewItem(ItemKind.PLACE, place_id=hotel.id)]})
+
+    reply = await chat.get_reply("a car to the airport", position=None)
+
+    assert reply["cards"][0]["ride"]["pickup"]["name"] == "Hotel Miradouro"
+    assert reply["text"].startswith("A car from your hotel to")

@@ -14,6 +14,7 @@ from roamlark.core.masking import mask_text
 from roamlark.core.schemas import RequestModel
 from roamlark.places.areas import resolve_area
 from roamlark.places.cities import City, find_nearest_city
+from roamlark.places.models import Place
 from roamlark.rides import quotes
 from roamlark.rides.cards import build_ride_read
 from roamlark.rides.locations import is_near_city
@@ -25,7 +26,7 @@ from roamlark.rides.quote_schemas import (
     RideQuestion,
     RideQuoteInput,
 )
-from roamlark.rides.schemas import PassengerCount, RideRead
+from roamlark.rides.schemas import PassengerCount, RideLocation, RideRead
 
 TimeKind = Literal["pickup_at", "arrive_by", "flight_at"]
 
@@ -52,7 +53,7 @@ class RideQuote(BaseModel):
     has_estimate: bool
     estimate: str | None = None
     arrival_at: dt.datetime | None = None
-    """Like `estimate`, left out when it would reveal the user's distance from a place."""
+    """Like `estimate`, left out for a ride from or to the user's position or hotel."""
 
 
 async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -> RideQuote:
@@ -78,9 +79,9 @@ async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -
         context=RideContext(city, context.position, local_hotel),
     )
     if isinstance(ride, RideQuestion):
-        raise _convert_question(ride)
+        raise _convert_question(ride, hotel)
     context.cards.append(RideReference(ride_id=ride.id))
-    return _build_quote(build_ride_read(ride, context.runtime), context, local_now)
+    return _build_quote(build_ride_read(ride, context.runtime), context, hotel, local_now)
 
 
 async def _resolve_city(db: AsyncSession, context: TurnContext, query: RideQuery) -> City:
@@ -103,7 +104,7 @@ async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQu
     return cities[0] if cities and is_certain else None
 
 
-def _convert_question(question: RideQuestion) -> ToolProblemError:
+def _convert_question(question: RideQuestion, hotel: Place | None) -> ToolProblemError:
     match question.problem:
         case RideProblem.PICKUP_IN_PAST:
             return ToolProblemError(ProblemCode.PICKUP_IN_PAST, options=["Now", "Tomorrow instead"])
@@ -113,21 +114,32 @@ def _convert_question(question: RideQuestion) -> ToolProblemError:
             return ToolProblemError(ProblemCode.PICKUP_EQUALS_DROPOFF)
     is_airport = question.problem != RideProblem.MISSING_LOCATION and bool(question.options)
     code = ProblemCode(f"{question.field}{'_airport' if is_airport else ''}_required")
-    return ToolProblemError(code, options=question.options)
+    options = ["My hotel" if hotel and name == hotel.name else name for name in question.options]
+    return ToolProblemError(code, options=options)
 
 
-def _build_quote(ride: RideRead, context: TurnContext, local_now: dt.datetime) -> RideQuote:
+def _build_quote(
+    ride: RideRead, context: TurnContext, hotel: Place | None, local_now: dt.datetime
+) -> RideQuote:
     ends = (ride.pickup, ride.dropoff)
+    pickup_alias, dropoff_alias = (_get_private_alias(end, context, hotel) for end in ends)
     unlocated_names = [end.name for end in ends if end.coordinates is None]
     quote = RideQuote(
-        pickup=mask_text(ride.pickup.name),
-        dropoff=mask_text(ride.dropoff.name),
+        pickup=pickup_alias or mask_text(ride.pickup.name),
+        dropoff=dropoff_alias or mask_text(ride.dropoff.name),
         pickup_at=ride.pickup_at,
         local_now=local_now,
         unlocated_address=mask_text(unlocated_names[0]) if unlocated_names else None,
         has_estimate=ride.estimate is not None,
     )
-    if all(end.coordinates != context.position for end in ends):
+    if not (pickup_alias or dropoff_alias):
         quote.estimate = ride.estimate.text if ride.estimate else None
         quote.arrival_at = ride.arrival_at
     return quote
+
+
+def _get_private_alias(end: RideLocation, context: TurnContext, hotel: Place | None) -> str | None:
+    """Return the words that stand in for an end of the ride that would locate the user."""
+    if context.position and end.coordinates == context.position:
+        return "where you are"
+    return "your hotel" if hotel and (end.lat, end.lng) == (hotel.lat, hotel.lng) else None

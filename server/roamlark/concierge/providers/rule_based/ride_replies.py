@@ -12,7 +12,7 @@ from roamlark.concierge.understanding.request import ParsedRequest
 
 def describe_ride(request: ParsedRequest, query: RideQuery, quote: RideQuote) -> Reply:
     party = f" for {spell_number(query.passenger_count)}" if query.passenger_count > 1 else ""
-    route = f"from {quote.pickup} to {quote.dropoff}".replace("Your location", "where you are")
+    route = f"from {quote.pickup} to {quote.dropoff}"
     arrival = f" and you’ll be there by {quote.arrival_at:%H:%M}" if quote.arrival_at else ""
     text = join_sentences(
         f"About {quote.estimate}{party} {route}." if quote.estimate else f"A car{party} {route}.",

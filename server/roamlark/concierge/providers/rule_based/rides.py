@@ -79,15 +79,10 @@ def answer_location_question(
     is_asked = state.is_awaiting(*PICKUP_PROBLEMS, *DROPOFF_PROBLEMS)
     if not (is_asked and state.problem and isinstance(previous, RideQuery)):
         return None
-    if text in state.problem.options:
-        location: RideLocationInput | None = RideLocationInput(
-            kind=RideLocationKind.TEXT, text=text
-        )
-    elif _is_location_answer(request, intent):
-        endpoint = build_endpoint(text[:MAX_LOCATION_TEXT_LENGTH].rstrip(".!"))
-        location = _build_location_input(endpoint, request, state)
-    else:
+    if text not in state.problem.options and not _is_location_answer(request, intent):
         return None
+    endpoint = build_endpoint(text[:MAX_LOCATION_TEXT_LENGTH].rstrip(".!"))
+    location = _build_location_input(endpoint, request, state)
     field_name = "pickup" if state.is_awaiting(*PICKUP_PROBLEMS) else "dropoff"
     return previous.model_copy(update={field_name: location})
 
