@@ -27,13 +27,18 @@ class TripReference(BaseModel):
     draft_id: UUID
 
 
+class EsimReference(BaseModel):
+    type: Literal["esim"] = "esim"
+    package_ids: list[str]
+
+
 class PlanItemsReference(BaseModel):
     type: Literal["plan_items"] = "plan_items"
     date: dt.date
 
 
 CardReference = Annotated[
-    PlacesReference | RideReference | TripReference | PlanItemsReference,
+    PlacesReference | RideReference | TripReference | EsimReference | PlanItemsReference,
     Field(discriminator="type"),
 ]
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from roamlark.core.schemas import ResponseModel
+from roamlark.esims.schemas import EsimOfferRead
 from roamlark.places.schemas import PlaceSummary
 from roamlark.plans.models import ItemKind
 from roamlark.rides.schemas import RideRead
@@ -30,6 +31,11 @@ class TripCard(ResponseModel):
     trip: TripDraftRead
 
 
+class EsimCard(ResponseModel):
+    type: Literal["esim"] = "esim"
+    offers: list[EsimOfferRead]
+
+
 class PlanCardItem(ResponseModel):
     id: UUID
     plan_id: UUID
@@ -46,4 +52,6 @@ class PlanItemsCard(ResponseModel):
     items: list[PlanCardItem]
 
 
-Card = Annotated[PlacesCard | RideCard | TripCard | PlanItemsCard, Field(discriminator="type")]
+Card = Annotated[
+    PlacesCard | RideCard | TripCard | EsimCard | PlanItemsCard, Field(discriminator="type")
+]

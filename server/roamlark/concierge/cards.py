@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.card_references import (
     CardReference,
+    EsimReference,
     PlacesReference,
     PlanItemsReference,
     RideReference,
@@ -18,6 +19,7 @@ from roamlark.concierge.card_references import (
 )
 from roamlark.concierge.card_schemas import (
     Card,
+    EsimCard,
     PlacesCard,
     PlanCardItem,
     PlanItemsCard,
@@ -26,6 +28,8 @@ from roamlark.concierge.card_schemas import (
 )
 from roamlark.concierge.models import Message
 from roamlark.core.runtime import Runtime
+from roamlark.esims.offers import load_offers
+from roamlark.esims.schemas import EsimOfferRead
 from roamlark.places.models import Place
 from roamlark.places.schemas import build_place_summary
 from roamlark.places.service import get_places_by_id
@@ -46,6 +50,7 @@ class CardRows:
     places: dict[str, Place] = field(default_factory=dict)
     rides: dict[UUID, RideRead] = field(default_factory=dict)
     drafts: dict[UUID, TripDraftRead] = field(default_factory=dict)
+    offers: dict[str, EsimOfferRead] = field(default_factory=dict)
     plan_items: list[DatedItem] = field(default_factory=list)
 
 
@@ -54,7 +59,7 @@ async def build_cards(
 ) -> list[list[Card]]:
     """Return the cards of each message, leaving out those whose rows no longer exist."""
     reference_lists = [parse_card_references(message.cards) for message in messages]
-    rows = await _load_rows(db, runtime, user.id, list(chain.from_iterable(reference_lists)))
+    rows = await _load_rows(db, runtime, user, list(chain.from_iterable(reference_lists)))
     now = runtime.clock.now()
     return [
         [card for reference in references if (card := _build_card(reference, rows, now))]
@@ -63,18 +68,21 @@ async def build_cards(
 
 
 async def _load_rows(
-    db: AsyncSession, runtime: Runtime, user_id: UUID, references: list[CardReference]
+    db: AsyncSession, runtime: Runtime, user: User, references: list[CardReference]
 ) -> CardRows:
     rows = CardRows()
     if id_lists := [item.place_ids for item in references if isinstance(item, PlacesReference)]:
         rows.places = await get_places_by_id(db, place_ids=chain.from_iterable(id_lists))
     if ride_ids := [item.ride_id for item in references if isinstance(item, RideReference)]:
-        rows.rides = await load_ride_reads(db, runtime, user_id=user_id, ride_ids=ride_ids)
+        rows.rides = await load_ride_reads(db, runtime, user_id=user.id, ride_ids=ride_ids)
     if draft_ids := [item.draft_id for item in references if isinstance(item, TripReference)]:
-        rows.drafts = await get_draft_cards(db, user_id=user_id, draft_ids=draft_ids)
+        rows.drafts = await get_draft_cards(db, user_id=user.id, draft_ids=draft_ids)
+    if id_lists := [item.package_ids for item in references if isinstance(item, EsimReference)]:
+        package_ids = list(chain.from_iterable(id_lists))
+        rows.offers = await load_offers(db, package_ids=package_ids, home_currency=user.currency)
     if dates := [item.date for item in references if isinstance(item, PlanItemsReference)]:
         rows.plan_items = await list_items_by_date(
-            db, user_id=user_id, start_date=min(dates), end_date=max(dates)
+            db, user_id=user.id, start_date=min(dates), end_date=max(dates)
         )
     return rows
 
@@ -89,6 +97,9 @@ def _build_card(reference: CardReference, rows: CardRows, now: datetime) -> Card
         case TripReference():
             draft = rows.drafts.get(reference.draft_id)
             return TripCard(trip=draft) if draft else None
+        case EsimReference():
+            offers = [rows.offers[key] for key in reference.package_ids if key in rows.offers]
+            return EsimCard(offers=offers) if offers else None
         case PlanItemsReference():
             entries = [entry for entry in rows.plan_items if entry.date == reference.date]
             items = [_build_plan_card_item(entry, now) for entry in entries]

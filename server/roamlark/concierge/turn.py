@@ -21,7 +21,6 @@ from roamlark.concierge.models import Message, MessageRole, MessageStatus
 from roamlark.concierge.schemas import MAX_MESSAGE_LENGTH, MessageCreate
 from roamlark.concierge.tools.registry import list_tool_definitions, run_tool_call
 from roamlark.consents.service import require_ai_consent
-from roamlark.core.masking import mask_text
 from roamlark.core.runtime import Runtime
 from roamlark.core.schemas import UNSTORABLE_CHARACTER_PATTERN
 from roamlark.users.models import User
@@ -54,7 +53,7 @@ async def generate_reply(runtime: Runtime, *, user: User, message: MessageCreate
         reply_to_id=message.id,
         role=MessageRole.ASSISTANT,
         status=MessageStatus.SENT,
-        text=mask_text(reply_text),
+        text=reply_text,
         cards=[card.model_dump(mode="json") for card in context.cards],
         suggestions=completion.suggestions or context.answer_options,
         tool_results=[result.model_dump(mode="json") for result in context.tool_results],

@@ -25,6 +25,8 @@ class ProblemCode(StrEnum):
     PICKUP_EQUALS_DROPOFF = "pickup_equals_dropoff"
     PICKUP_IN_PAST = "pickup_in_past"
     DESTINATION_REQUIRED = "destination_required"
+    COUNTRY_REQUIRED = "country_required"
+    ESIM_STORE_UNAVAILABLE = "esim_store_unavailable"
     NO_TRIP_TO_REVISE = "no_trip_to_revise"
 
 

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.adapters.ai import ToolCall, ToolDefinition, ToolResult
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import ToolProblemError
+from roamlark.concierge.tools.esims import EsimQuery, search_esim_packages
 from roamlark.concierge.tools.place_lookup import PlaceLookup, get_place
 from roamlark.concierge.tools.place_search import search_places
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
@@ -33,6 +34,7 @@ TOOLS_BY_NAME = {
         Tool(get_place, PlaceLookup),
         Tool(quote_ride, RideQuery),
         Tool(plan_trip, TripQuery),
+        Tool(search_esim_packages, EsimQuery),
         Tool(list_plan_items, PlanItemQuery),
     )
 }

@@ -2,10 +2,11 @@
 
 from pydantic import BaseModel
 
-from roamlark.concierge.providers.rule_based import lookups, rides, searches, trips
+from roamlark.concierge.providers.rule_based import esims, lookups, rides, searches, trips
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE, PlaceSearch
 from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
@@ -93,7 +94,7 @@ def _act_on_intent(
         case Intent.SHOW_PLAN:
             return _build_plan_item_query(request, state)
         case Intent.FIND_ESIM:
-            return get_fixed_reply("esim_store")
+            return esims.build_esim_query(request, state)
         case None:
             return None
 
@@ -106,6 +107,8 @@ def _continue_conversation(request: ParsedRequest, state: DialogueState) -> Acti
             return ride
         case TripQuery() if trip := trips.refine_trip_query(request, state):
             return trip
+        case EsimQuery() if esim := esims.refine_esim_query(request, state):
+            return esim
         case PlanItemQuery() if request.timing.date and not request.place.unparsed_words:
             return _build_plan_item_query(request, state)
     return lookups.refine_lookup(request, state) or searches.refine_search(request, state)

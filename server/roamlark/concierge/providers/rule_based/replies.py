@@ -4,6 +4,7 @@ from typing import Any
 
 from pydantic import BaseModel
 
+from roamlark.concierge.providers.rule_based.esims import describe_offers
 from roamlark.concierge.providers.rule_based.lookup_replies import describe_place
 from roamlark.concierge.providers.rule_based.ride_replies import describe_ride
 from roamlark.concierge.providers.rule_based.search_replies import describe_search
@@ -16,6 +17,7 @@ from roamlark.concierge.providers.rule_based.wording import (
     spell_number,
 )
 from roamlark.concierge.tools.base import Problem, ProblemCode
+from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
 from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch, PlaceSearchResult
 from roamlark.concierge.tools.plan_items import Agenda
@@ -52,6 +54,8 @@ def _describe_success(
             return describe_place(request, query, PlaceLookupResult.model_validate(content))
         case RideQuery():
             return describe_ride(request, query, RideQuote.model_validate(content))
+        case EsimQuery():
+            return describe_offers(request, query, EsimSearchResult.model_validate(content))
         case TripQuery():
             return describe_trip(request, query, TripOutcome.model_validate(content))
     return describe_agenda(Agenda.model_validate(content))

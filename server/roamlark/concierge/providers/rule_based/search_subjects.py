@@ -54,9 +54,15 @@ def describe_tag(tag: str) -> str:
     return name.title() if tag in REGIONAL_CUISINE_TAGS - {"local"} else name
 
 
+def describe_venues(label: str) -> str:
+    """Return the plural words for a category or tag, such as "churches"."""
+    return _get_labels(TermKind.VENUE).get(label) or describe_tag(label)
+
+
 def _describe_kind(search: PlaceSearch, dropped: Collection[Condition]) -> str:
     if search.keyword and Condition.KEYWORD not in dropped:
-        return f"places {'for' if search.categories else 'called'} {search.keyword}"
+        keyword = search.keyword
+        return f"places for {keyword}" if search.categories else f"places called {keyword.title()}"
     tags = [] if Condition.ANY_TAGS in dropped else search.any_tags
     kind_labels = _get_labels(TermKind.ACTIVITY) | _get_labels(TermKind.VENUE)
     if tags and REGIONAL_CUISINE_TAGS.issuperset(tags):

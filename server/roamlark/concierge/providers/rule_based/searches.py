@@ -7,6 +7,7 @@ from roamlark.concierge.providers.rule_based.schedules import (
     read_party_size,
     update_schedule,
 )
+from roamlark.concierge.providers.rule_based.search_filters import read_price_levels, read_subject
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.locations import Anchor, Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
@@ -16,20 +17,12 @@ from roamlark.concierge.tools.place_search_schemas import (
     Visit,
 )
 from roamlark.concierge.tools.schedule import Schedule
-from roamlark.concierge.understanding.quantities import Price, convert_amount_to_price
 from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.search import PlaceSort
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
-PRICE_LEVELS: dict[Price, tuple[int | None, int | None]] = {
-    Price.ANY: (None, None),
-    Price.FREE: (None, 0),
-    Price.CHEAP: (None, 1),
-    Price.MODERATE: (2, 2),
-    Price.EXPENSIVE: (3, None),
-}
 # The earliest hour that a time without "am" or "pm" can mean.
 FIRST_HOURS = {Category.RESTAURANT: 11, Category.BAR: 12, Category.NIGHTLIFE: 12, Category.CAFE: 6}
 DEFAULT_FIRST_HOUR = 8
@@ -138,9 +131,9 @@ def _inherit_schedule(
 
 def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueState) -> PlaceSearch:
     place = request.place
-    search = base.model_copy(update=_read_subject(base, request))
+    search = base.model_copy(update=read_subject(base, request))
     search = search.model_copy(update=update_visit(search, request, state))
-    search.min_price_level, search.max_price_level = _read_price_levels(base, request)
+    search.min_price_level, search.max_price_level = read_price_levels(base, request)
     if place.whereabouts.wants_nearest or place.whereabouts.is_stated:
         is_nearest = request.utterance.contains("nearest")
         search.sort = PlaceSort.DISTANCE if is_nearest else PlaceSort.BEST
@@ -160,48 +153,6 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     return search
 
 
-def _read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
-    place = request.place
-    negated_tags = {item.term.tag for item in place.terms if item.is_negated and item.term.tag}
-    requested_tags = {term.tag for term in place.list_terms() if term.tag}
-    feature_tags = {term.tag for term in place.list_terms(TermKind.FEATURE) if term.tag}
-    subject: dict[str, Any] = {
-        "tags": sorted({*base.tags, *feature_tags} - negated_tags),
-        "any_tags": [tag for tag in base.any_tags if tag not in negated_tags],
-        "excluded_tags": sorted({*base.excluded_tags, *negated_tags} - requested_tags),
-    }
-    foods, kinds = place.list_terms(TermKind.FOOD, TermKind.DISH), place.list_kinds()
-    if foods or kinds:
-        tags = [term.tag for term in foods or kinds]
-        subject["any_tags"] = list(dict.fromkeys(tags)) if all(tags) else []
-        subject["keyword"] = next((term.label for term in place.list_terms(TermKind.DISH)), None)
-    is_general = base.categories == list(SIGHT_CATEGORIES)
-    is_feature_only = (
-        is_general and feature_tags and not request.utterance.contains("place_request")
-    )
-    if foods or kinds or (is_feature_only and place.list_categories()):
-        subject["categories"] = place.list_categories()
-
-    negated_kinds = [item.term for item in place.terms if item.is_negated and not item.term.tag]
-    negated_categories = {category for term in negated_kinds for category in term.categories}
-    categories = subject.get("categories", base.categories)
-    remaining_categories = [item for item in categories if item not in negated_categories]
-    return subject | {"categories": remaining_categories or categories}
-
-
-def _read_price_levels(base: PlaceSearch, request: ParsedRequest) -> tuple[int | None, int | None]:
-    if request.place.refinement == Refinement.CHEAPER:
-        # Sights have an admission fee in place of a price level, so cheaper means free.
-        is_sight = set(SIGHT_CATEGORIES).issuperset(base.categories)
-        return None, 0 if is_sight else (base.min_price_level or 2) - 1
-    if request.place.refinement == Refinement.FANCIER:
-        return min((base.min_price_level or base.max_price_level or 2) + 1, 4), None
-    if price := request.place.price or convert_amount_to_price(request.money_amount):
-        min_level, max_level = PRICE_LEVELS[price]
-        return None if request.money_amount else min_level, max_level
-    return base.min_price_level, base.max_price_level
-
-
 def _update_location(previous: Location, place: PlaceDetails, state: DialogueState) -> Location:
     where = place.whereabouts
     is_near_last_place = isinstance(state.last_query, PlaceLookup) and not where.is_stated
@@ -212,7 +163,8 @@ def _update_location(previous: Location, place: PlaceDetails, state: DialogueSta
     if where.is_stated:
         return Location(area=where.area, near=where.near, anchor=where.anchor)
     if where.wants_nearest and not (previous.near or previous.near_place_id or previous.anchor):
-        return Location(anchor=Anchor.USER)
+        # "Closer" stays in the area under discussion, but "nearest pharmacy" is about here.
+        return Location(area=None if place.terms else previous.area, anchor=Anchor.USER)
     return previous
 
 

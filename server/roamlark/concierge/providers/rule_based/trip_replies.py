@@ -1,5 +1,6 @@
 """Words the results of `plan_trip` and `list_plan_items`."""
 
+from roamlark.concierge.providers.rule_based.search_subjects import describe_venues
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
     describe_day,
@@ -41,7 +42,7 @@ def _list_preferences(preferences: TripPreferences) -> list[str]:
     phrases = [
         *map(describe_label, preferences.interests),
         *(f"{describe_label(diet)} meals" for diet in preferences.diets),
-        *(f"no {describe_label(label)}" for label in preferences.exclusions),
+        *(f"no {describe_venues(label)}" for label in preferences.exclusions),
         PREFERENCE_PHRASES.get(preferences.pace),
         PREFERENCE_PHRASES.get(preferences.budget),
         "the children" if preferences.has_children else None,

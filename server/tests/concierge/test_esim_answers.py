@@ -1,0 +1,31 @@
+import pytest
+
+from roamlark.esims.catalogue import sync_esim_catalogue
+
+
+@pytest.fixture(autouse=True)
+async def catalogue(runtime):
+    await sync_esim_catalogue(runtime)
+
+
+async def test_city_gives_its_countrys_packages_price_first(chat):
+    reply = await chat.get_reply("esim for a week in athens")
+
+    offer = reply["cards"][0]["offers"][0]
+    assert offer["destination"]["name"] == "Greece"
+    assert reply["text"].startswith(offer["price"]["text"])
+
+
+async def test_follow_ups_change_the_data_and_the_days(chat):
+    card = await chat.get_card("need a travel sim", "japan", "for 15 days", "at least 10 GB")
+
+    offer = card["offers"][0]
+    assert offer["destination"]["name"] == "Japan"
+    assert offer["days"] >= 15
+    assert offer["dataGb"] >= 10
+
+
+async def test_my_trip_means_the_current_plan(chat, create_plan, user):
+    await create_plan(owner=user, day_count=10)
+
+    assert "10 days in Portugal" in (await chat.get_reply("an esim for my trip"))["text"]
