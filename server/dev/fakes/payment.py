@@ -32,13 +32,13 @@ from roamlark.settings import Settings
 PAYMENT_CONTROL = Control(
     "payment", "Payment processor", ("approve", "decline", "timeout", "outage")
 )
-REFUND_CONTROL = Control("refund", "Refunds", ("succeed", "fail"))
+REFUND_CONTROL = Control("refund", "Refunds", ("delayed", "instant", "fail"))
 CONTROLS = [PAYMENT_CONTROL, REFUND_CONTROL]
 STATUSES_BY_TOKEN_OUTCOME = {
     "approve": ChargeStatus.SUCCEEDED,
     "challenge": ChargeStatus.REQUIRES_ACTION,
 }
-REFUND_DURATION = timedelta(seconds=3)
+REFUND_DELAY = timedelta(seconds=3)
 
 router = APIRouter(prefix="/dev/payments")
 templates = Environment(
@@ -81,8 +81,12 @@ class FakePaymentProcessor:
     async def create_refund(self, *, key: UUID, charge_key: UUID) -> Refund:
         self._require_availability()
         is_charged = self._store.get_value(f"charge:{charge_key}") == ChargeStatus.SUCCEEDED
-        is_accepted = is_charged and REFUND_CONTROL.get_value(self._store) == "succeed"
-        record = {"is_accepted": is_accepted, "created_at": self._clock.now().isoformat()}
+        mode = REFUND_CONTROL.get_value(self._store)
+        completed_at = self._clock.now() + (REFUND_DELAY if mode == "delayed" else timedelta())
+        record = {
+            "is_accepted": is_charged and mode != "fail",
+            "completed_at": completed_at.isoformat(),
+        }
         self._store.set_value_if_absent(f"refund:{key}", record)
         return self._build_refund(key)
 
@@ -104,7 +108,7 @@ class FakePaymentProcessor:
         record = self._store.get_value(f"refund:{key}")
         if not record["is_accepted"]:
             return Refund(status=RefundStatus.FAILED)
-        if self._clock.now() < datetime.fromisoformat(record["created_at"]) + REFUND_DURATION:
+        if self._clock.now() < datetime.fromisoformat(record["completed_at"]):
             return Refund(status=RefundStatus.PENDING)
         return Refund(status=RefundStatus.SUCCEEDED)
 

@@ -29,6 +29,9 @@ def schedule_next_run(order: EsimOrder, now: datetime) -> None:
     """Set `due_at`. A step waits for half of its age, which is exponential backoff."""
     if order.step is None:
         order.due_at = now + USAGE_INTERVAL
+    elif order.action_url:
+        # The user is on the bank's page and expects the result as soon as they finish.
+        order.due_at = now + MIN_RETRY_DELAY
     else:
         delay = (now - order.step_started_at) / 2
         order.due_at = now + min(max(delay, MIN_RETRY_DELAY), MAX_RETRY_DELAY)

@@ -1,0 +1,2 @@
+/** The eSIM's pass matches the night covers in both themes. */
+export const esimColors = { pass: "#131C45" };

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
+import Badge from "@components/Badge";
+import Card from "@components/Card";
+import CountryFlag from "@components/CountryFlag";
+import ThemedText from "@components/ThemedText";
+import { formatCalendarDate } from "@utils/dates";
+import DestinationCover from "./DestinationCover";
+
+const DestinationCard = ({ destination, onOpen }) => {
+  const { t } = useTranslation();
+  const { id, name, countryCode, arrivalDate, lowestPrice } = destination;
+
+  return (
+    <Card onPress={() => onOpen(id)} style={styles.card}>
+      <DestinationCover destination={destination} style={styles.cover}>
+        {arrivalDate && (
+          <Badge
+            tone="onCover"
+            label={formatCalendarDate(arrivalDate, "d MMM")}
+          />
+        )}
+      </DestinationCover>
+      <View style={styles.text}>
+        <View style={styles.name}>
+          <CountryFlag countryCode={countryCode} width={21} />
+          <ThemedText variant="bodyStrong">{name}</ThemedText>
+        </View>
+        <ThemedText variant="bodySmall" color="textSecondary">
+          {t("esims.store.fromPrice", { price: lowestPrice.text })}
+        </ThemedText>
+      </View>
+    </Card>
+  );
+};
+
+export default DestinationCard;
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minWidth: 156, maxWidth: 400 },
+  cover: { alignItems: "flex-start", height: 120, padding: spacing.sm },
+  text: { padding: spacing.md },
+  name: { flexDirection: "row", alignItems: "center", gap: spacing.tight },
+});

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { contentColumn, spacing } from "@assets/tokens";
+import EmptyState from "@components/EmptyState";
+import OfflineBanner from "@components/OfflineBanner";
+import ScrollContent from "@components/ScrollContent";
+import SearchField from "@components/SearchField";
+import { useDebouncedValue } from "@hooks/useDebouncedValue";
+import { useHasEsimStore } from "@hooks/useEsimStore";
+import DestinationResults from "./DestinationResults";
+import StoreHome from "./StoreHome";
+
+const Store = ({ onOpenDestination }) => {
+  const { t } = useTranslation();
+  const hasStore = useHasEsimStore();
+  const [text, setText] = useState("");
+  const query = useDebouncedValue(text.trim());
+
+  if (!hasStore) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          illustration="empty-esims"
+          title={t("esims.store.closedTitle")}
+          message={t("esims.store.closedMessage")}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t("esims.store.search")}
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      {query ? (
+        <View style={styles.results}>
+          <OfflineBanner message={t("esims.store.offline")} />
+          <DestinationResults query={query} onOpen={onOpenDestination} />
+        </View>
+      ) : (
+        <StoreHome onOpenDestination={onOpenDestination} />
+      )}
+    </>
+  );
+};
+
+export default Store;
+
+const styles = StyleSheet.create({
+  search: { ...contentColumn, paddingVertical: spacing.xs },
+  results: {
+    ...contentColumn,
+    flex: 1,
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+});

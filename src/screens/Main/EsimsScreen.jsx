@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { contentColumn, spacing } from "@assets/tokens";
+import EsimDetailPane from "@components/esims/EsimDetailPane";
+import OrderList from "@components/esims/OrderList";
+import Store from "@components/esims/Store";
+import Screen from "@components/Screen";
+import SegmentedControl from "@components/SegmentedControl";
+import SplitView from "@components/SplitView";
+import { useBreakpoint } from "@hooks/useBreakpoint";
+import { ROUTE_NAMES } from "@navigation/routeNames";
+
+const SECTIONS = ["store", "mine"];
+
+const EsimsScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { hasTwoPanes } = useBreakpoint();
+  const [selection, setSelection] = useState({});
+  const section = route.params?.section === "mine" ? "mine" : "store";
+
+  const showSection = (nextSection) => {
+    setSelection({});
+    navigation.setParams({ section: nextSection });
+  };
+  const openDetail = (routeName, params) =>
+    hasTwoPanes ? setSelection(params) : navigation.navigate(routeName, params);
+  const openDestination = (destinationId) =>
+    openDetail(ROUTE_NAMES.ESIM_PACKAGES, { destinationId });
+  const openOrder = (orderId) => {
+    navigation.setParams({ section: "mine" });
+    openDetail(ROUTE_NAMES.ESIM_ORDER, { orderId });
+  };
+
+  return (
+    <SplitView
+      detail={
+        <EsimDetailPane
+          {...selection}
+          section={section}
+          onOpenDestination={openDestination}
+          onOpenOrder={openOrder}
+        />
+      }
+    >
+      <Screen title={t("esims.title")} hasBackButton>
+        <View style={styles.sections}>
+          <SegmentedControl
+            label={t("esims.title")}
+            options={SECTIONS.map((value) => ({
+              value,
+              label: t(`esims.sections.${value}`),
+            }))}
+            value={section}
+            onChange={showSection}
+          />
+        </View>
+        {section === "store" ? (
+          <Store onOpenDestination={openDestination} />
+        ) : (
+          <OrderList
+            onOpenOrder={openOrder}
+            onOpenDestination={openDestination}
+            onOpenStore={() => showSection("store")}
+          />
+        )}
+      </Screen>
+    </SplitView>
+  );
+};
+
+export default EsimsScreen;
+
+const styles = StyleSheet.create({
+  sections: { ...contentColumn, paddingBottom: spacing.md },
+});
