@@ -39,7 +39,8 @@ const FrameWebView = ({
 
   const connectDocument = () => {
     frameRef.current.contentWindow.ReactNativeWebView = {
-      postMessage: (data) => onMessageRef.current?.({ nativeEvent: { data } }),
+      postMessage: (data) =>
+        onMessageRef.current?.({ nativeEvent: { data, url: source.uri } }),
     };
     copyFontFaces(frameRef.current.contentDocument);
     onLoadEnd?.();
