@@ -1,7 +1,6 @@
 import { expect, test } from "../support/fixtures";
 import {
   advanceRoomTime,
-  applyHint,
   chooseOptions,
   createRoom,
   DOMINOES,
@@ -10,27 +9,21 @@ import {
   getEndTargets,
   getOwnTiles,
   openGamesTab,
-  playMatch,
   startSoloGame,
   TILE_RUMMY,
 } from "../support/games";
 
 test.slow();
 
-const getTableTiles = ({ page }) =>
-  page.getByRole("checkbox", { name: /, set \d+/ });
-
-const countPlayedDominoes = async ({ page }) => {
-  const line = page.getByRole("img", { name: /table/ });
-  return parseInt(await line.getAttribute("aria-label"), 10) || 0;
-};
-
-/** Plays solo matches until `isReached` holds at the start of a turn. */
-const playUntil = async (app, game, isReached) => {
-  while (!(await playMatch([app], game, isReached))) {
-    await app.getButton("Play again").click();
-    await expect(app.getButton("Show result")).toBeHidden();
-  }
+/** Moves the open room to a seeded position. See `PositionRequest` in server/dev. */
+const setPosition = async (app, data) => {
+  await app.getButton("Leave the table").waitFor();
+  const { rooms } = await app.callApi("GET", "/games");
+  await app.server.sendRequest(
+    "PUT",
+    `/dev/games/rooms/${rooms[0].id}/position`,
+    { data },
+  );
 };
 
 test("Games tab and joining", async ({ app, page, server, captureScreen }) => {
@@ -88,11 +81,8 @@ test("room with friends", async ({ app, otherApp, page, captureScreen }) => {
   await app.getButton("Close").click();
 
   await app.getButton("Start with 3 players").click();
-  await playMatch(
-    [app, otherApp],
-    DOMINOES,
-    async () => (await countPlayedDominoes(app)) >= 6,
-  );
+  await setPosition(app, { minPlayedCount: 8, minHandSize: 5 });
+  await page.getByRole("img", { name: /^([89]|1\d) tiles/ }).waitFor();
   await DOMINOES.getTurnControl(app).click();
   await captureScreen("games-dominoes");
   await dragTile(app, DOMINOES.getTurnControl(app), getEndTargets(app).first());
@@ -103,6 +93,7 @@ test("room with friends", async ({ app, otherApp, page, captureScreen }) => {
   await expect(app.getText(/Jonas is away/)).toBeVisible();
   await captureScreen("games-player-away");
   await advanceRoomTime([app], 60);
+  await setPosition(app, { minPlayedCount: 10 });
   await captureScreen("games-computer-playing");
   await app.goOffline();
   await captureScreen("games-table-offline");
@@ -110,25 +101,13 @@ test("room with friends", async ({ app, otherApp, page, captureScreen }) => {
 
 test("All Fives with partners", async ({ app, page, captureScreen }) => {
   await openGamesTab(app);
-  await startSoloGame(app, DOMINOES, ["Easy", "All Fives", "Partners"]);
-  await playUntil(
-    app,
-    DOMINOES,
-    async () => (await countPlayedDominoes(app)) >= 20,
-  );
+  await startSoloGame(app, DOMINOES, ["All Fives", "Partners"]);
+  await setPosition(app, { minPlayedCount: 23 });
   await captureScreen("games-dominoes-spinner");
 
-  const resultSheet = page.getByRole("dialog");
-  const turnControl = DOMINOES.getTurnControl(app);
-  while (await turnControl.isVisible()) {
-    await DOMINOES.playTurn(app);
-    await turnControl.or(resultSheet).waitFor();
-  }
-  await captureScreen("games-dominoes-round");
-
-  await playMatch([app], DOMINOES);
+  await setPosition(app, { phase: "lost" });
   await expect(app.getButton("Play again")).toBeVisible();
-  await captureScreen("games-dominoes-result");
+  await captureScreen("games-dominoes-lost");
   await app.getButton("Back to Games").click();
   await page.getByLabel("Played: 1").scrollIntoViewIfNeeded();
   await captureScreen("games-record");
@@ -137,63 +116,51 @@ test("All Fives with partners", async ({ app, page, captureScreen }) => {
 test("long Draw round", async ({ app, captureScreen }) => {
   await openGamesTab(app);
   await app.getButton("Play solo: Dominoes").click();
-  await playUntil(
-    app,
-    DOMINOES,
-    async () => (await getOwnTiles(app).count()) >= 9,
-  );
+  await setPosition(app, { minHandSize: 12 });
   await captureScreen("games-dominoes-full-hand");
-  await playUntil(
-    app,
-    DOMINOES,
-    async () => (await countPlayedDominoes(app)) >= 17,
-  );
+  await setPosition(app, { minPlayedCount: 24 });
   await captureScreen("games-dominoes-long-line");
+
+  await setPosition(app, { phase: "round_end" });
+  await app.getButton("Show the draw order").click();
+  await captureScreen("games-dominoes-round");
+  await setPosition(app, { phase: "won" });
+  await expect(app.getButton("Play again")).toBeVisible();
+  await captureScreen("games-dominoes-won");
 });
 
-test("Quick Tile Rummy", async ({ app, captureScreen }) => {
+test("Quick Tile Rummy", async ({ app, page, captureScreen }) => {
   await openGamesTab(app);
   await startSoloGame(app, TILE_RUMMY, ["Easy"]);
   await getDrawButton(app).waitFor();
   await captureScreen("games-rummy-opening");
 
-  await playUntil(
-    app,
-    TILE_RUMMY,
-    async () => (await getTableTiles(app).count()) >= 20 && applyHint(app),
-  );
-  await captureScreen("games-rummy-draft");
-  await app.getButton("Undo").click();
-  await getOwnTiles(app).first().click();
+  await setPosition(app, { minPlayedCount: 30, minHandSize: 8 });
+  const tableTiles = page.getByRole("checkbox", { name: /, set \d+/ });
+  await tableTiles.nth(29).waitFor();
+  await app.getButton("Hint").click();
+  await app.getButton("Show the move").waitFor();
   await captureScreen("games-rummy-selection");
   await app.getButton("New set").click();
-  await getTableTiles(app).nth(2).click();
+  await tableTiles.nth(2).click();
   await captureScreen("games-rummy-invalid-set");
   await app.getButton("Show the move").click();
-  await app.getButton("Done").click();
+  await expect(app.getButton("Done")).toBeEnabled();
+  await captureScreen("games-rummy-draft");
 
-  await playMatch([app], TILE_RUMMY);
+  await setPosition(app, { phase: "won" });
   await expect(app.getButton("Play again")).toBeVisible();
-  await captureScreen("games-rummy-result");
-  await app.getButton("Show the draw order").click();
-  await app.getText(/Shuffled once/).scrollIntoViewIfNeeded();
-  await captureScreen("games-rummy-draw-order");
+  await captureScreen("games-rummy-won");
 });
 
 test("crowded Classic Tile Rummy", async ({ app, captureScreen }) => {
   await openGamesTab(app);
-  await startSoloGame(app, TILE_RUMMY, ["3", "Classic"]);
-  const drawEveryTurn = {
-    ...TILE_RUMMY,
-    playTurn: () => getDrawButton(app).click(),
-  };
-  await playUntil(
-    app,
-    drawEveryTurn,
-    async () => (await getTableTiles(app).count()) >= 54,
-  );
+  await startSoloGame(app, TILE_RUMMY, ["Classic"]);
+  await setPosition(app, { minPlayedCount: 50, minHandSize: 18 });
+  await getOwnTiles(app).nth(17).waitFor();
   await captureScreen("games-rummy-crowded");
 
+  // A tablet shows the whole table without zooming.
   const zoomButton = app.getButton("Show the whole table");
   if (await zoomButton.isVisible()) {
     await zoomButton.click();

@@ -17,7 +17,7 @@ from roamlark.games.state import MatchState
 from roamlark.games.store import lock_room
 from roamlark.games.turns import play_turn
 
-MAX_SEED_COUNT = 200
+MAX_SEED_COUNT = 50
 
 router = APIRouter(prefix="/dev")
 

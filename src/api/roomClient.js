@@ -12,13 +12,13 @@ const CLOSE_REASONS_BY_CODE = new Map([
 
 /**
  * Connects to a game room. `onSnapshot` never receives an older snapshot than the last one.
+ * Unanswered messages are sent again on each new connection.
  * `onDisconnect` receives a reason if the client will not reconnect.
  */
 export const openRoomClient = ({ roomId, onSnapshot, onDisconnect }) => {
   const commandsById = new Map();
   const requestsById = new Map();
   let version = 0;
-  let isConnected = false;
 
   const resolveAppliedCommands = () => {
     for (const [actionId, command] of commandsById) {
@@ -36,10 +36,6 @@ export const openRoomClient = ({ roomId, onSnapshot, onDisconnect }) => {
     version = snapshot.version;
     onSnapshot(snapshot);
     resolveAppliedCommands();
-    if (!isConnected) {
-      isConnected = true;
-      commandsById.forEach((command) => socket.send(command.message));
-    }
   };
 
   const receiveReply = (reply) => {
@@ -61,6 +57,10 @@ export const openRoomClient = ({ roomId, onSnapshot, onDisconnect }) => {
     path: API_PATHS.gameRoomSocket(roomId),
     pingIntervalMs: PING_INTERVAL_MS,
     finalCloseCodes: [...CLOSE_REASONS_BY_CODE.keys()],
+    onOpen: () => {
+      commandsById.forEach(({ message }) => socket.send(message));
+      requestsById.forEach(({ message }) => socket.send(message));
+    },
     onMessage: (message) => {
       if (message.type === "snapshot") {
         receiveSnapshot(message);
@@ -70,20 +70,14 @@ export const openRoomClient = ({ roomId, onSnapshot, onDisconnect }) => {
         socket.send({ type: "request_snapshot" });
       }
     },
-    onDisconnect: (closeCode) => {
-      isConnected = false;
-      requestsById.forEach((request) =>
-        request.reject(new ApiError({ code: "network" })),
-      );
-      requestsById.clear();
-      onDisconnect(CLOSE_REASONS_BY_CODE.get(closeCode));
-    },
+    onDisconnect: (closeCode) =>
+      onDisconnect(CLOSE_REASONS_BY_CODE.get(closeCode)),
   });
 
   return {
     close: socket.close,
 
-    /** Sends a change, again after each reconnect. Resolves once a snapshot includes it. */
+    /** Sends a change, and resolves once a snapshot includes it. */
     sendCommand: (fields) =>
       new Promise((resolve, reject) => {
         const message = { ...fields, actionId: createId() };
@@ -93,20 +87,15 @@ export const openRoomClient = ({ roomId, onSnapshot, onDisconnect }) => {
           reject,
           acknowledgedVersion: Infinity,
         });
-        if (isConnected) {
-          socket.send(message);
-        }
+        socket.send(message);
       }),
 
     /** Sends a read-only message, and resolves to its reply. */
     sendRequest: (fields) =>
       new Promise((resolve, reject) => {
-        const requestId = createId();
-        if (socket.send({ ...fields, requestId })) {
-          requestsById.set(requestId, { resolve, reject });
-        } else {
-          reject(new ApiError({ code: "network" }));
-        }
+        const message = { ...fields, requestId: createId() };
+        requestsById.set(message.requestId, { message, resolve, reject });
+        socket.send(message);
       }),
   };
 };

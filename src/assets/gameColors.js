@@ -1,6 +1,7 @@
 /** Colours of the game pieces and artwork, the same in both themes. */
 export const gameColors = {
   tableGlow: "#FFFFFF08",
+  idleTarget: "#6F9AB5",
   targetFill: "#FFC74526",
   hoveredTargetFill: "#FFC74573",
   invalidSet: "#FF9A90",

@@ -1,4 +1,4 @@
-import { useContext, useState } from "react";
+import { useCallback, useContext, useState } from "react";
 import { RoomContext } from "@context/RoomContext";
 import { useNow } from "./useNow";
 
@@ -10,9 +10,13 @@ export const useRoom = () => useContext(RoomContext);
 export const useTurnState = (initialValue) => {
   const { turnIndex } = useRoom().snapshot;
   const [stored, setStored] = useState(null);
+  const setValue = useCallback(
+    (value) => setStored({ turnIndex, value }),
+    [turnIndex],
+  );
   return [
     stored?.turnIndex === turnIndex ? stored.value : initialValue,
-    (value) => setStored({ turnIndex, value }),
+    setValue,
   ];
 };
 

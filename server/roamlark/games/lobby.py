@@ -31,6 +31,7 @@ def add_seat(
         user_id=user_id,
         bot_level=bot_level,
         is_host=not room.human_seats,
+        is_ready=True,
         last_seen_at=transaction.now,
     )
     room.seats.append(seat)

@@ -41,7 +41,7 @@ class GameSeat(Base):
     bot_level: Mapped[BotLevel] = mapped_column(default=BotLevel.MEDIUM)
     replacement_reason: Mapped[ReplacementReason | None]
     is_host: Mapped[bool] = mapped_column(default=False)
-    is_ready: Mapped[bool] = mapped_column(default=True)
+    is_ready: Mapped[bool]
     """False from the end of a match until the user accepts the rematch."""
     is_connected: Mapped[bool] = mapped_column(default=False)
     connection_id: Mapped[UUID | None]

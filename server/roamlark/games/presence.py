@@ -9,7 +9,12 @@ from roamlark.core.runtime import Runtime
 from roamlark.games.errors import ConnectionReplacedError, RoomNotFoundError, SeatRemovedError
 from roamlark.games.lobby import transfer_host
 from roamlark.games.models import GameRoom, GameSeat, ReplacementReason, RoomStatus
-from roamlark.games.store import RoomTransaction, open_room_transaction, parse_state
+from roamlark.games.store import (
+    RoomTransaction,
+    open_autocommit_session,
+    open_room_transaction,
+    parse_state,
+)
 from roamlark.games.timing import (
     PRESENCE_TIMEOUT,
     get_host_transfer_time,
@@ -56,7 +61,7 @@ async def record_activity(runtime: Runtime, connection: RoomConnection) -> int:
     now = runtime.clock.now()
     room_version = select(GameRoom.version).where(GameRoom.id == connection.room_id)
     # A seat that is already present changes nothing for the others, so it needs no room lock.
-    async with runtime.open_transaction() as db:
+    async with open_autocommit_session(runtime) as db:
         version: int | None = await db.scalar(
             update(GameSeat)
             .where(
@@ -75,6 +80,14 @@ async def record_activity(runtime: Runtime, connection: RoomConnection) -> int:
     async with open_room_transaction(runtime, connection.room_id) as transaction:
         _mark_connected(transaction, connection.get_seat(transaction.room))
         return transaction.room.version
+
+
+def renew_presence(transaction: RoomTransaction, seat: GameSeat) -> None:
+    """Do the work of `record_activity` in a transaction that already holds the room lock."""
+    if seat.is_connected and not is_due(seat.last_seen_at + PRESENCE_TIMEOUT, transaction.now):
+        seat.last_seen_at = transaction.now
+    else:
+        _mark_connected(transaction, seat)
 
 
 def apply_presence_deadlines(transaction: RoomTransaction) -> bool:

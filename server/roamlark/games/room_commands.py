@@ -11,7 +11,7 @@ from roamlark.games.messages import (
     SeatCommand,
 )
 from roamlark.games.models import GameActionLog, GameSeat
-from roamlark.games.presence import RoomConnection
+from roamlark.games.presence import RoomConnection, renew_presence
 from roamlark.games.store import RoomTransaction, open_room_transaction
 from roamlark.games.turns import play_turn, set_replacement_reason, start_match
 
@@ -23,6 +23,7 @@ async def execute_command(
     async with open_room_transaction(runtime, connection.room_id) as transaction:
         room = transaction.room
         seat = connection.get_seat(room)
+        renew_presence(transaction, seat)
         if logged_action := await transaction.db.get(GameActionLog, (room.id, command.action_id)):
             return AckReply(action_id=command.action_id, version=logged_action.version)
 

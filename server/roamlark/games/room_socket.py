@@ -27,6 +27,7 @@ from roamlark.games.messages import (
     HintReply,
     HintRequest,
     PongReply,
+    RoomCommand,
     SyncRequest,
     parse_message,
 )
@@ -37,7 +38,7 @@ from roamlark.games.rummy.drafts import check_draft
 from roamlark.games.rummy.view import RummyView
 from roamlark.games.schemas import RoomSnapshot
 from roamlark.games.snapshots import build_snapshot
-from roamlark.games.store import get_room_channel, load_room
+from roamlark.games.store import get_room_channel, load_room, open_autocommit_session
 
 # The app does not reconnect after these.
 CLOSE_CODES: dict[type[AppError], int] = {
@@ -83,11 +84,10 @@ class RoomSocket:
             await self._send_message(await self._answer_frame(frame))
 
     async def _answer_frame(self, frame: str | bytes) -> ResponseModel:
-        version = await record_activity(self._runtime, self._connection)
         message = None
         try:
             message = parse_message(frame)
-            return await self._build_reply(message, version)
+            return await self._build_reply(message)
         except CLOSING_ERRORS:
             raise
         except AppError as error:
@@ -96,10 +96,14 @@ class RoomSocket:
                 request_id=getattr(message, "request_id", None),
                 code=error.code,
                 detail=error.detail,
-                version=version,
+                version=await record_activity(self._runtime, self._connection),
             )
 
-    async def _build_reply(self, message: ClientMessage, version: int) -> ResponseModel:
+    async def _build_reply(self, message: ClientMessage) -> ResponseModel:
+        if isinstance(message, RoomCommand):
+            return await execute_command(self._runtime, self._connection, message)
+
+        version = await record_activity(self._runtime, self._connection)
         match message:
             case SyncRequest(type="ping"):
                 return PongReply(version=version)
@@ -109,8 +113,6 @@ class RoomSocket:
                 return await self._check_draft(message)
             case HintRequest():
                 return await self._compute_hint(message)
-            case _:
-                return await execute_command(self._runtime, self._connection, message)
 
     async def _check_draft(self, request: DraftRequest) -> DraftReply:
         snapshot = await self._load_snapshot()
@@ -133,7 +135,7 @@ class RoomSocket:
         return HintReply(request_id=request.request_id, action=action)
 
     async def _load_snapshot(self) -> RoomSnapshot:
-        async with self._runtime.open_transaction() as db:
+        async with open_autocommit_session(self._runtime) as db:
             room = await load_room(db, room_id=self._connection.room_id)
         return build_snapshot(self._runtime, room, self._connection.get_seat(room))
 

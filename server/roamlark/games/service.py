@@ -41,7 +41,6 @@ async def create_room(
         if body.solo_opponents:
             for _ in range(body.solo_opponents.count):
                 add_seat(transaction, bot_level=body.solo_opponents.level)
-            await db.flush()
             start_match(transaction)
         transaction.publish_change()
         transaction.refresh_overviews()

@@ -64,6 +64,11 @@ def get_room_channel(room_id: UUID) -> str:
     return f"room:{room_id}"
 
 
+def open_autocommit_session(runtime: Runtime) -> AsyncSession:
+    """Return a session for one statement. It saves the round trips of BEGIN and COMMIT."""
+    return AsyncSession(runtime.engine.execution_options(isolation_level="AUTOCOMMIT"))
+
+
 async def lock_room(db: AsyncSession, runtime: Runtime, *, room_id: UUID) -> RoomTransaction:
     # The seats load in a second statement, which sees the commit that the lock waited for.
     room = await db.scalar(

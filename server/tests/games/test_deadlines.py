@@ -116,6 +116,7 @@ async def test_bot_move_is_discarded_if_the_player_returns_meanwhile(
 ):
     mover, observer = players
     await advance_time(60, mover)
+    # The poller can compute the same turn concurrently, and a socket allows one reader.
     socket_lock = asyncio.Lock()
 
     async def run_after_return(function, *arguments):

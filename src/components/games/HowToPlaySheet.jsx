@@ -28,7 +28,7 @@ const PICTURES_BY_GAME = {
     win: [["green-9", "green-10", "green-11"]],
   },
 };
-const TILE_WIDTH = 34;
+const TILE_WIDTH = 36;
 
 const renderPictureTile = (game, tile) => {
   if (game === "tiles") {

@@ -24,6 +24,19 @@ const chooseHeading = (cursor, { minX, maxX }) => {
   return isPastEdge ? TO_NEXT_ROW : cursor.heading;
 };
 
+const findInnerPoint = (cursor, heading, { hasWideTurns }) => {
+  if (cursor.isCrosswise) {
+    return movePoint(
+      cursor.point,
+      heading,
+      heading === cursor.heading ? 1 : 1.5,
+    );
+  }
+  // Starting a row past the end of the previous tile keeps the doubles of two rows apart.
+  const startsPastEnd = hasWideTurns && cursor.heading === TO_NEXT_ROW;
+  return movePoint(cursor.point, startsPastEnd ? TO_NEXT_ROW : heading, 1);
+};
+
 /** Returns the centres of the next tile's inner and outer halves, and the cursor after it. */
 const placeTile = (cursor, isDouble, limits) => {
   if (isDouble) {
@@ -35,12 +48,7 @@ const placeTile = (cursor, isDouble, limits) => {
     };
   }
   const heading = chooseHeading(cursor, limits);
-  const leavesEndOfDouble = cursor.isCrosswise && heading !== cursor.heading;
-  const innerPoint = movePoint(
-    cursor.point,
-    heading,
-    leavesEndOfDouble ? 1.5 : 1,
-  );
+  const innerPoint = findInnerPoint(cursor, heading, limits);
   const point = movePoint(innerPoint, heading, 1);
   const rowHeading = heading === TO_NEXT_ROW ? cursor.rowHeading : heading;
   return {

@@ -56,7 +56,7 @@ const computeRowLimits = (direction, aspectRatio, hasSpinner) => {
     return { minX: QUADRANT_MIN_X, maxX: Math.max(MIN_QUADRANT_REACH, reach) };
   }
   const maxX = Math.max(MIN_ROW_REACH, reach - ROW_OVERHANG);
-  return { minX: -maxX, maxX };
+  return { minX: -maxX, maxX, hasWideTurns: true };
 };
 
 /**

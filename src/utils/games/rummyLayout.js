@@ -1,6 +1,7 @@
 import { sizes } from "@assets/tokens";
 
 export const SET_BORDER_WIDTH = 2;
+export const SET_COLUMN_GAP = 10;
 export const MIN_SET_CELL_COUNT = 3;
 
 const CELL_ASPECT_RATIO = 0.78;
@@ -11,8 +12,8 @@ const createCell = (width, spacing) => ({
   ...spacing,
 });
 
-const WIDE_SPACING = { setPadding: 3, setGap: 8 };
-const TIGHT_SPACING = { setPadding: 0, setGap: 4 };
+const WIDE_SPACING = { setPadding: 3, rowGap: 8 };
+const TIGHT_SPACING = { setPadding: 0, rowGap: 4 };
 const SMALLEST_TOUCH_CELL = {
   width: sizes.touchTarget,
   height: sizes.touchTarget,
@@ -33,16 +34,16 @@ const ZOOMED_OUT_CELLS = [36, 33, 30, 28, 26, 24, 22, 20].map((width) =>
 const computeTableHeight = (setSizes, cell, tableWidth) => {
   const inset = 2 * (cell.setPadding + SET_BORDER_WIDTH);
   const maxColumnCount = Math.floor((tableWidth - inset) / cell.width);
-  let height = -cell.setGap;
+  let height = -cell.rowGap;
   let freeWidth = 0;
   for (const setSize of setSizes) {
     const width = Math.max(setSize, MIN_SET_CELL_COUNT) * cell.width + inset;
     if (width > freeWidth) {
       height +=
-        Math.ceil(setSize / maxColumnCount) * cell.height + inset + cell.setGap;
+        Math.ceil(setSize / maxColumnCount) * cell.height + inset + cell.rowGap;
       freeWidth = tableWidth;
     }
-    freeWidth -= width + cell.setGap;
+    freeWidth -= width + SET_COLUMN_GAP;
   }
   return height;
 };

@@ -13,6 +13,7 @@ import ThemedText from "@components/ThemedText";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useRoom } from "@hooks/useRoom";
 import { describeMatch } from "@utils/games/results";
+import { MAX_SEAT_COUNT } from "@utils/games/rooms";
 import { getSeatName } from "@utils/games/roomText";
 import ResultArtwork from "./ResultArtwork";
 import Standings from "./Standings";
@@ -23,6 +24,7 @@ const MatchResultSheet = ({ onExit, onClose }) => {
   const { snapshot, isConnected, pendingCommand, sendCommand } = useRoom();
   const { seats, rematchRequesterName } = snapshot;
   const { hasWon, title, summary } = describeMatch(snapshot);
+  const isCrowded = isShort || seats.length === MAX_SEAT_COUNT;
   const totalWinCount = seats.reduce((total, seat) => total + seat.winCount, 0);
   const isRematch = totalWinCount > snapshot.view.winnerSeats.length;
   const tally = seats
@@ -61,8 +63,8 @@ const MatchResultSheet = ({ onExit, onClose }) => {
       }
     >
       <View style={styles.header}>
-        <ResultArtwork hasWon={hasWon} size={isShort ? 84 : 144} />
-        <Heading variant={isShort ? "title1" : "display"} align="center">
+        <ResultArtwork hasWon={hasWon} size={isCrowded ? 84 : 144} />
+        <Heading variant={isCrowded ? "title1" : "display"} align="center">
           {title}
         </Heading>
         <ThemedText color="textSecondary" align="center">

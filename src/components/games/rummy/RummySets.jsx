@@ -1,6 +1,6 @@
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   ScrollView,
@@ -16,11 +16,12 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useRoom } from "@hooks/useRoom";
 import { useTableChanges } from "@hooks/useTableChanges";
-import { chooseTableCell } from "@utils/games/rummyLayout";
+import { chooseTableCell, SET_COLUMN_GAP } from "@utils/games/rummyLayout";
 import RummySet from "./RummySet";
 import SetControls from "./SetControls";
 
 const SET_ANIMATION_INTERVAL_MS = 280;
+const ERROR_LABEL_HEIGHT = 20;
 
 /** The sets on the table, and the controls that act on the selected tiles. */
 const RummySets = ({ turn }) => {
@@ -33,27 +34,38 @@ const RummySets = ({ turn }) => {
   const [contentHeight, setContentHeight] = useState(0);
   const [isZoomedOut, setIsZoomedOut] = useState(false);
   const viewportRef = useRef(null);
+  const scrollRef = useRef(null);
 
   const { sets, isChanged } = turn.draft;
   const size = measuredSize ?? windowSize;
   const setSizes = sets.map((set) => set.tiles.length);
-  const { cell, canZoomOut } = chooseTableCell(setSizes, size, {
+  const labelsHeight =
+    sets.filter((set) => set.error).length * ERROR_LABEL_HEIGHT;
+  const tileArea = { width: size.width, height: size.height - labelsHeight };
+  const { cell, canZoomOut } = chooseTableCell(setSizes, tileArea, {
     isTablet,
     isZoomedOut,
   });
   const isScrollable = Math.floor(contentHeight) > Math.ceil(size.height);
 
+  // New sets are appended, which can put them out of view.
+  const lastSet = sets.at(-1);
+  useEffect(() => {
+    scrollRef.current.scrollToEnd();
+  }, [lastSet?.key, lastSet?.error]);
+
   return (
     <>
       <View ref={viewportRef} onLayout={onLayout} style={styles.viewport}>
         <ScrollView
+          ref={scrollRef}
           persistentScrollbar
           indicatorStyle="white"
           scrollEnabled={isScrollable}
           onContentSizeChange={(width, height) => setContentHeight(height)}
           contentContainerStyle={styles.content}
         >
-          <View style={[styles.sets, { gap: cell.setGap }]}>
+          <View style={[styles.sets, { rowGap: cell.rowGap }]}>
             {sets.map((set, index) => (
               <EntryAnimation
                 key={set.key}
@@ -116,6 +128,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "flex-start",
+    columnGap: SET_COLUMN_GAP,
     justifyContent: "center",
   },
   set: { maxWidth: "100%" },

@@ -1,14 +1,11 @@
 import ArrowDown01 from "lucide-react-native/icons/arrow-down-0-1";
-import Hourglass from "lucide-react-native/icons/hourglass";
 import Shapes from "lucide-react-native/icons/shapes";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "@assets/tokens";
+import { sizes } from "@assets/tokens";
 import RummyTile from "@components/games/RummyTile";
 import DragArea from "@components/games/table/DragArea";
 import TableFrame from "@components/games/table/TableFrame";
-import TableLabel from "@components/games/table/TableLabel";
 import IconButton from "@components/IconButton";
 import { useRoom } from "@hooks/useRoom";
 import { useRummyTurn } from "@hooks/useRummyTurn";
@@ -42,6 +39,10 @@ const RummyTable = () => {
     >
       <TableFrame
         subtitle={t("games.tiles.pool", { count: view.poolCount })}
+        warning={
+          hasCountdown &&
+          t("games.tiles.turnsLeft", { count: remainingTurnCount })
+        }
         instruction={getRummyInstruction(view, turn)}
         tools={
           <>
@@ -61,15 +62,6 @@ const RummyTable = () => {
         hand={<RummyRack turn={turn} />}
         actions={<RummyActions turn={turn} />}
       >
-        {hasCountdown && (
-          <View style={styles.countdown}>
-            <TableLabel
-              isEmphasized
-              icon={Hourglass}
-              text={t("games.tiles.turnsLeft", { count: remainingTurnCount })}
-            />
-          </View>
-        )}
         <RummySets turn={turn} />
       </TableFrame>
     </DragArea>
@@ -77,5 +69,3 @@ const RummyTable = () => {
 };
 
 export default RummyTable;
-
-const styles = StyleSheet.create({ countdown: { paddingBottom: spacing.xs } });

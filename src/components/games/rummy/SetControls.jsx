@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     borderWidth: 2,
     borderStyle: "dashed",
-    borderColor: fixedColors.gameTableControl,
+    borderColor: gameColors.idleTarget,
   },
   activeSlot: {
     borderColor: fixedColors.star,

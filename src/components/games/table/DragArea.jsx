@@ -5,6 +5,7 @@ import Animated, {
   useSharedValue,
 } from "react-native-reanimated";
 import { DragContext, HoveredTargetContext } from "@context/DragContext";
+import { useTurnState } from "@hooks/useRoom";
 import { createDropTargets } from "@utils/games/dropTargets";
 
 const PREVIEW_SIZE = 400;
@@ -15,7 +16,8 @@ const PREVIEW_SIZE = 400;
  */
 const DragArea = ({ renderPreview, onDragStart, children }) => {
   const [dropTargets] = useState(createDropTargets);
-  const [draggedTile, setDraggedTile] = useState(null);
+  // A timeout can remove the dragged tile, whose gesture then never ends.
+  const [draggedTile, setDraggedTile] = useTurnState(null);
   const [hoveredTarget, setHoveredTarget] = useState(null);
   const position = useSharedValue({ x: 0, y: 0 });
   const previewStyle = useAnimatedStyle(() => ({
@@ -52,12 +54,12 @@ const DragArea = ({ renderPreview, onDragStart, children }) => {
         dropTargets.clearMeasurements();
       },
     }),
-    [draggedTile, dropTargets, onDragStart, position],
+    [draggedTile, dropTargets, onDragStart, position, setDraggedTile],
   );
 
   return (
     <DragContext value={drag}>
-      <HoveredTargetContext value={hoveredTarget}>
+      <HoveredTargetContext value={draggedTile && hoveredTarget}>
         {children}
       </HoveredTargetContext>
       <View style={styles.overlay}>

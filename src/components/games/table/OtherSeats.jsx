@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "@assets/tokens";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useRoom } from "@hooks/useRoom";
 import { listOtherSeatIndexes } from "@utils/games/rooms";
 import PlayerSeat from "./PlayerSeat";
@@ -9,10 +10,11 @@ const MIN_WIDTH_WITH_AVATAR = 180;
 const OtherSeats = () => {
   const { snapshot } = useRoom();
   const { width } = useWindowDimensions();
+  const { isNarrow } = useBreakpoint();
   const seatIndexes = listOtherSeatIndexes(snapshot);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       {seatIndexes.map((seatIndex) => (
         <PlayerSeat
           key={seatIndex}
@@ -31,7 +33,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     justifyContent: "center",
     gap: spacing.xs,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  narrowRow: { paddingHorizontal: spacing.xs },
 });

@@ -28,6 +28,7 @@ const RESULT_DELAY_MS = 800;
  */
 const TableFrame = ({
   subtitle,
+  warning,
   instruction,
   tools,
   hand,
@@ -83,6 +84,7 @@ const TableFrame = ({
       <FocusedStatusBar hasDarkBackground />
       <TableHeader
         subtitle={subtitle}
+        warning={warning}
         onLeave={isFinished ? exitTable : () => setOpenSheet("leave")}
         onOpenGuide={() => setOpenSheet("guide")}
       />

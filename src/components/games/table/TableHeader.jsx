@@ -7,7 +7,7 @@ import IconButton from "@components/IconButton";
 import { useRoom } from "@hooks/useRoom";
 import TableText from "./TableText";
 
-const TableHeader = ({ subtitle, onLeave, onOpenGuide }) => {
+const TableHeader = ({ subtitle, warning, onLeave, onOpenGuide }) => {
   const { t } = useTranslation();
   const { game } = useRoom().snapshot;
 
@@ -25,6 +25,12 @@ const TableHeader = ({ subtitle, onLeave, onOpenGuide }) => {
         </TableText>
         <TableText variant="caption" color="textOnGameTable">
           {subtitle}
+          {warning && (
+            <TableText
+              variant="captionStrong"
+              color="star"
+            >{` · ${warning}`}</TableText>
+          )}
         </TableText>
       </View>
       <IconButton
