@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { sizes } from "@assets/tokens";
+import EsimCard from "@components/esims/EsimCard";
 import RideCard from "@components/rides/RideCard";
 import TripDraftCard from "@components/trips/TripDraftCard";
 import PlaceCarousel from "./PlaceCarousel";
@@ -7,6 +8,7 @@ import PlanItemsCard from "./PlanItemsCard";
 
 /** Each component takes the card's other fields as props. */
 const COMPONENTS_BY_CARD_TYPE = {
+  esim: EsimCard,
   places: PlaceCarousel,
   plan_items: PlanItemsCard,
   ride: RideCard,
