@@ -49,6 +49,12 @@ API_ROUTERS = [
     analytics_router,
 ]
 PAGE_ROUTERS = [plan_page_router]
+ERROR_RESPONSE = {
+    "description": "Error",
+    "model": ErrorRead,
+    # An error is JSON even on a route whose success response is not.
+    "content": {"application/json": {}},
+}
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -63,7 +69,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         version="1",
         lifespan=manage_runtime,
         generate_unique_id_function=lambda route: route.name,
-        responses={"default": {"model": ErrorRead, "description": "Error"}},
+        responses={"default": ERROR_RESPONSE},
         # Both documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,

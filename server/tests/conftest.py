@@ -3,4 +3,5 @@ pytest_plugins = [
     "tests.fixtures.users",
     "tests.fixtures.places",
     "tests.fixtures.plans",
+    "tests.fixtures.account",
 ]
