@@ -1,13 +1,3 @@
-import * as accounts from "../registry/accounts";
-import * as chat from "../registry/chat";
-import * as map from "../registry/map";
-import * as plans from "../registry/plans";
-import * as trips from "../registry/trips";
-import * as rides from "../registry/rides";
-import * as games from "../registry/games";
-import * as stars from "../registry/stars";
-import * as esims from "../registry/esims";
-
 export const API_PATHS = {
   config: "/config",
   currencies: "/currencies",
@@ -17,13 +7,76 @@ export const API_PATHS = {
   profile: "/profile",
   onboarding: "/onboarding",
   liveUpdates: "/live",
-  ...accounts.apiPaths,
-  ...chat.apiPaths,
-  ...map.apiPaths,
-  ...plans.apiPaths,
-  ...trips.apiPaths,
-  ...rides.apiPaths,
-  ...games.apiPaths,
-  ...stars.apiPaths,
-  ...esims.apiPaths,
+  callingCodes: "/auth/calling-codes",
+  phoneCodes: "/auth/phone-codes",
+  nonces: "/auth/nonces",
+  platformSessions: "/auth/platform-sessions",
+  subscriptions: "/subscriptions",
+  events: "/events",
+
+  chatMessages: "/chat/messages",
+  chatPreview: "/chat/preview",
+  chatUsage: "/chat/usage",
+  consents: "/consents",
+  consent: (consentId) => `/consents/${consentId}`,
+
+  places: "/places",
+  place: (placeId) => `/places/${encodeURIComponent(placeId)}`,
+  placePins: "/places/pins",
+  placeSources: "/place-sources",
+  cities: "/cities",
+  coveredCities: "/cities/covered",
+  nearestCity: "/cities/nearest",
+
+  today: "/today",
+  plans: "/plans",
+  plan: (planId) => `/plans/${planId}`,
+  planCalendar: (planId) => `/plans/${planId}/calendar`,
+  planDay: (planId, day) => `/plans/${planId}/days/${day}`,
+  planGuests: (planId) => `/plans/${planId}/guests`,
+  planGuest: (planId, guestId) => `/plans/${planId}/guests/${guestId}`,
+  planItems: (planId) => `/plans/${planId}/items`,
+  planItem: (planId, itemId) => `/plans/${planId}/items/${itemId}`,
+  planLinks: (planId) => `/plans/${planId}/links`,
+  planMembership: (planId) => `/plans/${planId}/membership`,
+  planPlaces: (planId) => `/plans/${planId}/places`,
+  invitation: (token) => `/invitations/${encodeURIComponent(token)}`,
+  invitationAnswer: (token) =>
+    `/invitations/${encodeURIComponent(token)}/answer`,
+
+  tripDraft: (draftId) => `/trip-drafts/${draftId}`,
+  tripDraftApply: (draftId) => `/trip-drafts/${draftId}/apply`,
+  tripDraftSave: (draftId) => `/trip-drafts/${draftId}/save`,
+  planDayTidy: (planId, day) => `/plans/${planId}/days/${day}/tidy`,
+
+  ride: (rideId) => `/rides/${rideId}`,
+  rideBooking: (rideId) => `/rides/${rideId}/booking`,
+  rideCancellation: (rideId) => `/rides/${rideId}/cancellation`,
+  rideDrivers: (rideId) => `/rides/${rideId}/drivers`,
+  rideLocations: (rideId) => `/rides/${rideId}/locations`,
+
+  games: "/games",
+  gameRooms: "/games/rooms",
+  gameRoomJoin: "/games/rooms/join",
+  gameRoomSocket: (roomId) => `/games/rooms/${roomId}/socket`,
+
+  stars: "/stars",
+  starEvents: "/stars/events",
+  companion: "/companion",
+  checkIns: "/check-ins",
+  receipts: "/receipts",
+  placeRewards: (placeId) => `/places/${placeId}/rewards`,
+  placeReceipt: (placeId, receiptId) =>
+    `/places/${placeId}/receipts/${receiptId}`,
+  priceReport: (placeId) => `/places/${placeId}/price-report`,
+  referralCode: (code) => `/referral-codes/${code}`,
+
+  esimStore: "/esim-store",
+  esimDestinations: "/esim-destinations",
+  esimDestination: (destinationId) => `/esim-destinations/${destinationId}`,
+  esimCheckout: (packageId) => `/esim-packages/${packageId}/checkout`,
+  esimOrders: "/esim-orders",
+  esimUsageRefresh: "/esim-orders/usage-refresh",
+  esimCancellation: (orderId) => `/esim-orders/${orderId}/cancellation`,
+  esimInstallation: (orderId) => `/esim-orders/${orderId}/installation`,
 };

@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import StarCelebrations from "@components/stars/StarCelebrations";
 import { useProfileQuery } from "@hooks/useProfile";
 import * as screens from "@screens";
-import { featureScreens } from "../registry/allScreens";
+import { DETAIL_SCREENS } from "./detailScreens";
 import { ROUTE_NAMES } from "./routeNames";
 import TabNavigator from "./TabNavigator";
 
@@ -22,7 +22,7 @@ const SignedInStack = () => {
         {isOnboarded ? (
           <>
             <Stack.Screen name={ROUTE_NAMES.TABS} component={TabNavigator} />
-            {featureScreens.map((screen) => (
+            {DETAIL_SCREENS.map((screen) => (
               <Stack.Screen key={screen.name} {...screen} />
             ))}
           </>

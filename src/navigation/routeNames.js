@@ -1,13 +1,3 @@
-import * as accounts from "../registry/accounts";
-import * as chat from "../registry/chat";
-import * as map from "../registry/map";
-import * as plans from "../registry/plans";
-import * as trips from "../registry/trips";
-import * as rides from "../registry/rides";
-import * as games from "../registry/games";
-import * as stars from "../registry/stars";
-import * as esims from "../registry/esims";
-
 export const ROUTE_NAMES = {
   SIGN_IN: "SignIn",
   EMAIL_SIGN_IN: "EmailSignIn",
@@ -29,13 +19,12 @@ export const ROUTE_NAMES = {
   PAYWALL: "Paywall",
   PROFILE: "Profile",
   LEGAL_DOCUMENT: "LegalDocument",
-  ...accounts.routeNames,
-  ...chat.routeNames,
-  ...map.routeNames,
-  ...plans.routeNames,
-  ...trips.routeNames,
-  ...rides.routeNames,
-  ...games.routeNames,
-  ...stars.routeNames,
-  ...esims.routeNames,
+  PHONE_SIGN_IN: "PhoneSignIn",
+  EDIT_PLAN: "EditPlan",
+  GAME_ROOM: "GameRoom",
+  STAR_HISTORY: "StarHistory",
+  RECEIPTS: "Receipts",
+  STAGE_CELEBRATION: "StageCelebration",
+  ESIM_PACKAGES: "EsimPackages",
+  ESIM_ORDER: "EsimOrder",
 };

@@ -6,9 +6,3 @@ export const getConfig = async () => {
   const response = await httpClient.get(API_PATHS.config);
   return response.data;
 };
-
-/** @returns {Promise<import("@api/schema").PlaceSourceRead[]>} */
-export const listPlaceSources = async () => {
-  const response = await httpClient.get(API_PATHS.placeSources);
-  return response.data;
-};

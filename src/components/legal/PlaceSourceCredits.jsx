@@ -1,22 +1,17 @@
-import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { QUERY_KEYS } from "@api/queryKeys";
-import { listPlaceSources } from "@api/services/configService";
 import ListGroup from "@components/ListGroup";
 import ListItem from "@components/ListItem";
 import QueryBoundary from "@components/QueryBoundary";
 import SectionHeader from "@components/SectionHeader";
 import { useOpenUrl } from "@hooks/useOpenUrl";
+import { usePlaceSources } from "@hooks/usePlaceSources";
 
 /** Credits the sources that this server's catalogue was imported from. */
 const PlaceSourceCredits = () => {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const sourcesQuery = useQuery({
-    queryKey: QUERY_KEYS.placeSources,
-    queryFn: listPlaceSources,
-  });
+  const sourcesQuery = usePlaceSources();
 
   return (
     <View>

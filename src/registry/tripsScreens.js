@@ -1,2 +1,0 @@
-/** Stack screens above the tabs: `{ name, component, options? }`. */
-export const screens = [];
