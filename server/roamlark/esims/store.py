@@ -31,7 +31,8 @@ async def get_store(db: AsyncSession, runtime: Runtime, *, user: User) -> EsimSt
     destinations = await _list_destinations(db)
     arrival_dates = await _load_arrival_dates(db, runtime, user)
     planned = [item for code in arrival_dates for item in destinations if item.country_code == code]
-    popular = [item for item in destinations if item.is_popular and item.country_code]
+    other_countries = [item for item in destinations if item.country_code and item not in planned]
+    popular = [item for item in other_countries if item.is_popular]
     regions = [item for item in destinations if item.country_code is None]
 
     planned_summaries = await _summarize_destinations(db, planned, user.currency)

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
@@ -5,17 +6,21 @@ import Badge from "@components/Badge";
 import Card from "@components/Card";
 import CountryFlag from "@components/CountryFlag";
 import ThemedText from "@components/ThemedText";
-import { formatCalendarDate } from "@utils/dates";
+import { useNow } from "@hooks/useNow";
+import { formatCalendarDate, toCalendarDate } from "@utils/dates";
 import DestinationCover from "./DestinationCover";
 
 const DestinationCard = ({ destination, onOpen }) => {
   const { t } = useTranslation();
+  const nowMs = useNow(millisecondsInHour);
   const { id, name, countryCode, arrivalDate, lowestPrice } = destination;
+  const isUpcoming =
+    arrivalDate !== null && arrivalDate > toCalendarDate(nowMs);
 
   return (
     <Card onPress={() => onOpen(id)} style={styles.card}>
       <DestinationCover destination={destination} style={styles.cover}>
-        {arrivalDate && (
+        {isUpcoming && (
           <Badge
             tone="onCover"
             label={formatCalendarDate(arrivalDate, "d MMM")}

@@ -1,13 +1,8 @@
-import { selectPalette } from "@assets/illustrations";
 import Cover from "@components/Cover";
-import { getDestinationScene } from "@utils/scenes";
+import { getDestinationArtwork } from "@utils/esims/getDestinationArtwork";
 
 const DestinationCover = ({ destination, ...coverProps }) => (
-  <Cover
-    scene={getDestinationScene(destination.mainCity)}
-    palette={selectPalette(destination.id)}
-    {...coverProps}
-  />
+  <Cover {...getDestinationArtwork(destination)} {...coverProps} />
 );
 
 export default DestinationCover;

@@ -1,16 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { selectPalette } from "@assets/illustrations";
 import { spacing } from "@assets/tokens";
 import CountryFlag from "@components/CountryFlag";
 import CoverThumbnail from "@components/CoverThumbnail";
-import { getDestinationScene } from "@utils/scenes";
+import { getDestinationArtwork } from "@utils/esims/getDestinationArtwork";
 
 const DestinationThumbnail = ({ destination, size }) => (
-  <CoverThumbnail
-    scene={getDestinationScene(destination.mainCity)}
-    palette={selectPalette(destination.id)}
-    size={size}
-  >
+  <CoverThumbnail {...getDestinationArtwork(destination)} size={size}>
     {destination.countryCode && (
       <View style={styles.flag}>
         <CountryFlag countryCode={destination.countryCode} width={21} />

@@ -4,7 +4,6 @@ import {
   PaymentRequest,
   SupportedNetworkEnum,
 } from "@rnw-community/react-native-payments";
-import { Platform } from "react-native";
 import i18n from "@i18n";
 
 // The library rejects with this code only when the user dismisses the sheet.
@@ -37,8 +36,7 @@ const createRequest = ({ merchantId, countryCode, currency, amount }) =>
   );
 
 export const wallet = {
-  canPay: async (applePay) =>
-    Platform.OS === "ios" && createRequest(applePay).canMakePayment(),
+  canPay: async (applePay) => createRequest(applePay).canMakePayment(),
 
   /**
    * Shows the Apple Pay sheet. Resolves to null if the user cancels, and otherwise to

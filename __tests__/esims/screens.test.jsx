@@ -1,0 +1,97 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import TodayEsimCard from "@components/esims/TodayEsimCard";
+import EsimOrderScreen from "@screens/Main/EsimOrderScreen";
+import EsimsScreen from "@screens/Main/EsimsScreen";
+import { ACTIVE_ORDER, buildUnissuedOrder, PAID_ORDER } from "../support/esims";
+import { httpMock } from "../support/httpMock";
+import { advanceTime, renderScreen } from "../support/render";
+
+const renderWithOrders = async (Component, orders, options) => {
+  httpMock.onGet("/esim-orders").reply(200, orders);
+  const result = await renderScreen(Component, {
+    params: { orderId: "order-1" },
+    ...options,
+  });
+  // The device's capabilities load after the order, with a render after each.
+  await advanceTime(10);
+  await advanceTime(10);
+  return result;
+};
+
+beforeEach(() => jest.setSystemTime(new Date("2027-05-14T12:00:00Z")));
+
+test("the store explains that it is not configured", async () => {
+  await renderWithOrders(EsimsScreen, [], { config: { hasEsimStore: false } });
+
+  expect(screen.getByText("eSIMs aren’t on sale right now")).toBeOnTheScreen();
+});
+
+test("the store offers a retry after a failed request", async () => {
+  httpMock.onGet("/esim-store").reply(503, { code: "unavailable" });
+
+  await renderWithOrders(EsimsScreen, []);
+
+  expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+test("an empty My eSIMs leads to the store", async () => {
+  await renderWithOrders(EsimsScreen, [], { params: { section: "mine" } });
+
+  fireEvent.press(screen.getByRole("button", { name: "Find an eSIM" }));
+  await advanceTime(10);
+
+  expect(screen.getByRole("radio", { name: "Store" })).toBeChecked();
+});
+
+test("a pending order is polled until it is ready", async () => {
+  await renderWithOrders(EsimOrderScreen, [
+    buildUnissuedOrder({ status: "pending", step: "charge" }),
+  ]);
+  httpMock.onGet("/esim-orders").reply(200, [PAID_ORDER]);
+
+  await advanceTime(2100);
+  await advanceTime(10);
+
+  expect(screen.getByText("Your eSIM is ready")).toBeOnTheScreen();
+});
+
+test("a code is copied", async () => {
+  const { device } = await renderWithOrders(EsimOrderScreen, [PAID_ORDER]);
+
+  fireEvent.press(screen.getByRole("button", { name: "Copy Activation code" }));
+
+  expect(device.events).toContainEqual({ type: "copyText", detail: "K4T9" });
+});
+
+test("manual steps replace an installer that fails to open", async () => {
+  const { services } = await renderWithOrders(EsimOrderScreen, [PAID_ORDER]);
+  jest
+    .spyOn(services.esimInstaller, "openInstaller")
+    .mockRejectedValue(new Error("No handler"));
+
+  fireEvent.press(
+    screen.getByRole("button", { name: "Install on this phone" }),
+  );
+  await advanceTime(10);
+
+  expect(screen.getByText(/choose Add eSIM/)).toBeOnTheScreen();
+});
+
+test("Today shows the active eSIM's data and end", async () => {
+  await renderWithOrders(TodayEsimCard, [
+    { ...PAID_ORDER, id: "order-2" },
+    ACTIVE_ORDER,
+  ]);
+
+  expect(screen.getByRole("button")).toHaveTextContent(
+    /2\.1 GB left.*ends in 5 days/,
+  );
+});
+
+test("Today hides the entry when there is no store", async () => {
+  await renderWithOrders(TodayEsimCard, [], {
+    config: { hasEsimStore: false },
+  });
+
+  expect(screen.queryByText("Land with data")).toBeNull();
+});
