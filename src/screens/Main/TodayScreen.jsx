@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import AccountButton from "@components/AccountButton";
+import TodayEsimCard from "@components/esims/TodayEsimCard";
 import SyncBanners from "@components/offline/SyncBanners";
 import CoverCardSkeleton from "@components/plans/CoverCardSkeleton";
 import NoPlansState from "@components/plans/NoPlansState";
@@ -28,9 +29,14 @@ const TodayScreen = () => {
     agenda.plans.length > 0 ||
     agenda.mainEntry ||
     agenda.nextEntries.length > 0 ? (
-      <Agenda agenda={agenda} nowMs={nowMs} />
+      <Agenda agenda={agenda} nowMs={nowMs}>
+        <TodayEsimCard />
+      </Agenda>
     ) : (
-      <NoPlansState title={t("today.empty.title")} hasNewPlanButton />
+      <>
+        <NoPlansState title={t("today.empty.title")} hasNewPlanButton />
+        <TodayEsimCard />
+      </>
     );
 
   return (
