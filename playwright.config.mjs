@@ -10,6 +10,11 @@ const SCREENSHOT_DEVICES = {
   phone: { viewport: PHONE, safeAreaInsets: PHONE_INSETS },
   dark: { viewport: PHONE, safeAreaInsets: PHONE_INSETS, colorScheme: "dark" },
   small: { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20 } },
+  "large-text": {
+    viewport: PHONE,
+    safeAreaInsets: PHONE_INSETS,
+    defaultControls: { textSize: "200%" },
+  },
   tablet: {
     viewport: { width: 1194, height: 834 },
     safeAreaInsets: { top: 24, bottom: 20 },

@@ -4,6 +4,7 @@ import { DEVICE_CONTROLS } from "../fakes/createFakeServices";
 import ControlField from "./ControlField";
 import { networkControl } from "./network";
 import { storedValues } from "./storedValues";
+import { textSizeControl } from "./textSize";
 
 const POLL_INTERVAL_MS = 1_000;
 
@@ -47,14 +48,16 @@ const Workbench = ({ appUrl }) => {
         ))}
 
         <h2>Device</h2>
-        {[networkControl, ...DEVICE_CONTROLS].map((control) => (
-          <ControlField
-            key={control.name}
-            control={control}
-            value={storedValues.get(control.name) ?? control.options[0]}
-            onChange={storedValues.set}
-          />
-        ))}
+        {[networkControl, textSizeControl, ...DEVICE_CONTROLS].map(
+          (control) => (
+            <ControlField
+              key={control.name}
+              control={control}
+              value={storedValues.get(control.name) ?? control.options[0]}
+              onChange={storedValues.set}
+            />
+          ),
+        )}
 
         <h2>Server</h2>
         {controls.map((control) => (

@@ -4,6 +4,7 @@ import { AppRegistry } from "react-native";
 import App from "../../App";
 import { name as appName } from "../../app.json";
 import { createBrowserServices } from "./createBrowserServices";
+import { applyTextSize } from "./textSize";
 import Workbench from "./Workbench";
 import "./preview.css";
 
@@ -15,6 +16,7 @@ const parameters = new URLSearchParams(window.location.search);
 if (window.innerWidth >= MIN_WORKBENCH_WIDTH && !parameters.has("app")) {
   createRoot(rootTag).render(<Workbench appUrl={`?app&${parameters}`} />);
 } else {
+  applyTextSize();
   const services = createBrowserServices({
     initialUrl: parameters.get("link"),
   });

@@ -5,9 +5,10 @@ const MAX_CLOCK_DIFFERENCE_MS = 30_000;
 
 /** One device that runs the app. */
 export class AppDriver {
-  constructor(page, server) {
+  constructor(page, server, defaultControls = {}) {
     this.page = page;
     this.server = server;
+    this.defaultControls = defaultControls;
   }
 
   /** Starts the app. `controls` sets the fake device's values, and `link` is the opening URL. */
@@ -18,7 +19,8 @@ export class AppDriver {
     }
     // `localStorage` is writable only from a document of the preview's origin.
     await this.page.goto("/dev/clock");
-    for (const [name, value] of Object.entries(controls)) {
+    const values = { ...this.defaultControls, ...controls };
+    for (const [name, value] of Object.entries(values)) {
       await this.setControl(name, value);
     }
     await this.page.goto(

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { AppDriver } from "./AppDriver";
 import { DevServer } from "./DevServer";
+import { findLayoutProblems } from "./findLayoutProblems";
 
 const ANIMATION_DURATION_MS = 600;
 
@@ -8,6 +9,7 @@ export { expect };
 
 export const test = baseTest.extend({
   safeAreaInsets: [null, { option: true }],
+  defaultControls: [{}, { option: true }],
 
   server: async ({ request }, provide) => {
     const server = new DevServer(request);
@@ -16,7 +18,7 @@ export const test = baseTest.extend({
   },
 
   /** The main device. An uncaught exception in the app fails the test. */
-  app: async ({ page, server, safeAreaInsets }, provide) => {
+  app: async ({ page, server, safeAreaInsets, defaultControls }, provide) => {
     const exceptions = [];
     page.on("pageerror", (error) => exceptions.push(error.stack));
     if (safeAreaInsets) {
@@ -25,7 +27,7 @@ export const test = baseTest.extend({
         insets: safeAreaInsets,
       });
     }
-    await provide(new AppDriver(page, server));
+    await provide(new AppDriver(page, server, defaultControls));
     expect(exceptions).toEqual([]);
   },
 
@@ -36,13 +38,15 @@ export const test = baseTest.extend({
     await context.close();
   },
 
-  /** Saves the main device's screen as `screenshots/<device>/<name>.png`. */
+  /** Saves the screen as `screenshots/<device>/<name>.png`, and prints its layout problems. */
   captureScreen: async ({ page }, provide, { project }) => {
+    const { deviceName } = project.metadata;
     await provide(async (name) => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({
-        path: `screenshots/${project.metadata.deviceName}/${name}.png`,
-      });
+      await page.screenshot({ path: `screenshots/${deviceName}/${name}.png` });
+      for (const problem of await page.evaluate(findLayoutProblems)) {
+        console.warn(`Layout problem in ${deviceName}/${name}: ${problem}`);
+      }
     });
   },
 });
