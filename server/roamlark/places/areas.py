@@ -57,8 +57,10 @@ async def resolve_area(
         return area if area and _is_local(area, city) else None
 
     areas = [*map(_build_entry_area, entries), *await _list_district_areas(db, text)]
-    if local_area := next((area for area in areas if _is_local(area, near)), None):
-        return local_area
+    areas.sort(key=lambda area: not _is_local(area, near))
+    # An alternate name is weaker evidence: GeoNames lists "Belém Tower" as a name of Belém.
+    if areas and _is_local(areas[0], near) and _has_name(areas[0], text):
+        return areas[0]
     place = await _find_named_place(db, text, near)
     # Hyde Park in London outranks a town of that name, but a restaurant called Amalfi does not.
     if place and (not areas or _is_local_sight(place, near)):
@@ -73,6 +75,10 @@ def _is_major_city(entry: City) -> bool:
 
 def _is_local(area: HasCoordinates, near: HasCoordinates | None) -> bool:
     return near is not None and compute_distance_meters(area, near) <= LOCAL_RADIUS_METERS
+
+
+def _has_name(area: Area, text: str) -> bool:
+    return _remove_article(area.name) == _remove_article(text)
 
 
 def _build_entry_area(entry: City) -> Area:

@@ -44,6 +44,14 @@ async def test_local_sight_outranks_a_distant_town(db, create_place):
     assert area.place_id == park.id
 
 
+async def test_sight_outranks_a_district_with_that_alternate_name(db, create_place):
+    tower = await create_place(name="Belém Tower", category=Category.LANDMARK)
+
+    area = await resolve_area(db, text="belem tower", near=tower)
+
+    assert area.place_id == tower.id
+
+
 async def test_prefix_of_a_name_does_not_resolve(db, create_place):
     place = await create_place(name="Somewhereland")
 
