@@ -15,7 +15,7 @@ import {
 } from "./platformSignIn";
 import { createFakeSpeech, speechControls } from "./speech";
 import { createFakeWallet, walletControls } from "./wallet";
-import { createFakeWidget } from "./widget";
+import { createFakeWidget, widgetControls } from "./widget";
 
 export const DEVICE_CONTROLS = [
   ...locationControls,
@@ -25,6 +25,7 @@ export const DEVICE_CONTROLS = [
   ...walletControls,
   ...billingControls,
   ...esimInstallerControls,
+  ...widgetControls,
 ];
 
 /** Returns the fakes that the browser preview and Jest have in common. */

@@ -10,7 +10,7 @@ export const createFakeWidget = (device) => ({
   get platform() {
     return device.getControl(homeScreenControl) === "ios" ? "ios" : "android";
   },
-  saveSnapshot: (snapshot) => device.values.set("widgetSnapshot", snapshot),
+  saveSnapshot: (json) => device.values.set("widgetSnapshot", JSON.parse(json)),
   clearSnapshot: () => device.values.set("widgetSnapshot", null),
   requestPin: async () => {
     const isSupported = device.getControl(homeScreenControl) === "android";

@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from roamlark.account_deletion.router import router as account_deletion_router
 from roamlark.adapters.container import Adapters
 from roamlark.analytics.router import router as analytics_router
+from roamlark.app_links.router import router as app_link_router
 from roamlark.auth.router import router as auth_router
 from roamlark.concierge.router import router as concierge_router
 from roamlark.consents.router import router as consents_router
@@ -48,7 +49,7 @@ API_ROUTERS = [
     account_deletion_router,
     analytics_router,
 ]
-PAGE_ROUTERS = [plan_page_router]
+PAGE_ROUTERS = [app_link_router, plan_page_router]
 ERROR_RESPONSE = {
     "description": "Error",
     "model": ErrorRead,

@@ -3,6 +3,7 @@
 from pydantic import PositiveInt, SecretStr, field_validator
 from pydantic_settings import SettingsConfigDict
 
+from roamlark.app_links.settings import AppLinkSettings
 from roamlark.auth.settings import AuthSettings
 from roamlark.concierge.settings import ConciergeSettings
 from roamlark.esims.settings import EsimSettings
@@ -15,7 +16,13 @@ MIN_SECRET_DISTINCT_CHARACTERS = 10
 
 
 class Settings(
-    AuthSettings, ConciergeSettings, EsimSettings, GameSettings, RideSettings, StarSettings
+    AppLinkSettings,
+    AuthSettings,
+    ConciergeSettings,
+    EsimSettings,
+    GameSettings,
+    RideSettings,
+    StarSettings,
 ):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 

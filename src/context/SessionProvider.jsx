@@ -11,12 +11,13 @@ import { restorePreferences } from "@redux/store";
 export const SessionContext = createContext(null);
 
 const createSessionActions = ({ services, queryClient, dispatch }) => {
-  const { apiUrl, credentialStore, storage } = services;
+  const { apiUrl, credentialStore, storage, widget } = services;
 
   /** Removes the session from this device. Queued writes stay for the user's next sign-in. */
   const endSession = async () => {
     setApiSession(null);
     dispatch(markSignedOut());
+    widget.clearSnapshot();
     await Promise.all([
       clearUserData(queryClient, storage),
       credentialStore.deleteCredentials(),

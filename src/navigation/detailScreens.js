@@ -28,6 +28,7 @@ export const DETAIL_SCREENS = [
   { name: ROUTE_NAMES.STARS, component: screens.StarsScreen },
   { name: ROUTE_NAMES.STAR_HISTORY, component: screens.StarHistoryScreen },
   { name: ROUTE_NAMES.RECEIPTS, component: screens.ReceiptsScreen },
+  { name: ROUTE_NAMES.WIDGET, component: screens.WidgetScreen },
   {
     name: ROUTE_NAMES.STAGE_CELEBRATION,
     component: screens.StageCelebrationScreen,

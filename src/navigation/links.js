@@ -2,6 +2,8 @@ import { getActionFromState, getStateFromPath } from "@react-navigation/native";
 import { ROUTE_NAMES } from "./routeNames";
 
 const LINK_PREFIX_PATTERN = /^(roamlark:\/\/|https?:\/\/[^/]+\/)/i;
+// Screens put path parameters in API paths, so a link must not be able to add or remove a segment.
+const UNSAFE_PATH_PATTERN = /%(2e|2f|3f|23|25|5c)|\\|\.\./i;
 
 /** The same paths follow `roamlark://` and the server's public address. */
 const LINK_CONFIG = {
@@ -25,10 +27,27 @@ const LINK_CONFIG = {
   },
 };
 
-export const getLinkPath = (url) => url.replace(LINK_PREFIX_PATTERN, "");
+export const getLinkPath = (url) =>
+  url.replace(LINK_PREFIX_PATTERN, "").split("#")[0];
+
+/** Query parameters become route parameters, and a link may set only the Chat composer's `text`. */
+const joinAllowedParameters = (pathname, query) => {
+  const textParameter = query
+    .split("&")
+    .find((pair) => pair.startsWith("text="));
+  return textParameter ? `${pathname}?${textParameter}` : pathname;
+};
 
 /** Returns the navigation action for `path`, or undefined if it names no screen. */
 export const getLinkAction = (path) => {
-  const state = getStateFromPath(path, LINK_CONFIG);
+  const [pathname] = path.split("?");
+  if (UNSAFE_PATH_PATTERN.test(pathname)) {
+    return undefined;
+  }
+  const query = path.slice(pathname.length + 1);
+  const state = getStateFromPath(
+    joinAllowedParameters(pathname, query),
+    LINK_CONFIG,
+  );
   return state && getActionFromState(state, LINK_CONFIG);
 };

@@ -24,6 +24,7 @@ export const ROUTE_NAMES = {
   GAME_ROOM: "GameRoom",
   STAR_HISTORY: "StarHistory",
   RECEIPTS: "Receipts",
+  WIDGET: "Widget",
   STAGE_CELEBRATION: "StageCelebration",
   ESIM_PACKAGES: "EsimPackages",
   ESIM_ORDER: "EsimOrder",

@@ -26,3 +26,4 @@ export { default as StageCelebrationScreen } from "./Main/StageCelebrationScreen
 export { default as StarHistoryScreen } from "./Main/StarHistoryScreen";
 export { default as StarsScreen } from "./Main/StarsScreen";
 export { default as TodayScreen } from "./Main/TodayScreen";
+export { default as WidgetScreen } from "./Main/WidgetScreen";

@@ -1,7 +1,15 @@
-import { Linking } from "react-native";
+import { Linking, NativeModules, Platform } from "react-native";
 
 export const links = {
-  getInitialUrl: () => Linking.getInitialURL(),
+  getInitialUrl: async () => {
+    const launchUrl = await Linking.getInitialURL();
+    // A Siri request that starts the app is not among its launch options.
+    const assistantUrl =
+      Platform.OS === "ios"
+        ? await NativeModules.AssistantLink.takePendingUrl()
+        : null;
+    return assistantUrl ?? launchUrl;
+  },
   subscribe: (listener) => {
     const subscription = Linking.addEventListener("url", ({ url }) =>
       listener(url),

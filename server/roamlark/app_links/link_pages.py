@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from roamlark.core.short_codes import normalize_short_code
 from roamlark.games.models import ROOM_CODE_LENGTH
 from roamlark.pages.artwork import get_category_scene
-from roamlark.places.models import Place
+from roamlark.places.models import Place, PlaceState
 from roamlark.places.prices import format_price
-from roamlark.places.sources import SOURCE_CREDITS
+from roamlark.places.sources import SOURCE_CREDITS, PlaceSource
 from roamlark.users.service import REFERRAL_CODE_LENGTH
 
 
@@ -33,11 +33,14 @@ def build_screen_page(app_path: str) -> LinkPage:
 
 
 def build_place_page(place: Place) -> LinkPage:
-    attribution = SOURCE_CREDITS[place.source].attribution
+    sources = map(PlaceSource, [place.source, *place.merged_sources])
+    attribution = " · ".join(SOURCE_CREDITS[source].attribution for source in sources)
+    is_closed = place.state is PlaceState.CLOSED
+    facts = ["Permanently closed" if is_closed else format_price(place), place.kind, place.district]
     return LinkPage(
         app_path=f"places/{place.id}",
         title=place.name,
-        description=" · ".join(filter(None, [format_price(place), place.kind, place.district])),
+        description=" · ".join(filter(None, facts)),
         scene=get_category_scene(place.category),
         address=place.address,
         footnote=f"Confirm hours and prices with the business. {attribution}",

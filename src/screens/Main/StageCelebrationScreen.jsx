@@ -10,6 +10,7 @@ import StarIcon from "@components/stars/StarIcon";
 import ThemedText from "@components/ThemedText";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useStars } from "@hooks/useStars";
+import { ROUTE_NAMES } from "@navigation/routeNames";
 
 const StageCelebrationScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -37,12 +38,18 @@ const StageCelebrationScreen = ({ navigation, route }) => {
           points: stageThresholds[stage],
         })}
       </ThemedText>
+      <Button
+        isCompact
+        variant="text"
+        label={t("stars.widget.link", { name })}
+        onPress={() => navigation.replace(ROUTE_NAMES.WIDGET)}
+      />
     </View>
   );
 
   return (
     <FullBleedScreen
-      coverFraction={isShort || hasLargeText ? 0.5 : 0.66}
+      coverFraction={isShort || hasLargeText ? 0.44 : 0.6}
       cover={
         <CompanionScene palette="dawn">
           <GrowingCompanion stage={stage} />

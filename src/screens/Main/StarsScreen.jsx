@@ -16,6 +16,7 @@ import ReferralCard from "@components/stars/ReferralCard";
 import RenameCompanionSheet from "@components/stars/RenameCompanionSheet";
 import StageProgress from "@components/stars/StageProgress";
 import WaysToEarn from "@components/stars/WaysToEarn";
+import WidgetLink from "@components/widget/WidgetLink";
 import { useNow } from "@hooks/useNow";
 import { useStars } from "@hooks/useStars";
 import { useTheme } from "@hooks/useTheme";
@@ -49,6 +50,7 @@ const StarsScreen = ({ route }) => {
         url={stars.referralUrl}
         points={stars.rules.points.referral}
       />
+      <WidgetLink companionName={companion.name} />
       <RecentActivity
         events={stars.recentEvents}
         receipts={stars.recentReceipts}

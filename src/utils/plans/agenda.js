@@ -89,8 +89,8 @@ export const listAttendedPlans = (plans, nowMs) =>
   );
 
 /**
- * Returns `mainEntry` (the item in progress, else today's next), the three `nextEntries`, and
- * `departureEntry`, today's next timed place unless a ride comes first.
+ * Returns the `entries` that have not ended, `mainEntry` (the item in progress, else today's next),
+ * the three `nextEntries`, and `departureEntry`, today's next timed place unless a ride comes first.
  * An entry is `{ item, plan?, day?, date, startMs, endMs, isToday, isInProgress }`.
  */
 export const buildAgenda = ({ plans, rides, nowMs }) => {
@@ -112,6 +112,7 @@ export const buildAgenda = ({ plans, rides, nowMs }) => {
       isToday && !isInProgress && item.time && item.kind !== "note",
   );
   return {
+    entries,
     mainEntry,
     nextEntries: nextEntries.slice(0, NEXT_ENTRY_COUNT),
     departureEntry: nextTravelEntry?.item.place ? nextTravelEntry : undefined,

@@ -187,6 +187,21 @@ a:active {
   background: var(--primary);
   color: var(--on-primary);
 }
+.button.full-width {
+  flex-basis: 100%;
+}
+.short-code {
+  margin: 12px 0 6px;
+  padding: 16px;
+  border-radius: 20px;
+  background: var(--surface-muted);
+  font-size: 1.75rem;
+  font-weight: 700;
+  letter-spacing: 0.16em;
+  text-align: center;
+  -webkit-user-select: all;
+  user-select: all;
+}
 
 .day {
   display: grid;

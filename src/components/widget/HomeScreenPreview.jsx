@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { radii, spacing } from "@assets/tokens";
+import Illustration from "@components/Illustration";
+import MediumWidget from "./MediumWidget";
+import SmallWidget from "./SmallWidget";
+
+/** Both widget sizes on a wallpaper, with the content that the real widget has now. */
+const HomeScreenPreview = ({
+  snapshot: { companion, periods, fallbackItem },
+}) => {
+  const { t } = useTranslation();
+  const item = periods[0]?.item ?? fallbackItem;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("stars.widget.preview", {
+        name: companion.name,
+        balance: companion.balanceLabel,
+        summary: item.summary,
+        title: item.title,
+      })}
+      style={styles.homeScreen}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <Illustration
+          name="destination-mountain"
+          palette="night"
+          width="100%"
+          preserveAspectRatio="xMidYMid slice"
+        />
+      </View>
+      <MediumWidget companion={companion} item={item} />
+      <SmallWidget companion={companion} item={item} />
+    </View>
+  );
+};
+
+export default HomeScreenPreview;
+
+const styles = StyleSheet.create({
+  homeScreen: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.lg,
+    minHeight: 320,
+    padding: spacing.lg,
+    borderRadius: radii.xl,
+    overflow: "hidden",
+  },
+});
