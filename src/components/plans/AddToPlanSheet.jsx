@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
 import Field from "@components/Field";
+import FormSheet from "@components/FormSheet";
 import Note from "@components/Note";
 import QueryBoundary from "@components/QueryBoundary";
 import ThemedText from "@components/ThemedText";
@@ -19,7 +20,6 @@ import {
 } from "@utils/plans/newItems";
 import DayChips from "./DayChips";
 import DuplicateItemNote from "./DuplicateItemNote";
-import FormSheet from "./FormSheet";
 import ItemThumbnail from "./ItemThumbnail";
 import NewPlanSheet from "./NewPlanSheet";
 import PlanOptions from "./PlanOptions";

@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
+import FormSheet from "@components/FormSheet";
 import TextField from "@components/TextField";
 import { PLAN_LIMITS } from "@config/planLimits";
 import { usePlanWrite } from "@hooks/usePlanWrite";
 import { createId } from "@utils/createId";
-import FormSheet from "./FormSheet";
 import PersonalLinkCard from "./PersonalLinkCard";
 
 /** Asks for a guest's name, then shows their personal link. */

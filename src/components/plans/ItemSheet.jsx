@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
 import Field from "@components/Field";
+import FormSheet from "@components/FormSheet";
 import TextField from "@components/TextField";
 import TimeField from "@components/TimeField";
 import { PLAN_LIMITS } from "@config/planLimits";
@@ -11,7 +12,6 @@ import { usePlanWrite } from "@hooks/usePlanWrite";
 import { getItemTitle } from "@utils/plans/itemText";
 import DayChips from "./DayChips";
 import DurationChips from "./DurationChips";
-import FormSheet from "./FormSheet";
 import ItemSheetActions from "./ItemSheetActions";
 import ItemThumbnail from "./ItemThumbnail";
 

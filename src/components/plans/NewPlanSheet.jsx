@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
+import FormSheet from "@components/FormSheet";
 import { useCreatePlan } from "@hooks/useCreatePlan";
 import { usePlanForm } from "@hooks/usePlanForm";
-import FormSheet from "./FormSheet";
 import PlanFields from "./PlanFields";
 
 /** Creates a Plan without leaving Add to Plan. `city` and `date` are optional. */

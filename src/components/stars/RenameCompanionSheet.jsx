@@ -1,10 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import INPUT_LIMITS from "@generated/inputLimits.json";
-import BottomSheet from "@components/BottomSheet";
 import Button from "@components/Button";
-import DiscardSheet from "@components/DiscardSheet";
 import ErrorBanner from "@components/ErrorBanner";
+import FormSheet from "@components/FormSheet";
 import TextField from "@components/TextField";
 import { useQueuedWrite } from "@hooks/useWriteQueue";
 
@@ -13,7 +12,6 @@ const RenameCompanionSheet = ({ currentName, onClose }) => {
   const rename = useQueuedWrite("updateCompanion");
   const [text, setText] = useState(currentName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const name = text.trim();
 
   const saveName = () => {
@@ -23,13 +21,11 @@ const RenameCompanionSheet = ({ currentName, onClose }) => {
     }
   };
 
-  const requestClose = () =>
-    name && name !== currentName ? setIsConfirmingDiscard(true) : onClose();
-
   return (
-    <BottomSheet
+    <FormSheet
       title={t("stars.companion.rename")}
-      onClose={requestClose}
+      isDirty={Boolean(name) && name !== currentName}
+      onClose={onClose}
       footer={
         <>
           <ErrorBanner error={rename.error} />
@@ -52,13 +48,7 @@ const RenameCompanionSheet = ({ currentName, onClose }) => {
         onChangeText={setText}
         onSubmitEditing={saveName}
       />
-      {isConfirmingDiscard && (
-        <DiscardSheet
-          onDiscard={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </BottomSheet>
+    </FormSheet>
   );
 };
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import BottomSheet from "@components/BottomSheet";
-import DiscardSheet from "@components/DiscardSheet";
+import BottomSheet from "./BottomSheet";
+import DiscardSheet from "./DiscardSheet";
 
 /** A `BottomSheet` that asks before it closes while `isDirty`. */
 const FormSheet = ({ isDirty, onClose, children, ...sheetProps }) => {
