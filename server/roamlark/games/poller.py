@@ -13,7 +13,7 @@ from sqlalchemy import or_, select, update
 from roamlark.core.runtime import Runtime
 from roamlark.games.deadlines import advance_room
 from roamlark.games.models import GameRoom
-from roamlark.games.store import open_autocommit_session
+from roamlark.games.store import open_autocommit_connection
 
 LEASE_DURATION = timedelta(seconds=10)
 MAX_LEASES_PER_POLL = 50
@@ -56,7 +56,7 @@ async def _lease_due_rooms(runtime: Runtime) -> Sequence[UUID]:
         .limit(MAX_LEASES_PER_POLL)
         .with_for_update(skip_locked=True)
     )
-    async with open_autocommit_session(runtime) as db:
+    async with open_autocommit_connection(runtime) as db:
         result = await db.scalars(
             update(GameRoom)
             .where(GameRoom.id.in_(due_room_ids))

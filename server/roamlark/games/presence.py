@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import text
 
 from roamlark.core.runtime import Runtime
 from roamlark.games.errors import ConnectionReplacedError, RoomNotFoundError, SeatRemovedError
@@ -11,7 +11,7 @@ from roamlark.games.lobby import transfer_host
 from roamlark.games.models import GameRoom, GameSeat, ReplacementReason, RoomStatus
 from roamlark.games.store import (
     RoomTransaction,
-    open_autocommit_session,
+    open_autocommit_connection,
     open_room_transaction,
     parse_state,
 )
@@ -23,6 +23,16 @@ from roamlark.games.timing import (
     is_paused,
 )
 from roamlark.games.turns import restart_turn_timer, set_replacement_reason
+
+# The commit does not wait for the disk: a crash loses only a time that the next ping replaces.
+PRESENCE_RENEWAL_STATEMENT = text("""
+    UPDATE game_seats SET last_seen_at = :now
+    WHERE room_id = :room_id AND connection_id = :connection_id
+        AND is_connected AND last_seen_at > :min_seen_at
+    RETURNING
+        (SELECT version FROM game_rooms WHERE id = :room_id),
+        set_config('synchronous_commit', 'off', true)
+""")
 
 
 @dataclass(frozen=True)
@@ -59,21 +69,15 @@ async def disconnect_seat(runtime: Runtime, connection: RoomConnection) -> None:
 async def record_activity(runtime: Runtime, connection: RoomConnection) -> int:
     """Record that a message arrived on `connection`, and return the room's version."""
     now = runtime.clock.now()
-    room_version = select(GameRoom.version).where(GameRoom.id == connection.room_id)
+    parameters = {
+        "room_id": connection.room_id,
+        "connection_id": connection.id,
+        "now": now,
+        "min_seen_at": now - PRESENCE_TIMEOUT,
+    }
     # A seat that is already present changes nothing for the others, so it needs no room lock.
-    async with open_autocommit_session(runtime) as db:
-        version: int | None = await db.scalar(
-            update(GameSeat)
-            .where(
-                GameSeat.room_id == connection.room_id,
-                GameSeat.connection_id == connection.id,
-                GameSeat.is_connected,
-                GameSeat.last_seen_at > now - PRESENCE_TIMEOUT,
-            )
-            .values(last_seen_at=now)
-            .returning(room_version.scalar_subquery())
-            .execution_options(synchronize_session=False)
-        )
+    async with open_autocommit_connection(runtime) as db:
+        version: int | None = await db.scalar(PRESENCE_RENEWAL_STATEMENT, parameters)
     if version is not None:
         return version
 

@@ -5,6 +5,7 @@ from contextlib import suppress
 from random import Random
 
 from fastapi import WebSocket
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.auth.sockets import receive_frame
 from roamlark.core.concurrency import run_until_first_completes
@@ -38,7 +39,7 @@ from roamlark.games.rummy.drafts import check_draft
 from roamlark.games.rummy.view import RummyView
 from roamlark.games.schemas import RoomSnapshot
 from roamlark.games.snapshots import build_snapshot
-from roamlark.games.store import get_room_channel, load_room, open_autocommit_session
+from roamlark.games.store import get_room_channel, load_room, open_autocommit_connection
 
 # The app does not reconnect after these.
 CLOSE_CODES: dict[type[AppError], int] = {
@@ -135,7 +136,7 @@ class RoomSocket:
         return HintReply(request_id=request.request_id, action=action)
 
     async def _load_snapshot(self) -> RoomSnapshot:
-        async with open_autocommit_session(self._runtime) as db:
+        async with open_autocommit_connection(self._runtime) as bind, AsyncSession(bind) as db:
             room = await load_room(db, room_id=self._connection.room_id)
         return build_snapshot(self._runtime, room, self._connection.get_seat(room))
 

@@ -8,9 +8,10 @@ from functools import partial
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from roamlark.core.database import run_after_commit
 from roamlark.core.live_updates import Topic, notify_after_commit
@@ -21,6 +22,18 @@ from roamlark.games.models import GameActionLog, GameRoom, GameSeat
 from roamlark.games.state import MatchState
 from roamlark.games.timing import compute_next_deadline
 from roamlark.users.models import User
+
+# These run on every move, and building a statement costs about as much as executing it.
+ROOM_LOCK_QUERY = select(GameRoom).where(GameRoom.id == bindparam("room_id")).with_for_update()
+SEATS_QUERY = (
+    select(GameSeat).where(GameSeat.room_id == bindparam("room_id")).order_by(GameSeat.index)
+)
+ROOMS_WITH_NAMES_QUERY = (
+    select(GameRoom)
+    .options(joinedload(GameRoom.seats).joinedload(GameSeat.user).load_only(User.display_name))
+    .execution_options(populate_existing=True)
+)
+ROOM_WITH_NAMES_QUERY = ROOMS_WITH_NAMES_QUERY.where(GameRoom.id == bindparam("room_id"))
 
 
 @dataclass(frozen=True)
@@ -64,21 +77,20 @@ def get_room_channel(room_id: UUID) -> str:
     return f"room:{room_id}"
 
 
-def open_autocommit_session(runtime: Runtime) -> AsyncSession:
-    """Return a session for one statement. It saves the round trips of BEGIN and COMMIT."""
-    return AsyncSession(runtime.engine.execution_options(isolation_level="AUTOCOMMIT"))
+@asynccontextmanager
+async def open_autocommit_connection(runtime: Runtime) -> AsyncIterator[AsyncConnection]:
+    """Yield a connection for one statement. It saves the round trips of BEGIN and COMMIT."""
+    async with runtime.engine.connect() as connection:
+        yield await connection.execution_options(isolation_level="AUTOCOMMIT")
 
 
 async def lock_room(db: AsyncSession, runtime: Runtime, *, room_id: UUID) -> RoomTransaction:
-    # The seats load in a second statement, which sees the commit that the lock waited for.
-    room = await db.scalar(
-        select(GameRoom)
-        .where(GameRoom.id == room_id)
-        .options(selectinload(GameRoom.seats))
-        .with_for_update()
-    )
+    room = await db.scalar(ROOM_LOCK_QUERY, {"room_id": room_id})
     if room is None:
         raise RoomNotFoundError(f"room_id={room_id} not found")
+    # Unlike a join, a second statement sees the commit that the lock waited for.
+    seats = await db.scalars(SEATS_QUERY, {"room_id": room_id})
+    set_committed_value(room, "seats", seats.all())
     return RoomTransaction(db, runtime, room, runtime.clock.now())
 
 
@@ -88,16 +100,9 @@ async def open_room_transaction(runtime: Runtime, room_id: UUID) -> AsyncIterato
         yield await lock_room(db, runtime, room_id=room_id)
 
 
-ROOMS_WITH_NAMES_QUERY = (
-    select(GameRoom)
-    .options(joinedload(GameRoom.seats).joinedload(GameSeat.user).load_only(User.display_name))
-    .execution_options(populate_existing=True)
-)
-
-
 async def load_room(db: AsyncSession, *, room_id: UUID) -> GameRoom:
     """Return the room with its seats and their users' names, read in one statement."""
-    result = await db.scalars(ROOMS_WITH_NAMES_QUERY.where(GameRoom.id == room_id))
+    result = await db.scalars(ROOM_WITH_NAMES_QUERY, {"room_id": room_id})
     room = result.unique().one_or_none()
     if room is None:
         raise RoomNotFoundError(f"room_id={room_id} not found")
