@@ -14,6 +14,8 @@ import {
 } from "../support/games";
 
 test.slow();
+// A new position changes every set, and they would otherwise still be appearing one by one.
+test.use({ contextOptions: { reducedMotion: "reduce" } });
 
 /** Moves the open room to a seeded position. See `PositionRequest` in server/dev. */
 const setPosition = async (app, data) => {
@@ -73,7 +75,7 @@ test("room with friends", async ({ app, otherApp, page, captureScreen }) => {
   ).toBeVisible();
   await app.getButton("Add computer").click();
   await expect(app.getButton("Start with 3 players")).toBeVisible();
-  await app.getButton("Share").scrollIntoViewIfNeeded();
+  await app.getText("Friends join with this code").scrollIntoViewIfNeeded();
   await captureScreen("games-lobby");
   await app.getButton("Change seat: Computer").click();
   await chooseOptions(app, ["Hard"]);

@@ -15,13 +15,15 @@ const movePoint = (point, heading, distance) => ({
 
 const turnClockwise = (heading) => ({ x: -heading.y, y: heading.x });
 
+/** Returns the heading along the current or next row, unless a tile does not fit there. */
 const chooseHeading = (cursor, { minX, maxX }) => {
-  if (cursor.heading === TO_NEXT_ROW) {
-    return { x: -cursor.rowHeading.x, y: 0 };
-  }
-  const { x } = movePoint(cursor.point, cursor.heading, 2);
-  const isPastEdge = cursor.heading.x > 0 ? x > maxX : x < minX;
-  return isPastEdge ? TO_NEXT_ROW : cursor.heading;
+  const heading =
+    cursor.heading === TO_NEXT_ROW
+      ? { x: -cursor.rowHeading.x, y: 0 }
+      : cursor.heading;
+  const { x } = movePoint(cursor.point, heading, 2);
+  const isPastEdge = heading.x > 0 ? x > maxX : x < minX;
+  return isPastEdge ? TO_NEXT_ROW : heading;
 };
 
 const findInnerPoint = (cursor, heading, { hasWideTurns }) => {

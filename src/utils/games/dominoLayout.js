@@ -17,9 +17,8 @@ const TABLE_AREA = 180;
 // A double at the end of a row extends this far past the point where the row would turn.
 const ROW_OVERHANG = 1.5;
 const MIN_ROW_REACH = 4.5;
-// These keep a spinner arm clear of its neighbour's doubles, with room for a row between them.
+// Keeps a spinner arm clear of the doubles of the next arm.
 const QUADRANT_MIN_X = 3;
-const MIN_QUADRANT_REACH = 6.5;
 
 const reversePlacement = (placement) => ({
   ...placement,
@@ -53,7 +52,7 @@ const computeRowLimits = (direction, aspectRatio, hasSpinner) => {
   const lengthRatio = direction.x === 0 ? 1 / aspectRatio : aspectRatio;
   const reach = Math.sqrt(TABLE_AREA * lengthRatio) / 2;
   if (hasSpinner) {
-    return { minX: QUADRANT_MIN_X, maxX: Math.max(MIN_QUADRANT_REACH, reach) };
+    return { minX: QUADRANT_MIN_X, maxX: Math.max(MIN_ROW_REACH, reach) };
   }
   const maxX = Math.max(MIN_ROW_REACH, reach - ROW_OVERHANG);
   return { minX: -maxX, maxX, hasWideTurns: true };

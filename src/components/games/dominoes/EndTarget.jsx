@@ -9,6 +9,8 @@ import TableText from "@components/games/table/TableText";
 import Icon from "@components/Icon";
 import Touchable from "@components/Touchable";
 
+const MIN_SPACE_SIZE = 22;
+
 /** The dashed space where the selected tile can be played. */
 const EndTarget = ({
   end,
@@ -44,7 +46,10 @@ const EndTarget = ({
         style={[
           styles.space,
           isSuggested && styles.suggestedSpace,
-          { width: width - spacing.xxs, height: height - spacing.xxs },
+          {
+            width: Math.max(width - spacing.xxs, MIN_SPACE_SIZE),
+            height: Math.max(height - spacing.xxs, MIN_SPACE_SIZE),
+          },
         ]}
       >
         {number === undefined ? (

@@ -20,7 +20,8 @@ import { chooseTableCell, SET_COLUMN_GAP } from "@utils/games/rummyLayout";
 import RummySet from "./RummySet";
 import SetControls from "./SetControls";
 
-const SET_ANIMATION_INTERVAL_MS = 280;
+// The changed sets of one move appear in turn within this time.
+const SET_SEQUENCE_MS = 800;
 const ERROR_LABEL_HEIGHT = 20;
 
 /** The sets on the table, and the controls that act on the selected tiles. */
@@ -48,6 +49,8 @@ const RummySets = ({ turn }) => {
   });
   const isScrollable = Math.floor(contentHeight) > Math.ceil(size.height);
 
+  const entryIntervalMs = SET_SEQUENCE_MS / Math.max(1, latestKeys.length);
+
   // New sets are appended, which can put them out of view.
   const lastSet = sets.at(-1);
   useEffect(() => {
@@ -71,8 +74,7 @@ const RummySets = ({ turn }) => {
                 key={set.key}
                 isEnabled={!isChanged && latestKeys.includes(set.key)}
                 delayMs={
-                  Math.max(0, latestKeys.indexOf(set.key)) *
-                  SET_ANIMATION_INTERVAL_MS
+                  Math.max(0, latestKeys.indexOf(set.key)) * entryIntervalMs
                 }
                 offsetY={-spacing.xl}
                 style={styles.set}
@@ -122,7 +124,7 @@ const RummySets = ({ turn }) => {
 export default RummySets;
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, marginHorizontal: spacing.sm },
+  viewport: { flex: 1, marginHorizontal: spacing.xs },
   content: { flexGrow: 1, justifyContent: "center" },
   sets: {
     flexDirection: "row",
