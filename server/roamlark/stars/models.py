@@ -131,6 +131,7 @@ class Receipt(Base):
     image_hash: Mapped[str | None]
     hash_bands: Mapped[list[int] | None] = mapped_column(ARRAY(Integer))
     total_digits: Mapped[str | None]
+    """Like `printed_time`, a comparison key from `fold_digits`, not the printed value."""
     printed_time: Mapped[str | None]
     created_at: Mapped[datetime]
 

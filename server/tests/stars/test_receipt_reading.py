@@ -79,13 +79,18 @@ async def test_receipts_from_one_till_that_differ_in_one_digit_are_both_approved
 
 
 @pytest.mark.parametrize(
-    ("second_time", "expected_status"),
-    [("14/05/2027 12:40", "pending"), ("", "pending"), ("14/05/2027 12:41", "approved")],
+    ("second_sale", "expected_status"),
+    [
+        pytest.param("14/05/2027 07:40 Total 9.50", "pending", id="equal"),
+        pytest.param("Total 9.50", "pending", id="unreadable time"),
+        pytest.param("14/05/2627 67:40 Total 9.58", "pending", id="misread zeros"),
+        pytest.param("14/05/2027 07:41 Total 9.50", "approved", id="a minute later"),
+    ],
 )
-async def test_another_photo_with_an_equal_total_needs_another_printed_time(
-    upload_and_read, runtime, monkeypatch, second_time, expected_status
+async def test_another_photo_is_approved_only_if_it_shows_another_sale(
+    upload_and_read, runtime, monkeypatch, second_sale, expected_status
 ):
-    texts = [f"Taberna do Arco\n{time}\nTotal 9.50" for time in ("14/05/2027 12:40", second_time)]
+    texts = [f"Taberna do Arco\n{sale}" for sale in ("14/05/2027 07:40 Total 9.50", second_sale)]
     monkeypatch.setattr(runtime.adapters.receipt_reader, "read_text", AsyncMock(side_effect=texts))
     await upload_and_read()
 

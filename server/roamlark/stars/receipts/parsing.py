@@ -10,6 +10,13 @@ TOTAL_LABELS = (
 )
 DATE_PATTERN = re.compile(r"(?<!\d)(\d{4}|\d{1,2})([-/.])\d{1,2}\2\d{2,4}(?!\d)")
 TIME_PATTERN = re.compile(r"(?<!\d)([01]?\d|2[0-3]):[0-5]\d(?!\d)")
+# Tesseract often reads the dotted or slashed zero of a till font as 6 or 8.
+DIGIT_CONFUSIONS = str.maketrans("68", "00")
+
+
+def fold_digits(text: str) -> str:
+    """Return `text` with the digits that OCR confuses made equal."""
+    return text.translate(DIGIT_CONFUSIONS)
 
 
 def fold_text(text: str) -> str:

@@ -22,7 +22,7 @@ from roamlark.stars.receipts.decisions import (
 )
 from roamlark.stars.receipts.duplicates import has_approved_sale, has_duplicate_photo
 from roamlark.stars.receipts.name_matching import contains_place_name
-from roamlark.stars.receipts.parsing import find_printed_time, find_total
+from roamlark.stars.receipts.parsing import find_printed_time, find_total, fold_digits
 from roamlark.stars.receipts.preprocessing import is_blank
 from roamlark.stars.receipts.similarity import compute_image_hash, split_hash_bands
 from roamlark.stars.receipts.storage import load_grayscale_image
@@ -88,8 +88,9 @@ async def _decide_receipt(
     receipt = await lock_pending_receipt(db, receipt_id=receipt_id)
     receipt.image_hash = image_hash
     receipt.hash_bands = split_hash_bands(image_hash)
-    receipt.total_digits = find_total(text)
-    receipt.printed_time = find_printed_time(text)
+    total_digits = find_total(text)
+    receipt.total_digits = total_digits and fold_digits(total_digits)
+    receipt.printed_time = find_printed_time(fold_digits(text))
     if reason := await _find_review_reason(db, receipt=receipt, text=text):
         await request_review(db, runtime, receipt_id=receipt_id, reason=reason)
     else:
