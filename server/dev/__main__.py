@@ -6,13 +6,13 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from structlog.dev import ConsoleRenderer, plain_traceback
 
 from dev.adapters import create_fake_adapters
 from dev.app import create_dev_app
 from dev.databases import create_database_if_absent, drop_database
 from dev.e2e_server import serve_e2e
 from dev.logins import TEST_LOGINS
+from dev.logs import render_console_line
 from dev.seeds.database import seed_database
 from dev.settings import load_dev_settings
 from roamlark.app import create_app
@@ -28,7 +28,7 @@ cli = create_cli(
         load_settings=load_dev_settings,
         create_adapters=create_fake_adapters,
         create_app=create_dev_app,
-        log_renderer=ConsoleRenderer(colors=False, exception_formatter=plain_traceback),
+        log_renderer=render_console_line,
     )
 )
 cli.command("serve-e2e")(serve_e2e)

@@ -1,8 +1,7 @@
-from structlog.processors import JSONRenderer
-
 from roamlark.app import create_app
 from roamlark.cli import create_cli
 from roamlark.core.commands import EntryPoint
+from roamlark.core.logs import render_json_line
 from roamlark.production import create_adapters, load_settings
 
 cli = create_cli(
@@ -10,7 +9,7 @@ cli = create_cli(
         load_settings=load_settings,
         create_adapters=create_adapters,
         create_app=create_app,
-        log_renderer=JSONRenderer(),
+        log_renderer=render_json_line,
     )
 )
 

@@ -11,8 +11,8 @@ from roamlark.auth.router import router as auth_router
 from roamlark.concierge.router import router as concierge_router
 from roamlark.consents.router import router as consents_router
 from roamlark.core.error_handlers import register_error_handlers
-from roamlark.core.logs import RequestLogMiddleware
 from roamlark.core.request_guard import RequestGuardMiddleware
+from roamlark.core.request_log import RequestLogMiddleware
 from roamlark.core.runtime import open_runtime
 from roamlark.core.schemas import ErrorRead
 from roamlark.esims.router import router as esims_router

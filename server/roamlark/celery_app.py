@@ -1,5 +1,6 @@
 import asyncio
 
+import structlog
 from celery import Celery
 
 import roamlark.models  # noqa: F401 (registers the targets of all foreign keys)
@@ -26,6 +27,8 @@ TASKS = [
     *subscriptions_tasks.TASKS,
 ]
 
+logger = structlog.get_logger()
+
 
 def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
     celery_app = create_task_queue(settings)
@@ -36,7 +39,11 @@ def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
 
     def register_task(task: PeriodicTask) -> None:
         def run_in_event_loop() -> None:
-            asyncio.run(run_task(task))
+            try:
+                asyncio.run(run_task(task))
+            except Exception:
+                # Celery would log the exception's message, which can quote a row.
+                logger.exception("task_failed", task=task.name)
 
         celery_task = celery_app.task(run_in_event_loop, name=task.name, shared=False)
         # `expires` discards the runs that accumulate while no worker is available.

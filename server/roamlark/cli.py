@@ -46,6 +46,7 @@ def create_cli(entry_point: EntryPoint) -> typer.Typer:
             app,
             host=host,
             port=port,
+            log_config=None,
             log_level="warning",
             ws_max_size=MAX_JSON_BYTES,
             timeout_graceful_shutdown=15,

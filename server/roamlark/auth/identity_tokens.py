@@ -52,7 +52,7 @@ async def verify_identity_token(
             options={"require_aud": True, "verify_exp": False, "verify_at_hash": False},
         )
         claims = IdentityClaims.model_validate(payload)
-    except (JOSEError, ValidationError) as error:
+    except (JOSEError, RecursionError, ValidationError) as error:
         raise IdentityTokenError(f"identity token is invalid: {type(error).__name__}") from None
     if claims.exp <= now:
         raise IdentityTokenError(f"identity token expired at exp={claims.exp}")

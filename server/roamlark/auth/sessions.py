@@ -35,11 +35,13 @@ async def authenticate_token(db: AsyncSession, runtime: Runtime, *, token: str) 
             audience=TOKEN_AUDIENCE,
             options={"require_aud": True, "require_jti": True},
         )
-    except JWTError:
+    # The library lets the `RecursionError` of a deeply nested JSON header propagate.
+    except (JWTError, RecursionError):
         raise UnauthorizedError("session token is invalid") from None
 
     session = await db.get(UserSession, UUID(claims["jti"]), options=[joinedload(UserSession.user)])
-    if session is None or session.expires_at <= runtime.clock.now():
+    # A sign-in that runs concurrently with the account's deletion can leave a session row.
+    if session is None or session.expires_at <= runtime.clock.now() or session.user.deleted_at:
         raise UnauthorizedError("session is expired or revoked")
     return session
 

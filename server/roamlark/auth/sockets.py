@@ -5,11 +5,12 @@ from collections.abc import Callable, Coroutine
 from contextlib import suppress
 from typing import Any, Literal
 
-from fastapi import WebSocket, WebSocketDisconnect
+from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from roamlark.auth.sessions import authenticate_token
 from roamlark.core.concurrency import run_until_first_completes
+from roamlark.core.error_handlers import STORAGE_ERRORS, log_storage_error
 from roamlark.core.errors import UnauthorizedError
 from roamlark.core.live_updates import Topic, get_user_channel
 from roamlark.core.runtime import Runtime
@@ -19,6 +20,10 @@ from roamlark.users.models import User
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
 TIMEOUT_CLOSE_CODE = 4408
+
+
+class MissedMessagesError(Exception):
+    pass
 
 
 class AuthenticateMessage(RequestModel):
@@ -38,12 +43,19 @@ async def serve_authenticated_socket(
             )
             user = await _get_token_user(runtime, token)
             await run_until_first_completes(
-                _raise_on_revocation(runtime, user, token), handler(user)
+                _raise_on_revocation(runtime, user, token),
+                _raise_on_resubscription(runtime),
+                handler(user),
             )
         except UnauthorizedError:
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
         except TimeoutError:
             await websocket.close(TIMEOUT_CLOSE_CODE)
+        except MissedMessagesError:
+            await websocket.close(status.WS_1012_SERVICE_RESTART)
+        except STORAGE_ERRORS as error:
+            log_storage_error(error)
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
 async def receive_frame(websocket: WebSocket) -> str | bytes:
@@ -72,3 +84,9 @@ async def _raise_on_revocation(runtime: Runtime, user: User, token: str) -> None
         while True:
             if await topics.get() == Topic.PROFILE:
                 await _get_token_user(runtime, token)
+
+
+async def _raise_on_resubscription(runtime: Runtime) -> None:
+    """End the socket, because the app's reconnection checks the session and refetches its data."""
+    await runtime.bus.wait_for_resubscription()
+    raise MissedMessagesError

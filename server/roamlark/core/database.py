@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 from sqlalchemy.orm import DeclarativeBase, registry
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+CONNECT_TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -70,6 +71,7 @@ def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
         # Statement parameters contain users' text, which must not reach logs.
         hide_parameters=True,
         connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # Generic plans of prepared statements make name search several times slower.
             "prepare_threshold": None,
             "options": "-c timezone=UTC -c jit=off -c pg_trgm.word_similarity_threshold=0.5",

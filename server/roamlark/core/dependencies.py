@@ -5,6 +5,7 @@ from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
+from roamlark.core.rate_limits import normalize_client_ip
 from roamlark.core.runtime import Runtime
 
 
@@ -26,8 +27,8 @@ Database = Annotated[AsyncSession, Depends(open_request_transaction, scope="func
 
 
 async def get_client_ip(connection: HTTPConnection) -> str:
-    """Return the peer address, which uvicorn takes from a proxy in `FORWARDED_ALLOW_IPS`."""
-    return connection.client.host if connection.client else "unknown"
+    """Return the rate limit key of the peer, which a proxy in `FORWARDED_ALLOW_IPS` can name."""
+    return normalize_client_ip(connection.client.host) if connection.client else "unknown"
 
 
 ClientIp = Annotated[str, Depends(get_client_ip)]

@@ -15,6 +15,8 @@ from starlette.exceptions import HTTPException
 from roamlark.core.errors import AppError, InvalidRequestError, UnavailableError
 from roamlark.core.schemas import ErrorRead
 
+STORAGE_ERRORS = (OperationalError, PoolTimeoutError, RedisError)
+
 logger = structlog.get_logger()
 
 
@@ -24,9 +26,17 @@ def build_error_response(error: AppError) -> JSONResponse:
     return JSONResponse(body.model_dump(), status_code=error.status_code)
 
 
+def log_storage_error(error: Exception) -> None:
+    """Omit the stack: during an outage every request fails, and formatting it is slow."""
+    error_type = type(getattr(error, "orig", error))
+    logger.error("storage_unavailable", error_type=f"{error_type.__module__}.{error_type.__name__}")
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
     async def handle_app_error(request: Request, error: AppError) -> JSONResponse:
+        if isinstance(error, UnavailableError):
+            logger.warning("service_unavailable", code=error.code, detail=error.detail)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
@@ -45,9 +55,9 @@ def register_error_handlers(app: FastAPI) -> None:
         body = ErrorRead(code=code, detail=error.detail, params={})
         return JSONResponse(body.model_dump(), status_code=status, headers=error.headers)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(RedisError)
     async def handle_storage_error(request: Request, error: Exception) -> JSONResponse:
-        logger.error("storage_unavailable", exc_info=error)
+        log_storage_error(error)
         return build_error_response(UnavailableError("PostgreSQL or Redis is unavailable"))
+
+    for error_type in STORAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_storage_error)

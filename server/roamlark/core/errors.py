@@ -46,6 +46,11 @@ class RateLimitError(AppError):
     code = "rate_limited"
 
 
+class InternalError(AppError):
+    status_code = 500
+    code = "internal_error"
+
+
 class UnavailableError(AppError):
     status_code = 503
     code = "unavailable"

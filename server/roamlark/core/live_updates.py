@@ -32,6 +32,5 @@ def get_user_channel(user_id: UUID) -> str:
 def notify_after_commit(
     db: AsyncSession, runtime: Runtime, *, user_ids: Iterable[UUID], topics: list[Topic]
 ) -> None:
-    for user_id in set(user_ids):
-        for topic in topics:
-            run_after_commit(db, partial(runtime.bus.publish, get_user_channel(user_id), topic))
+    pairs = [(get_user_channel(user_id), topic) for user_id in set(user_ids) for topic in topics]
+    run_after_commit(db, partial(runtime.bus.publish_batch, pairs))

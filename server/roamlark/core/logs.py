@@ -1,55 +1,55 @@
-"""Structured logs. They contain route templates, never URLs, which hold tokens and coordinates."""
+"""Structured logs, for this package and for the libraries that use `logging`."""
 
 import logging
-import time
-from uuid import uuid4
+import traceback
+from collections.abc import Iterator
 
 import structlog
-from starlette.datastructures import MutableHeaders
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import Processor
+from structlog.processors import ExceptionRenderer, JSONRenderer
+from structlog.stdlib import ProcessorFormatter
+from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
 
-logger = structlog.get_logger()
+from roamlark.core.errors import AppError
 
 
 def configure_logging(renderer: Processor) -> None:
+    shared_processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+    ]
     structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
-            renderer,
-        ],
+        processors=[*shared_processors, ProcessorFormatter.wrap_for_formatter],
         logger_factory=structlog.stdlib.LoggerFactory(),
+        cache_logger_on_first_use=True,
     )
-    logging.basicConfig(format="%(message)s", level=logging.INFO)
+    handler = logging.StreamHandler()
+    handler.setFormatter(ProcessorFormatter(renderer, foreign_pre_chain=shared_processors))
+    logging.basicConfig(handlers=[handler], level=logging.INFO)
     # At level INFO, these libraries log complete URLs.
     for logger_name in ("httpx", "uvicorn.access"):
         logging.getLogger(logger_name).setLevel(logging.WARNING)
 
 
-class RequestLogMiddleware:
-    """Logs one line per HTTP request and returns its id in the `X-Request-Id` header."""
+def render_json_line(logger: WrappedLogger, method_name: str, event: EventDict) -> str | bytes:
+    """The production renderer. It omits exception messages, which can quote rows and input."""
+    event = ExceptionRenderer(_format_exception)(logger, method_name, event)
+    return JSONRenderer()(logger, method_name, event)
 
-    def __init__(self, app: ASGIApp) -> None:
-        self._app = app
 
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        request_id = uuid4().hex
-        start_time = time.perf_counter()
+def _format_exception(exc_info: ExcInfo) -> str:
+    return "Caused by ".join(
+        f"{_describe_error(error)}\n{''.join(traceback.format_tb(error.__traceback__))}"
+        for error in _iterate_causes(exc_info[1])
+    )
 
-        async def send_and_log(message: Message) -> None:
-            if message["type"] == "http.response.start":
-                MutableHeaders(scope=message).append("X-Request-Id", request_id)
-                logger.info(
-                    "request",
-                    method=scope["method"],
-                    route=getattr(scope.get("route"), "path", None),
-                    status=message["status"],
-                    duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-                )
-            await send(message)
 
-        with structlog.contextvars.bound_contextvars(request_id=request_id):
-            await self._app(scope, receive, send_and_log)
+def _describe_error(error: BaseException) -> str:
+    type_name = f"{type(error).__module__}.{type(error).__qualname__}"
+    return f"{type_name}: {error.detail}" if isinstance(error, AppError) else type_name
+
+
+def _iterate_causes(error: BaseException | None) -> Iterator[BaseException]:
+    while error is not None:
+        yield error
+        error = error.__cause__

@@ -1,6 +1,6 @@
 import asyncio
 from collections import defaultdict
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 
 import structlog
@@ -21,11 +21,18 @@ class MessageBus:
         self._queues_by_channel: defaultdict[str, set[asyncio.Queue[str]]] = defaultdict(set)
         self._listener: asyncio.Task[None] | None = None
         self._subscription_attempted = asyncio.Event()
+        self._resubscribed = asyncio.Event()
 
     async def publish(self, channel: str, message: str) -> None:
-        """Publish `message`. A Redis failure is only logged: the write it reports is committed."""
+        await self.publish_batch([(channel, message)])
+
+    async def publish_batch(self, channel_message_pairs: Iterable[tuple[str, str]]) -> None:
+        """Use one round trip. A Redis failure is only logged: the reported write is committed."""
+        pipeline = self._redis.pipeline(transaction=False)
+        for channel, message in channel_message_pairs:
+            pipeline.publish(self._channel_prefix + channel, message)
         try:
-            await self._redis.publish(self._channel_prefix + channel, message)
+            await pipeline.execute()
         except RedisError as error:
             logger.warning("publish_failed", error_type=type(error).__name__)
 
@@ -45,6 +52,10 @@ class MessageBus:
             if not self._queues_by_channel[channel]:
                 del self._queues_by_channel[channel]
 
+    async def wait_for_resubscription(self) -> None:
+        """Return when the subscription next recovers from a failure, which can lose messages."""
+        await self._resubscribed.wait()
+
     async def close(self) -> None:
         if self._listener is not None:
             self._listener.cancel()
@@ -63,6 +74,9 @@ class MessageBus:
         async with self._redis.pubsub() as subscription:
             await subscription.psubscribe(f"{self._channel_prefix}*")
             async for event in subscription.listen():
+                if event["type"] == "psubscribe" and self._subscription_attempted.is_set():
+                    self._resubscribed.set()
+                    self._resubscribed = asyncio.Event()
                 self._subscription_attempted.set()
                 if event["type"] == "pmessage":
                     channel = event["channel"].removeprefix(self._channel_prefix)

@@ -2,6 +2,7 @@ import hashlib
 import math
 import time
 from dataclasses import dataclass
+from ipaddress import IPv6Interface
 
 import limits
 from limits.aio.storage import RedisStorage
@@ -9,6 +10,8 @@ from limits.aio.strategies import FixedWindowRateLimiter
 from redis.asyncio import Redis
 
 from roamlark.core.errors import RateLimitError
+
+IPV6_CLIENT_PREFIX_LENGTH = 64
 
 
 @dataclass(frozen=True)
@@ -46,6 +49,15 @@ class RateLimiter:
             f"rate limit {limit.name} of {limit.rate} exceeded",
             retry_after_minutes=max(1, math.ceil((window.reset_time - time.time()) / 60)),
         )
+
+
+def normalize_client_ip(host: str) -> str:
+    """Return the network of an IPv6 `host`, whose addresses one client can all use, or `host`."""
+    try:
+        interface = IPv6Interface((host, IPV6_CLIENT_PREFIX_LENGTH))
+    except ValueError:
+        return host
+    return str(interface.ipv4_mapped or interface.network)
 
 
 def _build_arguments(limit: RateLimit, key: str) -> tuple[limits.RateLimitItem, str, str]:

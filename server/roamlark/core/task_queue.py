@@ -12,5 +12,6 @@ def create_task_queue(settings: Settings) -> Celery:
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         task_ignore_result=True,
+        worker_hijack_root_logger=False,
     )
     return celery_app

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roamlark.core.errors import ConflictError
+from roamlark.core.errors import ConflictError, InvalidRequestError
 from roamlark.core.runtime import Runtime
 from roamlark.places.service import get_place
 from roamlark.plans.changes import save_itinerary_change
@@ -99,6 +99,8 @@ async def update_item(
     item = find_item(plan, item_id)
     if item is None:
         raise ItemNotFoundError(f"item_id={item_id} is not in plan_id={plan.id}")
+    if item.kind == ItemKind.NOTE and "note" in changes.model_fields_set and not changes.note:
+        raise InvalidRequestError("note must be set if kind is note")
     day = changes.day or item.day
     require_day(plan, day)
 

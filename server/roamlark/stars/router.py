@@ -28,6 +28,8 @@ from roamlark.users.models import User
 PAGE_SIZE = 30
 MAX_EVENT_ID = 2**53
 REFERRAL_LOOKUP_LIMIT = RateLimit("referral_lookups", "30/hour")
+# Refused and repeated uploads are decoded too, but do not count towards the daily receipt limit.
+UPLOAD_ATTEMPT_LIMIT = RateLimit("receipt_uploads", "60/hour")
 
 router = APIRouter(tags=["stars"])
 
@@ -95,6 +97,7 @@ async def upload_receipt(
     db: Database,
     runtime: AppRuntime,
 ) -> ReceiptRead:
+    await runtime.rate_limiter.consume(UPLOAD_ATTEMPT_LIMIT, str(user.id))
     return await receipts.create_receipt(
         db, runtime, user=user, place_id=place_id, receipt_id=receipt_id, content=await image.read()
     )
@@ -115,5 +118,4 @@ async def check_referral_code(
     runtime: AppRuntime,
 ) -> ReferralCodeRead:
     await runtime.rate_limiter.consume(REFERRAL_LOOKUP_LIMIT, str(user.id))
-    referrer = await referrals.find_referrer(db, code=code, new_user=user)
-    return ReferralCodeRead(is_valid=referrer is not None)
+    return ReferralCodeRead(is_valid=await referrals.is_valid_code(db, code=code, new_user=user))

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.adapters.entitlement import Entitlement
-from roamlark.core.errors import ConflictError, InvalidRequestError
+from roamlark.core.errors import ConflictError, InvalidRequestError, UnauthorizedError
 from roamlark.core.live_updates import Topic, notify_after_commit
 from roamlark.core.runtime import Runtime
 from roamlark.subscriptions.models import Subscription
@@ -31,15 +31,21 @@ async def activate_subscription(
     entitlement = await _fetch_active_entitlement(runtime, proof)
     if entitlement is None:
         raise ProofRejectedError("proof names no active subscription")
+    # Account deletion also locks the user before the subscription.
+    user = await lock_user(db, user_id=user_id)
+    if user.deleted_at:
+        raise UnauthorizedError(f"user_id={user_id} is deleted")
     await _store_subscription(db, user_id=user_id, proof=proof, entitlement=entitlement)
-    return await _update_tier(db, runtime, user_id=user_id)
+    await _update_tier(db, runtime, user=user)
+    return user
 
 
 async def renew_or_end_subscription(runtime: Runtime, subscription: Subscription) -> None:
     """Ask the store about a subscription whose period has ended, and apply the answer."""
     entitlement = await _fetch_active_entitlement(runtime, subscription.proof)
     async with runtime.open_transaction() as db:
-        if entitlement:
+        user = await lock_user(db, user_id=subscription.user_id)
+        if entitlement and not user.deleted_at:
             await _store_subscription(
                 db, user_id=subscription.user_id, proof=subscription.proof, entitlement=entitlement
             )
@@ -50,7 +56,7 @@ async def renew_or_end_subscription(runtime: Runtime, subscription: Subscription
                     id=subscription.id, expires_at=subscription.expires_at
                 )
             )
-        await _update_tier(db, runtime, user_id=subscription.user_id)
+        await _update_tier(db, runtime, user=user)
 
 
 async def _fetch_active_entitlement(runtime: Runtime, proof: str) -> Entitlement | None:
@@ -75,9 +81,7 @@ async def _store_subscription(
         raise SubscriptionInUseError("the subscription of this proof belongs to another account")
 
 
-async def _update_tier(db: AsyncSession, runtime: Runtime, *, user_id: UUID) -> User:
-    user = await lock_user(db, user_id=user_id)
-    tiers = await db.scalars(select(Subscription.tier).where(Subscription.user_id == user_id))
+async def _update_tier(db: AsyncSession, runtime: Runtime, *, user: User) -> None:
+    tiers = await db.scalars(select(Subscription.tier).where(Subscription.user_id == user.id))
     user.tier = max(tiers, key=TIERS_IN_ASCENDING_ORDER.index, default=Tier.FREE)
-    notify_after_commit(db, runtime, user_ids=[user_id], topics=[Topic.PROFILE, Topic.CHAT])
-    return user
+    notify_after_commit(db, runtime, user_ids=[user.id], topics=[Topic.PROFILE, Topic.CHAT])

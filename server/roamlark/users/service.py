@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from roamlark.core.errors import NotFoundError
 from roamlark.core.live_updates import Topic, notify_after_commit
 from roamlark.core.runtime import Runtime
 from roamlark.core.short_codes import generate_short_code
@@ -31,9 +32,10 @@ async def lock_user(db: AsyncSession, *, user_id: UUID) -> User:
 
     The lock mode is FOR NO KEY UPDATE, so inserts that reference the user do not wait for it.
     """
-    return await db.get_one(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    user = await db.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    if user is None:
+        raise NotFoundError(f"user_id={user_id} is erased")
+    return user
 
 
 async def update_profile(

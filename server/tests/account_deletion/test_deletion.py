@@ -40,6 +40,14 @@ async def test_deletion_ends_access_on_every_device(client, user, create_client)
     assert (await other_device_client.get("/v1/profile")).status_code == 401
 
 
+async def test_session_created_during_the_deletion_is_refused(client, user, create_client):
+    await client.delete("/v1/profile")
+
+    late_client = await create_client(user)
+
+    assert (await late_client.get("/v1/profile")).status_code == 401
+
+
 async def test_signing_in_before_the_erasure_creates_a_new_account(
     client, anonymous_client, user, dev_store
 ):

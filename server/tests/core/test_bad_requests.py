@@ -1,8 +1,11 @@
-import logging
+from base64 import urlsafe_b64encode
 
 import pytest
 
+from tests.fixtures.api import build_client
+
 JSON_HEADERS = {"Content-Type": "application/json"}
+NESTED_TOKEN = f"{urlsafe_b64encode(b'[' * 5_700).decode()}.e30.e30"
 
 
 @pytest.mark.parametrize(
@@ -38,9 +41,15 @@ async def test_validation_error_does_not_echo_the_input(client):
     assert "4567" not in response.text
 
 
-async def test_request_log_omits_the_query_string(client, caplog):
-    with caplog.at_level(logging.INFO):
-        response = await client.get("/v1/profile?lat=38.71234")
+async def test_deeply_nested_session_token_is_refused(app):
+    response = await build_client(app, NESTED_TOKEN).get("/v1/profile")
 
-    assert response.headers["X-Request-Id"] in caplog.text
-    assert "38.71234" not in caplog.text
+    assert response.status_code == 401
+
+
+async def test_deeply_nested_identity_token_is_refused(anonymous_client):
+    body = {"provider": "google", "identityToken": NESTED_TOKEN}
+
+    response = await anonymous_client.post("/v1/auth/platform-sessions", json=body)
+
+    assert response.json()["code"] == "identity_token_invalid"

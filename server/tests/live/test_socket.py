@@ -1,9 +1,14 @@
 import asyncio
 import json
+from unittest.mock import AsyncMock
 
 import pytest
+from redis.asyncio.client import PubSub
+from redis.exceptions import ConnectionError as RedisConnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from websockets.asyncio.client import connect
 
+from roamlark.auth import sockets
 from roamlark.core.live_updates import Topic, notify_after_commit
 from tests.fixtures.api import build_client
 
@@ -54,3 +59,27 @@ async def test_invalid_first_message_closes_the_socket(socket_url, message):
         await socket.wait_closed()
 
     assert socket.close_code == 4401
+
+
+async def test_lost_redis_subscription_makes_the_app_reconnect(socket, runtime, monkeypatch):
+    async def fail_once(*arguments, **options):
+        monkeypatch.undo()
+        raise RedisConnectionError
+
+    monkeypatch.setattr(PubSub, "parse_response", fail_once)
+    await runtime.bus.publish("channel", "message")
+
+    await asyncio.wait_for(socket.wait_closed(), timeout=10)
+    assert socket.close_code == 1012
+
+
+async def test_database_outage_closes_the_socket_without_signing_out(
+    socket_url, token, monkeypatch
+):
+    monkeypatch.setattr(sockets, "authenticate_token", AsyncMock(side_effect=PoolTimeoutError))
+
+    async with connect(f"{socket_url}/v1/live") as socket:
+        await socket.send(json.dumps({"type": "authenticate", "token": token}))
+        await socket.wait_closed()
+
+    assert socket.close_code == 1013

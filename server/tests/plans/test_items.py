@@ -44,6 +44,12 @@ async def test_replayed_addition_adds_one_item(client, plan):
     assert list_notes_by_day(response)[1] == ["Postcards"]
 
 
+async def test_text_of_a_note_item_cannot_be_cleared(client, plan):
+    response = await update_item(client, plan, 0, note=None)
+
+    assert response.status_code == 422
+
+
 async def test_new_time_that_fits_keeps_position(client, plan):
     response = await update_item(client, plan, 0, time="10:00")
 

@@ -1,14 +1,28 @@
-from sqlalchemy import delete, text
+import asyncio
 
-from roamlark.stars.erasure import erase_user_data
+from sqlalchemy import text
+
+from roamlark.account_deletion.service import request_deletion
+from roamlark.account_deletion.tasks import erase_deleted_users
+from roamlark.stars.receipts.storage import write_private_file
 from roamlark.stars.referrals import apply_referral
-from roamlark.users.models import User
+from roamlark.users.service import lock_user
+
+IS_BLOCKING_QUERY = text(
+    "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+)
 
 
 async def delete_user(runtime, user):
     async with runtime.open_transaction() as db:
-        await erase_user_data(db, runtime, user_id=user.id)
-        await db.execute(delete(User).filter_by(id=user.id))
+        await request_deletion(db, runtime, user_id=user.id)
+    await erase_deleted_users(runtime)
+
+
+async def wait_until_blocking(db):
+    async with asyncio.timeout(10):
+        while not await db.scalar(IS_BLOCKING_QUERY):
+            pass
 
 
 async def test_erasure_deletes_receipt_files(upload_receipt, runtime, user):
@@ -17,6 +31,20 @@ async def test_erasure_deletes_receipt_files(upload_receipt, runtime, user):
     await delete_user(runtime, user)
 
     assert not (runtime.settings.receipt_directory / str(user.id)).exists()
+
+
+async def test_erasure_deletes_the_file_of_an_upload_in_progress(client, db, runtime, user):
+    image_path = runtime.settings.receipt_directory / str(user.id) / "receipt.jpg"
+    await client.delete("/v1/profile")
+    await lock_user(db, user_id=user.id)
+    erasure = asyncio.create_task(erase_deleted_users(runtime))
+    await wait_until_blocking(db)
+
+    write_private_file(image_path, b"")
+    await db.commit()
+    await erasure
+
+    assert not image_path.exists()
 
 
 async def test_referrer_keeps_the_stars_without_a_trace_of_the_deleted_user(

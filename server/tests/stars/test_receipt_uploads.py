@@ -7,6 +7,8 @@ from uuid import uuid4
 import pytest
 from PIL import ExifTags, Image
 
+from roamlark.core.rate_limits import RateLimit
+from roamlark.stars import router
 from roamlark.stars.receipts.service import DAILY_RECEIPT_LIMIT, list_receipts
 from roamlark.stars.receipts.uploads import MAX_FILE_BYTES, reencode_upload
 
@@ -91,6 +93,13 @@ async def test_upload_is_refused_at_the_daily_limit(upload_receipt):
         await upload_receipt(encode_image())
 
     assert (await upload_receipt()).json()["code"] == "receipt_limit_reached"
+
+
+async def test_refused_uploads_count_towards_the_rate_limit(upload_receipt, monkeypatch):
+    monkeypatch.setattr(router, "UPLOAD_ATTEMPT_LIMIT", RateLimit("receipt_uploads", "1/hour"))
+    await upload_receipt(b"not an image")
+
+    assert (await upload_receipt()).status_code == 429
 
 
 async def test_pages_list_each_receipt_once_newest_first(upload_receipt, clock, db, user):

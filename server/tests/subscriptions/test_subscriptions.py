@@ -3,6 +3,8 @@ import asyncio
 import pytest
 
 from dev.fakes.entitlement import BILLING_PERIOD, VERIFIER_CONTROL, record_purchase
+from roamlark.core.errors import UnauthorizedError
+from roamlark.subscriptions.service import activate_subscription
 from roamlark.subscriptions.tasks import review_expired_subscriptions
 from roamlark.users.models import Tier, User
 
@@ -61,6 +63,15 @@ async def test_one_proof_serves_one_account(create_user, create_client, proof):
     responses = await asyncio.gather(*(submit_proof(client, proof) for client in clients))
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
+
+
+async def test_account_deleted_during_the_verification_takes_no_subscription(
+    client, db, runtime, user, proof
+):
+    await client.delete("/v1/profile")
+
+    with pytest.raises(UnauthorizedError):
+        await activate_subscription(db, runtime, user_id=user.id, proof=proof)
 
 
 async def test_tier_change_in_the_store_replaces_the_tier(client, proof, dev_store, clock):

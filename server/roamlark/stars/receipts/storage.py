@@ -1,5 +1,6 @@
 """Receipt images on disk, in one directory per user. No route serves them."""
 
+import os
 import shutil
 from pathlib import Path
 
@@ -9,7 +10,11 @@ from PIL import Image
 def write_private_file(path: Path, content: bytes) -> None:
     path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
     path.touch(mode=0o600)
-    path.write_bytes(content)
+    with path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        # The app deletes its copy once the upload is acknowledged.
+        os.fsync(file.fileno())
 
 
 def load_grayscale_image(path: Path) -> Image.Image:
