@@ -9,6 +9,9 @@ const IOS_WIDGET_ASSETS = "ios/RoamlarkWidget/Assets.xcassets";
 const ANDROID_RESOURCES = "android/app/src/main/res";
 
 const LAUNCH_LOGO_POINTS = 180;
+// Removes the sky, and keeps the halo's colour on a dark launch screen.
+const LAUNCH_LOGO_CSS =
+  "rect { display: none } circle[opacity] { fill: #CFE9F6; opacity: 1 }";
 const STAGE_PIXELS = 450;
 const STAR_PIXELS = 72;
 const LEGACY_ICON_PIXELS = {
@@ -53,7 +56,7 @@ for (const scale of [2, 3]) {
   await renderImage(
     "app-icon.svg",
     [`${IOS_APP_ASSETS}/LaunchLogo.imageset/LaunchLogo@${scale}x.png`],
-    { width: LAUNCH_LOGO_POINTS * scale, css: "rect { display: none }" },
+    { width: LAUNCH_LOGO_POINTS * scale, css: LAUNCH_LOGO_CSS },
   );
 }
 

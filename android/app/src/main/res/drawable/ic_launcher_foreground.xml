@@ -5,7 +5,7 @@
     android:viewportWidth="1536"
     android:viewportHeight="1536">
     <path
-        android:fillColor="#4DFFFFFF"
+        android:fillColor="#CFE9F6"
         android:pathData="M348 768a420 420 0 1 0 840 0a420 420 0 1 0 -840 0Z" />
     <path
         android:fillColor="#FFD465"
