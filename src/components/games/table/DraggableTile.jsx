@@ -67,7 +67,7 @@ const DraggableTile = ({
         onPress={() => onPress(tile)}
         style={[styles.cell, style, tile === draggedTile && styles.dragged]}
       >
-        <View style={isSelected && styles.raised}>
+        <View collapsable={false} style={isSelected && styles.raised}>
           {children}
           {isSelected && <View style={styles.outline} />}
         </View>
