@@ -16,6 +16,9 @@ from roamlark.core.startup import require_redis
 from roamlark.places.commands import commands as place_commands
 from roamlark.stars.commands import commands as receipt_commands
 
+# At the default of 700, a request for a long Plan spends a tenth of its time in collections.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_cli(entry_point: EntryPoint) -> typer.Typer:
     cli = typer.Typer(
@@ -42,6 +45,7 @@ def create_cli(entry_point: EntryPoint) -> typer.Typer:
         # Excludes the preloaded objects from garbage collection, which would stall requests.
         gc.collect()
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         uvicorn.run(
             app,
             host=host,

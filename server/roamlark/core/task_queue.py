@@ -7,7 +7,11 @@ def create_task_queue(settings: Settings) -> Celery:
     """Create a Celery app without tasks. The API sends through it; the worker adds the tasks."""
     celery_app = Celery("roamlark", broker=settings.redis_url, set_as_current=False)
     celery_app.conf.update(
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            # A request must not wait for Redis to return; the task's next interval covers it.
+            "max_retries": 0,
+        },
         broker_connection_max_retries=None,
         task_acks_late=True,
         task_reject_on_worker_lost=True,

@@ -2,8 +2,8 @@ import datetime as dt
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from roamlark.core.database import Base
 from roamlark.places.models import Place
@@ -80,11 +80,13 @@ class Guest(Base):
     """The token of the personal link. Null for a guest who was not invited by name."""
     created_at: Mapped[dt.datetime]
 
-    user: Mapped[User | None] = relationship(lazy="raise", viewonly=True)
+    account_name: Mapped[str | None] = column_property(
+        select(User.display_name).where(User.id == user_id).scalar_subquery(), expire_on_flush=False
+    )
 
     @property
     def display_name(self) -> str:
-        return self.user.display_name if self.user and self.user.display_name else self.name
+        return self.account_name or self.name
 
 
 class GuestRemoval(Base):

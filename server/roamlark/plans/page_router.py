@@ -33,7 +33,8 @@ async def export_guest_calendar(token: str, db: Database, runtime: AppRuntime) -
     plan = await find_plan_by_token(db, token=token)
     if plan is None:
         return _render_revoked_link_page(runtime)
-    return CalendarResponse(export_calendar(plan, viewer_id=None), headers=PRIVATE_LINK_HEADERS)
+    content = await export_calendar(db, runtime, plan=plan, viewer_id=None)
+    return CalendarResponse(content, headers=PRIVATE_LINK_HEADERS)
 
 
 def _render_revoked_link_page(runtime: Runtime) -> Response:

@@ -1,5 +1,6 @@
 """Loads Plans with their days, items and guests, in a fixed number of statements."""
 
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select, union_all
@@ -17,15 +18,17 @@ def build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
     return Plan.id.in_(union_all(owned_ids, joined_ids))
 
 
+@cache
 def select_plans_without_items() -> Select[Plan]:
     return select(Plan).options(
         joinedload(Plan.owner, innerjoin=True),
         # In the same statement, so that a concurrent change of dates cannot separate the two.
         joinedload(Plan.days),
-        selectinload(Plan.guests).joinedload(Guest.user),
+        selectinload(Plan.guests),
     )
 
 
+@cache
 def select_plans() -> Select[Plan]:
     return select_plans_without_items().options(
         selectinload(Plan.items).options(joinedload(PlanItem.place), joinedload(PlanItem.ride))

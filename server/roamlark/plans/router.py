@@ -97,8 +97,10 @@ async def list_plan_places(plan: VisiblePlan, runtime: AppRuntime) -> list[Place
 
 
 @router.get("/plans/{plan_id}/calendar", response_class=CalendarResponse)
-async def export_plan_calendar(plan: VisiblePlan, user: AuthenticatedUser) -> CalendarResponse:
-    return CalendarResponse(export_calendar(plan, viewer_id=user.id))
+async def export_plan_calendar(
+    plan: VisiblePlan, user: AuthenticatedUser, db: Database, runtime: AppRuntime
+) -> CalendarResponse:
+    return CalendarResponse(await export_calendar(db, runtime, plan=plan, viewer_id=user.id))
 
 
 @router.patch("/plans/{plan_id}/days/{day}")
