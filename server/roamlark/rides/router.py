@@ -5,6 +5,7 @@ from fastapi import APIRouter, Header, Query, Request
 
 from roamlark.auth.dependencies import AuthenticatedUser
 from roamlark.core.dependencies import AppRuntime, Database
+from roamlark.plans.changes import save_ride_change
 from roamlark.rides import drivers, options, replies, service
 from roamlark.rides.cards import build_ride_read
 from roamlark.rides.schemas import (
@@ -34,6 +35,7 @@ async def update_ride(
     ride_id: UUID, body: RideUpdate, user: AuthenticatedUser, db: Database, runtime: AppRuntime
 ) -> RideRead:
     ride = await service.update_ride(db, runtime, ride_id=ride_id, user_id=user.id, changes=body)
+    await save_ride_change(db, runtime, ride_id=ride.id)
     return build_ride_read(ride, runtime)
 
 
@@ -48,6 +50,7 @@ async def book_ride(
     ride = await service.book_ride(
         db, runtime, ride_id=ride_id, user_id=user.id, driver_id=body.driver_id
     )
+    await save_ride_change(db, runtime, ride_id=ride.id)
     return build_ride_read(ride, runtime)
 
 
@@ -56,6 +59,7 @@ async def cancel_ride(
     ride_id: UUID, user: AuthenticatedUser, db: Database, runtime: AppRuntime
 ) -> RideRead:
     ride = await service.cancel_ride(db, runtime, ride_id=ride_id, user_id=user.id)
+    await save_ride_change(db, runtime, ride_id=ride.id)
     return build_ride_read(ride, runtime)
 
 
@@ -95,4 +99,5 @@ async def receive_ride_reply(
         signature=roamlark_signature,
     )
     ride = await replies.apply_reply(db, runtime, reply=body)
+    await save_ride_change(db, runtime, ride_id=ride.id)
     return RideReplyResult(status=ride.status)
