@@ -95,6 +95,8 @@ OSM_PLACE_TYPES = {
     ("tourism", "artwork"): PlaceType(Category.LANDMARK, 0.10, ("artwork",)),
     ("tourism", "attraction"): PlaceType(Category.LANDMARK, 0.30),
 }
+# A railway station that is also tagged as an attraction.
+LANDMARK_STATION_TYPE = PlaceType(Category.LANDMARK, 0.30, ("architecture",), "Railway station")
 
 # A place takes the type of the most specific category of its hierarchy that is listed here.
 # None excludes a subcategory.

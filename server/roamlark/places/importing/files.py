@@ -7,9 +7,10 @@ import zlib
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import date
+from io import TextIOWrapper
 from pathlib import Path
 from tempfile import NamedTemporaryFile
-from typing import IO, TextIO
+from typing import IO
 
 import httpx
 
@@ -42,8 +43,8 @@ async def open_location(location: str, on_progress: ProgressCallback) -> AsyncIt
 def read_rows(path: Path, *, csv_source: PlaceSource, today: date) -> RowIterator:
     try:
         yield from _read_detected_format(path, csv_source, today)
-    except UnicodeDecodeError:
-        raise PlaceFileError("text is not UTF-8; in a spreadsheet, save as CSV UTF-8") from None
+    except UnicodeDecodeError as error:
+        raise PlaceFileError(f"invalid text encoding: {error}") from None
     except (OSError, EOFError, zlib.error) as error:
         raise PlaceFileError(f"cannot read the file: {error}") from None
 
@@ -85,14 +86,16 @@ def _read_detected_format(path: Path, csv_source: PlaceSource, today: date) -> R
             yield from _read_text(stream, csv_source, today)
 
 
-def _open_text(path: Path, signature: bytes) -> TextIO:
+def _open_text(path: Path, signature: bytes) -> TextIOWrapper:
+    """Invalid bytes become surrogates, so that the CSV reader can name their row and column."""
     if signature.startswith(GZIP_SIGNATURE):
-        return gzip.open(path, "rt", encoding="utf-8-sig", newline="")
-    is_utf16 = signature.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
-    return path.open(encoding="utf-16" if is_utf16 else "utf-8-sig", newline="")
+        return gzip.open(path, "rt", encoding="utf-8-sig", errors="surrogateescape", newline="")
+    if signature.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
+        return path.open(encoding="utf-16", newline="")
+    return path.open(encoding="utf-8-sig", errors="surrogateescape", newline="")
 
 
-def _read_text(stream: TextIO, csv_source: PlaceSource, today: date) -> RowIterator:
+def _read_text(stream: TextIOWrapper, csv_source: PlaceSource, today: date) -> RowIterator:
     # `lstrip` also removes the U+001E that starts each record of a GeoJSON sequence.
     start = stream.read(SIGNATURE_LENGTH).lstrip()
     stream.seek(0)
@@ -101,6 +104,7 @@ def _read_text(stream: TextIO, csv_source: PlaceSource, today: date) -> RowItera
 
     from roamlark.places.importing import osm_json
 
+    stream.reconfigure(errors="strict")
     if re.search(r'"elements"\s*:\s*\[', start):
         return osm_json.read_overpass_response(stream, today)
     if re.search(r'"features"\s*:\s*\[', start):

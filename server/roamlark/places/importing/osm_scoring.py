@@ -10,6 +10,7 @@ from collections.abc import Mapping
 
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.importing.classification import PlaceType
+from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
 # Each weight is the share of the remaining distance to a score of 1 that its signal adds.
 LISTING_WEIGHTS = {
@@ -68,9 +69,8 @@ def compute_quality_score(
     category = place_types[0].category
     weights = [LISTING_WEIGHTS[key] for key in tags if key in LISTING_WEIGHTS]
     if not is_chain:
-        is_plain_station = category == Category.STATION and tags.get("tourism") != "attraction"
-        fame_factor = STATION_FAME_FACTOR if is_plain_station else 1
-        weights += [fame_factor * weight for weight in _list_fame_weights(tags)]
+        fame_factor = STATION_FAME_FACTOR if category == Category.STATION else 1
+        weights += [fame_factor * weight for weight in _list_fame_weights(tags, category)]
     if area_square_meters and category in SIGHT_CATEGORIES:
         weights.append(_compute_area_weight(category, area_square_meters))
     score = combine_weights([max(each.base_score for each in place_types), *weights])
@@ -86,11 +86,13 @@ def get_chain_factor(category: Category) -> float:
     return 1 if category in (Category.HOTEL, Category.PHARMACY, Category.CINEMA) else CHAIN_FACTOR
 
 
-def _list_fame_weights(tags: Mapping[str, str]) -> list[float]:
+def _list_fame_weights(tags: Mapping[str, str], category: Category) -> list[float]:
     weights = [FAME_WEIGHTS[key] for key in tags if key in FAME_WEIGHTS]
     if tags.get("tourism") == "attraction":
         weights.append(ATTRACTION_WEIGHT)
-    if item := re.fullmatch(r"Q([1-9][0-9]{0,11})", tags.get("wikidata", "")):
+    item = re.fullmatch(r"Q([1-9][0-9]{0,11})", tags.get("wikidata", ""))
+    # A restaurant with an early item usually links to the landmark that it is named after.
+    if item and category not in FOOD_AND_DRINK_CATEGORIES:
         weights.append(MAX_EARLY_ITEM_WEIGHT * (1 - _scale_ratio(int(item[1]) / EARLY_ITEM_NUMBER)))
     if tags.get("building") in ("cathedral", "basilica"):
         weights.append(CATHEDRAL_WEIGHT)

@@ -1,12 +1,17 @@
 """Converts an OpenStreetMap element into a place record."""
 
+import re
 from collections.abc import Mapping
 from datetime import date
 from typing import NamedTuple
 
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.importing import values
-from roamlark.places.importing.classification import OSM_PLACE_TYPES, PlaceType
+from roamlark.places.importing.classification import (
+    LANDMARK_STATION_TYPE,
+    OSM_PLACE_TYPES,
+    PlaceType,
+)
 from roamlark.places.importing.osm_scoring import compute_quality_score
 from roamlark.places.importing.records import PlaceRecord, SkippedRow, SkipReason, derive_record_id
 from roamlark.places.importing.values import MAX_TEXT_LENGTH, clean_text
@@ -19,10 +24,9 @@ Tags = Mapping[str, str]
 TYPE_KEYS = frozenset(key for key, _ in OSM_PLACE_TYPES)
 TYPE_PRECEDENCE = {tag: index for index, tag in enumerate(OSM_PLACE_TYPES)}
 # `disused:amenity=cafe` marks a former café.
+LIFECYCLE_PREFIXES = ("disused", "abandoned", "was", "closed", "demolished")
 TYPE_KEYS_BY_LIFECYCLE_KEY = {
-    f"{prefix}:{key}": key
-    for prefix in ("disused", "abandoned", "was", "closed", "demolished")
-    for key in TYPE_KEYS
+    f"{prefix}:{key}": key for prefix in LIFECYCLE_PREFIXES for key in TYPE_KEYS
 }
 FEATURE_TAGS_BY_KEY = {
     "breakfast": "breakfast",
@@ -72,12 +76,23 @@ TAGS_BY_OSM_TAG = {
     ("station", "subway"): "metro",
 }
 ALTERNATE_NAME_KEYS = ("short_name", "alt_name", "int_name", "name:ja-Latn", "name:ja_rm")
+TRANSLATED_DESCRIPTION_PATTERN = re.compile("description:[A-Za-z]{2}")
 DISTRICT_KEYS = ("addr:suburb", "addr:district")
 # On a restaurant or a station, `fee=no` does not mean that the meal or the ride is free.
 TICKETED_CATEGORIES = frozenset(
     {*SIGHT_CATEGORIES, Category.THEATRE, Category.SPORTS, Category.SPA}
 )
-ADMISSION_KEYS = ("charge", "charge:adult", "fee:price", "price", "price_range", "cost")
+ADMISSION_KEYS = (
+    "charge",
+    "charge:adult",
+    "fee:amount",
+    "fee:price",
+    "price",
+    "price_range",
+    "cost",
+    "charge:conditional",
+)
+FORMER_NAME_KEYS = ("old_name", *(f"{prefix}:name" for prefix in LIFECYCLE_PREFIXES))
 
 
 class OsmElement(NamedTuple):
@@ -96,11 +111,16 @@ def convert_element(element: OsmElement, today: date) -> PlaceRecord | SkippedRo
     if not place_types:
         return SkippedRow(SkipReason.UNSUPPORTED_CATEGORY)
     name, local_name = _get_text(tags, "name:en", "name"), _get_text(tags, "name")
+    if not current_types:
+        # Mappers also retire the name of a closed business.
+        name = name or _get_text(tags, *FORMER_NAME_KEYS)
     if name is None:
         return SkippedRow(SkipReason.UNNAMED)
     if tags.get("access") in ("private", "no"):
         return SkippedRow(SkipReason.PRIVATE)
 
+    if (tags.get("railway"), tags.get("tourism")) == ("station", "attraction"):
+        place_types = [LANDMARK_STATION_TYPE]
     place_type = place_types[0]
     # A flagship with its own article is not an ordinary branch.
     is_chain = ("brand" in tags or "brand:wikidata" in tags) and "wikipedia" not in tags
@@ -129,9 +149,7 @@ def convert_element(element: OsmElement, today: date) -> PlaceRecord | SkippedRo
         admission=admission,
         phone=values.parse_phone(_get_text(tags, "phone", "contact:phone", "contact:mobile")),
         website=_read_website(tags),
-        description=clean_text(
-            tags.get("description:en") or tags.get("description"), MAX_TEXT_LENGTH
-        ),
+        description=_read_description(tags),
         photos=_list_photos(tags),
         is_closed=not current_types or _is_marked_closed(tags, place_type, today) or None,
     )
@@ -189,6 +207,14 @@ def _format_address(tags: Tags) -> str | None:
     return clean_text(f"{tags.get('addr:housenumber', '')} {tags['addr:street']}")
 
 
+def _read_description(tags: Tags) -> str | None:
+    translations = (
+        text for key, text in tags.items() if TRANSLATED_DESCRIPTION_PATTERN.fullmatch(key)
+    )
+    text = tags.get("description:en") or tags.get("description") or next(translations, None)
+    return clean_text(text, MAX_TEXT_LENGTH)
+
+
 def _read_website(tags: Tags) -> str | None:
     text = tags.get("website") or tags.get("contact:website") or tags.get("url")
     return values.parse_web_url(text.partition(";")[0]) if text else None
@@ -196,12 +222,14 @@ def _read_website(tags: Tags) -> str | None:
 
 def _read_price(tags: Tags, category: Category) -> tuple[int | None, bool | None, str | None]:
     """Return the price level, whether entry is free, and the admission text."""
-    text = _get_text(tags, *ADMISSION_KEYS)
+    fee = tags.get("fee", "").partition(";")[0] if category in TICKETED_CATEGORIES else ""
+    # `fee` should be yes or no, but some mappers enter the amount.
+    fee_keys = ("fee",) if values.AMOUNT_PATTERN.fullmatch(fee) else ()
+    text = _get_text(tags, *ADMISSION_KEYS, *fee_keys)
     if text and (level := values.parse_price_signs(text)):
         return level, None, None
     if text and not values.FREE_ADMISSION_PATTERN.fullmatch(text):
         return None, False, values.format_admission(text)
-    fee = tags.get("fee", "").partition(";")[0] if category in TICKETED_CATEGORIES else None
     if text or fee in ("no", "donation"):
         return None, True, None
     return (None, False, PAID_ENTRY_TEXT) if fee == "yes" else (None, None, None)

@@ -41,8 +41,8 @@ def test_utf16_reads_like_utf8(read_text):
     assert read_text(CLEAN_CSV, "utf-16") == read_text(CLEAN_CSV)
 
 
-def test_legacy_encoding_is_rejected_with_the_fix(read_text):
-    with pytest.raises(PlaceFileError, match="save as CSV UTF-8"):
+def test_legacy_encoding_is_rejected_with_its_cell_and_the_fix(read_text):
+    with pytest.raises(PlaceFileError, match=r"row 2, column 'name'.*save as CSV UTF-8"):
         read_text(CLEAN_CSV, "cp1252")
 
 

@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from roamlark.places.categories import Category
 from roamlark.places.importing.osm_tags import OsmElement, convert_element
 from roamlark.places.importing.records import SkipReason
 
@@ -28,6 +29,8 @@ def test_english_name_is_shown_with_the_local_one():
         ({"fee": "yes"}, False, "Paid entry"),
         ({"fee": "yes", "charge": "7.2EUR"}, False, "€7.20"),
         ({"charge": "1200 JPY/adult; 600 JPY/child"}, False, "¥1,200; 600 JPY/child"),
+        ({"fee": "yes", "fee:amount": "5€"}, False, "€5"),
+        ({"fee": "12 USD"}, False, "$12"),
         ({}, None, None),
     ],
 )
@@ -103,6 +106,26 @@ def test_unusable_element_is_skipped(tags, reason):
 )
 def test_permanent_closure(tags, expected):
     assert convert_tags(tags).is_closed is expected
+
+
+def test_closed_place_is_recognized_by_its_former_name():
+    assert convert_tags({"disused:amenity": "cafe", "name": "", "old_name": "Sol"}).is_closed
+
+
+def test_description_in_another_language_is_kept():
+    assert convert_tags(MUSEUM | {"description:pt": "Azulejos"}).description == "Azulejos"
+
+
+def test_station_that_is_an_attraction_is_a_landmark():
+    record = convert_tags({"railway": "station", "tourism": "attraction"})
+
+    assert (record.category, record.kind) == (Category.LANDMARK, "Railway station")
+
+
+def test_restaurant_gains_nothing_from_an_early_wikidata_item():
+    early, late = (convert_tags(RESTAURANT | {"wikidata": item}) for item in ("Q243", "Q99000000"))
+
+    assert early.quality_score == late.quality_score
 
 
 def test_negative_ids_of_different_files_do_not_collide():
