@@ -126,6 +126,12 @@ def upgrade() -> None:
         sa.Column("search_name", sa.Text(), nullable=False),
         sa.Column("cached_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("grid_cell_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column(
+            "coarse_cell_id",
+            sa.Integer(),
+            sa.Computed("grid_cell_ids[1]", persisted=True),
+            nullable=False,
+        ),
         sa.Column("open_minutes", postgresql.INT4MULTIRANGE(), nullable=True),
         sa.Column("min_zoom", sa.SmallInteger(), nullable=False),
         sa.Column("category_min_zoom", sa.SmallInteger(), nullable=False),
@@ -142,6 +148,12 @@ def upgrade() -> None:
         "ix_places_category_position", "places", ["category", "lat", "lng"], unique=False
     )
     op.create_index(
+        "ix_places_cell_score",
+        "places",
+        ["coarse_cell_id", "category", "quality_score", "lat", "lng"],
+        unique=False,
+    )
+    op.create_index(
         "ix_places_cell_tags_name",
         "places",
         ["grid_cell_ids", "tags", "search_name"],
@@ -153,6 +165,25 @@ def upgrade() -> None:
         "ix_places_city_score", "places", ["city_id", "category", "quality_score"], unique=False
     )
     op.create_index("ix_places_min_zoom", "places", ["min_zoom", "lat", "lng"], unique=False)
+    op.create_index(
+        "ix_places_night_position",
+        "places",
+        ["category", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text(
+            "open_minutes && '{[120,360),[1560,1800),[3000,3240),[4440,4680),"
+            "[5880,6120),[7320,7560),[8760,9000)}'"
+        ),
+    )
+    op.create_index(
+        "ix_places_priced_position",
+        "places",
+        ["category", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text(
+            "is_free OR price_level IS NOT NULL OR reported_price_level IS NOT NULL"
+        ),
+    )
     op.create_index(
         "ix_places_top_score_name",
         "places",

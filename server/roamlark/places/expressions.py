@@ -38,7 +38,9 @@ DISTANCE = func.compute_distance_meters(
     bindparam("lng", type_=Double),
     type_=Double,
 )
+OUTER_RADIUS = bindparam("outer_radius", type_=Double)
 
+WITHIN_OUTER_RADIUS = DISTANCE <= OUTER_RADIUS
 IS_VISIBLE = Place.state == PlaceState.VISIBLE
 HAS_CATEGORY = Place.category == any_(CATEGORIES)
 # Beside a GIN condition, HAS_CATEGORY makes the planner also scan each category worldwide.

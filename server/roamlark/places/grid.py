@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from roamlark.core.geometry import EARTH_RADIUS_METERS, HasCoordinates
+from roamlark.core.geometry import EARTH_RADIUS_METERS, Coordinates, HasCoordinates
 
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
 MAX_FINE_CELL_COUNT = 56
@@ -18,6 +18,15 @@ class BoundingBox(NamedTuple):
     north: float
     east: float
 
+    @property
+    def center(self) -> Coordinates:
+        lng = wrap_longitude((self.west + self.unwrapped_east) / 2)
+        return Coordinates((self.south + self.north) / 2, lng)
+
+    @property
+    def unwrapped_east(self) -> float:
+        return self.east if self.west <= self.east else self.east + 360
+
 
 @dataclass(frozen=True)
 class Grid:
@@ -29,9 +38,8 @@ class Grid:
 
     def get_center(self, cell_id: int) -> tuple[float, float]:
         row, column = divmod(cell_id - self.first_cell_id, 360 * self.cells_per_degree)
-        return (row + 0.5) / self.cells_per_degree - 90, (
-            column + 0.5
-        ) / self.cells_per_degree - 180
+        lat = (row + 0.5) / self.cells_per_degree - 90
+        return lat, (column + 0.5) / self.cells_per_degree - 180
 
     def list_cell_ids(self, box: BoundingBox) -> list[int]:
         rows, columns = self._get_ranges(box)
@@ -42,10 +50,9 @@ class Grid:
         return len(rows) * len(columns)
 
     def _get_ranges(self, box: BoundingBox) -> tuple[range, range]:
-        east = box.east if box.west <= box.east else box.east + 360
         return (
             range(self._get_row(box.south), self._get_row(box.north) + 1),
-            range(self._get_column(box.west), self._get_column(east) + 1),
+            range(self._get_column(box.west), self._get_column(box.unwrapped_east) + 1),
         )
 
     def _get_row(self, lat: float) -> int:

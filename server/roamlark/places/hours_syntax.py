@@ -36,12 +36,13 @@ REWRITES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     (rf"(:\d\d),(?={WEEKDAY}[^;|]*\d:\d\d)", r"\1, "),
     (r" *;[; ]*", "; "),
 ]
+COMPILED_REWRITES = [(re.compile(pattern), replacement) for pattern, replacement in REWRITES]
 
 
 def normalize_expression(expression: str) -> str:
     text = " ".join(unicodedata.normalize("NFKC", expression).split())
-    for pattern, replacement in REWRITES:
-        text = re.sub(pattern, replacement, text)
+    for pattern, replacement in COMPILED_REWRITES:
+        text = pattern.sub(replacement, text)
     return text.strip(" ;,")
 
 

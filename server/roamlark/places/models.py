@@ -2,7 +2,18 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Integer, SmallInteger, Text, text
+from sqlalchemy import (
+    BigInteger,
+    Boolean,
+    Computed,
+    ForeignKey,
+    Index,
+    Integer,
+    SmallInteger,
+    Text,
+    literal_column,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, Range
 from sqlalchemy.orm import Mapped, mapped_column
 from typing_extensions import TypedDict
@@ -10,10 +21,23 @@ from typing_extensions import TypedDict
 from roamlark.core.database import Base
 from roamlark.places.categories import Category
 from roamlark.places.sources import PlaceSource
+from roamlark.places.time_spans import MINUTES_PER_DAY, MINUTES_PER_WEEK
 
 # Places from this score up are the sights of a guidebook. Name search finds them from anywhere.
 NOTABLE_SCORE = 0.75
 MAX_ZOOM = 20
+
+# Few places have a price or are open from 02:00 to 06:00. Without the partial indexes on these
+# conditions, a search for them would read every place in its area.
+NIGHT_MINUTES = range(2 * 60, 6 * 60)
+_NIGHT_RANGES = ",".join(
+    f"[{midnight + NIGHT_MINUTES.start},{midnight + NIGHT_MINUTES.stop})"
+    for midnight in range(0, MINUTES_PER_WEEK, MINUTES_PER_DAY)
+)
+HAS_NIGHT_HOURS = literal_column(f"(open_minutes && '{{{_NIGHT_RANGES}}}')", Boolean)
+HAS_PRICE = literal_column(
+    "(is_free OR price_level IS NOT NULL OR reported_price_level IS NOT NULL)", Boolean
+)
 
 
 class PlaceState(StrEnum):
@@ -36,6 +60,10 @@ class Place(Base):
     __tablename__ = "places"
     __table_args__ = (
         Index("ix_places_category_position", "category", "lat", "lng"),
+        Index("ix_places_priced_position", "category", "lat", "lng", postgresql_where=HAS_PRICE),
+        Index(
+            "ix_places_night_position", "category", "lat", "lng", postgresql_where=HAS_NIGHT_HOURS
+        ),
         Index(
             "ix_places_cell_tags_name",
             "grid_cell_ids",
@@ -55,6 +83,7 @@ class Place(Base):
         Index("ix_places_min_zoom", "min_zoom", "lat", "lng"),
         Index("ix_places_category_min_zoom", "category_min_zoom", "category", "lat", "lng"),
         Index("ix_places_city_score", "city_id", "category", "quality_score"),
+        Index("ix_places_cell_score", "coarse_cell_id", "category", "quality_score", "lat", "lng"),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True)
@@ -99,6 +128,9 @@ class Place(Base):
     # The remaining columns serve indexes and the importer, and are not loaded with the row.
     grid_cell_ids: Mapped[list[int]] = mapped_column(ARRAY(Integer), deferred_raiseload=True)
     """The coarse cell, then the fine cell."""
+    coarse_cell_id: Mapped[int] = mapped_column(
+        Computed("grid_cell_ids[1]", persisted=True), deferred_raiseload=True
+    )
     open_minutes: Mapped[list[Range[int]] | None] = mapped_column(
         INT4MULTIRANGE, deferred_raiseload=True
     )

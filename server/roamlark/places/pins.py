@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Select, SmallInteger, any_, bindparam, select
+from sqlalchemy import ARRAY, Select, SmallInteger, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.places.categories import Category
@@ -13,11 +13,13 @@ from roamlark.places.expressions import (
     HAS_CATEGORY,
     IS_VISIBLE,
     LIMIT,
+    Filters,
     bind_categories,
     get_box_filter,
 )
 from roamlark.places.grid import BoundingBox
 from roamlark.places.hours import OpenState, get_open_state
+from roamlark.places.hours_filters import describe_open_span
 from roamlark.places.mercator import compute_pin_cell
 from roamlark.places.models import Place
 from roamlark.places.prices import format_price
@@ -54,14 +56,15 @@ async def list_pins(
 ) -> list[PlacePin]:
     """Return pins, most prominent first. With `open_at`, only places known to be open."""
     max_zoom, limit = zoom, MAX_PIN_COUNT * max(len(categories), 1)
+    hours_filters, hours_parameters = describe_open_span(box, open_at) if open_at else ((), {})
     if open_at:
         max_zoom, limit = zoom + OPEN_NOW_EXTRA_ZOOM, MAX_OPEN_NOW_CANDIDATE_COUNT
-    statement = _build_statement(
-        get_box_filter(box), has_categories=bool(categories), requires_hours=open_at is not None
-    )
+    filters = (get_box_filter(box), *hours_filters)
+    statement = _build_statement(filters, has_categories=bool(categories))
     parameters = {
         **box._asdict(),
         **bind_categories(categories),
+        **hours_parameters,
         "zooms": list(range(max_zoom + 1)),
         "limit": limit,
     }
@@ -83,14 +86,10 @@ async def list_pins(
 
 
 @cache
-def _build_statement(
-    box_filter: ColumnElement[bool], *, has_categories: bool, requires_hours: bool
-) -> Select[*tuple[Any, ...]]:
+def _build_statement(filters: Filters, *, has_categories: bool) -> Select[*tuple[Any, ...]]:
     min_zoom = Place.category_min_zoom if has_categories else Place.min_zoom
     # A list of zooms gives one index range for each, where `<=` would scan every latitude.
-    filters = [box_filter, min_zoom == any_(bindparam("zooms", type_=ARRAY(SmallInteger)))]
+    filters += (min_zoom == any_(bindparam("zooms", type_=ARRAY(SmallInteger))),)
     if has_categories:
-        filters.append(HAS_CATEGORY)
-    if requires_hours:
-        filters.append(Place.open_minutes.is_not(None))
+        filters += (HAS_CATEGORY,)
     return PIN_STATEMENT.where(*filters).order_by(Place.quality_score.desc(), Place.id).limit(LIMIT)

@@ -5,10 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import NamedTuple
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Integer, Text, all_, bindparam, case, func
-from tzfpy import get_tz
+from sqlalchemy import ARRAY, Text, all_, bindparam, case, func
 
 from roamlark.core.errors import InvalidRequestError
 from roamlark.core.geometry import HasCoordinates
@@ -21,8 +19,9 @@ from roamlark.places.expressions import (
     bind_categories,
     bind_center,
 )
-from roamlark.places.models import Place
-from roamlark.places.schedule import get_week_minute
+from roamlark.places.grid import BoundingBox, compute_circle_box
+from roamlark.places.hours_filters import HAS_UNKNOWN_HOURS, describe_open_span
+from roamlark.places.models import HAS_PRICE, Place
 
 MAX_PRICE_LEVEL = 4
 
@@ -38,12 +37,6 @@ PRICE_LEVEL = case(
 HAS_MATCHING_PRICE = PRICE_LEVEL.between(bindparam("min_price_level"), bindparam("max_price_level"))
 HAS_UNKNOWN_PRICE = PRICE_LEVEL.is_(None)
 MAY_BE_FREE = HAS_UNKNOWN_PRICE & Place.admission.is_(None)
-
-HAS_UNKNOWN_HOURS = Place.open_minutes.is_(None)
-# The minute is local to the centre of the search, so it cannot narrow places in another zone.
-MAY_BE_OPEN = Place.open_minutes.bool_op("@>")(bindparam("week_minute", type_=Integer)) | (
-    ~HAS_UNKNOWN_HOURS & (Place.time_zone != bindparam("time_zone"))
-)
 
 
 class PlaceSort(StrEnum):
@@ -85,32 +78,42 @@ class PlaceQuery:
             raise InvalidRequestError("center or city_id is required")
         return get_city(self.city_id)
 
+    def compute_box(self) -> BoundingBox:
+        return compute_circle_box(self.get_center(), self.radius_meters)
+
 
 class Tier(NamedTuple):
     """Places that are equally certain to satisfy the time and price conditions."""
 
     has_known_hours: bool
     filters: Filters
+    parameters: Parameters
 
 
 def list_tiers(query: PlaceQuery) -> list[Tier]:
     """Return the tiers in ranking order. Known hours count for more than a known price."""
-    hours_tiers = [Tier(False, ())]
+    hours_tiers = [Tier(False, (), {})]
     if query.open_at:
-        hours_tiers = [Tier(True, (MAY_BE_OPEN,)), Tier(False, (HAS_UNKNOWN_HOURS,))]
-    common_filters = _list_common_filters(query)
+        hours_tiers = [
+            Tier(True, *describe_open_span(query.compute_box(), query.open_at, query.open_until)),
+            Tier(False, (HAS_UNKNOWN_HOURS,), {}),
+        ]
+    filters, parameters = _list_common_filters(query), _bind_query(query)
     return [
-        Tier(tier.has_known_hours, common_filters + tier.filters + price_filters)
+        Tier(
+            tier.has_known_hours,
+            filters + tier.filters + price_filters,
+            parameters | tier.parameters,
+        )
         for tier in hours_tiers
         for price_filters in _list_price_filters(query)
     ]
 
 
-def bind_query(query: PlaceQuery) -> Parameters:
-    center = query.get_center()
+def _bind_query(query: PlaceQuery) -> Parameters:
     max_price_level = MAX_PRICE_LEVEL if query.max_price_level is None else query.max_price_level
-    parameters = {
-        **bind_center(center),
+    return {
+        **bind_center(query.get_center()),
         **bind_categories(query.categories),
         "city_id": query.city_id,
         "tags": list(query.tags),
@@ -121,11 +124,6 @@ def bind_query(query: PlaceQuery) -> Parameters:
         "min_price_level": query.min_price_level or 0,
         "max_price_level": max_price_level,
     }
-    if query.open_at:
-        time_zone = get_tz(center.lng, center.lat) or "UTC"
-        week_minute = get_week_minute(query.open_at.astimezone(ZoneInfo(time_zone)))
-        parameters.update(time_zone=time_zone, week_minute=week_minute)
-    return parameters
 
 
 def _list_common_filters(query: PlaceQuery) -> Filters:
@@ -143,6 +141,6 @@ def _list_price_filters(query: PlaceQuery) -> list[Filters]:
     if query.min_price_level is None and query.max_price_level is None:
         return [()]
     return [
-        (HAS_MATCHING_PRICE,),
+        (HAS_PRICE, HAS_MATCHING_PRICE),
         (MAY_BE_FREE if query.max_price_level == 0 else HAS_UNKNOWN_PRICE,),
     ]

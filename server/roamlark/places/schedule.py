@@ -18,6 +18,7 @@ from opening_hours import OpeningHours, State
 from roamlark.places.hours_syntax import normalize_expression, split_fallbacks
 from roamlark.places.time_spans import (
     MINUTES_PER_DAY,
+    MINUTES_PER_WEEK,
     OPEN_END_PATTERN,
     PLACEHOLDER_MINUTE_COUNT,
     SOLAR_EVENT_PATTERN,
@@ -26,7 +27,6 @@ from roamlark.places.time_spans import (
     remove_open_ends,
 )
 
-MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
 MAX_EXPRESSION_LENGTH = 1_000
 ALWAYS_CLOSED = "closed"
 REFERENCE_MONDAY = date(2024, 1, 1)
@@ -88,8 +88,9 @@ def parse_schedule(
 @lru_cache(maxsize=32768)
 def list_day_spans(schedule: Schedule, day: date) -> tuple[MinuteSpan, ...]:
     """Return the spans that start on `day`, in order."""
-    spans: list[MinuteSpan] = []
-    for layer in schedule.layers:
+    first_layer, *later_layers = schedule.layers
+    spans = _evaluate_layer(first_layer, day)
+    for layer in later_layers:
         for span in _evaluate_layer(layer, day):
             spans = sorted(spans + _subtract_spans(span, spans))
     return tuple(_join_adjacent_spans(spans))

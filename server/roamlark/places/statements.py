@@ -8,15 +8,15 @@ from collections.abc import Iterator
 from functools import lru_cache
 from itertools import pairwise
 
-from sqlalchemy import ColumnElement, Double, Select, bindparam, func, select, true
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, Double, Select, bindparam, select
 
 from roamlark.places.expressions import (
-    CATEGORIES,
     DISTANCE,
     HAS_CATEGORY,
     HAS_CATEGORY_UNINDEXED,
     LIMIT,
+    OUTER_RADIUS,
+    WITHIN_OUTER_RADIUS,
     Filters,
     Parameters,
     build_cell_filter,
@@ -25,23 +25,22 @@ from roamlark.places.expressions import (
 from roamlark.places.grid import compute_circle_box, list_covering_cell_ids
 from roamlark.places.models import Place
 from roamlark.places.query import PlaceQuery, PlaceSort
+from roamlark.places.score_statements import build_score_scan
 
 RING_RADII_METERS = {
-    PlaceSort.DISTANCE: (800, 4_500),
+    PlaceSort.DISTANCE: (800, 4_000),
     PlaceSort.BEST: (1_000, 2_500, 8_000),
     PlaceSort.TOP: (),
 }
 # The score that a place loses between the centre and the outer edge of its ring.
 DISTANCE_PENALTY = 0.15
-CITY_SEARCH_RADIUS_METERS = 70_000
+# Sorting all places of a smaller circle is faster than finding them in score order.
+MIN_SCORE_SCAN_RADIUS_METERS = 1_200
+MAX_SELECTIVE_CATEGORY_COUNT = 4
 
-OUTER_RADIUS = bindparam("outer_radius", type_=Double)
-WITHIN_OUTER_RADIUS = DISTANCE <= OUTER_RADIUS
 BEYOND_INNER_RADIUS = bindparam("inner_radius", type_=Double) < DISTANCE
 IN_CELLS = build_cell_filter("cell_ids")
-IN_CITY = Place.city_id == bindparam("city_id")
 IN_CITY_UNINDEXED = Place.city_id.is_not_distinct_from(bindparam("city_id"))
-HAS_ONLY_CATEGORY = Place.category == bindparam("category")
 RANKS: dict[PlaceSort, ColumnElement[float]] = {
     PlaceSort.DISTANCE: DISTANCE,
     PlaceSort.BEST: DISTANCE * DISTANCE_PENALTY - Place.quality_score * OUTER_RADIUS,
@@ -52,27 +51,13 @@ RANKS: dict[PlaceSort, ColumnElement[float]] = {
 def iterate_statements(
     query: PlaceQuery, filters: Filters
 ) -> Iterator[tuple[Select[Place], Parameters]]:
-    """Yield statements whose results, one after another, are in ranking order."""
-    if query.center:
-        yield from _iterate_rings(query, filters, query.radius_meters)
-    elif query.sort == PlaceSort.DISTANCE:
-        yield from _iterate_rings(query, (*filters, IN_CITY_UNINDEXED), CITY_SEARCH_RADIUS_METERS)
-    elif query.tags or query.any_tags:
-        area_filters, parameters = _describe_area(query, CITY_SEARCH_RADIUS_METERS)
-        if len(query.categories) == 1:
-            # Lets the planner read the city's best first when the tag is common.
-            area_filters += (HAS_ONLY_CATEGORY,)
-            parameters["category"] = query.categories[0]
-        yield _build_statement((*filters, *area_filters, IN_CITY), PlaceSort.TOP), parameters
-    else:
-        yield _build_city_statement(filters), {}
-
-
-def _iterate_rings(
-    query: PlaceQuery, filters: Filters, radius_meters: float
-) -> Iterator[tuple[Select[Place], Parameters]]:
-    radii = [radius for radius in RING_RADII_METERS[query.sort] if radius < radius_meters]
-    for inner_radius, outer_radius in pairwise([0, *radii, radius_meters]):
+    """Yield statements whose results, joined and without repeated rows, are in ranking order."""
+    if query.sort == PlaceSort.TOP and query.radius_meters >= MIN_SCORE_SCAN_RADIUS_METERS:
+        yield build_score_scan(query, filters)
+    if query.center is None:
+        filters += (IN_CITY_UNINDEXED,)
+    radii = [radius for radius in RING_RADII_METERS[query.sort] if radius < query.radius_meters]
+    for inner_radius, outer_radius in pairwise([0, *radii, query.radius_meters]):
         area_filters, parameters = _describe_area(query, outer_radius)
         area_filters += (WITHIN_OUTER_RADIUS,)
         if inner_radius:
@@ -82,25 +67,16 @@ def _iterate_rings(
 
 
 def _describe_area(query: PlaceQuery, radius_meters: float) -> tuple[Filters, Parameters]:
-    """Select the GIN index for a search with tags, and the category B-tree otherwise."""
+    """Return conditions for the category B-trees, the GIN index of tags, or both."""
     box = compute_circle_box(query.get_center(), radius_meters)
+    category_filters: Filters = (HAS_CATEGORY, get_box_filter(box))
     if not query.tags and not query.any_tags:
-        return (HAS_CATEGORY, get_box_filter(box)), box._asdict()
-    filters: Filters = (IN_CELLS, HAS_CATEGORY_UNINDEXED) if query.categories else (IN_CELLS,)
-    return filters, {"cell_ids": list_covering_cell_ids(box)}
+        return category_filters, box._asdict()
+    if not 0 < len(query.categories) <= MAX_SELECTIVE_CATEGORY_COUNT:
+        category_filters = (HAS_CATEGORY_UNINDEXED,)
+    return (IN_CELLS, *category_filters), {**box._asdict(), "cell_ids": list_covering_cell_ids(box)}
 
 
-@lru_cache(maxsize=256)
+@lru_cache(maxsize=512)
 def _build_statement(filters: Filters, sort: PlaceSort) -> Select[Place]:
     return select(Place).where(*filters).order_by(RANKS[sort], Place.id).limit(LIMIT)
-
-
-@lru_cache(maxsize=256)
-def _build_city_statement(filters: Filters) -> Select[Place]:
-    """The city index orders by score within a category, so merge the best of each category."""
-    names = func.unnest(CATEGORIES).table_valued("category").render_derived()
-    statement = _build_statement((*filters, IN_CITY), PlaceSort.TOP)
-    best_of_category = statement.where(Place.category == names.c.category).lateral()
-    place = aliased(Place, best_of_category)
-    merged = select(place).select_from(names).join(best_of_category, true())
-    return merged.order_by(place.quality_score.desc(), place.id).limit(LIMIT)

@@ -3,6 +3,7 @@
 import re
 
 MINUTES_PER_DAY = 24 * 60
+MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
 SOLAR_EVENT_PATTERN = re.compile("dawn|sunrise|sunset|dusk")
 NOMINAL_SOLAR_MINUTES = {"dawn": 330, "sunrise": 360, "sunset": 1080, "dusk": 1110}
 TIME = rf"\d\d?:\d\d|{SOLAR_EVENT_PATTERN.pattern}|\(\w+ ?[+-] ?\d\d:\d\d\)"

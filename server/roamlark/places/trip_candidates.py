@@ -11,6 +11,7 @@ from sqlalchemy.orm import aliased
 from roamlark.places.categories import Category
 from roamlark.places.expressions import IS_VISIBLE
 from roamlark.places.models import Place
+from roamlark.places.search import PlaceQuery, search_places
 
 CATEGORY_SHARES = {
     Category.RESTAURANT: 0.22,
@@ -59,12 +60,11 @@ async def list_trip_candidates(
     quotas = [math.ceil(share * limit) for share in CATEGORY_SHARES.values()]
     places = set(await db.scalars(CANDIDATE_STATEMENT, {"city_id": city_id, "quotas": quotas}))
     if tags:
-        tagged_places = await db.scalars(
-            select(Place)
-            .where(IS_VISIBLE, Place.city_id == city_id, Place.tags.overlap(list(tags)))
-            .where(Place.category.in_(CATEGORY_SHARES))
-            .order_by(Place.quality_score.desc(), Place.id)
-            .limit(math.ceil(TAGGED_SHARE * limit))
+        query = PlaceQuery(
+            city_id=city_id,
+            categories=list(CATEGORY_SHARES),
+            any_tags=tags,
+            limit=math.ceil(TAGGED_SHARE * limit),
         )
-        places.update(tagged_places)
+        places.update(await search_places(db, query))
     return sorted(places, key=lambda place: (-place.quality_score, place.id))

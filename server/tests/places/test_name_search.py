@@ -21,6 +21,7 @@ async def search_names(db, text, **conditions):
         ("Pastéis de Belém", "BELÉM pa"),
         ("Pastéis de Belém", "pastais de belem"),
         ("Katz’s Delicatessen", "katzs"),
+        ("Musée du Louvre", "luovre"),
         ("Smørrebrød", "smorre"),
         ("回転寿司さくら", "寿司"),
         ("Кафе Пушкинъ", "пушкин"),
@@ -53,6 +54,20 @@ async def test_only_notable_places_are_found_from_far_away(db, create_place):
     await create_place(name="Eiffel Snacks", lat=48.8584, lng=2.2945, quality_score=0.4)
 
     assert await search_names(db, "eiffel") == ["Eiffel Tower"]
+
+
+async def test_whole_word_ranks_above_a_longer_word(db, create_place):
+    await create_place(name="Solar")
+    await create_place(name="Sol Mar")
+
+    assert await search_names(db, "sol") == ["Sol Mar", "Solar"]
+
+
+@pytest.mark.parametrize("text", ["castelo", "castelo sao", "castleo"])
+async def test_nearby_notable_place_is_listed_once(db, create_place, text):
+    await create_place(name="Castelo de São Jorge", quality_score=0.9)
+
+    assert await search_names(db, text) == ["Castelo de São Jorge"]
 
 
 async def test_kind_of_place_searches_the_category(db, create_place):

@@ -1,3 +1,4 @@
+from roamlark.places import pins
 from roamlark.places.categories import Category
 from roamlark.places.grid import build_bounding_box
 from roamlark.places.pins import list_pins
@@ -37,6 +38,16 @@ async def test_closing_a_place_gives_its_cell_to_the_next_best(db, import_featur
 async def test_open_now_shows_only_places_known_to_be_open(db, create_place):
     await create_place(name="Closed", opening_hours="20:00-23:00", quality_score=0.9)
     await create_place(name="Unknown", quality_score=0.8)
+    await create_place(name="Open", opening_hours="24/7")
+
+    assert await list_names(db, zoom=14, open_at=START_TIME) == ["Open"]
+
+
+async def test_closed_places_do_not_count_towards_the_candidate_limit(
+    db, create_place, monkeypatch
+):
+    monkeypatch.setattr(pins, "MAX_OPEN_NOW_CANDIDATE_COUNT", 1)
+    await create_place(name="Closed", opening_hours="20:00-23:00", quality_score=0.9)
     await create_place(name="Open", opening_hours="24/7")
 
     assert await list_names(db, zoom=14, open_at=START_TIME) == ["Open"]

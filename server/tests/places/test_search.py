@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -87,6 +87,23 @@ async def test_place_must_stay_open_for_the_whole_span(db, create_place):
     end = START_TIME + timedelta(hours=2)
 
     assert await search_names(db, center=CENTER, open_at=START_TIME, open_until=end) == []
+
+
+async def test_sunday_night_hours_are_found_on_monday_morning(db, create_place, area):
+    await create_place(name="Club", opening_hours="Su 22:00-05:00")
+    start, end = (datetime(2027, 1, 11, hour, tzinfo=UTC) for hour in (3, 5))
+
+    assert await search_names(db, **area, open_at=start, open_until=end) == ["Club"]
+
+
+async def test_hours_are_local_to_a_place_across_a_time_zone_border(db, create_place):
+    await create_place(name="Elvas", lat=38.88, lng=-7.16, opening_hours="18:00-02:00")
+    badajoz = Coordinates(38.88, -6.97)
+    open_at = datetime(2027, 1, 12, 1, 30, tzinfo=UTC)
+
+    assert await search_names(db, center=badajoz, radius_meters=20_000, open_at=open_at) == [
+        "Elvas"
+    ]
 
 
 async def test_known_price_ranks_above_unknown_and_dearer_is_left_out(db, create_place):

@@ -11,3 +11,12 @@ async def test_one_category_cannot_fill_the_list(db, create_place):
     places = await list_trip_candidates(db, city_id=LISBON_ID, limit=4)
 
     assert [place.name for place in places] == ["Best", "Tile Museum"]
+
+
+async def test_tagged_places_are_added_beyond_the_quota(db, create_place):
+    await create_place(name="Best", quality_score=0.9)
+    await create_place(name="Vegan", quality_score=0.2, tags=["vegan"])
+
+    places = await list_trip_candidates(db, city_id=LISBON_ID, limit=4, tags={"vegan"})
+
+    assert [place.name for place in places] == ["Best", "Vegan"]

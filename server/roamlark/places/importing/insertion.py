@@ -27,7 +27,7 @@ MIN_PARALLEL_RECORD_COUNT = 50_000
 COPIED_COLUMNS = [
     column.name
     for column in Place.__table__.columns
-    if column.name not in ("reported_price_level", "merged_sources")
+    if column.name not in ("reported_price_level", "merged_sources", "coarse_cell_id")
 ]
 COPY_STATEMENT = SQL("COPY places ({}) FROM STDIN (FORMAT csv)").format(
     SQL(", ").join(map(Identifier, COPIED_COLUMNS))
