@@ -19,6 +19,7 @@ from roamlark.esims.router import router as esims_router
 from roamlark.games.router import router as games_router
 from roamlark.live.router import router as live_router
 from roamlark.onboarding.router import router as onboarding_router
+from roamlark.pages.router import router as page_asset_router
 from roamlark.places.router import router as places_router
 from roamlark.plans.page_router import router as plan_page_router
 from roamlark.plans.router import router as plans_router
@@ -49,7 +50,7 @@ API_ROUTERS = [
     account_deletion_router,
     analytics_router,
 ]
-PAGE_ROUTERS = [app_link_router, plan_page_router]
+PAGE_ROUTERS = [app_link_router, page_asset_router, plan_page_router]
 ERROR_RESPONSE = {
     "description": "Error",
     "model": ErrorRead,

@@ -9,8 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.runtime import Runtime
 from roamlark.places.categories import Category
-from roamlark.places.cities import City, get_city
+from roamlark.places.cities import City
 from roamlark.places.models import Place
+from roamlark.plans.days import get_day_city
 from roamlark.plans.models import Plan, PlanItem, Rsvp
 from roamlark.plans.queries import build_visibility_condition, select_plans
 from roamlark.plans.schedule import get_day_end, get_day_start, get_item_start
@@ -71,7 +72,7 @@ async def find_current_stay(db: AsyncSession, runtime: Runtime, *, user_id: UUID
         plan=plan,
         day=plan_day.day,
         is_in_progress=get_day_start(plan, 1) <= now,
-        city=get_city(plan_day.city_id) if plan_day.city_id else None,
+        city=get_day_city(plan_day),
         hotel=find_hotel(plan, plan_day.day),
     )
 

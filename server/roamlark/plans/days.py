@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from roamlark.places.cities import City, find_nearest_city
+from roamlark.places.cities import City, find_nearest_city, get_city
 from roamlark.places.models import Place
 from roamlark.plans.errors import InvalidDatesError
 from roamlark.plans.models import MAX_DAY_COUNT, Plan, PlanDay
@@ -43,6 +43,10 @@ def set_dates(plan: Plan, start_date: date, end_date: date) -> None:
     plan.days = [_copy_day(plan, old_day=day - day_shift, new_day=day) for day in days]
     plan.start_date = start_date
     plan.end_date = end_date
+
+
+def get_day_city(plan_day: PlanDay) -> City | None:
+    return get_city(plan_day.city_id) if plan_day.city_id else None
 
 
 def set_city(plan: Plan, first_day: int, city: City) -> None:

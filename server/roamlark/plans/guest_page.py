@@ -6,10 +6,10 @@ from datetime import datetime
 from babel.dates import format_date, format_interval
 
 from roamlark.pages.artwork import Palette, get_category_scene, get_destination_scene
-from roamlark.places.cities import City, get_city
 from roamlark.places.prices import format_price
 from roamlark.places.sources import SOURCE_CREDITS
 from roamlark.places.travel import TravelMode
+from roamlark.plans.days import get_day_city
 from roamlark.plans.models import Plan, PlanDay, PlanItem, Rsvp
 from roamlark.plans.public_text import hide_contact_details
 from roamlark.plans.timeline import Leg, TimelineEntry, build_timelines
@@ -73,7 +73,7 @@ def build_guest_page(plan: Plan) -> GuestPage:
         title=hide_contact_details(plan.title),
         owner_name=hide_contact_details(plan.owner.display_name),
         dates_text=format_interval(plan.start_date, plan.end_date, "yMMMd", locale=LOCALE),
-        scene=get_destination_scene(_get_day_city(plan.days[0])),
+        scene=get_destination_scene(get_day_city(plan.days[0])),
         going_count=owner_and_guest_answers.count(Rsvp.GOING),
         maybe_count=owner_and_guest_answers.count(Rsvp.MAYBE),
         attribution=_join_parts(*(SOURCE_CREDITS[source].attribution for source in sources)),
@@ -81,13 +81,9 @@ def build_guest_page(plan: Plan) -> GuestPage:
     )
 
 
-def _get_day_city(plan_day: PlanDay) -> City | None:
-    return get_city(plan_day.city_id) if plan_day.city_id else None
-
-
 def _build_day(plan: Plan, plan_day: PlanDay, timeline: list[TimelineEntry]) -> PageDay:
     date = plan.get_date(plan_day.day)
-    city = _get_day_city(plan_day)
+    city = get_day_city(plan_day)
     return PageDay(
         date_text=format_date(date, "EEEE d MMMM", locale=LOCALE),
         short_date_text=format_date(date, "EEE d", locale=LOCALE),

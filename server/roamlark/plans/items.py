@@ -55,16 +55,6 @@ def build_day_rows(plan: Plan, day: int, items: Sequence[NewItem]) -> list[PlanI
     return rows
 
 
-async def replace_day_items(
-    db: AsyncSession, runtime: Runtime, *, plan: Plan, day: int, items: Sequence[NewItem]
-) -> None:
-    require_day(plan, day)
-    day_rows = build_day_rows(plan, day, items)
-    plan.items = [*(item for item in plan.items if item.day != day), *day_rows]
-    require_item_capacity(len(plan.items))
-    await save_itinerary_change(db, runtime, plan=plan)
-
-
 async def add_item(
     db: AsyncSession,
     runtime: Runtime,

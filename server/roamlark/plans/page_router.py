@@ -5,14 +5,12 @@ from fastapi import APIRouter, Response
 from roamlark.core.dependencies import AppRuntime, Database
 from roamlark.core.runtime import Runtime
 from roamlark.pages.rendering import PRIVATE_LINK_HEADERS, render_page
-from roamlark.pages.router import router as asset_router
 from roamlark.plans.calendar_export import export_calendar
 from roamlark.plans.dependencies import CalendarResponse
 from roamlark.plans.guest_page import build_guest_page
 from roamlark.plans.invitations import find_plan_by_token
 
 router = APIRouter(include_in_schema=False)
-router.include_router(asset_router)
 
 
 @router.get("/invitations/{token}")

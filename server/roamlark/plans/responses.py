@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from roamlark.places.cities import get_city
 from roamlark.places.schemas import CityRead
+from roamlark.plans.days import get_day_city
 from roamlark.plans.models import Guest, ItemKind, Plan, PlanDay, Rsvp
 from roamlark.plans.response_schemas import (
     GuestRead,
@@ -73,7 +73,8 @@ def build_plan_ride(ride: RideRequest, *, viewer_id: UUID | None) -> PlanRideRea
 
 
 def _build_city(plan_day: PlanDay) -> CityRead | None:
-    return CityRead.model_validate(get_city(plan_day.city_id)) if plan_day.city_id else None
+    city = get_day_city(plan_day)
+    return CityRead.model_validate(city) if city else None
 
 
 def _build_day(

@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from roamlark.auth.service import list_sign_in_providers
 from roamlark.core.dependencies import AppRuntime, Database
+from roamlark.esims.providers import has_esim_store
 from roamlark.system.schemas import ConfigRead
 
 router = APIRouter(tags=["system"])
@@ -20,7 +21,7 @@ async def get_config(runtime: AppRuntime) -> ConfigRead:
         map_tile_url=settings.map_tile_url,
         map_tile_attribution=settings.map_tile_attribution,
         has_ride_provider=adapters.ride_provider is not None,
-        has_esim_store=None not in (adapters.esim_provisioner, adapters.payment_processor),
+        has_esim_store=has_esim_store(runtime),
         has_subscriptions=adapters.entitlement_verifier is not None,
     )
 

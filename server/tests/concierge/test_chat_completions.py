@@ -12,12 +12,12 @@ from sqlalchemy import text
 from starlette.requests import Request
 from starlette.responses import JSONResponse, Response
 
+from dev.loopback import serve_on_loopback
 from roamlark.concierge.providers.chat_completions import parse_retry_seconds
 from roamlark.concierge.providers.factory import create_ai_provider
 from roamlark.concierge.turn import MAX_ROUND_COUNT
 from roamlark.plans.items import NewItem
 from roamlark.plans.models import ItemKind
-from tests.fixtures.api import serve_on_loopback
 
 PRIVATE_TEXT = "call me at 555 123 4567 or ana@example.com, card 4111 1111 1111 1111"
 PRIVATE_VALUES = ("123 4567", "ana@example.com", "4111 1111")

@@ -5,8 +5,8 @@ import pytest
 from PIL import Image
 from starlette.responses import RedirectResponse, Response
 
+from dev.loopback import serve_on_loopback
 from roamlark.places.importing.photos import compute_missing_blurhashes
-from tests.fixtures.api import serve_on_loopback
 
 
 @pytest.fixture(scope="module")

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 from starlette.responses import Response
 
+from dev.loopback import serve_on_loopback
 from roamlark.core.errors import ConflictError
 from roamlark.places.hours import OpenState, get_open_state
 from roamlark.places.importing import insertion, pipeline
@@ -10,7 +11,7 @@ from roamlark.places.importing.pipeline import import_places
 from roamlark.places.importing.records import PlaceFileError, SkipReason
 from roamlark.places.models import PlaceState
 from roamlark.places.sources import PlaceSource
-from tests.fixtures.api import START_TIME, serve_on_loopback
+from tests.fixtures.api import START_TIME
 from tests.fixtures.places import LISBON_ID, build_feature, format_features
 
 FEATURES = [build_feature(number, f"Place {number}") for number in range(1, 6)]
