@@ -7,6 +7,8 @@ const { assertSubset, readText } = require("./files");
 
 const OUTPUT_DIRECTORY = "build/phone";
 const MAX_BYTECODE_BYTES = 8_000_000;
+// Android's default flags, which iOS also uses because Project.xcconfig sets SOURCEMAP_FILE.
+const RELEASE_HERMES_FLAGS = ["-O", "-output-source-map"];
 const HERMES_DIRECTORIES = { linux: "linux64-bin", darwin: "osx-bin" };
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORIES[process.platform]}/hermesc`;
 
@@ -47,7 +49,7 @@ const checkReleaseSources = (bundleFile, platform) => {
 const measureBytecode = (bundleFile) => {
   const bytecodeFile = `${bundleFile}.hbc`;
   execFileSync(HERMES_COMPILER, [
-    "-O",
+    ...RELEASE_HERMES_FLAGS,
     "-w",
     "-emit-binary",
     "-out",
