@@ -7,7 +7,7 @@ all use the row's committed idempotency keys, and a response is discarded if the
 import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roamlark.adapters.esim import EsimProfile
+from roamlark.adapters.esim import EsimProfile, ProfileStatus
 from roamlark.adapters.json_api import UnknownOutcomeError
 from roamlark.adapters.payment import Charge, Refund, RefundStatus
 from roamlark.core.encryption import decrypt_text
@@ -46,8 +46,10 @@ async def _call_provider(runtime: Runtime, order: EsimOrder, step: OrderStep) ->
     match step:
         case OrderStep.CHARGE:
             return await _request_charge(runtime, order)
-        case OrderStep.PROVISION:
+        case OrderStep.PROVISION if order.user_id:
             return await _request_profile(runtime, order)
+        case OrderStep.PROVISION | OrderStep.REVOKE:
+            return await get_provisioner(runtime).cancel_profile(key=order.provision_key)
         case OrderStep.REFUND:
             return await _request_refund(runtime, order)
 
@@ -72,14 +74,12 @@ async def _request_charge(runtime: Runtime, order: EsimOrder) -> Charge:
 
 async def _request_profile(runtime: Runtime, order: EsimOrder) -> EsimProfile:
     provisioner = get_provisioner(runtime)
-    if order.user_id is None:
-        return await provisioner.cancel_profile(key=order.provision_key)
-    profile = await provisioner.find_profile(key=order.provision_key)
-    if profile and profile.is_issued:
+    if profile := await provisioner.find_profile(key=order.provision_key):
         return profile
     if transitions.is_step_overdue(order, runtime.clock.now()):
-        return await provisioner.cancel_profile(key=order.provision_key)
-    return profile or await provisioner.create_profile(
+        # An earlier request can still arrive, so a missing profile is not yet a failure.
+        return EsimProfile(status=ProfileStatus.PENDING)
+    return await provisioner.create_profile(
         key=order.provision_key, order_id=order.id, package_id=order.package_id
     )
 

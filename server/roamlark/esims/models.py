@@ -54,6 +54,7 @@ class OrderStatus(StrEnum):
 class OrderStep(StrEnum):
     CHARGE = "charge"
     PROVISION = "provision"
+    REVOKE = "revoke"
     REFUND = "refund"
 
 

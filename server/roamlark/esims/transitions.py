@@ -13,6 +13,7 @@ STEP_TIMEOUT = timedelta(minutes=15)
 MIN_RETRY_DELAY = timedelta(seconds=2)
 MAX_RETRY_DELAY = timedelta(hours=1)
 USAGE_INTERVAL = timedelta(minutes=15)
+UNUSABLE_PROFILE_STATUSES = (ProfileStatus.FAILED, ProfileStatus.CANCELLED)
 FAILURES_BY_CHARGE_STATUS = {
     ChargeStatus.DECLINED: OrderFailure.PAYMENT_DECLINED,
     ChargeStatus.CANCELLED: OrderFailure.PAYMENT_CANCELLED,
@@ -64,10 +65,11 @@ def apply_profile(
         order.expires_at = profile.expires_at
         order.step = None
         schedule_next_run(order, now)
-    elif profile.status in (ProfileStatus.FAILED, ProfileStatus.CANCELLED):
-        order.status = OrderStatus.FAILED
-        order.failure = OrderFailure.PROVISIONING_FAILED
-        start_step(order, OrderStep.REFUND, now)
+    elif profile.status in UNUSABLE_PROFILE_STATUSES:
+        _start_refund(order, now)
+    elif order.step == OrderStep.PROVISION and is_step_overdue(order, now):
+        # A separate step, because a revocation that times out can still take effect later.
+        start_step(order, OrderStep.REVOKE, now)
 
 
 def apply_refund(order: EsimOrder, refund: Refund) -> None:
@@ -78,7 +80,7 @@ def apply_refund(order: EsimOrder, refund: Refund) -> None:
         order.refund_key = uuid4()
 
 
-def apply_usage(order: EsimOrder, profile: EsimProfile) -> None:
+def apply_usage(order: EsimOrder, profile: EsimProfile, now: datetime) -> None:
     """Status and usage only advance, because the provisioner's reports can lag or be reordered."""
     order.used_mb = max(order.used_mb, profile.used_mb)
     order.expires_at = profile.expires_at or order.expires_at
@@ -86,6 +88,9 @@ def apply_usage(order: EsimOrder, profile: EsimProfile) -> None:
         mark_installed(order)
     if profile.status == ProfileStatus.ACTIVE and order.status == OrderStatus.INSTALLED:
         order.status = OrderStatus.ACTIVE
+    is_unused = order.status in (OrderStatus.PAID, OrderStatus.INSTALLED)
+    if profile.status in UNUSABLE_PROFILE_STATUSES and is_unused:
+        _start_refund(order, now)
 
 
 def mark_installed(order: EsimOrder) -> None:
@@ -97,3 +102,10 @@ def close_order(order: EsimOrder, status: OrderStatus) -> None:
     order.status = status
     order.step = None
     order.due_at = None
+
+
+def _start_refund(order: EsimOrder, now: datetime) -> None:
+    order.status = OrderStatus.FAILED
+    order.failure = OrderFailure.PROVISIONING_FAILED
+    order.iccid = order.encrypted_activation_code = order.expires_at = None
+    start_step(order, OrderStep.REFUND, now)

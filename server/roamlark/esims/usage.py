@@ -23,8 +23,9 @@ async def update_usage(runtime: Runtime, snapshot: EsimOrder) -> None:
     if profile is None:
         return
     async with runtime.open_transaction() as db:
-        if order := await db.get(EsimOrder, snapshot.id, with_for_update=True):
-            apply_usage(order, profile)
+        statement = select(EsimOrder).filter_by(id=snapshot.id).where(IS_USABLE)
+        if order := await db.scalar(statement.with_for_update()):
+            apply_usage(order, profile, runtime.clock.now())
             if db.is_modified(order):
                 notify_order_owner(db, runtime, order)
 

@@ -1,10 +1,12 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import select
 
 from dev.fakes.esim import PROVISIONER_CONTROL
 from dev.fakes.payment import PAYMENT_CONTROL, REFUND_CONTROL
+from roamlark.adapters.json_api import UnknownOutcomeError
 from roamlark.esims.fulfilment import advance_order
 from roamlark.esims.models import EsimOrder
 from roamlark.esims.transitions import STEP_TIMEOUT
@@ -76,6 +78,38 @@ async def test_provisioning_error_is_failed_until_a_refund_succeeds(
     assert (await submit_order()).json()["status"] == "failed"
     REFUND_CONTROL.set_value(dev_store, "instant")
 
+    await reconcile_orders()
+
+    assert (await load_order(runtime)).status == "refunded"
+
+
+async def test_late_profile_is_not_delivered_once_revocation_has_started(
+    submit_order, reconcile_orders, runtime, dev_store
+):
+    provisioner = runtime.adapters.esim_provisioner
+    PROVISIONER_CONTROL.set_value(dev_store, "outage")
+    await submit_order()
+    PROVISIONER_CONTROL.set_value(dev_store, "issue")
+    with patch.object(provisioner, "cancel_profile", side_effect=UnknownOutcomeError("timeout")):
+        await reconcile_orders(after=STEP_TIMEOUT)
+    order = await load_order(runtime)
+    await provisioner.create_profile(
+        key=order.provision_key, order_id=order.id, package_id=order.package_id
+    )
+
+    await reconcile_orders()
+
+    assert (await load_order(runtime)).status == "refunded"
+
+
+async def test_unused_esim_revoked_by_the_provisioner_is_refunded(
+    client, submit_order, reconcile_orders, runtime
+):
+    await submit_order()
+    order = await load_order(runtime)
+    await runtime.adapters.esim_provisioner.cancel_profile(key=order.provision_key)
+
+    await client.post("/v1/esim-orders/usage-refresh")
     await reconcile_orders()
 
     assert (await load_order(runtime)).status == "refunded"

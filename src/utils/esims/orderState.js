@@ -47,7 +47,7 @@ export const getOrderState = (order, nowMs) => {
   if (order.actionUrl) {
     return "verifying";
   }
-  if (order.step === "provision") {
+  if (order.status === "paid" && order.step) {
     return "issuing";
   }
   return order.status === "active" ? getUsageState(order) : order.status;
