@@ -9,6 +9,7 @@ import {
   reportUsage,
 } from "./support/esims";
 import { expect, test } from "./support/fixtures";
+import { waitUntilStored } from "./support/plans";
 
 const listStatuses = async (app) =>
   (await app.callApi("GET", "/esim-orders")).map((order) => order.status);
@@ -129,14 +130,11 @@ test("Today's data bar leads to the codes after an offline restart", async ({
   page,
 }) => {
   await app.launchSignedIn();
-  const { activation } = await createOrder(app, "pt-3gb-7d");
+  await createOrder(app, "pt-3gb-7d");
   await reportUsage(app, "in use");
+  const [{ activation, expiresAt }] = await app.callApi("GET", "/esim-orders");
   await page.reload();
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((value) =>
-      value.includes('"status":"active"'),
-    ),
-  );
+  await waitUntilStored(app, expiresAt);
 
   await app.goOffline();
   await page.reload();
