@@ -36,6 +36,7 @@ RING_RADII_METERS = {
 DISTANCE_PENALTY = 0.15
 # Sorting all places of a smaller circle is faster than finding them in score order.
 MIN_SCORE_SCAN_RADIUS_METERS = 1_200
+# With more categories, their B-tree costs a tag search more than it saves.
 MAX_SELECTIVE_CATEGORY_COUNT = 4
 
 BEYOND_INNER_RADIUS = bindparam("inner_radius", type_=Double) < DISTANCE
