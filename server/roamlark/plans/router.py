@@ -6,13 +6,14 @@ from fastapi import APIRouter, Path, Query
 from roamlark.auth.dependencies import AuthenticatedUser
 from roamlark.core.dependencies import AppRuntime, Database
 from roamlark.places.cities import get_city
-from roamlark.places.schemas import PlaceDetail, build_place_detail
+from roamlark.places.schemas import PlaceDetail
 from roamlark.plans import items, listing, service
 from roamlark.plans.calendar_export import export_calendar
 from roamlark.plans.days import count_days
 from roamlark.plans.dependencies import CalendarResponse, DetailLoader, OwnedPlan, VisiblePlan
 from roamlark.plans.guest_router import router as guest_router
 from roamlark.plans.models import MAX_DAY_COUNT
+from roamlark.plans.place_details import build_place_details
 from roamlark.plans.request_schemas import (
     PlanCreate,
     PlanDayUpdate,
@@ -90,10 +91,13 @@ async def delete_plan(plan: OwnedPlan, db: Database, runtime: AppRuntime) -> Non
 
 
 @router.get("/plans/{plan_id}/places")
-async def list_plan_places(plan: VisiblePlan, runtime: AppRuntime) -> list[PlaceDetail]:
+async def list_plan_places(
+    plan: VisiblePlan, db: Database, runtime: AppRuntime
+) -> list[PlaceDetail]:
     """Return each of the Plan's places once, for Place Detail to open offline."""
-    places_by_id = {item.place.id: item.place for item in plan.items if item.place}
-    return [build_place_detail(place, at=runtime.clock.now()) for place in places_by_id.values()]
+    # Releases the connection while the details are built.
+    await db.commit()
+    return await build_place_details(plan, at=runtime.clock.now())
 
 
 @router.get("/plans/{plan_id}/calendar", response_class=CalendarResponse)

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.fixtures.api import serve_on_loopback
+from dev.loopback import serve_on_loopback
 from tests.games.players import sort_by_turn
 
 TILE_ID_PATTERN = re.compile(r'"(\d-\d|[a-z]+-\d+(?:-\d)?)"')
