@@ -1,11 +1,14 @@
 import ErrorBoundary from "@components/ErrorBoundary";
+import SheetHost from "@components/SheetHost";
 import AppProviders from "@context/AppProviders";
 import RootNavigator from "@navigation/RootNavigator";
 
 const App = ({ services }) => (
   <AppProviders services={services}>
     <ErrorBoundary>
-      <RootNavigator />
+      <SheetHost>
+        <RootNavigator />
+      </SheetHost>
     </ErrorBoundary>
   </AppProviders>
 );

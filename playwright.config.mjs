@@ -15,6 +15,10 @@ const SCREENSHOT_DEVICES = {
     safeAreaInsets: PHONE_INSETS,
     defaultControls: { textSize: "200%" },
   },
+  landscape: {
+    viewport: { width: PHONE.height, height: PHONE.width },
+    safeAreaInsets: { left: 47, right: 47, bottom: 21 },
+  },
   tablet: {
     viewport: { width: 1194, height: 834 },
     safeAreaInsets: { top: 24, bottom: 20 },

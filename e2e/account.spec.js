@@ -1,9 +1,17 @@
+import { getComposer, launchChat, sendChatMessage } from "./support/chat";
 import { expect, test } from "./support/fixtures";
 import {
   completeOnboarding,
   enterLastCode,
   signInByEmail,
 } from "./support/signIn";
+
+const revokeConsent = async (app, recipient) => {
+  await app.openLink("roamlark://profile");
+  await app.getButton(`Revoke ${recipient}`).click();
+  await expect(app.getText(`Nothing more goes to ${recipient}`)).toBeVisible();
+  await app.getButton("Back").click();
+};
 
 test("a user signs in by phone with a chosen country", async ({
   app,
@@ -35,6 +43,42 @@ for (const providerName of ["Apple", "Google"]) {
     await expect(page.getByLabel("Your name")).toHaveValue("Amara");
   });
 }
+
+test("revoking the AI consent pauses Chat, Retry included, until it is given again", async ({
+  app,
+  server,
+}) => {
+  await launchChat(app);
+  const { aiRecipient } = await app.callApi("GET", "/config");
+  await server.setControl("ai", "failing");
+  await sendChatMessage(app, "Coffee open now");
+
+  await revokeConsent(app, aiRecipient);
+
+  await getComposer(app).fill("Museums");
+  await expect(app.getButton("Send")).toBeDisabled();
+  await expect(app.getButton("Retry")).toBeDisabled();
+
+  await app.getButton("Review").click();
+  await app.getButton("Allow").click();
+
+  await expect(app.getButton("Retry")).toBeEnabled();
+});
+
+test("revoking the speech consent turns voice off until it is given again", async ({
+  app,
+}) => {
+  await launchChat(app, { controls: { microphonePermission: "granted" } });
+  await app.getButton("Speak your request").click();
+  await app.getButton("Allow").click();
+  await app.getButton("Discard recording").click();
+
+  await revokeConsent(app, "Apple");
+
+  await app.getButton("Voice is off. Turn it on").click();
+  await app.getButton("Allow").click();
+  await expect(app.getButton("Finish speaking")).toBeVisible();
+});
 
 test("signing in after deleting the account starts an empty app", async ({
   app,

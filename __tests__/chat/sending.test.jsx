@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { listAnnouncements } from "../support/announcements";
 import {
   answerMessage,
   buildMessage,
@@ -31,9 +31,7 @@ test("announces the reply to screen readers", async () => {
 
   await sendText("Dinner tonight");
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    "Three good tables.",
-  );
+  expect(listAnnouncements()).toContain("Three good tables.");
 });
 
 test("shows the message and an indicator while the reply is pending", async () => {

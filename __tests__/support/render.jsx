@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render, userEvent } from "@testing-library/react-native";
 import { View } from "react-native";
+import SheetHost from "@components/SheetHost";
 import AppProviders from "@context/AppProviders";
 import WriteQueueProvider from "@context/WriteQueueProvider";
 import { useProfile } from "@hooks/useProfile";
@@ -126,13 +127,15 @@ export const renderScreen = async (
   const result = await renderOnFakeDevice(
     (services) => (
       <AppProviders services={services}>
-        <WriteQueueProvider>
-          <TestNavigator
-            navigationRef={navigationRef}
-            params={params}
-            renderSubject={(props) => <ScreenComponent {...props} />}
-          />
-        </WriteQueueProvider>
+        <SheetHost>
+          <WriteQueueProvider>
+            <TestNavigator
+              navigationRef={navigationRef}
+              params={params}
+              renderSubject={(props) => <ScreenComponent {...props} />}
+            />
+          </WriteQueueProvider>
+        </SheetHost>
       </AppProviders>
     ),
     options,

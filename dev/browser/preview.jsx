@@ -6,6 +6,7 @@ import { name as appName } from "../../app.json";
 import { createBrowserServices } from "./createBrowserServices";
 import { applyTextSize } from "./textSize";
 import Workbench from "./Workbench";
+import "./polyfills";
 import "./preview.css";
 
 const MIN_WORKBENCH_WIDTH = 900;

@@ -7,7 +7,7 @@ export const findLayoutProblems = () => {
   const CONTROL_SELECTOR =
     "input, textarea, button, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]";
 
-  const root = [...document.querySelectorAll("[aria-modal=true]")].at(-1);
+  const root = [...document.querySelectorAll("[role=dialog]")].at(-1);
   const listVisibleElements = (selector) =>
     [...(root ?? document.body).querySelectorAll(selector)].filter(
       (element) =>

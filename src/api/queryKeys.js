@@ -9,6 +9,7 @@ export const QUERY_KEYS = {
   subscriptionPrices: ["subscriptionPrices"],
 
   chatMessages: ["chat", "messages"],
+  olderChatMessages: (cursor) => ["chat", "messages", cursor],
   chatUsage: ["chat", "usage"],
   messagePreview: (text) => ["messagePreview", text],
   consents: ["consents"],

@@ -23,7 +23,6 @@ const Banner = ({
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <View style={styles.content}>

@@ -1,6 +1,7 @@
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { getErrorMessage } from "@utils/getErrorMessage";
 import Button from "./Button";
 import EmptyState from "./EmptyState";
@@ -8,11 +9,14 @@ import EmptyState from "./EmptyState";
 const ErrorState = ({ title, error, onRetry, style }) => {
   const { t } = useTranslation();
 
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
+
   return (
     <EmptyState
       illustration="error"
       title={title ?? t("common.loadFailed")}
-      message={getErrorMessage(error)}
+      message={message}
       style={style}
     >
       <Button

@@ -12,6 +12,7 @@ import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { useTheme, useThemedStyles } from "@hooks/useTheme";
 import FocusedStatusBar from "./FocusedStatusBar";
 import FormLayout from "./FormLayout";
+import Heading from "./Heading";
 import StatusBarGradient from "./StatusBarGradient";
 
 /**
@@ -19,9 +20,10 @@ import StatusBarGradient from "./StatusBarGradient";
  * below it. In a window wide enough for two panes, the cover is on the left instead.
  *
  * `cover` must fill its parent. `coverFraction` is its share of the window height. `leading` and
- * `trailing` are buttons that stay at the top corners.
+ * `trailing` are buttons that stay at the top corners; `title` joins them once the cover is gone.
  */
 const FullBleedScreen = ({
+  title,
   cover,
   coverFraction = 0.38,
   hasDarkCover = false,
@@ -29,6 +31,7 @@ const FullBleedScreen = ({
   trailing,
   footer,
   onRefresh,
+  scrollRef,
   children,
 }) => {
   const styles = useThemedStyles(createStyles);
@@ -72,6 +75,17 @@ const FullBleedScreen = ({
         ]}
       >
         <View style={styles.buttons}>{leading}</View>
+        {isCoverHidden && (
+          <Heading
+            aria-hidden
+            variant="title3"
+            align="center"
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {title}
+          </Heading>
+        )}
         <View style={styles.buttons}>{trailing}</View>
       </View>
       {hasTwoPanes && coverPane}
@@ -83,6 +97,7 @@ const FullBleedScreen = ({
         }
       >
         <FormLayout
+          ref={scrollRef}
           footer={footer}
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           scrollEventThrottle={32}
@@ -135,6 +150,7 @@ const createStyles = ({ colors }) =>
     buttons: {
       flexDirection: "row",
       gap: spacing.sm,
+      minWidth: sizes.touchTarget,
       marginHorizontal: spacing.gutter,
     },
     sidePane: { width: sizes.dialogWidth, paddingHorizontal: spacing.gutter },

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withRepeat,
@@ -17,10 +18,14 @@ const PULSE_DURATION_MS = 800;
 /** Pulses its `Skeleton` children. The delay keeps a fast response from flashing them. */
 const LoadingIndicator = ({ style, children }) => {
   const { t } = useTranslation();
-  const opacity = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
+  const opacity = useSharedValue(isMotionReduced ? 1 : 0);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
+    if (isMotionReduced) {
+      return;
+    }
     const fadeIn = withTiming(1, { duration: motion.fadeMs });
     const pulse = withRepeat(
       withTiming(0.5, { duration: PULSE_DURATION_MS }),
@@ -28,7 +33,7 @@ const LoadingIndicator = ({ style, children }) => {
       true,
     );
     opacity.set(withDelay(APPEARANCE_DELAY_MS, withSequence(fadeIn, pulse)));
-  }, [opacity]);
+  }, [isMotionReduced, opacity]);
 
   return (
     <Animated.View

@@ -4,12 +4,13 @@ import { useFooterInset } from "@hooks/useFooterInset";
 import { usePullToRefresh } from "@hooks/usePullToRefresh";
 
 /** The scrolling column of a `Screen`. `onRefresh` enables pull to refresh. */
-const ScrollContent = ({ onRefresh, style, children }) => {
+const ScrollContent = ({ onRefresh, scrollRef, style, children }) => {
   const footerInset = useFooterInset();
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { spacing } from "@assets/tokens";
 import { typography } from "@assets/typography";
@@ -8,20 +8,30 @@ import FieldFrame from "./FieldFrame";
 
 const TextField = ({
   label,
+  value,
   hint,
   error,
   leading,
   trailing,
   disabled = false,
+  onChangeText,
   onFocus,
   onBlur,
   style,
   frameStyle,
   ...inputProps
 }) => {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // Through `SheetPortal`, `value` arrives one render late. Without `typedText` for that render,
+  // the native input would be reset, which moves the caret and ends IME composition.
+  const [typedText, setTypedText] = useState(null);
+  useLayoutEffect(() => setTypedText(null), [typedText]);
 
+  const handleChangeText = (text) => {
+    setTypedText(text);
+    onChangeText(text);
+  };
   const handleFocus = () => {
     setIsFocused(true);
     onFocus?.();
@@ -43,10 +53,11 @@ const TextField = ({
         {leading}
         <TextInput
           aria-label={label}
+          value={typedText ?? value}
           editable={!disabled}
-          keyboardAppearance={isDark ? "dark" : "light"}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
+          onChangeText={handleChangeText}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[

@@ -7,6 +7,7 @@ const TitleBlock = ({
   subtitle,
   titleColor = "text",
   numberOfLines,
+  children,
 }) => (
   <View style={styles.block}>
     <ThemedText
@@ -25,6 +26,7 @@ const TitleBlock = ({
         {subtitle}
       </ThemedText>
     )}
+    {children}
   </View>
 );
 

@@ -5,7 +5,8 @@ const Toggle = ({ label, ...switchProps }) => {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Unlike `View`, the native `Switch` does not map `aria-label`.
+      accessibilityLabel={label}
       thumbColor={colors.white}
       trackColor={{ false: colors.borderStrong, true: colors.link }}
       {...switchProps}

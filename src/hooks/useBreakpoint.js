@@ -5,6 +5,7 @@ export const useBreakpoint = () => {
   return {
     isNarrow: width < 360,
     isShort: height < 700,
+    isLandscapePhone: height < 500,
     isTablet: width >= 700,
     hasTwoPanes: width >= 1000,
     hasLargeText: fontScale > 1.3,

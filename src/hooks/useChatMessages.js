@@ -1,9 +1,9 @@
-import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { PERSISTED_QUERY_OPTIONS } from "@api/queryClient";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { listMessages } from "@api/services/chatService";
 
-const RETAINED_PAGE_COUNT = 3;
+const MAX_PAGE_COUNT = 3;
 const UNANSWERED_POLL_INTERVAL_MS = 5000;
 
 const listOldestFirst = ({ pages }) =>
@@ -12,35 +12,17 @@ const listOldestFirst = ({ pages }) =>
 const hasUnansweredMessage = (data) =>
   data?.pages[0].items.some((message) => message.status === "sending");
 
-/** Queries the thread. The data is its loaded messages, oldest first; the next page is older. */
+/** Queries the newest pages of the thread. The data is their messages, oldest first. */
 export const useChatMessages = () =>
   useInfiniteQuery({
     queryKey: QUERY_KEYS.chatMessages,
     queryFn: ({ pageParam }) => listMessages(pageParam),
     initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: (page, pages) =>
+      pages.length < MAX_PAGE_COUNT ? page.nextCursor : null,
     select: listOldestFirst,
     // After a restart, no request is waiting for the outcome of a turn in progress.
     refetchInterval: (query) =>
       hasUnansweredMessage(query.state.data) && UNANSWERED_POLL_INTERVAL_MS,
     ...PERSISTED_QUERY_OPTIONS,
   });
-
-/**
- * Returns a function that drops all but the newest pages from the cache.
- *
- * The `maxPages` option would drop the newest pages instead, which are the ones needed offline,
- * and FlashList loses its position when rows are replaced without a change in their count.
- */
-export const useDropOldMessages = () => {
-  const queryClient = useQueryClient();
-  return () =>
-    queryClient.setQueryData(QUERY_KEYS.chatMessages, (data) =>
-      data?.pages.length > RETAINED_PAGE_COUNT
-        ? {
-            pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
-            pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
-          }
-        : undefined,
-    );
-};

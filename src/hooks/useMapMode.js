@@ -1,33 +1,20 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { useBackHandler } from "./useBackHandler";
 
 /** Tracks whether the Map tab shows the "map", the "list" or the "search", and the search text. */
 export const useMapMode = () => {
   const [mode, setMode] = useState("map");
   const [searchText, setSearchText] = useState("");
 
-  const showMap = useCallback(() => {
+  const showMap = () => {
     Keyboard.dismiss();
     setSearchText("");
     setMode("map");
-  }, []);
+  };
 
-  useFocusEffect(
-    useCallback(() => {
-      if (mode === "map" || Platform.OS !== "android") {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => {
-          showMap();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [mode, showMap]),
-  );
+  useBackHandler(showMap, useIsFocused() && mode !== "map");
 
   return { mode, setMode, searchText, setSearchText, showMap };
 };

@@ -2,10 +2,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { useSelector } from "react-redux";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { sendMessage } from "@api/services/chatService";
+import { announceText } from "@utils/announceText";
 import { addTurnToPages } from "@utils/chatThread";
 import { usePosition } from "./useLocation";
 
@@ -78,9 +78,7 @@ export const useMessageDelivery = ({ onRefusal }) => {
     onSuccess: async (turn, message) => {
       await storeTurn(queryClient, turn);
       removeUnconfirmed(message);
-      AccessibilityInfo.announceForAccessibility(
-        turn.reply?.text ?? t("chat.message.notSent"),
-      );
+      announceText(turn.reply?.text ?? t("chat.message.notSent"));
     },
     onError: (error, message) => {
       setUnconfirmed(message, "failed");
@@ -91,7 +89,7 @@ export const useMessageDelivery = ({ onRefusal }) => {
         onRefusal(error, message);
         return;
       }
-      AccessibilityInfo.announceForAccessibility(t("chat.message.notSent"));
+      announceText(t("chat.message.notSent"));
       // The server may have answered although its response was lost.
       queryClient.invalidateQueries({ queryKey: QUERY_KEYS.chatMessages });
     },

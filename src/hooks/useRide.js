@@ -44,11 +44,13 @@ const useRideMutation = (mutationFn) => {
   return useMutation({
     mutationFn,
     onSuccess: (ride) =>
-      Promise.all(
-        [QUERY_KEYS.ride(ride.id), QUERY_KEYS.chatMessages].map((queryKey) =>
-          queryClient.invalidateQueries({ queryKey, exact: true }),
-        ),
-      ),
+      Promise.all([
+        queryClient.invalidateQueries({
+          queryKey: QUERY_KEYS.ride(ride.id),
+          exact: true,
+        }),
+        queryClient.invalidateQueries({ queryKey: QUERY_KEYS.chatMessages }),
+      ]),
   });
 };
 

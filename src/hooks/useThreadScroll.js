@@ -3,17 +3,19 @@ import { useReducedMotion } from "react-native-reanimated";
 
 const END_TOLERANCE = 80;
 
-/** Keeps the current turn of `messages` in view. Spread `listProps` into the thread's FlashList. */
-export const useThreadScroll = (messages) => {
+/** Keeps the current turn of a `useThreadWindow` in view. Spread `listProps` into its FlashList. */
+export const useThreadScroll = (thread, { id, status }) => {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const heightRef = useRef(0);
   const isAtEndRef = useRef(true);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [isTurnBelowView, setIsTurnBelowView] = useState(false);
 
-  const { id, status } = messages.at(-1);
-  const turnKey = `${id}:${status}`;
-  const turnIndex = messages.findLastIndex(({ role }) => role === "user");
+  const [jumpCount, setJumpCount] = useState(0);
+  const turnKey = `${id}:${status}:${jumpCount}`;
+  const turnIndex = thread.messages.findLastIndex(
+    ({ role }) => role === "user",
+  );
   const shownTurnKeyRef = useRef(turnKey);
 
   // Scrolling to the question, not the end, lets a long reply be read from its first line.
@@ -32,7 +34,8 @@ export const useThreadScroll = (messages) => {
     const distance =
       contentSize.height - layoutMeasurement.height - contentOffset.y;
     isAtEndRef.current = distance < END_TOLERANCE;
-    setIsFarFromEnd(distance > layoutMeasurement.height);
+    const turnTop = listRef.current.getLayout(turnIndex)?.y ?? 0;
+    setIsTurnBelowView(turnTop > contentOffset.y + layoutMeasurement.height);
   };
 
   // The list shrinks when the keyboard opens or the composer grows.
@@ -43,12 +46,17 @@ export const useThreadScroll = (messages) => {
     heightRef.current = layout.height;
   };
 
+  const jumpToLatest = () => {
+    thread.showRecent();
+    setJumpCount(jumpCount + 1);
+  };
+
   return {
-    isFarFromEnd,
-    scrollToEnd: () =>
-      listRef.current.scrollToEnd({ animated: !isMotionReduced }),
+    canJumpToLatest: isTurnBelowView || thread.isDetached,
+    jumpToLatest,
     listProps: {
       ref: listRef,
+      initialScrollIndex: Math.max(turnIndex, 0),
       onScroll: trackPosition,
       onLayout: keepEndVisible,
     },

@@ -5,11 +5,13 @@ import * as screens from "@screens";
 import { DETAIL_SCREENS } from "./detailScreens";
 import { ROUTE_NAMES } from "./routeNames";
 import TabNavigator from "./TabNavigator";
+import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator();
 
 const SignedInStack = () => {
   const profileQuery = useProfileQuery();
+  const stackOptions = useStackOptions();
 
   if (!profileQuery.data) {
     return <screens.AccountLoadingScreen profileQuery={profileQuery} />;
@@ -18,7 +20,7 @@ const SignedInStack = () => {
 
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={stackOptions}>
         {isOnboarded ? (
           <>
             <Stack.Screen name={ROUTE_NAMES.TABS} component={TabNavigator} />

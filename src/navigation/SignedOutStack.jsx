@@ -1,11 +1,12 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import * as screens from "@screens";
 import { ROUTE_NAMES } from "./routeNames";
+import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator();
 
 const SignedOutStack = () => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
+  <Stack.Navigator screenOptions={useStackOptions()}>
     <Stack.Screen name={ROUTE_NAMES.SIGN_IN} component={screens.SignInScreen} />
     <Stack.Screen
       name={ROUTE_NAMES.EMAIL_SIGN_IN}

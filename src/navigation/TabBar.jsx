@@ -9,7 +9,8 @@ const TabBar = ({ state, navigation, insets }) => {
   const styles = useThemedStyles(createStyles);
   const { width } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const tabWidth = (width - 2 * spacing.lg) / state.routes.length;
+  const sidePadding = Math.max(spacing.lg, insets.left, insets.right);
+  const tabWidth = (width - 2 * sidePadding) / state.routes.length;
 
   if (isKeyboardVisible) {
     return null;
@@ -19,10 +20,13 @@ const TabBar = ({ state, navigation, insets }) => {
       role="tablist"
       style={[
         styles.bar,
-        { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) },
+        {
+          paddingHorizontal: sidePadding,
+          paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm),
+        },
       ]}
     >
-      <TabNotch center={spacing.lg + tabWidth * (state.index + 0.5)} />
+      <TabNotch center={sidePadding + tabWidth * (state.index + 0.5)} />
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
@@ -43,7 +47,6 @@ const createStyles = ({ colors }) =>
     bar: {
       flexDirection: "row",
       marginTop: spacing.xs,
-      paddingHorizontal: spacing.lg,
       borderTopLeftRadius: radii.lg,
       borderTopRightRadius: radii.lg,
       backgroundColor: colors.accent,

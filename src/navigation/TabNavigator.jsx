@@ -5,11 +5,13 @@ import NavigationRail from "./NavigationRail";
 import { ROUTE_NAMES } from "./routeNames";
 import SignedInEffects from "./SignedInEffects";
 import TabBar from "./TabBar";
+import TabScene from "./TabScene";
 
 const Tab = createBottomTabNavigator();
 
 const renderTabBar = (props) => <TabBar {...props} />;
 const renderNavigationRail = (props) => <NavigationRail {...props} />;
+const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
 
 const TabNavigator = () => {
   const { isTablet } = useBreakpoint();
@@ -18,6 +20,7 @@ const TabNavigator = () => {
     <>
       <Tab.Navigator
         tabBar={isTablet ? renderNavigationRail : renderTabBar}
+        screenLayout={renderScene}
         screenOptions={{
           headerShown: false,
           tabBarPosition: isTablet ? "left" : "bottom",

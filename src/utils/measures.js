@@ -41,3 +41,7 @@ export const formatDuration = (totalMinutes) => {
     { hours, minutes },
   );
 };
+
+/** Formats a timer's value as "0:07". */
+export const formatSeconds = (seconds) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;

@@ -1,11 +1,9 @@
 import { useTranslation } from "react-i18next";
 import TextLink from "@components/TextLink";
 import { useNow } from "@hooks/useNow";
+import { formatSeconds } from "@utils/measures";
 
 const RESEND_DELAY_SECONDS = 60;
-
-const formatCountdown = (seconds) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 
 const ResendCodeLink = ({ sentAt, isSending, onPress }) => {
   const { t } = useTranslation();
@@ -20,7 +18,7 @@ const ResendCodeLink = ({ sentAt, isSending, onPress }) => {
       <TextLink
         disabled
         label={t("auth.code.resendIn", {
-          time: formatCountdown(remainingSeconds),
+          time: formatSeconds(remainingSeconds),
         })}
       />
     );

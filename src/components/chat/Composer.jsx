@@ -1,13 +1,7 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useImperativeHandle, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  AccessibilityInfo,
-  Keyboard,
-  StyleSheet,
-  TextInput,
-  View,
-} from "react-native";
+import { Keyboard, StyleSheet, TextInput, View } from "react-native";
 import { radii, sizes, spacing } from "@assets/tokens";
 import { typography } from "@assets/typography";
 import ErrorBanner from "@components/ErrorBanner";
@@ -15,6 +9,7 @@ import IconButton from "@components/IconButton";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useTheme, useThemedStyles } from "@hooks/useTheme";
 import { useVoiceInput } from "@hooks/useVoiceInput";
+import { announceText } from "@utils/announceText";
 import { validateMessageText } from "@utils/validateMessageText";
 import MicButton from "./MicButton";
 import RecordingPanel from "./RecordingPanel";
@@ -29,7 +24,7 @@ const joinTexts = (first, second) => `${first.trim()} ${second.trim()}`.trim();
 /** Owns the draft, so that typing renders nothing else. The parent edits it through `ref`. */
 const Composer = ({ ref, canSend, onSend }) => {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
   const [draft, setDraft] = useState("");
@@ -37,7 +32,7 @@ const Composer = ({ ref, canSend, onSend }) => {
   const [isFocused, setIsFocused] = useState(false);
   const voice = useVoiceInput((text) => {
     setDraft((current) => joinTexts(current, text));
-    AccessibilityInfo.announceForAccessibility(t("chat.voice.heard", { text }));
+    announceText(t("chat.voice.heard", { text }));
   });
   const lengthError = validateMessageText(draft);
   const hasText = draft.trim() !== "";
@@ -89,7 +84,6 @@ const Composer = ({ ref, canSend, onSend }) => {
               `chat.composer.${isOnline ? "placeholder" : "offline"}`,
             )}
             placeholderTextColor={colors.textSecondary}
-            keyboardAppearance={isDark ? "dark" : "light"}
             maxFontSizeMultiplier={2}
             editable={isOnline}
             value={draft}

@@ -54,7 +54,7 @@ const Conversation = ({ query }) => {
       </View>
       {messages.length > 0 ? (
         <MessageThread
-          messages={messages}
+          recentMessages={messages}
           query={query}
           canSend={canSend}
           onSend={sender.sendText}

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { contentColumn, spacing } from "@assets/tokens";
 import ErrorBanner from "@components/ErrorBanner";
 import IconButton from "@components/IconButton";
-import { useDropOldMessages } from "@hooks/useChatMessages";
 import { useThemedStyles } from "@hooks/useTheme";
 import { useThreadScroll } from "@hooks/useThreadScroll";
+import { useThreadWindow } from "@hooks/useThreadWindow";
 import { getSeparatorDate, hasUsableSuggestions } from "@utils/chatThread";
 import AssistantMessage from "./AssistantMessage";
 import DaySeparator from "./DaySeparator";
@@ -19,19 +19,21 @@ const CONTENT_POSITION = { startRenderingFromBottom: true };
 const getMessageKey = (message) => message.id;
 const getMessageType = (message) => message.cards[0]?.type ?? message.role;
 
-/** `messages` is not empty. `query` is the paged query that they come from. */
-const MessageThread = ({ messages, query, canSend, onSend, onRetry }) => {
+/** `recentMessages` is not empty. `query` is the paged query that they come from. */
+const MessageThread = ({ recentMessages, query, canSend, onSend, onRetry }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const dropOldMessages = useDropOldMessages();
-  const { isFarFromEnd, scrollToEnd, listProps } = useThreadScroll(messages);
-
-  const loadOlderMessages = () =>
-    query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
+  const thread = useThreadWindow(recentMessages, query);
+  const { messages } = thread;
+  const newestMessage = recentMessages.at(-1);
+  const { canJumpToLatest, jumpToLatest, listProps } = useThreadScroll(
+    thread,
+    newestMessage,
+  );
 
   const renderMessage = ({ item: message, index }) => {
     const separatorDate = getSeparatorDate(message, messages[index - 1]);
-    const isNewest = index === messages.length - 1;
+    const isNewest = message === newestMessage;
     return (
       <View style={styles.row}>
         {separatorDate && <DaySeparator date={separatorDate} />}
@@ -53,9 +55,9 @@ const MessageThread = ({ messages, query, canSend, onSend, onRetry }) => {
 
   return (
     <View style={styles.thread}>
-      {query.isFetchNextPageError && (
+      {thread.error && (
         <View style={styles.row}>
-          <ErrorBanner error={query.error} onRetry={loadOlderMessages} />
+          <ErrorBanner error={thread.error} onRetry={thread.retry} />
         </View>
       )}
       <FlashList
@@ -64,19 +66,19 @@ const MessageThread = ({ messages, query, canSend, onSend, onRetry }) => {
         getItemType={getMessageType}
         renderItem={renderMessage}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        onStartReached={loadOlderMessages}
+        onStartReached={thread.loadOlder}
         onStartReachedThreshold={1}
-        onEndReached={dropOldMessages}
+        onEndReached={thread.loadNewer}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         {...listProps}
       />
-      {isFarFromEnd && (
+      {canJumpToLatest && (
         <IconButton
           label={t("chat.jumpToLatest")}
           icon={ArrowDown}
           variant="surface"
-          onPress={scrollToEnd}
+          onPress={jumpToLatest}
           style={styles.jumpButton}
         />
       )}

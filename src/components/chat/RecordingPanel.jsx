@@ -6,12 +6,10 @@ import { spacing } from "@assets/tokens";
 import IconButton from "@components/IconButton";
 import ThemedText from "@components/ThemedText";
 import { useNow } from "@hooks/useNow";
+import { formatSeconds } from "@utils/measures";
 import LevelBar from "./LevelBar";
 
 const BAR_HEIGHTS = [8, 14, 22, 12, 26, 18, 30, 20, 28, 12, 24, 16, 20, 10];
-
-const formatSeconds = (seconds) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 
 /** Replaces the composer's text field while the microphone is on. */
 const RecordingPanel = ({ level, partialText, onCancel }) => {

@@ -1,8 +1,7 @@
 import MicOff from "lucide-react-native/icons/mic-off";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import Banner from "@components/Banner";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useServices } from "@hooks/useServices";
 
 const VoiceProblemBanner = ({ problem }) => {
@@ -14,9 +13,7 @@ const VoiceProblemBanner = ({ problem }) => {
     onPress: () => links.openSettings(),
   };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Banner

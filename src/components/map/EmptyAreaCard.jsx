@@ -5,6 +5,7 @@ import Card from "@components/Card";
 import Chip from "@components/Chip";
 import Heading from "@components/Heading";
 import ThemedText from "@components/ThemedText";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useCoveredCities } from "@hooks/useCities";
 import CityChips from "./CityChips";
 
@@ -14,11 +15,13 @@ const EmptyAreaCard = ({ center, filters, onChangeFilters, onSelectCity }) => {
   const { data: cities = [] } = useCoveredCities(center);
   const isFiltered = Boolean(filters.group || filters.openNow);
   const reason = isFiltered ? "filtered" : "uncovered";
+  const title = t(`map.empty.${reason}.title`);
+  useAnnouncement(title);
 
   return (
     <Card elevation="raised" style={styles.card}>
-      <View aria-live="polite" style={styles.text}>
-        <Heading variant="title3">{t(`map.empty.${reason}.title`)}</Heading>
+      <View style={styles.text}>
+        <Heading variant="title3">{title}</Heading>
         <ThemedText variant="bodySmall" color="textSecondary">
           {t(`map.empty.${reason}.message`)}
         </ThemedText>

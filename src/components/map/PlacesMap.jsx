@@ -13,11 +13,14 @@ const FIT_PADDING = 44;
  * A map that fits its camera to `places`, or shows the user's position while there are none.
  *
  * `isRoute` numbers the places and joins them with a line. Inside a scroll view, pass
- * `isInteractive={false}`. `bottomInset` is the height of whatever covers the bottom edge.
+ * `isInteractive={false}`. `nearbyPlaces` get pins but do not move the camera. `topInset` and
+ * `bottomInset` are the heights of whatever covers those edges.
  */
 const PlacesMap = ({
   places,
+  nearbyPlaces = [],
   isInteractive = true,
+  topInset = 0,
   bottomInset = 0,
   style,
   ...canvasProps
@@ -39,14 +42,14 @@ const PlacesMap = ({
   return (
     <View style={[styles.container, style]}>
       <MapCanvas
-        hasClusters
-        places={places}
+        hasClusters={nearbyPlaces.length === 0}
+        places={[...places, ...nearbyPlaces]}
         position={position}
         camera={camera}
         fitPoints={fitPoints}
         padding={{
           horizontal: FIT_PADDING,
-          top: FIT_PADDING,
+          top: FIT_PADDING + topInset,
           bottom: FIT_PADDING + bottomInset,
         }}
         aria-hidden={!isInteractive}

@@ -19,7 +19,7 @@ const AddressRow = ({ place }) => {
       leading={<IconTile icon={MapPin} />}
       title={firstLine ?? t("places.detail.noAddress")}
       subtitle={otherLines.join(", ")}
-      trailing={
+      accessory={
         <TextLink
           label={t("places.detail.directions")}
           onPress={openDirections}

@@ -46,6 +46,7 @@ const PlaceDetails = ({
 
   return (
     <FullBleedScreen
+      title={place.name}
       cover={<PlaceGallery place={place} palette={palette} />}
       coverFraction={COVER_FRACTION}
       hasDarkCover={palette === "night" && !place.photo}

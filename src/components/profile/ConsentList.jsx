@@ -26,7 +26,7 @@ const ConsentList = () => {
       subtitle={t(`profile.consents.${purpose}`, {
         date: format(grantedAt, "d MMMM"),
       })}
-      trailing={
+      accessory={
         <TextLink
           label={t("profile.consents.revoke")}
           aria-label={t("profile.consents.revokeRecipient", { recipient })}

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import BottomSheet from "@components/BottomSheet";
 import Button from "@components/Button";
-import DiscardSheet from "@components/DiscardSheet";
 import ErrorBanner from "@components/ErrorBanner";
+import FormSheet from "@components/FormSheet";
 import TextField from "@components/TextField";
 import INPUT_LIMITS from "@generated/inputLimits.json";
 import { useProfile } from "@hooks/useProfile";
@@ -14,19 +13,14 @@ const DisplayNameSheet = ({ onClose }) => {
   const profile = useProfile();
   const profileUpdate = useQueuedWrite("updateProfile");
   const [text, setText] = useState(profile.displayName);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const displayName = text.trim();
 
   const saveName = () =>
     displayName &&
     profileUpdate.mutate({ displayName }, { onSuccess: onClose });
-  const requestClose = () =>
-    displayName === profile.displayName
-      ? onClose()
-      : setIsConfirmingDiscard(true);
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t("profile.editName")}
       footer={
         <Button
@@ -36,7 +30,8 @@ const DisplayNameSheet = ({ onClose }) => {
           onPress={saveName}
         />
       }
-      onClose={requestClose}
+      isDirty={displayName !== profile.displayName}
+      onClose={onClose}
     >
       <TextField
         label={t("onboarding.displayName")}
@@ -49,13 +44,7 @@ const DisplayNameSheet = ({ onClose }) => {
         onSubmitEditing={saveName}
       />
       <ErrorBanner error={profileUpdate.error} />
-      {isConfirmingDiscard && (
-        <DiscardSheet
-          onDiscard={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </BottomSheet>
+    </FormSheet>
   );
 };
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import AnswerMap from "@components/chat/AnswerMap";
 import Conversation from "@components/chat/Conversation";
-import MapPane from "@components/chat/MapPane";
 import UsageBadge from "@components/chat/UsageBadge";
 import Screen from "@components/Screen";
 import { MapPaneContext } from "@context/MapPaneContext";
@@ -28,7 +28,7 @@ const ChatScreen = () => {
           </Screen>
         </KeyboardAvoidingView>
         {hasTwoPanes && (
-          <MapPane
+          <AnswerMap
             places={mapPane.places}
             selectedPlaceId={mapPane.selectedPlaceId}
             onSelectPlace={mapPane.selectPlace}

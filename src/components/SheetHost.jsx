@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { HasOpenSheetContext, SetSheetsContext } from "@context/SheetContext";
+
+// A flattened view would reparent its native children when its accessibility changes.
+const Layer = ({ isCovered, ...viewProps }) => (
+  <View
+    collapsable={false}
+    accessibilityElementsHidden={isCovered}
+    importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+    {...viewProps}
+  />
+);
+
+/**
+ * Shows the open sheets above `children`, the latest on top.
+ *
+ * Sheets avoid `Modal`. On iOS, one that unmounts while it presents another view controller (a
+ * second sheet, Apple Pay) stays on screen and blocks the app, and the share sheet dismisses it.
+ */
+const SheetHost = ({ children }) => {
+  const [sheetsById, setSheetsById] = useState({});
+  const sheets = Object.entries(sheetsById);
+
+  return (
+    <SetSheetsContext value={setSheetsById}>
+      <HasOpenSheetContext value={sheets.length > 0}>
+        <Layer isCovered={sheets.length > 0} style={styles.fill}>
+          {children}
+        </Layer>
+        {sheets.map(([id, sheet], index) => (
+          <Layer
+            key={id}
+            isCovered={index < sheets.length - 1}
+            style={StyleSheet.absoluteFill}
+          >
+            {sheet}
+          </Layer>
+        ))}
+      </HasOpenSheetContext>
+    </SetSheetsContext>
+  );
+};
+
+export default SheetHost;
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,4 @@
+import { useContext } from "react";
+import { HasOpenSheetContext } from "@context/SheetContext";
+
+export const useHasOpenSheet = () => useContext(HasOpenSheetContext);
