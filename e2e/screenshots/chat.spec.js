@@ -75,3 +75,26 @@ test("voice", async ({ app, captureScreen }) => {
   await app.getButton("Speak your request").click();
   await captureScreen("chat-voice-denied");
 });
+
+test("loading, error and a long name", async ({ app, page, captureScreen }) => {
+  const heldRequest = new Promise((resolve) =>
+    page.route("**/v1/chat/messages", resolve),
+  );
+  await launchChat(app, {
+    login: { displayName: "Александра 山田-Featherstonehaugh" },
+  });
+  await captureScreen("chat-loading");
+
+  await (
+    await heldRequest
+  ).fulfill({ status: 503, json: { code: "unavailable" } });
+  await captureScreen("chat-error");
+
+  await page.unrouteAll();
+  await app.getButton("Try again").click();
+  await expect(app.getText("Find a table")).toBeVisible();
+  await captureScreen("chat-long-name");
+
+  await app.openLink("roamlark://profile");
+  await captureScreen("profile-long-name");
+});

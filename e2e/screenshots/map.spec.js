@@ -68,3 +68,18 @@ test("Place Detail", async ({ app, page, captureScreen }) => {
   await expect(app.getButton("Open the Map")).toBeVisible();
   await captureScreen("place-not-found");
 });
+
+test("Map of places without prices", async ({ app, page, captureScreen }) => {
+  await page.route(/\/v1\/.*pins/, async (route) => {
+    const pins = await (await route.fetch()).json();
+    await route.fulfill({
+      json: pins.map((pin) => ({ ...pin, priceText: null })),
+    });
+  });
+  await app.launchSignedIn({
+    controls: LOCATION_GRANTED,
+    link: "roamlark://map",
+  });
+  await expect(getPins(page).first()).toBeVisible();
+  await captureScreen("map-named-pins");
+});

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { tones } from "@assets/colors";
 import { radii, spacing } from "@assets/tokens";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useTheme } from "@hooks/useTheme";
 import Icon from "./Icon";
 import TextLink from "./TextLink";
@@ -18,7 +19,9 @@ const Banner = ({
 }) => {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const { hasLargeText } = useBreakpoint();
   const isInfo = tone === "info";
+  const actionLink = action && <TextLink color={foreground} {...action} />;
 
   return (
     <View
@@ -41,9 +44,10 @@ const Banner = ({
               {message}
             </ThemedText>
           )}
+          {hasLargeText && actionLink}
         </View>
       </View>
-      {action && <TextLink color={foreground} {...action} />}
+      {!hasLargeText && actionLink}
     </View>
   );
 };

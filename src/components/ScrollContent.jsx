@@ -11,6 +11,7 @@ const ScrollContent = ({ onRefresh, scrollRef, style, children }) => {
   return (
     <ScrollView
       ref={scrollRef}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { radii, sizes, spacing } from "@assets/tokens";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useThemedStyles } from "@hooks/useTheme";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
@@ -7,6 +8,7 @@ import Touchable from "./Touchable";
 /** `options` is a list of `{ value, label }`. */
 const SegmentedControl = ({ label, options, value, onChange, style }) => {
   const styles = useThemedStyles(createStyles);
+  const { hasLargeText } = useBreakpoint();
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -18,7 +20,7 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !hasLargeText && styles.equalWidth]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <ThemedText
@@ -42,10 +44,12 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     track: {
       flexDirection: "row",
-      borderRadius: radii.full,
+      flexWrap: "wrap",
+      borderRadius: radii.xl,
       backgroundColor: colors.surfaceMuted,
     },
-    segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+    segment: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+    equalWidth: { flexBasis: 0 },
     pill: {
       flexGrow: 1,
       justifyContent: "center",

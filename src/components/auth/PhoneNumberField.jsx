@@ -7,7 +7,7 @@ import CountryFlag from "@components/CountryFlag";
 import OptionSheet from "@components/OptionSheet";
 import PickerField from "@components/PickerField";
 import TextField from "@components/TextField";
-import INPUT_LIMITS from "@generated/inputLimits.json";
+import inputLimits from "@generated/inputLimits.json";
 
 const convertToOption = ({ countryCode, countryName, callingCode }) => ({
   value: countryCode,
@@ -45,7 +45,7 @@ const PhoneNumberField = ({ countryCode, onChangeCountry, ...inputProps }) => {
         }
         autoComplete="tel"
         inputMode="tel"
-        maxLength={INPUT_LIMITS.PhoneCodeCreate.phoneNumber.maxLength}
+        maxLength={inputLimits.PhoneCodeCreate.phoneNumber.maxLength}
         {...inputProps}
       />
       {isChoosingCountry && (

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { contentColumn, spacing } from "@assets/tokens";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
 import Heading from "@components/Heading";
 import Illustration from "@components/Illustration";
 import ThemedText from "@components/ThemedText";
@@ -26,11 +26,7 @@ const ChatWelcome = ({ canSend, onSend }) => {
   const { hasLargeText, isShort } = useBreakpoint();
 
   return (
-    <ScrollView
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <View style={styles.content}>
       <View style={styles.greeting}>
         <View style={styles.greetingText}>
           <Heading numberOfLines={3}>
@@ -60,7 +56,7 @@ const ChatWelcome = ({ canSend, onSend }) => {
           );
         })}
       </View>
-    </ScrollView>
+    </View>
   );
 };
 
@@ -68,11 +64,9 @@ export default ChatWelcome;
 
 const styles = StyleSheet.create({
   content: {
-    ...contentColumn,
     flexGrow: 1,
     justifyContent: "center",
     gap: spacing.md,
-    paddingVertical: spacing.sm,
   },
   greeting: { flexDirection: "row", alignItems: "center" },
   greetingText: { flex: 1, gap: spacing.tight },

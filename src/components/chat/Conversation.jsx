@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import ShieldOff from "lucide-react-native/icons/shield-off";
 import { useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { contentColumn, spacing } from "@assets/tokens";
 import Banner from "@components/Banner";
 import OfflineBanner from "@components/OfflineBanner";
@@ -61,14 +61,19 @@ const Conversation = ({ query }) => {
           onRetry={sender.retryMessage}
         />
       ) : (
-        <QueryBoundary
-          query={query}
-          skeleton={<ThreadSkeleton />}
-          errorTitle={t("chat.loadFailed")}
-          fallbackStyle={styles.fallback}
+        <ScrollView
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.emptyThread}
         >
-          {() => <ChatWelcome canSend={canSend} onSend={sender.sendText} />}
-        </QueryBoundary>
+          <QueryBoundary
+            query={query}
+            skeleton={<ThreadSkeleton />}
+            errorTitle={t("chat.loadFailed")}
+          >
+            {() => <ChatWelcome canSend={canSend} onSend={sender.sendText} />}
+          </QueryBoundary>
+        </ScrollView>
       )}
       <View
         style={[styles.footer, { paddingBottom: footerInset + spacing.sm }]}
@@ -106,11 +111,6 @@ export default Conversation;
 
 const styles = StyleSheet.create({
   offlineBanner: { marginTop: spacing.md },
-  fallback: {
-    ...contentColumn,
-    flex: 1,
-    paddingTop: spacing.lg,
-    overflow: "hidden",
-  },
+  emptyThread: { ...contentColumn, flexGrow: 1, paddingVertical: spacing.sm },
   footer: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -3,13 +3,15 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
 import Badge from "@components/Badge";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { joinFacts } from "@utils/placeText";
 import PlaceCover from "./PlaceCover";
 
 /** Fills its parent with the place's photos and their credit, or with its illustrated cover. */
 const PlaceGallery = ({ place, palette }) => {
   const { t } = useTranslation();
-  const [pageWidth, setPageWidth] = useState(0);
+  const [size, storeSize] = useLayoutSize();
+  const pageWidth = size?.width;
   const [pageIndex, setPageIndex] = useState(0);
   const [failedUrls, setFailedUrls] = useState([]);
   const photos = place.photos.filter(({ url }) => !failedUrls.includes(url));
@@ -35,10 +37,7 @@ const PlaceGallery = ({ place, palette }) => {
   ]);
 
   return (
-    <View
-      onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
-      style={styles.fill}
-    >
+    <View onLayout={storeSize} style={styles.fill}>
       <ScrollView
         horizontal
         pagingEnabled

@@ -5,7 +5,7 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 import PlaceOverview from "./PlaceOverview";
 import PlaceThumbnail from "./PlaceThumbnail";
 
-const PlaceRow = ({ place, palette, trailing, onPress }) => {
+const PlaceRow = ({ place, palette, onPress }) => {
   const { isNarrow } = useBreakpoint();
 
   return (
@@ -20,7 +20,6 @@ const PlaceRow = ({ place, palette, trailing, onPress }) => {
         nameVariant="bodyStrong"
         style={styles.text}
       />
-      {trailing}
     </Touchable>
   );
 };

@@ -4,7 +4,7 @@ import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
 import FormSheet from "@components/FormSheet";
 import TextField from "@components/TextField";
-import INPUT_LIMITS from "@generated/inputLimits.json";
+import inputLimits from "@generated/inputLimits.json";
 import { useProfile } from "@hooks/useProfile";
 import { useQueuedWrite } from "@hooks/useWriteQueue";
 
@@ -39,7 +39,7 @@ const DisplayNameSheet = ({ onClose }) => {
         error={!displayName && t("onboarding.displayNameMissing")}
         autoComplete="given-name"
         autoFocus
-        maxLength={INPUT_LIMITS.ProfileUpdate.displayName.maxLength}
+        maxLength={inputLimits.ProfileUpdate.displayName.maxLength}
         onChangeText={setText}
         onSubmitEditing={saveName}
       />

@@ -1,7 +1,9 @@
+import { useQueryClient } from "@tanstack/react-query";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { QUERY_KEYS } from "@api/queryKeys";
 import { spacing } from "@assets/tokens";
 import IconButton from "@components/IconButton";
 import LegalDocument from "@components/legal/LegalDocument";
@@ -20,11 +22,25 @@ import SplitView from "@components/SplitView";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 
+const REFRESHED_QUERY_KEYS = [
+  QUERY_KEYS.profile,
+  QUERY_KEYS.chatUsage,
+  QUERY_KEYS.consents,
+];
+
 const ProfileScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const { hasTwoPanes } = useBreakpoint();
   const [isEditingName, setIsEditingName] = useState(false);
   const [paneDocumentName, setPaneDocumentName] = useState("privacy");
+
+  const refreshProfile = () =>
+    Promise.all(
+      REFRESHED_QUERY_KEYS.map((queryKey) =>
+        queryClient.refetchQueries({ queryKey }),
+      ),
+    );
 
   const openDocument = (documentName) =>
     hasTwoPanes
@@ -48,7 +64,7 @@ const ProfileScreen = ({ navigation }) => {
           />
         }
       >
-        <ScrollContent style={styles.content}>
+        <ScrollContent onRefresh={refreshProfile} style={styles.content}>
           <OfflineBanner message={t("profile.offline")} />
           <AccountSummary />
           <SubscriptionCard />
