@@ -34,7 +34,7 @@ const SubscriptionCard = () => {
   return (
     <Card fill="accent" isPadded style={styles.card}>
       <View style={styles.row}>
-        <View>
+        <View style={styles.text}>
           <ThemedText variant="title3">
             {t(`subscriptions.tiers.${tier}`)}
           </ThemedText>
@@ -74,6 +74,7 @@ export default SubscriptionCard;
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  text: { flexShrink: 1 },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
