@@ -26,6 +26,14 @@ EMAIL_PATTERN = re.compile(
     r"(?!\d{1,2}(?:[.:]\d\d)?(?:[ap]m)?(?![\w.-]*\w))"
     rf"{DOMAIN_CHARACTER}+(?:\.{DOMAIN_CHARACTER}+)*"
 )
+# "maya @ gmail.com", "maya(at)gmail.com" and "maya at gmail dot com".
+SPELLED_AT = r"(?: ?[@＠] ?| ?[(\[]at[)\]] ?)"
+SPELLED_DOT = r"(?: ?[(\[]dot[)\]] ?| dot )"
+SPELLED_EMAIL_PATTERN = re.compile(
+    rf"(?<![\w.+-])[\w.+-]+(?:{SPELLED_AT}| at (?=[\w-]+{SPELLED_DOT}))"
+    rf"[a-z][\w-]*(?:(?:\.|{SPELLED_DOT})[a-z]{{2,}})+",
+    re.I,
+)
 
 YEAR = r"20[2-4]\d"
 MONTH = r"(?:0?[1-9]|1[0-2])"
@@ -38,11 +46,18 @@ TIME = r"(?:[01]?\d|2[0-4])\.[0-5][05]"
 TIMES = rf"{TIME}(?:{DASH}{TIME})?"
 
 NUMERIC_DATE_PATTERN = re.compile(rf"{DATE}(?:{DASH}{DATE})?(?: {TIMES})?|{TIMES}")
+# Slashes and the like also separate digits, as in "089/12 34 56", except within a date.
+LOOSE_RUN_PATTERN = re.compile(rf"[+＋]?\d(?:(?:{SEPARATOR}|[/_*]|(?<=\d{{4}}),(?=\d{{4}}))*\d)*")
+SLASHED_DATE_PATTERN = re.compile(
+    rf"(?<![\d/])(?:{YEAR}/{MONTH}/{DAY}|{DAY}/{DAY}(?:/{YEAR}|/\d\d)?|{TIME}/{TIME})(?![\d/])"
+)
 AFTER_MONTH_PATTERN = re.compile(rf"(?:{DAY}(?:{DASH}{DAY})? )?{YEAR}(?: {TIMES})?|{DAY} {TIMES}")
 AMOUNT_RANGE_PATTERN = re.compile(rf"[1-9]\d{{1,4}}0{DASH}[1-9]\d{{1,4}}0")
 
 MONTH_PREFIX_PATTERN = re.compile(
-    rf"\b(?:{'|'.join([*calendar.month_name[1:], *calendar.month_abbr[1:], 'sept'])})\.? $", re.I
+    rf"\b(?:{'|'.join([*calendar.month_name[1:], *calendar.month_abbr[1:], 'sept'])})\.? $"
+    rf"|\b{DAY}/{DAY}/$",
+    re.I,
 )
 CURRENCY_PREFIXES = ("$", "€", "£", "¥")
 CURRENCY_SUFFIX_PATTERN = re.compile(r" ?(?:[$€£¥]|(?:euros?|dollars|pounds|yen|baht)\b)", re.I)
@@ -51,8 +66,9 @@ UNIT_SUFFIX_PATTERN = re.compile(r":\d\d| ?(?:[ap]m|people|adults|guests|days|ni
 
 def mask_text(text: str) -> str:
     """Return `text` with no e-mail address and no run of 7 or more digits. Idempotent."""
-    text = EMAIL_PATTERN.sub(EMAIL_MASK, text)
+    text = SPELLED_EMAIL_PATTERN.sub(EMAIL_MASK, EMAIL_PATTERN.sub(EMAIL_MASK, text))
     text = _replace_long_runs(text, _reword_run)
+    text = LOOSE_RUN_PATTERN.sub(_mask_loose_run, text)
     return _replace_long_runs(text, lambda run, prefix, suffix: _mask_run(run))
 
 
@@ -102,6 +118,13 @@ def _spell_out_separators(run: str) -> str:
     )
     run = re.sub(LOCAL_DATE, lambda match: re.sub("[.-]", "/", match[0]), run)
     return re.sub(DASH, " to ", run).replace(".", ":")
+
+
+def _mask_loose_run(match: re.Match[str]) -> str:
+    run = match[0]
+    digit_count = sum(map(str.isdecimal, SLASHED_DATE_PATTERN.sub("", run)))
+    is_private = digit_count >= MIN_PHONE_DIGIT_COUNT and not DIGIT_RUN_PATTERN.fullmatch(run)
+    return _mask_run(run) if is_private else run
 
 
 def _mask_run(run: str) -> str:

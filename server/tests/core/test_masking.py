@@ -8,7 +8,7 @@ from roamlark.core.masking import is_luhn_valid, mask_text
 
 SEPARATORS = " -.()\u00a0\u2009\u200b\u2011\u2013\u2212\n"
 LONG_RUN_PATTERN = re.compile(rf"\d(?:[{re.escape(SEPARATORS)}]*\d){{6}}")
-FRAGMENTS = [*SEPARATORS, *"0123456789٣५７+", "2027-03-12", "19.30", "March ", "for ", "pm", "€"]
+FRAGMENTS = [*SEPARATORS, *"0123456789٣५７+/", "2027-03-12", "19.30", "March ", "for ", "pm", "€"]
 
 separated_digits = st.tuples(st.characters(categories=["Nd"]), st.text(SEPARATORS, max_size=2))
 number_like_texts = st.lists(st.sampled_from(FRAGMENTS), min_size=5, max_size=40).map("".join)
@@ -27,6 +27,13 @@ number_like_texts = st.lists(st.sampled_from(FRAGMENTS), min_size=5, max_size=40
         ("write to ana.5551234567@mail.example.com.", "write to [email]."),
         ("josé@exämple.pt or 42@163.com", "[email] or [email]"),
         ("+44 2027-03-12", "[phone]"),
+        ("089/12 34 56", "[phone]"),
+        ("+351 912/345/678", "[phone]"),
+        ("4111,1111,1111,1111", "[card]"),
+        ("4111 1111 1111 1111 12/27", "[card]"),
+        ("maya @ example.com", "[email]"),
+        ("maya [at] example [dot] com", "[email]"),
+        ("maya at example dot com", "[email]"),
     ],
 )
 def test_private_values_are_masked(text, expected):
@@ -42,6 +49,7 @@ def test_private_values_are_masked(text, expected):
         ("2027-03-12 - 2027-03-15", "12 March 2027 to 15 March 2027"),
         ("March 12-15 2027", "March 12 to 15, 2027"),
         ("12.03.2027", "12/03/2027"),
+        ("12/03/2027 19.30", "12/03/2027, 19:30"),
         ("19.30-21.00", "19:30 to 21:00"),
         ("table for 4 2027-03-12", "table for 4, 12 March 2027"),
         ("€1000-1500", "€1000 to 1500"),
