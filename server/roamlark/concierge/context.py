@@ -31,6 +31,8 @@ class TurnContext:
     """The city of the position, else of the current Plan, else of the Map."""
     draft_id: UUID | None
     """The trip draft under discussion."""
+    plan_day: int | None = None
+    """The day of the current Plan that the request is about, if it names a date."""
     cards: list[CardReference] = field(default_factory=list)
     tool_results: list[ToolResult] = field(default_factory=list)
     answer_options: list[str] = field(default_factory=list)
@@ -39,6 +41,12 @@ class TurnContext:
     @property
     def default_city(self) -> City | None:
         return self.discussed_city or self.fallback_city
+
+    @property
+    def remembered_city(self) -> City | None:
+        """The city for the next turn. The user's own city is left out, because they may move on."""
+        is_own_city = self.position is not None and self.discussed_city == self.fallback_city
+        return None if is_own_city else self.discussed_city
 
 
 async def load_turn_context(

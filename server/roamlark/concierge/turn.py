@@ -57,7 +57,7 @@ async def generate_reply(runtime: Runtime, *, user: User, message: MessageCreate
         cards=[card.model_dump(mode="json") for card in context.cards],
         suggestions=completion.suggestions or context.answer_options,
         tool_results=[result.model_dump(mode="json") for result in context.tool_results],
-        city_id=context.discussed_city.id if context.discussed_city else None,
+        city_id=context.remembered_city.id if context.remembered_city else None,
         created_at=runtime.clock.now(),
     )
 

@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from rapidfuzz import fuzz
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,8 +10,8 @@ from roamlark.core.geometry import HasCoordinates, compute_distance_meters
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.cities import City, find_city, find_nearest_city, get_city, list_named_entries
 from roamlark.places.models import District, Place
-from roamlark.places.name_search import search_places_by_name
-from roamlark.places.names import normalize_name
+from roamlark.places.named_places import find_named_place
+from roamlark.places.names import build_name_key, normalize_name
 
 PLACE_RADIUS_METERS = 1_200
 # A district is denser than a whole city of the same population.
@@ -22,8 +21,6 @@ LOCAL_RADIUS_METERS = 40_000
 MAJOR_CITY_POPULATION = 100_000
 MAJOR_CITY_NAME_COUNT = 30
 LOCATOR_CATEGORIES = (*SIGHT_CATEGORIES, Category.STATION, Category.MARKET)
-PLACE_CANDIDATE_COUNT = 5
-MIN_WORD_SIMILARITY = 85
 
 
 class AreaKind(StrEnum):
@@ -61,7 +58,7 @@ async def resolve_area(
     # An alternate name is weaker evidence: GeoNames lists "Belém Tower" as a name of Belém.
     if areas and _is_local(areas[0], near) and _has_name(areas[0], text):
         return areas[0]
-    place = await _find_named_place(db, text, near)
+    place = await find_named_place(db, name=text, center=near)
     # Hyde Park in London outranks a town of that name, but a restaurant called Amalfi does not.
     if place and (not areas or _is_local_sight(place, near)):
         return _build_place_area(place)
@@ -78,7 +75,7 @@ def _is_local(area: HasCoordinates, near: HasCoordinates | None) -> bool:
 
 
 def _has_name(area: Area, text: str) -> bool:
-    return _remove_article(area.name) == _remove_article(text)
+    return build_name_key(area.name) == build_name_key(text)
 
 
 def _build_entry_area(entry: City) -> Area:
@@ -92,7 +89,7 @@ def _build_entry_area(entry: City) -> Area:
 async def _list_district_areas(db: AsyncSession, text: str) -> list[Area]:
     districts = await db.scalars(
         select(District)
-        .where(District.normalized_name.in_([normalize_name(text), _remove_article(text)]))
+        .where(District.normalized_name.in_([normalize_name(text), build_name_key(text)]))
         .order_by(District.place_count.desc())
     )
     return [
@@ -103,14 +100,6 @@ async def _list_district_areas(db: AsyncSession, text: str) -> list[Area]:
     ]
 
 
-async def _find_named_place(
-    db: AsyncSession, text: str, near: HasCoordinates | None
-) -> Place | None:
-    name = _remove_article(text)
-    places = await search_places_by_name(db, text=name, center=near, limit=PLACE_CANDIDATE_COUNT)
-    return next((place for place in places if _has_all_words(place, name)), None)
-
-
 def _is_local_sight(place: Place, near: HasCoordinates | None) -> bool:
     return place.category in LOCATOR_CATEGORIES and _is_local(place, near)
 
@@ -119,17 +108,4 @@ def _build_place_area(place: Place) -> Area:
     city = find_nearest_city(place)
     return Area(
         AreaKind.PLACE, place.name, city, place.lat, place.lng, PLACE_RADIUS_METERS, place.id
-    )
-
-
-def _remove_article(text: str) -> str:
-    return normalize_name(text).removeprefix("the ")
-
-
-def _has_all_words(place: Place, name: str) -> bool:
-    """Name search also returns prefixes and loose spellings, which are too weak to geocode by."""
-    place_words = place.search_name.split()
-    return all(
-        any(fuzz.ratio(word, place_word) >= MIN_WORD_SIMILARITY for place_word in place_words)
-        for word in name.split()
     )

@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from functools import cache
 from typing import NamedTuple
 
-from rapidfuzz import process
+from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
 
 from roamlark.core.errors import NotFoundError
@@ -27,6 +27,8 @@ PREFIX_WEIGHT = 0.05
 LAST_CHARACTER = "\U0010ffff"
 MIN_TYPO_QUERY_LENGTH = 4
 MAX_QUALIFIER_WORD_COUNT = 3
+MIN_NICKNAME_POPULATION = 100_000
+MIN_SPELLING_SIMILARITY = 65
 # Names that travellers use and GeoNames lacks, or lists only among a city's many spellings.
 COMMON_NAMES_BY_CITY_ID = {
     109223: ("medina",),
@@ -81,7 +83,8 @@ def find_city(name: str) -> City | None:
 
 def list_named_entries(name: str) -> list[City]:
     """Return the cities and districts called exactly `name`, best-known first."""
-    return _rank_matches(_match_query(name, is_prefix=False))
+    matches = _match_query(name, is_prefix=False)
+    return _rank_matches(match for match in matches if not _is_obscure_nickname(name, match))
 
 
 def search_cities(query: str, limit: int = 10) -> list[City]:
@@ -141,6 +144,15 @@ def _match_name(name: str, *, is_prefix: bool) -> list[NameMatch]:
             # The start of a nickname or of a district: "New York van Java" is Jakarta.
             weak_matches.append(NameMatch(entry, weight))
     return matches or weak_matches
+
+
+def _is_obscure_nickname(name: str, match: NameMatch) -> bool:
+    """GeoNames lists "The River" for New Brunswick. A spelling such as "Lucerne" is no nickname."""
+    entry, key = match.entry, normalize_name(name.partition(",")[0])
+    if match.weight == 1 or entry.population >= MIN_NICKNAME_POPULATION or not key.isascii():
+        return False
+    entry_key = normalize_name(entry.name)
+    return key not in entry_key and fuzz.ratio(key, entry_key) < MIN_SPELLING_SIMILARITY
 
 
 def _match_with_typo(name: str) -> list[NameMatch]:

@@ -24,6 +24,10 @@ def normalize_name(name: str) -> str:
     return SEPARATOR_PATTERN.sub(" ", text).strip()
 
 
+def build_name_key(name: str) -> str:
+    return normalize_name(name).removeprefix("the ")
+
+
 def build_search_name(*names: str | None) -> str:
     """Join the distinct normalized `names`, with a space before every word.
 

@@ -51,6 +51,7 @@ def load_airports() -> list[Airport]:
             continue
         snapshot_row = snapshot_row or {"name": row["name"], "type": "", "keywords": ""}
         names = [snapshot_row["name"], row["name"]]
+        keywords = [snapshot_row["keywords"], join_first_words(names[0])]
         airports.append(
             Airport(
                 code=code,
@@ -59,7 +60,7 @@ def load_airports() -> list[Airport]:
                 lat=row["lat"],
                 lng=row["lon"],
                 is_large=snapshot_row["type"] == "large_airport",
-                search_text=" ".join([code, *names, row["city"], snapshot_row["keywords"]]),
+                search_text=" ".join([code, *names, row["city"], *keywords]),
             )
         )
     return airports
@@ -87,6 +88,16 @@ def search_airports(text: str, center: HasCoordinates, country_code: str) -> lis
         if matches := [item for item in airports if words <= split_words(item.search_text)]:
             return matches
     return []
+
+
+def find_large_airport(code: str) -> Airport | None:
+    code = code.upper()
+    return next((item for item in load_airports() if item.is_large and item.code == code), None)
+
+
+def join_first_words(name: str) -> str:
+    """Return "LaGuardia" for "La Guardia Airport"."""
+    return "".join(name.split()[:2])
 
 
 def split_words(text: str) -> set[str]:

@@ -78,9 +78,13 @@ async def resolve_location(
     return await _ask_for_location(field, context)
 
 
+def _get_center_name(city: City) -> str:
+    return f"{city.name.removesuffix(' City')} city centre"
+
+
 async def _ask_for_location(field: LocationField, context: RideContext) -> RideQuestion:
     options = [context.hotel.name] if context.hotel else []
-    options.append(f"{context.city.name} city centre")
+    options.append(_get_center_name(context.city))
     if field == "dropoff":
         options += [airport.label for airport in await find_airports("", context.city)]
     return RideQuestion(RideProblem.MISSING_LOCATION, field, options)
@@ -107,7 +111,7 @@ async def _resolve_text(
     if CITY_CENTER_PATTERN.search(text) and (
         split_words(CITY_CENTER_PATTERN.sub("", text)) <= split_words(city.name)
     ):
-        return RideLocation(name=f"{city.name} city centre", lat=city.lat, lng=city.lng)
+        return RideLocation(name=_get_center_name(city), lat=city.lat, lng=city.lng)
 
     return await _locate_in_catalogue(db, text, city) or RideLocation(name=text)
 
@@ -120,7 +124,8 @@ async def _is_airport_name(text: str, city: City) -> bool:
         return bool(matches) or words <= airports.GENERIC_WORDS
     name_words = split_words(airports.TERMINAL_PATTERN.sub("", text)) - airports.GENERIC_WORDS
     is_distinctive = bool(name_words - split_words(city.name) - {"city"})
-    return is_distinctive and any(name_words <= split_words(item.label) for item in matches)
+    labels = [f"{item.label} {airports.join_first_words(item.name)}" for item in matches]
+    return is_distinctive and any(name_words <= split_words(label) for label in labels)
 
 
 async def _locate_in_catalogue(db: AsyncSession, text: str, city: City) -> RideLocation | None:

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -33,7 +34,7 @@ async def quote_ride(
         return dropoff
     pickup = await resolve_location(db, field="pickup", source=pickup_source, context=context)
     if isinstance(pickup, RideQuestion):
-        return pickup
+        return replace(pickup, options=[name for name in pickup.options if name != dropoff.name])
 
     now = runtime.clock.now()
     ride = RideRequest(

@@ -10,8 +10,7 @@ from roamlark.places.categories import CATEGORY_DEFAULTS, Category
 from roamlark.places.cities import get_city
 from roamlark.places.coverage import is_city_covered, list_covered_cities
 from roamlark.places.models import Place, PlaceState
-from roamlark.places.name_search import search_places_by_name
-from roamlark.places.names import normalize_name
+from roamlark.places.named_places import find_named_place
 from roamlark.places.tags import TAGS
 from roamlark.places.trip_candidates import list_trip_candidates
 from roamlark.trip_planner.itinerary import (
@@ -21,12 +20,14 @@ from roamlark.trip_planner.itinerary import (
     TripPlace,
 )
 from roamlark.trip_planner.outcome import RefusalError
+from roamlark.trip_planner.scheduling.scoring import GUIDEBOOK_QUALITY_SCORE
 
 BASE_CANDIDATE_COUNT = 600
 CANDIDATE_COUNT_PER_DAY = 35
 MAX_NAMED_PLACE_METERS = 60_000
 SUGGESTED_CITY_COUNT = 4
-MAJOR_QUALITY_SCORE = 0.9
+MUSEUM_RADIUS_METERS = 175
+MAJOR_QUALITY_SCORE = 0.8
 MAJOR_VISIT_MINUTES = {Category.MUSEUM: 135, Category.PARK: 75}
 MINOR_QUALITY_SCORE = 0.6
 MINOR_VISIT_MINUTES = {
@@ -75,7 +76,7 @@ async def load_candidates(
             limit=BASE_CANDIDATE_COUNT + CANDIDATE_COUNT_PER_DAY * day_count,
             tags=TAGS.intersection(labels),
         )
-        candidates[city_id] = [build_trip_place(place) for place in places]
+        candidates[city_id] = [build_trip_place(place) for place in _remove_museum_parts(places)]
     return candidates
 
 
@@ -89,7 +90,7 @@ async def require_coverage(db: AsyncSession, *, city: TripCity) -> None:
     )
 
 
-async def find_named_place(
+async def find_trip_place(
     db: AsyncSession,
     *,
     name: str,
@@ -97,19 +98,30 @@ async def find_named_place(
     categories: Sequence[Category] = STOP_CATEGORIES,
 ) -> TripPlace | None:
     """Return the place in or near one of `cities` that `name` most likely means."""
-    text = normalize_name(name).removeprefix("the ")
-    matches = []
-    for city in cities:
-        places = await search_places_by_name(db, text=text, center=city, categories=categories)
-        nearby_places = [
-            place
-            for place in places
-            if compute_distance_meters(place, city) <= MAX_NAMED_PLACE_METERS
-        ]
-        matches += [build_trip_place(place) for place in nearby_places[:1]]
-    return max(
-        matches, key=lambda place: (text in place.name_key, place.quality_score), default=None
-    )
+    matches = [
+        await find_named_place(
+            db, name=name, center=city, categories=categories, max_meters=MAX_NAMED_PLACE_METERS
+        )
+        for city in cities
+    ]
+    place = max(filter(None, matches), key=lambda place: place.quality_score, default=None)
+    return build_trip_place(place) if place else None
+
+
+def _remove_museum_parts(places: Sequence[Place]) -> list[Place]:
+    """Drop the minor landmarks at a famous museum, which are usually its exhibits or building."""
+    museums = [
+        place
+        for place in places
+        if place.category == Category.MUSEUM and place.quality_score >= GUIDEBOOK_QUALITY_SCORE
+    ]
+    return [
+        place
+        for place in places
+        if place.category != Category.LANDMARK
+        or place.quality_score >= MINOR_QUALITY_SCORE
+        or all(compute_distance_meters(place, museum) > MUSEUM_RADIUS_METERS for museum in museums)
+    ]
 
 
 def _estimate_visit_minutes(place: Place) -> int:

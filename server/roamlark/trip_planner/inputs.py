@@ -8,12 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.places.categories import Category
 from roamlark.trip_planner.catalogue import (
-    find_named_place,
+    find_trip_place,
     get_trip_city,
     load_candidates,
     require_coverage,
 )
 from roamlark.trip_planner.itinerary import (
+    STOP_CATEGORIES,
     CandidatesByCity,
     Itinerary,
     TripCity,
@@ -28,6 +29,7 @@ from roamlark.trip_planner.revisions import (
     AddDays,
     AddPlace,
     AddPreferences,
+    ChangeLogistics,
     RedoDay,
     Revision,
     SwapStop,
@@ -49,8 +51,7 @@ async def load_trip_inputs(db: AsyncSession, *, request: TripRequest) -> TripInp
         await require_coverage(db, city=city)
 
     places_by_name = {
-        name: await find_named_place(db, name=name, cities=cities)
-        for name in request.must_see_names
+        name: await find_trip_place(db, name=name, cities=cities) for name in request.must_see_names
     }
     must_sees = list(dict.fromkeys(filter(None, places_by_name.values())))
     notes = []
@@ -58,7 +59,7 @@ async def load_trip_inputs(db: AsyncSession, *, request: TripRequest) -> TripInp
         notes.append(_describe_unknown_names(unknown_names))
     hotel = None
     if request.hotel_name:
-        hotel = await find_named_place(
+        hotel = await find_trip_place(
             db, name=request.hotel_name, cities=cities, categories=[Category.HOTEL]
         )
         if hotel is None:
@@ -91,7 +92,10 @@ async def load_revision_context(
         await require_coverage(db, city=added_city)
         day_city_ids += [added_city.id] * revision.day_count
     if name := _get_place_name(revision):
-        named_place = await find_named_place(db, name=name, cities=itinerary.cities)
+        categories = [Category.HOTEL] if isinstance(revision, ChangeLogistics) else STOP_CATEGORIES
+        named_place = await find_trip_place(
+            db, name=name, cities=itinerary.cities, categories=categories
+        )
         if named_place is None:
             raise RefusalError(_describe_unknown_names([name]))
     preferences = itinerary.preferences
@@ -110,7 +114,9 @@ def _describe_unknown_names(names: Sequence[str]) -> str:
 
 def _get_place_name(revision: Revision) -> str | None:
     match revision:
-        case AddPlace(name=name) | SwapStop(replacement_name=name):
+        case (
+            AddPlace(name=name) | SwapStop(replacement_name=name) | ChangeLogistics(hotel_name=name)
+        ):
             return name
     return None
 

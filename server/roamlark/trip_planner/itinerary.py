@@ -9,7 +9,7 @@ from uuid import UUID
 
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.places.categories import Category
-from roamlark.places.names import normalize_name
+from roamlark.places.names import build_name_key
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span
 from roamlark.trip_planner.requests import TripPreferences
 
@@ -74,7 +74,7 @@ class TripPlace:
     def name_key(self) -> str:
         """Equal for the branches of a chain and for duplicate records of one place."""
         name = self.name if Role.SIGHT in self.roles else self.name.partition(" - ")[0]
-        return normalize_name(name).removeprefix("the ") or self.id
+        return build_name_key(name) or self.id
 
     @property
     def roles(self) -> tuple[Role, ...]:

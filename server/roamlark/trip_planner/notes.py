@@ -25,6 +25,9 @@ def describe_day_shortfall(day: Day) -> str | None:
 
 def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str]:
     """Yield what falls short on `days`."""
+    for day in days:
+        if day.transfer and not day.stops:
+            yield f"The journey to {day.city.name} takes all of {_describe_days(itinerary, [day])}."
     if short_days := [day for day in days if day.lacks_sights]:
         yield (
             f"I kept {_describe_days(itinerary, short_days)} short, because I know few other "

@@ -1,6 +1,6 @@
 """The changes that a traveller can ask of a draft or a saved Plan."""
 
-from datetime import date
+from datetime import date, time
 from typing import Annotated, Literal
 
 from pydantic import Field
@@ -65,6 +65,7 @@ class RemoveDay(RequestModel):
 class MakeCheaper(RequestModel):
     kind: Literal["make_cheaper"] = "make_cheaper"
     day: DayReference | None = None
+    keeps_sights: bool = False
 
 
 class MoveIndoors(RequestModel):
@@ -93,6 +94,16 @@ class AddPreferences(RequestModel):
     has_children: bool = False
 
 
+class ChangeLogistics(RequestModel):
+    """Sets the times and the hotel that bound the days. A field that is None stays as it is."""
+
+    kind: Literal["change_logistics"] = "change_logistics"
+    arrival_time: time | None = None
+    departure_time: time | None = None
+    earliest_start_time: time | None = None
+    hotel_name: PlaceName | None = None
+
+
 Revision = Annotated[
     ChangePace
     | SwapStop
@@ -104,6 +115,7 @@ Revision = Annotated[
     | MoveIndoors
     | RedoDay
     | MoveDates
-    | AddPreferences,
+    | AddPreferences
+    | ChangeLogistics,
     Field(discriminator="kind"),
 ]

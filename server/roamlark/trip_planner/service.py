@@ -22,7 +22,7 @@ from roamlark.trip_planner.models import TripDraft
 from roamlark.trip_planner.new_trip import build_trip
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.plan_reading import read_plan_itinerary
-from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, Pace, TripRequest
+from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, Pace, TripPreferences, TripRequest
 from roamlark.trip_planner.revising.dispatch import apply_revision
 from roamlark.trip_planner.revisions import Revision
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
@@ -39,6 +39,7 @@ class TripResult:
     summary: str
     notes: list[str] = field(default_factory=list)
     suggestions: list[str] = field(default_factory=list)
+    preferences: TripPreferences = field(default_factory=TripPreferences)
 
 
 async def plan_trip(
@@ -130,7 +131,8 @@ async def _store_draft(
     card = await get_draft_card(db, user_id=draft.user_id, draft_id=draft.id)
     if draft.is_proposal:
         return TripResult(card, summary, [*notes, "Tap Apply to update your Plan."])
-    return TripResult(card, summary, list(notes), _suggest_revisions(draft.itinerary))
+    suggestions = _suggest_revisions(draft.itinerary)
+    return TripResult(card, summary, list(notes), suggestions, draft.itinerary.preferences)
 
 
 def _report_refusal(refusal: RefusalError) -> TripResult:

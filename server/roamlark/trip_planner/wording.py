@@ -9,7 +9,7 @@ from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import Transfer
 from roamlark.trip_planner.minutes import format_minute
 
-CATEGORY_PLURALS: dict[str, str] = {
+LABEL_PLURALS: dict[str, str] = {
     Category.RESTAURANT: "restaurants",
     Category.CAFE: "cafés",
     Category.BAR: "bars",
@@ -23,6 +23,8 @@ CATEGORY_PLURALS: dict[str, str] = {
     Category.THEME_PARK: "theme parks",
     Category.SPA: "spas",
     Category.TOUR: "tours",
+    "church": "churches",
+    **{tag: f"{tag}s" for tag in ("bridge", "castle", "garden", "palace", "pub", "temple", "zoo")},
 }
 
 
@@ -31,7 +33,7 @@ def join_words(words: Iterable[str]) -> str:
 
 
 def describe_label(label: str) -> str:
-    return CATEGORY_PLURALS.get(label, label.replace("_", " "))
+    return LABEL_PLURALS.get(label, label.replace("_", " "))
 
 
 def describe_count(count: int, noun: str) -> str:

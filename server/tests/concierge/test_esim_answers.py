@@ -29,3 +29,25 @@ async def test_my_trip_means_the_current_plan(chat, create_plan, user):
     await create_plan(owner=user, day_count=10)
 
     assert "10 days in Portugal" in (await chat.get_reply("an esim for my trip"))["text"]
+
+
+async def test_country_defaults_to_where_the_user_is(chat):
+    assert "in Portugal" in (await chat.get_reply("i need data"))["text"]
+
+
+async def test_cheaper_offers_less_data(chat):
+    first_offer = (await chat.get_card("10gb for japan"))["offers"][0]
+
+    offer = (await chat.get_card("cheaper"))["offers"][0]
+
+    assert offer["dataGb"] < first_offer["dataGb"]
+
+
+async def test_unmet_data_amount_is_reported(chat):
+    assert "the most data I have" in (await chat.get_reply("500gb for japan"))["text"]
+
+
+async def test_uncovered_country_has_no_suggestion(chat):
+    reply = await chat.get_reply("esim for antarctica")
+
+    assert (reply["text"], reply["suggestions"]) == ("I have no eSIM for Antarctica.", [])

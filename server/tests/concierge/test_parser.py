@@ -24,6 +24,15 @@ def parse_text(text):
         ("my flight is at 9", [Intent.BOOK_RIDE]),
         ("rome in 3 days", [Intent.PLAN_TRIP]),
         ("data for my trip", [Intent.FIND_ESIM]),
+        ("pocket wifi for japan", [Intent.FIND_ESIM]),
+        ("need to tether my laptop in colombia", [Intent.FIND_ESIM]),
+        ("somewhere with wifi in lisbon", [Intent.FIND_PLACES]),
+        ("sort out my saturday in porto", [Intent.PLAN_TRIP]),
+        ("new york may 20-23, bars and pizza", [Intent.PLAN_TRIP]),
+        ("ride in 20 mins to the market", [Intent.BOOK_RIDE]),
+        ("halal food within 10 min walk", [Intent.FIND_PLACES]),
+        ("coffee by sao bento", [Intent.FIND_PLACES]),
+        ("tapas bcn 2nite", [Intent.FIND_PLACES]),
         ("what am i doing on sunday", [Intent.SHOW_PLAN]),
         ("find me a pizza recipe", [None]),
         ("5 days in tokyo and an esim for japan", [Intent.PLAN_TRIP, Intent.FIND_ESIM]),
@@ -41,6 +50,7 @@ def test_intents(text, expected_intents):
         ("tonight", FRIDAY, None),
         ("the day after tomorrow", date(2027, 5, 16), None),
         ("next friday", date(2027, 5, 21), None),
+        ("next saturday", date(2027, 5, 22), None),
         ("on the 3rd", date(2027, 6, 3), None),
         ("march twenty-second", date(2028, 3, 22), None),
         ("12/06", date(2027, 6, 12), None),
@@ -83,6 +93,7 @@ def test_times(text, expected):
         ("table for 6 at 8", 6),
         ("table for 8pm", None),
         ("rome for 3 days", None),
+        ("one of us is gluten free", None),
     ],
 )
 def test_party_sizes(text, expected):
@@ -92,7 +103,7 @@ def test_party_sizes(text, expected):
 def test_words_inside_a_landmarks_name_are_not_conditions():
     place = parse_text("coffee near the British Museum").place
 
-    assert (place.whereabouts.near, place.list_categories()) == ("the British Museum", ["cafe"])
+    assert (place.location.near, place.list_categories()) == ("the British Museum", ["cafe"])
 
 
 def test_each_city_of_a_trip_keeps_its_own_length():
@@ -117,6 +128,8 @@ def test_esim_request_has_destinations_days_and_data():
         ("slower", revisions.ChangePace(direction="slower")),
         ("add a day", revisions.AddDays()),
         ("remove day 2", revisions.RemoveDay(day=2)),
+        ("add porto for 3 days", revisions.AddDays(day_count=3)),
+        ("cheaper restaurants", revisions.MakeCheaper(keeps_sights=True)),
         ("redo day 2", revisions.RedoDay(day=2)),
         ("swap the museum on day 2", revisions.SwapStop(stop=StopSelector(day=2, label="museum"))),
         ("Remove Belém Tower", revisions.RemoveStop(stop=StopSelector(name="Belém Tower"))),

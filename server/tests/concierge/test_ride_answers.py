@@ -6,6 +6,7 @@ from roamlark.places.categories import Category
 from roamlark.plans.items import NewItem
 from roamlark.plans.models import ItemKind
 
+NEW_YORK = {"lat": 40.7549, "lng": -73.984}
 LONDON = {"lat": 51.5074, "lng": -0.1278}
 
 
@@ -17,6 +18,8 @@ LONDON = {"lat": 51.5074, "lng": -0.1278}
         (["taxi to the airport in half an hour"], "2027-05-14T13:30"),
         (["a car to the airport at 6", "tomorrow instead"], "2027-05-15T18:00"),
         (["a car to the airport at 6", "30 minutes earlier"], "2027-05-14T17:30"),
+        (["a car to the airport at 6", "make it 7"], "2027-05-14T19:00"),
+        (["taxi to the airport yesterday at 5pm", "taxi to the airport at 6"], "2027-05-14T18:00"),
         (["a car to the airport on sunday", "7"], "2027-05-16T07:00"),
     ],
 )
@@ -74,3 +77,43 @@ async def test_plans_hotel_is_on_the_card_but_hidden_from_the_provider(
 
     assert reply["cards"][0]["ride"]["pickup"]["name"] == "Hotel Miradouro"
     assert reply["text"].startswith("A car from your hotel to")
+
+
+@pytest.mark.parametrize(
+    ("texts", "expected_code"),
+    [
+        (["my flight is at 9 tomorrow from jfk"], "(JFK)"),
+        (["my flight is at 9 tomorrow from jfk", "actually its from newark"], "(EWR)"),
+        (["cab to laguardia"], "(LGA)"),
+    ],
+)
+async def test_named_airport_is_the_dropoff(chat, texts, expected_code):
+    ride = (await chat.get_card(*texts, position=NEW_YORK))["ride"]
+
+    assert ride["dropoff"]["name"].endswith(expected_code)
+
+
+async def test_airport_of_another_city_moves_the_ride_there(chat):
+    ride = (await chat.get_card("taxi from porto airport to the city centre"))["ride"]
+
+    assert ride["dropoff"]["name"] == "Porto city centre"
+
+
+async def test_masked_part_of_an_address_is_asked_for(chat):
+    reply = await chat.get_reply("taxi to Rua Augusta 24 1100-053")
+
+    assert "without its postcode" in reply["text"]
+
+
+async def test_train_time_works_back_to_a_pickup(chat):
+    ride = (await chat.get_card("taxi to the station for a 6pm train"))["ride"]
+
+    assert ride["pickupAt"] < "2027-05-14T17:45"
+
+
+async def test_ride_back_starts_at_the_restaurant(chat, create_place):
+    await create_place(name="Tasquinha")
+
+    card = await chat.get_card("table for 2 at 8", "a taxi back to the city centre at 11")
+
+    assert card["ride"]["pickup"]["name"] == "Tasquinha"

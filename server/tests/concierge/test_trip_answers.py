@@ -60,3 +60,40 @@ async def test_plan_question_lists_that_days_items(chat, create_place, create_pl
     card = await chat.get_card("what's on my plan tomorrow?")
 
     assert [(item["title"], item["time"]) for item in card["items"]] == [("Tasquinha", "13:00")]
+
+
+async def test_arrival_time_keeps_earlier_revisions(chat, sights):
+    trip = (await chat.get_card("2 days in lisbon", "no museums", "we land at 1pm"))["trip"]
+
+    stops = [stop for day in trip["days"] for stop in day["stops"]]
+    assert stops[0]["time"] >= "14:30"
+    assert Category.MUSEUM not in [stop["place"]["category"] for stop in stops]
+
+
+async def test_shorter_trip_keeps_conditions_added_by_revision(chat, sights):
+    texts = ["2 days in lisbon", "i dont want to go to any museums", "make it 1 day"]
+
+    assert "no museums" in (await chat.get_reply(*texts))["text"]
+
+
+async def test_must_see_is_added_to_the_draft(chat, sights, create_place):
+    await chat.get_reply("a day in lisbon")
+    await create_place(name="Torre Azul", category=Category.LANDMARK, quality_score=0.5)
+
+    reply = await chat.get_reply("we have to see the torre azul")
+
+    assert reply["text"].startswith("I added Torre Azul")
+
+
+async def test_trips_party_is_the_default_for_a_ride(chat, sights):
+    card = await chat.get_card("a day in lisbon for 6 of us", "a car to the airport")
+
+    assert card["ride"]["passengerCount"] == 6
+
+
+async def test_date_selects_the_plans_city_on_that_day(chat, sights, create_place):
+    await create_place(name="Tripeiro", lat=41.1465, lng=-8.611)
+    trip = (await chat.get_card("1 day in lisbon and 2 in porto"))["trip"]
+    await chat.client.post(f"/v1/trip-drafts/{trip['id']}/save")
+
+    assert await chat.get_place_names("table for 2 on monday at 8") == ["Tripeiro"]

@@ -16,6 +16,7 @@ from roamlark.plans.agenda import find_current_stay
 from roamlark.trip_planner.drafts import get_draft
 
 DEFAULT_DAY_COUNT = 7
+MAX_DATA_GB = 1000
 MAX_DAY_COUNT = 365
 MAX_DESTINATION_COUNT = 20
 # A package for a region must cover the first countries of its entry in regions.toml.
@@ -29,7 +30,7 @@ class EsimQuery(RequestModel):
         description="Countries, regions or cities. Leave out for the user's trip.",
     )
     day_count: Annotated[int, Field(ge=1, le=MAX_DAY_COUNT)] | None = None
-    min_data_gb: Annotated[float, Field(ge=0, le=1000)] | None = None
+    min_data_gb: Annotated[float, Field(ge=0, le=MAX_DATA_GB)] | None = None
 
 
 class EsimOffer(BaseModel):
@@ -43,6 +44,8 @@ class EsimSearchResult(BaseModel):
     destinations: list[str]
     day_count: int
     offers: list[EsimOffer]
+    covered_destinations: list[str] = Field(default_factory=list)
+    """Without `offers`, the destinations that have some package of their own."""
 
 
 async def search_esim_packages(
@@ -54,7 +57,9 @@ async def search_esim_packages(
     codes_by_name = dict([await _resolve_destination(db, name) for name in query.destinations])
     trip_codes = [city.country_code for city in await _list_trip_cities(db, context)]
     if not codes_by_name:
-        codes_by_name = {gazetteer.get_country_name(code): [code] for code in trip_codes}
+        city_codes = [context.default_city.country_code] if context.default_city else []
+        default_codes = trip_codes or city_codes
+        codes_by_name = {gazetteer.get_country_name(code): [code] for code in default_codes}
     if not codes_by_name:
         raise await _ask_for_country(db)
 
@@ -82,7 +87,21 @@ async def search_esim_packages(
             )
             for offer in offers
         ],
+        covered_destinations=[]
+        if offers
+        else await _list_covered_names(db, context, codes_by_name),
     )
+
+
+async def _list_covered_names(
+    db: AsyncSession, context: TurnContext, codes_by_name: dict[str, list[str]]
+) -> list[str]:
+    currency = context.user.currency
+    return [
+        name
+        for name, codes in codes_by_name.items()
+        if await search_trip_offers(db, country_codes=codes, day_count=1, home_currency=currency)
+    ]
 
 
 async def _resolve_destination(db: AsyncSession, name: str) -> tuple[str, list[str]]:

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 from enum import StrEnum
+from zoneinfo import ZoneInfo
 
 from pydantic import Field
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import NameText, ProblemCode
 from roamlark.concierge.tools.destinations import ask_for_city, resolve_city
+from roamlark.concierge.tools.schedule import DayInput, resolve_day
 from roamlark.concierge.understanding.gazetteer import (
     find_misspelt_city,
     is_country_or_region,
@@ -17,10 +19,10 @@ from roamlark.concierge.understanding.gazetteer import (
 from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
 from roamlark.core.schemas import RequestModel
 from roamlark.places.areas import PLACE_RADIUS_METERS, Area, AreaKind, resolve_area
-from roamlark.places.cities import City, find_nearest_city
+from roamlark.places.cities import City, find_nearest_city, get_city
 from roamlark.places.models import Place
 from roamlark.places.schemas import PlaceId
-from roamlark.plans.agenda import find_current_stay
+from roamlark.plans.agenda import find_current_stay, find_hotel
 
 NEARBY_RADIUS_METERS = 2_000
 MAX_LOCAL_DISTANCE_METERS = 60_000
@@ -68,7 +70,26 @@ def get_local_position(context: TurnContext, city: HasCoordinates) -> Coordinate
 
 async def find_plan_hotel(db: AsyncSession, context: TurnContext) -> Place | None:
     stay = await find_current_stay(db, context.runtime, user_id=context.user.id)
-    return stay.hotel if stay else None
+    return find_hotel(stay.plan, context.plan_day or stay.day) if stay else None
+
+
+async def select_plan_day(db: AsyncSession, context: TurnContext, day: DayInput | None) -> None:
+    """Make the Plan's city and hotel on `day` the defaults, unless the topic is another city."""
+    if day is None or day == "today":
+        return
+    stay = await find_current_stay(db, context.runtime, user_id=context.user.id)
+    if stay is None or stay.city is None:
+        return
+    city_ids = [plan_day.city_id for plan_day in stay.plan.days]
+    if context.discussed_city and context.discussed_city.id not in city_ids:
+        return
+    date = resolve_day(day, context.now.astimezone(ZoneInfo(stay.city.time_zone)))
+    index = (date - stay.plan.start_date).days
+    if 0 <= index < len(city_ids) and (city_id := city_ids[index]):
+        # A day of transfer starts in the previous city, so it keeps whichever is being discussed.
+        is_transfer = index > 0 and city_ids[index - 1] != city_id
+        if not is_transfer:
+            context.discussed_city, context.plan_day = get_city(city_id), index + 1
 
 
 async def resolve_scope(db: AsyncSession, context: TurnContext, location: Location) -> Scope:
@@ -99,12 +120,16 @@ def _build_default_scope(context: TurnContext, city: City) -> Scope:
 async def _resolve_area_scope(db: AsyncSession, context: TurnContext, text: str) -> Scope:
     if is_country_or_region(text):
         return build_city_scope(await resolve_city(db, text))
-    if area := await resolve_area(db, text=text, near=context.default_city):
-        # "Lisbn" means the city, although it also resembles the names of places.
-        city = find_misspelt_city(text) if area.kind == AreaKind.PLACE else None
-        return build_city_scope(city) if city else _build_area_scope(area)
+    area = await resolve_area(db, text=text, near=context.default_city)
+    if area and area.kind != AreaKind.PLACE:
+        return _build_area_scope(area)
+    # "Soho New York" and "Lisbn" mean a district and a city, although places have such names.
     if qualified_text := separate_trailing_city(text):
-        return await _resolve_area_scope(db, context, qualified_text)
+        scope = await _resolve_area_scope(db, context, qualified_text)
+        return _build_area_scope(area) if area and scope.unresolved_name else scope
+    if area:
+        city = find_misspelt_city(text)
+        return build_city_scope(city) if city else _build_area_scope(area)
     name, _, qualifier = text.rpartition(",")
     if name and not is_country_or_region(qualifier):
         scope = await _resolve_area_scope(db, context, qualifier.strip())
@@ -115,6 +140,8 @@ async def _resolve_area_scope(db: AsyncSession, context: TurnContext, text: str)
 async def _find_point_scope(
     db: AsyncSession, context: TurnContext, location: Location, city: City | None
 ) -> Scope | None:
+    if location.anchor == Anchor.USER and context.position:
+        return Scope(find_nearest_city(context.position), "near you", context.position)
     if location.near:
         area = await resolve_area(db, text=location.near, near=city)
         if area is None and (qualified_text := separate_trailing_city(location.near)):
@@ -124,8 +151,6 @@ async def _find_point_scope(
         return Scope(find_nearest_city(place), f"near {place.name}", place, PLACE_RADIUS_METERS)
     if location.anchor == Anchor.HOTEL and (hotel := await find_plan_hotel(db, context)):
         return Scope(find_nearest_city(hotel), "near your hotel", hotel, PLACE_RADIUS_METERS)
-    if location.anchor == Anchor.USER and context.position:
-        return Scope(find_nearest_city(context.position), "near you", context.position)
     if location.anchor == Anchor.CENTRE and city:
         return Scope(city, f"in central {city.name}", city)
     return None

@@ -1,8 +1,8 @@
 import datetime as dt
+import math
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field
-from rapidfuzz import fuzz
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.context import TurnContext
@@ -17,16 +17,12 @@ from roamlark.concierge.tools.place_facts import (
 )
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.schedule import resolve_schedule
-from roamlark.core.geometry import HasCoordinates, compute_distance_meters
+from roamlark.core.geometry import HasCoordinates
 from roamlark.places.cities import find_nearest_city
 from roamlark.places.hours_schemas import build_hours_status
 from roamlark.places.models import Place
-from roamlark.places.name_search import search_places_by_name
-from roamlark.places.names import normalize_name
+from roamlark.places.named_places import find_named_place
 from roamlark.places.schemas import PlaceId
-
-CANDIDATE_COUNT = 8
-MIN_WORD_SIMILARITY = 82
 
 
 class PlaceLookup(Visit):
@@ -85,18 +81,10 @@ async def _find_place(db: AsyncSession, context: TurnContext, lookup: PlaceLooku
     if lookup.location != Location() or context.default_city:
         scope = await resolve_scope(db, context, lookup.location)
         center = scope.center or scope.city
-    name = normalize_name(lookup.name or "").removeprefix("the ")
-    places = await search_places_by_name(db, text=name, center=center, limit=CANDIDATE_COUNT)
-    if center and (lookup.location.area or lookup.is_table_request):
-        distances = {place.id: compute_distance_meters(center, place) for place in places}
-        places = [place for place in places if distances[place.id] <= MAX_LOCAL_DISTANCE_METERS]
-    return next((place for place in places if _is_called(place, name)), None)
-
-
-def _is_called(place: Place, name: str) -> bool:
-    """Whether every word of `name` is in the place's name or kind, as in "Nobu restaurant"."""
-    place_words = normalize_name(f"{place.name} {place.local_name or ''} {place.kind}").split()
-    return all(
-        max(fuzz.ratio(word, place_word) for place_word in place_words) >= MIN_WORD_SIMILARITY
-        for word in name.split()
+    is_local = lookup.location.area or lookup.is_table_request
+    return await find_named_place(
+        db,
+        name=lookup.name or "",
+        center=center,
+        max_meters=MAX_LOCAL_DISTANCE_METERS if is_local else math.inf,
     )

@@ -4,14 +4,8 @@ from collections.abc import Iterator, Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roamlark.concierge.tools.locations import (
-    MAX_LOCAL_DISTANCE_METERS,
-    Scope,
-)
-from roamlark.concierge.tools.place_facts import (
-    get_visit_duration,
-    get_visit_state,
-)
+from roamlark.concierge.tools.locations import MAX_LOCAL_DISTANCE_METERS, Scope
+from roamlark.concierge.tools.place_facts import get_visit_duration, get_visit_state
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch
 from roamlark.concierge.tools.schedule import Moment
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
@@ -27,6 +21,7 @@ RESULT_COUNT = 5
 MIN_NEARBY_RESULT_COUNT = 3
 # Searches that are filtered after the query read this many rows.
 CANDIDATE_COUNT = 30
+FAMILY_TAGS = ["aquarium", "family_friendly", "science", "zoo"]
 NEED_TAGS = DIET_TAGS | {"wheelchair"}
 
 
@@ -92,14 +87,21 @@ def _build_query(
     area = scope.center if isinstance(scope.center, Area) else None
     center_ids = filter(None, [area.place_id if area else None, search.location.near_place_id])
     is_district = area is not None and area.kind == AreaKind.DISTRICT
+    tags = [tag for tag in search.tags if get_tag_condition(tag) not in dropped]
+    any_tags = [] if Condition.ANY_TAGS in dropped else search.any_tags
+    if "family_friendly" in tags and not any_tags:
+        tags.remove("family_friendly")
+        any_tags = FAMILY_TAGS
+    # Few places list a price, but fine dining is known not to be cheap.
+    is_cheap = has_price and search.max_price_level == 1 and "fine_dining" not in tags
     return catalogue.PlaceQuery(
         center=None if Condition.LOCATION in dropped else scope.center,
         radius_meters=scope.radius_meters,
         city_id=scope.city.id,
         categories=search.categories,
-        tags=[tag for tag in search.tags if get_tag_condition(tag) not in dropped],
-        any_tags=() if Condition.ANY_TAGS in dropped else search.any_tags,
-        excluded_tags=search.excluded_tags,
+        tags=tags,
+        any_tags=any_tags,
+        excluded_tags=[*search.excluded_tags, *(["fine_dining"] if is_cheap else [])],
         min_price_level=search.min_price_level if has_price else None,
         max_price_level=search.max_price_level if has_price else None,
         open_at=moment.start,

@@ -6,7 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import ProblemCode, ToolProblemError
 from roamlark.concierge.tools.destinations import require_coverage
-from roamlark.concierge.tools.locations import build_city_scope, resolve_scope
+from roamlark.concierge.tools.locations import (
+    Scope,
+    build_city_scope,
+    resolve_scope,
+    select_plan_day,
+)
 from roamlark.concierge.tools.place_facts import (
     add_places_card,
     build_place_facts,
@@ -17,16 +22,19 @@ from roamlark.concierge.tools.place_matches import RESULT_COUNT, find_best_match
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
 from roamlark.places import search as catalogue
+from roamlark.places.categories import Category
 from roamlark.places.hours import OpenState
 from roamlark.places.models import Place
 
 TABLE_TIMES = ("13:00", "19:00", "20:00", "21:00")
+IMMEDIATE_CATEGORIES = frozenset([Category.RESTAURANT, Category.CAFE, Category.PHARMACY])
 
 
 async def search_places(
     db: AsyncSession, context: TurnContext, search: PlaceSearch
 ) -> PlaceSearchResult:
     """Find places or tables by category, cuisine, price and opening time."""
+    await select_plan_day(db, context, search.schedule.date)
     scope = await resolve_scope(db, context, search.location)
     local_now = context.now.astimezone(ZoneInfo(scope.city.time_zone))
     moment = resolve_schedule(search.schedule, local_now)
@@ -35,7 +43,11 @@ async def search_places(
         context.discussed_city = scope.city
         raise _ask_for_table_time(moment, f"{local_now:%H:%M}", moment.date == local_now.date())
 
-    places, dropped_conditions = await find_best_matches(db, search, scope, moment)
+    is_immediate = moment.date is None and _is_immediate_need(search, scope, context)
+    ranking_moment = Moment(local_now.date(), local_now) if is_immediate else moment
+    places, dropped_conditions = await find_best_matches(db, search, scope, ranking_moment)
+    if is_immediate and (dropped_conditions or len(places) < RESULT_COUNT):
+        places, dropped_conditions = await find_best_matches(db, search, scope, moment)
     if not places:
         await require_coverage(db, scope.city)
     context.discussed_city = scope.city
@@ -43,7 +55,7 @@ async def search_places(
     duration = get_visit_duration(search.is_table_request)
     shown_places = places[:RESULT_COUNT]
     if search.sort == catalogue.PlaceSort.BEST:
-        shown_places.sort(key=lambda place: _get_display_order(place, moment, duration))
+        shown_places.sort(key=lambda place: _get_display_order(place, ranking_moment, duration))
     if shown_places:
         add_places_card(
             context,
@@ -69,6 +81,12 @@ async def search_places(
     )
 
 
+def _is_immediate_need(search: PlaceSearch, scope: Scope, context: TurnContext) -> bool:
+    """Whether open places should come first although the request states no time."""
+    is_near_user = context.position is not None and scope.center == context.position
+    return is_near_user and not IMMEDIATE_CATEGORIES.isdisjoint(search.categories[:1])
+
+
 def _ask_for_table_time(moment: Moment, current_time: str, is_today: bool) -> ToolProblemError:
     if moment.date and not is_today:
         options = [f"At {time}" for time in TABLE_TIMES]
@@ -78,7 +96,7 @@ def _ask_for_table_time(moment: Moment, current_time: str, is_today: bool) -> To
     return ToolProblemError(ProblemCode.TIME_REQUIRED, options=options)
 
 
-def _get_display_order(place: Place, moment: Moment, duration: timedelta) -> tuple[bool, bool, int]:
-    is_unknown = get_visit_state(place, moment, duration) == OpenState.UNKNOWN
+def _get_display_order(place: Place, moment: Moment, duration: timedelta) -> tuple[int, ...]:
+    state = get_visit_state(place, moment, duration)
     level = place.effective_price_level
-    return is_unknown, level is None, level or 0
+    return state == OpenState.CLOSED, state == OpenState.UNKNOWN, level is None, level or 0

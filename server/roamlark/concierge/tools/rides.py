@@ -8,14 +8,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.concierge.card_references import RideReference
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
-from roamlark.concierge.tools.locations import Location, find_plan_hotel, resolve_scope
+from roamlark.concierge.tools.locations import (
+    Location,
+    find_plan_hotel,
+    resolve_scope,
+    select_plan_day,
+)
 from roamlark.concierge.tools.schedule import Schedule, resolve_schedule
+from roamlark.concierge.understanding.gazetteer import is_well_known_destination
+from roamlark.core.geometry import compute_distance_meters
 from roamlark.core.masking import mask_text
 from roamlark.core.schemas import RequestModel
 from roamlark.places.areas import resolve_area
-from roamlark.places.cities import City, find_nearest_city
+from roamlark.places.cities import City, find_city, find_nearest_city
 from roamlark.places.models import Place
-from roamlark.rides import quotes
+from roamlark.places.names import normalize_name
+from roamlark.rides import airports, quotes
 from roamlark.rides.cards import build_ride_read
 from roamlark.rides.locations import is_near_city
 from roamlark.rides.quote_schemas import (
@@ -58,6 +66,7 @@ class RideQuote(BaseModel):
 
 async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -> RideQuote:
     """Draft a ride with a fare estimate. The user books it by tapping the card."""
+    await select_plan_day(db, context, query.schedule.date)
     city = context.discussed_city = await _resolve_city(db, context, query)
     local_now = context.now.astimezone(ZoneInfo(city.time_zone))
     moment = resolve_schedule(query.schedule, local_now)
@@ -96,12 +105,29 @@ async def _resolve_city(db: AsyncSession, context: TurnContext, query: RideQuery
 async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQuery) -> City | None:
     """Return Paris for "from the Louvre to the Eiffel Tower", wherever the user is."""
     names = [end.text for end in (query.pickup, query.dropoff) if end and end.text]
+    airport_cities = list(filter(None, map(_find_airport_city, names)))
+    if airport_cities:
+        default_city = context.default_city
+        is_reachable = default_city and (
+            compute_distance_meters(default_city, airport_cities[0]) <= airports.CITY_RADIUS_METERS
+        )
+        return default_city if is_reachable else airport_cities[0]
     if len(names) < (2 if context.default_city else 1):
         return None
     areas = [await resolve_area(db, text=name, near=context.default_city) for name in names]
     cities = [area.city for area in areas if area]
     is_certain = len(cities) == len(names) or context.default_city is None
     return cities[0] if cities and is_certain else None
+
+
+def _find_airport_city(name: str) -> City | None:
+    """Return the city of "Lisbon airport" or "JFK"."""
+    words = normalize_name(name).split()
+    proper_name = " ".join(word for word in words if word not in airports.GENERIC_WORDS)
+    if words[:1] != ["the"] and (airport := airports.find_large_airport(proper_name)):
+        return find_nearest_city(airport)
+    is_city_airport = "airport" in words and is_well_known_destination(proper_name)
+    return find_city(proper_name) if is_city_airport else None
 
 
 def _convert_question(question: RideQuestion, hotel: Place | None) -> ToolProblemError:

@@ -1,4 +1,5 @@
 import datetime as dt
+from itertools import groupby
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
@@ -9,6 +10,7 @@ from roamlark.concierge.card_references import TripReference
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools import destinations
 from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
+from roamlark.concierge.tools.place_search_schemas import PartySize
 from roamlark.concierge.tools.schedule import DayInput, resolve_future_day
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.core.masking import mask_text
@@ -17,6 +19,7 @@ from roamlark.places.cities import City, get_city
 from roamlark.plans.agenda import find_current_stay
 from roamlark.trip_planner import service as planner
 from roamlark.trip_planner.requests import (
+    MAX_TRIP_DAY_COUNT,
     CityStay,
     DayCount,
     PlaceName,
@@ -48,6 +51,7 @@ class TripQuery(RequestModel):
     arrival_time: dt.time | None = None
     departure_time: dt.time | None = None
     hotel_name: PlaceName | None = None
+    party_size: PartySize | None = Field(default=None, description="The default for later rides")
     revisions: list[Revision] = Field(
         default_factory=list,
         max_length=MAX_REVISION_COUNT,
@@ -62,6 +66,8 @@ class TripOutcome(BaseModel):
     day_count: int | None = None
     start_date: dt.date | None = None
     """Like `day_count`, None if there is no new draft."""
+    stays: list[Stay] = Field(default_factory=list)
+    preferences: TripPreferences = Field(default_factory=TripPreferences)
     summary: str
     notes: list[str] = Field(default_factory=list)
     suggestions: list[str] = Field(default_factory=list)
@@ -73,18 +79,23 @@ async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) ->
         results = await _revise_trip(db, context, query)
     else:
         results = [await _create_trip(db, context, query)]
-    drafts = [result.draft for result in results if result.draft]
-    if drafts:
-        context.draft_id = drafts[-1].id
-        context.cards.append(TripReference(draft_id=drafts[-1].id))
     # The planner's sentences can quote a Plan's title or notes.
-    return TripOutcome(
-        day_count=len(drafts[-1].days) if drafts else None,
-        start_date=drafts[-1].start_date if drafts else None,
+    outcome = TripOutcome(
         summary=mask_text(" ".join(result.summary for result in results)),
-        notes=list(map(mask_text, results[-1].notes)),
+        notes=list(dict.fromkeys(mask_text(note) for result in results for note in result.notes)),
         suggestions=list(map(mask_text, results[-1].suggestions)),
     )
+    latest = next((result for result in reversed(results) if result.draft), None)
+    if latest and (draft := latest.draft):
+        context.draft_id = draft.id
+        context.cards.append(TripReference(draft_id=draft.id))
+        outcome.day_count, outcome.start_date = len(draft.days), draft.start_date
+        outcome.preferences = latest.preferences
+        outcome.stays = [
+            Stay(destination=city_name, day_count=min(len(list(days)), MAX_TRIP_DAY_COUNT))
+            for city_name, days in groupby(draft.days, key=lambda day: day.city_name)
+        ][:MAX_STAY_COUNT]
+    return outcome
 
 
 async def _create_trip(db: AsyncSession, context: TurnContext, query: TripQuery) -> TripResult:

@@ -96,7 +96,7 @@ def _resolve_relative_day(match: Match, today: date) -> DateRange:
 def _resolve_weekday(match: Match, today: date) -> DateRange:
     groups = match.groupdict()
     day_offset = WEEKDAY_PREFIXES.index(match["weekday"][:3]) - today.weekday()
-    is_next_week = groups.get("next_week") or (groups.get("next") and day_offset == 0)
+    is_next_week = groups.get("next_week") or (groups.get("next") and day_offset in (0, 1))
     return today + timedelta(days=day_offset + 7 if is_next_week else day_offset % 7), None
 
 

@@ -10,6 +10,7 @@ from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
 
 TABLE_CATEGORIES = {Category.RESTAURANT, Category.CAFE, Category.BAR}
+WEEKEND_DAY_COUNT = 2
 
 
 class Intent(StrEnum):
@@ -28,12 +29,15 @@ def classify_intent(request: ParsedRequest) -> Intent | None:
 
 def _is_esim_request(request: ParsedRequest) -> bool:
     utterance = request.utterance
-    if utterance.contains("off_topic") or utterance.contains("esim_not_needed"):
+    if not utterance.contains_any("esim_request", "esim_topic"):
         return False
-    if utterance.contains("esim_request"):
-        return True
-    is_abroad = _has_known_destination(request) or utterance.contains("own_trip")
-    return utterance.contains("esim_topic") and is_abroad and not request.place.terms
+    is_abroad = _has_known_destination(request) or utterance.contains("abroad")
+    if utterance.contains("esim_not_needed") or (utterance.contains("off_topic") and not is_abroad):
+        return False
+    is_about_place = utterance.contains_any("place_noun", "ride_request", "table_request") or bool(
+        request.place.list_terms(TermKind.VENUE, TermKind.ACTIVITY, TermKind.FOOD)
+    )
+    return utterance.contains("esim_request") or (is_abroad and not is_about_place)
 
 
 def _is_agenda_request(request: ParsedRequest) -> bool:
@@ -42,7 +46,7 @@ def _is_agenda_request(request: ParsedRequest) -> bool:
 
 def _is_explicit_trip_request(request: ParsedRequest) -> bool:
     utterance = request.utterance
-    is_about_booking = utterance.contains("table_request") or utterance.contains("ride_request")
+    is_about_booking = utterance.contains_any("table_request", "ride_request")
     return utterance.contains("trip_request") and (bool(request.day_count) or not is_about_booking)
 
 
@@ -62,9 +66,9 @@ def _is_table_request(request: ParsedRequest) -> bool:
         is_meal_for_party = request.party_size is not None and (
             utterance.contains("meal_for_party") or bool(request.timing.times)
         )
-        is_booking = utterance.contains("table_request") or utterance.contains("booking_verb")
+        is_booking = utterance.contains_any("table_request", "booking_verb")
         return is_booking or (is_meal_for_party and not request.trip.day_count)
-    if utterance.contains("other_booking") or utterance.contains("off_topic"):
+    if utterance.contains_any("other_booking", "off_topic"):
         return False
     if utterance.contains("table_request"):
         return not any(Category.HOTEL in term.categories for term in kinds)
@@ -74,7 +78,7 @@ def _is_table_request(request: ParsedRequest) -> bool:
 
 def _is_implicit_trip_request(request: ParsedRequest) -> bool:
     utterance, trip = request.utterance, request.trip
-    if utterance.contains("off_topic") or utterance.contains("weather"):
+    if utterance.contains_any("off_topic", "weather"):
         return False
     is_hotel = any(Category.HOTEL in term.categories for term in request.place.list_terms()[:1])
     if is_hotel and not (utterance.contains("place_request") or trip.hotel_name):
@@ -82,7 +86,11 @@ def _is_implicit_trip_request(request: ParsedRequest) -> bool:
     if trip.day_count or (trip.must_see_names and request.day_count):
         is_plain = bool(trip.destinations) and len(request.place.unparsed_words) <= 1
         return _has_known_destination(request) or is_plain
-    if request.place.list_terms(TermKind.VENUE) or utterance.contains("other_booking"):
+    if utterance.contains("other_booking"):
+        return False
+    if (request.day_count or 0) > WEEKEND_DAY_COUNT and _has_known_destination(request):
+        return True
+    if request.place.list_terms(TermKind.VENUE):
         return False
     if utterance.contains("place_request") or request.place.list_terms():
         return utterance.contains("trip_word") and _has_known_destination(request)
@@ -96,15 +104,15 @@ def _is_place_request(request: ParsedRequest) -> bool:
     utterance, place = request.utterance, request.place
     if utterance.contains("off_topic") or utterance.contains("emergency"):
         return False
-    if not place.terms and any(
-        map(utterance.contains, ("weather", "transport_booking", "unlisted_service"))
+    if not place.terms and utterance.contains_any(
+        "weather", "transport_booking", "unlisted_service"
     ):
         return utterance.contains("place_request")
     if place.reference.name and place.topic == QuestionTopic.HOURS:
         return True
-    whereabouts = place.whereabouts
-    is_nearby = bool(whereabouts.anchor or whereabouts.wants_nearest)
-    is_located = is_nearby or bool(whereabouts.near) or is_destination(whereabouts.area or "")
+    location = place.location
+    is_nearby = bool(location.anchor or location.wants_nearest)
+    is_located = is_nearby or bool(location.near) or is_destination(location.area or "")
     has_context = is_located or utterance.contains("place_context")
     # The weaker the evidence, the fewer unknown words the message may have.
     unparsed_count = len(place.unparsed_words)
@@ -120,7 +128,7 @@ def _is_place_request(request: ParsedRequest) -> bool:
             unparsed_count == 0 or is_plain or is_explicit or (has_context and unparsed_count <= 3)
         )
     # A brand or an unlisted kind of place, as in "nearest Zara" or "launderette in Porto".
-    is_in_city = is_destination(whereabouts.area or "") and utterance.contains("name_in_area")
+    is_in_city = is_destination(location.area or "") and utterance.contains("name_in_area")
     is_near = is_nearby or utterance.contains("name_near_place")
     return (is_in_city or is_near) and unparsed_count in (1, 2)
 

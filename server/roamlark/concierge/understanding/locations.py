@@ -14,7 +14,7 @@ STATE_CODE_SEPARATOR_PATTERN = re.compile(r"(?<=[a-z]) (?=[A-Z]{2}$)")
 
 
 @dataclass(frozen=True)
-class Whereabouts:
+class LocationMention:
     area: str | None = None
     """A city, district or country, with any qualifier: "Soho, London"."""
     near: str | None = None
@@ -28,7 +28,7 @@ class Whereabouts:
         return bool(self.area or self.near or self.anchor or self.is_near_reference)
 
 
-def extract_whereabouts(utterance: Utterance) -> Whereabouts:
+def extract_location(utterance: Utterance) -> LocationMention:
     is_near_reference = utterance.consume_phrase("near_reference") is not None
     anchor = utterance.consume_member("anchor", [Anchor.USER, Anchor.HOTEL])
     utterance.consume_all("vague_area")
@@ -36,7 +36,7 @@ def extract_whereabouts(utterance: Utterance) -> Whereabouts:
     if near and re.fullmatch(r"(the )?((city|town) )?cent(re|er)( of town)?", near, re.IGNORECASE):
         near, anchor = None, Anchor.CENTRE
     anchor = anchor or utterance.consume_member("anchor", [Anchor.CENTRE])
-    return Whereabouts(
+    return LocationMention(
         area=_extract_area(utterance),
         near=near,
         anchor=anchor,

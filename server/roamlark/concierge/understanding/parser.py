@@ -8,7 +8,7 @@ from roamlark.concierge.understanding import quantities, questions, times
 from roamlark.concierge.understanding.dates import DateMention, extract_date
 from roamlark.concierge.understanding.destinations import extract_known_destinations
 from roamlark.concierge.understanding.intents import Intent, classify_intent
-from roamlark.concierge.understanding.locations import extract_name, extract_whereabouts
+from roamlark.concierge.understanding.locations import extract_location, extract_name
 from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement, Timing
 from roamlark.concierge.understanding.revisions import extract_revisions
 from roamlark.concierge.understanding.routes import extract_route
@@ -54,8 +54,10 @@ def parse_request(text: str, today: date) -> ParsedRequest:
 
 def _extract_durations(utterance: Utterance) -> list[quantities.Duration]:
     durations = quantities.extract_durations(utterance)
+    if not durations and (match := next(utterance.find_matches("single_day_request"), None)):
+        return [quantities.Duration(day_count=1, is_in_nights=False, span=match.span())]
     # "Rome in 3 days" is a length, but "dinner in 3 days" is a date.
-    if durations or any(map(utterance.contains, ("meal", "booking_verb", "table_request"))):
+    if durations or utterance.contains_any("meal", "booking_verb", "table_request"):
         return durations
     if utterance.contains("ride_request"):
         return []
@@ -83,18 +85,18 @@ def _extract_place_details(utterance: Utterance) -> PlaceDetails:
     comparison = utterance.consume_member("refinement", [Refinement.CHEAPER, Refinement.FANCIER])
     price = utterance.consume_member("price", quantities.Price)
     name = questions.extract_questioned_name(utterance)
-    whereabouts = extract_whereabouts(utterance)
+    location = extract_location(utterance)
     utterance.consume_all("ordinal_reference")
     utterance.consume_all("table_word")
     name = name or extract_name(utterance, "venue")
     unchecked_conditions = [match[0] for match in utterance.consume_all("unchecked_condition")]
     is_indoor = bool(utterance.consume_all("indoors"))
     terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
-    if not whereabouts.area and (destinations := extract_known_destinations(utterance)):
-        whereabouts = replace(whereabouts, area=destinations[0].name)
+    if not location.area and (destinations := extract_known_destinations(utterance)):
+        location = replace(location, area=destinations[0].name)
     refinement = comparison or utterance.consume_member("refinement", Refinement)
     return PlaceDetails(
-        whereabouts=whereabouts,
+        location=location,
         terms=terms,
         price=price,
         reference=questions.PlaceReference(name, position, utterance.contains("pronoun_reference")),
@@ -103,6 +105,7 @@ def _extract_place_details(utterance: Utterance) -> PlaceDetails:
         is_indoor=is_indoor,
         unchecked_conditions=unchecked_conditions,
         unparsed_words=[word[0] for word in utterance.list_unparsed_words()],
+        trailing_name=extract_name(utterance.copy(), "trailing_name"),
     )
 
 

@@ -17,7 +17,7 @@ DAYS_BY_UNIT = {
     "month": 30,
     "year": 365,
 }
-AMOUNTS_BY_PHRASE = {"a couple": 2, "a couple of": 2, "a few": 3, "last": -1, "final": -1}
+AMOUNTS_BY_WORD = {"couple": 2, "few": 3, "last": -1, "final": -1}
 PARTY_SIZES_BY_PHRASE = {"party_of_three": 3, "party_of_two": 2, "party_of_one": 1}
 MAX_CHEAP_AMOUNT = 20
 MAX_MODERATE_AMOUNT = 60
@@ -40,8 +40,9 @@ class Duration:
 
 def parse_amount(text: str | None) -> int:
     """Read "3", "3rd", "a few" or "last" (-1). Any other word, such as "a" or "another", is 1."""
-    digits = re.match(r"\d+", text or "")
-    return int(digits[0]) if digits else AMOUNTS_BY_PHRASE.get(text or "", 1)
+    word = (text or "").removeprefix("a ").removesuffix(" of")
+    digits = re.match(r"\d+", word)
+    return int(digits[0]) if digits else AMOUNTS_BY_WORD.get(word, 1)
 
 
 def parse_minutes(match: Match) -> int:

@@ -3,7 +3,7 @@ from enum import StrEnum
 
 from roamlark.concierge.tools.schedule import DayPart
 from roamlark.concierge.understanding.dates import DateMention
-from roamlark.concierge.understanding.locations import Whereabouts
+from roamlark.concierge.understanding.locations import LocationMention
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
 from roamlark.concierge.understanding.routes import Route
@@ -13,6 +13,7 @@ from roamlark.concierge.understanding.trips import TripDetails
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
 from roamlark.places.categories import Category
+from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 from roamlark.trip_planner.revisions import Revision
 
 GENERAL_SIGHTS_LABEL = "sights"
@@ -44,7 +45,7 @@ class Timing:
 
 @dataclass(frozen=True)
 class PlaceDetails:
-    whereabouts: Whereabouts
+    location: LocationMention
     terms: list[TermMention]
     price: Price | None
     reference: PlaceReference
@@ -54,6 +55,8 @@ class PlaceDetails:
     unchecked_conditions: list[str]
     """Wishes that the catalogue holds no data for, such as "parking"."""
     unparsed_words: list[str]
+    trailing_name: str | None
+    """Unparsed words at the end that may name an area, as in "ramen east village"."""
 
     def list_terms(self, *kinds: TermKind) -> list[Term]:
         """Return the requested terms of `kinds`, or of every kind if none is given."""
@@ -65,7 +68,12 @@ class PlaceDetails:
         venues = self.list_terms(TermKind.VENUE)
         terms = self.list_terms(TermKind.VENUE, TermKind.ACTIVITY)
         specific_terms = [term for term in terms if term.label != GENERAL_SIGHTS_LABEL]
-        return [term for term in specific_terms if term in venues] or specific_terms or terms
+        specific_venues = [term for term in specific_terms if term in venues]
+        # "Sunset drinks" asks for a bar, not for a viewpoint.
+        refreshments = [
+            term for term in terms if set(term.categories) & set(FOOD_AND_DRINK_CATEGORIES)
+        ]
+        return specific_venues or refreshments or specific_terms or terms
 
     def list_categories(self) -> list[Category]:
         foods = self.list_terms(TermKind.FOOD, TermKind.DISH)

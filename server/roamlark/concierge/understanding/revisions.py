@@ -9,6 +9,7 @@ from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amou
 from roamlark.concierge.understanding.terms import extract_terms, is_generic_name
 from roamlark.concierge.understanding.utterance import Match, Utterance
 from roamlark.concierge.understanding.vocabulary.terms import Term
+from roamlark.places.categories import Category
 from roamlark.trip_planner import revisions
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, Meal
 from roamlark.trip_planner.revisions import Revision, StopSelector
@@ -60,7 +61,8 @@ def _extract_day_changes(utterance: Utterance, day: Day) -> Iterator[Revision]:
     elif utterance.consume_all("revision_faster"):
         yield revisions.ChangePace(direction="faster", day=day)
     if utterance.consume_all("refinement_cheaper"):
-        yield revisions.MakeCheaper(day=day)
+        labels = [get_label(mention.term) for mention in extract_terms(utterance.copy())]
+        yield revisions.MakeCheaper(day=day, keeps_sights=labels == [Category.RESTAURANT])
 
 
 def _extract_stop_changes(utterance: Utterance, day: Day) -> Iterator[Revision]:

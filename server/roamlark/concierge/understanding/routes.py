@@ -32,14 +32,29 @@ class Route:
 
 
 def extract_route(utterance: Utterance) -> Route:
+    departure_airport = _extract_departure_airport(utterance)
     pickup = _extract_endpoint(utterance, "pickup")
     dropoff = _extract_endpoint(utterance, "dropoff")
+    if departure_airport and (dropoff is None or dropoff.kind == EndpointKind.AIRPORT):
+        dropoff = departure_airport
     city = _extract_city(utterance)
     return Route(pickup, dropoff, city, is_whole_message=not utterance.list_unparsed_words())
 
 
 def build_endpoint(text: str) -> Endpoint:
     return Endpoint(text, Utterance(text).consume_member("ride_location", EndpointKind))
+
+
+def _extract_departure_airport(utterance: Utterance) -> Endpoint | None:
+    """Read "my flight is from JFK", in which "from" does not introduce the pickup."""
+    match = next(utterance.find_matches("flight_airport"), None)
+    if match is None:
+        return None
+    name = utterance.get_source(match.span("name"))
+    if build_endpoint(name).kind not in (None, EndpointKind.AIRPORT):
+        return None
+    utterance.consume_span(match.span("phrase"))
+    return None if utterance.contains("landing") else Endpoint(name, EndpointKind.AIRPORT)
 
 
 def _extract_endpoint(utterance: Utterance, phrase_name: str) -> Endpoint | None:

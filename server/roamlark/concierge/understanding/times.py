@@ -12,10 +12,15 @@ LAST_NIGHT_HOUR = 4
 
 
 class TimeRole(StrEnum):
+    CLOSING = "closing"
     EARLIEST = "earliest"
     FLIGHT = "flight"
+    TRAIN = "train"
     DEPARTURE = "departure"
     ARRIVAL = "arrival"
+
+
+ROLES_BY_NEXT_WORD = {"flight": TimeRole.FLIGHT, "plane": TimeRole.FLIGHT, "train": TimeRole.TRAIN}
 
 
 @dataclass(frozen=True)
@@ -28,7 +33,7 @@ class TimeMention:
 
     def resolve(self, *, first_hour: int) -> time:
         """Return the reading that falls within the 12 hours from `first_hour`."""
-        if self.is_ambiguous and self.value.hour < first_hour:
+        if self.is_ambiguous and (self.value.hour - first_hour) % 24 >= 12:
             return self.value.replace(hour=self.value.hour + 12)
         return self.value
 
@@ -91,8 +96,9 @@ def _is_afternoon(hour: int, period: str | None, day_part: DayPart | None) -> bo
 
 
 def _find_role(utterance: Utterance, match: Match) -> TimeRole | None:
-    if utterance.normalized[match.end() :].startswith((" flight", " plane")):
-        return TimeRole.FLIGHT
+    next_word = utterance.normalized[match.end() :].strip().partition(" ")[0]
+    if next_word in ROLES_BY_NEXT_WORD:
+        return ROLES_BY_NEXT_WORD[next_word]
     roles = (
         role for role in TimeRole if utterance.has_prefix(match.start(), f"{role}_time_prefix")
     )

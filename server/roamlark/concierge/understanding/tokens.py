@@ -12,6 +12,7 @@ TOKEN_PATTERN = re.compile(
     r"""
     \[(?:phone|card|email)\]
     | (?P<meridiem>(?<![a-z])[ap]\.m\b\.?)
+    | \b2(?:nite|moro|morrow)\b
     | \d+(?:[:.,/]\d+)*(?:(?:st|nd|rd|th)\b)?
     | (?P<word>[^\W\d_]+(?:['’][^\W\d_]+)*)
     | (?<=\d)-(?=\d) | (?<=\d[a-z]{2})-(?=\d) | (?<=\s)-(?=\s)

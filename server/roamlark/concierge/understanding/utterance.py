@@ -43,6 +43,9 @@ class Utterance:
         """Whether the whole message contains the phrase, consumed or not."""
         return contains_phrase(self.normalized, phrase_name)
 
+    def contains_any(self, *phrase_names: str) -> bool:
+        return any(map(self.contains, phrase_names))
+
     def find_matches(self, phrase_name: str) -> Iterator[Match]:
         """Yield matches in `remaining`, which the caller may consume between them."""
         for pattern in get_patterns(phrase_name):

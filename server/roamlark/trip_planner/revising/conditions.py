@@ -1,5 +1,6 @@
 """Revisions that replace every stop that breaks a new condition."""
 
+from roamlark.core.geometry import compute_distance_meters
 from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, Stop, TripPlace
 from roamlark.trip_planner.outcome import Outcome, RefusalError
@@ -19,6 +20,8 @@ from roamlark.trip_planner.scheduling.scoring import (
 from roamlark.trip_planner.wording import describe_count, join_words
 
 RAINY_DAY_CATEGORIES = (Category.SHOPPING,)
+# Beyond this distance, the fare to a cheaper place outweighs the saving.
+MAX_SAVING_METERS = 2_500
 
 
 def make_cheaper(itinerary: Itinerary, revision: MakeCheaper, context: RevisionContext) -> Outcome:
@@ -26,7 +29,7 @@ def make_cheaper(itinerary: Itinerary, revision: MakeCheaper, context: RevisionC
     for day in select_days(itinerary, revision.day):
         new_day = replace_stops(
             day,
-            _list_costly_stops(day),
+            _list_costly_stops(day, keeps_sights=revision.keeps_sights),
             list_offered_places(itinerary, day, context.candidates),
             itinerary.preferences,
             is_suitable=_is_cheaper,
@@ -141,17 +144,18 @@ def _replace_unsuitable_meals(itinerary: Itinerary, day: Day, context: RevisionC
     )
 
 
-def _list_costly_stops(day: Day) -> list[Stop]:
+def _list_costly_stops(day: Day, *, keeps_sights: bool) -> list[Stop]:
     """List food and drink, and the weakest paid sight unless it is the only one."""
     stops = [stop for stop in day.upcoming_stops if not stop.is_must_see]
     paid_sights = [stop for stop in stops if stop.role == Role.SIGHT and stop.place.has_entry_fee]
     paid_sights.sort(key=lambda stop: stop.place.quality_score)
-    return [stop for stop in stops if stop.role != Role.SIGHT or stop in paid_sights[:-1][:1]]
+    weakest_sights = paid_sights[:1] if len(paid_sights) > 1 and not keeps_sights else []
+    return [stop for stop in stops if stop.role != Role.SIGHT or stop in weakest_sights]
 
 
 def _is_cheaper(stop: Stop, place: TripPlace) -> bool:
     """A place with no listed price is replaced only by one of the lowest level."""
-    if place.price_level is None:
+    if place.price_level is None or compute_distance_meters(stop.place, place) > MAX_SAVING_METERS:
         return False
     if stop.place.price_level is None:
         return place.price_level <= (0 if stop.role == Role.SIGHT else 1)

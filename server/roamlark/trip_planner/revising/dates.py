@@ -70,7 +70,7 @@ def _reschedule(
     repaired_numbers = []
     for number, day in enumerate(revised.days, start=1):
         old_day = old_days_by_id.get(day.id)
-        if old_day is None or _has_more_time(day, old_day):
+        if old_day is None or has_more_time(day, old_day):
             new_day = fill_day(revised, day, context.candidates)
         elif _has_new_date_or_less_time(day, old_day):
             new_day = _repair_day(revised, day, context)
@@ -91,14 +91,14 @@ def _reschedule(
     return Outcome(revised, summary, notes)
 
 
-def _has_more_time(day: Day, old_day: Day) -> bool:
+def has_more_time(day: Day, old_day: Day) -> bool:
     return (
         day.earliest_minute < old_day.earliest_minute or day.latest_minute > old_day.latest_minute
     )
 
 
 def _has_new_date_or_less_time(day: Day, old_day: Day) -> bool:
-    return day.date != old_day.date or _has_more_time(old_day, day)
+    return day.date != old_day.date or has_more_time(old_day, day)
 
 
 def _repair_day(itinerary: Itinerary, day: Day, context: RevisionContext) -> Day:

@@ -8,7 +8,7 @@ from roamlark.trip_planner import revisions
 from roamlark.trip_planner.itinerary import Itinerary
 from roamlark.trip_planner.notes import iterate_day_notes
 from roamlark.trip_planner.outcome import Outcome
-from roamlark.trip_planner.revising import conditions, dates, pace, stops
+from roamlark.trip_planner.revising import conditions, dates, logistics, pace, stops
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.titles import build_trip_title, retitle_day
 from roamlark.trip_planner.wording import join_words
@@ -25,6 +25,7 @@ HANDLERS: dict[type, Callable[[Itinerary, Any, RevisionContext], Outcome]] = {
     revisions.MakeCheaper: conditions.make_cheaper,
     revisions.MoveIndoors: conditions.move_indoors,
     revisions.AddPreferences: conditions.add_preferences,
+    revisions.ChangeLogistics: logistics.change_logistics,
 }
 
 

@@ -5,7 +5,7 @@ from datetime import date
 
 from rapidfuzz import fuzz
 
-from roamlark.places.names import normalize_name
+from roamlark.places.names import build_name_key
 from roamlark.trip_planner.itinerary import Day, Itinerary, Stop
 from roamlark.trip_planner.outcome import RefusalError
 from roamlark.trip_planner.revisions import DayReference, StopSelector
@@ -85,7 +85,7 @@ def _matches_selector(day: Day, stop: Stop, selector: StopSelector) -> bool:
 
 def _filter_by_name(matches: Sequence[tuple[Day, Stop]], name: str) -> list[tuple[Day, Stop]]:
     """Keep the stops whose names are the most similar to `name`."""
-    name_key = normalize_name(name).removeprefix("the ")
+    name_key = build_name_key(name)
     if exact_matches := [match for match in matches if match[1].place.name_key == name_key]:
         return exact_matches
     scores = [fuzz.partial_ratio(name_key, stop.place.name_key) for _, stop in matches]

@@ -46,7 +46,7 @@ def route_day(
     # Imported on use, so that only the planner's worker processes load PyVRP.
     from roamlark.trip_planner.scheduling.solver import solve_orienteering
 
-    origin, start_minute = _find_departure(day, preferences)
+    origin, start_minute = find_departure(day, preferences)
     quota = _select_binding_limits(quota, options)
     places = list({option.stop.place.id: option.stop.place for option in options}.values())
     location_indexes = {place.id: index for index, place in enumerate(places, start=1)}
@@ -88,7 +88,7 @@ def is_repetitive(place: TripPlace, next_place: TripPlace) -> bool:
     return len(categories) == 1 or categories == FOOD_CATEGORIES
 
 
-def _find_departure(day: Day, preferences: TripPreferences) -> tuple[TripPlace | None, int]:
+def find_departure(day: Day, preferences: TripPreferences) -> tuple[TripPlace | None, int]:
     """Return where and when the traveller sets out for the first upcoming stop."""
     start_minute = max(get_day_start(preferences), day.earliest_minute, day.elapsed_minute)
     past_stops = day.past_stops

@@ -1,5 +1,7 @@
 """What a place is worth to a traveller, and what going there costs, on one scale."""
 
+import math
+
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.travel import TravelMode, estimate_travel
@@ -21,7 +23,9 @@ DETOUR_COST_PER_METER = 0.3
 DEFAULT_CATEGORIES = frozenset(
     [*SIGHT_CATEGORIES, Category.MARKET, Category.RESTAURANT, Category.CAFE]
 )
-GUIDEBOOK_QUALITY_SCORE = 0.75
+# These need a ticket for a performance, so an interest such as "art" does not imply them.
+TICKETED_CATEGORIES = (Category.THEATRE, Category.CINEMA)
+GUIDEBOOK_QUALITY_SCORE = 0.7
 ADULT_LABELS = frozenset([Category.BAR, Category.NIGHTLIFE, "casino"])
 FAMILY_LABELS = frozenset(
     [Category.THEME_PARK, Category.BEACH, "aquarium", "family_friendly", "science", "zoo"]
@@ -58,15 +62,20 @@ def is_of_interest(place: TripPlace, preferences: TripPreferences) -> bool:
     return not place.labels.isdisjoint(preferences.interests)
 
 
+def is_famous_sight(place: TripPlace) -> bool:
+    return Role.SIGHT in place.roles and place.quality_score >= GUIDEBOOK_QUALITY_SCORE
+
+
 def is_offered_unasked(place: TripPlace, day: Day, preferences: TripPreferences) -> bool:
+    if place.category in TICKETED_CATEGORIES:
+        return place.category in preferences.interests
     if is_of_interest(place, preferences):
         return True
     if place.category == Category.BEACH and abs(place.lat) > TROPICS_LATITUDE:
         return (day.date.month in NORTHERN_SUMMER_MONTHS) == (place.lat > 0)
     if place.category == Category.BAR:
         return preferences.pace == Pace.PACKED
-    is_famous = Role.SIGHT in place.roles and place.quality_score >= GUIDEBOOK_QUALITY_SCORE
-    return is_famous or place.category in DEFAULT_CATEGORIES
+    return is_famous_sight(place) or place.category in DEFAULT_CATEGORIES
 
 
 def list_unused_places(
@@ -104,8 +113,8 @@ def score_place(place: TripPlace, preferences: TripPreferences) -> int:
     if preferences.diets and Role.DINNER in place.roles and suits_diets(place, preferences):
         # A steak house with one vegan dish is a worse choice than a vegan kitchen.
         score += DIET_SCORE / 2 if _serves_unwanted_meat(place, preferences) else DIET_SCORE
-    for label in place.labels & LABEL_FACTORS.keys():
-        score *= LABEL_FACTORS[label]
+    if not is_famous_sight(place):
+        score *= math.prod(LABEL_FACTORS.get(label, 1) for label in place.labels)
     return max(1, round(score))
 
 

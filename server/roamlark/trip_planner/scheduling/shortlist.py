@@ -1,5 +1,6 @@
 """Chooses a day's neighbourhood, and the few places in it that the solver considers."""
 
+import math
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
@@ -10,19 +11,30 @@ from itertools import islice
 from roamlark.core.geometry import HasCoordinates, compute_distance_meters
 from roamlark.places.tags import CUISINE_TAGS
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, Stop, TripPlace
-from roamlark.trip_planner.scheduling.quotas import ORDINARY_SIGHT_EFFORT, Quota, get_sight_effort
+from roamlark.trip_planner.scheduling.quotas import (
+    DISH_LIMITS,
+    ORDINARY_SIGHT_EFFORT,
+    Quota,
+    get_sight_effort,
+)
 from roamlark.trip_planner.scheduling.routing import Option
-from roamlark.trip_planner.scheduling.scoring import DETOUR_COST_PER_METER, score_place
+from roamlark.trip_planner.scheduling.scoring import (
+    DETOUR_COST_PER_METER,
+    is_famous_sight,
+    score_place,
+)
 from roamlark.trip_planner.scheduling.windows import AFTERNOON_START, is_visitable, list_windows
 
 PLACE_COUNTS = {Role.SIGHT: 16, Role.LUNCH: 7, Role.DINNER: 7, Role.COFFEE: 4, Role.EVENING: 5}
-SPARE_PLACE_COUNT_PER_CATEGORY = 2
+SPARE_PLACE_COUNT = 2
 ROUTE_POINT_COUNT = 4
 TOP_SIGHT_COUNT = 30
 ANCHOR_CANDIDATE_COUNT = 5
 NEIGHBOURHOOD_RADIUS_METERS = 1500
 # No later day can pick up a distant sight, so the last day in a city ranges further.
 LAST_DAY_RADIUS_METERS = 3000
+VISITED_NEIGHBOURHOOD_FACTOR = 0.8
+RECENT_DAY_COUNT = 4
 MUST_SEE_SCORE = 5000
 ANCHOR_SCORE = 1000
 NEW_CUISINE_SCORE = 50
@@ -70,12 +82,15 @@ class Shortlister:
             scores[anchor.id] += ANCHOR_SCORE
             anchors = [anchor]
         for place in sights:
-            scores[place.id] *= max(self._compute_proximity(place, anchor) for anchor in anchors)
+            proximity = max(self._compute_proximity(place, anchor) for anchor in anchors)
+            # A famous sight justifies a longer detour.
+            scores[place.id] *= math.sqrt(proximity) if is_famous_sight(place) else proximity
         sights.sort(key=lambda place: -scores[place.id])
         return self._take_best(sights, Role.SIGHT, scores)
 
     def _choose_anchor(self, sights: list[TripPlace], scores: dict[str, float]) -> TripPlace | None:
         """Return the best open sight of the neighbourhood that has the best open sights."""
+        scores = {place.id: scores[place.id] * self._get_novelty_factor(place) for place in sights}
         open_sights = (
             place
             for place in sorted(sights, key=lambda place: -scores[place.id])
@@ -102,10 +117,11 @@ class Shortlister:
         options: list[Option] = []
         counts: Counter[str] = Counter()
         for place in ranked_places:
-            if counts.total() == PLACE_COUNTS[role] or self.quota[role] == 0:
+            if counts[role] == PLACE_COUNTS[role] or self.quota[role] == 0:
                 break
-            limit = self.quota.get(place.category, PLACE_COUNTS[role])
-            if counts[place.category] >= limit + SPARE_PLACE_COUNT_PER_CATEGORY:
+            # Seven pizzerias would leave a meal unfilled, since a day has pizza only once.
+            labels = ({place.category} | (place.labels & DISH_LIMITS.keys())) & self.quota.keys()
+            if any(counts[label] >= self.quota[label] + SPARE_PLACE_COUNT for label in labels):
                 continue
             if windows := list_windows(place, role, self.day, self.itinerary.preferences):
                 stop = Stop(place, role, is_must_see=place.id in self.must_see_ids)
@@ -113,7 +129,7 @@ class Shortlister:
                 factor = COFFEE_SCORE_FACTOR if role == Role.COFFEE else 1
                 score = round(ROLE_SCORES[role] * effort + scores[place.id] * factor)
                 options += [Option(stop, window, score) for window in windows]
-                counts[place.category] += 1
+                counts.update([role, *labels])
         return options
 
     def _score_place(self, place: TripPlace) -> float:
@@ -122,6 +138,8 @@ class Shortlister:
 
     def _score_sight(self, place: TripPlace) -> float:
         """Discount a brief sight, so that two statues do not displace a museum."""
+        if is_famous_sight(place):
+            return self._score_place(place)
         return self._score_place(place) * min(1, get_sight_effort(place) / ORDINARY_SIGHT_EFFORT)
 
     def _score_venues(self, venues: Sequence[TripPlace]) -> dict[str, float]:
@@ -138,6 +156,18 @@ class Shortlister:
             + (NEW_CUISINE_SCORE if place.labels.isdisjoint(recent_cuisines) else 0)
             for place in venues
         }
+
+    def _get_novelty_factor(self, place: TripPlace) -> float:
+        """Discount a neighbourhood that another day visits, so that a trip covers the city."""
+        distances = (compute_distance_meters(place, other) for other in self._other_day_anchors)
+        is_visited = any(distance < NEIGHBOURHOOD_RADIUS_METERS for distance in distances)
+        return VISITED_NEIGHBOURHOOD_FACTOR if is_visited and not self._is_last_day else 1
+
+    @cached_property
+    def _other_day_anchors(self) -> list[TripPlace]:
+        """The middle sight of each recent day, which stands for that day's neighbourhood."""
+        days = [day for day in self.itinerary.days if day.id != self.day.id and day.sights]
+        return [day.sights[len(day.sights) // 2] for day in days[-RECENT_DAY_COUNT:]]
 
     def _compute_proximity(self, place: TripPlace, anchor: TripPlace) -> float:
         """Return 1 at `anchor`, falling to 0.5 at the edge of its neighbourhood."""

@@ -2,11 +2,19 @@
 
 from pydantic import BaseModel
 
-from roamlark.concierge.providers.rule_based import esims, lookups, rides, searches, trips
+from roamlark.concierge.providers.rule_based import (
+    esims,
+    lookups,
+    rides,
+    searches,
+    trip_revisions,
+    trips,
+)
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
+from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE, PlaceSearch
 from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
@@ -17,9 +25,17 @@ from roamlark.concierge.understanding.request import ParsedRequest
 Action = BaseModel | Reply
 
 SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
-SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "masked_value")
+URGENT_PHRASES = ("emergency", "lost_property")
+SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather")
 UNSUPPORTED_TOPIC_PHRASES = ("transport_booking", "unlisted_service", "opinion")
+# For each kind of card, the names of phrases about it and of their fixed replies.
+CARD_REPLIES_BY_QUERY_TYPE: dict[type, dict[str, str]] = {
+    EsimQuery: {"confirmation": "buy_esim", "esim_purchase": "buy_esim"},
+    RideQuery: {"confirmation": "book_ride", "topic_price": "ride_fare"},
+    TripQuery: {"undo_request": "undo_revision", "day_exchange": "day_exchange"},
+}
 HINTS_BY_QUERY_TYPE: dict[type, str] = {
+    PlaceLookup: "search_hint",
     PlaceSearch: "search_hint",
     RideQuery: "ride_hint",
     TripQuery: "trip_hint",
@@ -27,12 +43,14 @@ HINTS_BY_QUERY_TYPE: dict[type, str] = {
 
 
 def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
-    """Return the ways to answer, in order. The next applies if a guessed place is not found."""
+    """Return the ways to answer, in order. The next applies if a guessed name is not found."""
     action = _choose_action(request, state)
-    may_be_name = action is None or isinstance(action, PlaceSearch)
-    guess = lookups.guess_place_name(request) if may_be_name and not state.problem else None
-    action = action or _reply_to_unknown_request(request, state)
-    return [guess, action] if guess else [action]
+    guesses: list[Action | None] = []
+    if (action is None or isinstance(action, PlaceSearch)) and not state.problem:
+        guesses.append(lookups.guess_lookup(request, state))
+    if isinstance(action, PlaceSearch):
+        guesses.append(searches.guess_search_area(request, action))
+    return [*filter(None, guesses), action or _reply_to_unknown_request(request, state)]
 
 
 def _choose_action(request: ParsedRequest, state: DialogueState) -> Action | None:
@@ -42,9 +60,10 @@ def _choose_action(request: ParsedRequest, state: DialogueState) -> Action | Non
         intent = None if intent == Intent.FIND_PLACES else intent
     return (
         _check_request(request, intent)
+        or _explain_masked_value(request, intent, state)
         or rides.answer_location_question(request, intent, state)
         or _explain_card_action(request, intent, state)
-        or trips.build_revision(request, intent, state)
+        or trip_revisions.build_revision(request, intent, state)
         or lookups.build_lookup(request, intent, state)
         or _act_on_intent(request, intent, state)
         or _reply_to_special_topic(request)
@@ -55,13 +74,26 @@ def _choose_action(request: ParsedRequest, state: DialogueState) -> Action | Non
 
 def _check_request(request: ParsedRequest, intent: Intent | None) -> Reply | None:
     utterance, date = request.utterance, request.timing.date
-    if utterance.contains("emergency") and intent is None:
-        return get_fixed_reply("emergency")
+    if intent is None and (name := next(filter(utterance.contains, URGENT_PHRASES), None)):
+        return get_fixed_reply(name)
+    if invalid_time := utterance.restore().consume_phrase("invalid_time"):
+        return get_fixed_reply("invalid_time", subject=invalid_time[0])
     if date and date.start is None:
         return get_fixed_reply("invalid_date", subject=date.text)
     if intent and (request.party_size or 0) > MAX_PARTY_SIZE:
         return get_fixed_reply("party_too_large", subject=str(MAX_PARTY_SIZE))
     return None
+
+
+def _explain_masked_value(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> Reply | None:
+    if intent or not request.utterance.contains("masked_value"):
+        return None
+    if state.is_awaiting(*rides.PICKUP_PROBLEMS, *rides.DROPOFF_PROBLEMS):
+        return get_fixed_reply("masked_address")
+    is_date = request.utterance.contains("masked_date")
+    return get_fixed_reply("masked_date" if is_date else "masked_value")
 
 
 def _explain_card_action(
@@ -71,14 +103,16 @@ def _explain_card_action(
     utterance = request.utterance
     if utterance.contains("cancel_request"):
         return get_fixed_reply("cancel_ride" if intent != Intent.BOOK_TABLE else "cancel_table")
+    if utterance.contains("esim_setup") and (intent or isinstance(state.last_query, EsimQuery)):
+        return get_fixed_reply("esim_setup")
     if state.problem or state.last_query is None:
         return None
     if utterance.contains("save_request"):
         is_trip = isinstance(state.last_query, TripQuery)
         return get_fixed_reply("save_trip" if is_trip else "save_place")
-    if utterance.contains("confirmation") and isinstance(state.last_query, RideQuery):
-        return get_fixed_reply("book_ride")
-    return None
+    reply_names = {} if intent else CARD_REPLIES_BY_QUERY_TYPE.get(type(state.last_query), {})
+    phrase_name = next(filter(utterance.contains, reply_names), None)
+    return get_fixed_reply(reply_names[phrase_name]) if phrase_name else None
 
 
 def _act_on_intent(

@@ -1,59 +1,52 @@
-"""Builds the arguments of `search_esim_packages`, and words its result."""
+"""Builds the arguments of `search_esim_packages`."""
 
 from roamlark.concierge.providers.rule_based.searches import read_city_answer
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.wording import Reply, join_list, join_sentences
 from roamlark.concierge.tools.esims import (
+    MAX_DATA_GB,
     MAX_DAY_COUNT,
     MAX_DESTINATION_COUNT,
     EsimQuery,
-    EsimSearchResult,
 )
-from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.trip_planner.wording import describe_count
+from roamlark.concierge.understanding.quantities import Price
+from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 
-DATA_STEPS_GB = (5, 10, 20)
-DAY_STEPS = (7, 15, 30)
+# Less than any package, and than the difference between two packages.
+DATA_INCREMENT_GB = 0.1
 
 
 def build_esim_query(request: ParsedRequest, state: DialogueState) -> EsimQuery:
-    base = state.last_query if isinstance(state.last_query, EsimQuery) else EsimQuery()
+    utterance = request.utterance
     names = [destination.name for destination in request.trip.destinations]
-    if not names and state.is_awaiting_city and (answer := read_city_answer(request)):
-        names = [answer]
+    is_complete = utterance.contains("esim_request")
+    if not (names or is_complete) and state.is_awaiting_city:
+        names = list(filter(None, [read_city_answer(request)]))
+    base = EsimQuery()
+    if isinstance(state.last_query, EsimQuery) and (state.problem or not (names and is_complete)):
+        base = state.last_query
     return EsimQuery(
         destinations=names[:MAX_DESTINATION_COUNT] or base.destinations,
         day_count=min(request.day_count, MAX_DAY_COUNT) if request.day_count else base.day_count,
-        min_data_gb=request.data_gb or base.min_data_gb,
+        min_data_gb=_read_min_data_gb(request, state) or base.min_data_gb,
     )
 
 
 def refine_esim_query(request: ParsedRequest, state: DialogueState) -> EsimQuery | None:
     query = build_esim_query(request, state)
+    if _read_min_data_gb(request, state) and len(request.place.unparsed_words) <= 1:
+        return query
     is_understood = state.is_awaiting_city or not request.place.unparsed_words
     return query if is_understood and query != state.last_query else None
 
 
-def describe_offers(request: ParsedRequest, query: EsimQuery, result: EsimSearchResult) -> Reply:
-    need = f"{describe_count(result.day_count, 'day')} in {join_list(result.destinations)}"
-    if not result.offers:
-        amount = f" with {query.min_data_gb:g} GB" if query.min_data_gb else ""
-        suggestions = [f"A 1 GB eSIM for 7 days in {name}" for name in result.destinations]
-        can_be_smaller = (
-            len(suggestions) > 1 or result.day_count > 7 or (query.min_data_gb or 0) > 1
-        )
-        return Reply(
-            f"No single eSIM covers {need}{amount}.", suggestions if can_be_smaller else []
-        )
-
-    offer = result.offers[0]
-    coverage = "" if [offer.destination] == result.destinations else f" ({offer.destination})"
-    text = join_sentences(
-        f"{offer.price} gets you {offer.data_gb:g} GB{coverage}, valid for "
-        f"{describe_count(offer.day_count, 'day')}.",
-        f"That’s my pick for {need}.",
-        "None of the packages is unlimited." if request.utterance.contains("unlimited") else None,
-    )
-    larger_amounts = [f"At least {step} GB" for step in DATA_STEPS_GB if step > offer.data_gb]
-    longer_periods = [f"For {step} days" for step in DAY_STEPS if step > offer.day_count]
-    return Reply(text, [*larger_amounts[:1], *longer_periods[:1]])
+def _read_min_data_gb(request: ParsedRequest, state: DialogueState) -> float | None:
+    place = request.place
+    if request.data_gb:
+        return request.data_gb
+    if request.utterance.contains("unlimited"):
+        return MAX_DATA_GB
+    if place.refinement == Refinement.CHEAPER or place.price == Price.CHEAP:
+        return DATA_INCREMENT_GB
+    if isinstance(state.last_query, EsimQuery) and request.utterance.contains("more_data"):
+        return min(state.offered_data_gb + DATA_INCREMENT_GB, MAX_DATA_GB)
+    return None

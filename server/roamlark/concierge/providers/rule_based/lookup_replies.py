@@ -3,6 +3,7 @@
 from roamlark.concierge.providers.rule_based.search_subjects import describe_tag
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
+    describe_priced_place,
     describe_time,
     describe_visit,
     join_list,
@@ -44,20 +45,20 @@ def _answer_question(request: ParsedRequest, result: PlaceLookupResult) -> str:
         case QuestionTopic.PRICE:
             return _describe_price(place)
         case QuestionTopic.CONTACT:
-            return _describe_contact(place)
+            return f"Here’s {place.name}. {_describe_contact(place)}"
         case QuestionTopic.ADDRESS:
             area = ", ".join(filter(None, [result.district, result.city]))
             address = f"at {result.address}, " if result.address else ""
             return f"{place.name} is {address}in {area}. Open in Map shows the way."
     if request.place.topic == QuestionTopic.HOURS or request.timing.is_stated:
         return _describe_hours(result)
-    introduction = f"{_get_priced_name(place)} is in {result.district or result.city}."
+    introduction = f"{describe_priced_place(place)} is in {result.district or result.city}."
     return join_sentences(introduction, result.description, _describe_hours(result, subject="It"))
 
 
 def _describe_hours(result: PlaceLookupResult, *, subject: str | None = None) -> str:
     place = result.place
-    name = subject or _get_priced_name(place)
+    name = subject or describe_priced_place(place)
     when = describe_visit(result.visit_date, result.visit_at, result.local_now) or "now"
     if place.open_state == OpenState.UNKNOWN:
         return f"{name} lists no hours, so check before you go."
@@ -103,7 +104,3 @@ def _describe_feature(term: Term, result: PlaceLookupResult) -> str:
     if term.tag in result.tags:
         return f"Yes, {result.place.name} is listed among places {feature}."
     return f"{result.place.name} isn’t listed among places {feature}, so it’s best to ask them."
-
-
-def _get_priced_name(place: PlaceFacts) -> str:
-    return f"{place.name} ({place.price.lower()})" if place.price else place.name

@@ -8,6 +8,7 @@ from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.places.categories import SIGHT_CATEGORIES
@@ -27,7 +28,7 @@ def build_lookup(
     if place.reference.name and (intent or place.topic):
         lookup = PlaceLookup(name=place.reference.name, is_table_request=is_table)
         return lookup.model_copy(update=update_visit(lookup, request, state))
-    if place.whereabouts.is_stated or len(place.unparsed_words) > 1:
+    if place.location.is_stated or len(place.unparsed_words) > 1:
         return None
 
     if position := place.reference.position:
@@ -58,17 +59,35 @@ def refine_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup |
     return previous.model_copy(update=update_visit(previous, request, state))
 
 
-def guess_place_name(request: ParsedRequest) -> PlaceLookup | None:
-    """Read a short message, such as "Eiffel Tower" or "British Museum", as a place's name."""
+def guess_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
+    """Read a message such as "British Museum" or "guggenheim tomorrow" as a place's name."""
+    name = _guess_place_name(request)
+    if name is None:
+        return None
+    schedule = update_visit(PlaceLookup(), request, state)["schedule"]
+    return PlaceLookup(name=name, schedule=schedule)
+
+
+def _guess_place_name(request: ParsedRequest) -> str | None:
     utterance, place = request.utterance, request.place
+    if len(request.trip.must_see_names) == 1:
+        return request.trip.must_see_names[0]
+    if request.timing.is_stated:
+        is_name = place.unparsed_words and not place.terms
+        return extract_name(utterance.copy(), "dated_name") if is_name else None
     is_short = len(utterance.normalized.split()) <= MAX_GUESSED_NAME_WORD_COUNT
-    if not (is_short and utterance.contains("bare_name")) or request.timing.is_stated:
+    if not (is_short and utterance.contains("bare_name")):
         return None
     is_sight = not set(SIGHT_CATEGORIES).isdisjoint(place.list_categories())
-    has_qualified_sight = is_sight and len(place.terms) > 1
-    if place.unparsed_words or has_qualified_sight:
-        return PlaceLookup(name=utterance.get_source((0, len(utterance.normalized))))
+    if place.unparsed_words or (is_sight and (len(place.terms) > 1 or _is_city_sight(request))):
+        return utterance.get_source((0, len(utterance.normalized)))
     return None
+
+
+def _is_city_sight(request: ParsedRequest) -> bool:
+    """Tell "Brooklyn Bridge" from "Brooklyn bridges"."""
+    place = request.place
+    return bool(place.location.area) and not place.terms[-1].text.endswith("s")
 
 
 def _asks_about_place(request: ParsedRequest, *, is_table: bool) -> bool:

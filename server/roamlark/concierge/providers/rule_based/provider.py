@@ -18,6 +18,11 @@ from roamlark.concierge.understanding.parser import parse_message
 from roamlark.concierge.understanding.request import ParsedRequest
 
 MAX_SUGGESTION_COUNT = 6
+UNKNOWN_NAME_PROBLEMS = (
+    ProblemCode.PLACE_NOT_FOUND,
+    ProblemCode.LOCATION_NOT_FOUND,
+    ProblemCode.LOCATION_NOT_COVERED,
+)
 TOOL_NAMES_BY_ARGUMENTS_TYPE = {tool.arguments_type: name for name, tool in TOOLS_BY_NAME.items()}
 
 
@@ -58,7 +63,7 @@ def _answer_request(
             return action
         reply = describe_result(request, action, result.content, state)
         state.record_result(result)
-        if result.content.get("problem") != ProblemCode.PLACE_NOT_FOUND:
+        if result.content.get("problem") not in UNKNOWN_NAME_PROBLEMS:
             break
     return reply
 

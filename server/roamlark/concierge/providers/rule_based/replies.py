@@ -4,7 +4,7 @@ from typing import Any
 
 from pydantic import BaseModel
 
-from roamlark.concierge.providers.rule_based.esims import describe_offers
+from roamlark.concierge.providers.rule_based.esim_replies import describe_offers
 from roamlark.concierge.providers.rule_based.lookup_replies import describe_place
 from roamlark.concierge.providers.rule_based.ride_replies import describe_ride
 from roamlark.concierge.providers.rule_based.search_replies import describe_search
@@ -36,11 +36,17 @@ def describe_result(
         reply = _describe_problem(request, query, Problem.model_validate(content))
     else:
         reply = _describe_success(request, query, content, state)
+    return Reply(
+        join_sentences(reply.text, _ask_for_masked_value(request, query)), reply.suggestions
+    )
+
+
+def _ask_for_masked_value(request: ParsedRequest, query: BaseModel) -> str | None:
+    if isinstance(query, RideQuery) and request.utterance.contains("masked_address"):
+        return get_fixed_reply("masked_address").text
     if request.utterance.contains("masked_date") and not request.timing.date:
-        return Reply(
-            join_sentences(reply.text, get_fixed_reply("masked_date").text), reply.suggestions
-        )
-    return reply
+        return get_fixed_reply("masked_date").text
+    return None
 
 
 def _describe_success(
@@ -49,7 +55,7 @@ def _describe_success(
     match query:
         case PlaceSearch():
             result = PlaceSearchResult.model_validate(content)
-            return describe_search(request, query, result, state.listed_place_ids)
+            return describe_search(request, query, result, state)
         case PlaceLookup():
             return describe_place(request, query, PlaceLookupResult.model_validate(content))
         case RideQuery():

@@ -31,23 +31,19 @@ DROPOFF_PROBLEMS = (ProblemCode.DROPOFF_REQUIRED, ProblemCode.DROPOFF_AIRPORT_RE
 TIME_KINDS: dict[TimeRole | None, TimeKind] = {
     TimeRole.FLIGHT: "flight_at",
     TimeRole.ARRIVAL: "arrive_by",
+    TimeRole.TRAIN: "arrive_by",
 }
 FIRST_HOUR_ON_LATER_DAY = 5
 
 
 def build_ride_query(request: ParsedRequest, state: DialogueState) -> RideQuery | Reply:
-    previous, route = state.last_query, request.route
-    base = RideQuery()
-    if isinstance(previous, RideQuery) and (state.problem or not route.dropoff):
+    previous = state.last_query
+    base = RideQuery(passenger_count=min(state.trip_party_size or 1, MAX_PASSENGER_COUNT))
+    if isinstance(previous, RideQuery) and _is_same_ride(request, state):
         base = previous
-    elif isinstance(previous, Visit) and _is_ride_to_visit(request, state):
-        has_time = bool(previous.schedule.time or previous.schedule.day_part)
-        base = RideQuery(
-            dropoff=_build_place_input(request, state),
-            schedule=previous.schedule if has_time else Schedule(),
-            time_kind="arrive_by" if has_time else "pickup_at",
-            passenger_count=min(previous.party_size or 1, MAX_PASSENGER_COUNT),
-        )
+    elif isinstance(previous, Visit) and (ride := _build_visit_ride(request, previous, state)):
+        party_size = previous.party_size or base.passenger_count
+        base = ride.model_copy(update={"passenger_count": min(party_size, MAX_PASSENGER_COUNT)})
     return _apply_request(base, request, state)
 
 
@@ -87,6 +83,16 @@ def answer_location_question(
     return previous.model_copy(update={field_name: location})
 
 
+def _is_same_ride(request: ParsedRequest, state: DialogueState) -> bool:
+    """A new drop-off starts a new ride, unless the last reply asked for it."""
+    dropoff = request.route.dropoff
+    if dropoff is None or state.is_awaiting(ProblemCode.DROPOFF_REQUIRED):
+        return True
+    options = "".join(state.problem.options if state.problem else []).lower().replace(" ", "")
+    is_listed = any(word in options for word in dropoff.text.lower().split())
+    return state.is_awaiting(ProblemCode.DROPOFF_AIRPORT_REQUIRED) and is_listed
+
+
 def _is_location_answer(request: ParsedRequest, intent: Intent | None) -> bool:
     utterance, place = request.utterance, request.place
     if build_endpoint(utterance.text).kind in (EndpointKind.POSITION, EndpointKind.HOTEL):
@@ -98,9 +104,18 @@ def _is_location_answer(request: ParsedRequest, intent: Intent | None) -> bool:
     return intent in (None, Intent.FIND_PLACES) and is_name and not changes_schedule(request)
 
 
-def _is_ride_to_visit(request: ParsedRequest, state: DialogueState) -> bool:
-    dropoff = request.route.dropoff
-    return dropoff.kind == EndpointKind.REFERENCE if dropoff else state.is_mid_message
+def _build_visit_ride(
+    request: ParsedRequest, visit: Visit, state: DialogueState
+) -> RideQuery | None:
+    """Return the ride to or back from the place under discussion, if `request` asks for one."""
+    dropoff, place = request.route.dropoff, _build_place_input(request, state)
+    has_time = bool(visit.schedule.time or visit.schedule.day_part)
+    if request.utterance.contains("return_ride") and has_time and request.timing.times:
+        return RideQuery(pickup=place, schedule=visit.schedule)
+    is_to_place = dropoff.kind == EndpointKind.REFERENCE if dropoff else state.is_mid_message
+    if is_to_place and has_time:
+        return RideQuery(dropoff=place, schedule=visit.schedule, time_kind="arrive_by")
+    return RideQuery(dropoff=place) if is_to_place else None
 
 
 def _apply_request(
@@ -123,6 +138,12 @@ def _apply_request(
     airport = RideLocationInput(kind=RideLocationKind.AIRPORT)
     if request.utterance.contains("landing"):
         pickup, time_kind = pickup or airport, "flight_at"
+    elif (
+        time_kind == "flight_at"
+        and route.pickup
+        and request.utterance.contains("flight_correction")
+    ):
+        pickup, dropoff = base.pickup, airport.model_copy(update={"text": route.pickup.text})
     elif time_kind == "flight_at":
         dropoff = dropoff or airport
     first_hour = _get_first_hour(request, state)

@@ -4,6 +4,8 @@ import datetime as dt
 
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.base import ProblemCode
+from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.schedule import (
     MAX_MINUTES_FROM_NOW,
     TIMES_BY_DAY_PART,
@@ -12,9 +14,12 @@ from roamlark.concierge.tools.schedule import (
 )
 from roamlark.concierge.understanding.dates import DateMention
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
-from roamlark.concierge.understanding.times import TimeMention
+from roamlark.concierge.understanding.times import TimeMention, TimeRole
 
 DEFAULT_SHIFT_MINUTES = 60
+# How long before a closing time or a train the traveller must be there.
+LEAD_MINUTES_BY_ROLE: dict[TimeRole | None, int] = {TimeRole.CLOSING: 15, TimeRole.TRAIN: 15}
+MAX_CORRECTION_HOURS = 2
 SHIFT_DIRECTIONS: dict[Refinement | None, int] = {Refinement.LATER: 1, Refinement.EARLIER: -1}
 RELATIVE_DAYS: dict[int, DayInput] = {0: "today", 1: "tomorrow"}
 
@@ -31,9 +36,7 @@ def changes_schedule(request: ParsedRequest) -> bool:
 
 
 def read_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
-    """A bare number is the party size, unless it answers a question about the time."""
-    is_time = state.is_awaiting(ProblemCode.TIME_REQUIRED)
-    return request.party_size or (None if is_time else request.bare_number)
+    return request.party_size or (None if _is_bare_hour(request, state) else request.bare_number)
 
 
 def update_schedule(
@@ -45,10 +48,12 @@ def update_schedule(
     if timing.is_unrestricted:
         return Schedule()
     if mention := _find_time_mention(request, state):
+        lead_minutes = LEAD_MINUTES_BY_ROLE.get(mention.role, 0)
         # "At 8 instead" stays in the same half of the day.
-        if previous_time := _get_clock_time(previous):
+        if not lead_minutes and (previous_time := _get_clock_time(previous)):
             first_hour = min(max(previous_time.hour - 6, 0), 12)
-        return Schedule(date=date or previous.date, time=mention.resolve(first_hour=first_hour))
+        schedule = Schedule(date=date or previous.date, time=mention.resolve(first_hour=first_hour))
+        return _shift_schedule(schedule, -lead_minutes)
     if timing.offset and (timing.offset.minutes or not date):
         return Schedule(minutes_from_now=min(timing.offset.minutes, MAX_MINUTES_FROM_NOW))
     if timing.day_part:
@@ -66,9 +71,21 @@ def _find_time_mention(request: ParsedRequest, state: DialogueState) -> TimeMent
     if request.timing.times:
         return request.timing.times[0]
     hour = request.bare_number
-    if hour and hour < 24 and state.is_awaiting(ProblemCode.TIME_REQUIRED):
+    if hour and _is_bare_hour(request, state):
         return TimeMention(str(hour), dt.time(hour), is_ambiguous=hour < 12, role=None)
     return None
+
+
+def _is_bare_hour(request: ParsedRequest, state: DialogueState) -> bool:
+    """Whether "make it 7" answers a question about the time, or corrects the only number given."""
+    number = request.bare_number
+    if number is None or number >= 24:
+        return False
+    match state.last_query:
+        case RideQuery(passenger_count=1) | Visit(party_size=None) as query if query.schedule.time:
+            hour_difference = (number - query.schedule.time.hour) % 12
+            return min(hour_difference, 12 - hour_difference) <= MAX_CORRECTION_HOURS
+    return state.is_awaiting(ProblemCode.TIME_REQUIRED)
 
 
 def _get_clock_time(schedule: Schedule) -> dt.time | None:

@@ -2,9 +2,7 @@
 
 from typing import Any
 
-from roamlark.concierge.tools.place_search_schemas import (
-    PlaceSearch,
-)
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.understanding.quantities import Price, convert_amount_to_price
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.vocabulary.terms import TermKind

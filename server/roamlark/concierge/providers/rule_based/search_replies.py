@@ -3,10 +3,12 @@
 from roamlark.concierge.providers.rule_based.search_subjects import (
     describe_price,
     describe_subject,
-    describe_tag,
+    describe_venues,
 )
+from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
+    describe_priced_place,
     describe_visit,
     join_list,
     join_phrases,
@@ -17,14 +19,17 @@ from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
+from roamlark.places.categories import Category
 from roamlark.places.hours import OpenState
+from roamlark.places.names import normalize_name
 from roamlark.places.search import PlaceSort
 
 MAX_SUGGESTION_COUNT = 4
+MAX_QUOTED_WORD_COUNT = 2
 
 
 def describe_search(
-    request: ParsedRequest, search: PlaceSearch, result: PlaceSearchResult, previous_ids: list[str]
+    request: ParsedRequest, search: PlaceSearch, result: PlaceSearchResult, state: DialogueState
 ) -> Reply:
     when = describe_visit(result.visit_date, result.visit_at, result.local_now)
     location_note = _describe_location_problem(search, result)
@@ -32,19 +37,29 @@ def describe_search(
         text = join_sentences(location_note, _describe_shortfall(search, result, when))
         return Reply(text, _suggest_alternatives(search, result))
 
-    is_repeat = {place.id for place in result.places} == set(previous_ids)
+    is_repeat = {place.id for place in result.places} == set(state.listed_place_ids)
     is_cheapest = is_repeat and request.place.refinement == Refinement.CHEAPER
+    if is_cheapest and not any(place.price for place in result.places):
+        return _describe_incomparable_prices(search)
     text = join_sentences(
         location_note,
         _describe_shortfall(search, result, when) if result.unmet_conditions else None,
-        "That’s as cheap as it gets." if is_cheapest and result.places[0].price else None,
+        "That’s as cheap as it gets." if is_cheapest else None,
         _describe_matches(search, result),
         _describe_unknown_prices(search, result),
         _describe_hours(search, result.places, when),
         _describe_unchecked_conditions(request),
+        _describe_unparsed_words(request, search),
         _describe_reservation(search) if search.is_table_request else None,
     )
     return Reply(text, _suggest_refinements(search, result)[:MAX_SUGGESTION_COUNT])
+
+
+def _describe_incomparable_prices(search: PlaceSearch) -> Reply:
+    text = "None of these lists a price, so I can’t tell which is cheaper."
+    if Category.RESTAURANT in search.categories:
+        return Reply(f"{text} Counter food usually costs less.", ["A quick bite", "Pizza"])
+    return Reply(text)
 
 
 def _describe_location_problem(search: PlaceSearch, result: PlaceSearchResult) -> str | None:
@@ -68,7 +83,7 @@ def _describe_matches(search: PlaceSearch, result: PlaceSearchResult) -> str:
     places, dropped = result.places, set(result.unmet_conditions)
     if not all(place.price_level is not None for place in places):
         dropped.add(Condition.PRICE)
-    exclusions = list(map(describe_tag, search.excluded_tags))
+    exclusions = list(map(describe_venues, search.excluded_tags))
     headline = join_phrases(
         ("Here’s" if len(places) == 1 else "Here are") if result.unmet_conditions else None,
         spell_number(len(places)),
@@ -83,7 +98,7 @@ def _describe_matches(search: PlaceSearch, result: PlaceSearchResult) -> str:
 
 def _describe_order(search: PlaceSearch, places: list[PlaceFacts]) -> str:
     first = places[0]
-    name = f"{first.name} ({first.price.replace('Free', 'free')})" if first.price else first.name
+    name = describe_priced_place(first)
     levels = [place.price_level for place in places if place.price_level is not None]
     if len(places) == 1:
         return f": {name}"
@@ -100,7 +115,7 @@ def _describe_unknown_prices(search: PlaceSearch, result: PlaceSearchResult) -> 
     if not adjective or not unknown_count or Condition.PRICE in result.unmet_conditions:
         return None
     if unknown_count == len(result.places):
-        return f"No prices are listed, so I can’t promise {adjective}."
+        return f"No prices are listed, so I can’t confirm which are {adjective}."
     known_count = len(result.places) - unknown_count
     return f"{_count_subject(known_count)} listed as {adjective}; the rest list no price."
 
@@ -112,7 +127,7 @@ def _count_subject(count: int) -> str:
 def _describe_hours(search: PlaceSearch, places: list[PlaceFacts], when: str | None) -> str | None:
     open_count = sum(place.open_state == OpenState.OPEN for place in places)
     if open_count == 0 and when:
-        return f"No hours are listed, so check before you go {when}."
+        return f"No hours are listed, so I can’t confirm what’s open {when}."
     if open_count == 0:
         are_closed = all(place.open_state == OpenState.CLOSED for place in places)
         return f"{_describe_all(len(places))} closed right now." if are_closed else None
@@ -143,14 +158,25 @@ def _describe_unchecked_conditions(request: ParsedRequest) -> str | None:
     return f"Listings don’t let me check for {join_list(conditions, 'or')}." if conditions else None
 
 
+def _describe_unparsed_words(request: ParsedRequest, search: PlaceSearch) -> str | None:
+    """A few leftover words may be a condition. Many are usually the story around the request."""
+    location = search.location
+    used_text = normalize_name(join_phrases(search.keyword, location.area, location.near))
+    words = [f"“{word}”" for word in request.place.unparsed_words if word not in used_text]
+    if not 0 < len(words) <= MAX_QUOTED_WORD_COUNT:
+        return None
+    return f"I couldn’t search by {join_list(words, 'or')}."
+
+
 def _suggest_refinements(search: PlaceSearch, result: PlaceSearchResult) -> list[str]:
     is_today = result.visit_date == result.local_now.date()
     is_now = result.visit_at == result.local_now
     can_be_cheaper = any((place.price_level or 0) > 1 for place in result.places)
+    are_all_open = all(place.open_state == OpenState.OPEN for place in result.places)
     suggestions = {
         "More": result.has_more,
         "Cheaper": can_be_cheaper and Condition.PRICE not in result.unmet_conditions,
-        "Open now": result.visit_date is None,
+        "Open now": result.visit_date is None and not are_all_open,
         "For two people": search.is_table_request and search.party_size is None,
         "Tomorrow instead": is_today and not is_now,
         "A car to the first one": len(result.places) > 1,

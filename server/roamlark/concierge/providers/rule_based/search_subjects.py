@@ -16,7 +16,7 @@ from roamlark.concierge.understanding.vocabulary.terms import (
 from roamlark.places.categories import SIGHT_CATEGORIES
 from roamlark.places.tags import REGIONAL_CUISINE_TAGS
 
-PLURAL_SUFFIXES = dict.fromkeys(["bagel", "burger", "crepe", "donut", "kebab"], "s") | {
+PLURAL_SUFFIXES = dict.fromkeys(["bagel", "burger", "chain", "crepe", "donut", "kebab"], "s") | {
     "sandwich": "es"
 }
 MAX_NAMED_CATEGORY_COUNT = 2

@@ -9,6 +9,7 @@ from roamlark.concierge.providers.rule_based.schedules import (
 )
 from roamlark.concierge.providers.rule_based.search_filters import read_price_levels, read_subject
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.locations import Anchor, Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import (
@@ -17,20 +18,23 @@ from roamlark.concierge.tools.place_search_schemas import (
     Visit,
 )
 from roamlark.concierge.tools.schedule import Schedule
-from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement
+from roamlark.concierge.understanding.request import ParsedRequest, Refinement
+from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.search import PlaceSort
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
 # The earliest hour that a time without "am" or "pm" can mean.
-FIRST_HOURS = {Category.RESTAURANT: 11, Category.BAR: 12, Category.NIGHTLIFE: 12, Category.CAFE: 6}
+FIRST_HOURS = {Category.RESTAURANT: 11, Category.BAR: 12, Category.NIGHTLIFE: 17, Category.CAFE: 6}
 DEFAULT_FIRST_HOUR = 8
+FIRST_CLOSING_HOURS = {Category.RESTAURANT: 17, Category.BAR: 18, Category.NIGHTLIFE: 20}
+DEFAULT_FIRST_CLOSING_HOUR = 13
 MAX_CITY_NAME_WORD_COUNT = 3
 
 
 def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool) -> PlaceSearch:
-    previous = state.search if isinstance(state.last_query, Visit) else None
+    previous = _get_previous_search(state)
     if previous and _is_refinement(request, previous, is_table=is_table):
         base = previous.model_copy(
             update={"is_table_request": is_table or previous.is_table_request}
@@ -53,26 +57,33 @@ def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool
 def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch | None:
     """Continue the last search with a message that has no intent of its own."""
     place = request.place
-    previous = state.search if isinstance(state.last_query, Visit) else None
-    if previous and state.is_awaiting_city and (area := read_city_answer(request)):
-        return _apply_request(previous, request, state).model_copy(
-            update={"location": Location(area=area, near=previous.location.near)}
-        )
+    previous = _get_previous_search(state)
+    if previous and state.search and state.is_awaiting_city and (area := read_city_answer(request)):
+        is_other_city = state.is_awaiting(ProblemCode.LOCATION_NOT_COVERED)
+        location = Location(area=area, near=None if is_other_city else state.search.location.near)
+        return _apply_request(previous, request, state).model_copy(update={"location": location})
     if place.unparsed_words:
         return None
     has_condition = (
         changes_schedule(request)
-        or place.whereabouts.is_stated
-        or any([place.whereabouts.wants_nearest, place.terms, place.price, place.refinement])
+        or place.location.is_stated
+        or any([place.location.wants_nearest, place.terms, place.price, place.refinement])
         or any([place.is_indoor, request.money_amount, request.party_size, request.bare_number])
     )
     if previous and has_condition:
         return _apply_request(previous, request, state)
-    if place.whereabouts.is_stated or place.is_indoor:
+    if place.location.is_stated or place.is_indoor:
         return _apply_request(PlaceSearch(categories=list(SIGHT_CATEGORIES)), request, state)
     if any(mention.term.kind == TermKind.FOOD for mention in place.terms):
         return _apply_request(PlaceSearch(categories=[Category.RESTAURANT]), request, state)
     return None
+
+
+def guess_search_area(request: ParsedRequest, search: PlaceSearch) -> PlaceSearch | None:
+    name = request.place.trailing_name
+    if name is None or not request.place.terms or request.place.location.is_stated:
+        return None
+    return search.model_copy(update={"location": Location(near=name)})
 
 
 def read_city_answer(request: ParsedRequest) -> str | None:
@@ -82,19 +93,36 @@ def read_city_answer(request: ParsedRequest) -> str | None:
     is_short = len(utterance.text.split()) <= MAX_CITY_NAME_WORD_COUNT
     if is_name and is_short and not changes_schedule(request) and not request.place.refinement:
         return utterance.get_source((0, len(utterance.normalized.removesuffix(" ."))))
-    return request.place.whereabouts.area
+    return request.place.location.area
 
 
 def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) -> dict[str, Any]:
     """Return the new values of the fields that searches and lookups share."""
-    categories = previous.categories if isinstance(previous, PlaceSearch) else []
-    category = next(iter(categories), Category.RESTAURANT if previous.is_table_request else None)
-    first_hour = FIRST_HOURS.get(category, DEFAULT_FIRST_HOUR) if category else DEFAULT_FIRST_HOUR
+    first_hour = _get_first_hour(previous, request)
     return {
-        "location": _update_location(previous.location, request.place, state),
+        "location": _update_location(previous.location, request, state),
         "schedule": update_schedule(previous.schedule, request, state, first_hour=first_hour),
         "party_size": read_party_size(request, state) or previous.party_size,
     }
+
+
+def _get_previous_search(state: DialogueState) -> PlaceSearch | None:
+    """Return the search that a follow-up changes, without a location that could not be used."""
+    search = state.search if isinstance(state.last_query, Visit) else None
+    if search and state.is_awaiting(
+        ProblemCode.LOCATION_NOT_FOUND, ProblemCode.LOCATION_NOT_COVERED
+    ):
+        return search.model_copy(update={"location": Location()})
+    return search
+
+
+def _get_first_hour(visit: Visit, request: ParsedRequest) -> int:
+    default_category = Category.RESTAURANT if visit.is_table_request else Category.LANDMARK
+    categories = visit.categories if isinstance(visit, PlaceSearch) else []
+    category = next(iter(categories), default_category)
+    if any(mention.role == TimeRole.CLOSING for mention in request.timing.times):
+        return FIRST_CLOSING_HOURS.get(category, DEFAULT_FIRST_CLOSING_HOUR)
+    return FIRST_HOURS.get(category, DEFAULT_FIRST_HOUR)
 
 
 def _list_default_categories(request: ParsedRequest, *, is_table: bool) -> list[Category]:
@@ -106,7 +134,7 @@ def _list_default_categories(request: ParsedRequest, *, is_table: bool) -> list[
 
 def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: bool) -> bool:
     place, utterance = request.place, request.utterance
-    if place.whereabouts.area and not utterance.contains("continuation"):
+    if place.location.area and not utterance.contains("continuation"):
         return False
     if place.list_kinds():
         is_same_kind = place.list_categories() == previous.categories
@@ -134,7 +162,7 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     search = base.model_copy(update=read_subject(base, request))
     search = search.model_copy(update=update_visit(search, request, state))
     search.min_price_level, search.max_price_level = read_price_levels(base, request)
-    if place.whereabouts.wants_nearest or place.whereabouts.is_stated:
+    if place.location.wants_nearest or place.location.is_stated:
         is_nearest = request.utterance.contains("nearest")
         search.sort = PlaceSort.DISTANCE if is_nearest else PlaceSort.BEST
     if place.is_indoor and not _serves_food(search):
@@ -153,18 +181,26 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     return search
 
 
-def _update_location(previous: Location, place: PlaceDetails, state: DialogueState) -> Location:
-    where = place.whereabouts
-    is_near_last_place = isinstance(state.last_query, PlaceLookup) and not where.is_stated
-    if where.is_near_reference or (where.wants_nearest and is_near_last_place):
+def _update_location(previous: Location, request: ParsedRequest, state: DialogueState) -> Location:
+    place, mention = request.place, request.place.location
+    has_last_place = isinstance(state.last_query, PlaceLookup) or (
+        state.is_mid_message and isinstance(state.last_query, PlaceSearch)
+    )
+    is_near_last_place = has_last_place and not mention.is_stated
+    if mention.is_near_reference or (mention.wants_nearest and is_near_last_place):
         position = place.reference.position
         place_id = state.get_listed_place_id(position) if position else state.focused_place_id
         return Location(near_place_id=place_id) if place_id else previous
-    if where.is_stated:
-        return Location(area=where.area, near=where.near, anchor=where.anchor)
-    if where.wants_nearest and not (previous.near or previous.near_place_id or previous.anchor):
+    if mention.is_stated:
+        return Location(area=mention.area, near=mention.near, anchor=mention.anchor)
+    if mention.wants_nearest and not (previous.near or previous.near_place_id or previous.anchor):
         # "Closer" stays in the area under discussion, but "nearest pharmacy" is about here.
         return Location(area=None if place.terms else previous.area, anchor=Anchor.USER)
+    if mention.wants_nearest and place.terms and request.utterance.contains("nearest"):
+        # The previous place applies only if the user's position is unknown.
+        return Location(
+            near=previous.near, near_place_id=previous.near_place_id, anchor=Anchor.USER
+        )
     return previous
 
 

@@ -5,6 +5,7 @@ from pydantic import BaseModel, ValidationError
 
 from roamlark.adapters.ai import ToolResult
 from roamlark.concierge.tools.base import Problem, ProblemCode
+from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.plan_items import PlanItemQuery
@@ -36,7 +37,9 @@ class DialogueState:
     focused_place_id: str | None = None
     pickup_at: datetime | None = None
     trip: TripQuery | None = None
-    """The request of the last new trip, with the dates of its latest draft."""
+    """The request of the last new trip, updated to match its latest draft."""
+    trip_party_size: int | None = None
+    offered_data_gb: float = 0
     is_mid_message: bool = False
     """Whether `last_query` came from the current message."""
 
@@ -77,14 +80,22 @@ class DialogueState:
             case PlanItemQuery():
                 items = content.get("items", [])
                 self._set_listed_places([item["place_id"] for item in items if "place_id" in item])
+            case EsimQuery() if content.get("offers"):
+                self.offered_data_gb = content["offers"][0]["data_gb"]
             case TripQuery() as query:
                 self._record_trip(query, None if self.problem else TripOutcome(**content))
 
     def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
-        self.trip = self.trip if query.revisions else query
-        if self.trip and outcome and outcome.day_count:
-            dates = {"day_count": outcome.day_count, "start_date": outcome.start_date}
-            self.trip = self.trip.model_copy(update=dates)
+        self.trip_party_size = query.party_size
+        if not query.revisions:
+            self.trip = query
+        if outcome is None or outcome.day_count is None:
+            return
+        field_names = ["day_count", "start_date"]
+        if query.revisions:
+            field_names += ["stays", "preferences"]
+        changes = {name: getattr(outcome, name) for name in field_names}
+        self.trip = (self.trip or TripQuery()).model_copy(update=changes)
 
     def _set_listed_places(self, place_ids: list[str]) -> None:
         if place_ids:

@@ -6,7 +6,9 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from pathlib import Path
 
+from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.understanding.vocabulary import load_vocabulary
+from roamlark.places.prices import FREE_ENTRY_TEXT, PAID_ENTRY_TEXT
 
 REPLIES = tomllib.loads(Path(__file__).with_name("replies.toml").read_text(encoding="utf-8"))
 MAX_SPELLED_NUMBER = 12
@@ -41,6 +43,12 @@ def join_list(items: Iterable[str], conjunction: str = "and") -> str:
 def spell_number(number: int) -> str:
     words: list[str] = load_vocabulary("words")["cardinals"].split()
     return words[number] if number <= MAX_SPELLED_NUMBER else str(number)
+
+
+def describe_priced_place(place: PlaceFacts) -> str:
+    if place.price in (FREE_ENTRY_TEXT, PAID_ENTRY_TEXT):
+        return f"{place.name} ({place.price.lower()})"
+    return f"{place.name} ({place.price})" if place.price else place.name
 
 
 def describe_day(date: dt.date, today: dt.date) -> str:

@@ -1,0 +1,36 @@
+"""Words the result of `search_esim_packages`."""
+
+from roamlark.concierge.providers.rule_based.wording import Reply, join_list, join_sentences
+from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.trip_planner.wording import describe_count
+
+DAY_STEPS = (7, 15, 30)
+
+
+def describe_offers(request: ParsedRequest, query: EsimQuery, result: EsimSearchResult) -> Reply:
+    trip = f"{describe_count(result.day_count, 'day')} in {join_list(result.destinations)}"
+    if not result.offers:
+        if not result.covered_destinations:
+            return Reply(f"I have no eSIM for {join_list(result.destinations, 'or')}.")
+        suggestions = [f"An eSIM for 7 days in {name}" for name in result.covered_destinations]
+        return Reply(f"No single eSIM covers {trip}.", suggestions)
+
+    offer = result.offers[0]
+    coverage = "" if [offer.destination] == result.destinations else f" ({offer.destination})"
+    is_cheapest = all(other.data_gb >= offer.data_gb for other in result.offers)
+    rank = "the cheapest" if is_cheapest else "my pick"
+    if offer.data_gb < (query.min_data_gb or 0):
+        rank = "the most data I have"
+    text = join_sentences(
+        f"{offer.price} gets you {offer.data_gb:g} GB{coverage}, valid for "
+        f"{describe_count(offer.day_count, 'day')}.",
+        f"That’s {rank} for {trip}.",
+        "None of the packages is unlimited." if request.utterance.contains("unlimited") else None,
+        "Each phone needs its own." if (request.party_size or 1) > 1 else None,
+    )
+    larger_amounts = [
+        f"At least {other.data_gb:g} GB" for other in result.offers if other.data_gb > offer.data_gb
+    ]
+    longer_periods = [f"For {step} days" for step in DAY_STEPS if step > offer.day_count]
+    return Reply(text, [*larger_amounts[:1], *longer_periods[:1]])

@@ -1,0 +1,54 @@
+"""Reads the conditions that both a new trip and a revision can state."""
+
+import datetime as dt
+
+from roamlark.concierge.understanding.quantities import Price
+from roamlark.concierge.understanding.request import GENERAL_SIGHTS_LABEL, ParsedRequest
+from roamlark.concierge.understanding.revisions import get_label
+from roamlark.concierge.understanding.times import TimeRole
+from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
+from roamlark.places.categories import Category
+from roamlark.trip_planner.requests import MAX_LABEL_COUNT, Budget, TripPreferences
+
+BUDGETS: dict[Price | None, Budget] = {
+    Price.FREE: Budget.CHEAP,
+    Price.CHEAP: Budget.CHEAP,
+    Price.MODERATE: Budget.MODERATE,
+    Price.EXPENSIVE: Budget.LUXURY,
+}
+# These words describe the travellers or their logistics, not what they want to visit.
+NON_INTEREST_LABELS = {"family_friendly", "wheelchair", "outdoor_seating", "hotel", "station"}
+LATE_START_TIME = dt.time(11)
+
+
+def find_trip_time(request: ParsedRequest, *roles: TimeRole) -> dt.time | None:
+    mentions = (mention for mention in request.timing.times if mention.role in roles)
+    return next((mention.resolve(first_hour=7) for mention in mentions), None)
+
+
+def update_preferences(base: TripPreferences, request: ParsedRequest) -> TripPreferences:
+    trip = request.trip
+    interests, exclusions, diets = list(base.interests), list(base.exclusions), list(base.diets)
+    for mention in trip.terms:
+        label = get_label(mention.term)
+        if not label or label in NON_INTEREST_LABELS or mention.term.label == GENERAL_SIGHTS_LABEL:
+            continue
+        labels = exclusions if mention.is_negated else diets if label in DIET_TAGS else interests
+        label = "food" if label == Category.RESTAURANT else label
+        if label not in labels and len(labels) < MAX_LABEL_COUNT:
+            labels.append(label)
+    return TripPreferences(
+        interests=interests,
+        exclusions=exclusions,
+        diets=diets,
+        budget=BUDGETS.get(request.place.price, base.budget),
+        pace=trip.pace or base.pace,
+        has_children=trip.has_children or base.has_children,
+        has_limited_mobility=trip.has_limited_mobility or base.has_limited_mobility,
+        earliest_start_time=_read_start_time(request) or base.earliest_start_time,
+    )
+
+
+def _read_start_time(request: ParsedRequest) -> dt.time | None:
+    default_time = LATE_START_TIME if request.utterance.contains("late_start") else None
+    return find_trip_time(request, TimeRole.EARLIEST) or default_time

@@ -1,0 +1,78 @@
+"""Revisions of the arrival, the departure, the daily start and the hotel."""
+
+from dataclasses import replace
+
+from roamlark.trip_planner.itinerary import Day, Itinerary, TripPlace, find_nearest_trip_city
+from roamlark.trip_planner.outcome import Outcome, RefusalError
+from roamlark.trip_planner.requests import TripPreferences
+from roamlark.trip_planner.revising.context import RevisionContext
+from roamlark.trip_planner.revising.dates import has_more_time
+from roamlark.trip_planner.revisions import ChangeLogistics
+from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
+from roamlark.trip_planner.scheduling.days import MODERATE_TIME_SCORE, fill_day, list_kept_options
+from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
+from roamlark.trip_planner.scheduling.routing import find_departure, route_day
+from roamlark.trip_planner.scheduling.scoring import measure_leg
+from roamlark.trip_planner.scheduling.windows import find_current_window
+from roamlark.trip_planner.wording import describe_count, join_words
+
+
+def change_logistics(
+    itinerary: Itinerary, revision: ChangeLogistics, context: RevisionContext
+) -> Outcome:
+    start_time = revision.earliest_start_time or itinerary.preferences.earliest_start_time
+    revised = replace(
+        itinerary.replace_preferences(earliest_start_time=start_time),
+        arrival_time=revision.arrival_time or itinerary.arrival_time,
+        departure_time=revision.departure_time or itinerary.departure_time,
+    )
+    if hotel := context.named_place:
+        revised = _set_hotel(revised, hotel)
+    revised = apply_day_bounds(revised, revised.days[0].date, context.now)
+
+    preferences, dropped_count = revised.preferences, 0
+    for old_day, day in zip(itinerary.days, revised.days, strict=True):
+        if has_more_time(day, old_day):
+            new_day = fill_day(revised, day, context.candidates)
+        elif _is_feasible(day, preferences):
+            continue
+        else:
+            options = list_kept_options(day, preferences, MODERATE_TIME_SCORE)
+            new_day = route_day(day, options, MEAL_QUOTA, preferences)
+        dropped_count += len(day.list_stops_absent_from(new_day))
+        revised = revised.replace_day(new_day)
+    note = f"That leaves no time for {describe_count(dropped_count, 'stop')}."
+    return Outcome(revised, _summarize_change(revision, hotel), [note] if dropped_count else [])
+
+
+def _set_hotel(itinerary: Itinerary, hotel: TripPlace) -> Itinerary:
+    if any(day.saved_item_ids for day in itinerary.days):
+        raise RefusalError(
+            f"To make {hotel.name} your hotel, tap Add to Plan on its card.",
+            [f"Tell me about {hotel.name}"],
+        )
+    city = find_nearest_trip_city(hotel, itinerary.cities)
+    days = (replace(day, hotel=hotel) if day.city == city else day for day in itinerary.days)
+    return replace(itinerary, days=tuple(days))
+
+
+def _is_feasible(day: Day, preferences: TripPreferences) -> bool:
+    origin, start_minute = find_departure(day, preferences)
+    return all(
+        find_current_window(stop, day)
+        and stop.span.start >= start_minute + measure_leg(origin, stop.place, preferences)[0]
+        for stop in day.upcoming_stops
+        if stop.span
+    )
+
+
+def _summarize_change(revision: ChangeLogistics, hotel: TripPlace | None) -> str:
+    times_by_phrase = {
+        "your arrival at": revision.arrival_time,
+        "your departure at": revision.departure_time,
+        "a start no earlier than": revision.earliest_start_time,
+    }
+    changes = [f"{phrase} {time:%H:%M}" for phrase, time in times_by_phrase.items() if time]
+    if hotel:
+        changes.append(f"your stay at {hotel.name}")
+    return f"I fitted the trip around {join_words(changes)}." if changes else "Nothing changed."

@@ -1,0 +1,66 @@
+"""Conditions that must be met or reported. The clock reads 13:00 on Friday 14 May in Lisbon."""
+
+from roamlark.places.categories import Category
+
+PORTO = {"lat": 41.1465, "lng": -8.611}
+
+
+async def test_food_near_the_user_lists_open_places_first(chat, create_place):
+    await create_place(name="Closed", opening_hours="19:00-23:00", price_level=1)
+    await create_place(name="Open", opening_hours="12:00-23:00", price_level=2)
+
+    assert await chat.get_place_names("food") == ["Open", "Closed"]
+
+
+async def test_bar_open_until_4_is_open_late_at_night(chat, create_place):
+    await create_place(name="Early", category=Category.BAR, opening_hours="12:00-23:00")
+    await create_place(name="Late", category=Category.BAR, opening_hours="20:00-04:00")
+
+    assert await chat.get_place_names("a bar thats open til 4") == ["Late"]
+
+
+async def test_unknown_condition_is_named(chat, create_place):
+    await create_place()
+
+    reply = await chat.get_reply("a restaurant with a fireplace")
+
+    assert "I couldn’t search by “fireplace”." in reply["text"]
+
+
+async def test_cheaper_without_listed_prices_says_so(chat, create_place):
+    await create_place()
+
+    reply = await chat.get_reply("dinner", "cheaper")
+
+    assert reply["text"].startswith("None of these lists a price")
+
+
+async def test_impossible_time_is_refused(chat):
+    assert (await chat.get_reply("lunch at 25:00"))["text"].startswith("“25:00” isn’t")
+
+
+async def test_uncovered_city_does_not_carry_over_to_the_next_request(chat, create_place):
+    await create_place(name="Sushi Mar")
+
+    assert await chat.get_place_names("dinner in Berlin", "sushi at 8") == ["Sushi Mar"]
+
+
+async def test_search_follows_the_user_to_another_city(chat, create_place):
+    await create_place(name="Lisboeta")
+    await create_place(name="Tripeiro", **PORTO)
+    await chat.get_reply("lunch")
+
+    assert await chat.get_place_names("dinner", position=PORTO) == ["Tripeiro"]
+
+
+async def test_trailing_name_is_the_area(chat, create_place):
+    await create_place(name="Zimborio", category=Category.LANDMARK)
+    await create_place(name="Sushi Mar")
+
+    assert "near Zimborio" in (await chat.get_reply("sushi zimborio"))["text"]
+
+
+async def test_name_with_a_date_gives_that_days_hours(chat, create_place):
+    await create_place(name="Zimborio", category=Category.MUSEUM, opening_hours="Sa 10:00-14:00")
+
+    assert "open tomorrow, 10:00–14:00" in (await chat.get_reply("zimborio tomorrow"))["text"]

@@ -1,0 +1,39 @@
+from datetime import time
+
+import pytest
+
+from roamlark.places.categories import Category
+from roamlark.trip_planner.revisions import ChangeLogistics
+from tests.trip_planner.builders import build_place, get_end, get_start, plan_days, revise_trip
+
+
+@pytest.fixture(scope="module")
+def itinerary():
+    return plan_days(day_count=2).itinerary
+
+
+def test_arrival_changes_only_the_first_day(itinerary):
+    days = revise_trip(itinerary, ChangeLogistics(arrival_time=time(15))).itinerary.days
+
+    assert get_start(days[0].stops[0]) >= "16:30"
+    assert days[1].stops == itinerary.days[1].stops
+
+
+def test_departure_ends_the_last_day_early(itinerary):
+    days = revise_trip(itinerary, ChangeLogistics(departure_time=time(18))).itinerary.days
+
+    assert get_end(days[1].stops[-1]) <= "15:00"
+
+
+def test_later_start_applies_to_every_day(itinerary):
+    days = revise_trip(itinerary, ChangeLogistics(earliest_start_time=time(11))).itinerary.days
+
+    assert min(get_start(day.stops[0]) for day in days) >= "11:00"
+
+
+def test_hotel_is_set_on_every_day_in_its_city(itinerary):
+    hotel = build_place("Miradouro", Category.HOTEL)
+
+    outcome = revise_trip(itinerary, ChangeLogistics(hotel_name=hotel.name), named_place=hotel)
+
+    assert [day.hotel for day in outcome.itinerary.days] == [hotel, hotel]
