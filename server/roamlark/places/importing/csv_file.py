@@ -10,6 +10,7 @@ from typing import Any, NamedTuple, TextIO
 from roamlark.places.importing import values
 from roamlark.places.importing.csv_cells import CELL_PARSERS
 from roamlark.places.importing.records import (
+    DEFAULT_CSV_SCORE,
     PlaceFileError,
     PlaceRecord,
     RowIterator,
@@ -36,7 +37,6 @@ PHOTO_HEADING_PATTERN = re.compile(r"photo(url|credit|blurhash)([2-5])")
 UNDECODED_BYTE_PATTERN = re.compile("[\udc80-\udcff]")
 DELIMITERS = ",;\t|"
 MAX_HEADER_ROW_NUMBER = 20
-DEFAULT_SCORE = 55
 
 
 class Header(NamedTuple):
@@ -148,7 +148,7 @@ def _build_record(cells: dict[str, Any], source: PlaceSource) -> PlaceRecord:
     return PlaceRecord(
         **fields,
         source=source,
-        quality_score=cells.get("score", DEFAULT_SCORE) / 100,
+        quality_score=cells["score"] / 100 if "score" in cells else DEFAULT_CSV_SCORE,
         photos=tuple(
             Photo(
                 url=cells[f"photo_url{suffix}"],

@@ -13,7 +13,7 @@ from roamlark.places.categories import CATEGORY_DEFAULTS
 from roamlark.places.expressions import build_fine_cell_filter, is_any_of
 from roamlark.places.grid import FINE_GRID, compute_circle_box
 from roamlark.places.importing.matching import MATCH_RADII_METERS, RecordIndex, is_same_place
-from roamlark.places.importing.records import PlaceRecord, compute_content_hash
+from roamlark.places.importing.records import DEFAULT_CSV_SCORE, PlaceRecord, compute_content_hash
 from roamlark.places.models import MergedRecord, Place, PlaceState
 from roamlark.places.names import build_search_name
 from roamlark.places.sources import PlaceSource
@@ -40,7 +40,7 @@ COMPARED_COLUMNS = (
 
 
 def merge_records(records: Sequence[PlaceRecord]) -> PlaceRecord:
-    """Take each field from the first source that has it, all tags and photos, and the top score."""
+    """Take each field from the first source that has it, and all names, tags and photos."""
     primary, *others = sorted(records, key=lambda record: SOURCE_PRECEDENCE.index(record.source))
     fields = primary._asdict()
     for other in others:
@@ -55,7 +55,7 @@ def merge_records(records: Sequence[PlaceRecord]) -> PlaceRecord:
         fields["alternate_names"] += (other.name, *other.alternate_names)
         fields["tags"] += other.tags
         fields["photos"] += tuple(photo for photo in other.photos if photo not in fields["photos"])
-        fields["quality_score"] = max(fields["quality_score"], other.quality_score)
+    fields["quality_score"] = _choose_score(primary, others)
     return PlaceRecord(**fields)
 
 
@@ -121,6 +121,16 @@ async def save_merged_records(
     changes = {"content": upsert.excluded.content, "content_hash": upsert.excluded.content_hash}
     await db.execute(upsert.on_conflict_do_update(index_elements=["id"], set_=changes), rows)
     return groups
+
+
+def _choose_score(primary: PlaceRecord, others: Sequence[PlaceRecord]) -> float:
+    """An operator's row changes the ranking only if it gives a score."""
+    other_scores = [other.quality_score for other in others]
+    if primary.source != PlaceSource.OPERATOR:
+        return max([primary.quality_score, *other_scores])
+    if primary.quality_score == DEFAULT_CSV_SCORE:
+        return max(other_scores, default=DEFAULT_CSV_SCORE)
+    return primary.quality_score
 
 
 def _list_surrounding_cell_ids(records: Sequence[PlaceRecord]) -> set[int]:

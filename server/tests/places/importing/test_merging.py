@@ -70,6 +70,22 @@ async def test_second_source_adds_its_values_to_the_place(
     assert (place.source, place.merged_sources) == (PlaceSource.OPERATOR, ["osm"])
 
 
+async def test_row_without_a_score_keeps_the_ranking(import_features, import_text, list_places):
+    await import_features(build_feature(amenity="fast_food"))
+    [original] = await list_places()
+
+    await import_text(OPERATOR_CSV)
+
+    [place] = await list_places()
+    assert place.quality_score == original.quality_score
+
+
+def test_operator_can_lower_a_score():
+    operator_record = build_record("Sol", source=PlaceSource.OPERATOR, quality_score=0.1)
+
+    assert merge_records([build_record("Sol"), operator_record]).quality_score == 0.1
+
+
 async def test_update_of_one_source_keeps_the_other(import_features, import_text, list_places):
     await import_features(build_feature(opening_hours="24/7"))
     await import_text(OPERATOR_CSV)
