@@ -1,5 +1,7 @@
+import { grantAiConsent, sendChatMessage } from "./support/chat";
 import { expect, test } from "./support/fixtures";
 import {
+  addLisbonStop,
   addNote,
   addPlanItem,
   createEmptyPlan,
@@ -66,6 +68,19 @@ test("an offline cold start shows Today, and a Plan and place that were never op
   await expect(app.getText("Taberna do Arco Torto")).toBeVisible();
 });
 
+test("an offline cold start shows past chat", async ({ app, page }) => {
+  await grantAiConsent(app);
+  await app.openTab("Chat");
+  await sendChatMessage(app, "Hello from the runway");
+  await waitUntilStored(app, "Hello from the runway");
+  await app.goOffline();
+
+  await page.reload();
+  await app.openTab("Chat");
+
+  await expect(app.getText("Hello from the runway")).toBeVisible();
+});
+
 test("a Plan and note made offline survive a restart and are saved once", async ({
   app,
   page,
@@ -128,6 +143,46 @@ test("dragging an item reorders the day", async ({ app, page }) => {
   await expect
     .poll(() => listFridayNotes(app, plan))
     .toEqual(["Second", "Third", "First"]);
+});
+
+test("an item held at the bottom edge scrolls a long day to its end", async ({
+  app,
+  page,
+}) => {
+  const plan = await createEmptyPlan(app);
+  for (const note of "ABCDEFGHIJKL") {
+    await addPlanItem(app, plan, { kind: "note", note });
+  }
+  await openPlan(app);
+  const handles = page.getByTestId("drag-handle");
+  await expect(handles).toHaveCount(12);
+  const { width, height } = page.viewportSize();
+
+  await handles.first().hover();
+  await page.mouse.down();
+  await page.mouse.move(width / 2, height - 60, { steps: 10 });
+  await expect(app.getButton("Add a note")).toBeInViewport();
+  await page.mouse.up();
+
+  await expect
+    .poll(() => listFridayNotes(app, plan))
+    .toEqual([..."BCDEFGHIJKLA"]);
+});
+
+test("Tidy this day moves a stop into its opening hours, and Undo moves it back", async ({
+  app,
+}) => {
+  const plan = await createLisbonPlan(app);
+  await addLisbonStop(app, plan, { slug: "maat", time: "22:30" });
+  await openPlan(app);
+  const warning = app.getText("Closed at 22:30");
+  await expect(warning).toBeVisible();
+
+  await app.getButton("Tidy this day").click();
+  await expect(warning).toBeHidden();
+
+  await app.getButton("Undo").click();
+  await expect(warning).toBeVisible();
 });
 
 for (const timezoneId of [

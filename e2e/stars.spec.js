@@ -1,9 +1,11 @@
 import { expect, test } from "./support/fixtures";
+import { addPlanItem, createEmptyPlan } from "./support/plans";
 import { completeOnboarding, signInByEmail } from "./support/signIn";
 import {
   checkInThroughApi,
   createLoginWithVisits,
   launchAtNearbyPlace,
+  NEARBY_PLACE,
   photographReceipt,
 } from "./support/stars";
 
@@ -26,6 +28,20 @@ test("checking in twice on one day, 100 m from a place, adds only 10 Stars", asy
   await app.openLink("roamlark://stars");
   await expect(getBalance(app, 10)).toBeVisible();
   expect((await app.callApi("GET", "/stars/events")).items).toHaveLength(1);
+});
+
+test("checking in on Today adds to its Stars total", async ({ app }) => {
+  await app.launchSignedIn({ controls: { locationPermission: "granted" } });
+  await expect(app.getText("No plans yet")).toBeVisible();
+  await addPlanItem(app, await createEmptyPlan(app), {
+    kind: "place",
+    placeId: NEARBY_PLACE.id,
+    time: "12:30",
+  });
+
+  await app.getButton("Check in, You’re close enough").click();
+
+  await expect(app.getButton("10 Stars")).toBeVisible();
 });
 
 test("an uploaded receipt is approved and adds 20 Stars live", async ({

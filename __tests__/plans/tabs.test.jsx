@@ -21,6 +21,7 @@ import {
   renderScreen,
   renderWithProviders,
 } from "../support/render";
+import { mockStars } from "../support/stars";
 
 const PLAN = buildPlan([
   [
@@ -69,6 +70,26 @@ describe("Today", () => {
     await user.press(await screen.findByLabelText("Directions"));
 
     expect(device.events.at(-1).detail).toContain("38.7115,-9.13");
+  });
+
+  test("offers Check in for the current stop without location permission", async () => {
+    mockStars();
+
+    await renderScreen(TodayScreen);
+
+    expect(
+      await screen.findByLabelText("Check in, Needs your location"),
+    ).toBeOnTheScreen();
+  });
+
+  test("offers no Check in for a later stop that is not in range", async () => {
+    jest.setSystemTime(parseMayTime("14T08:00"));
+    mockStars();
+
+    await renderScreen(TodayScreen);
+
+    await screen.findByText("Next · 09:30");
+    expect(screen.queryByText("Check in")).toBeNull();
   });
 
   test("advances to the next day while offline", async () => {

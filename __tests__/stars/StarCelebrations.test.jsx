@@ -28,10 +28,11 @@ const renderCelebrations = async ({ celebratedStage = 3 } = {}) => {
     Object.assign(handles, { navigation, queryClient: useQueryClient() });
     return <StarCelebrations />;
   };
-  const { getCurrentRoute } = await renderScreen(Subject);
+  const { device, getCurrentRoute } = await renderScreen(Subject);
   await advanceTime(10);
 
   return {
+    device,
     getCurrentRoute,
     openRoute: async (routeName) => {
       await act(async () => handles.navigation.navigate(routeName));
@@ -55,6 +56,14 @@ test("an increase of the balance is animated", async () => {
 
   expect(screen.getByText("+20 Stars")).toBeOnTheScreen();
   expect(queryBurstAnimation()).not.toBeNull();
+});
+
+test("an award plays one haptic signal", async () => {
+  const { device, receiveBalance } = await renderCelebrations();
+
+  await receiveBalance(440);
+
+  expect(device.events).toMatchObject([{ type: "signalAward" }]);
 });
 
 test("with Reduce Motion an award has no Lottie animation", async () => {

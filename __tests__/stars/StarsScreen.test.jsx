@@ -1,8 +1,11 @@
 import { screen } from "@testing-library/react-native";
+import { PERSISTENCE_KEYS } from "@config/persistenceKeys";
+import ReceiptsScreen from "@screens/Main/ReceiptsScreen";
 import StarHistoryScreen from "@screens/Main/StarHistoryScreen";
 import StarsScreen from "@screens/Main/StarsScreen";
+import { createMemoryStorage } from "../support/createMemoryStorage";
 import { httpMock } from "../support/httpMock";
-import { renderScreen } from "../support/render";
+import { PROFILE, renderScreen } from "../support/render";
 import { mockStars } from "../support/stars";
 
 const EVENT = {
@@ -105,4 +108,22 @@ test("empty history offers the Map", async () => {
   expect(
     await screen.findByRole("button", { name: "Open Map" }),
   ).toBeOnTheScreen();
+});
+
+test("the receipt list includes an upload that is still queued", async () => {
+  const storage = createMemoryStorage();
+  const payload = {
+    id: "receipt-1",
+    placeId: "tower",
+    placeName: "River Tower",
+  };
+  await storage.setItem(
+    PERSISTENCE_KEYS.writeQueue(PROFILE.id),
+    JSON.stringify([{ id: "entry-1", kind: "uploadReceipt", payload }]),
+  );
+  const photos = { getUploadPart: () => new Promise(() => {}) };
+
+  await renderScreen(ReceiptsScreen, { services: { storage, photos } });
+
+  expect(await screen.findByText("River Tower")).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ import {
 } from "../support/plans";
 
 const TOKYO_ID = 1850147;
+const PLAN_READ_PATTERN = /\/v1\/(today|plans)/;
 const GUESTS = [
   { displayName: "Jonas", rsvp: "going" },
   { displayName: "Amara", rsvp: "going" },
@@ -176,4 +177,38 @@ test("a guest's screens and pages", async ({
   await otherApp.callApi("POST", `/plans/${plan.id}/links`);
   await page.reload();
   await captureScreen("plan-guest-page-revoked");
+});
+
+test("Today, Plans and a Plan while they load", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await page.route(PLAN_READ_PATTERN, () => {});
+  await app.launchSignedIn();
+  await expect(app.getText("Hi, Maya")).toBeVisible();
+  await captureScreen("today-loading");
+  await app.openTab("Plans");
+  await captureScreen("plans-loading");
+  await app.openLink(`roamlark://plans/${randomUUID()}`);
+  await captureScreen("plan-loading");
+});
+
+test("Today and Plans after a failure, and offline with nothing stored", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await page.route(PLAN_READ_PATTERN, (route) =>
+    route.fulfill({ status: 500 }),
+  );
+  await app.launchSignedIn();
+  await expect(app.getText("Today didn’t load")).toBeVisible();
+  await captureScreen("today-error");
+  await app.openTab("Plans");
+  await expect(app.getText("Your plans didn’t load")).toBeVisible();
+  await captureScreen("plans-error");
+  await app.goOffline();
+  await app.getButton("Try again").click();
+  await captureScreen("plans-offline");
 });

@@ -51,3 +51,12 @@ export const useStarEvents = () =>
 
 export const useReceipts = () =>
   usePagedItems(QUERY_KEYS.receipts, listReceipts);
+
+/** Returns the queued uploads, with the status "queued", followed by `receipts`. */
+export const useReceiptsWithQueued = (receipts = []) => {
+  const queuedReceipts = usePendingWrites()
+    .filter(({ kind }) => kind === "uploadReceipt")
+    .map(({ payload }) => ({ ...payload, status: "queued" }))
+    .filter(({ id }) => !receipts.some((receipt) => receipt.id === id));
+  return [...queuedReceipts, ...receipts];
+};

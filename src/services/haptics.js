@@ -1,8 +1,8 @@
-import { Vibration } from "react-native";
-
-// iOS ignores the duration.
-const TURN_VIBRATION_MS = 60;
+import { trigger } from "react-native-haptic-feedback";
 
 export const haptics = {
-  signalTurn: () => Vibration.vibrate(TURN_VIBRATION_MS),
+  // A missed turn has a cost, so a device without a haptic engine vibrates instead.
+  signalTurn: () => trigger("impactHeavy", { enableVibrateFallback: true }),
+  signalAward: () => trigger("notificationSuccess"),
+  signalDragStart: () => trigger("impactLight"),
 };

@@ -1,6 +1,7 @@
-import { useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { spacing } from "@assets/tokens";
 import Chip from "@components/Chip";
 import { formatCalendarDate } from "@utils/dates";
@@ -12,14 +13,20 @@ const SCROLL_MARGIN = 120;
 /** Selects a day number of `plan`. The row extends over its parent's gutter. */
 const DayChips = ({ plan, value, onChange }) => {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
+  const [offsetsByDay, setOffsetsByDay] = useState({});
+  const selectedOffset = offsetsByDay[value] ?? 0;
 
-  const revealSelectedChip = (day, { x }) =>
-    day === value &&
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, x - SCROLL_MARGIN),
-      animated: false,
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({
+      x: Math.max(0, selectedOffset - SCROLL_MARGIN),
+      animated: !isMotionReduced,
     });
+  }, [isMotionReduced, selectedOffset]);
+
+  const storeOffset = (day, { x }) =>
+    setOffsetsByDay((offsets) => ({ ...offsets, [day]: x }));
 
   return (
     <ScrollView
@@ -40,9 +47,7 @@ const DayChips = ({ plan, value, onChange }) => {
           label={formatCalendarDate(date, "EEE d")}
           isSelected={index + 1 === value}
           onPress={() => onChange(index + 1)}
-          onLayout={(event) =>
-            revealSelectedChip(index + 1, event.nativeEvent.layout)
-          }
+          onLayout={(event) => storeOffset(index + 1, event.nativeEvent.layout)}
           style={styles.chip}
         />
       ))}

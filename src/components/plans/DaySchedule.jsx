@@ -2,6 +2,7 @@ import Sun from "lucide-react-native/icons/sun";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
+import { useDragOrder } from "@hooks/useDragOrder";
 import { useItemActions } from "@hooks/useItemActions";
 import { useOpenPlace } from "@hooks/useOpenPlace";
 import { buildAgenda } from "@utils/plans/agenda";
@@ -11,10 +12,15 @@ import TidyDayButton from "./TidyDayButton";
 import Timeline from "./Timeline";
 
 /** The timeline of `day`, with the owner's controls for changing it. */
-const DaySchedule = ({ plan, day, nowMs, onSelectDay }) => {
+const DaySchedule = ({ plan, day, nowMs, scrollRef, onSelectDay }) => {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
   const { moveItem, deleteItem } = useItemActions(plan);
+  const dragOrder = useDragOrder({
+    items: day.items,
+    scrollRef,
+    onMove: moveItem,
+  });
   const [editedItem, setEditedItem] = useState(null);
   const { mainEntry } = buildAgenda({ plans: [plan], rides: [], nowMs });
 
@@ -26,6 +32,7 @@ const DaySchedule = ({ plan, day, nowMs, onSelectDay }) => {
       {day.items.length > 0 ? (
         <Timeline
           day={day}
+          dragOrder={dragOrder}
           currentItemId={mainEntry?.isInProgress && mainEntry.item.id}
           canOpen={(item) => plan.isOwner || Boolean(item.place)}
           onOpen={openItem}

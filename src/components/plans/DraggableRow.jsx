@@ -5,7 +5,6 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 import { motion, sizes, spacing } from "@assets/tokens";
 import Icon from "@components/Icon";
 import { getRowShift } from "@utils/plans/dragOrder";
@@ -15,20 +14,18 @@ const MIN_DRAG_DISTANCE = 2;
 
 /** A row of `useDragOrder`. `children(handle)` renders its content around the drag handle. */
 const DraggableRow = ({ dragOrder, id, index, children }) => {
-  const { drag, draggedId, rowHeights, liftRow, dropRow, setRowHeight } =
-    dragOrder;
+  const { drag, rowHeights, startDrag, moveDrag, endDrag } = dragOrder;
 
   const gesture = usePanGesture({
-    testID: `drag-${id}`,
     minDistance: MIN_DRAG_DISTANCE,
     onActivate: () => {
-      scheduleOnRN(liftRow, id);
+      startDrag(index);
     },
     onUpdate: (event) => {
-      drag.set({ fromIndex: index, offset: event.translationY });
+      moveDrag(index, event);
     },
     onDeactivate: (event) => {
-      scheduleOnRN(dropRow, index, event.canceled ? 0 : event.translationY);
+      endDrag(index, event);
     },
   });
 
@@ -56,8 +53,10 @@ const DraggableRow = ({ dragOrder, id, index, children }) => {
   return (
     <Animated.View
       role="listitem"
-      onLayout={(event) => setRowHeight(id, event.nativeEvent.layout.height)}
-      style={[draggedId === id && styles.lifted, positionStyle]}
+      onLayout={(event) =>
+        dragOrder.setRowHeight(id, event.nativeEvent.layout.height)
+      }
+      style={[dragOrder.draggedId === id && styles.lifted, positionStyle]}
     >
       {children(handle)}
     </Animated.View>

@@ -59,6 +59,7 @@ const InviteSheet = ({ plan, onClose }) => {
           maxLength={PLAN_LIMITS.guestNameLength}
           autoFocus
           autoCapitalize="words"
+          autoCorrect={false}
           enterKeyHint="done"
           onChangeText={setNameText}
           onSubmitEditing={submit}

@@ -13,8 +13,11 @@ import PlanHeading from "./PlanHeading";
 
 const CLOCK_INTERVAL_MS = 30_000;
 
-/** A Plan's heading and one of its days: `initialDay`, or else the day in progress. */
-const PlanContent = ({ plan, initialDay }) => {
+/**
+ * A Plan's heading and one of its days: `initialDay`, or else the day in progress.
+ * `scrollRef` is the animated ref of the enclosing scroll view.
+ */
+const PlanContent = ({ plan, initialDay, scrollRef }) => {
   const { t } = useTranslation();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const [selectedDay, setSelectedDay] = useState(
@@ -31,6 +34,7 @@ const PlanContent = ({ plan, initialDay }) => {
         plan={plan}
         day={day}
         nowMs={nowMs}
+        scrollRef={scrollRef}
         onSelectDay={setSelectedDay}
       />
       <DayMap plan={plan} day={day} />

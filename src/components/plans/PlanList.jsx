@@ -1,45 +1,31 @@
 import { FlashList } from "@shopify/flash-list";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { selectRowPalettes } from "@assets/illustrations";
 import { contentColumn, spacing } from "@assets/tokens";
-import EmptyState from "@components/EmptyState";
 import ErrorBanner from "@components/ErrorBanner";
 import LoadingIndicator from "@components/LoadingIndicator";
-import ScrollContent from "@components/ScrollContent";
+import SyncBanners from "@components/offline/SyncBanners";
 import { useFooterInset } from "@hooks/useFooterInset";
 import { useNow } from "@hooks/useNow";
 import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { formatPlanStatus } from "@utils/plans/planText";
 import CoverCardSkeleton from "./CoverCardSkeleton";
-import NoPlansState from "./NoPlansState";
 import PlanCard from "./PlanCard";
+import PlanListFallback from "./PlanListFallback";
 
 const CLOCK_INTERVAL_MS = 60_000;
 
 /** The loaded pages of `query`, which comes from `usePlanList(period)`. */
 const PlanList = ({ query, period, selectedPlanId, onOpen }) => {
-  const { t } = useTranslation();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const footerInset = useFooterInset();
   const refreshProps = usePullToRefresh(query.refetch);
-  const palettes = selectRowPalettes(query.data.map((plan) => plan.id));
 
-  if (query.data.length === 0) {
-    return (
-      <ScrollContent onRefresh={query.refetch}>
-        {period === "upcoming" ? (
-          <NoPlansState title={t("plans.list.noUpcomingTitle")} />
-        ) : (
-          <EmptyState
-            illustration="empty-plans"
-            title={t("plans.list.noPastTitle")}
-            message={t("plans.list.noPastMessage")}
-          />
-        )}
-      </ScrollContent>
-    );
+  if (!query.data?.length) {
+    return <PlanListFallback query={query} period={period} />;
   }
+
+  const palettes = selectRowPalettes(query.data.map((plan) => plan.id));
 
   const renderPlan = ({ item: plan, index }) => (
     <View style={styles.row}>
@@ -76,6 +62,8 @@ const PlanList = ({ query, period, selectedPlanId, onOpen }) => {
       onEndReached={() =>
         query.hasNextPage && !query.isFetching && query.fetchNextPage()
       }
+      ListHeaderComponent={SyncBanners}
+      ListHeaderComponentStyle={styles.banners}
       ListFooterComponent={footer}
       {...refreshProps}
     />
@@ -85,5 +73,6 @@ const PlanList = ({ query, period, selectedPlanId, onOpen }) => {
 export default PlanList;
 
 const styles = StyleSheet.create({
+  banners: { ...contentColumn, gap: spacing.sm },
   row: { ...contentColumn, paddingVertical: spacing.sm },
 });

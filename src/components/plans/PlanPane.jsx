@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useAnimatedRef } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, spacing } from "@assets/tokens";
 import ScrollContent from "@components/ScrollContent";
@@ -11,11 +12,16 @@ import PlanMenuButton from "./PlanMenuButton";
 /** A Plan beside the Plans list, in a window with two panes. */
 const PlanPane = ({ planId, palette }) => {
   const insets = useSafeAreaInsets();
+  const scrollRef = useAnimatedRef();
   const planQuery = usePlan(planId);
 
   return (
     <View style={[styles.pane, { paddingTop: insets.top }]}>
-      <ScrollContent onRefresh={planQuery.refetch} style={styles.content}>
+      <ScrollContent
+        scrollRef={scrollRef}
+        onRefresh={planQuery.refetch}
+        style={styles.content}
+      >
         <PlanBoundary query={planQuery}>
           {(plan) => (
             <>
@@ -24,7 +30,7 @@ const PlanPane = ({ planId, palette }) => {
                   <PlanMenuButton plan={plan} />
                 </View>
               </PlanCover>
-              <PlanContent plan={plan} />
+              <PlanContent plan={plan} scrollRef={scrollRef} />
             </>
           )}
         </PlanBoundary>

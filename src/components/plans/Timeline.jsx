@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { selectRowPalettes } from "@assets/illustrations";
-import { useDragOrder } from "@hooks/useDragOrder";
 import DraggableRow from "./DraggableRow";
 import TimelineItem from "./TimelineItem";
 import TravelLeg from "./TravelLeg";
@@ -9,10 +8,16 @@ import TravelLeg from "./TravelLeg";
 const INDEX_STEPS_BY_ACTION = { moveUp: -1, moveDown: 1 };
 
 /** The items of `day`. `onMove(item, index)` is given only if the user can reorder them. */
-const Timeline = ({ day, currentItemId, canOpen, onOpen, onMove }) => {
+const Timeline = ({
+  day,
+  dragOrder,
+  currentItemId,
+  canOpen,
+  onOpen,
+  onMove,
+}) => {
   const { t } = useTranslation();
   const { items } = day;
-  const dragOrder = useDragOrder(items, onMove);
   const palettes = selectRowPalettes(
     items.map((item) => (item.place ?? item).id),
   );

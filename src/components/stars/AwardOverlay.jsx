@@ -15,6 +15,7 @@ import { animations } from "@assets/animations";
 import { motion, radii, sizes, spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import ThemedText from "@components/ThemedText";
+import { useServices } from "@hooks/useServices";
 import { AWARD_DURATION_MS } from "@hooks/useStarAward";
 import LottieEffect from "./LottieEffect";
 import StageThumbnail from "./StageThumbnail";
@@ -30,6 +31,7 @@ const VISIBLE_DURATION_MS = AWARD_DURATION_MS - 2 * motion.fadeMs;
 /** Shows one award above the current screen. Touches pass through it. */
 const AwardOverlay = ({ award, stage }) => {
   const { t } = useTranslation();
+  const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const title = t("stars.award.title", { points: award.points });
   const opacity = useSharedValue(0);
@@ -47,8 +49,9 @@ const AwardOverlay = ({ award, stage }) => {
     );
     opacity.set(withSequence(ReduceMotion.Never, withTiming(1, FADE), fadeOut));
     scale.set(withSpring(1, ENTRY_SPRING));
+    haptics.signalAward();
     AccessibilityInfo.announceForAccessibility(title);
-  }, [opacity, scale, title]);
+  }, [haptics, opacity, scale, title]);
 
   return (
     <View style={[styles.overlay, { top: insets.top + HEADER_CLEARANCE }]}>

@@ -9,14 +9,21 @@ import ErrorBanner from "@components/ErrorBanner";
 import LoadingIndicator from "@components/LoadingIndicator";
 import OfflineBanner from "@components/OfflineBanner";
 import QueryBoundary from "@components/QueryBoundary";
+import ScrollContent from "@components/ScrollContent";
 import SkeletonRows from "@components/SkeletonRows";
 import { useFooterInset } from "@hooks/useFooterInset";
 import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { openTab } from "@navigation/openTab";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 
-/** Lists the items of an infinite `query`, and loads the next page near the end. */
-const PagedActivityList = ({ query, renderItem, emptyTitle, emptyMessage }) => {
+/** Lists `items`, and loads the next page of the infinite `query` near the end. */
+const PagedActivityList = ({
+  query,
+  items,
+  renderItem,
+  emptyTitle,
+  emptyMessage,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const footerInset = useFooterInset();
@@ -39,35 +46,40 @@ const PagedActivityList = ({ query, renderItem, emptyTitle, emptyMessage }) => {
     />
   );
 
-  const renderItems = (items) =>
-    items.length === 0 ? (
-      <EmptyState
-        illustration="no-results"
-        title={emptyTitle}
-        message={emptyMessage}
-      >
-        <Button
-          label={t("stars.openMap")}
-          onPress={() => openTab(navigation, ROUTE_NAMES.MAP)}
-        />
-      </EmptyState>
-    ) : (
+  const renderEmptyState = () => (
+    <EmptyState
+      illustration="no-results"
+      title={emptyTitle}
+      message={emptyMessage}
+    >
+      <Button
+        label={t("stars.openMap")}
+        onPress={() => openTab(navigation, ROUTE_NAMES.MAP)}
+      />
+    </EmptyState>
+  );
+
+  if (items.length === 0) {
+    return (
+      <ScrollContent onRefresh={query.refetch}>
+        <QueryBoundary query={query}>{renderEmptyState}</QueryBoundary>
+      </ScrollContent>
+    );
+  }
+  return (
+    <View style={styles.column}>
       <FlashList
         data={items}
         keyExtractor={(item) => String(item.id)}
         renderItem={renderItem}
         showsVerticalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<OfflineBanner message={t("stars.offline")} />}
         ListFooterComponent={footer}
         contentContainerStyle={{ paddingBottom: footerInset + spacing.gutter }}
         onEndReached={loadNextPage}
         {...refreshProps}
       />
-    );
-
-  return (
-    <View style={styles.column}>
-      <QueryBoundary query={query}>{renderItems}</QueryBoundary>
     </View>
   );
 };

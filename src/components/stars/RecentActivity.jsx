@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import SectionHeader from "@components/SectionHeader";
 import TextLink from "@components/TextLink";
-import { usePendingWrites } from "@hooks/useWriteQueue";
+import { useReceiptsWithQueued } from "@hooks/useStars";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 import ReceiptRow from "./ReceiptRow";
 import StarEventRow from "./StarEventRow";
@@ -12,9 +12,7 @@ import StarEventRow from "./StarEventRow";
 const RecentActivity = ({ events, receipts }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queuedReceipts = usePendingWrites()
-    .filter(({ kind }) => kind === "uploadReceipt")
-    .map(({ payload }) => ({ ...payload, status: "queued" }));
+  const allReceipts = useReceiptsWithQueued(receipts);
 
   const renderSection = (section, routeName, rows) =>
     rows.length > 0 && (
@@ -43,11 +41,8 @@ const RecentActivity = ({ events, receipts }) => {
       {renderSection(
         "receipts",
         ROUTE_NAMES.RECEIPTS,
-        [...queuedReceipts, ...receipts].map((receipt) => (
-          <ReceiptRow
-            key={`${receipt.id}/${receipt.status}`}
-            receipt={receipt}
-          />
+        allReceipts.map((receipt) => (
+          <ReceiptRow key={receipt.id} receipt={receipt} />
         )),
       )}
     </>

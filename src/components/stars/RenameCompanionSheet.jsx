@@ -44,7 +44,9 @@ const RenameCompanionSheet = ({ currentName, onClose }) => {
         value={text}
         error={hasSubmitted && !name && t("onboarding.companionNameMissing")}
         maxLength={INPUT_LIMITS.CompanionUpdate.name.maxLength}
-        returnKeyType="done"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
         onChangeText={setText}
         onSubmitEditing={saveName}
       />

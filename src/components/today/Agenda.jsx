@@ -1,8 +1,9 @@
 import { useState } from "react";
 import RideSheet from "@components/rides/RideSheet";
-import CheckInButton from "@components/stars/CheckInButton";
+import CheckInCard from "@components/stars/CheckInCard";
 import { useOpenPlace } from "@hooks/useOpenPlace";
 import { useOpenPlan } from "@hooks/useOpenPlan";
+import { useStars } from "@hooks/useStars";
 import DepartureBanner from "./DepartureBanner";
 import MainEntryCard from "./MainEntryCard";
 import NextTripRow from "./NextTripRow";
@@ -18,6 +19,7 @@ const Agenda = ({
 }) => {
   const openPlace = useOpenPlace();
   const openPlan = useOpenPlan();
+  const { data: stars } = useStars();
   const [openRideId, setOpenRideId] = useState(null);
   const featuredPlan = mainEntry ? undefined : plans[0];
 
@@ -34,8 +36,13 @@ const Agenda = ({
   const main = (
     <>
       {mainEntry && <MainEntryCard entry={mainEntry} onOpen={openEntry} />}
-      {mainEntry?.item.place && (
-        <CheckInButton key={mainEntry.item.id} place={mainEntry.item.place} />
+      {mainEntry?.item.place && stars && (
+        <CheckInCard
+          key={mainEntry.item.id}
+          place={mainEntry.item.place}
+          rules={stars.rules}
+          isInProgress={mainEntry.isInProgress}
+        />
       )}
       {featuredPlan && <TripCard plan={featuredPlan} nowMs={nowMs} />}
       {departureEntry && (

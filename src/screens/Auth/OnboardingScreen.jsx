@@ -1,12 +1,9 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Shuffle from "lucide-react-native/icons/shuffle";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import INPUT_LIMITS from "@generated/inputLimits.json";
-import { QUERY_KEYS } from "@api/queryKeys";
-import { completeOnboarding } from "@api/services/profileService";
 import { spacing } from "@assets/tokens";
 import Banner from "@components/Banner";
 import Button from "@components/Button";
@@ -21,60 +18,20 @@ import CompanionScene from "@components/stars/CompanionScene";
 import ReferralCodeField from "@components/stars/ReferralCodeField";
 import TextField from "@components/TextField";
 import ThemedText from "@components/ThemedText";
-import { useCurrencies } from "@hooks/useCurrencies";
-import { useProfile } from "@hooks/useProfile";
-import { useReferralCode } from "@hooks/useReferralCode";
-import { getDeviceCountryCode, getDeviceTimeZone } from "@utils/deviceLocale";
-
-const findDeviceCurrency = (currencies = []) => {
-  const countryCode = getDeviceCountryCode();
-  return currencies.find(({ countryCodes }) =>
-    countryCodes.includes(countryCode),
-  )?.code;
-};
+import { useOnboardingForm } from "@hooks/useOnboardingForm";
 
 const OnboardingScreen = () => {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
-  const profile = useProfile();
-  const { data: currencies } = useCurrencies();
-  const referral = useReferralCode();
-  const nameSuggestions = t("onboarding.nameSuggestions", {
-    returnObjects: true,
-  });
-  const [displayName, setDisplayName] = useState(profile.displayName);
-  const [companionName, setCompanionName] = useState(nameSuggestions[0]);
-  const [chosenCurrency, setChosenCurrency] = useState(null);
+  const form = useOnboardingForm();
+  const { values, errors, submission } = form;
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const currency =
-    chosenCurrency ?? findDeviceCurrency(currencies) ?? profile.currency;
-
-  const onboarding = useMutation({
-    mutationFn: completeOnboarding,
-    onSuccess: (onboardedProfile) => {
-      referral.reportUncheckedCode();
-      queryClient.setQueryData(QUERY_KEYS.profile, onboardedProfile);
-    },
-  });
-
-  const suggestNextName = () =>
-    setCompanionName(
-      nameSuggestions[
-        (nameSuggestions.indexOf(companionName) + 1) % nameSuggestions.length
-      ],
-    );
+  const nameInputRef = useRef(null);
 
   const submitAnswers = () => {
-    setHasSubmitted(true);
-    if (displayName.trim() && companionName.trim()) {
-      onboarding.mutate({
-        displayName,
-        companionName,
-        currency,
-        timeZone: getDeviceTimeZone(),
-        referralCode: referral.code,
-      });
+    form.submit();
+    // On a small phone, the field and its error can be scrolled out of view.
+    if (!values.displayName.trim()) {
+      nameInputRef.current.focus();
     }
   };
 
@@ -88,10 +45,10 @@ const OnboardingScreen = () => {
       }
       footer={
         <>
-          <ErrorBanner error={onboarding.error} onRetry={submitAnswers} />
+          <ErrorBanner error={submission.error} onRetry={submitAnswers} />
           <Button
             label={t("onboarding.submit")}
-            isLoading={onboarding.isPending}
+            isLoading={submission.isPending}
             onPress={submitAnswers}
           />
         </>
@@ -103,45 +60,42 @@ const OnboardingScreen = () => {
       </View>
       <View style={styles.fieldRow}>
         <TextField
+          ref={nameInputRef}
           label={t("onboarding.displayName")}
-          value={displayName}
-          error={
-            hasSubmitted &&
-            !displayName.trim() &&
-            t("onboarding.displayNameMissing")
-          }
+          value={values.displayName}
+          error={errors.displayName}
+          autoCapitalize="words"
+          autoCorrect={false}
           autoComplete="given-name"
           maxLength={INPUT_LIMITS.OnboardingCreate.displayName.maxLength}
-          onChangeText={setDisplayName}
+          onChangeText={form.setDisplayName}
           style={styles.nameField}
         />
         <PickerField
           label={t("onboarding.currency")}
-          valueText={currency}
+          valueText={values.currency}
           onPress={() => setIsChoosingCurrency(true)}
           style={styles.currencyField}
         />
       </View>
       <TextField
         label={t("onboarding.companionName")}
-        value={companionName}
-        error={
-          hasSubmitted &&
-          !companionName.trim() &&
-          t("onboarding.companionNameMissing")
-        }
+        value={values.companionName}
+        error={errors.companionName}
+        autoCapitalize="words"
+        autoCorrect={false}
         maxLength={INPUT_LIMITS.OnboardingCreate.companionName.maxLength}
-        onChangeText={setCompanionName}
+        onChangeText={form.setCompanionName}
         trailing={
           <IconButton
             label={t("onboarding.suggestName")}
             icon={Shuffle}
             variant="subtle"
-            onPress={suggestNextName}
+            onPress={form.suggestNextName}
           />
         }
       />
-      <ReferralCodeField {...referral} />
+      <ReferralCodeField {...form.referral} />
       <Banner
         icon={ShieldCheck}
         title={t("onboarding.consentTitle")}
@@ -149,8 +103,8 @@ const OnboardingScreen = () => {
       />
       {isChoosingCurrency && (
         <CurrencySheet
-          value={currency}
-          onSelect={setChosenCurrency}
+          value={values.currency}
+          onSelect={form.setCurrency}
           onClose={() => setIsChoosingCurrency(false)}
         />
       )}

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useAnimatedRef } from "react-native-reanimated";
 import { selectPalette } from "@assets/illustrations";
 import BackButton from "@components/BackButton";
 import FullBleedScreen from "@components/FullBleedScreen";
@@ -14,6 +15,7 @@ const COVER_FRACTION = 0.3;
 
 const PlanDetailScreen = ({ navigation, route }) => {
   const { planId, day, palette = selectPalette(planId) } = route.params;
+  const scrollRef = useAnimatedRef();
   const planQuery = usePlan(planId);
   const plan = planQuery.data;
 
@@ -22,6 +24,8 @@ const PlanDetailScreen = ({ navigation, route }) => {
   }
   return (
     <FullBleedScreen
+      key={`${planId}/${day}`}
+      scrollRef={scrollRef}
       cover={<PlanCover plan={plan} palette={palette} style={styles.cover} />}
       coverFraction={COVER_FRACTION}
       hasDarkCover={palette === "night"}
@@ -34,7 +38,7 @@ const PlanDetailScreen = ({ navigation, route }) => {
       }
       onRefresh={planQuery.refetch}
     >
-      <PlanContent key={`${planId}/${day}`} plan={plan} initialDay={day} />
+      <PlanContent plan={plan} initialDay={day} scrollRef={scrollRef} />
     </FullBleedScreen>
   );
 };

@@ -4,11 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { contentColumn, spacing } from "@assets/tokens";
 import Button from "@components/Button";
-import SyncBanners from "@components/offline/SyncBanners";
-import CoverCardSkeleton from "@components/plans/CoverCardSkeleton";
 import PlanList from "@components/plans/PlanList";
 import PlanPane from "@components/plans/PlanPane";
-import QueryBoundary from "@components/QueryBoundary";
 import Screen from "@components/Screen";
 import SegmentedControl from "@components/SegmentedControl";
 import SplitView from "@components/SplitView";
@@ -46,8 +43,8 @@ const PlansScreen = ({ navigation }) => {
     <SplitView detail={pane.planId && <PlanPane key={pane.planId} {...pane} />}>
       <Screen title={t("common.tabs.Plans")} trailing={newPlanButton}>
         <View style={styles.controls}>
-          <SyncBanners />
           <SegmentedControl
+            label={t("common.tabs.Plans")}
             options={PLAN_PERIODS.map((value) => ({
               value,
               label: t(`plans.list.${value}`),
@@ -56,22 +53,14 @@ const PlansScreen = ({ navigation }) => {
             onChange={setPeriod}
           />
         </View>
-        <QueryBoundary
+
+        <PlanList
+          key={period}
           query={plansQuery}
-          errorTitle={t("plans.list.loadFailed")}
-          skeleton={<CoverCardSkeleton />}
-          fallbackStyle={styles.fallback}
-        >
-          {() => (
-            <PlanList
-              key={period}
-              query={plansQuery}
-              period={period}
-              selectedPlanId={hasTwoPanes ? pane.planId : undefined}
-              onOpen={openPlan}
-            />
-          )}
-        </QueryBoundary>
+          period={period}
+          selectedPlanId={hasTwoPanes ? pane.planId : undefined}
+          onOpen={openPlan}
+        />
       </Screen>
     </SplitView>
   );
@@ -82,9 +71,7 @@ export default PlansScreen;
 const styles = StyleSheet.create({
   controls: {
     ...contentColumn,
-    gap: spacing.md,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  fallback: { ...contentColumn, paddingTop: spacing.sm },
 });

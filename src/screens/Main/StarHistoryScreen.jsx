@@ -12,6 +12,7 @@ const StarHistoryScreen = () => {
     <Screen hasBackButton title={t("stars.history.title")}>
       <PagedActivityList
         query={eventsQuery}
+        items={eventsQuery.data ?? []}
         renderItem={({ item }) => <StarEventRow event={item} />}
         emptyTitle={t("stars.history.emptyTitle")}
         emptyMessage={t("stars.history.emptyMessage")}

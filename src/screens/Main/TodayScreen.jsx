@@ -1,29 +1,45 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { format } from "date-fns/format";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { QUERY_KEYS } from "@api/queryKeys";
 import AccountButton from "@components/AccountButton";
 import TodayEsimCard from "@components/esims/TodayEsimCard";
 import SyncBanners from "@components/offline/SyncBanners";
-import CoverCardSkeleton from "@components/plans/CoverCardSkeleton";
 import NoPlansState from "@components/plans/NoPlansState";
 import QueryBoundary from "@components/QueryBoundary";
 import Screen from "@components/Screen";
 import ScrollContent from "@components/ScrollContent";
 import StarsPill from "@components/stars/StarsPill";
 import Agenda from "@components/today/Agenda";
+import TodaySkeleton from "@components/today/TodaySkeleton";
 import { useAgenda } from "@hooks/useAgenda";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useNow } from "@hooks/useNow";
 import { useProfile } from "@hooks/useProfile";
 
 const CLOCK_INTERVAL_MS = 15_000;
+const SECONDARY_QUERY_KEYS = [
+  QUERY_KEYS.profile,
+  QUERY_KEYS.position,
+  QUERY_KEYS.stars,
+  QUERY_KEYS.esimOrders,
+];
 
 const TodayScreen = () => {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const { displayName } = useProfile();
   const { isTablet, hasTwoPanes } = useBreakpoint();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const agendaQuery = useAgenda(nowMs);
+
+  const refreshToday = () => {
+    SECONDARY_QUERY_KEYS.forEach((queryKey) =>
+      queryClient.invalidateQueries({ queryKey }),
+    );
+    return agendaQuery.refetch();
+  };
 
   const renderAgenda = (agenda) =>
     agenda.plans.length > 0 ||
@@ -52,14 +68,14 @@ const TodayScreen = () => {
       }
     >
       <ScrollContent
-        onRefresh={agendaQuery.refetch}
+        onRefresh={refreshToday}
         style={hasTwoPanes && styles.wide}
       >
         <SyncBanners />
         <QueryBoundary
           query={agendaQuery}
           errorTitle={t("today.loadFailed")}
-          skeleton={<CoverCardSkeleton rowCount={3} />}
+          skeleton={<TodaySkeleton />}
         >
           {renderAgenda}
         </QueryBoundary>

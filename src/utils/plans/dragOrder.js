@@ -24,3 +24,14 @@ export const getRowShift = (rowHeights, { fromIndex, offset }, index) => {
   }
   return index < fromIndex && index >= dropIndex ? rowHeights[fromIndex] : 0;
 };
+
+/** Limits `offset` so that the row at `fromIndex` stays inside the list. */
+export const clampDragOffset = (rowHeights, fromIndex, offset) => {
+  "worklet";
+  const sumHeights = (heights) =>
+    heights.reduce((total, height) => total + height, 0);
+  return Math.min(
+    Math.max(offset, -sumHeights(rowHeights.slice(0, fromIndex))),
+    sumHeights(rowHeights.slice(fromIndex + 1)),
+  );
+};

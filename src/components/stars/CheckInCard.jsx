@@ -11,10 +11,11 @@ import { EVENT_ICONS } from "./eventIcons";
 import PointsLabel from "./PointsLabel";
 import PricePrompt from "./PricePrompt";
 
-const NearbyCheckIn = ({ place, rules }) => {
+/** Check in for Today. Until the visit `isInProgress`, it appears only within range of `place`. */
+const CheckInCard = ({ place, rules, isInProgress }) => {
   const checkIn = useCheckIn(place, rules);
 
-  if (checkIn.status !== "inRange" && checkIn.isIdle) {
+  if (!isInProgress && checkIn.status !== "inRange" && checkIn.isIdle) {
     return null;
   }
   const { title, message, tone } = describeCheckIn(checkIn);
@@ -23,6 +24,7 @@ const NearbyCheckIn = ({ place, rules }) => {
       <Card
         fill={tones[tone].background}
         aria-label={`${title}, ${message}`}
+        aria-busy={checkIn.isPending}
         disabled={checkIn.isPending}
         onPress={checkIn.submit}
         style={styles.button}
@@ -40,7 +42,7 @@ const NearbyCheckIn = ({ place, rules }) => {
   );
 };
 
-export default NearbyCheckIn;
+export default CheckInCard;
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
