@@ -103,7 +103,7 @@ const REDUCERS_BY_KIND = {
   leavePlan: () => null,
 };
 
-export const listPlanWrites = (writes, planId) =>
+const listPlanWrites = (writes, planId) =>
   writes.filter(
     ({ kind, payload }) =>
       kind in REDUCERS_BY_KIND && payload.planId === planId,

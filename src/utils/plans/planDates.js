@@ -29,7 +29,7 @@ export const listDates = (range) =>
 export const clampDay = (day, dayCount) => Math.min(Math.max(day, 1), dayCount);
 
 /** Joins `date` and `time` with the UTC offset of `day`. An unsaved Plan has the phone's zone. */
-export const buildDateTime = (day, date, time) =>
+const buildDateTime = (day, date, time) =>
   `${date}T${time}:00${day.endsAt.slice(UTC_OFFSET_INDEX)}`;
 
 /** Returns `item` on `day`, without the warnings that described its previous date and time. */
