@@ -1,18 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import FormSheet from "@components/FormSheet";
+import { pressAndroidBack } from "../support/backButton";
 import { renderWithProviders } from "../support/render";
-
-const backHandlers = new Set();
-
-jest
-  .spyOn(BackHandler, "addEventListener")
-  .mockImplementation((eventName, handler) => {
-    backHandlers.add(handler);
-    return { remove: () => backHandlers.delete(handler) };
-  });
-
-const pressAndroidBack = () => act(() => [...backHandlers].at(-1)());
 
 const openDiscardQuestion = async () => {
   const onClose = jest.fn();

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { listAnnouncements } from "../support/announcements";
 import { advanceTime } from "../support/render";
 import {
   buildDominoes,
@@ -74,7 +74,7 @@ test("a screen reader hears the last moves and what to do next", async () => {
 
   await renderRoom(buildDominoes({}, { events }));
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(listAnnouncements().at(-1)).toBe(
     "Jonas played 6–4. You drew 2 tiles. Your turn. Match a 4 or 6",
   );
 });

@@ -1,10 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { listAnnouncements } from "../support/announcements";
 import {
   buildLobby,
   buildSeat,
   getButton,
   getLastMessage,
   OPTIONS,
+  receiveMessage,
   renderRoom,
 } from "./roomFixtures";
 
@@ -74,4 +76,12 @@ test("a rematch lobby shows the tally", async () => {
   await renderRoom(buildLobby({ seats }));
 
   expect(screen.getByText(/^Guest · 2 wins/)).toBeOnTheScreen();
+});
+
+test("a screen reader hears who has joined", async () => {
+  await renderRoom(buildLobby({ seats: [buildSeat("Maya")] }));
+
+  await receiveMessage(buildLobby({ version: 2 }));
+
+  expect(listAnnouncements().at(-1)).toBe("At the table: Maya and Jonas");
 });

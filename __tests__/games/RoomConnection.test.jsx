@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { listAnnouncements } from "../support/announcements";
+import { pressAndroidBack } from "../support/backButton";
 import { advanceTime } from "../support/render";
 import {
   buildDominoes,
@@ -132,4 +134,20 @@ test("returns to the Games tab after giving up the seat", async () => {
   await closeSocket(4403);
 
   expect(getCurrentRoute().params.screen).toBe("Games");
+});
+
+test("a screen reader hears that the connection is down", async () => {
+  await renderRoom(buildDominoes());
+
+  await closeSocket(1006);
+
+  expect(listAnnouncements()).toContain("Reconnecting…");
+});
+
+test("Android back asks before leaving the table", async () => {
+  await renderRoom(buildDominoes());
+
+  pressAndroidBack();
+
+  expect(screen.getByText("Leave the table?")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { AccessibilityInfo } from "react-native";
+import { announceText } from "@utils/announceText";
 import { useRoom } from "./useRoom";
 import { useServices } from "./useServices";
 
@@ -27,7 +27,7 @@ export const useTurnSignals = ({ summary, instruction }) => {
       ? `${summary} ${ownInstruction}`.trim()
       : ownInstruction;
     if (announcement) {
-      AccessibilityInfo.announceForAccessibility(announcement);
+      announceText(announcement);
     }
   }, [ownInstruction, summary, turnIndex]);
 };

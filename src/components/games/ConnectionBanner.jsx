@@ -1,6 +1,7 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useRoom } from "@hooks/useRoom";
 
@@ -10,16 +11,14 @@ const ConnectionBanner = () => {
   const isOnline = useIsOnline();
   const { isConnected, closeReason } = useRoom();
 
-  if (isConnected || closeReason) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="warning"
-      icon={WifiOff}
-      title={t(isOnline ? "games.connection.reconnecting" : "games.offline")}
-    />
-  );
+  const title =
+    !isConnected &&
+    !closeReason &&
+    t(isOnline ? "games.connection.reconnecting" : "games.offline");
+
+  useAnnouncement(title);
+
+  return title && <Banner tone="warning" icon={WifiOff} title={title} />;
 };
 
 export default ConnectionBanner;

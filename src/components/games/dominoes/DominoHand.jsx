@@ -19,7 +19,7 @@ const DominoHand = ({ turn }) => {
 
   const getGrid = (width) => ({
     rowCount: isShort || hand.length * sizes.touchTarget <= width ? 1 : 2,
-    maxCellWidth: isTablet ? 76 : 64,
+    maxCellWidth: isTablet && !isShort ? 76 : 64,
   });
 
   const renderTile = (tile, { width, height, scrollAxis }) => (

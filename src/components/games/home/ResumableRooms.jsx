@@ -60,7 +60,7 @@ const ResumableRooms = ({ rooms }) => {
             subtitle={describePlayers(room)}
             numberOfLines={2}
             leading={<GameThumbnail game={room.game} />}
-            trailing={renderStatus(room)}
+            accessory={renderStatus(room)}
             onPress={() =>
               navigation.navigate(ROUTE_NAMES.GAME_ROOM, { roomId: room.id })
             }

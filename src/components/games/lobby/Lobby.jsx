@@ -13,9 +13,10 @@ import ListItem from "@components/ListItem";
 import Screen from "@components/Screen";
 import SectionHeader from "@components/SectionHeader";
 import ThemedText from "@components/ThemedText";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useRoom } from "@hooks/useRoom";
 import { MAX_SEAT_COUNT } from "@utils/games/rooms";
-import { describeRules } from "@utils/games/roomText";
+import { describeRules, formatList, getSeatName } from "@utils/games/roomText";
 import LobbyFooter from "./LobbyFooter";
 import LobbySeat from "./LobbySeat";
 import OpenSeat from "./OpenSeat";
@@ -32,6 +33,11 @@ const Lobby = () => {
   const editedSeatIndex = seats.findIndex((seat) => seat.id === editedSeatId);
   const canConfigure = seats[ownSeatIndex].isHost && isConnected;
   const closeSheet = () => setOpenSheet(null);
+
+  const names = seats.map((_, seatIndex) => getSeatName(seats, seatIndex));
+  useAnnouncement(
+    t("games.lobby.seatsAnnouncement", { names: formatList(names, "and") }),
+  );
 
   return (
     <Screen

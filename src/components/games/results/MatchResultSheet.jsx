@@ -20,7 +20,7 @@ import Standings from "./Standings";
 
 const MatchResultSheet = ({ onExit, onClose }) => {
   const { t } = useTranslation();
-  const { isShort } = useBreakpoint();
+  const { isShort, isLandscapePhone } = useBreakpoint();
   const { snapshot, isConnected, pendingCommand, sendCommand } = useRoom();
   const { seats, rematchRequesterName } = snapshot;
   const { hasWon, title, summary } = describeMatch(snapshot);
@@ -63,7 +63,9 @@ const MatchResultSheet = ({ onExit, onClose }) => {
       }
     >
       <View style={styles.header}>
-        <ResultArtwork hasWon={hasWon} size={isCrowded ? 84 : 144} />
+        {!isLandscapePhone && (
+          <ResultArtwork hasWon={hasWon} size={isCrowded ? 84 : 144} />
+        )}
         <Heading variant={isCrowded ? "title1" : "display"} align="center">
           {title}
         </Heading>

@@ -6,6 +6,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { DragContext, HoveredTargetContext } from "@context/DragContext";
 import { useTurnState } from "@hooks/useRoom";
+import { useServices } from "@hooks/useServices";
 import { createDropTargets } from "@utils/games/dropTargets";
 
 const PREVIEW_SIZE = 400;
@@ -15,6 +16,7 @@ const PREVIEW_SIZE = 400;
  * `renderPreview` draws the tile that follows the finger.
  */
 const DragArea = ({ renderPreview, onDragStart, children }) => {
+  const { haptics } = useServices();
   const [dropTargets] = useState(createDropTargets);
   // A timeout can remove the dragged tile, whose gesture then never ends.
   const [draggedTile, setDraggedTile] = useTurnState(null);
@@ -42,6 +44,7 @@ const DragArea = ({ renderPreview, onDragStart, children }) => {
       startDrag: (tile) => {
         setDraggedTile(tile);
         onDragStart(tile);
+        haptics.signalDragStart();
       },
       moveDrag: (point) =>
         setHoveredTarget(dropTargets.findNearestTarget(point)),
@@ -54,7 +57,7 @@ const DragArea = ({ renderPreview, onDragStart, children }) => {
         dropTargets.clearMeasurements();
       },
     }),
-    [draggedTile, dropTargets, onDragStart, position, setDraggedTile],
+    [draggedTile, dropTargets, haptics, onDragStart, position, setDraggedTile],
   );
 
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useRoom } from "@hooks/useRoom";
@@ -7,9 +7,8 @@ import PlayerSeat from "./PlayerSeat";
 
 const MIN_WIDTH_WITH_AVATAR = 180;
 
-const OtherSeats = () => {
+const OtherSeats = ({ width }) => {
   const { snapshot } = useRoom();
-  const { width } = useWindowDimensions();
   const { isNarrow } = useBreakpoint();
   const seatIndexes = listOtherSeatIndexes(snapshot);
 

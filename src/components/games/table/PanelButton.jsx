@@ -5,9 +5,13 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 
 /** A button in the action row of a `PlayerPanel`. */
 const PanelButton = (buttonProps) => {
-  const { isTablet } = useBreakpoint();
+  const { isShort, isTablet } = useBreakpoint();
   return (
-    <Button isCompact={!isTablet} style={styles.button} {...buttonProps} />
+    <Button
+      isCompact={isShort || !isTablet}
+      style={styles.button}
+      {...buttonProps}
+    />
   );
 };
 

@@ -1,23 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { fixedColors } from "@assets/colors";
-import FocusedStatusBar from "@components/FocusedStatusBar";
 import HowToPlaySheet from "@components/games/HowToPlaySheet";
 import MatchResultSheet from "@components/games/results/MatchResultSheet";
 import RoundResultSheet from "@components/games/results/RoundResultSheet";
+import { useBackHandler } from "@hooks/useBackHandler";
 import { useRoom } from "@hooks/useRoom";
 import { openTab } from "@navigation/openTab";
 import { ROUTE_NAMES } from "@navigation/routeNames";
-import DropZone from "./DropZone";
 import LeaveSheet from "./LeaveSheet";
-import OtherSeats from "./OtherSeats";
 import PanelButton from "./PanelButton";
 import PlayerPanel from "./PlayerPanel";
 import TableHeader from "./TableHeader";
-import TableNotices from "./TableNotices";
+import TableLayout from "./TableLayout";
 
 // The last move stays visible this long before the result covers it.
 const RESULT_DELAY_MS = 800;
@@ -37,7 +32,7 @@ const TableFrame = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const { snapshot } = useRoom();
   const [openSheet, setOpenSheet] = useState(null);
   const isFinished = snapshot.status === "finished";
@@ -49,6 +44,11 @@ const TableFrame = ({
     closeSheet();
     openTab(navigation, ROUTE_NAMES.GAMES);
   };
+
+  const requestExit = () => (isFinished ? exitTable() : setOpenSheet("leave"));
+
+  // On Android, dragging a tile from the edge of the screen is also the back gesture.
+  useBackHandler(requestExit, isFocused);
 
   useEffect(() => {
     if (!hasResult) {
@@ -71,33 +71,28 @@ const TableFrame = ({
     />
   );
   return (
-    <View
-      style={[
-        styles.screen,
-        {
-          paddingTop: insets.top,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        },
-      ]}
-    >
-      <FocusedStatusBar hasDarkBackground />
-      <TableHeader
-        subtitle={subtitle}
-        warning={warning}
-        onLeave={isFinished ? exitTable : () => setOpenSheet("leave")}
-        onOpenGuide={() => setOpenSheet("guide")}
-      />
-      <OtherSeats />
-      <TableNotices />
-      <DropZone style={styles.table}>{children}</DropZone>
-      <PlayerPanel
-        instruction={instruction}
-        tools={tools}
-        actions={hasResult ? resultButton : actions}
+    <>
+      <TableLayout
+        header={
+          <TableHeader
+            subtitle={subtitle}
+            warning={warning}
+            onLeave={requestExit}
+            onOpenGuide={() => setOpenSheet("guide")}
+          />
+        }
+        panel={
+          <PlayerPanel
+            instruction={instruction}
+            tools={tools}
+            actions={hasResult ? resultButton : actions}
+          >
+            {hand}
+          </PlayerPanel>
+        }
       >
-        {hand}
-      </PlayerPanel>
+        {children}
+      </TableLayout>
       {openSheet === "guide" && (
         <HowToPlaySheet game={snapshot.game} onClose={closeSheet} />
       )}
@@ -107,17 +102,8 @@ const TableFrame = ({
       {openSheet === "result" && hasResult && (
         <ResultSheet onExit={exitTable} onClose={closeSheet} />
       )}
-    </View>
+    </>
   );
 };
 
 export default TableFrame;
-
-const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
-    overflow: "hidden",
-    backgroundColor: fixedColors.gameTable,
-  },
-  table: { flex: 1 },
-});

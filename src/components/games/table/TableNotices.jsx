@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { contentColumn, spacing } from "@assets/tokens";
 import Banner from "@components/Banner";
 import ConnectionBanner from "@components/games/ConnectionBanner";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useRoom } from "@hooks/useRoom";
 import { listOtherSeatIndexes } from "@utils/games/rooms";
 import AbsenceNotice from "./AbsenceNotice";
@@ -19,10 +20,15 @@ const TableNotices = () => {
       (seat) => seat.replacementReason || seat.replacementRemainingMs !== null,
     );
 
+  const isOwnSeatReplaced =
+    isConnected && Boolean(seats[ownSeatIndex].replacementReason);
+
+  useAnnouncement(isOwnSeatReplaced && t("games.table.computerPlaying_own"));
+
   return (
     <View style={styles.notices}>
       <ConnectionBanner />
-      {isConnected && seats[ownSeatIndex].replacementReason && (
+      {isOwnSeatReplaced && (
         <Banner
           tone="warning"
           icon={Bot}

@@ -1,7 +1,7 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useRemainingSeconds, useRoom } from "@hooks/useRoom";
 import { useTheme } from "@hooks/useTheme";
 import TableText from "./TableText";
@@ -28,13 +28,9 @@ const TurnTimer = () => {
   const isUrgent = isOwnTurn && seconds <= WARNING_SECONDS;
   const color = isUrgent ? "danger" : "link";
 
-  useEffect(() => {
-    if (isUrgent) {
-      AccessibilityInfo.announceForAccessibility(
-        t("games.table.secondsLeft", { count: WARNING_SECONDS }),
-      );
-    }
-  }, [isUrgent, t]);
+  useAnnouncement(
+    isUrgent && t("games.table.secondsLeft", { count: WARNING_SECONDS }),
+  );
 
   return (
     <View
