@@ -14,6 +14,13 @@ import {
 } from "../support/plans";
 import { advanceTime, renderScreen } from "../support/render";
 
+// The preset's scroll view has no native tag whose scroll events Reanimated could observe.
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useScrollOffset: jest.fn(),
+}));
+
 const PLAN = buildPlan([[buildNote("Stamps"), buildNote("Postcards")], []]);
 const GUEST = {
   id: "guest-1",

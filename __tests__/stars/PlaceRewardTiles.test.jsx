@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import PlaceRewardTiles from "@components/stars/PlaceRewardTiles";
+import { listAnnouncements } from "../support/announcements";
 import { httpMock, listRequestBodies } from "../support/httpMock";
 import { advanceTime, renderWithProviders } from "../support/render";
 import { mockStars } from "../support/stars";
@@ -11,7 +12,6 @@ const PLACE = {
   lng: -9.1368,
 };
 const POSITION_AT_151_METERS = "38.709778, -9.1368";
-const NEXT_MIDNIGHT = "2999-01-01T00:00:00+00:00";
 const RECEIPT_PATH_PATTERN = /\/places\/arch\/receipts\//;
 
 const mockRewards = (fields) =>
@@ -55,6 +55,17 @@ describe("Check in", () => {
     await pressButton(/^Check in/);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("announces a refusal to a screen reader", async () => {
+    const { pressButton } = await renderRewards({
+      controls: { position: POSITION_AT_151_METERS },
+    });
+
+    await pressButton(/^Check in/);
+
+    await screen.findByText(/You’re 160 m away/);
+    expect(listAnnouncements().at(-1)).toMatch("You’re 160 m away");
   });
 
   test("links to the Map instead of requesting permission", async () => {

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { QUERY_KEYS } from "@api/queryKeys";
 import StarCelebrations from "@components/stars/StarCelebrations";
+import { useHasOpenSheet } from "@hooks/useHasOpenSheet";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 import { httpMock, listRequestBodies } from "../support/httpMock";
 import { advanceTime, renderScreen } from "../support/render";
@@ -14,7 +15,12 @@ jest.mock("react-native-reanimated", () => ({
   useReducedMotion: jest.fn(),
 }));
 
-beforeEach(() => useReducedMotion.mockReturnValue(false));
+jest.mock("@hooks/useHasOpenSheet");
+
+beforeEach(() => {
+  useReducedMotion.mockReturnValue(false);
+  useHasOpenSheet.mockReturnValue(false);
+});
 
 const renderCelebrations = async ({ celebratedStage = 3 } = {}) => {
   mockStars({ companion: { celebratedStage } });
@@ -116,4 +122,15 @@ test("a celebration does not interrupt a form", async () => {
   await openRoute(ROUTE_NAMES.PLAN_FORM);
 
   expect(getCurrentRoute().name).toBe(ROUTE_NAMES.PLAN_FORM);
+});
+
+test("a celebration does not start under an open sheet", async () => {
+  useHasOpenSheet.mockReturnValue(true);
+  const { openRoute, getCurrentRoute } = await renderCelebrations({
+    celebratedStage: 2,
+  });
+
+  await openRoute(ROUTE_NAMES.TODAY);
+
+  expect(getCurrentRoute().name).toBe(ROUTE_NAMES.TODAY);
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
+import { announceText } from "@utils/announceText";
 import { displayToast } from "@utils/displayToast";
 import { locateItem } from "@utils/plans/itemEdits";
 import { getItemTitle } from "@utils/plans/itemText";
@@ -14,7 +14,7 @@ export const useItemActions = (plan) => {
 
   const moveItem = (item, index) => {
     update.mutate({ itemId: item.id, changes: { index } });
-    AccessibilityInfo.announceForAccessibility(
+    announceText(
       t("plans.item.moved", { title: getItemTitle(item), position: index + 1 }),
     );
   };

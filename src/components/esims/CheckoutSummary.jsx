@@ -36,7 +36,7 @@ const CheckoutSummary = ({
           subtitle={t("esims.checkout.currency", {
             currency: offer.price.currency,
           })}
-          trailing={
+          accessory={
             <ThemedText variant="title2">{offer.price.text}</ThemedText>
           }
         />

@@ -1,19 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import EmptyState from "@components/EmptyState";
-import Heading from "@components/Heading";
 import OfflineBanner from "@components/OfflineBanner";
 import QueryBoundary from "@components/QueryBoundary";
 import ScrollContent from "@components/ScrollContent";
-import ThemedText from "@components/ThemedText";
 import { useEsimOrders, useRefreshEsimUsage } from "@hooks/useEsimOrders";
 import { isCurrentState, isMeteredState } from "@utils/esims/orderState";
-import { describeOrder } from "@utils/esims/packageText";
 import DataGauge from "./DataGauge";
 import EsimPass from "./EsimPass";
 import InstallGuide from "./InstallGuide";
+import OrderHeading from "./OrderHeading";
 import OrderProgress from "./OrderProgress";
 import OrderReceipt from "./OrderReceipt";
 import PendingPaymentActions from "./PendingPaymentActions";
@@ -27,10 +25,7 @@ const OrderDetails = ({ orderId, onOpenDestination }) => {
 
   const renderOrder = (order) => (
     <>
-      <View aria-live="polite" style={styles.introduction}>
-        <Heading>{t(`esims.states.${order.state}.title`)}</Heading>
-        <ThemedText color="textSecondary">{describeOrder(order)}</ThemedText>
-      </View>
+      <OrderHeading order={order} />
       <OfflineBanner message={t("esims.mine.offline")} />
       <EsimPass order={order} />
       {!order.activation && <OrderProgress state={order.state} />}
@@ -79,5 +74,4 @@ export default OrderDetails;
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  introduction: { gap: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ApiError } from "@api/ApiError";
 import Banner from "@components/Banner";
 import ErrorBanner from "@components/ErrorBanner";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 
 const isOutcomeUnknown = (error) =>
   error instanceof ApiError &&
@@ -10,10 +11,14 @@ const isOutcomeUnknown = (error) =>
 const PaymentErrorBanner = ({ error, onRetry }) => {
   const { t } = useTranslation();
 
-  return isOutcomeUnknown(error) ? (
+  const warning = isOutcomeUnknown(error) && t("esims.checkout.unconfirmed");
+
+  useAnnouncement(warning);
+
+  return warning ? (
     <Banner
       tone="warning"
-      message={t("esims.checkout.unconfirmed")}
+      message={warning}
       action={{ label: t("common.retry"), onPress: onRetry }}
     />
   ) : (

@@ -13,7 +13,8 @@ const GuestRow = ({ guest: { name, rsvp, isViewer }, subtitle, onPress }) => {
       subtitle={subtitle}
       numberOfLines={2}
       leading={<Avatar name={name} />}
-      trailing={
+      trailing={false}
+      accessory={
         <Badge label={t(`plans.rsvp.${rsvp}`)} {...RSVP_STYLES[rsvp]} />
       }
       onPress={onPress}

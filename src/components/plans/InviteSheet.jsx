@@ -5,6 +5,7 @@ import ErrorBanner from "@components/ErrorBanner";
 import FormSheet from "@components/FormSheet";
 import TextField from "@components/TextField";
 import { PLAN_LIMITS } from "@config/planLimits";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { usePlanWrite } from "@hooks/usePlanWrite";
 import { createId } from "@utils/createId";
 import PersonalLinkCard from "./PersonalLinkCard";
@@ -19,6 +20,8 @@ const InviteSheet = ({ plan, onClose }) => {
   const name = nameText.trim();
   const guest =
     invitation.isSuccess && plan.guests.find(({ id }) => id === guestId);
+
+  useAnnouncement(guest && t("plans.guests.personalLinkTitle", { name }));
 
   const submit = () => {
     setIsSubmitted(true);

@@ -8,7 +8,7 @@ import ThemedText from "@components/ThemedText";
 const LinkCard = ({ title, message, children }) => (
   <Card isPadded fill="accentSubtle">
     <ThemedText variant="bodyStrong">{title}</ThemedText>
-    <ThemedText variant="bodySmall" color="textSecondary" aria-live="polite">
+    <ThemedText variant="bodySmall" color="textSecondary">
       {message}
     </ThemedText>
     <ButtonRow style={styles.buttons}>{children}</ButtonRow>

@@ -4,6 +4,7 @@ import Badge from "@components/Badge";
 import Card from "@components/Card";
 import QueuedNote from "@components/offline/QueuedNote";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useThemedStyles } from "@hooks/useTheme";
 import { formatPlanFacts } from "@utils/plans/planText";
 import AvatarStack from "./AvatarStack";
@@ -18,6 +19,7 @@ const PlanCard = ({
   onPress,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const { hasLargeText } = useBreakpoint();
   const members = [plan.ownerName, ...plan.guestNames].map((name) => ({
     name,
   }));
@@ -36,8 +38,8 @@ const PlanCard = ({
       >
         <Badge label={statusText} tone="onCover" style={styles.badge} />
       </PlanCover>
-      <View style={styles.body}>
-        <View style={styles.text}>
+      <View style={[styles.body, !hasLargeText && styles.row]}>
+        <View style={!hasLargeText && styles.text}>
           <ThemedText variant="title3" numberOfLines={2}>
             {plan.title}
           </ThemedText>
@@ -63,9 +65,8 @@ const createStyles = ({ colors }) =>
     cover: { width: "100%", aspectRatio: 2.35 },
     featuredCover: { aspectRatio: 1.65 },
     badge: { alignSelf: "flex-start", margin: spacing.md },
+    row: { flexDirection: "row", alignItems: "center" },
     body: {
-      flexDirection: "row",
-      alignItems: "center",
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,

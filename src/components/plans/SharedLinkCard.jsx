@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@components/Button";
 import ConfirmSheet from "@components/ConfirmSheet";
 import CopyButton from "@components/CopyButton";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useLinkRegeneration } from "@hooks/usePlanSharing";
 import LinkCard from "./LinkCard";
@@ -14,6 +15,8 @@ const SharedLinkCard = ({ plan }) => {
   const regeneration = useLinkRegeneration(plan.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const closeConfirmation = () => setIsConfirming(false);
+
+  useAnnouncement(regeneration.isSuccess && t("plans.guests.linkRenewed"));
 
   const getMessage = () => {
     if (!plan.shareUrl) {

@@ -39,6 +39,9 @@ const TimelineItem = ({
   const timeText = item.time && (
     <ThemedText variant="label">{item.time}</ThemedText>
   );
+  const nowBadge = isCurrent && (
+    <Badge label={t("plans.item.now")} tone="primary" />
+  );
 
   return (
     <View
@@ -65,7 +68,12 @@ const TimelineItem = ({
         )}
         <ItemThumbnail item={item} palette={palette} size={THUMBNAIL_SIZE} />
         <View style={styles.text}>
-          {!hasTimeColumn && timeText}
+          {!hasTimeColumn && (
+            <View style={styles.timeRow}>
+              {timeText}
+              {nowBadge}
+            </View>
+          )}
           <View style={styles.titleRow}>
             <ThemedText
               variant={isNote ? "body" : "bodyStrong"}
@@ -73,7 +81,7 @@ const TimelineItem = ({
             >
               {getItemTitle(item)}
             </ThemedText>
-            {isCurrent && <Badge label={t("plans.item.now")} tone="primary" />}
+            {hasTimeColumn && nowBadge}
           </View>
           {Boolean(subtitle) && (
             <ThemedText variant="bodySmall" color="textSecondary">
@@ -134,6 +142,7 @@ const createStyles = ({ colors, elevation }) =>
     },
     anyTime: { width: TIME_COLUMN_WIDTH },
     text: { flex: 1, justifyContent: "center" },
+    timeRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
     titleRow: {
       flexDirection: "row",
       alignItems: "flex-start",

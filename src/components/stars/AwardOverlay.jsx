@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -15,6 +15,7 @@ import { animations } from "@assets/animations";
 import { motion, radii, sizes, spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import ThemedText from "@components/ThemedText";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useServices } from "@hooks/useServices";
 import { AWARD_DURATION_MS } from "@hooks/useStarAward";
 import LottieEffect from "./LottieEffect";
@@ -50,8 +51,9 @@ const AwardOverlay = ({ award, stage }) => {
     opacity.set(withSequence(ReduceMotion.Never, withTiming(1, FADE), fadeOut));
     scale.set(withSpring(1, ENTRY_SPRING));
     haptics.signalAward();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [haptics, opacity, scale, title]);
+  }, [haptics, opacity, scale]);
+
+  useAnnouncement(title);
 
   return (
     <View style={[styles.overlay, { top: insets.top + HEADER_CLEARANCE }]}>

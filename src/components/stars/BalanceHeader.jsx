@@ -3,16 +3,18 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import Heading from "@components/Heading";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import StarIcon from "./StarIcon";
 
 const BalanceHeader = ({ stars: { balance, companion, rules } }) => {
   const { t, i18n } = useTranslation();
+  const { hasLargeText } = useBreakpoint();
   const { name, stage } = companion;
   const nextThreshold = rules.stageThresholds[stage] ?? balance;
 
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
+    <View style={hasLargeText ? styles.stack : styles.row}>
+      <View style={!hasLargeText && styles.titles}>
         <Heading variant="title2">
           {t(`stars.stages.${stage}.title`, { name })}
         </Heading>
@@ -41,7 +43,8 @@ const BalanceHeader = ({ stars: { balance, companion, rules } }) => {
 export default BalanceHeader;
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  stack: { gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   titles: { flex: 1 },
   balance: { flexDirection: "row", alignItems: "center", gap: spacing.tight },
 });

@@ -33,7 +33,7 @@ const CheckInCard = ({ place, rules, isInProgress }) => {
           title={title}
           subtitle={message}
           icon={checkIn.status === "done" ? CircleCheck : EVENT_ICONS.visit}
-          trailing={<PointsLabel points={rules.points.visit} />}
+          accessory={<PointsLabel points={rules.points.visit} />}
         />
       </Card>
       <CheckInFeedback checkIn={checkIn} />

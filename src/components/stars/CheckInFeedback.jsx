@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
 import ErrorBanner from "@components/ErrorBanner";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { openTab } from "@navigation/openTab";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 
@@ -19,7 +20,17 @@ const CheckInFeedback = ({ checkIn }) => {
   const navigation = useNavigation();
   const { status, distanceText, radiusText } = checkIn;
 
-  if (!checkIn.hasAttempted || !EXPLAINED_STATUSES.includes(status)) {
+  const explanation =
+    checkIn.hasAttempted &&
+    EXPLAINED_STATUSES.includes(status) &&
+    t(`stars.checkIn.explanations.${status}`, {
+      distance: distanceText,
+      radius: radiusText,
+    });
+
+  useAnnouncement(explanation);
+
+  if (!explanation) {
     return <ErrorBanner error={checkIn.error} />;
   }
   const action =
@@ -29,15 +40,7 @@ const CheckInFeedback = ({ checkIn }) => {
           onPress: () => openTab(navigation, ROUTE_NAMES.MAP),
         }
       : { label: t("common.retry"), onPress: checkIn.submit };
-  return (
-    <Banner
-      message={t(`stars.checkIn.explanations.${status}`, {
-        distance: distanceText,
-        radius: radiusText,
-      })}
-      action={action}
-    />
-  );
+  return <Banner message={explanation} action={action} />;
 };
 
 export default CheckInFeedback;

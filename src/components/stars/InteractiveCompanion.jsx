@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,6 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { motion } from "@assets/tokens";
 import Badge from "@components/Badge";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import Companion from "./Companion";
 
 const REACTION_DURATION_MS = 2500;
@@ -29,6 +30,8 @@ const InteractiveCompanion = ({ companion, isSleepTime }) => {
     ],
   }));
 
+  useAnnouncement(reaction);
+
   useEffect(() => {
     const timer = setTimeout(() => setReaction(null), REACTION_DURATION_MS);
     return () => clearTimeout(timer);
@@ -43,7 +46,6 @@ const InteractiveCompanion = ({ companion, isSleepTime }) => {
     const line = lines[tapCount % lines.length];
     setTapCount(tapCount + 1);
     setReaction(line);
-    AccessibilityInfo.announceForAccessibility(line);
     hop.set(
       withSequence(
         withTiming(1, { duration: motion.fadeMs }),

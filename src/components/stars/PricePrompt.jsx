@@ -4,6 +4,7 @@ import { radii, sizes, spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import ErrorBanner from "@components/ErrorBanner";
 import ThemedText from "@components/ThemedText";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { usePlaceRewards } from "@hooks/usePlaceRewards";
 import { useQueuedWrite } from "@hooks/useWriteQueue";
 
@@ -18,6 +19,8 @@ const PricePrompt = ({ place }) => {
   const report = useQueuedWrite("savePriceReport");
 
   const wasAnsweredEarlier = Boolean(ownPriceLevel) && report.isIdle;
+  useAnnouncement(report.isSuccess && t("stars.price.thanks"));
+
   if (!canReportPrice || wasAnsweredEarlier || place.price?.isFree) {
     return null;
   }
@@ -59,7 +62,6 @@ const PricePrompt = ({ place }) => {
           {t("stars.price.question")}
         </ThemedText>
         <ThemedText
-          aria-live="polite"
           variant="bodySmall"
           color={ownPriceLevel ? "success" : "textSecondary"}
         >

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 
@@ -8,6 +9,11 @@ const ReceiptFeedback = ({ status, rejectionReason }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const writeQueue = useWriteQueue();
+  const rejectionTitle =
+    status === "rejected" &&
+    t(`stars.receipts.rejections.${rejectionReason}.title`);
+
+  useAnnouncement(rejectionTitle);
 
   if (status === "queued" && isOnline) {
     return (
@@ -20,11 +26,11 @@ const ReceiptFeedback = ({ status, rejectionReason }) => {
       />
     );
   }
-  if (status === "rejected") {
+  if (rejectionTitle) {
     return (
       <Banner
         tone="danger"
-        title={t(`stars.receipts.rejections.${rejectionReason}.title`)}
+        title={rejectionTitle}
         message={t(`stars.receipts.rejections.${rejectionReason}.message`)}
       />
     );

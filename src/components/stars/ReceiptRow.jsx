@@ -39,7 +39,8 @@ const ReceiptRow = ({ receipt }) => {
       subtitle={getSubtitle()}
       numberOfLines={2}
       leading={<IconTile icon={EVENT_ICONS.receipt} />}
-      trailing={
+      trailing={false}
+      accessory={
         <Badge
           label={t(`stars.receipts.statuses.${status}`)}
           tone={TONES_BY_STATUS[status]}

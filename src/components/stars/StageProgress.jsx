@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
 import ProgressBar from "@components/ProgressBar";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useThemedStyles } from "@hooks/useTheme";
 import { getStageTrackFraction } from "@utils/companion";
 import StageThumbnail from "./StageThumbnail";
@@ -12,6 +13,7 @@ const THUMBNAIL_SIZE = 48;
 const StageProgress = ({ balance, currentStage, thresholds }) => {
   const { t, i18n } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const { hasLargeText } = useBreakpoint();
 
   const renderStage = (threshold, index) => {
     const stage = index + 1;
@@ -26,7 +28,11 @@ const StageProgress = ({ balance, currentStage, thresholds }) => {
           stageName,
           points: threshold,
         })}
-        style={[styles.stage, stage === currentStage && styles.currentStage]}
+        style={[
+          styles.stage,
+          hasLargeText && styles.wideStage,
+          stage === currentStage && styles.currentStage,
+        ]}
       >
         <StageThumbnail
           stage={stage}
@@ -40,12 +46,7 @@ const StageProgress = ({ balance, currentStage, thresholds }) => {
         >
           {stageName}
         </ThemedText>
-        <ThemedText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <ThemedText variant="caption" color="textSecondary">
           {threshold.toLocaleString(i18n.language)}
         </ThemedText>
       </View>
@@ -96,12 +97,13 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.link,
     },
     reachedMarker: { backgroundColor: colors.background },
-    stages: { flexDirection: "row" },
+    stages: { flexDirection: "row", flexWrap: "wrap" },
     stage: {
-      flex: 1,
+      width: "20%",
       alignItems: "center",
       paddingVertical: spacing.tight,
       borderRadius: radii.md,
     },
+    wideStage: { width: "33%" },
     currentStage: { backgroundColor: colors.accentSubtle },
   });

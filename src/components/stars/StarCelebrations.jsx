@@ -1,3 +1,4 @@
+import { useHasOpenSheet } from "@hooks/useHasOpenSheet";
 import { useStageCelebration } from "@hooks/useStageCelebration";
 import { useStarAward } from "@hooks/useStarAward";
 import { useStars } from "@hooks/useStars";
@@ -10,10 +11,12 @@ const findUncelebratedStage = ({ stage, celebratedStage }) =>
 const StarCelebrations = () => {
   const { data: stars, isFetchedAfterMount, isSuccess } = useStars();
   const award = useStarAward(stars?.balance);
+  const hasOpenSheet = useHasOpenSheet();
   // The stored copy may predate a celebration on this or another device.
   const isCurrent = isFetchedAfterMount && isSuccess;
+  const canCelebrate = isCurrent && !award && !hasOpenSheet;
   useStageCelebration(
-    isCurrent && !award ? findUncelebratedStage(stars.companion) : null,
+    canCelebrate ? findUncelebratedStage(stars.companion) : null,
   );
 
   return award && stars ? (

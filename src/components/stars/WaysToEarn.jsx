@@ -37,7 +37,8 @@ const WaysToEarn = ({ rules, referralUrl }) => {
               limit: rules.dailyReferralLimit,
             })}
             icon={EVENT_ICONS[kind]}
-            trailing={<PointsLabel points={rules.points[kind]} />}
+            trailing={false}
+            accessory={<PointsLabel points={rules.points[kind]} />}
             onPress={onPress}
           />
         ))}

@@ -71,10 +71,14 @@ const MainEntryCard = ({ entry, onOpen }) => {
           {listItemWarnings(item).map((warning) => (
             <Note key={warning} tone="warning" text={warning} />
           ))}
+          {item.ride && (
+            <View style={styles.rideStatus}>
+              <RideStatusBadge ride={item.ride} />
+            </View>
+          )}
           {item.isPending && <QueuedNote />}
         </Touchable>
         {item.place && <DirectionsButton place={item.place} />}
-        {item.ride && <RideStatusBadge ride={item.ride} />}
       </View>
     </Card>
   );
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
   cover: { width: "100%", aspectRatio: 1.77 },
   badge: { alignSelf: "flex-start", margin: spacing.md },
   text: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+  rideStatus: { alignItems: "flex-start", marginTop: spacing.xs },
   body: {
     flexDirection: "row",
     alignItems: "center",

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import ListItem from "@components/ListItem";
 import ItemThumbnail from "@components/plans/ItemThumbnail";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { formatCalendarDate } from "@utils/dates";
 import { joinFacts } from "@utils/placeText";
 import {
@@ -18,6 +19,7 @@ const NextEntryRow = ({
   onPress,
 }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useBreakpoint();
 
   const getSubtitle = () => {
     const { place, ride, leg, note } = item;
@@ -37,7 +39,7 @@ const NextEntryRow = ({
   };
 
   const schedule = (
-    <View style={styles.schedule}>
+    <View style={!hasLargeText && styles.schedule}>
       {item.time ? (
         <ThemedText variant="bodyStrong">{item.time}</ThemedText>
       ) : (
@@ -57,7 +59,8 @@ const NextEntryRow = ({
       subtitle={getSubtitle()}
       numberOfLines={2}
       leading={<ItemThumbnail item={item} palette={palette} />}
-      trailing={schedule}
+      accessory={schedule}
+      trailing={false}
       onPress={onPress}
     />
   );

@@ -2,13 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 
-/** Puts `main` above `children`, or beside them in a window with two panes. */
+/** Puts `main` above `children`, or beside them in a wide window. */
 const TodayColumns = ({ main, children }) => {
-  const { hasTwoPanes } = useBreakpoint();
-  const columnStyle = [styles.column, hasTwoPanes && styles.half];
+  const { hasTwoPanes, isLandscapePhone } = useBreakpoint();
+  const hasTwoColumns = hasTwoPanes || isLandscapePhone;
+  const columnStyle = [styles.column, hasTwoColumns && styles.half];
 
   return (
-    <View style={hasTwoPanes ? styles.row : styles.stack}>
+    <View style={hasTwoColumns ? styles.row : styles.stack}>
       <View style={columnStyle}>{main}</View>
       <View style={columnStyle}>{children}</View>
     </View>

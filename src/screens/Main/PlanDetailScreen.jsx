@@ -25,6 +25,7 @@ const PlanDetailScreen = ({ navigation, route }) => {
   return (
     <FullBleedScreen
       key={`${planId}/${day}`}
+      title={plan.title}
       scrollRef={scrollRef}
       cover={<PlanCover plan={plan} palette={palette} style={styles.cover} />}
       coverFraction={COVER_FRACTION}

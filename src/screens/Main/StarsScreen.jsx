@@ -68,6 +68,7 @@ const StarsScreen = ({ route }) => {
 
   return (
     <FullBleedScreen
+      title={t("stars.title")}
       coverFraction={0.34}
       hasDarkCover={hasDarkCover}
       cover={
