@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   block: { gap: spacing.xxs },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   title: { flex: 1 },
-  coverageLink: { alignSelf: "flex-start", marginBottom: -spacing.md },
+  coverageLink: { alignSelf: "flex-start", marginBottom: -spacing.sm },
 });
