@@ -24,7 +24,10 @@ LABEL_PLURALS: dict[str, str] = {
     Category.SPA: "spas",
     Category.TOUR: "tours",
     "church": "churches",
-    **{tag: f"{tag}s" for tag in ("bridge", "castle", "garden", "palace", "pub", "temple", "zoo")},
+    **{
+        tag: f"{tag}s"
+        for tag in ("bridge", "castle", "garden", "palace", "pub", "temple", "view", "zoo")
+    },
 }
 
 

@@ -24,6 +24,8 @@ def parse_text(text):
         ("my flight is at 9", [Intent.BOOK_RIDE]),
         ("rome in 3 days", [Intent.PLAN_TRIP]),
         ("data for my trip", [Intent.FIND_ESIM]),
+        ("data running low", [Intent.FIND_ESIM]),
+        ("athens in 48 hrs", [Intent.PLAN_TRIP]),
         ("pocket wifi for japan", [Intent.FIND_ESIM]),
         ("need to tether my laptop in colombia", [Intent.FIND_ESIM]),
         ("somewhere with wifi in lisbon", [Intent.FIND_PLACES]),
@@ -51,6 +53,7 @@ def test_intents(text, expected_intents):
         ("the day after tomorrow", date(2027, 5, 16), None),
         ("next friday", date(2027, 5, 21), None),
         ("next saturday", date(2027, 5, 22), None),
+        ("fri-sun with mates", FRIDAY, date(2027, 5, 16)),
         ("on the 3rd", date(2027, 6, 3), None),
         ("march twenty-second", date(2028, 3, 22), None),
         ("12/06", date(2027, 6, 12), None),
@@ -143,3 +146,7 @@ def test_revisions(text, expected):
 
 def test_vocabulary_uses_only_catalogue_tags():
     assert {term.tag for term in get_terms_by_phrase().values() if term.tag} <= TAGS
+
+
+def test_rejected_food_is_not_read_as_an_area():
+    assert parse_text("we dont eat pork").place.trailing_name is None

@@ -64,3 +64,24 @@ async def test_name_with_a_date_gives_that_days_hours(chat, create_place):
     await create_place(name="Zimborio", category=Category.MUSEUM, opening_hours="Sa 10:00-14:00")
 
     assert "open tomorrow, 10:00–14:00" in (await chat.get_reply("zimborio tomorrow"))["text"]
+
+
+async def test_local_sight_outranks_a_distant_town_of_its_name(chat, create_place):
+    await create_place(
+        name="Arcos da Ribeira", category=Category.LANDMARK, quality_score=0.5, **PORTO
+    )
+    await create_place(name="Tripeiro", **PORTO)
+
+    assert await chat.get_place_names("dinner near ribeira", position=PORTO) == ["Tripeiro"]
+
+
+async def test_unclear_message_about_a_destination_offers_choices(chat):
+    reply = await chat.get_reply("my cousin reckons japan is overrated")
+
+    assert reply["suggestions"][0] == "Plan a trip to Japan"
+
+
+async def test_bare_question_is_about_the_first_place(chat, create_place):
+    await create_place(name="Tasquinha", price_level=1)
+
+    assert (await chat.get_reply("dinner", "how much?"))["text"] == "Tasquinha is cheap (€)."

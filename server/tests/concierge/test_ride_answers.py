@@ -1,5 +1,7 @@
 """Ride answers of the built-in provider. The clock reads 13:00 on Friday 14 May in Lisbon."""
 
+from datetime import timedelta
+
 import pytest
 
 from roamlark.places.categories import Category
@@ -117,3 +119,17 @@ async def test_ride_back_starts_at_the_restaurant(chat, create_place):
     card = await chat.get_card("table for 2 at 8", "a taxi back to the city centre at 11")
 
     assert card["ride"]["pickup"]["name"] == "Tasquinha"
+
+
+async def test_landing_is_remembered_after_a_question(chat):
+    reply = await chat.get_reply("a taxi when we land at 6pm", "Lisbon city centre")
+
+    assert "after your 18:00 landing" in reply["text"]
+
+
+async def test_tomorrow_is_given_as_a_date_after_midnight(chat, clock):
+    clock.advance_time(timedelta(hours=12))
+
+    reply = await chat.get_reply("taxi to the airport tomorrow at 6am")
+
+    assert "at 06:00 on Sunday 16 May" in reply["text"]

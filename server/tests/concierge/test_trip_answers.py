@@ -97,3 +97,21 @@ async def test_date_selects_the_plans_city_on_that_day(chat, sights, create_plac
     await chat.client.post(f"/v1/trip-drafts/{trip['id']}/save")
 
     assert await chat.get_place_names("table for 2 on monday at 8") == ["Tripeiro"]
+
+
+async def test_draft_can_be_revised_after_another_topic(chat, sights):
+    reply = await chat.get_reply("a day in lisbon", "restaurants near me", "drop the first stop")
+
+    assert reply["text"].startswith("I took")
+
+
+async def test_deadline_is_not_read_as_the_arrival(chat, sights):
+    reply = await chat.get_reply("a day in lisbon", "i want to be done by 6")
+
+    assert reply["cards"] == []
+
+
+async def test_nothing_too_pricey_sets_the_budget(chat, sights):
+    reply = await chat.get_reply("a day in lisbon, nothing too pricey")
+
+    assert "a small budget" in reply["text"]

@@ -41,3 +41,9 @@ def test_interest_in_one_dish_still_fills_both_meals():
     [day] = plan_days([*CITY_PLACES, *pizzerias], interests=["pizza"]).itinerary.days
 
     assert not day.lacks_meal
+
+
+def test_adult_museum_is_not_planned_unasked():
+    museum = build_place("Museum of Sex", Category.MUSEUM, quality_score=0.9)
+
+    assert museum.name not in list_names(plan_days([*CITY_PLACES, museum]).itinerary.stops)

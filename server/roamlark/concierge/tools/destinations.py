@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.tools.base import ProblemCode, ToolProblemError
 from roamlark.concierge.understanding.gazetteer import (
+    capitalize_name,
     find_country_code,
     find_misspelt_city,
     get_country_name,
@@ -64,7 +65,7 @@ async def resolve_city(db: AsyncSession, name: str) -> City:
 
 def build_city_choice(name: str, cities: list[City]) -> ToolProblemError:
     options = list(map(get_unambiguous_name, cities[:SUGGESTED_CITY_COUNT]))
-    subject = name.title().replace("The ", "the ") if name.islower() else name
+    subject = capitalize_name(name)
     return ToolProblemError(
         ProblemCode.COUNTRY_HAS_SEVERAL_CITIES, subject=subject, options=options
     )

@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass, replace
 from enum import StrEnum
-from zoneinfo import ZoneInfo
 
 from pydantic import Field
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import NameText, ProblemCode
 from roamlark.concierge.tools.destinations import ask_for_city, resolve_city
-from roamlark.concierge.tools.schedule import DayInput, resolve_day
+from roamlark.concierge.tools.plan_defaults import find_plan_hotel
 from roamlark.concierge.understanding.gazetteer import (
     find_misspelt_city,
     is_country_or_region,
@@ -18,11 +17,18 @@ from roamlark.concierge.understanding.gazetteer import (
 )
 from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
 from roamlark.core.schemas import RequestModel
-from roamlark.places.areas import PLACE_RADIUS_METERS, Area, AreaKind, resolve_area
-from roamlark.places.cities import City, find_nearest_city, get_city
+from roamlark.places.areas import (
+    LOCATOR_CATEGORIES,
+    MAJOR_CITY_POPULATION,
+    PLACE_RADIUS_METERS,
+    Area,
+    AreaKind,
+    resolve_area,
+)
+from roamlark.places.cities import City, find_nearest_city
 from roamlark.places.models import Place
+from roamlark.places.named_places import find_named_place
 from roamlark.places.schemas import PlaceId
-from roamlark.plans.agenda import find_current_stay, find_hotel
 
 NEARBY_RADIUS_METERS = 2_000
 MAX_LOCAL_DISTANCE_METERS = 60_000
@@ -66,30 +72,6 @@ def get_local_position(context: TurnContext, city: HasCoordinates) -> Coordinate
     position = context.position
     is_local = position and compute_distance_meters(position, city) <= MAX_LOCAL_DISTANCE_METERS
     return position if is_local else None
-
-
-async def find_plan_hotel(db: AsyncSession, context: TurnContext) -> Place | None:
-    stay = await find_current_stay(db, context.runtime, user_id=context.user.id)
-    return find_hotel(stay.plan, context.plan_day or stay.day) if stay else None
-
-
-async def select_plan_day(db: AsyncSession, context: TurnContext, day: DayInput | None) -> None:
-    """Make the Plan's city and hotel on `day` the defaults, unless the topic is another city."""
-    if day is None or day == "today":
-        return
-    stay = await find_current_stay(db, context.runtime, user_id=context.user.id)
-    if stay is None or stay.city is None:
-        return
-    city_ids = [plan_day.city_id for plan_day in stay.plan.days]
-    if context.discussed_city and context.discussed_city.id not in city_ids:
-        return
-    date = resolve_day(day, context.now.astimezone(ZoneInfo(stay.city.time_zone)))
-    index = (date - stay.plan.start_date).days
-    if 0 <= index < len(city_ids) and (city_id := city_ids[index]):
-        # A day of transfer starts in the previous city, so it keeps whichever is being discussed.
-        is_transfer = index > 0 and city_ids[index - 1] != city_id
-        if not is_transfer:
-            context.discussed_city, context.plan_day = get_city(city_id), index + 1
 
 
 async def resolve_scope(db: AsyncSession, context: TurnContext, location: Location) -> Scope:
@@ -143,17 +125,37 @@ async def _find_point_scope(
     if location.anchor == Anchor.USER and context.position:
         return Scope(find_nearest_city(context.position), "near you", context.position)
     if location.near:
-        area = await resolve_area(db, text=location.near, near=city)
-        if area is None and (qualified_text := separate_trailing_city(location.near)):
-            area = await resolve_area(db, text=qualified_text)
-        return _build_area_scope(area) if area else None
+        return await _find_named_scope(db, location.near, city)
     if location.near_place_id and (place := await db.get(Place, location.near_place_id)):
-        return Scope(find_nearest_city(place), f"near {place.name}", place, PLACE_RADIUS_METERS)
+        return _build_place_scope(place)
     if location.anchor == Anchor.HOTEL and (hotel := await find_plan_hotel(db, context)):
         return Scope(find_nearest_city(hotel), "near your hotel", hotel, PLACE_RADIUS_METERS)
     if location.anchor == Anchor.CENTRE and city:
         return Scope(city, f"in central {city.name}", city)
     return None
+
+
+async def _find_named_scope(db: AsyncSession, name: str, city: City | None) -> Scope | None:
+    area = await resolve_area(db, text=name, near=city)
+    if area is None and (qualified_text := separate_trailing_city(name)):
+        area = await resolve_area(db, text=qualified_text)
+    # In Porto, "near Ribeira" means the quay and not the Spanish town.
+    is_town = area and area.kind == AreaKind.CITY and area.city.population < MAJOR_CITY_POPULATION
+    if area and city and is_town and not _are_close(area.city, city):
+        sight = await find_named_place(
+            db,
+            name=name,
+            center=city,
+            categories=LOCATOR_CATEGORIES,
+            max_meters=MAX_LOCAL_DISTANCE_METERS,
+        )
+        if sight:
+            return _build_place_scope(sight)
+    return _build_area_scope(area) if area else None
+
+
+def _build_place_scope(place: Place) -> Scope:
+    return Scope(find_nearest_city(place), f"near {place.name}", place, PLACE_RADIUS_METERS)
 
 
 def _build_area_scope(area: Area) -> Scope:

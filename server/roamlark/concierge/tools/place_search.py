@@ -10,7 +10,6 @@ from roamlark.concierge.tools.locations import (
     Scope,
     build_city_scope,
     resolve_scope,
-    select_plan_day,
 )
 from roamlark.concierge.tools.place_facts import (
     add_places_card,
@@ -20,6 +19,7 @@ from roamlark.concierge.tools.place_facts import (
 )
 from roamlark.concierge.tools.place_matches import RESULT_COUNT, find_best_matches
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
+from roamlark.concierge.tools.plan_defaults import select_plan_day
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
 from roamlark.places import search as catalogue
 from roamlark.places.categories import Category

@@ -10,10 +10,9 @@ from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
 from roamlark.concierge.tools.locations import (
     Location,
-    find_plan_hotel,
     resolve_scope,
-    select_plan_day,
 )
+from roamlark.concierge.tools.plan_defaults import find_plan_hotel, select_plan_day
 from roamlark.concierge.tools.schedule import Schedule, resolve_schedule
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.core.geometry import compute_distance_meters

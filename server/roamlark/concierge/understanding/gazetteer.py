@@ -67,6 +67,10 @@ def find_misspelt_city(name: str) -> City | None:
     return None
 
 
+def capitalize_name(name: str) -> str:
+    return name.title().replace("The ", "the ") if name.islower() else name
+
+
 def separate_trailing_city(name: str) -> str | None:
     """Return "east village, nyc" for "east village nyc", or None if no city ends `name`."""
     words = name.split()

@@ -31,7 +31,10 @@ def _is_esim_request(request: ParsedRequest) -> bool:
     utterance = request.utterance
     if not utterance.contains_any("esim_request", "esim_topic"):
         return False
-    is_abroad = _has_known_destination(request) or utterance.contains("abroad")
+    has_destination = _has_known_destination(request) or is_destination(
+        request.place.location.area or ""
+    )
+    is_abroad = has_destination or utterance.contains("abroad")
     if utterance.contains("esim_not_needed") or (utterance.contains("off_topic") and not is_abroad):
         return False
     is_about_place = utterance.contains_any("place_noun", "ride_request", "table_request") or bool(
@@ -133,6 +136,12 @@ def _is_place_request(request: ParsedRequest) -> bool:
     return (is_in_city or is_near) and unparsed_count in (1, 2)
 
 
+def _is_about_connectivity(request: ParsedRequest) -> bool:
+    utterance = request.utterance
+    is_other_topic = utterance.contains_any("off_topic", "esim_not_needed", "other_data_topic")
+    return utterance.contains("connectivity") and not is_other_topic
+
+
 def _has_known_destination(request: ParsedRequest) -> bool:
     return any(is_destination(destination.name) for destination in request.trip.destinations)
 
@@ -145,4 +154,5 @@ RULES: list[tuple[Intent, Callable[[ParsedRequest], bool]]] = [
     (Intent.BOOK_TABLE, _is_table_request),
     (Intent.PLAN_TRIP, _is_implicit_trip_request),
     (Intent.FIND_PLACES, _is_place_request),
+    (Intent.FIND_ESIM, _is_about_connectivity),
 ]

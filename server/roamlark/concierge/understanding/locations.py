@@ -54,6 +54,13 @@ def extract_name(utterance: Utterance, phrase_name: str) -> str | None:
     return None
 
 
+def find_trailing_name(utterance: Utterance) -> str | None:
+    match = next(utterance.find_matches("trailing_name"), None)
+    if match is None or utterance.has_prefix(match.start(), "negation_prefix"):
+        return None
+    return None if is_generic_name(match["name"]) else utterance.get_source(match.span("name"))
+
+
 def _extract_area(utterance: Utterance) -> str | None:
     names = []
     for match in utterance.find_matches("in_area"):

@@ -8,7 +8,11 @@ from roamlark.concierge.understanding import quantities, questions, times
 from roamlark.concierge.understanding.dates import DateMention, extract_date
 from roamlark.concierge.understanding.destinations import extract_known_destinations
 from roamlark.concierge.understanding.intents import Intent, classify_intent
-from roamlark.concierge.understanding.locations import extract_location, extract_name
+from roamlark.concierge.understanding.locations import (
+    extract_location,
+    extract_name,
+    find_trailing_name,
+)
 from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement, Timing
 from roamlark.concierge.understanding.revisions import extract_revisions
 from roamlark.concierge.understanding.routes import extract_route
@@ -105,7 +109,7 @@ def _extract_place_details(utterance: Utterance) -> PlaceDetails:
         is_indoor=is_indoor,
         unchecked_conditions=unchecked_conditions,
         unparsed_words=[word[0] for word in utterance.list_unparsed_words()],
-        trailing_name=extract_name(utterance.copy(), "trailing_name"),
+        trailing_name=find_trailing_name(utterance),
     )
 
 

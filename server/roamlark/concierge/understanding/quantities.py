@@ -1,5 +1,6 @@
 """Party sizes, durations and prices."""
 
+import math
 import re
 from dataclasses import dataclass
 from enum import StrEnum
@@ -55,7 +56,7 @@ def extract_durations(utterance: Utterance, *, phrase_name: str = "duration") ->
     durations: list[Duration] = []
     for match in utterance.consume_all(phrase_name):
         amount, unit = parse_amount(match.groupdict().get("amount")), match["unit"]
-        day_count = amount * DAYS_BY_UNIT[unit] if unit in DAYS_BY_UNIT else amount // 24
+        day_count = amount * DAYS_BY_UNIT[unit] if unit in DAYS_BY_UNIT else math.ceil(amount / 24)
         if utterance.has_prefix(match.start(), "correction"):
             durations.clear()
         durations.append(Duration(day_count, unit == "night", match.span()))

@@ -18,6 +18,7 @@ class TimeRole(StrEnum):
     TRAIN = "train"
     DEPARTURE = "departure"
     ARRIVAL = "arrival"
+    DEADLINE = "deadline"
 
 
 ROLES_BY_NEXT_WORD = {"flight": TimeRole.FLIGHT, "plane": TimeRole.FLIGHT, "train": TimeRole.TRAIN}

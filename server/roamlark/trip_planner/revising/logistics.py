@@ -16,6 +16,8 @@ from roamlark.trip_planner.scheduling.scoring import measure_leg
 from roamlark.trip_planner.scheduling.windows import find_current_window
 from roamlark.trip_planner.wording import describe_count, join_words
 
+MAX_NAMED_STOP_COUNT = 5
+
 
 def change_logistics(
     itinerary: Itinerary, revision: ChangeLogistics, context: RevisionContext
@@ -30,7 +32,8 @@ def change_logistics(
         revised = _set_hotel(revised, hotel)
     revised = apply_day_bounds(revised, revised.days[0].date, context.now)
 
-    preferences, dropped_count = revised.preferences, 0
+    preferences = revised.preferences
+    dropped_names: list[str] = []
     for old_day, day in zip(itinerary.days, revised.days, strict=True):
         if has_more_time(day, old_day):
             new_day = fill_day(revised, day, context.candidates)
@@ -39,10 +42,10 @@ def change_logistics(
         else:
             options = list_kept_options(day, preferences, MODERATE_TIME_SCORE)
             new_day = route_day(day, options, MEAL_QUOTA, preferences)
-        dropped_count += len(day.list_stops_absent_from(new_day))
+        dropped_names += [stop.place.name for stop in day.list_stops_absent_from(new_day)]
         revised = revised.replace_day(new_day)
-    note = f"That leaves no time for {describe_count(dropped_count, 'stop')}."
-    return Outcome(revised, _summarize_change(revision, hotel), [note] if dropped_count else [])
+    notes = [_describe_dropped_stops(dropped_names)] if dropped_names else []
+    return Outcome(revised, _summarize_change(revision, hotel), notes)
 
 
 def _set_hotel(itinerary: Itinerary, hotel: TripPlace) -> Itinerary:
@@ -64,6 +67,12 @@ def _is_feasible(day: Day, preferences: TripPreferences) -> bool:
         for stop in day.upcoming_stops
         if stop.span
     )
+
+
+def _describe_dropped_stops(names: list[str]) -> str:
+    is_short = len(names) <= MAX_NAMED_STOP_COUNT
+    stops = join_words(names) if is_short else describe_count(len(names), "stop")
+    return f"That leaves no time for {stops}."
 
 
 def _summarize_change(revision: ChangeLogistics, hotel: TripPlace | None) -> str:

@@ -27,6 +27,7 @@ DEFAULT_CATEGORIES = frozenset(
 TICKETED_CATEGORIES = (Category.THEATRE, Category.CINEMA)
 GUIDEBOOK_QUALITY_SCORE = 0.7
 ADULT_LABELS = frozenset([Category.BAR, Category.NIGHTLIFE, "casino"])
+ADULT_NAME_WORDS = frozenset(["erotic", "erotica", "sex"])
 FAMILY_LABELS = frozenset(
     [Category.THEME_PARK, Category.BEACH, "aquarium", "family_friendly", "science", "zoo"]
 )
@@ -44,7 +45,9 @@ def suits_diets(place: TripPlace, preferences: TripPreferences) -> bool:
 
 
 def is_unsuitable_for_children(place: TripPlace, preferences: TripPreferences) -> bool:
-    return preferences.has_children and not place.labels.isdisjoint(ADULT_LABELS)
+    return preferences.has_children and (
+        bool(place.labels & ADULT_LABELS) or _has_adult_name(place)
+    )
 
 
 def is_acceptable(place: TripPlace, preferences: TripPreferences) -> bool:
@@ -67,6 +70,8 @@ def is_famous_sight(place: TripPlace) -> bool:
 
 
 def is_offered_unasked(place: TripPlace, day: Day, preferences: TripPreferences) -> bool:
+    if _has_adult_name(place):
+        return False
     if place.category in TICKETED_CATEGORIES:
         return place.category in preferences.interests
     if is_of_interest(place, preferences):
@@ -131,6 +136,10 @@ def measure_leg(
     elif preferences.has_limited_mobility:
         cost *= 2
     return max(round_up(travel.duration_minutes), STEP_MINUTES), cost
+
+
+def _has_adult_name(place: TripPlace) -> bool:
+    return not ADULT_NAME_WORDS.isdisjoint(place.name_key.split())
 
 
 def _serves_unwanted_meat(place: TripPlace, preferences: TripPreferences) -> bool:

@@ -161,7 +161,7 @@ class Shortlister:
         """Discount a neighbourhood that another day visits, so that a trip covers the city."""
         distances = (compute_distance_meters(place, other) for other in self._other_day_anchors)
         is_visited = any(distance < NEIGHBOURHOOD_RADIUS_METERS for distance in distances)
-        return VISITED_NEIGHBOURHOOD_FACTOR if is_visited and not self._is_last_day else 1
+        return VISITED_NEIGHBOURHOOD_FACTOR if is_visited else 1
 
     @cached_property
     def _other_day_anchors(self) -> list[TripPlace]:

@@ -19,6 +19,7 @@ from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE, PlaceS
 from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.gazetteer import capitalize_name, is_well_known_destination
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.request import ParsedRequest
 
@@ -173,9 +174,19 @@ def _reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> R
     utterance = request.utterance
     if name := next(filter(utterance.contains, UNSUPPORTED_TOPIC_PHRASES), None):
         return get_fixed_reply(name)
+    names = [
+        item.name for item in request.trip.destinations if is_well_known_destination(item.name)
+    ]
+    if names and not utterance.contains("off_topic"):
+        return _ask_about_destination(capitalize_name(names[0]))
     is_off_topic = utterance.contains("off_topic") or len(request.place.unparsed_words) > 1
     hint_name = None if is_off_topic else HINTS_BY_QUERY_TYPE.get(type(state.last_query))
     if hint_name and state.problem:
         question = get_fixed_reply(state.problem.problem, subject=state.problem.subject)
         return Reply(question.text, state.problem.options)
     return get_fixed_reply(hint_name or "off_topic")
+
+
+def _ask_about_destination(name: str) -> Reply:
+    suggestions = [f"Plan a trip to {name}", f"Things to see in {name}", f"An eSIM for {name}"]
+    return Reply(get_fixed_reply("destination_only", subject=name).text, suggestions)

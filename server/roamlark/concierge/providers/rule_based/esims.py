@@ -1,7 +1,7 @@
 """Builds the arguments of `search_esim_packages`."""
 
-from roamlark.concierge.providers.rule_based.searches import read_city_answer
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.tools.esims import (
     MAX_DATA_GB,
     MAX_DAY_COUNT,

@@ -1,8 +1,8 @@
 """Builds the arguments of `get_place` for a request about one place."""
 
 from roamlark.concierge.providers.rule_based.schedules import changes_schedule, read_party_size
-from roamlark.concierge.providers.rule_based.searches import read_city_answer, update_visit
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.visits import read_city_answer, update_visit
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
@@ -37,7 +37,7 @@ def build_lookup(
             return get_fixed_reply(
                 "unknown_position" if state.listed_place_ids else "nothing_listed"
             )
-    elif place.reference.is_pronoun and _asks_about_place(request, is_table=is_table):
+    elif _asks_about_focused_place(request, state, is_table=is_table):
         place_id = state.focused_place_id
     else:
         return None
@@ -90,10 +90,14 @@ def _is_city_sight(request: ParsedRequest) -> bool:
     return bool(place.location.area) and not place.terms[-1].text.endswith("s")
 
 
-def _asks_about_place(request: ParsedRequest, *, is_table: bool) -> bool:
+def _asks_about_focused_place(
+    request: ParsedRequest, state: DialogueState, *, is_table: bool
+) -> bool:
+    if request.utterance.contains("bare_question"):
+        return isinstance(state.last_query, Visit)
     place = request.place
     is_question = place.topic or is_table or request.utterance.contains("feature_question")
-    return bool(is_question) and not place.list_kinds()
+    return place.reference.is_pronoun and bool(is_question) and not place.list_kinds()
 
 
 def _build_reference_lookup(

@@ -17,7 +17,7 @@ def describe_ride(request: ParsedRequest, query: RideQuery, quote: RideQuote) ->
     text = join_sentences(
         f"About {quote.estimate}{party} {route}." if quote.estimate else f"A car{party} {route}.",
         f"Leave {describe_time(quote.pickup_at, quote.local_now)}{arrival}"
-        f"{_describe_deadline(request, query, quote)}.",
+        f"{_describe_deadline(query, quote)}.",
         "The card has the fare." if quote.has_estimate and not quote.estimate else None,
         quote.unlocated_address
         and f"I can’t place “{quote.unlocated_address}” on the map, so there’s no estimate; "
@@ -26,10 +26,11 @@ def describe_ride(request: ParsedRequest, query: RideQuery, quote: RideQuote) ->
     return Reply(text, _suggest_ride_changes(request, query))
 
 
-def _describe_deadline(request: ParsedRequest, query: RideQuery, quote: RideQuote) -> str:
+def _describe_deadline(query: RideQuery, quote: RideQuote) -> str:
     time = query.schedule.time
     if time and query.time_kind == "flight_at":
-        if request.utterance.contains("landing"):
+        is_landing = (quote.pickup_at.hour - time.hour) % 24 <= 1
+        if is_landing:
             return f", allowing for bags after your {time:%H:%M} landing"
         return f", with two hours to spare before your {time:%H:%M} flight"
     if time and query.time_kind == "arrive_by" and not quote.arrival_at:

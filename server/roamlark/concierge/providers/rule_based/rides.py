@@ -8,8 +8,8 @@ from roamlark.concierge.providers.rule_based.schedules import (
     read_party_size,
     update_schedule,
 )
-from roamlark.concierge.providers.rule_based.searches import read_city_answer
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
@@ -31,6 +31,7 @@ DROPOFF_PROBLEMS = (ProblemCode.DROPOFF_REQUIRED, ProblemCode.DROPOFF_AIRPORT_RE
 TIME_KINDS: dict[TimeRole | None, TimeKind] = {
     TimeRole.FLIGHT: "flight_at",
     TimeRole.ARRIVAL: "arrive_by",
+    TimeRole.DEADLINE: "arrive_by",
     TimeRole.TRAIN: "arrive_by",
 }
 FIRST_HOUR_ON_LATER_DAY = 5

@@ -1,16 +1,13 @@
 """Builds the arguments of `search_places` from a request and the search before it."""
 
-from typing import Any
-
 from roamlark.concierge.providers.rule_based.schedules import (
     changes_schedule,
-    read_party_size,
-    update_schedule,
 )
 from roamlark.concierge.providers.rule_based.search_filters import read_price_levels, read_subject
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.visits import read_city_answer, update_visit
 from roamlark.concierge.tools.base import ProblemCode
-from roamlark.concierge.tools.locations import Anchor, Location
+from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import (
     MAX_EXCLUDED_PLACE_COUNT,
@@ -19,23 +16,19 @@ from roamlark.concierge.tools.place_search_schemas import (
 )
 from roamlark.concierge.tools.schedule import Schedule
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
-from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.search import PlaceSort
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
-# The earliest hour that a time without "am" or "pm" can mean.
-FIRST_HOURS = {Category.RESTAURANT: 11, Category.BAR: 12, Category.NIGHTLIFE: 17, Category.CAFE: 6}
-DEFAULT_FIRST_HOUR = 8
-FIRST_CLOSING_HOURS = {Category.RESTAURANT: 17, Category.BAR: 18, Category.NIGHTLIFE: 20}
-DEFAULT_FIRST_CLOSING_HOUR = 13
-MAX_CITY_NAME_WORD_COUNT = 3
-
 
 def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool) -> PlaceSearch:
     previous = _get_previous_search(state)
-    if previous and _is_refinement(request, previous, is_table=is_table):
+    if (
+        previous
+        and not state.is_mid_message
+        and _is_refinement(request, previous, is_table=is_table)
+    ):
         base = previous.model_copy(
             update={"is_table_request": is_table or previous.is_table_request}
         )
@@ -83,27 +76,7 @@ def guess_search_area(request: ParsedRequest, search: PlaceSearch) -> PlaceSearc
     name = request.place.trailing_name
     if name is None or not request.place.terms or request.place.location.is_stated:
         return None
-    return search.model_copy(update={"location": Location(near=name)})
-
-
-def read_city_answer(request: ParsedRequest) -> str | None:
-    """Return the city in the answer to "Which city?", even one that is misspelt."""
-    utterance = request.utterance
-    is_name = utterance.contains("bare_name") and not utterance.contains("small_talk")
-    is_short = len(utterance.text.split()) <= MAX_CITY_NAME_WORD_COUNT
-    if is_name and is_short and not changes_schedule(request) and not request.place.refinement:
-        return utterance.get_source((0, len(utterance.normalized.removesuffix(" ."))))
-    return request.place.location.area
-
-
-def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) -> dict[str, Any]:
-    """Return the new values of the fields that searches and lookups share."""
-    first_hour = _get_first_hour(previous, request)
-    return {
-        "location": _update_location(previous.location, request, state),
-        "schedule": update_schedule(previous.schedule, request, state, first_hour=first_hour),
-        "party_size": read_party_size(request, state) or previous.party_size,
-    }
+    return search.model_copy(update={"location": Location(area=name)})
 
 
 def _get_previous_search(state: DialogueState) -> PlaceSearch | None:
@@ -114,15 +87,6 @@ def _get_previous_search(state: DialogueState) -> PlaceSearch | None:
     ):
         return search.model_copy(update={"location": Location()})
     return search
-
-
-def _get_first_hour(visit: Visit, request: ParsedRequest) -> int:
-    default_category = Category.RESTAURANT if visit.is_table_request else Category.LANDMARK
-    categories = visit.categories if isinstance(visit, PlaceSearch) else []
-    category = next(iter(categories), default_category)
-    if any(mention.role == TimeRole.CLOSING for mention in request.timing.times):
-        return FIRST_CLOSING_HOURS.get(category, DEFAULT_FIRST_CLOSING_HOUR)
-    return FIRST_HOURS.get(category, DEFAULT_FIRST_HOUR)
 
 
 def _list_default_categories(request: ParsedRequest, *, is_table: bool) -> list[Category]:
@@ -143,7 +107,7 @@ def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: b
         return Category.RESTAURANT in previous.categories
     if utterance.contains("place_request"):
         return place.refinement is not None
-    is_food_feature = Category.RESTAURANT in place.list_categories()
+    is_food_feature = not set(FOOD_AND_DRINK_CATEGORIES).isdisjoint(place.list_categories())
     return bool(place.terms) and (_serves_food(previous) or not is_food_feature)
 
 
@@ -179,29 +143,6 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     shown_ids = [*base.excluded_place_ids, *state.listed_place_ids] if is_next_page else []
     search.excluded_place_ids = shown_ids[-MAX_EXCLUDED_PLACE_COUNT:]
     return search
-
-
-def _update_location(previous: Location, request: ParsedRequest, state: DialogueState) -> Location:
-    place, mention = request.place, request.place.location
-    has_last_place = isinstance(state.last_query, PlaceLookup) or (
-        state.is_mid_message and isinstance(state.last_query, PlaceSearch)
-    )
-    is_near_last_place = has_last_place and not mention.is_stated
-    if mention.is_near_reference or (mention.wants_nearest and is_near_last_place):
-        position = place.reference.position
-        place_id = state.get_listed_place_id(position) if position else state.focused_place_id
-        return Location(near_place_id=place_id) if place_id else previous
-    if mention.is_stated:
-        return Location(area=mention.area, near=mention.near, anchor=mention.anchor)
-    if mention.wants_nearest and not (previous.near or previous.near_place_id or previous.anchor):
-        # "Closer" stays in the area under discussion, but "nearest pharmacy" is about here.
-        return Location(area=None if place.terms else previous.area, anchor=Anchor.USER)
-    if mention.wants_nearest and place.terms and request.utterance.contains("nearest"):
-        # The previous place applies only if the user's position is unknown.
-        return Location(
-            near=previous.near, near_place_id=previous.near_place_id, anchor=Anchor.USER
-        )
-    return previous
 
 
 def _serves_food(search: PlaceSearch) -> bool:

@@ -72,6 +72,8 @@ class DialogueState:
         match self.last_query:
             case PlaceSearch() as search:
                 self.search = search
+                if content.get("unresolved_location") == search.location.near:
+                    search.location.near = None
                 self._set_listed_places([place["id"] for place in content.get("places", [])])
             case PlaceLookup() if not self.problem:
                 self.focused_place_id = content["place"]["id"]

@@ -14,6 +14,7 @@ from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.times import TimeRole
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddDays,
@@ -40,7 +41,9 @@ def build_revision(
         return None
     # After "what's on tomorrow?", "what about Friday?" is another question and moves no dates.
     is_follow_up = is_about_draft or (is_about_plan and not isinstance(revisions[0], MoveDates))
-    if not (is_follow_up or utterance.contains("explicit_revision")):
+    if not (
+        is_follow_up or utterance.contains("explicit_revision") or _resumes_trip(request, state)
+    ):
         return None
     added_stays = list_stays(request) if isinstance(revisions[0], AddDays) else []
     names_other_date = not is_about_draft and request.timing.date is not None
@@ -50,6 +53,12 @@ def build_revision(
         party_size=state.trip_party_size,
         is_for_saved_plan=utterance.contains("saved_plan") or is_about_plan or names_other_date,
     )
+
+
+def _resumes_trip(request: ParsedRequest, state: DialogueState) -> bool:
+    """After another topic, "add Lello" is about the trip, but "add outdoor seating" is not."""
+    is_refinement = request.party_size or request.place.list_terms(TermKind.FEATURE, TermKind.FOOD)
+    return bool(state.trip) and request.utterance.contains("stop_command") and not is_refinement
 
 
 def _is_other_request(request: ParsedRequest, intent: Intent | None, revision: Revision) -> bool:
@@ -64,7 +73,9 @@ def _is_other_request(request: ParsedRequest, intent: Intent | None, revision: R
         return utterance.contains_any("ride_request", "table_request", "meal")
     if intent == Intent.FIND_PLACES:
         location = request.place.location
-        return (location.is_stated or location.wants_nearest) and not has_verb
+        return (location.is_stated or location.wants_nearest) and not (
+            has_verb or request.trip.must_see_names
+        )
     return intent is not None
 
 

@@ -3,12 +3,12 @@
 import datetime as dt
 
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
-from roamlark.concierge.providers.rule_based.searches import read_city_answer
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_preferences import (
     find_trip_time,
     update_preferences,
 )
+from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE
 from roamlark.concierge.tools.schedule import DayInput

@@ -7,8 +7,10 @@ from dataclasses import dataclass, field
 from pathlib import Path
 
 from roamlark.concierge.tools.place_facts import PlaceFacts
+from roamlark.concierge.tools.schedule import END_OF_NIGHT
 from roamlark.concierge.understanding.vocabulary import load_vocabulary
 from roamlark.places.prices import FREE_ENTRY_TEXT, PAID_ENTRY_TEXT
+from roamlark.trip_planner.wording import describe_date
 
 REPLIES = tomllib.loads(Path(__file__).with_name("replies.toml").read_text(encoding="utf-8"))
 MAX_SPELLED_NUMBER = 12
@@ -55,12 +57,15 @@ def describe_day(date: dt.date, today: dt.date) -> str:
     day_offset = (date - today).days
     if day_offset in (0, 1):
         return ("today", "tomorrow")[day_offset]
-    return f"on {date:%A} {date.day} {date:%B}"
+    return f"on {describe_date(date)}"
 
 
 def describe_time(moment: dt.datetime, now: dt.datetime) -> str:
     if moment == now:
         return "now"
+    # Just after midnight, "tomorrow" is often said of the coming morning.
+    if now.time() < END_OF_NIGHT and moment.date() > now.date():
+        return f"at {moment:%H:%M} on {describe_date(moment.date())}"
     is_tonight = moment.date() == now.date() and moment.hour >= EVENING_START_HOUR
     return (
         f"at {moment:%H:%M} {'tonight' if is_tonight else describe_day(moment.date(), now.date())}"
