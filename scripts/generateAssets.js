@@ -1,6 +1,7 @@
-/** Writes the git-ignored assets: font files, and the JSON modules in src/generated. */
+/** Writes the git-ignored assets: font files, and the images and JSON modules in src/generated. */
 const fs = require("node:fs");
 const path = require("node:path");
+const { generateCovers } = require("./generateCovers");
 
 const SOURCE_DIRECTORY = path.join(__dirname, "..", "src");
 const ROBOTO_WEIGHTS = { Regular: 400, Medium: 500, Bold: 700 };
@@ -81,3 +82,7 @@ writeJsonModule("inputLimits.json", readInputLimits());
 writeJsonModule("illustrations.json", readIllustrations());
 writeJsonModule("leaflet.json", readLeaflet());
 writeJsonModule("mapPage.json", readMapPage());
+generateCovers(
+  readIllustrations(),
+  path.join(SOURCE_DIRECTORY, "generated/covers"),
+);

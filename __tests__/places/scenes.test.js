@@ -1,10 +1,17 @@
 import palettes from "@assets/illustrations/palettes.json";
+import coverImages from "@generated/covers";
 import illustrations from "@generated/illustrations.json";
 import { getDestinationScene, getPlaceScene } from "@utils/scenes";
 import openApi from "../../server/openapi.json";
 import { LISBON } from "../support/places";
 
 const CATEGORIES = openApi.components.schemas.Category.enum;
+
+test.each(CATEGORIES)("the %s cover has a rendered thumbnail", (category) => {
+  expect(coverImages).toHaveProperty(
+    `${getPlaceScene({ category })}-night-thumbnail`,
+  );
+});
 
 test.each(CATEGORIES)(
   "the %s cover uses only day palette colours",

@@ -7,6 +7,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { contentColumn, radii, sizes, spacing } from "@assets/tokens";
+import { IsFullBleedContext } from "@context/IsFullBleedContext";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { useTheme, useThemedStyles } from "@hooks/useTheme";
@@ -56,7 +57,7 @@ const FullBleedScreen = ({
     <View
       style={hasTwoPanes ? styles.fill : { height: coverHeight + radii.xl }}
     >
-      {cover}
+      <IsFullBleedContext value>{cover}</IsFullBleedContext>
       {!hasDarkCover && insets.top > 0 && <StatusBarGradient />}
     </View>
   );

@@ -1,33 +1,20 @@
 import illustrations from "@generated/illustrations.json";
 import { hashText } from "@utils/hashText";
 import palettes from "./palettes.json";
+import { recolorSvg } from "./recolorSvg";
 
 const PALETTE_NAMES = Object.keys(palettes);
-const COLOR_PATTERN = /#[0-9A-F]{6,8}/g;
+const LIGHT_BACKDROP = { backdrop: "#EAF5FB" };
+const DIMMED_BACKDROP = { backdrop: "#35607D" };
 
-const mapDayColorsTo = (palette) =>
-  Object.fromEntries(
-    Object.entries(palettes.day).map(([key, dayColor]) => [
-      dayColor,
-      palette[key],
-    ]),
-  );
-
-const COLOR_REPLACEMENTS = {
-  dawn: mapDayColorsTo(palettes.dawn),
-  day: {},
-  dusk: mapDayColorsTo(palettes.dusk),
-  night: mapDayColorsTo(palettes.night),
-  // For empty states in the dark theme. Only the pale shape behind the subject changes.
-  dimmed: { "#EAF5FB": "#35607D" },
-};
-
-/** Returns the SVG named `name`. Source files use the `day` palette. */
+/**
+ * Returns the SVG named `name`. Source files use the "day" palette. "dimmed" is for empty states
+ * in the dark theme, and changes only the pale shape behind the subject.
+ */
 export const getIllustrationXml = (name, paletteName = "day") =>
-  illustrations[name].replace(
-    COLOR_PATTERN,
-    (color) => COLOR_REPLACEMENTS[paletteName][color] ?? color,
-  );
+  paletteName === "dimmed"
+    ? recolorSvg(illustrations[name], LIGHT_BACKDROP, DIMMED_BACKDROP)
+    : recolorSvg(illustrations[name], palettes.day, palettes[paletteName]);
 
 /** Returns a stable palette name for `id` that differs from `previousPalette`. */
 export const selectPalette = (id, previousPalette) => {
