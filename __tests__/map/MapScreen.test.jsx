@@ -51,11 +51,11 @@ describe("without a position", () => {
 
 test("a tap on the map clears the selection", async () => {
   const { page } = await renderMap({ params: { placeId: "place-1" } });
-  expect(getButton("Details")).toBeOnTheScreen();
+  expect(getButton("Close")).toBeOnTheScreen();
 
   await page.sendMessage("mapPress");
 
-  expect(screen.queryByText("Details")).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText("Close")).not.toBeOnTheScreen();
 });
 
 test("sends the chosen filters with the pins request", async () => {
@@ -88,7 +88,7 @@ test("a search result is selected on the map", async () => {
   await user.type(screen.getByRole("searchbox"), "tab");
   await user.press(await screen.findByText("Taberna do Arco"));
 
-  expect(await screen.findByText("Details")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Close")).toBeOnTheScreen();
 });
 
 test("an area without places offers covered cities", async () => {

@@ -17,7 +17,7 @@ test("Map", async ({ app, page, captureScreen }) => {
   await expect(app.getText("Taberna do Arco Torto")).toBeVisible();
   await captureScreen("map-search");
   await app.getText("Taberna do Arco Torto").click();
-  await expect(app.getButton("Details")).toBeVisible();
+  await expect(app.getButton("Close")).toBeVisible();
   await captureScreen("map-selection");
 
   await app.getButton("Close").click();

@@ -29,6 +29,7 @@ export default Badge;
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,

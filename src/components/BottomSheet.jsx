@@ -26,8 +26,9 @@ const BottomSheet = ({
 }) => {
   const { isTablet, isLandscapePhone } = useBreakpoint();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  // Above the keyboard, a phone in landscape has room for little more than one field.
-  const hasFixedBars = !(isLandscapePhone && isKeyboardVisible);
+  // A phone in landscape has no room for a fixed footer nor, above the keyboard, for a header.
+  const hasHeader = Boolean(title) && !(isLandscapePhone && isKeyboardVisible);
+  const isFooterFixed = isFullHeight || !isLandscapePhone;
   const footerView = footer && <View style={styles.footer}>{footer}</View>;
 
   return (
@@ -38,7 +39,7 @@ const BottomSheet = ({
           isFullHeight={isFullHeight}
           onClose={onClose}
         >
-          {hasFixedBars && Boolean(title) && (
+          {hasHeader && (
             <SheetHeader
               title={title}
               subtitle={subtitle}
@@ -51,10 +52,10 @@ const BottomSheet = ({
           ) : (
             <SheetScrollView>
               <View style={styles.content}>{children}</View>
-              {!hasFixedBars && footerView}
+              {!isFooterFixed && footerView}
             </SheetScrollView>
           )}
-          {hasFixedBars && footerView}
+          {isFooterFixed && footerView}
         </SheetPanel>
       </SheetOverlay>
     </SheetPortal>

@@ -9,8 +9,8 @@ import ThemedText from "./ThemedText";
 /** An illustration, a title and one sentence. `children` are the actions. */
 const EmptyState = ({ illustration, title, message, style, children }) => {
   const { isDark } = useTheme();
-  const { isShort } = useBreakpoint();
-  const illustrationWidth = isShort ? 180 : 290;
+  const { hasLargeText, isShort } = useBreakpoint();
+  const illustrationWidth = hasLargeText || isShort ? 180 : 290;
 
   return (
     <View style={[styles.container, style]}>

@@ -32,7 +32,7 @@ const PickerField = ({
       >
         <ThemedText
           color={valueText ? "text" : "textSecondary"}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.value}
         >
           {valueText ?? placeholder}
@@ -47,5 +47,5 @@ export default PickerField;
 
 const styles = StyleSheet.create({
   frame: { paddingRight: spacing.lg },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.xs },
 });

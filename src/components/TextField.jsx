@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
-import { spacing } from "@assets/tokens";
+import { sizes, spacing } from "@assets/tokens";
 import { typography } from "@assets/typography";
 import { useTheme } from "@hooks/useTheme";
 import Field from "./Field";
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     fontFamily: typography.body.fontFamily,

@@ -21,7 +21,13 @@ const ToastMessage = ({ message, tone, action, onHide }) => {
         {message}
       </ThemedText>
       {action && (
-        <TextLink label={action.label} color="onPrimary" onPress={runAction} />
+        <TextLink
+          label={action.label}
+          color="onPrimary"
+          // The toast's swipe gesture would otherwise take over a touch that moves 2 points.
+          cancelable={false}
+          onPress={runAction}
+        />
       )}
     </View>
   );

@@ -110,7 +110,7 @@ const Conversation = ({ query }) => {
 export default Conversation;
 
 const styles = StyleSheet.create({
-  offlineBanner: { marginTop: spacing.md },
+  offlineBanner: { marginVertical: spacing.sm },
   emptyThread: { ...contentColumn, flexGrow: 1, paddingVertical: spacing.sm },
   footer: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.sm },
 });

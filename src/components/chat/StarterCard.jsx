@@ -5,18 +5,19 @@ import Cover from "@components/Cover";
 import ThemedText from "@components/ThemedText";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 
-/** A first-run suggestion. Two share a row, except with large text. */
+/** A first-run suggestion. A row has two; four in landscape, and one with large text. */
 const StarterCard = ({ title, text, scene, palette, disabled, onPress }) => {
-  const { hasLargeText, isShort, isTablet } = useBreakpoint();
+  const { hasLargeText, isLandscapePhone, isShort, isTablet } = useBreakpoint();
   const hasWideCover = hasLargeText || isShort || isTablet;
 
+  const sharedWidth = isLandscapePhone ? styles.quarterWidth : styles.halfWidth;
   return (
     <Card
       aria-label={`${title}: ${text}`}
       disabled={disabled}
       onPress={onPress}
       style={[
-        hasLargeText ? styles.fullWidth : styles.halfWidth,
+        hasLargeText ? styles.fullWidth : sharedWidth,
         disabled && styles.disabled,
       ]}
     >
@@ -38,6 +39,7 @@ const StarterCard = ({ title, text, scene, palette, disabled, onPress }) => {
 export default StarterCard;
 
 const styles = StyleSheet.create({
+  quarterWidth: { flexBasis: "20%", flexGrow: 1 },
   halfWidth: { flexBasis: "40%", flexGrow: 1 },
   fullWidth: { width: "100%" },
   disabled: { opacity: 0.5 },

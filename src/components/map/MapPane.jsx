@@ -15,7 +15,14 @@ import MapNotice from "./MapNotice";
 const PIN_MARGIN = 8;
 const SELECTED_PIN_HEIGHT = 50;
 const FOOTER_HEIGHT = 70;
-const FOOTER_HEIGHT_WITH_CARD = 270;
+
+// An estimate, because the camera moves before the card is measured.
+const getFooterHeightWithCard = ({ hasLargeText, isLandscapePhone }) => {
+  if (isLandscapePhone) {
+    return 170;
+  }
+  return hasLargeText ? 440 : 270;
+};
 
 /** The Map tab's map, with its notices and bottom controls. Other controls cover `topInset`. */
 const MapPane = ({
@@ -31,7 +38,8 @@ const MapPane = ({
   onLocate,
   ...canvasProps
 }) => {
-  const { hasTwoPanes } = useBreakpoint();
+  const breakpoint = useBreakpoint();
+  const { hasLargeText, hasTwoPanes, isLandscapePhone } = breakpoint;
   const openPlace = useOpenPlace();
   const { data: position } = usePosition();
   const pinsQuery = usePlacePins(viewport, filters);
@@ -54,6 +62,8 @@ const MapPane = ({
     <PlaceCard
       variant="compact"
       place={selectedPlace}
+      // The buttons would make the card cover its pin. Place Detail has them too.
+      hasActions={!hasLargeText && !isLandscapePhone}
       onClose={onClearSelection}
     />
   ) : (
@@ -80,7 +90,9 @@ const MapPane = ({
         padding={{
           horizontal: spacing.xl,
           top: topInset + (selectedPlace ? SELECTED_PIN_HEIGHT : PIN_MARGIN),
-          bottom: selectedPlace ? FOOTER_HEIGHT_WITH_CARD : FOOTER_HEIGHT,
+          bottom: selectedPlace
+            ? getFooterHeightWithCard(breakpoint)
+            : FOOTER_HEIGHT,
         }}
         tileRetryCount={tileRetryCount}
         onSelectPlace={openPlace}

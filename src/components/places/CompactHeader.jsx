@@ -14,7 +14,7 @@ const CompactHeader = ({ place, palette, onPress, onClose }) => {
   const { isNarrow, hasLargeText } = useBreakpoint();
 
   return (
-    <View>
+    <View style={styles.header}>
       <Touchable onPress={onPress} style={styles.row}>
         {!isNarrow && !hasLargeText && (
           <PlaceThumbnail place={place} palette={palette} size={76} />
@@ -41,6 +41,7 @@ const CompactHeader = ({ place, palette, onPress, onClose }) => {
 export default CompactHeader;
 
 const styles = StyleSheet.create({
+  header: { flexGrow: 1 },
   row: {
     flexDirection: "row",
     gap: spacing.md,

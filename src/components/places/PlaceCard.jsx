@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
 import Button from "@components/Button";
 import Card from "@components/Card";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useOpenPlace } from "@hooks/useOpenPlace";
 import { useThemedStyles } from "@hooks/useTheme";
 import { openTab } from "@navigation/openTab";
@@ -27,6 +28,7 @@ const PlaceCard = ({
   partySize,
   isTableRequest = false,
   isSelected = false,
+  hasActions = true,
   onOpenInMap,
   onClose,
   style,
@@ -35,8 +37,10 @@ const PlaceCard = ({
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
+  const { isLandscapePhone } = useBreakpoint();
   const isCompact = variant === "compact";
-  const CardHeader = isCompact ? CompactHeader : CoverHeader;
+  const CardHeader =
+    isCompact || isLandscapePhone ? CompactHeader : CoverHeader;
 
   const openDetails = () => openPlace(place, palette);
   const openInMap = () =>
@@ -62,20 +66,22 @@ const PlaceCard = ({
             partySize={isTableRequest ? partySize : null}
           />
         )}
-        <View style={styles.actions}>
-          <Button
-            isCompact
-            variant="outline"
-            style={styles.action}
-            {...secondaryAction}
-          />
-          <AddToPlanButton
-            isCompact
-            place={place}
-            visitAt={visitAt}
-            style={styles.action}
-          />
-        </View>
+        {hasActions && (
+          <View style={styles.actions}>
+            <Button
+              isCompact
+              variant="outline"
+              style={styles.action}
+              {...secondaryAction}
+            />
+            <AddToPlanButton
+              isCompact
+              place={place}
+              visitAt={visitAt}
+              style={styles.action}
+            />
+          </View>
+        )}
         <ConfirmNote />
       </View>
       {isSelected && <View style={styles.selectionOutline} />}

@@ -6,14 +6,14 @@ import PlaceOverview from "./PlaceOverview";
 import PlaceThumbnail from "./PlaceThumbnail";
 
 const PlaceRow = ({ place, palette, onPress }) => {
-  const { isNarrow } = useBreakpoint();
+  const { hasLargeText, isNarrow } = useBreakpoint();
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <PlaceThumbnail
         place={place}
         palette={palette}
-        size={isNarrow ? 52 : 72}
+        size={hasLargeText || isNarrow ? 52 : 72}
       />
       <PlaceOverview
         place={place}

@@ -23,6 +23,7 @@ const PaywallScreen = ({ navigation, route }) => {
 
   return (
     <FullBleedScreen
+      title={t("subscriptions.title")}
       hasDarkCover
       coverFraction={0.36}
       cover={
