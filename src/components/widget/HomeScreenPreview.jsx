@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
-import Illustration from "@components/Illustration";
+import Cover from "@components/Cover";
+import { useTheme } from "@hooks/useTheme";
 import MediumWidget from "./MediumWidget";
 import SmallWidget from "./SmallWidget";
 
@@ -10,6 +11,7 @@ const HomeScreenPreview = ({
   snapshot: { companion, periods, fallbackItem },
 }) => {
   const { t } = useTranslation();
+  const { isDark } = useTheme();
   const item = periods[0]?.item ?? fallbackItem;
 
   return (
@@ -24,14 +26,11 @@ const HomeScreenPreview = ({
       })}
       style={styles.homeScreen}
     >
-      <View style={StyleSheet.absoluteFill}>
-        <Illustration
-          name="destination-mountain"
-          palette="night"
-          width="100%"
-          preserveAspectRatio="xMidYMid slice"
-        />
-      </View>
+      <Cover
+        scene="destination-mountain"
+        palette={isDark ? "dusk" : "night"}
+        style={StyleSheet.absoluteFill}
+      />
       <MediumWidget companion={companion} item={item} />
       <SmallWidget companion={companion} item={item} />
     </View>
