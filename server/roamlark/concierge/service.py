@@ -66,11 +66,16 @@ async def send_message(
     if message and (message.user_id != user.id or message.role != MessageRole.USER):
         raise NotFoundError(f"message_id={body.id} not found")
 
-    if message and message.status == MessageStatus.SENT:
-        reply = await db.scalar(select(Message).where(Message.reply_to_id == message.id))
-    else:
+    reply = None
+    if message is None or message.status != MessageStatus.SENT:
         message = await _reserve_message(db, runtime, user, body, message)
         reply = await _try_generate_reply(runtime, user, body)
+        # If this attempt outlived its reservation, a retry can have answered the message.
+        await db.refresh(message, with_for_update=True)
+
+    if message.status == MessageStatus.SENT:
+        reply = await db.scalar(select(Message).where(Message.reply_to_id == message.id))
+    else:
         message.status = MessageStatus.SENT if reply else MessageStatus.FAILED
         db.add_all([reply] if reply else [])
         await db.flush()
