@@ -16,7 +16,7 @@ export const getOwnTiles = (app, options) =>
 export const getEndTargets = (app) => getEnabledButton(app, /^Play on/);
 
 export const getDrawButton = (app) =>
-  getEnabledButton(app, /^(Draw a tile|Pass)$/);
+  getEnabledButton(app, /^(Draw a tile|Draw|Pass)$/);
 
 /** Puts the hinted Tile Rummy move on the table, and returns whether there is one. */
 export const applyHint = async (app) => {

@@ -11,11 +11,11 @@ const RenameCompanionSheet = ({ currentName, onClose }) => {
   const { t } = useTranslation();
   const rename = useQueuedWrite("updateCompanion");
   const [text, setText] = useState(currentName);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const name = text.trim();
 
   const saveName = () => {
-    setHasSubmitted(true);
+    setIsSubmitted(true);
     if (name) {
       rename.mutate({ name }, { onSuccess: onClose });
     }
@@ -42,7 +42,7 @@ const RenameCompanionSheet = ({ currentName, onClose }) => {
         selectTextOnFocus
         label={t("stars.companion.name")}
         value={text}
-        error={hasSubmitted && !name && t("onboarding.companionNameMissing")}
+        error={isSubmitted && !name && t("onboarding.companionNameMissing")}
         maxLength={INPUT_LIMITS.CompanionUpdate.name.maxLength}
         autoCapitalize="words"
         autoCorrect={false}

@@ -18,10 +18,12 @@ import CompanionScene from "@components/stars/CompanionScene";
 import ReferralCodeField from "@components/stars/ReferralCodeField";
 import TextField from "@components/TextField";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useOnboardingForm } from "@hooks/useOnboardingForm";
 
 const OnboardingScreen = () => {
   const { t } = useTranslation();
+  const { hasLargeText } = useBreakpoint();
   const form = useOnboardingForm();
   const { values, errors, submission } = form;
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
@@ -69,7 +71,7 @@ const OnboardingScreen = () => {
           autoComplete="given-name"
           maxLength={INPUT_LIMITS.OnboardingCreate.displayName.maxLength}
           onChangeText={form.setDisplayName}
-          style={styles.nameField}
+          style={hasLargeText ? styles.fullWidthField : styles.nameField}
         />
         <PickerField
           label={t("onboarding.currency")}
@@ -118,5 +120,6 @@ const styles = StyleSheet.create({
   introduction: { gap: spacing.tight },
   fieldRow: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
   nameField: { flexGrow: 3, flexBasis: 160 },
+  fullWidthField: { width: "100%" },
   currencyField: { flexGrow: 1, flexBasis: 124 },
 });

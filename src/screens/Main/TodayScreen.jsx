@@ -30,7 +30,7 @@ const TodayScreen = () => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { displayName } = useProfile();
-  const { isTablet, hasTwoPanes } = useBreakpoint();
+  const { isTablet, hasTwoPanes, hasLargeText } = useBreakpoint();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const agendaQuery = useAgenda(nowMs);
 
@@ -58,7 +58,7 @@ const TodayScreen = () => {
   return (
     <Screen
       title={t("today.greeting", { name: displayName })}
-      overline={format(nowMs, "EEEE d MMMM")}
+      overline={format(nowMs, hasLargeText ? "EEE d MMM" : "EEEE d MMMM")}
       headerStyle={hasTwoPanes && styles.wide}
       trailing={
         <>

@@ -1,13 +1,18 @@
 import { useTranslation } from "react-i18next";
 import HintButton from "@components/games/table/HintButton";
 import PanelButton from "@components/games/table/PanelButton";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useRoom } from "@hooks/useRoom";
 
 const RummyActions = ({ turn }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useBreakpoint();
   const { snapshot, canAct, pendingAction, playAction } = useRoom();
   const { draft } = turn;
   const canDraw = snapshot.view.poolCount > 0;
+  const drawLabel = t(
+    hasLargeText ? "games.tiles.drawShort" : "games.tiles.draw",
+  );
 
   return (
     <>
@@ -22,7 +27,7 @@ const RummyActions = ({ turn }) => {
       ) : (
         <PanelButton
           variant="outline"
-          label={t(canDraw ? "games.tiles.draw" : "games.tiles.pass")}
+          label={canDraw ? drawLabel : t("games.tiles.pass")}
           disabled={!canAct}
           onPress={() =>
             playAction({ type: canDraw ? "draw_tile" : "pass_turn" })
