@@ -28,6 +28,21 @@ def parse_text(text):
         ("athens in 48 hrs", [Intent.PLAN_TRIP]),
         ("pocket wifi for japan", [Intent.FIND_ESIM]),
         ("need to tether my laptop in colombia", [Intent.FIND_ESIM]),
+        ("intrnet for my trip to tunisia", [Intent.FIND_ESIM]),
+        ("📶 for greece", [Intent.FIND_ESIM]),
+        ("a plan that covers asia", [Intent.FIND_ESIM]),
+        ("a plan that covers rome and naples in 5 days", [Intent.PLAN_TRIP]),
+        ("hotel is booked, need wifi for oman", [Intent.FIND_ESIM]),
+        ("booked flights to warsaw for the weekend", [Intent.PLAN_TRIP]),
+        ("got a hotel in rome?", [Intent.FIND_PLACES]),
+        ("3 days in cairo, getting around by taxi", [Intent.PLAN_TRIP]),
+        ("whats the plan for 3 days in oslo", [Intent.PLAN_TRIP]),
+        ("2 days in paris, we have dinner reservations", [Intent.PLAN_TRIP]),
+        ("plan 4 days in lisbon, i work remotely", [Intent.PLAN_TRIP]),
+        ("do i need a visa for 10 days in india", [None]),
+        ("hiking in nepal, which provider has coverage", [Intent.FIND_ESIM]),
+        ("10 days, sicily", [Intent.PLAN_TRIP]),
+        ("we arrive in osaka on the 3rd and fly home on the 9th", [Intent.PLAN_TRIP]),
         ("somewhere with wifi in lisbon", [Intent.FIND_PLACES]),
         ("sort out my saturday in porto", [Intent.PLAN_TRIP]),
         ("new york may 20-23, bars and pizza", [Intent.PLAN_TRIP]),
@@ -150,3 +165,66 @@ def test_vocabulary_uses_only_catalogue_tags():
 
 def test_rejected_food_is_not_read_as_an_area():
     assert parse_text("we dont eat pork").place.trailing_name is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("a haunted pub", ["haunted"]),
+        ("a restaurant that takes amex", ["amex"]),
+        ("pizza, no pineapple", ["no pineapple"]),
+        ("bar with darts or snooker", ["darts", "snooker"]),
+        ("im drunk and need a kebab", []),
+        ("my feet hurt, need a cafe", []),
+        ("dinner with Sarah tonight", []),
+        ("lunch with colleagues", []),
+        ("wheelchair friendly restaurant", []),
+    ],
+)
+def test_unknown_place_conditions(text, expected):
+    assert parse_text(text).place.unknown_conditions == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("3 days in rome, nothing after 8pm", ["nothing after 8pm"]),
+        ("3 days in rome, no queues", ["no queues"]),
+        ("kyoto, 3 days, pottery and temples", ["pottery"]),
+        ("3 days in rome with the kids, relaxed pace, no museums", []),
+        ("3 days in rome, my mother cannot walk far", []),
+        ("replace the museum with lello", []),
+        ("nice, looks fab", []),
+    ],
+)
+def test_unsupported_trip_conditions(text, expected):
+    assert parse_text(text).trip.unsupported_conditions == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("which is better, MoMA or the Guggenheim?", ["MoMA", "the Guggenheim"]),
+        ("moma, the met or the whitney tomorrow", ["moma", "the met", "the whitney"]),
+        ("tea or coffee", []),
+        ("porto or kyoto", []),
+        ("bar with darts or snooker", []),
+    ],
+)
+def test_compared_names(text, expected):
+    assert parse_text(text).place.compared_names == expected
+
+
+def test_in_laws_are_not_an_area():
+    assert parse_text("dinner with my in-laws").place.location.area is None
+
+
+@pytest.mark.parametrize(("city", "qualifier"), [("palermo", "sicily"), ("porto", "portugal")])
+def test_qualifier_of_a_city_is_not_a_second_destination(city, qualifier):
+    trip = parse_text(f"3 days in {city}, {qualifier}").trip
+
+    assert [item.name for item in trip.destinations] == [city]
+
+
+def test_booked_hotel_keeps_its_name():
+    assert parse_text("we booked a hotel called Bairro Alto").trip.hotel_name == "Bairro Alto"

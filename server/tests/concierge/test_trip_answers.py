@@ -111,7 +111,54 @@ async def test_deadline_is_not_read_as_the_arrival(chat, sights):
     assert reply["cards"] == []
 
 
+async def test_new_trip_names_an_unsupported_condition(chat, sights):
+    reply = await chat.get_reply("a day in lisbon, done by 6")
+
+    assert "I couldn’t take “done by 6” into account." in reply["text"]
+
+
+async def test_revision_names_the_condition_that_it_left_out(chat, sights):
+    reply = await chat.get_reply("a day in lisbon", "slower, and no queues")
+
+    assert len(reply["cards"]) == 1
+    assert "I couldn’t take “no queues” into account." in reply["text"]
+
+
+async def test_unsupported_revision_says_that_the_trip_is_unchanged(chat, sights):
+    reply = await chat.get_reply("a day in lisbon", "we must be back at the hotel by 6")
+
+    assert reply["text"] == (
+        "I couldn’t take “back at the hotel by 6” into account. The trip is unchanged."
+    )
+
+
+@pytest.mark.parametrize(
+    "texts", [["a day in lisbon, wheelchair friendly"], ["a day in lisbon", "wheelchair friendly"]]
+)
+async def test_wheelchair_access_is_reported_as_unchecked(chat, sights, texts):
+    reply = await chat.get_reply(*texts)
+
+    assert "I can’t check a whole trip for wheelchair access" in reply["text"]
+
+
+@pytest.mark.parametrize("text", ["swap days 1 and 2", "switch the first and second day"])
+async def test_day_exchange_is_refused_with_the_reason(chat, sights, text):
+    reply = await chat.get_reply("2 days in lisbon", text)
+
+    assert reply["text"].startswith("I can’t reorder whole days")
+
+
+async def test_limited_mobility_slows_the_draft(chat, sights):
+    reply = await chat.get_reply("a day in lisbon", "my mum cant walk far")
+
+    assert "Faster" in reply["suggestions"]
+
+
 async def test_nothing_too_pricey_sets_the_budget(chat, sights):
     reply = await chat.get_reply("a day in lisbon, nothing too pricey")
 
     assert "a small budget" in reply["text"]
+
+
+async def test_trip_to_a_holiday_area_asks_for_the_city(chat):
+    assert (await chat.get_reply("10 days, sicily"))["text"] == "Where in Sicily?"

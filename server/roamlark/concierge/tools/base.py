@@ -14,6 +14,7 @@ class ProblemCode(StrEnum):
     LOCATION_NOT_FOUND = "location_not_found"
     LOCATION_NOT_COVERED = "location_not_covered"
     COUNTRY_HAS_SEVERAL_CITIES = "country_has_several_cities"
+    AIRPORT_REQUIRED = "airport_required"
     PLACE_NOT_FOUND = "place_not_found"
     TIME_REQUIRED = "time_required"
     TIME_IN_PAST = "time_in_past"

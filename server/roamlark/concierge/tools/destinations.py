@@ -9,6 +9,7 @@ from roamlark.concierge.understanding.gazetteer import (
     find_misspelt_city,
     get_country_name,
     is_country_or_region,
+    is_holiday_area,
     list_region_country_codes,
 )
 from roamlark.core.geometry import HasCoordinates
@@ -39,6 +40,8 @@ async def require_coverage(db: AsyncSession, city: City) -> None:
 
 async def resolve_cities(db: AsyncSession, name: str) -> list[City]:
     """Return the city called `name`, or a country's covered cities with the best-covered first."""
+    if is_holiday_area(name):
+        raise build_city_choice(name, cities=[])
     if not is_country_or_region(name):
         if city := find_city(name):
             return [city]

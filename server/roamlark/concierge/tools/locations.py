@@ -7,6 +7,12 @@ from pydantic import Field
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.context import TurnContext
+from roamlark.concierge.tools.airports import (
+    build_airport_choice,
+    find_airport_city,
+    is_airport_name,
+    list_named_airports,
+)
 from roamlark.concierge.tools.base import NameText, ProblemCode
 from roamlark.concierge.tools.destinations import ask_for_city, resolve_city
 from roamlark.concierge.tools.plan_defaults import find_plan_hotel
@@ -31,6 +37,7 @@ from roamlark.places.named_places import find_named_place
 from roamlark.places.schemas import PlaceId
 
 NEARBY_RADIUS_METERS = 2_000
+AIRPORT_RADIUS_METERS = 4_000
 MAX_LOCAL_DISTANCE_METERS = 60_000
 
 
@@ -81,7 +88,7 @@ async def resolve_scope(db: AsyncSession, context: TurnContext, location: Locati
     if point_scope and (area_scope is None or _are_close(point_scope.city, area_scope.city)):
         return point_scope
     if city is None:
-        if location.near:
+        if location.near and not is_airport_name(location.near, city):
             raise await ask_for_city(db, ProblemCode.LOCATION_NOT_FOUND, subject=location.near)
         is_near_user = location.anchor == Anchor.USER
         code = ProblemCode.POSITION_UNKNOWN if is_near_user else ProblemCode.CITY_REQUIRED
@@ -124,8 +131,11 @@ async def _find_point_scope(
 ) -> Scope | None:
     if location.anchor == Anchor.USER and context.position:
         return Scope(find_nearest_city(context.position), "near you", context.position)
+    if location.near and is_airport_name(location.near, city):
+        return _find_airport_scope(context, location.near, city)
     if location.near:
-        return await _find_named_scope(db, location.near, city)
+        scope = await _find_named_scope(db, location.near, city)
+        return scope or _find_airport_scope(context, location.near, city)
     if location.near_place_id and (place := await db.get(Place, location.near_place_id)):
         return _build_place_scope(place)
     if location.anchor == Anchor.HOTEL and (hotel := await find_plan_hotel(db, context)):
@@ -154,6 +164,24 @@ async def _find_named_scope(db: AsyncSession, name: str, city: City | None) -> S
     return _build_area_scope(area) if area else None
 
 
+def _find_airport_scope(context: TurnContext, name: str, city: City | None) -> Scope | None:
+    airports = list_named_airports(name, city)
+    if not airports:
+        return None
+    airport = airports[0]
+    # The nearest city to an airport is often a suburb of the one that it serves.
+    served_cities = (
+        candidate
+        for candidate in (city, find_airport_city(name))
+        if candidate and _are_close(candidate, airport)
+    )
+    served_city = next(served_cities, None) or find_nearest_city(airport)
+    if len(airports) > 1:
+        context.discussed_city = served_city
+        raise build_airport_choice(airports)
+    return Scope(served_city, f"near {airport.label}", airport, AIRPORT_RADIUS_METERS)
+
+
 def _build_place_scope(place: Place) -> Scope:
     return Scope(find_nearest_city(place), f"near {place.name}", place, PLACE_RADIUS_METERS)
 
@@ -165,5 +193,5 @@ def _build_area_scope(area: Area) -> Scope:
     return Scope(area.city, f"{preposition} {area.name}", area, area.radius_meters)
 
 
-def _are_close(first: City, second: City) -> bool:
+def _are_close(first: HasCoordinates, second: HasCoordinates) -> bool:
     return compute_distance_meters(first, second) <= MAX_LOCAL_DISTANCE_METERS

@@ -4,7 +4,12 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass, replace
 
-from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
+from roamlark.concierge.understanding.gazetteer import (
+    is_city_in_country,
+    is_destination,
+    is_holiday_area,
+    is_well_known_destination,
+)
 from roamlark.concierge.understanding.quantities import Duration
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.concierge.understanding.utterance import Match, Span, Utterance, contains_phrase
@@ -30,7 +35,8 @@ def extract_known_destinations(utterance: Utterance) -> list[Destination]:
             continue
         if utterance.has_prefix(span[0], "correction"):
             destinations = destinations[:-1]
-        if not utterance.has_prefix(span[0], "negation_prefix"):
+        is_qualifier = destinations and _is_qualifier(utterance, span, destinations[-1])
+        if not (is_qualifier or utterance.has_prefix(span[0], "negation_prefix")):
             destinations.append(Destination(utterance.get_source(span), span))
         utterance.consume_span(span)
     return destinations
@@ -71,6 +77,15 @@ def find_destination_span(
         if is_known(utterance.get_source(span)):
             return span
     return None
+
+
+def _is_qualifier(utterance: Utterance, span: Span, previous: Destination) -> bool:
+    """Whether `span` only locates `previous`, as in "Palermo, Sicily" or "Porto, Portugal"."""
+    separator = utterance.normalized[previous.span[1] : span[0]].strip()
+    if separator not in ("", ",", "in"):
+        return False
+    name = utterance.get_source(span)
+    return is_holiday_area(name) or is_city_in_country(previous.name, name)
 
 
 def _match_destination(utterance: Utterance, first_word: Match) -> Span | None:

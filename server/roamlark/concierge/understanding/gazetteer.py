@@ -40,13 +40,22 @@ def is_country_or_region(name: str) -> bool:
     return bool(find_country_code(name) or list_region_country_codes(name))
 
 
+def is_holiday_area(name: str) -> bool:
+    return normalize_name(name) in load_vocabulary("regions")["holiday_areas"]
+
+
+def is_city_in_country(city_name: str, country_name: str) -> bool:
+    city = _find_named_city(city_name)
+    return city is not None and city.country_code == find_country_code(country_name)
+
+
 def is_destination(name: str) -> bool:
-    return is_country_or_region(name) or _find_named_city(name) is not None
+    return _is_wider_than_city(name) or _find_named_city(name) is not None
 
 
 def is_well_known_destination(name: str) -> bool:
     """Whether `name` is safe to read as a destination with no preposition before it."""
-    if is_country_or_region(name):
+    if _is_wider_than_city(name):
         return True
     city = _find_named_city(name)
     if city is None:
@@ -78,6 +87,10 @@ def separate_trailing_city(name: str) -> str | None:
         if is_well_known_destination(city_name := " ".join(words[index:])):
             return f"{' '.join(words[:index])}, {city_name}"
     return None
+
+
+def _is_wider_than_city(name: str) -> bool:
+    return is_holiday_area(name) or is_country_or_region(name)
 
 
 def _find_named_city(name: str) -> City | None:

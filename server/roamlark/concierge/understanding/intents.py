@@ -37,10 +37,26 @@ def _is_esim_request(request: ParsedRequest) -> bool:
     is_abroad = has_destination or utterance.contains("abroad")
     if utterance.contains("esim_not_needed") or (utterance.contains("off_topic") and not is_abroad):
         return False
+    if utterance.contains("esim_request"):
+        return True
+    is_about_trip = utterance.contains_any("planning_command", "going_offline")
     is_about_place = utterance.contains_any("place_noun", "ride_request", "table_request") or bool(
         request.place.list_terms(TermKind.VENUE, TermKind.ACTIVITY, TermKind.FOOD)
     )
-    return utterance.contains("esim_request") or (is_abroad and not is_about_place)
+    is_about_network = utterance.contains("network_topic") or not is_about_place
+    return is_abroad and is_about_network and not is_about_trip
+
+
+def _is_described_stay(request: ParsedRequest) -> bool:
+    """A destination with a length outranks the words for a ride, a table or the agenda."""
+    utterance = request.utterance
+    if (request.trip.day_count or 0) < WEEKEND_DAY_COUNT or not _has_known_destination(request):
+        return False
+    if utterance.contains("agenda_request"):
+        return not utterance.contains("saved_plan")
+    if utterance.contains("existing_booking"):
+        return not utterance.contains_any("ride_request", "booking_command", "off_topic")
+    return utterance.contains_any("travel_mode", "trip_interest")
 
 
 def _is_agenda_request(request: ParsedRequest) -> bool:
@@ -148,6 +164,7 @@ def _has_known_destination(request: ParsedRequest) -> bool:
 
 RULES: list[tuple[Intent, Callable[[ParsedRequest], bool]]] = [
     (Intent.FIND_ESIM, _is_esim_request),
+    (Intent.PLAN_TRIP, _is_described_stay),
     (Intent.SHOW_PLAN, _is_agenda_request),
     (Intent.PLAN_TRIP, _is_explicit_trip_request),
     (Intent.BOOK_RIDE, _is_ride_request),

@@ -5,6 +5,7 @@ from datetime import date
 from itertools import islice
 
 from roamlark.concierge.understanding import quantities, questions, times
+from roamlark.concierge.understanding.conditions import extract_unknown_place_conditions
 from roamlark.concierge.understanding.dates import DateMention, extract_date
 from roamlark.concierge.understanding.destinations import extract_known_destinations
 from roamlark.concierge.understanding.intents import Intent, classify_intent
@@ -35,6 +36,7 @@ def parse_message(text: str, today: date) -> list[ParsedRequest]:
 
 def parse_request(text: str, today: date) -> ParsedRequest:
     utterance = Utterance(text)
+    utterance.discard_phrase("completed_arrangement")
     revisions = extract_revisions(utterance.copy(), today)
     bare_number = next(utterance.find_matches("bare_number"), None)
     data_amount = utterance.consume_phrase("data_amount")
@@ -91,6 +93,7 @@ def _extract_place_details(utterance: Utterance) -> PlaceDetails:
     name = questions.extract_questioned_name(utterance)
     location = extract_location(utterance)
     utterance.consume_all("ordinal_reference")
+    compared_names = questions.extract_compared_names(utterance.copy())
     utterance.consume_all("table_word")
     name = name or extract_name(utterance, "venue")
     unchecked_conditions = [match[0] for match in utterance.consume_all("unchecked_condition")]
@@ -104,10 +107,12 @@ def _extract_place_details(utterance: Utterance) -> PlaceDetails:
         terms=terms,
         price=price,
         reference=questions.PlaceReference(name, position, utterance.contains("pronoun_reference")),
+        compared_names=compared_names,
         topic=questions.find_question_topic(utterance),
         refinement=refinement,
         is_indoor=is_indoor,
         unchecked_conditions=unchecked_conditions,
+        unknown_conditions=extract_unknown_place_conditions(utterance.copy()),
         unparsed_words=[word[0] for word in utterance.list_unparsed_words()],
         trailing_name=find_trailing_name(utterance),
     )

@@ -18,7 +18,7 @@ DAYS_BY_UNIT = {
     "month": 30,
     "year": 365,
 }
-AMOUNTS_BY_WORD = {"couple": 2, "few": 3, "last": -1, "final": -1}
+AMOUNTS_BY_WORD = {"couple": 2, "few": 3, "several": 4, "last": -1, "final": -1}
 PARTY_SIZES_BY_PHRASE = {"party_of_three": 3, "party_of_two": 2, "party_of_one": 1}
 MAX_CHEAP_AMOUNT = 20
 MAX_MODERATE_AMOUNT = 60

@@ -49,11 +49,15 @@ class PlaceDetails:
     terms: list[TermMention]
     price: Price | None
     reference: PlaceReference
+    compared_names: list[str]
+    """The names in "MoMA or the Guggenheim?"."""
     topic: QuestionTopic | None
     refinement: Refinement | None
     is_indoor: bool
     unchecked_conditions: list[str]
     """Wishes that the catalogue holds no data for, such as "parking"."""
+    unknown_conditions: list[str]
+    """Unparsed words that are phrased as a condition, as in "with a fireplace"."""
     unparsed_words: list[str]
     trailing_name: str | None
     """Unparsed words at the end that may name an area, as in "ramen east village"."""

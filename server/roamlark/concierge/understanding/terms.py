@@ -6,7 +6,7 @@ from functools import cache
 
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.utterance import Utterance, is_common_word
-from roamlark.concierge.understanding.vocabulary import compile_word_pattern
+from roamlark.concierge.understanding.vocabulary import compile_word_pattern, get_words
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind, get_terms_by_phrase
 
 NEGATED_LIST_CONNECTORS = ("or", "nor", ", or")
@@ -41,6 +41,8 @@ def extract_unlisted_food(utterance: Utterance) -> list[TermMention]:
         start, end = match.span("name")
         is_known = any(start < span[1] and span[0] < end for span in known_spans)
         if is_known or is_generic_name(match["name"]) or is_well_known_destination(match["name"]):
+            continue
+        if match["name"] in get_words("background"):
             continue
         utterance.consume_span((start, end))
         text = utterance.get_source((start, end))

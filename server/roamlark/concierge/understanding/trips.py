@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from roamlark.concierge.understanding.conditions import extract_unsupported_trip_conditions
 from roamlark.concierge.understanding.destinations import (
     Destination,
     assign_durations,
@@ -29,6 +30,7 @@ class TripDetails:
     pace: Pace | None
     has_children: bool
     has_limited_mobility: bool
+    unsupported_conditions: list[str]
 
 
 def extract_trip_details(utterance: Utterance, durations: list[Duration]) -> TripDetails:
@@ -40,15 +42,18 @@ def extract_trip_details(utterance: Utterance, durations: list[Duration]) -> Tri
         utterance.consume_all(phrase_name)
     destinations = assign_durations(extract_destinations(utterance), durations)
     paces = (pace for pace in (Pace.RELAXED, Pace.PACKED) if utterance.contains(f"pace_{pace}"))
+    terms = extract_terms(utterance)
+    conditions = extract_unsupported_trip_conditions(utterance, has_destination=bool(destinations))
     return TripDetails(
         destinations=destinations,
         day_count=_count_days(destinations, durations),
-        terms=extract_terms(utterance),
+        terms=terms,
         must_see_names=must_see_names,
         hotel_name=hotel_name,
         pace=next(paces, None),
         has_children=utterance.contains("children"),
         has_limited_mobility=utterance.contains("limited_mobility"),
+        unsupported_conditions=conditions,
     )
 
 

@@ -76,6 +76,11 @@ class Utterance:
         hidden_text = re.sub(r"\S", "#", self.remaining[start:end])
         self.remaining = self.remaining[:start] + hidden_text + self.remaining[end:]
 
+    def discard_phrase(self, phrase_name: str) -> None:
+        """Hide the phrase from `contains` and `restore` too. Call it before consuming any word."""
+        self.consume_all(phrase_name)
+        self.normalized = self.remaining
+
     def has_prefix(self, offset: int, phrase_name: str) -> bool:
         """Whether the sentence before `offset` contains the phrase."""
         prefix = self.normalized[max(0, offset - MAX_PREFIX_LENGTH) : offset]

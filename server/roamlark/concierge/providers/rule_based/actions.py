@@ -33,7 +33,7 @@ UNSUPPORTED_TOPIC_PHRASES = ("transport_booking", "unlisted_service", "opinion")
 CARD_REPLIES_BY_QUERY_TYPE: dict[type, dict[str, str]] = {
     EsimQuery: {"confirmation": "buy_esim", "esim_purchase": "buy_esim"},
     RideQuery: {"confirmation": "book_ride", "topic_price": "ride_fare"},
-    TripQuery: {"undo_request": "undo_revision", "day_exchange": "day_exchange"},
+    TripQuery: {"undo_request": "undo_revision"},
 }
 HINTS_BY_QUERY_TYPE: dict[type, str] = {
     PlaceLookup: "search_hint",
@@ -65,6 +65,7 @@ def _choose_action(request: ParsedRequest, state: DialogueState) -> Action | Non
         or rides.answer_location_question(request, intent, state)
         or _explain_card_action(request, intent, state)
         or trip_revisions.build_revision(request, intent, state)
+        or trip_revisions.refuse_unsupported_revision(request, intent, state)
         or lookups.build_lookup(request, intent, state)
         or _act_on_intent(request, intent, state)
         or _reply_to_special_topic(request)
@@ -106,6 +107,8 @@ def _explain_card_action(
         return get_fixed_reply("cancel_ride" if intent != Intent.BOOK_TABLE else "cancel_table")
     if utterance.contains("esim_setup") and (intent or isinstance(state.last_query, EsimQuery)):
         return get_fixed_reply("esim_setup")
+    if utterance.contains("day_exchange") and not request.trip.day_count:
+        return get_fixed_reply("day_exchange")
     if state.problem or state.last_query is None:
         return None
     if utterance.contains("save_request"):

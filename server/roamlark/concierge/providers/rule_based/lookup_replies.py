@@ -13,7 +13,7 @@ from roamlark.concierge.providers.rule_based.wording import (
 from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
 from roamlark.concierge.understanding.questions import QuestionTopic
-from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
 from roamlark.places.hours import OpenState
 from roamlark.places.prices import FREE_ENTRY_TEXT, PAID_ENTRY_TEXT
@@ -22,6 +22,8 @@ PRICE_LEVEL_NAMES = {1: "cheap", 2: "mid-priced", 3: "upmarket", 4: "top of the 
 
 
 def describe_place(request: ParsedRequest, lookup: PlaceLookup, result: PlaceLookupResult) -> Reply:
+    if result.others or result.unknown_names:
+        return _describe_comparison(request, result)
     is_closed = result.place.open_state == OpenState.CLOSED
     if not lookup.is_table_request:
         return Reply(_answer_question(request, result), ["A car there", "Coffee near there"])
@@ -34,6 +36,22 @@ def describe_place(request: ParsedRequest, lookup: PlaceLookup, result: PlaceLoo
         _describe_contact(result.place),
     )
     return Reply(text, ["A car there", "Find another table"])
+
+
+def _describe_comparison(request: ParsedRequest, result: PlaceLookupResult) -> Reply:
+    text = join_sentences(
+        *(_describe_compared_place(request, item) for item in [result, *result.others]),
+        *(f"I couldn’t find “{name}”." for name in result.unknown_names),
+    )
+    if not result.others:
+        return Reply(text, ["A car there", "Coffee near there"])
+    return Reply(text, ["A car to the first one", "A car to the second one"])
+
+
+def _describe_compared_place(request: ParsedRequest, result: PlaceLookupResult) -> str:
+    if request.place.refinement == Refinement.CHEAPER:
+        return _describe_price(result.place)
+    return _answer_question(request, result) if request.place.topic else _describe_hours(result)
 
 
 def _answer_question(request: ParsedRequest, result: PlaceLookupResult) -> str:

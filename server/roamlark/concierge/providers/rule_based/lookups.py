@@ -61,6 +61,11 @@ def refine_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup |
 
 def guess_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
     """Read a message such as "British Museum" or "guggenheim tomorrow" as a place's name."""
+    # "Thai restaurant or sushi bar" has only known words, so it names kinds of places.
+    if request.place.compared_names and request.place.unparsed_words:
+        first_name, *other_names = request.place.compared_names
+        lookup = PlaceLookup(name=first_name, other_names=other_names)
+        return lookup.model_copy(update=update_visit(lookup, request, state))
     name = _guess_place_name(request)
     if name is None:
         return None

@@ -13,6 +13,7 @@ from roamlark.concierge.providers.rule_based.wording import (
     join_list,
     join_phrases,
     join_sentences,
+    quote_conditions,
     spell_number,
 )
 from roamlark.concierge.tools.locations import Anchor
@@ -25,7 +26,6 @@ from roamlark.places.names import normalize_name
 from roamlark.places.search import PlaceSort
 
 MAX_SUGGESTION_COUNT = 4
-MAX_QUOTED_WORD_COUNT = 2
 
 
 def describe_search(
@@ -49,7 +49,7 @@ def describe_search(
         _describe_unknown_prices(search, result),
         _describe_hours(search, result.places, when),
         _describe_unchecked_conditions(request),
-        _describe_unparsed_words(request, search),
+        _describe_unknown_conditions(request, search),
         _describe_reservation(search) if search.is_table_request else None,
     )
     return Reply(text, _suggest_refinements(search, result)[:MAX_SUGGESTION_COUNT])
@@ -154,18 +154,21 @@ def _describe_reservation(search: PlaceSearch) -> str:
 
 
 def _describe_unchecked_conditions(request: ParsedRequest) -> str | None:
-    conditions = [f"“{condition}”" for condition in request.place.unchecked_conditions]
-    return f"Listings don’t let me check for {join_list(conditions, 'or')}." if conditions else None
+    conditions = request.place.unchecked_conditions
+    return (
+        f"Listings don’t let me check for {quote_conditions(conditions)}." if conditions else None
+    )
 
 
-def _describe_unparsed_words(request: ParsedRequest, search: PlaceSearch) -> str | None:
-    """A few leftover words may be a condition. Many are usually the story around the request."""
+def _describe_unknown_conditions(request: ParsedRequest, search: PlaceSearch) -> str | None:
     location = search.location
-    used_text = normalize_name(join_phrases(search.keyword, location.area, location.near))
-    words = [f"“{word}”" for word in request.place.unparsed_words if word not in used_text]
-    if not 0 < len(words) <= MAX_QUOTED_WORD_COUNT:
-        return None
-    return f"I couldn’t search by {join_list(words, 'or')}."
+    used_words = normalize_name(join_phrases(search.keyword, location.area, location.near)).split()
+    conditions = [
+        condition
+        for condition in request.place.unknown_conditions
+        if set(used_words).isdisjoint(normalize_name(condition).split())
+    ]
+    return f"I couldn’t search by {quote_conditions(conditions)}." if conditions else None
 
 
 def _suggest_refinements(search: PlaceSearch, result: PlaceSearchResult) -> list[str]:

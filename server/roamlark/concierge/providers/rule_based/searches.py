@@ -55,6 +55,8 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         is_other_city = state.is_awaiting(ProblemCode.LOCATION_NOT_COVERED)
         location = Location(area=area, near=None if is_other_city else state.search.location.near)
         return _apply_request(previous, request, state).model_copy(update={"location": location})
+    if previous and (airport_name := _read_airport_answer(request, state)):
+        return previous.model_copy(update={"location": Location(near=airport_name)})
     if place.unparsed_words:
         return None
     has_condition = (
@@ -79,11 +81,19 @@ def guess_search_area(request: ParsedRequest, search: PlaceSearch) -> PlaceSearc
     return search.model_copy(update={"location": Location(area=name)})
 
 
+def _read_airport_answer(request: ParsedRequest, state: DialogueState) -> str | None:
+    """Return "newark airport" if the answer to "Which airport?" is "newark"."""
+    name = state.is_awaiting(ProblemCode.AIRPORT_REQUIRED) and read_city_answer(request)
+    return f"{name} airport" if name else None
+
+
 def _get_previous_search(state: DialogueState) -> PlaceSearch | None:
     """Return the search that a follow-up changes, without a location that could not be used."""
     search = state.search if isinstance(state.last_query, Visit) else None
     if search and state.is_awaiting(
-        ProblemCode.LOCATION_NOT_FOUND, ProblemCode.LOCATION_NOT_COVERED
+        ProblemCode.LOCATION_NOT_FOUND,
+        ProblemCode.LOCATION_NOT_COVERED,
+        ProblemCode.AIRPORT_REQUIRED,
     ):
         return search.model_copy(update={"location": Location()})
     return search

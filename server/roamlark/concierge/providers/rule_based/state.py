@@ -6,7 +6,7 @@ from pydantic import BaseModel, ValidationError
 from roamlark.adapters.ai import ToolResult
 from roamlark.concierge.tools.base import Problem, ProblemCode
 from roamlark.concierge.tools.esims import EsimQuery
-from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.plan_items import PlanItemQuery
 from roamlark.concierge.tools.registry import TOOLS_BY_NAME
@@ -47,6 +47,11 @@ class DialogueState:
     def is_awaiting_city(self) -> bool:
         return self.is_awaiting(*CITY_PROBLEMS)
 
+    @property
+    def has_open_draft(self) -> bool:
+        """Whether the last answer was a trip, so that a follow-up is about it."""
+        return isinstance(self.last_query, TripQuery) and self.problem is None
+
     def is_awaiting(self, *codes: ProblemCode) -> bool:
         return self.problem is not None and self.problem.problem in codes
 
@@ -76,7 +81,7 @@ class DialogueState:
                     search.location.near = None
                 self._set_listed_places([place["id"] for place in content.get("places", [])])
             case PlaceLookup() if not self.problem:
-                self.focused_place_id = content["place"]["id"]
+                self._record_lookup(PlaceLookupResult(**content))
             case RideQuery():
                 self.pickup_at = None if self.problem else RideQuote(**content).pickup_at
             case PlanItemQuery():
@@ -86,6 +91,11 @@ class DialogueState:
                 self.offered_data_gb = content["offers"][0]["data_gb"]
             case TripQuery() as query:
                 self._record_trip(query, None if self.problem else TripOutcome(**content))
+
+    def _record_lookup(self, result: PlaceLookupResult) -> None:
+        self.focused_place_id = result.place.id
+        if result.others:
+            self._set_listed_places([item.place.id for item in [result, *result.others]])
 
     def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
         self.trip_party_size = query.party_size

@@ -4,8 +4,10 @@ from roamlark.concierge.providers.rule_based.search_subjects import describe_ven
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
     describe_day,
+    get_fixed_reply,
     join_list,
     join_sentences,
+    quote_conditions,
     spell_number,
 )
 from roamlark.concierge.tools.plan_items import Agenda
@@ -24,17 +26,29 @@ PREFERENCE_PHRASES: dict[Pace | Budget | None, str] = {
 
 
 def describe_trip(request: ParsedRequest, query: TripQuery, outcome: TripOutcome) -> Reply:
+    unmet_notes = describe_unmet_trip_conditions(request)
     if not outcome.day_count:
-        return Reply(outcome.summary, outcome.suggestions)
+        return Reply(join_sentences(outcome.summary, *unmet_notes), outcome.suggestions)
     conditions = [*query.must_see_names, *_list_preferences(query.preferences)]
     budget_note = "I plan by price level, so I haven’t checked the total against your budget."
     text = join_sentences(
         outcome.summary,
         f"I kept in mind {join_list(conditions)}." if conditions else None,
         *outcome.notes,
+        *unmet_notes,
         budget_note if request.money_amount else None,
     )
     return Reply(text, outcome.suggestions)
+
+
+def describe_unmet_trip_conditions(request: ParsedRequest) -> list[str]:
+    replies = []
+    if conditions := request.trip.unsupported_conditions:
+        subject = quote_conditions(conditions)
+        replies.append(get_fixed_reply("unsupported_trip_condition", subject=subject))
+    if request.utterance.contains("wheelchair_access"):
+        replies.append(get_fixed_reply("wheelchair_access"))
+    return [reply.text for reply in replies]
 
 
 def _list_preferences(preferences: TripPreferences) -> list[str]:

@@ -7,7 +7,13 @@ from roamlark.concierge.providers.rule_based.trip_preferences import (
     find_trip_time,
     update_preferences,
 )
-from roamlark.concierge.providers.rule_based.trips import list_stays, read_day_count
+from roamlark.concierge.providers.rule_based.trip_replies import describe_unmet_trip_conditions
+from roamlark.concierge.providers.rule_based.trips import (
+    list_stays,
+    read_day_count,
+    refine_trip_query,
+)
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, join_sentences
 from roamlark.concierge.tools.plan_items import PlanItemQuery
 from roamlark.concierge.tools.trips import MAX_REVISION_COUNT, TripQuery
 from roamlark.concierge.understanding.gazetteer import is_destination
@@ -15,12 +21,14 @@ from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.places.categories import Category
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddDays,
     AddPlace,
     AddPreferences,
     ChangeLogistics,
+    ChangePace,
     MoveDates,
     Revision,
 )
@@ -32,7 +40,7 @@ def build_revision(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> TripQuery | None:
     utterance = request.utterance
-    is_about_draft = isinstance(state.last_query, TripQuery) and state.problem is None
+    is_about_draft = state.has_open_draft
     is_about_plan = isinstance(state.last_query, PlanItemQuery)
     revisions = request.revisions
     if is_about_draft:
@@ -52,6 +60,29 @@ def build_revision(
         stays=[stay for stay in added_stays if is_destination(stay.destination)],
         party_size=state.trip_party_size,
         is_for_saved_plan=utterance.contains("saved_plan") or is_about_plan or names_other_date,
+    )
+
+
+def refuse_unsupported_revision(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> Reply | None:
+    """Answer a message about the draft whose only conditions are ones that the planner lacks."""
+    notes = describe_unmet_trip_conditions(request)
+    if not (notes and state.has_open_draft) or intent not in (None, Intent.FIND_PLACES):
+        return None
+    if _asks_about_places(request) or refine_trip_query(request, state):
+        return None
+    return Reply(join_sentences(*notes, get_fixed_reply("trip_unchanged").text))
+
+
+def _asks_about_places(request: ParsedRequest) -> bool:
+    place = request.place
+    # "Back at the hotel by 6" is no search for hotels.
+    kinds = [term for term in place.list_kinds() if Category.HOTEL not in term.categories]
+    return (
+        any([kinds, place.list_terms(TermKind.FOOD, TermKind.DISH), place.topic])
+        or any([place.compared_names, place.location.is_stated, place.location.wants_nearest])
+        or request.utterance.contains_any("place_request", "place_noun", "off_topic")
     )
 
 
@@ -87,6 +118,8 @@ def _iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> 
         yield logistics
     if not request.revisions:
         yield from (AddPlace(name=name) for name in request.trip.must_see_names)
+    if _needs_less_walking(request):
+        yield ChangePace(direction="slower")
     place = request.place
     if len(place.unparsed_words) > MAX_UNPARSED_WORD_COUNT or place.location.is_stated:
         return
@@ -107,6 +140,12 @@ def _iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> 
     )
     if conditions != AddPreferences() and not (preferences.interests or is_about_stop):
         yield conditions
+
+
+def _needs_less_walking(request: ParsedRequest) -> bool:
+    has_pace_change = any(isinstance(revision, ChangePace) for revision in request.revisions)
+    is_about_access = request.utterance.contains("wheelchair_access")
+    return request.trip.has_limited_mobility and not (has_pace_change or is_about_access)
 
 
 def _read_logistics(request: ParsedRequest, preferences: TripPreferences) -> ChangeLogistics:

@@ -14,6 +14,7 @@ from roamlark.trip_planner.wording import describe_date
 
 REPLIES = tomllib.loads(Path(__file__).with_name("replies.toml").read_text(encoding="utf-8"))
 MAX_SPELLED_NUMBER = 12
+MAX_QUOTED_CONDITION_COUNT = 5
 EVENING_START_HOUR = 18
 
 
@@ -40,6 +41,10 @@ def join_phrases(*phrases: str | None) -> str:
 def join_list(items: Iterable[str], conjunction: str = "and") -> str:
     *leading_items, last_item = dict.fromkeys(items)
     return f"{', '.join(leading_items)} {conjunction} {last_item}" if leading_items else last_item
+
+
+def quote_conditions(conditions: list[str]) -> str:
+    return join_list((f"“{text}”" for text in conditions[:MAX_QUOTED_CONDITION_COUNT]), "or")
 
 
 def spell_number(number: int) -> str:
