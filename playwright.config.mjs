@@ -19,6 +19,10 @@ const SCREENSHOT_DEVICES = {
     viewport: { width: PHONE.height, height: PHONE.width },
     safeAreaInsets: { left: 47, right: 47, bottom: 21 },
   },
+  "tablet-portrait": {
+    viewport: { width: 744, height: 1133 },
+    safeAreaInsets: { top: 24, bottom: 20 },
+  },
   tablet: {
     viewport: { width: 1194, height: 834 },
     safeAreaInsets: { top: 24, bottom: 20 },

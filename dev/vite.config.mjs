@@ -68,7 +68,11 @@ export default ({ mode }) => ({
       ...directoryAliases,
     ],
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: {
+    // The scanner misses the import that `transformRootComponent` adds, and would reload the page.
+    include: ["react/jsx-runtime"],
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
+  },
   build: {
     outDir: path.join(PROJECT_DIRECTORY, "build/preview"),
     emptyOutDir: true,

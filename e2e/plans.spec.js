@@ -169,7 +169,9 @@ test("an item held at the bottom edge scrolls a long day to its end", async ({
     .toEqual([..."BCDEFGHIJKLA"]);
 });
 
-test("Tidy this day moves a stop into its opening hours", async ({ app }) => {
+test("Tidy this day moves a stop into its opening hours, and can be undone", async ({
+  app,
+}) => {
   const plan = await createLisbonPlan(app);
   await addLisbonStop(app, plan, { slug: "maat", time: "22:30" });
   await openPlan(app);
@@ -179,6 +181,10 @@ test("Tidy this day moves a stop into its opening hours", async ({ app }) => {
   await app.getButton("Tidy this day").click();
 
   await expect(warning).toBeHidden();
+
+  await app.getButton("Undo").click();
+
+  await expect(warning).toBeVisible();
 });
 
 for (const timezoneId of [
