@@ -14,6 +14,7 @@ from typing import IO
 
 import httpx
 
+from roamlark.core.http import open_http_client
 from roamlark.places.importing.csv_file import read_csv
 from roamlark.places.importing.records import PlaceFileError, RowIterator
 from roamlark.places.importing.report import ProgressCallback
@@ -52,7 +53,7 @@ def read_rows(path: Path, *, csv_source: PlaceSource, today: date) -> RowIterato
 async def _download_file(url: str, file: IO[bytes], on_progress: ProgressCallback) -> None:
     try:
         async with (
-            httpx.AsyncClient(headers=HTTP_HEADERS, timeout=DOWNLOAD_TIMEOUT_SECONDS) as client,
+            open_http_client(headers=HTTP_HEADERS, timeout=DOWNLOAD_TIMEOUT_SECONDS) as client,
             client.stream("GET", url, follow_redirects=True) as response,
         ):
             if not response.is_success:

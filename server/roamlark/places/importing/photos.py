@@ -10,6 +10,7 @@ import numpy as np
 from PIL import Image
 from sqlalchemy import select, update
 
+from roamlark.core.http import open_http_client
 from roamlark.core.runtime import Runtime
 from roamlark.places.expressions import IS_VISIBLE
 from roamlark.places.importing.files import HTTP_HEADERS
@@ -42,7 +43,7 @@ async def compute_missing_blurhashes(runtime: Runtime, *, hosts: Collection[str]
         has_gap = Place.photos.contains([{"blurhash": None}])
         places = (await db.execute(select(Place.id, Place.photos).where(IS_VISIBLE, has_gap))).all()
     report = BlurhashReport()
-    async with httpx.AsyncClient(
+    async with open_http_client(
         headers=HTTP_HEADERS,
         timeout=TIMEOUT_SECONDS,
         follow_redirects=True,
