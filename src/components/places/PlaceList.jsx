@@ -1,9 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { selectRowPalettes } from "@assets/illustrations";
-import ErrorBanner from "@components/ErrorBanner";
-import LoadingIndicator from "@components/LoadingIndicator";
+import NextPageFooter from "@components/NextPageFooter";
 import QueryBoundary from "@components/QueryBoundary";
-import SkeletonRows from "@components/SkeletonRows";
 import PlaceRow from "./PlaceRow";
 
 /** The paged rows of a `usePlaceSearch` query. `onSelect` receives the place and its palette. */
@@ -29,17 +27,6 @@ const PlaceList = ({
     />
   );
 
-  const footer = query.isFetchingNextPage ? (
-    <LoadingIndicator>
-      <SkeletonRows rowCount={1} />
-    </LoadingIndicator>
-  ) : (
-    <ErrorBanner
-      error={query.isFetchNextPageError && query.error}
-      onRetry={loadNextPage}
-    />
-  );
-
   return (
     <QueryBoundary query={query} fallbackStyle={contentContainerStyle}>
       {(places) => (
@@ -51,7 +38,9 @@ const PlaceList = ({
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={loadNextPage}
-          ListFooterComponent={footer}
+          ListFooterComponent={
+            <NextPageFooter query={query} onRetry={loadNextPage} />
+          }
           contentContainerStyle={contentContainerStyle}
           {...listProps}
         />

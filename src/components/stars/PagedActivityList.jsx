@@ -5,12 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { contentColumn, spacing } from "@assets/tokens";
 import Button from "@components/Button";
 import EmptyState from "@components/EmptyState";
-import ErrorBanner from "@components/ErrorBanner";
-import LoadingIndicator from "@components/LoadingIndicator";
+import NextPageFooter from "@components/NextPageFooter";
 import OfflineBanner from "@components/OfflineBanner";
 import QueryBoundary from "@components/QueryBoundary";
 import ScrollContent from "@components/ScrollContent";
-import SkeletonRows from "@components/SkeletonRows";
 import { useFooterInset } from "@hooks/useFooterInset";
 import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { openTab } from "@navigation/openTab";
@@ -34,17 +32,6 @@ const PagedActivityList = ({
       query.fetchNextPage();
     }
   };
-
-  const footer = query.isFetchingNextPage ? (
-    <LoadingIndicator>
-      <SkeletonRows rowCount={1} />
-    </LoadingIndicator>
-  ) : (
-    <ErrorBanner
-      error={query.isFetchNextPageError && query.error}
-      onRetry={loadNextPage}
-    />
-  );
 
   const renderEmptyState = () => (
     <EmptyState
@@ -75,7 +62,9 @@ const PagedActivityList = ({
         showsVerticalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<OfflineBanner message={t("stars.offline")} />}
-        ListFooterComponent={footer}
+        ListFooterComponent={
+          <NextPageFooter query={query} onRetry={loadNextPage} />
+        }
         contentContainerStyle={{ paddingBottom: footerInset + spacing.gutter }}
         onEndReached={loadNextPage}
         {...refreshProps}
