@@ -19,6 +19,11 @@ const SCREENSHOT_DEVICES = {
     viewport: { width: PHONE.height, height: PHONE.width },
     safeAreaInsets: { left: 47, right: 47, bottom: 21 },
   },
+  // Half of the tablet's width, beside another app.
+  "split-view": {
+    viewport: { width: 592, height: 834 },
+    safeAreaInsets: { top: 24, bottom: 20 },
+  },
   "tablet-portrait": {
     viewport: { width: 744, height: 1133 },
     safeAreaInsets: { top: 24, bottom: 20 },
