@@ -6,7 +6,7 @@ module.exports = {
   // The preset transforms neither .jsx nor .mjs files.
   transform: { "\\.(jsx|mjs)$": "babel-jest" },
   transformIgnorePatterns: [
-    "node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|lucide-react-native|@reduxjs|react-redux|immer))",
+    "node_modules/(?!(react-native|@react-native|@react-navigation|@sayem314|@shopify/flash-list|lucide-react-native|@reduxjs|react-redux|immer))",
   ],
   setupFilesAfterEnv: ["./jest.setup.js"],
   // With an empty cache, the first test of a file includes transforming React Native.

@@ -6,6 +6,7 @@ import {
   esimInstallerControls,
 } from "./esimInstaller";
 import { createFakeHaptics } from "./haptics";
+import { createFakeKeepAwake } from "./keepAwake";
 import { createFakeLinks } from "./links";
 import { createFakeLocation, locationControls } from "./location";
 import { createFakePhotos, photosControls } from "./photos";
@@ -37,6 +38,7 @@ export const createFakeServices = (device, { initialUrl = null }) => ({
   credentialStore: createFakeCredentialStore(device),
   esimInstaller: createFakeEsimInstaller(device),
   haptics: createFakeHaptics(device),
+  keepAwake: createFakeKeepAwake(device),
   links: createFakeLinks(device, initialUrl),
   location: createFakeLocation(device),
   photos: createFakePhotos(device),

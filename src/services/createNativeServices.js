@@ -7,6 +7,7 @@ import { crashReporter } from "./crashReporter";
 import { credentialStore } from "./credentialStore";
 import { esimInstaller } from "./esimInstaller";
 import { haptics } from "./haptics";
+import { keepAwake } from "./keepAwake";
 import { links } from "./links";
 import { location } from "./location";
 import { network } from "./network";
@@ -27,6 +28,7 @@ export const createNativeServices = ({ apiUrl }) => ({
   credentialStore,
   esimInstaller,
   haptics,
+  keepAwake,
   links,
   location,
   network,

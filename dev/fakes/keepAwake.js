@@ -1,0 +1,4 @@
+export const createFakeKeepAwake = (device) => ({
+  preventSleep: () => device.recordEvent("preventSleep"),
+  allowSleep: () => device.recordEvent("allowSleep"),
+});
