@@ -3,7 +3,8 @@ import { AccessibilityInfo, Appearance, BackHandler } from "react-native";
 
 AccessibilityInfo.announceForAccessibilityWithOptions =
   AccessibilityInfo.announceForAccessibility;
-AccessibilityInfo.sendAccessibilityEvent = () => {};
+AccessibilityInfo.sendAccessibilityEvent = (element) =>
+  element.focus({ preventScroll: true });
 
 Appearance.setColorScheme = (scheme) => {
   document.documentElement.style.colorScheme =

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { spacing } from "@assets/tokens";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import SheetFooter from "./SheetFooter";
 import SheetHeader from "./SheetHeader";
 import SheetOverlay from "./SheetOverlay";
 import SheetPanel from "./SheetPanel";
@@ -26,10 +27,9 @@ const BottomSheet = ({
 }) => {
   const { isTablet, isLandscapePhone } = useBreakpoint();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  // A phone in landscape has no room for a fixed footer nor, above the keyboard, for a header.
+  // A phone in landscape has no room for a header above the keyboard, nor for a footer below.
   const hasHeader = Boolean(title) && !(isLandscapePhone && isKeyboardVisible);
-  const isFooterFixed = isFullHeight || !isLandscapePhone;
-  const footerView = footer && <View style={styles.footer}>{footer}</View>;
+  const hasSideFooter = isLandscapePhone && Boolean(footer);
 
   return (
     <SheetPortal>
@@ -37,6 +37,7 @@ const BottomSheet = ({
         <SheetPanel
           isDialog={isTablet}
           isFullHeight={isFullHeight}
+          isWide={hasSideFooter}
           onClose={onClose}
         >
           {hasHeader && (
@@ -47,15 +48,18 @@ const BottomSheet = ({
               onClose={onClose}
             />
           )}
-          {isFullHeight ? (
-            <View style={[styles.fill, styles.content]}>{children}</View>
-          ) : (
-            <SheetScrollView>
-              <View style={styles.content}>{children}</View>
-              {!isFooterFixed && footerView}
-            </SheetScrollView>
-          )}
-          {isFooterFixed && footerView}
+          <View style={[styles.body, hasSideFooter && styles.row]}>
+            {isFullHeight ? (
+              <View style={[styles.fill, styles.content]}>{children}</View>
+            ) : (
+              <SheetScrollView>
+                <View style={styles.content}>{children}</View>
+              </SheetScrollView>
+            )}
+            {footer && (
+              <SheetFooter isAtSide={hasSideFooter}>{footer}</SheetFooter>
+            )}
+          </View>
         </SheetPanel>
       </SheetOverlay>
     </SheetPortal>
@@ -65,11 +69,8 @@ const BottomSheet = ({
 export default BottomSheet;
 
 const styles = StyleSheet.create({
+  body: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: "row" },
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.gutter,
-  },
 });

@@ -1,16 +1,7 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { HasOpenSheetContext, SetSheetsContext } from "@context/SheetContext";
-
-// A flattened view would reparent its native children when its accessibility changes.
-const Layer = ({ isCovered, ...viewProps }) => (
-  <View
-    collapsable={false}
-    accessibilityElementsHidden={isCovered}
-    importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
-    {...viewProps}
-  />
-);
+import SheetLayer from "./SheetLayer";
 
 /**
  * Shows the open sheets above `children`, the latest on top.
@@ -25,17 +16,17 @@ const SheetHost = ({ children }) => {
   return (
     <SetSheetsContext value={setSheetsById}>
       <HasOpenSheetContext value={sheets.length > 0}>
-        <Layer isCovered={sheets.length > 0} style={styles.fill}>
+        <SheetLayer isCovered={sheets.length > 0} style={styles.fill}>
           {children}
-        </Layer>
+        </SheetLayer>
         {sheets.map(([id, sheet], index) => (
-          <Layer
+          <SheetLayer
             key={id}
             isCovered={index < sheets.length - 1}
             style={StyleSheet.absoluteFill}
           >
             {sheet}
-          </Layer>
+          </SheetLayer>
         ))}
       </HasOpenSheetContext>
     </SetSheetsContext>

@@ -16,7 +16,7 @@ const DISMISS_DRAG_DISTANCE = 80;
 const SPRING = { ...motion.spring, overshootClamping: true };
 
 /** The surface of a `BottomSheet`. Dragging its handle down calls `onClose`. */
-const SheetPanel = ({ isDialog, isFullHeight, onClose, children }) => {
+const SheetPanel = ({ isDialog, isFullHeight, isWide, onClose, children }) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(isDialog ? motion.enterOffset : ENTRY_OFFSET);
@@ -49,6 +49,7 @@ const SheetPanel = ({ isDialog, isFullHeight, onClose, children }) => {
           ? styles.dialog
           : { paddingBottom: Math.max(insets.bottom, spacing.lg) },
         isFullHeight && styles.fullHeight,
+        isWide && styles.wide,
         offsetStyle,
       ]}
     >
@@ -82,6 +83,7 @@ const createStyles = ({ colors }) =>
       borderRadius: radii.xl,
     },
     fullHeight: { height: 720 },
+    wide: { width: "100%", maxWidth: 720 },
     handleArea: {
       alignItems: "center",
       paddingTop: spacing.sm,
