@@ -10,6 +10,7 @@ import Screen from "@components/Screen";
 import SegmentedControl from "@components/SegmentedControl";
 import SplitView from "@components/SplitView";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import { useDetailPane } from "@hooks/useDetailPane";
 import { usePlanList } from "@hooks/usePlans";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 import { PLAN_PERIODS } from "@utils/plans/summaries";
@@ -24,6 +25,7 @@ const PlansScreen = ({ navigation }) => {
   const plans = plansQuery.data ?? [];
   const isSelectionListed = plans.some(({ id }) => id === selection.planId);
   const pane = isSelectionListed ? selection : { planId: plans[0]?.id };
+  const { isDetailOpen, closeDetail } = useDetailPane(Boolean(pane.planId));
 
   const openPlan = (planId, palette) =>
     hasTwoPanes
@@ -39,8 +41,16 @@ const PlansScreen = ({ navigation }) => {
     />
   );
 
+  const detail = pane.planId && (
+    <PlanPane
+      key={pane.planId}
+      onClose={isDetailOpen ? closeDetail : undefined}
+      {...pane}
+    />
+  );
+
   return (
-    <SplitView detail={pane.planId && <PlanPane key={pane.planId} {...pane} />}>
+    <SplitView detail={detail} isDetailOpen={isDetailOpen}>
       <Screen title={t("common.tabs.Plans")} trailing={newPlanButton}>
         <View style={styles.controls}>
           <SegmentedControl
