@@ -1,4 +1,4 @@
-from roamlark.core.errors import ConflictError, ForbiddenError, InvalidRequestError, NotFoundError
+from roamlark.core.errors import ConflictError, InvalidRequestError, NotFoundError
 
 
 class PlanNotFoundError(NotFoundError):
@@ -31,7 +31,3 @@ class GuestLimitError(ConflictError):
 
 class InvitationUsedError(ConflictError):
     code = "invitation_used"
-
-
-class GuestRemovedError(ForbiddenError):
-    code = "guest_removed"

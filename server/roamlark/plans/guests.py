@@ -2,14 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.errors import ConflictError
 from roamlark.core.runtime import Runtime
 from roamlark.plans.changes import notify_members, save_change
 from roamlark.plans.errors import GuestLimitError, PlanNotFoundError
-from roamlark.plans.models import MAX_GUEST_COUNT, Guest, GuestRemoval, Plan, Rsvp
+from roamlark.plans.models import MAX_GUEST_COUNT, Guest, Plan, Rsvp
 from roamlark.plans.queries import lock_plan
 from roamlark.plans.service import generate_link_token
 
@@ -42,12 +41,16 @@ async def invite_guest(
 
 
 async def remove_guest(db: AsyncSession, runtime: Runtime, *, plan: Plan, guest_id: UUID) -> None:
-    """Remove a guest and their personal link. A repeated call changes nothing."""
+    """Remove a guest and their personal link. A repeated call changes nothing.
+
+    A guest who has joined can also hold the Plan's link, which opens the guest page without an
+    account, so that link is replaced too.
+    """
     guest = next((guest for guest in plan.guests if guest.id == guest_id), None)
     if guest is None:
         return
     if guest.user_id:
-        db.add(GuestRemoval(plan_id=plan.id, user_id=guest.user_id))
+        plan.share_token = generate_link_token()
     await delete_guest(db, runtime, plan=plan, guest=guest)
 
 
@@ -57,7 +60,6 @@ async def regenerate_links(db: AsyncSession, runtime: Runtime, *, plan: Plan) ->
     for guest in plan.guests:
         if guest.invitation_token:
             guest.invitation_token = generate_link_token()
-    await db.execute(delete(GuestRemoval).filter_by(plan_id=plan.id))
     await save_change(db, runtime, plan=plan)
 
 

@@ -2,15 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, union_all
+from sqlalchemy import ColumnElement, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.runtime import Runtime
 from roamlark.places.names import normalize_name
 from roamlark.plans.changes import save_change
-from roamlark.plans.errors import GuestRemovedError, InvitationNotFoundError, InvitationUsedError
+from roamlark.plans.errors import InvitationNotFoundError, InvitationUsedError
 from roamlark.plans.guests import append_guest
-from roamlark.plans.models import Guest, GuestRemoval, Plan, Rsvp
+from roamlark.plans.models import Guest, Plan, Rsvp
 from roamlark.plans.queries import lock_plan, select_plans
 from roamlark.plans.response_schemas import InvitationRead, InviteeRead
 from roamlark.plans.responses import build_plan_summary, count_stops
@@ -23,7 +23,7 @@ async def find_plan_by_token(db: AsyncSession, *, token: str) -> Plan | None:
 
 
 async def get_invitation(db: AsyncSession, *, token: str, user: User) -> InvitationRead:
-    plan = await _require_valid_link(db, await find_plan_by_token(db, token=token), token, user)
+    plan = _require_valid_link(await find_plan_by_token(db, token=token), token, user)
     invitees = _list_invitees(plan, token, user)
     suggested_guest = _find_personal_guest(plan, token) or _match_name(invitees, user)
     return InvitationRead(
@@ -37,8 +37,7 @@ async def answer_invitation(
     db: AsyncSession, runtime: Runtime, *, token: str, user: User, rsvp: Rsvp, guest_id: UUID | None
 ) -> Plan:
     """Join the Plan, or change the RSVP of a user who has joined. The owner's answer is ignored."""
-    locked_plan = await lock_plan(db, _build_token_condition(token))
-    plan = await _require_valid_link(db, locked_plan, token, user)
+    plan = _require_valid_link(await lock_plan(db, _build_token_condition(token)), token, user)
     if plan.owner_id == user.id:
         return plan
 
@@ -54,7 +53,6 @@ async def answer_invitation(
         append_guest(plan, guest)
     guest.user_id = user.id
     guest.rsvp = rsvp
-    await db.execute(delete(GuestRemoval).filter_by(plan_id=plan.id, user_id=user.id))
     await save_change(db, runtime, plan=plan)
     return plan
 
@@ -65,7 +63,7 @@ def _build_token_condition(token: str) -> ColumnElement[bool]:
     return Plan.id.in_(union_all(shared_ids, invited_ids))
 
 
-async def _require_valid_link(db: AsyncSession, plan: Plan | None, token: str, user: User) -> Plan:
+def _require_valid_link(plan: Plan | None, token: str, user: User) -> Plan:
     personal_guest = _find_personal_guest(plan, token) if plan else None
     # The token can be replaced while a request waits for the Plan's lock.
     if plan is None or (personal_guest is None and plan.share_token != token):
@@ -74,9 +72,6 @@ async def _require_valid_link(db: AsyncSession, plan: Plan | None, token: str, u
         return plan
     if personal_guest and personal_guest.user_id:
         raise InvitationUsedError(f"another user has joined as guest_id={personal_guest.id}")
-    removal = await db.get(GuestRemoval, (plan.id, user.id))
-    if removal and personal_guest is None:
-        raise GuestRemovedError(f"the user was removed from plan_id={plan.id}")
     return plan
 
 

@@ -89,19 +89,6 @@ class Guest(Base):
         return self.account_name or self.name
 
 
-class GuestRemoval(Base):
-    """Keeps a removed guest from rejoining by the Plan's current link."""
-
-    __tablename__ = "guest_removals"
-
-    plan_id: Mapped[UUID] = mapped_column(
-        ForeignKey("plans.id", ondelete="CASCADE"), primary_key=True
-    )
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
-    )
-
-
 class Plan(Base):
     __tablename__ = "plans"
     __table_args__ = (

@@ -136,7 +136,36 @@ async def test_removed_guest_cannot_read_plan(removed_client, plan):
 async def test_removed_guest_cannot_rejoin_by_shared_link(removed_client, plan):
     response = await answer_invitation(removed_client, plan.share_token)
 
-    assert response.json()["code"] == "guest_removed"
+    assert response.json()["code"] == "invitation_not_found"
+
+
+async def test_removed_guest_cannot_read_guest_page(removed_client, plan):
+    assert (await removed_client.get(f"/invitations/{plan.share_token}")).status_code == 404
+
+
+async def test_removal_keeps_personal_links_of_other_guests(client, guest_client, plan):
+    [guest] = (await get_detail(client, plan))["guests"]
+    _, token = await invite_guest(client, plan)
+
+    await client.delete(f"/v1/plans/{plan.id}/guests/{guest['id']}")
+
+    assert (await client.get(f"/invitations/{token}")).status_code == 200
+
+
+async def test_replayed_removal_keeps_new_shared_link(client, guest_client, plan):
+    [guest] = (await get_detail(client, plan))["guests"]
+    path = f"/v1/plans/{plan.id}/guests/{guest['id']}"
+    share_url = (await client.delete(path)).json()["shareUrl"]
+
+    assert (await client.delete(path)).json()["shareUrl"] == share_url
+
+
+async def test_removal_of_unanswered_invitation_keeps_shared_link(client, plan):
+    guest_id, _ = await invite_guest(client, plan)
+
+    response = await client.delete(f"/v1/plans/{plan.id}/guests/{guest_id}")
+
+    assert response.json()["shareUrl"].endswith(plan.share_token)
 
 
 async def test_removed_guest_can_accept_new_invitation(client, removed_client, plan):

@@ -14,6 +14,7 @@ const GuestSheet = ({ plan, guest, onClose }) => {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = usePlanWrite("removeGuest", plan, TOAST_ON_ERROR);
+  const hasJoined = guest.rsvp !== "invited";
 
   const removeGuest = () => {
     removal.mutate({ guestId: guest.id });
@@ -27,9 +28,7 @@ const GuestSheet = ({ plan, guest, onClose }) => {
       leading={<Avatar name={guest.name} />}
       onClose={onClose}
     >
-      {guest.rsvp === "invited" && (
-        <PersonalLinkCard plan={plan} guest={guest} />
-      )}
+      {!hasJoined && <PersonalLinkCard plan={plan} guest={guest} />}
       <Button
         label={t("plans.guests.remove")}
         icon={UserMinus}
@@ -41,7 +40,11 @@ const GuestSheet = ({ plan, guest, onClose }) => {
           isDestructive
           icon={UserMinus}
           title={t("plans.guests.removeTitle", { name: guest.name })}
-          message={t("plans.guests.removeMessage")}
+          message={t(
+            hasJoined
+              ? "plans.guests.removeJoinedMessage"
+              : "plans.guests.removeInvitedMessage",
+          )}
           confirmLabel={t("plans.guests.removeConfirm")}
           onConfirm={removeGuest}
           onClose={() => setIsConfirming(false)}

@@ -13,11 +13,7 @@ import { ROUTE_NAMES } from "@navigation/routeNames";
 import { displayToast } from "@utils/displayToast";
 import { getErrorMessage } from "@utils/getErrorMessage";
 
-const REFUSAL_CODES = [
-  "invitation_not_found",
-  "invitation_used",
-  "guest_removed",
-];
+const REFUSAL_CODES = ["invitation_not_found", "invitation_used"];
 
 // A guest who opens an unanswered personal link answers again, which merges their two rows.
 const needsAnswer = ({ plan, suggestedGuestId }) =>

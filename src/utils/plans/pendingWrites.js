@@ -76,10 +76,17 @@ const inviteGuest = (plan, { guest }) =>
         ],
       };
 
-const removeGuest = (plan, { guestId }) => ({
-  ...plan,
-  guests: plan.guests.filter((guest) => guest.id !== guestId),
-});
+/** Removing a guest who has joined replaces the Plan's link, so the old one must not be shared. */
+const removeGuest = (plan, { guestId }) => {
+  const hasJoined = plan.guests.some(
+    ({ id, rsvp }) => id === guestId && rsvp !== "invited",
+  );
+  return {
+    ...plan,
+    shareUrl: hasJoined ? null : plan.shareUrl,
+    guests: plan.guests.filter(({ id }) => id !== guestId),
+  };
+};
 
 const updateRsvp = (plan, { rsvp }) => ({
   ...plan,
