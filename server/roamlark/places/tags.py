@@ -22,9 +22,9 @@ REGIONAL_CUISINE_TAGS = frozenset({
 })
 FEATURE_TAGS = frozenset({
     "breakfast", "brunch", "chain", "delivery", "dog_friendly", "family_friendly", "fast_food",
-    "fine_dining", "gluten_free", "halal", "kosher", "live_music", "outdoor_seating",
-    "reservations", "romantic", "rooftop", "street_food", "takeaway", "vegan", "vegetarian",
-    "view", "wheelchair", "wifi",
+    "fine_dining", "gluten_free", "halal", "kosher", "live_music", "no_wheelchair",
+    "outdoor_seating", "reservations", "romantic", "rooftop", "street_food", "takeaway", "vegan",
+    "vegetarian", "view", "wheelchair", "wifi",
 })
 VENUE_TAGS = frozenset({
     "airport", "aquarium", "architecture", "art", "artwork", "beer", "bike", "boat", "books",

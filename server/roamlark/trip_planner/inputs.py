@@ -23,7 +23,7 @@ from roamlark.trip_planner.itinerary import (
 )
 from roamlark.trip_planner.new_trip import Stay, allocate_days
 from roamlark.trip_planner.outcome import RefusalError
-from roamlark.trip_planner.requests import TripRequest
+from roamlark.trip_planner.requests import TripPreferences, TripRequest
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revisions import (
     AddDays,
@@ -77,7 +77,7 @@ async def load_trip_inputs(db: AsyncSession, *, request: TripRequest) -> TripInp
     candidates = await load_candidates(
         db,
         day_city_ids=[stay.city.id for stay in stays for _ in range(stay.day_count)],
-        labels=[*request.preferences.interests, *request.preferences.diets],
+        labels=_list_preferred_labels(request.preferences),
     )
     return TripInputs(stays, candidates, notes)
 
@@ -98,8 +98,7 @@ async def load_revision_context(
         )
         if named_place is None:
             raise RefusalError(_describe_unknown_names([name]))
-    preferences = itinerary.preferences
-    labels = [*preferences.interests, *preferences.diets, *_list_labels(revision)]
+    labels = [*_list_preferred_labels(itinerary.preferences), *_list_revision_labels(revision)]
     candidates = await load_candidates(db, day_city_ids=day_city_ids, labels=labels)
     return RevisionContext(candidates, now, named_place, added_city)
 
@@ -121,10 +120,20 @@ def _get_place_name(revision: Revision) -> str | None:
     return None
 
 
-def _list_labels(revision: Revision) -> list[str]:
+def _list_preferred_labels(preferences: TripPreferences) -> list[str]:
+    return [*preferences.interests, *_list_need_labels(preferences)]
+
+
+def _list_need_labels(needs: TripPreferences | AddPreferences) -> list[str]:
+    return [*needs.diets, "wheelchair"] if needs.needs_wheelchair_access else needs.diets
+
+
+def _list_revision_labels(revision: Revision) -> list[str]:
     match revision:
         case AddPlace(label=str(label)) | SwapStop(replacement_label=str(label)):
             return [label]
-        case RedoDay(interests=labels) | AddPreferences(diets=labels):
-            return labels
+        case RedoDay():
+            return revision.interests
+        case AddPreferences():
+            return _list_need_labels(revision)
     return []

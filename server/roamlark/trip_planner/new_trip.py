@@ -8,7 +8,11 @@ from roamlark.trip_planner.itinerary import CandidatesByCity, Day, Itinerary, Tr
 from roamlark.trip_planner.notes import iterate_trip_notes
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripRequest
-from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_start_date
+from roamlark.trip_planner.scheduling.day_bounds import (
+    apply_day_bounds,
+    require_daily_hours,
+    require_start_date,
+)
 from roamlark.trip_planner.scheduling.days import fill_day
 from roamlark.trip_planner.scheduling.insertion import insert_place
 from roamlark.trip_planner.scheduling.scoring import is_unsuitable_for_children
@@ -93,6 +97,7 @@ def explain_misfit(place: TripPlace, days: Sequence[Day]) -> str:
 
 def _build_empty_itinerary(request: TripRequest, stays: Sequence[Stay], now: datetime) -> Itinerary:
     require_start_date(request.start_date, stays[0].city, now)
+    require_daily_hours(request.preferences)
     day_stays = [stay for stay in stays for _ in range(stay.day_count)]
     itinerary = Itinerary(
         title="",

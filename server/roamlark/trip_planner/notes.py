@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Stop
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Stop, TripPlace
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.scoring import ADULT_LABELS, suits_diets
 from roamlark.trip_planner.scheduling.windows import list_known_spans
@@ -13,6 +13,8 @@ from roamlark.trip_planner.wording import (
     describe_label,
     join_words,
 )
+
+ACCESS_TAGS = ("wheelchair", "no_wheelchair")
 
 
 def describe_day_shortfall(day: Day) -> str | None:
@@ -46,6 +48,8 @@ def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str
             f"For {describe_count(unlisted_count, 'meal')} I found nowhere nearby that’s listed "
             f"as {diets}, so check the menu first."
         )
+    if preferences.needs_wheelchair_access:
+        yield from _iterate_access_notes([stop.place for day in days for stop in day.stops])
 
 
 def iterate_trip_notes(itinerary: Itinerary) -> Iterator[str]:
@@ -81,6 +85,16 @@ def iterate_interest_notes(
         yield "I left out bars and nightlife, since children are coming."
     if missed := [interest for interest in interests if interest not in labels]:
         yield f"I couldn’t fit in anything for {join_words(map(describe_label, missed))}."
+
+
+def _iterate_access_notes(places: Sequence[TripPlace]) -> Iterator[str]:
+    if names := [place.name for place in places if "no_wheelchair" in place.labels]:
+        yield f"I kept {join_words(names)} as you asked, but there’s no wheelchair access."
+    if unknown_count := sum(place.labels.isdisjoint(ACCESS_TAGS) for place in places):
+        yield (
+            f"Wheelchair access isn’t listed for {describe_count(unknown_count, 'stop')} or for "
+            "the streets in between, so please check before you go."
+        )
 
 
 def _describe_days(itinerary: Itinerary, days: Sequence[Day]) -> str:

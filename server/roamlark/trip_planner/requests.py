@@ -43,8 +43,11 @@ class TripPreferences(RequestModel):
     pace: Pace = Pace.BALANCED
     has_children: bool = False
     has_limited_mobility: bool = False
+    needs_wheelchair_access: bool = False
     earliest_start_time: time | None = None
     """The start of every day, as in "nothing before 10"."""
+    latest_end_time: time | None = None
+    """The end of every day, as in "back by 6". It includes the way to the hotel."""
 
 
 class CityStay(RequestModel):

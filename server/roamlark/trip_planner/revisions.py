@@ -62,6 +62,12 @@ class RemoveDay(RequestModel):
     day: DayReference = -1
 
 
+class SwapDays(RequestModel):
+    kind: Literal["swap_days"] = "swap_days"
+    first_day: DayReference
+    second_day: DayReference
+
+
 class MakeCheaper(RequestModel):
     kind: Literal["make_cheaper"] = "make_cheaper"
     day: DayReference | None = None
@@ -92,6 +98,7 @@ class AddPreferences(RequestModel):
     diets: Labels = Field(default_factory=list)
     budget: Budget | None = None
     has_children: bool = False
+    needs_wheelchair_access: bool = False
 
 
 class ChangeLogistics(RequestModel):
@@ -101,6 +108,7 @@ class ChangeLogistics(RequestModel):
     arrival_time: time | None = None
     departure_time: time | None = None
     earliest_start_time: time | None = None
+    latest_end_time: time | None = None
     hotel_name: PlaceName | None = None
 
 
@@ -111,6 +119,7 @@ Revision = Annotated[
     | AddPlace
     | AddDays
     | RemoveDay
+    | SwapDays
     | MakeCheaper
     | MoveIndoors
     | RedoDay

@@ -74,6 +74,7 @@ TAGS_BY_OSM_TAG = {
     ("religion", "muslim"): "mosque",
     ("religion", "shinto"): "shrine",
     ("station", "subway"): "metro",
+    ("wheelchair", "no"): "no_wheelchair",
 }
 ALTERNATE_NAME_KEYS = ("short_name", "alt_name", "int_name", "name:ja-Latn", "name:ja_rm")
 TRANSLATED_DESCRIPTION_PATTERN = re.compile("description:[A-Za-z]{2}")

@@ -95,6 +95,9 @@ def add_preferences(
         diets=_merge_labels(preferences.diets, revision.diets),
         budget=revision.budget or preferences.budget,
         has_children=revision.has_children or preferences.has_children,
+        needs_wheelchair_access=(
+            revision.needs_wheelchair_access or preferences.needs_wheelchair_access
+        ),
     )
     changed_count = 0
     for day in select_days(itinerary, None):

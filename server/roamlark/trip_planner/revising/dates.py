@@ -9,7 +9,7 @@ from roamlark.trip_planner.new_trip import require_day_count
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.selection import select_day
-from roamlark.trip_planner.revisions import AddDays, MoveDates, RemoveDay
+from roamlark.trip_planner.revisions import AddDays, MoveDates, RemoveDay, SwapDays
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_start_date
 from roamlark.trip_planner.scheduling.days import fill_day
 from roamlark.trip_planner.scheduling.quotas import build_quota, count_usage
@@ -52,6 +52,20 @@ def remove_day(itinerary: Itinerary, revision: RemoveDay, context: RevisionConte
     return _reschedule(itinerary, days, days[0].date, context, summary)
 
 
+def swap_days(itinerary: Itinerary, revision: SwapDays, context: RevisionContext) -> Outcome:
+    first_day = select_day(itinerary, revision.first_day)
+    second_day = select_day(itinerary, revision.second_day)
+    _require_swappable(itinerary, first_day, second_day)
+    swapped_days_by_id = {
+        first_day.id: _take_contents(first_day, source=second_day),
+        second_day.id: _take_contents(second_day, source=first_day),
+    }
+    days = [swapped_days_by_id.get(day.id, day) for day in itinerary.days]
+    numbers = sorted(map(itinerary.get_day_number, [first_day, second_day]))
+    summary = f"I swapped {describe_day_numbers(numbers)}."
+    return _reschedule(itinerary, days, days[0].date, context, summary)
+
+
 def move_dates(itinerary: Itinerary, revision: MoveDates, context: RevisionContext) -> Outcome:
     start_date = revision.start_date
     if start_date == itinerary.days[0].date:
@@ -59,6 +73,31 @@ def move_dates(itinerary: Itinerary, revision: MoveDates, context: RevisionConte
     require_start_date(start_date, itinerary.days[0].city, context.now)
     summary = f"Here’s the trip from {describe_date(start_date)}."
     return _reschedule(itinerary, list(itinerary.days), start_date, context, summary)
+
+
+def _require_swappable(itinerary: Itinerary, first_day: Day, second_day: Day) -> None:
+    if first_day.id == second_day.id:
+        raise RefusalError("Those are the same day. Which two should I swap?")
+    if first_day.city.id != second_day.city.id:
+        raise RefusalError(
+            f"One of those days is in {first_day.city.name} and the other in "
+            f"{second_day.city.name}. I can swap two days in the same city."
+        )
+    for day in (first_day, second_day):
+        if day.past_stops:
+            raise RefusalError(f"Day {itinerary.get_day_number(day)} has already started.")
+
+
+def _take_contents(day: Day, *, source: Day) -> Day:
+    """Give `day` the stops of `source`. Its notes, rides and hotel belong to its date, and stay."""
+    return replace(
+        day,
+        id=source.id,
+        title=source.title,
+        stops=source.stops,
+        lacks_sights=source.lacks_sights,
+        lacks_meal=source.lacks_meal,
+    )
 
 
 def _reschedule(

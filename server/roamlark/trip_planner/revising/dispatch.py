@@ -21,6 +21,7 @@ HANDLERS: dict[type, Callable[[Itinerary, Any, RevisionContext], Outcome]] = {
     revisions.AddPlace: stops.add_place,
     revisions.AddDays: dates.add_days,
     revisions.RemoveDay: dates.remove_day,
+    revisions.SwapDays: dates.swap_days,
     revisions.MoveDates: dates.move_dates,
     revisions.MakeCheaper: conditions.make_cheaper,
     revisions.MoveIndoors: conditions.move_indoors,
@@ -37,11 +38,13 @@ def apply_revision(
 
     old_keys = {stop.key for stop in itinerary.stops}
     old_day_ids = {day.id for day in itinerary.days}
-    has_new_diets = revised.preferences.diets != itinerary.preferences.diets
+    has_new_needs = isinstance(revision, revisions.AddPreferences) and bool(
+        revision.diets or revision.needs_wheelchair_access
+    )
     affected_days = [
         day
         for day in revised.days
-        if has_new_diets
+        if has_new_needs
         or day.id not in old_day_ids
         or any(stop.key not in old_keys for stop in day.stops)
     ]

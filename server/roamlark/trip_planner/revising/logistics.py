@@ -1,4 +1,4 @@
-"""Revisions of the arrival, the departure, the daily start and the hotel."""
+"""Revisions of the arrival, the departure, the daily start and end, and the hotel."""
 
 from dataclasses import replace
 
@@ -8,7 +8,7 @@ from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.dates import has_more_time
 from roamlark.trip_planner.revisions import ChangeLogistics
-from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
+from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_daily_hours
 from roamlark.trip_planner.scheduling.days import MODERATE_TIME_SCORE, fill_day, list_kept_options
 from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
 from roamlark.trip_planner.scheduling.routing import find_departure, route_day
@@ -23,11 +23,13 @@ def change_logistics(
     itinerary: Itinerary, revision: ChangeLogistics, context: RevisionContext
 ) -> Outcome:
     start_time = revision.earliest_start_time or itinerary.preferences.earliest_start_time
+    end_time = revision.latest_end_time or itinerary.preferences.latest_end_time
     revised = replace(
-        itinerary.replace_preferences(earliest_start_time=start_time),
+        itinerary.replace_preferences(earliest_start_time=start_time, latest_end_time=end_time),
         arrival_time=revision.arrival_time or itinerary.arrival_time,
         departure_time=revision.departure_time or itinerary.departure_time,
     )
+    require_daily_hours(revised.preferences)
     if hotel := context.named_place:
         revised = _set_hotel(revised, hotel)
     revised = apply_day_bounds(revised, revised.days[0].date, context.now)
@@ -80,6 +82,7 @@ def _summarize_change(revision: ChangeLogistics, hotel: TripPlace | None) -> str
         "your arrival at": revision.arrival_time,
         "your departure at": revision.departure_time,
         "a start no earlier than": revision.earliest_start_time,
+        "being back by": revision.latest_end_time,
     }
     changes = [f"{phrase} {time:%H:%M}" for phrase, time in times_by_phrase.items() if time]
     if hotel:

@@ -11,13 +11,17 @@ from roamlark.trip_planner.minutes import (
     MINUTES_PER_DAY,
     STEP_MINUTES,
     Span,
+    format_minute,
     get_local_minute,
     round_down,
     round_up,
 )
 from roamlark.trip_planner.outcome import RefusalError
+from roamlark.trip_planner.requests import TripPreferences
+from roamlark.trip_planner.scheduling.windows import get_day_end, get_day_start
 
 MAX_LEAD_TIME = timedelta(days=3 * 365)
+MIN_DAY_MINUTES = 120
 ARRIVAL_BUFFER = timedelta(minutes=90)
 DEPARTURE_BUFFER = timedelta(hours=3)
 TRANSFER_DEPARTURE_TIME = time(9)
@@ -35,6 +39,15 @@ def require_start_date(start_date: date, city: TripCity, now: datetime) -> None:
         raise RefusalError(f"That date has already passed in {city.name}. When do you start?")
     if start_date > today + MAX_LEAD_TIME:
         raise RefusalError("I can plan up to three years ahead. When do you start?")
+
+
+def require_daily_hours(preferences: TripPreferences) -> None:
+    start_minute, end_minute = get_day_start(preferences), get_day_end(preferences)
+    if end_minute < MINUTES_PER_DAY and end_minute - start_minute < MIN_DAY_MINUTES:
+        raise RefusalError(
+            f"Setting out at {format_minute(start_minute)} and being back by "
+            f"{format_minute(end_minute)} leaves too little time. When should the days end?"
+        )
 
 
 def apply_day_bounds(itinerary: Itinerary, start_date: date, now: datetime) -> Itinerary:
@@ -64,7 +77,7 @@ def apply_day_bounds(itinerary: Itinerary, start_date: date, now: datetime) -> I
                 day,
                 transfer=transfer,
                 earliest_minute=round_up(earliest_minute),
-                latest_minute=round_down(latest_minute),
+                latest_minute=min(round_down(latest_minute), get_day_end(itinerary.preferences)),
                 elapsed_minute=round_up(_get_day_minute(now, day)),
             )
         )

@@ -13,6 +13,7 @@ MAX_FAME_SCORE = 1000
 BASE_SCORE = 150
 INTEREST_SCORE = 300
 DIET_SCORE = 600
+ACCESS_SCORE = 400
 KNOWN_HOURS_SCORE = 60
 BUDGET_SCORE = 150
 COST_PER_TRAVEL_MINUTE = 12
@@ -55,6 +56,8 @@ def is_acceptable(place: TripPlace, preferences: TripPreferences) -> bool:
     if not place.labels.isdisjoint(preferences.exclusions):
         return False
     if is_unsuitable_for_children(place, preferences):
+        return False
+    if preferences.needs_wheelchair_access and "no_wheelchair" in place.labels:
         return False
     if preferences.budget and (place.price_level or 0) > MAX_PRICE_LEVELS[preferences.budget]:
         return False
@@ -114,6 +117,8 @@ def score_place(place: TripPlace, preferences: TripPreferences) -> int:
         score += INTEREST_SCORE
     if preferences.has_children and "fine_dining" in place.labels:
         score -= INTEREST_SCORE
+    if preferences.needs_wheelchair_access and "wheelchair" in place.labels:
+        score += ACCESS_SCORE
     score += _score_price(place, preferences.budget)
     if preferences.diets and Role.DINNER in place.roles and suits_diets(place, preferences):
         # A steak house with one vegan dish is a worse choice than a vegan kitchen.
@@ -133,7 +138,7 @@ def measure_leg(
     cost = COST_PER_TRAVEL_MINUTE * travel.duration_minutes
     if travel.mode == TravelMode.DRIVE:
         cost += COST_PER_DRIVE
-    elif preferences.has_limited_mobility:
+    elif preferences.has_limited_mobility or preferences.needs_wheelchair_access:
         cost *= 2
     return max(round_up(travel.duration_minutes), STEP_MINUTES), cost
 

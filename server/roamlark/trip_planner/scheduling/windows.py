@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 
 from roamlark.places.categories import Category
 from roamlark.places.hours import OpenInterval, iterate_open_periods, list_open_intervals
+from roamlark.places.travel import estimate_travel
 from roamlark.trip_planner.itinerary import Day, Role, Stop, TripPlace
 from roamlark.trip_planner.minutes import (
     MINUTES_PER_DAY,
@@ -45,6 +46,7 @@ MONDAY = 0
 DAYLIGHT_CATEGORIES = (Category.PARK, Category.VIEWPOINT, Category.BEACH)
 
 DAY_STARTS = {Pace.RELAXED: "10:30", Pace.BALANCED: "09:30", Pace.PACKED: "09:00"}
+NIGHT_END_TIME = time(5)
 AFTERNOON_START = parse_minute("13:00")
 START_SPANS = {
     Role.SIGHT: parse_spans("00:00-12:55,13:00-18:30"),
@@ -115,6 +117,9 @@ def list_visitable_spans(place: TripPlace, day: Day) -> list[Span]:
     if place.category in DAYLIGHT_CATEGORIES:
         daylight = list_known_spans(replace(place, opening_hours="sunrise-sunset"), day.date)
         spans = intersect_spans(spans, daylight or [])
+    if day.hotel and day.latest_minute < MINUTES_PER_DAY:
+        return_minutes = round_up(estimate_travel(place, day.hotel).duration_minutes)
+        spans = intersect_spans(spans, [Span(0, day.latest_minute - return_minutes)])
     return intersect_spans(spans, list_free_spans(day))
 
 
@@ -122,6 +127,14 @@ def get_day_start(preferences: TripPreferences) -> int:
     if preferences.earliest_start_time is not None:
         return round_up(convert_to_minute(preferences.earliest_start_time))
     return parse_minute(DAY_STARTS[preferences.pace])
+
+
+def get_day_end(preferences: TripPreferences) -> int:
+    """No stop lasts beyond midnight, so a limit in the small hours is always met."""
+    end_time = preferences.latest_end_time
+    if end_time is None or end_time < NIGHT_END_TIME:
+        return MINUTES_PER_DAY
+    return round_down(convert_to_minute(end_time))
 
 
 def list_start_spans(role: Role, preferences: TripPreferences) -> list[Span]:
