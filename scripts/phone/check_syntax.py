@@ -8,7 +8,9 @@ from pathlib import Path
 from xml.etree import ElementTree
 from xml.parsers.expat import ExpatError
 
+import tree_sitter_groovy
 import tree_sitter_kotlin
+import tree_sitter_ruby
 import tree_sitter_swift
 from tree_sitter import Language, Node, Parser
 
@@ -26,21 +28,29 @@ def parse_source(language: Language, content: bytes) -> None:
         )
 
 
-PARSERS_BY_SUFFIX = {
-    ".entitlements": plistlib.loads,
-    ".json": json.loads,
-    ".kt": partial(parse_source, Language(tree_sitter_kotlin.language())),
-    ".plist": plistlib.loads,
-    ".swift": partial(parse_source, Language(tree_sitter_swift.language())),
-    ".xcprivacy": plistlib.loads,
-    ".xcscheme": ElementTree.fromstring,
-    ".xml": ElementTree.fromstring,
+PARSERS_BY_PATTERN = {
+    "*.entitlements": plistlib.loads,
+    # This grammar lacks the `?:` operator, and needs a semicolon after `throw`.
+    "*.gradle": partial(parse_source, Language(tree_sitter_groovy.language())),
+    "*.json": json.loads,
+    "*.kt": partial(parse_source, Language(tree_sitter_kotlin.language())),
+    "*.plist": plistlib.loads,
+    "*.swift": partial(parse_source, Language(tree_sitter_swift.language())),
+    "*.xcprivacy": plistlib.loads,
+    "*.xcscheme": ElementTree.fromstring,
+    "*.xml": ElementTree.fromstring,
+    "Podfile": partial(parse_source, Language(tree_sitter_ruby.language())),
 }
 
-paths = [path for path in map(Path, sys.argv[1:]) if path.suffix in PARSERS_BY_SUFFIX]
-for path in paths:
+parsers_by_path = {
+    path: parse_content
+    for path in map(Path, sys.argv[1:])
+    for pattern, parse_content in PARSERS_BY_PATTERN.items()
+    if path.match(pattern)
+}
+for path, parse_content in parsers_by_path.items():
     try:
-        PARSERS_BY_SUFFIX[path.suffix](path.read_bytes())
+        parse_content(path.read_bytes())
     except (ExpatError, SyntaxError, ValueError) as error:
         sys.exit(f"{path}: {error}")
-print(f"Parsed {len(paths)} native files")
+print(f"Parsed {len(parsers_by_path)} native files")
