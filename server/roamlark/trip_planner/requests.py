@@ -12,6 +12,7 @@ MAX_TRIP_DAY_COUNT = 30
 MAX_LABEL_COUNT = 40
 
 DayCount = Annotated[int, Field(ge=1, le=MAX_TRIP_DAY_COUNT)]
+PartySize = Annotated[int, Field(ge=1, le=50)]
 PlaceName = Annotated[str, Field(min_length=1, max_length=120)]
 Label = Annotated[str, Field(min_length=1, max_length=40)]
 """A `Category` value or a catalogue tag, such as "museum" or "seafood"."""
@@ -41,6 +42,8 @@ class TripPreferences(RequestModel):
     diets: Labels = Field(default_factory=list)
     budget: Budget | None = None
     pace: Pace = Pace.BALANCED
+    party_size: PartySize | None = None
+    """The default for later rides and tables. It does not affect the days."""
     has_children: bool = False
     has_limited_mobility: bool = False
     needs_wheelchair_access: bool = False

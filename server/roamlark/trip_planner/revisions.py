@@ -6,7 +6,15 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from roamlark.core.schemas import RequestModel
-from roamlark.trip_planner.requests import Budget, DayCount, Label, Labels, Meal, PlaceName
+from roamlark.trip_planner.requests import (
+    Budget,
+    DayCount,
+    Label,
+    Labels,
+    Meal,
+    PartySize,
+    PlaceName,
+)
 
 DayReference = Annotated[int, Field(ge=-1, le=99)] | date
 """A day number from 1, -1 for the last day, or a calendar date."""
@@ -102,7 +110,7 @@ class AddPreferences(RequestModel):
 
 
 class ChangeLogistics(RequestModel):
-    """Sets the times and the hotel that bound the days. A field that is None stays as it is."""
+    """Sets the trip's times, hotel and party size. A field that is None stays as it is."""
 
     kind: Literal["change_logistics"] = "change_logistics"
     arrival_time: time | None = None
@@ -110,6 +118,7 @@ class ChangeLogistics(RequestModel):
     earliest_start_time: time | None = None
     latest_end_time: time | None = None
     hotel_name: PlaceName | None = None
+    party_size: PartySize | None = None
 
 
 Revision = Annotated[

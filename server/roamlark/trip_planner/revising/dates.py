@@ -18,10 +18,12 @@ from roamlark.trip_planner.wording import describe_count, describe_date, describ
 
 
 def add_days(itinerary: Itinerary, revision: AddDays, context: RevisionContext) -> Outcome:
+    """Lengthen the trip's last stay in the city, or append a stay if it has none there."""
     require_day_count(len(itinerary.days) + revision.day_count)
-    last_day = itinerary.days[-1]
-    city = context.added_city or last_day.city
-    hotel = last_day.hotel if city.id == last_day.city.id else None
+    city = context.added_city or itinerary.days[-1].city
+    city_days = [day for day in itinerary.days if day.city.id == city.id]
+    last_day = (city_days or itinerary.days)[-1]
+    hotel = last_day.hotel if city_days else None
     first_id = max(day.id for day in itinerary.days) + 1
     new_days = [
         Day(id=day_id, date=last_day.date, city=city, hotel=hotel)
@@ -29,7 +31,8 @@ def add_days(itinerary: Itinerary, revision: AddDays, context: RevisionContext) 
     ]
     added = "a day" if revision.day_count == 1 else f"{revision.day_count} days"
     summary = f"I added {added} in {city.name}."
-    days = [*itinerary.days, *new_days]
+    index = itinerary.get_day_number(last_day)
+    days = [*itinerary.days[:index], *new_days, *itinerary.days[index:]]
     return _reschedule(itinerary, days, itinerary.days[0].date, context, summary)
 
 

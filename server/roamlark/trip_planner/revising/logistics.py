@@ -22,10 +22,11 @@ MAX_NAMED_STOP_COUNT = 5
 def change_logistics(
     itinerary: Itinerary, revision: ChangeLogistics, context: RevisionContext
 ) -> Outcome:
-    start_time = revision.earliest_start_time or itinerary.preferences.earliest_start_time
-    end_time = revision.latest_end_time or itinerary.preferences.latest_end_time
+    preference_changes = revision.model_dump(
+        include=set(TripPreferences.model_fields), exclude_none=True, by_alias=False
+    )
     revised = replace(
-        itinerary.replace_preferences(earliest_start_time=start_time, latest_end_time=end_time),
+        itinerary.replace_preferences(**preference_changes),
         arrival_time=revision.arrival_time or itinerary.arrival_time,
         departure_time=revision.departure_time or itinerary.departure_time,
     )
@@ -87,4 +88,7 @@ def _summarize_change(revision: ChangeLogistics, hotel: TripPlace | None) -> str
     changes = [f"{phrase} {time:%H:%M}" for phrase, time in times_by_phrase.items() if time]
     if hotel:
         changes.append(f"your stay at {hotel.name}")
-    return f"I fitted the trip around {join_words(changes)}." if changes else "Nothing changed."
+    sentences = [f"Noted: a party of {revision.party_size}."] if revision.party_size else []
+    if changes:
+        sentences.append(f"I fitted the trip around {join_words(changes)}.")
+    return " ".join(sentences) or "Nothing changed."
