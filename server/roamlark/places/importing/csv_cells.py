@@ -14,12 +14,15 @@ from roamlark.places.names import normalize_name
 from roamlark.places.schedule import parse_schedule
 
 NUMBER_PATTERN = re.compile(r"[+-]?[0-9]*[.,]?[0-9]+([eE][+-]?[0-9]+)?")
+FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|[A-Z/0]+[!?])")
 YES_NO_VALUES = {"yes": True, "true": True, "1": True, "no": False, "false": False, "0": False}
 
 
 def parse_text(text: str, max_length: int = values.MAX_NAME_LENGTH) -> str:
     if len(text) > max_length:
         raise ValueError(f"expected at most {max_length} characters")
+    if FORMULA_ERROR_PATTERN.fullmatch(text):
+        raise ValueError("expected text instead of a formula error")
     return text
 
 

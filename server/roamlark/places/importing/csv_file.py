@@ -34,7 +34,6 @@ COLUMNS_BY_SPELLING = {
 # Further photos go in photo_url_2, photo_credit_2, and so on.
 PHOTO_SUFFIXES = ("", "_2", "_3", "_4", "_5")
 PHOTO_HEADING_PATTERN = re.compile(r"photo(url|credit|blurhash)([2-5])")
-UNDECODED_BYTE_PATTERN = re.compile("[\udc80-\udcff]")
 DELIMITERS = ",;\t|"
 MAX_HEADER_ROW_NUMBER = 20
 
@@ -55,7 +54,6 @@ def read_csv(stream: TextIO, source: PlaceSource) -> RowIterator:
     row_number = header.row_number
     try:
         for row_number, row in enumerate(rows, start=header.row_number + 1):
-            _validate_encoding(row, row_number, header.columns)
             try:
                 if cells := _parse_cells(row, header.columns, parsers):
                     yield _build_record(cells, source)
@@ -108,22 +106,13 @@ def _validate_header(header: Header, parsers: dict[str, Any]) -> None:
             raise PlaceFileError(f"{position}, column {column!r}: appears more than once")
 
 
-def _validate_encoding(row: list[str], row_number: int, columns: list[str]) -> None:
-    for column, cell in zip(columns, row, strict=False):
-        if UNDECODED_BYTE_PATTERN.search(cell):
-            raise PlaceFileError(
-                f"row {row_number}, column {column!r}: text is not UTF-8; "
-                "in a spreadsheet, save as CSV UTF-8"
-            )
-
-
 def _parse_cells(
     row: list[str], columns: list[str], parsers: dict[str, Callable[[str], Any]]
 ) -> dict[str, Any]:
     """Return the parsed values of the non-empty cells by column."""
     cells = {}
     for index, cell in enumerate(row):
-        text = values.clean_text(cell, len(cell))
+        text = values.clean_text(cell, max_length=None)
         column = columns[index] if index < len(columns) else ""
         if text is None or column.startswith("#"):
             continue

@@ -1,16 +1,14 @@
 """Downloads a place file if necessary, detects its format from its content, and reads it."""
 
-import codecs
 import gzip
 import re
 import zlib
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import date
-from io import TextIOWrapper
 from pathlib import Path
 from tempfile import NamedTemporaryFile
-from typing import IO
+from typing import IO, TextIO
 
 import httpx
 
@@ -23,6 +21,7 @@ from roamlark.places.sources import PlaceSource
 DOWNLOAD_TIMEOUT_SECONDS = 300
 HTTP_HEADERS = {"User-Agent": "Roamlark place importer"}
 SIGNATURE_LENGTH = 4_096
+EXCERPT_LENGTH = 20
 GZIP_SIGNATURE = b"\x1f\x8b"
 UNSUPPORTED_FORMATS = {
     b"PK\x03\x04": "a ZIP archive or an Excel workbook; extract it, or save it as CSV UTF-8",
@@ -45,7 +44,10 @@ def read_rows(path: Path, *, csv_source: PlaceSource, today: date) -> RowIterato
     try:
         yield from _read_detected_format(path, csv_source, today)
     except UnicodeDecodeError as error:
-        raise PlaceFileError(f"invalid text encoding: {error}") from None
+        excerpt = error.object[max(error.start - EXCERPT_LENGTH, 0) : error.end]
+        raise PlaceFileError(
+            f"text is not UTF-8 at {excerpt!r}; in a spreadsheet, save as CSV UTF-8"
+        ) from None
     except (OSError, EOFError, zlib.error) as error:
         raise PlaceFileError(f"cannot read the file: {error}") from None
 
@@ -83,20 +85,12 @@ def _read_detected_format(path: Path, csv_source: PlaceSource, today: date) -> R
 
         yield from read_pbf(path, today)
     else:
-        with _open_text(path, signature) as stream:
+        open_file = gzip.open if signature.startswith(GZIP_SIGNATURE) else open
+        with open_file(path, "rt", encoding="utf-8-sig", newline="") as stream:
             yield from _read_text(stream, csv_source, today)
 
 
-def _open_text(path: Path, signature: bytes) -> TextIOWrapper:
-    """Invalid bytes become surrogates, so that the CSV reader can name their row and column."""
-    if signature.startswith(GZIP_SIGNATURE):
-        return gzip.open(path, "rt", encoding="utf-8-sig", errors="surrogateescape", newline="")
-    if signature.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
-        return path.open(encoding="utf-16", newline="")
-    return path.open(encoding="utf-8-sig", errors="surrogateescape", newline="")
-
-
-def _read_text(stream: TextIOWrapper, csv_source: PlaceSource, today: date) -> RowIterator:
+def _read_text(stream: TextIO, csv_source: PlaceSource, today: date) -> RowIterator:
     # `lstrip` also removes the U+001E that starts each record of a GeoJSON sequence.
     start = stream.read(SIGNATURE_LENGTH).lstrip()
     stream.seek(0)
@@ -105,7 +99,6 @@ def _read_text(stream: TextIOWrapper, csv_source: PlaceSource, today: date) -> R
 
     from roamlark.places.importing import osm_json
 
-    stream.reconfigure(errors="strict")
     if re.search(r'"elements"\s*:\s*\[', start):
         return osm_json.read_overpass_response(stream, today)
     if re.search(r'"features"\s*:\s*\[', start):

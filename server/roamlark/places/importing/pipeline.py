@@ -92,7 +92,10 @@ class ImportJob:
             if isinstance(row, SkippedRow):
                 self.report.add_skipped_row(location, row)
             elif not spool.add_record(row):
-                self.report.count_skipped(SkipReason.REPEATED_ID)
+                # OpenStreetMap exports list a closed way twice, as a line and as an area.
+                is_error = row.source == self.csv_source
+                detail = f"{row.name!r} repeats the id {row.id!r}" if is_error else None
+                self.report.add_skipped_row(location, SkippedRow(SkipReason.REPEATED_ID, detail))
             if row_count % BATCH_SIZE == 0:
                 self.on_progress("Reading", row_count, None)
                 # Ctrl-C cancels the task, which takes effect only at an await.

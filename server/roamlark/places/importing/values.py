@@ -1,6 +1,7 @@
 """Cleans the text, links and prices that sources contain."""
 
 import re
+import unicodedata
 from decimal import Decimal
 from urllib.parse import quote, unquote, urlsplit
 
@@ -65,13 +66,13 @@ TAG_SYNONYMS = {
 }
 
 
-def clean_text(text: str | None, max_length: int = MAX_NAME_LENGTH) -> str | None:
-    """Return `text` on one line and without characters that PostgreSQL rejects, or None."""
+def clean_text(text: str | None, max_length: int | None = MAX_NAME_LENGTH) -> str | None:
+    """Return `text` in NFC, on one line and without characters that PostgreSQL rejects, or None."""
     if not text:
         return None
     if not text.isprintable():
         text = UNPRINTABLE_PATTERN.sub(" ", text)
-    return " ".join(text.split())[:max_length] or None
+    return " ".join(unicodedata.normalize("NFC", text).split())[:max_length] or None
 
 
 def parse_tag(text: str) -> str | None:

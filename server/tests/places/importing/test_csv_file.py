@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import date
 
 import pytest
@@ -37,13 +38,14 @@ def test_spreadsheet_output_reads_like_a_clean_file(read_text, text):
     assert read_text(text) == read_text(CLEAN_CSV)
 
 
-def test_utf16_reads_like_utf8(read_text):
-    assert read_text(CLEAN_CSV, "utf-16") == read_text(CLEAN_CSV)
+def test_decomposed_accents_read_like_composed_ones(read_text):
+    assert read_text(unicodedata.normalize("NFD", CLEAN_CSV)) == read_text(CLEAN_CSV)
 
 
-def test_legacy_encoding_is_rejected_with_its_cell_and_the_fix(read_text):
-    with pytest.raises(PlaceFileError, match=r"row 2, column 'name'.*save as CSV UTF-8"):
-        read_text(CLEAN_CSV, "cp1252")
+@pytest.mark.parametrize("encoding", ["cp1252", "utf-16"])
+def test_other_encoding_is_rejected_with_the_fix(read_text, encoding):
+    with pytest.raises(PlaceFileError, match=r"not UTF-8.*save as CSV UTF-8"):
+        read_text(CLEAN_CSV, encoding)
 
 
 @pytest.mark.parametrize(
@@ -56,6 +58,8 @@ def test_legacy_encoding_is_rejected_with_its_cell_and_the_fix(read_text):
         ("phone", "3.51211E+11", "format the column as text"),
         ("photo_blurhash", "abc", "BlurHash"),
         ("id", "a/b", "ASCII letters"),
+        ("admission", "#N/A", "formula error"),
+        ("address", "#REF!", "formula error"),
     ],
 )
 def test_invalid_cell_is_reported_with_row_column_and_cause(read_text, column, value, cause):

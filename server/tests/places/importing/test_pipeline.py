@@ -108,6 +108,18 @@ async def test_malformed_line_is_reported_and_the_rest_imported(import_text):
     assert "line 2" in report.errors[0]
 
 
+async def test_repeated_csv_id_is_reported(import_text):
+    report = await import_text("id,name,category,lat,lng\na,Sol,bar,1,1\na,Lua,bar,2,2")
+
+    assert report.errors[0].endswith("'Lua' repeats the id 'operator-a'")
+
+
+async def test_repeated_openstreetmap_id_is_not_an_error(import_features):
+    report = await import_features(build_feature(), build_feature())
+
+    assert (report.skipped_counts, report.errors) == ({SkipReason.REPEATED_ID: 1}, [])
+
+
 async def test_real_places_hide_the_samples_of_their_city(
     import_text, import_features, list_places
 ):
