@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places.schedule import (
+    MinuteSpan,
     Schedule,
     SolarLocation,
     list_day_spans,
@@ -48,7 +49,7 @@ def list_open_intervals(place: HasHours, day: date) -> list[OpenInterval] | None
         return None
     intervals = _list_day_intervals(schedule, day, place.time_zone, is_certain=True)
     is_uncertain = not intervals and bool(list_day_spans(schedule, day))
-    return None if is_uncertain else list(intervals)
+    return None if is_uncertain else intervals
 
 
 def iterate_open_periods(
@@ -102,16 +103,20 @@ def _get_schedule(place: HasHours) -> Schedule | None:
     return parse_schedule(expression, country_code, location)
 
 
-@lru_cache(maxsize=32768)
 def _list_day_intervals(
     schedule: Schedule, day: date, time_zone: str, *, is_certain: bool
-) -> tuple[OpenInterval, ...]:
-    midnight = datetime.combine(day, time.min, ZoneInfo(time_zone))
-    return tuple(
-        OpenInterval(_add_minutes(midnight, span.start), _add_minutes(midnight, span.end))
+) -> list[OpenInterval]:
+    return [
+        _convert_span(span, day, time_zone)
         for span in list_day_spans(schedule, day)
         if span.is_certain == is_certain
-    )
+    ]
+
+
+@lru_cache(maxsize=32768)
+def _convert_span(span: MinuteSpan, day: date, time_zone: str) -> OpenInterval:
+    midnight = datetime.combine(day, time.min, ZoneInfo(time_zone))
+    return OpenInterval(_add_minutes(midnight, span.start), _add_minutes(midnight, span.end))
 
 
 def _add_minutes(midnight: datetime, minute_count: int) -> datetime:

@@ -3,11 +3,13 @@
 import datetime as dt
 import math
 from itertools import islice
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from roamlark.core.schemas import ResponseModel
 from roamlark.places.hours import (
     HasHours,
+    OpenInterval,
     OpenState,
     get_open_state,
     iterate_open_periods,
@@ -46,53 +48,60 @@ class HoursStatusRead(DayHoursRead):
     minutes_to_open: int | None = None
 
 
-def build_day_hours(place: HasHours, day: dt.date) -> DayHoursRead:
-    intervals = list_open_intervals(place, day)
-    if intervals is None:
-        return DayHoursRead(date=day, intervals=None)
-    return DayHoursRead(
-        date=day,
-        intervals=[
-            HoursIntervalRead(start=f"{start:%H:%M}", end=_format_closing_time(end))
-            for start, end in intervals
-        ],
-    )
-
-
 def build_week_hours(place: HasHours, first_day: dt.date) -> list[DayHoursRead] | None:
-    days = [build_day_hours(place, first_day + dt.timedelta(days=offset)) for offset in range(7)]
+    dates = (first_day + dt.timedelta(days=offset) for offset in range(7))
+    days = [DayHoursRead(date=day, intervals=_format_intervals(place, day)) for day in dates]
     return days if any(day.intervals is not None for day in days) else None
 
 
 def build_hours_status(place: HasHours, at: dt.datetime) -> HoursStatusRead:
     today = at.astimezone(ZoneInfo(place.time_zone)).date()
     periods = iterate_open_periods(place, at, day_count=LOOKAHEAD_DAY_COUNT)
-    status = HoursStatusRead(
+    upcoming = list(islice(periods, UPCOMING_PERIOD_COUNT))
+    is_open = bool(upcoming) and upcoming[0].start <= at
+    describe_change = _describe_closing if is_open else _describe_opening
+    return HoursStatusRead(
         date=today,
-        intervals=build_day_hours(place, today).intervals,
-        state=get_open_state(place, at),
-        upcoming=[
-            OpenPeriodRead(start=start, end=end)
-            for start, end in islice(periods, UPCOMING_PERIOD_COUNT)
-        ],
+        intervals=_format_intervals(place, today),
+        state=OpenState.OPEN if is_open else get_open_state(place, at),
+        upcoming=[OpenPeriodRead(start=start, end=end) for start, end in upcoming],
+        **(describe_change(upcoming[0], at) if upcoming else {}),
     )
-    if not status.upcoming:
-        return status
-    period = status.upcoming[0]
-    if status.state != OpenState.OPEN:
-        status.opens_at = f"{period.start:%H:%M}"
-        status.opens_on = period.start.date()
-        status.minutes_to_open = _count_minutes(at, period.start)
-    elif (period.end.date() - today).days >= LOOKAHEAD_DAY_COUNT:
-        status.is_always_open = True
-    else:
-        status.closes_at = _format_closing_time(period.end)
-        status.minutes_to_close = _count_minutes(at, period.end)
-    return status
+
+
+def _describe_opening(period: OpenInterval, at: dt.datetime) -> dict[str, Any]:
+    return {
+        "opens_at": _format_time(period.start),
+        "opens_on": period.start.date(),
+        "minutes_to_open": _count_minutes(at, period.start),
+    }
+
+
+def _describe_closing(period: OpenInterval, at: dt.datetime) -> dict[str, Any]:
+    if (period.end.date() - at.astimezone(period.end.tzinfo).date()).days >= LOOKAHEAD_DAY_COUNT:
+        return {"is_always_open": True}
+    return {
+        "closes_at": _format_closing_time(period.end),
+        "minutes_to_close": _count_minutes(at, period.end),
+    }
+
+
+def _format_intervals(place: HasHours, day: dt.date) -> list[HoursIntervalRead] | None:
+    intervals = list_open_intervals(place, day)
+    if intervals is None:
+        return None
+    return [
+        HoursIntervalRead(start=_format_time(start), end=_format_closing_time(end))
+        for start, end in intervals
+    ]
+
+
+def _format_time(moment: dt.datetime) -> str:
+    return moment.time().isoformat("minutes")
 
 
 def _format_closing_time(end: dt.datetime) -> str:
-    return "24:00" if end.time() == dt.time.min else f"{end:%H:%M}"
+    return "24:00" if end.time() == dt.time.min else _format_time(end)
 
 
 def _count_minutes(start: dt.datetime, end: dt.datetime) -> int:

@@ -12,6 +12,10 @@ WEEKDAY_NAME = (
     r"(?i)(?<![a-z])(mon?|tu(?:es?)?|we(?:d|dnes)?|th(?:ur?s?)?|fri?|sa(?:t|tur)?|sun?)"
     r"(?:days?)?(?![a-z])\.?"
 )
+PLAIN_SPAN = "[0-9]{2}:[0-9]{2}-[0-9]{2}:[0-9]{2}"
+PLAIN_RULE = f"({WEEKDAY}([-,]{WEEKDAY})* )?({PLAIN_SPAN}(,{PLAIN_SPAN})*|off)"
+# Most expressions have this form, which no rewrite changes.
+PLAIN_EXPRESSION_PATTERN = re.compile(f"{PLAIN_RULE}(; {PLAIN_RULE})*")
 
 
 def _convert_to_24_hours(match: re.Match[str]) -> str:
@@ -40,6 +44,8 @@ COMPILED_REWRITES = [(re.compile(pattern), replacement) for pattern, replacement
 
 
 def normalize_expression(expression: str) -> str:
+    if PLAIN_EXPRESSION_PATTERN.fullmatch(expression):
+        return expression
     text = " ".join(unicodedata.normalize("NFKC", expression).split())
     for pattern, replacement in COMPILED_REWRITES:
         text = pattern.sub(replacement, text)
