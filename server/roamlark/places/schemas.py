@@ -120,12 +120,13 @@ def build_place_price(place: Place) -> PlacePriceRead | None:
     text = format_price(place)
     if text is None:
         return None
+    is_listed = place.is_free or get_short_tariff(place) or place.price_level
     return PlacePriceRead(
         text=text,
         level=place.effective_price_level or None,
         is_free=place.is_free,
         admission=place.admission,
-        is_reported=not (place.is_free or get_short_tariff(place) or place.price_level),
+        is_reported=place.reported_price_level is not None and not is_listed,
     )
 
 

@@ -108,6 +108,14 @@ async def test_detail_marks_a_price_reported_by_travellers(client, create_place)
     assert (price["text"], price["isReported"]) == ("€€€", True)
 
 
+async def test_paid_entry_without_an_amount_is_not_marked_as_reported(client, create_place):
+    place = await create_place(admission="Paid entry")
+
+    price = (await get_json(client, f"/places/{place.id}"))["price"]
+
+    assert (price["text"], price["isReported"]) == ("Paid entry", False)
+
+
 async def test_detail_labels_a_sample_place(client, create_place):
     place = await create_place(source=PlaceSource.SAMPLE)
 
