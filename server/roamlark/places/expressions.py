@@ -55,7 +55,7 @@ _IN_ANTIMERIDIAN_BOX = _IN_LATITUDES & (_IS_EAST_OF_WEST_EDGE | _IS_WEST_OF_EAST
 
 def get_box_filter(box: BoundingBox) -> ColumnElement[bool]:
     """The filter's parameters are `box._asdict()`."""
-    return _IN_BOX if box.west <= box.east else _IN_ANTIMERIDIAN_BOX
+    return _IN_ANTIMERIDIAN_BOX if box.crosses_antimeridian else _IN_BOX
 
 
 def bind_center(center: HasCoordinates) -> Parameters:

@@ -11,8 +11,6 @@ MAX_FINE_CELL_COUNT = 56
 
 
 class BoundingBox(NamedTuple):
-    """`west` is greater than `east` when the box crosses the antimeridian."""
-
     south: float
     west: float
     north: float
@@ -24,8 +22,12 @@ class BoundingBox(NamedTuple):
         return Coordinates((self.south + self.north) / 2, lng)
 
     @property
+    def crosses_antimeridian(self) -> bool:
+        return self.west > self.east
+
+    @property
     def unwrapped_east(self) -> float:
-        return self.east if self.west <= self.east else self.east + 360
+        return self.east + 360 if self.crosses_antimeridian else self.east
 
 
 @dataclass(frozen=True)

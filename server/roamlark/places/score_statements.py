@@ -63,8 +63,9 @@ def _build_statement(
     best_of_pair = (
         select(Place)
         .where(*pair_filters, *index_filters, is_above_cutoff, *filters)
-        .order_by(Place.quality_score.desc(), Place.id)
-        .limit(LIMIT)
+        # The indexes lack the id, so ordering by it too would read every row above the cutoff.
+        .order_by(Place.quality_score.desc())
+        .fetch(LIMIT, with_ties=True)
         .lateral()
     )
     place = aliased(Place, best_of_pair)

@@ -1,4 +1,4 @@
-"""Builds the statements of a place search, each shaped for one index.
+"""Chooses the statements of a place search, each shaped for one index.
 
 A circle is searched in rings from the centre outwards. In a dense city the first ring fills a
 page, so the cost depends on the page size and not on the radius.
@@ -7,8 +7,10 @@ page, so the cost depends on the page size and not on the radius.
 from collections.abc import Iterator
 from functools import lru_cache
 from itertools import pairwise
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Double, Select, bindparam, select
+from sqlalchemy import JSON, ColumnElement, Double, Select, bindparam, column, func, select, true
+from sqlalchemy.orm import aliased
 
 from roamlark.places.expressions import (
     DISTANCE,
@@ -16,22 +18,23 @@ from roamlark.places.expressions import (
     HAS_CATEGORY_UNINDEXED,
     LIMIT,
     OUTER_RADIUS,
-    WITHIN_OUTER_RADIUS,
     Filters,
     Parameters,
     build_cell_filter,
     get_box_filter,
 )
-from roamlark.places.grid import compute_circle_box, list_covering_cell_ids
+from roamlark.places.grid import BoundingBox, compute_circle_box, list_covering_cell_ids
 from roamlark.places.models import Place
 from roamlark.places.query import PlaceQuery, PlaceSort
 from roamlark.places.score_statements import build_score_scan
 
 RING_RADII_METERS = {
-    PlaceSort.DISTANCE: (800, 4_000),
+    PlaceSort.DISTANCE: (150, 300, 600, 1_200, 2_500, 5_000, 10_000, 25_000),
     PlaceSort.BEST: (1_000, 2_500, 8_000),
     PlaceSort.TOP: (),
 }
+# The index of tags resolves cells of about 2 km, so smaller rings would read the same rows again.
+TAG_RING_RADII_METERS = RING_RADII_METERS | {PlaceSort.DISTANCE: (800, 4_000)}
 # The score that a place loses between the centre and the outer edge of its ring.
 DISTANCE_PENALTY = 0.15
 # Sorting all places of a smaller circle is faster than finding them in score order.
@@ -39,14 +42,23 @@ MIN_SCORE_SCAN_RADIUS_METERS = 1_200
 # With more categories, their B-tree costs a tag search more than it saves.
 MAX_SELECTIVE_CATEGORY_COUNT = 4
 
-BEYOND_INNER_RADIUS = bindparam("inner_radius", type_=Double) < DISTANCE
+INNER_RADIUS = bindparam("inner_radius", type_=Double)
 IN_CELLS = build_cell_filter("cell_ids")
 IN_CITY_UNINDEXED = Place.city_id.is_not_distinct_from(bindparam("city_id"))
-RANKS: dict[PlaceSort, ColumnElement[float]] = {
-    PlaceSort.DISTANCE: DISTANCE,
-    PlaceSort.BEST: DISTANCE * DISTANCE_PENALTY - Place.quality_score * OUTER_RADIUS,
-    PlaceSort.TOP: Place.quality_score.desc(),
-}
+RING_COLUMN_NAMES = ("inner_radius", "outer_radius", *BoundingBox._fields)
+RINGS = (
+    func.json_to_recordset(bindparam("rings", type_=JSON))
+    .table_valued(*(column(name, Double) for name in RING_COLUMN_NAMES))
+    .render_derived(with_types=True)
+)
+IN_RING_LATITUDES = Place.lat.between(RINGS.c.south, RINGS.c.north)
+IN_RING_LONGITUDES = Place.lng.between(RINGS.c.west, RINGS.c.east)
+
+
+class Ring(NamedTuple):
+    inner_radius: float
+    outer_radius: float
+    box: BoundingBox
 
 
 def iterate_statements(
@@ -57,27 +69,65 @@ def iterate_statements(
         yield build_score_scan(query, filters)
     if query.center is None:
         filters += (IN_CITY_UNINDEXED,)
-    radii = [radius for radius in RING_RADII_METERS[query.sort] if radius < query.radius_meters]
-    for inner_radius, outer_radius in pairwise([0, *radii, query.radius_meters]):
-        area_filters, parameters = _describe_area(query, outer_radius)
-        area_filters += (WITHIN_OUTER_RADIUS,)
-        if inner_radius:
-            area_filters += (BEYOND_INNER_RADIUS,)
-        parameters.update(inner_radius=inner_radius, outer_radius=outer_radius)
-        yield _build_statement(filters + area_filters, query.sort), parameters
+    if query.tags or query.any_tags:
+        # One statement per ring, because the planner combines indexes by the size of the ring.
+        for ring in _iterate_rings(query, TAG_RING_RADII_METERS[query.sort]):
+            yield _build_tag_scan(query, filters, ring)
+    else:
+        yield _build_position_scan(query, filters)
 
 
-def _describe_area(query: PlaceQuery, radius_meters: float) -> tuple[Filters, Parameters]:
-    """Return conditions for the category B-trees, the GIN index of tags, or both."""
-    box = compute_circle_box(query.get_center(), radius_meters)
-    category_filters: Filters = (HAS_CATEGORY, get_box_filter(box))
-    if not query.tags and not query.any_tags:
-        return category_filters, box._asdict()
-    if not 0 < len(query.categories) <= MAX_SELECTIVE_CATEGORY_COUNT:
-        category_filters = (HAS_CATEGORY_UNINDEXED,)
-    return (IN_CELLS, *category_filters), {**box._asdict(), "cell_ids": list_covering_cell_ids(box)}
+def _iterate_rings(query: PlaceQuery, radii: tuple[float, ...]) -> Iterator[Ring]:
+    inner_radii = [radius for radius in radii if radius < query.radius_meters]
+    for inner_radius, outer_radius in pairwise([0, *inner_radii, query.radius_meters]):
+        yield Ring(inner_radius, outer_radius, compute_circle_box(query.get_center(), outer_radius))
+
+
+def _bind_ring(ring: Ring) -> Parameters:
+    return dict(ring.box._asdict(), inner_radius=ring.inner_radius, outer_radius=ring.outer_radius)
+
+
+def _build_position_scan(query: PlaceQuery, filters: Filters) -> tuple[Select[Place], Parameters]:
+    """Search all rings on the category B-trees."""
+    rings = list(_iterate_rings(query, RING_RADII_METERS[query.sort]))
+    box = rings[-1].box
+    longitude_filter = get_box_filter(box) if box.crosses_antimeridian else IN_RING_LONGITUDES
+    filters += (HAS_CATEGORY, IN_RING_LATITUDES, longitude_filter)
+    parameters = {**box._asdict(), "rings": [_bind_ring(ring) for ring in rings]}
+    return _select_all_rings(filters, query.sort), parameters
+
+
+def _build_tag_scan(
+    query: PlaceQuery, filters: Filters, ring: Ring
+) -> tuple[Select[Place], Parameters]:
+    """Search `ring` on the GIN index of tags, and on the category B-trees if they help."""
+    if 0 < len(query.categories) <= MAX_SELECTIVE_CATEGORY_COUNT:
+        filters += (IN_CELLS, HAS_CATEGORY, get_box_filter(ring.box))
+    else:
+        filters += (IN_CELLS, HAS_CATEGORY_UNINDEXED)
+    parameters = {**_bind_ring(ring), "cell_ids": list_covering_cell_ids(ring.box)}
+    return _select_ring(filters, query.sort, INNER_RADIUS, OUTER_RADIUS), parameters
 
 
 @lru_cache(maxsize=512)
-def _build_statement(filters: Filters, sort: PlaceSort) -> Select[Place]:
-    return select(Place).where(*filters).order_by(RANKS[sort], Place.id).limit(LIMIT)
+def _select_all_rings(filters: Filters, sort: PlaceSort) -> Select[Place]:
+    """A lateral join reads the rings in order until LIMIT. An ORDER BY would make it read all."""
+    ring_places = _select_ring(filters, sort, RINGS.c.inner_radius, RINGS.c.outer_radius).lateral()
+    places = select(aliased(Place, ring_places)).select_from(RINGS).join(ring_places, true())
+    return places.limit(LIMIT)
+
+
+@lru_cache(maxsize=512)
+def _select_ring(
+    filters: Filters,
+    sort: PlaceSort,
+    inner_radius: ColumnElement[float],
+    outer_radius: ColumnElement[float],
+) -> Select[Place]:
+    ranks = {
+        PlaceSort.DISTANCE: DISTANCE,
+        PlaceSort.BEST: DISTANCE * DISTANCE_PENALTY - Place.quality_score * outer_radius,
+        PlaceSort.TOP: Place.quality_score.desc(),
+    }
+    is_in_ring = (outer_radius >= DISTANCE) & ((inner_radius == 0) | (inner_radius < DISTANCE))
+    return select(Place).where(*filters, is_in_ring).order_by(ranks[sort], Place.id).limit(LIMIT)
