@@ -68,6 +68,8 @@ def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        # Reuses the connection whose PostgreSQL process has the warmest caches.
+        pool_use_lifo=True,
         # Statement parameters contain users' text, which must not reach logs.
         hide_parameters=True,
         connect_args={
