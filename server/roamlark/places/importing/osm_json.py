@@ -1,18 +1,20 @@
 """Reads OpenStreetMap data as GeoJSON sequences, GeoJSON collections and Overpass responses."""
 
 import re
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Iterator
 from datetime import date
+from functools import partial
 from typing import Any, TextIO
 
+import ijson
 from pydantic_core import from_json
 
 from roamlark.places.importing.geometry import compute_footprint
-from roamlark.places.importing.json_stream import iterate_array_items
 from roamlark.places.importing.osm_tags import OsmElement, convert_element
-from roamlark.places.importing.records import RowIterator, SkippedRow, SkipReason
+from roamlark.places.importing.records import PlaceFileError, RowIterator, SkippedRow, SkipReason
 
 RECORD_SEPARATOR = "\x1e"
+CHUNK_LENGTH = 65_536
 # `n123` is written by `osmium export --add-unique-id=type_id`, `node/123` by Overpass Turbo.
 FEATURE_ID_PATTERN = re.compile(r"([nwra])[a-z]*/?(\d{1,18})")
 ELEMENT_TYPES = {"n": "node", "w": "way", "r": "relation"}
@@ -24,12 +26,27 @@ def read_geojson_sequence(stream: TextIO, today: date) -> RowIterator:
 
 
 def read_geojson_collection(stream: TextIO, today: date) -> RowIterator:
-    return _convert_items(iterate_array_items(stream, "features"), "feature", _parse_feature, today)
+    features = _iterate_values(stream, "features.item")
+    return _convert_items(features, "feature", _parse_feature, today)
 
 
 def read_overpass_response(stream: TextIO, today: date) -> RowIterator:
-    items = iterate_array_items(stream, "elements")
-    return _convert_items(items, "element", _parse_overpass_element, today)
+    # Overpass reports a timeout after the elements that it had found until then.
+    for remark in _iterate_values(stream, "remark"):
+        if str(remark).startswith("runtime error"):
+            raise PlaceFileError(f"Overpass response is incomplete: {remark}")
+    elements = _iterate_values(stream, "elements.item")
+    return _convert_items(elements, "element", _parse_overpass_element, today)
+
+
+def _iterate_values(stream: TextIO, prefix: str) -> Iterator[Any]:
+    """Yield the values at the ijson `prefix`, without loading the document."""
+    stream.seek(0)
+    chunks = (text.encode() for text in iter(partial(stream.read, CHUNK_LENGTH), ""))
+    try:
+        yield from ijson.items(ijson.from_iter(chunks), prefix, use_float=True)
+    except ijson.JSONError as error:
+        raise PlaceFileError(f"invalid or truncated JSON: {error}") from None
 
 
 def _convert_items(

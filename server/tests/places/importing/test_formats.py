@@ -9,7 +9,6 @@ import shapely
 from osmium.osm.mutable import Node, Relation, Way
 from pyarrow import parquet
 
-from roamlark.places.importing import json_stream
 from roamlark.places.importing.files import read_rows
 from roamlark.places.importing.records import PlaceFileError, SkipReason
 from roamlark.places.sources import PlaceSource
@@ -83,9 +82,9 @@ def test_truncated_gzip_file_is_rejected(path):
         read_file(path)
 
 
-def test_overpass_elements_are_read_across_chunks(path, monkeypatch):
-    monkeypatch.setattr(json_stream, "CHUNK_CHARACTER_COUNT", 20)
-    path.write_text(json.dumps({"elements": OVERPASS_ELEMENTS}, indent=1))
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig"])
+def test_overpass_elements(path, encoding):
+    path.write_text(json.dumps({"elements": OVERPASS_ELEMENTS}), encoding)
 
     assert [record.id for record in read_file(path)] == ["osm-n1", "osm-w2"]
 
@@ -93,7 +92,7 @@ def test_overpass_elements_are_read_across_chunks(path, monkeypatch):
 def test_truncated_overpass_response_is_rejected(path):
     path.write_text(json.dumps({"elements": OVERPASS_ELEMENTS})[:-20])
 
-    with pytest.raises(PlaceFileError, match="item 2 of 'elements'"):
+    with pytest.raises(PlaceFileError, match="truncated JSON"):
         read_file(path)
 
 
