@@ -1,5 +1,6 @@
 """The short price text that cards and pins show first."""
 
+import unicodedata
 from functools import cache
 from typing import Protocol
 
@@ -10,6 +11,7 @@ FREE_ENTRY_TEXT = "Free"
 PAID_ENTRY_TEXT = "Paid entry"
 MAX_PRICE_TEXT_LENGTH = 12
 DEFAULT_PRICE_SYMBOL = "$"
+CURRENCY_SIGN_CATEGORY = "Sc"
 
 
 class HasPrice(Protocol):
@@ -58,6 +60,6 @@ def get_price_symbol(country_code: str) -> str:
     for currency in get_territory_currencies(country_code):
         for locale in locales:
             symbol = get_currency_symbol(currency, locale)
-            if len(symbol) == 1 and not symbol.isalpha():
+            if len(symbol) == 1 and unicodedata.category(symbol) == CURRENCY_SIGN_CATEGORY:
                 return symbol
     return DEFAULT_PRICE_SYMBOL

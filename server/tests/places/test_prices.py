@@ -20,7 +20,8 @@ def test_price_text(columns, expected):
 
 
 @pytest.mark.parametrize(
-    ("country_code", "expected"), [("JP", "¥¥"), ("TH", "฿฿"), ("AU", "$$"), ("CH", "$$")]
+    ("country_code", "expected"),
+    [("JP", "¥¥"), ("TH", "฿฿"), ("AU", "$$"), ("CH", "$$"), ("CV", "$$")],
 )
 def test_level_uses_the_currency_sign_of_the_country(country_code, expected):
     assert format_price(Place(country_code=country_code, price_level=2)) == expected
