@@ -8,8 +8,8 @@ from roamlark.core.geometry import Coordinates, Latitude, Longitude
 from roamlark.core.schemas import RequestModel
 from roamlark.places.categories import CATEGORIES_BY_GROUP, Category, CategoryGroup
 from roamlark.places.models import MAX_ZOOM
+from roamlark.places.query import MAX_PRICE_LEVEL, PlaceSort
 from roamlark.places.schemas import CityId
-from roamlark.places.search import PlaceSort
 
 MAX_QUERY_LENGTH = 100
 MAX_OFFSET = 500
@@ -64,7 +64,7 @@ class SearchParameters(PositionParameters, FilterParameters):
     city_id: CityId | None = None
     radius_meters: Annotated[float, Field(ge=1, le=100_000)] = 5_000
     tag: list[Annotated[str, Field(max_length=32)]] = Field(default=[], max_length=8)
-    max_price_level: Annotated[int, Field(ge=0, le=4)] | None = None
+    max_price_level: Annotated[int, Field(ge=0, le=MAX_PRICE_LEVEL)] | None = None
     sort: PlaceSort = PlaceSort.BEST
     origin_lat: Latitude | None = None
     origin_lng: Longitude | None = None

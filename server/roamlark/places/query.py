@@ -6,7 +6,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import NamedTuple
 
-from sqlalchemy import ARRAY, Text, all_, bindparam, case, func
+from sqlalchemy import ARRAY, Text, all_, any_, bindparam, case, func
 
 from roamlark.core.errors import InvalidRequestError
 from roamlark.core.geometry import HasCoordinates
@@ -20,6 +20,7 @@ from roamlark.places.expressions import (
     bind_center,
 )
 from roamlark.places.grid import BoundingBox, compute_circle_box
+from roamlark.places.hours import OpenState, get_open_state
 from roamlark.places.hours_filters import HAS_UNKNOWN_HOURS, describe_open_span
 from roamlark.places.models import HAS_PRICE, Place
 
@@ -29,6 +30,8 @@ HAS_ALL_TAGS = Place.tags.contains(bindparam("tags"))
 HAS_ANY_TAG = Place.tags.overlap(bindparam("any_tags"))
 HAS_NO_EXCLUDED_TAG = ~Place.tags.overlap(bindparam("excluded_tags"))
 HAS_NO_EXCLUDED_ID = Place.id != all_(bindparam("excluded_ids", type_=ARRAY(Text)))
+HAS_DEMOTED_KIND = Place.kind == any_(bindparam("demoted_kinds", type_=ARRAY(Text)))
+HAS_NO_DEMOTED_KIND = Place.kind != all_(bindparam("demoted_kinds", type_=ARRAY(Text)))
 HAS_INDOOR_VALUE = Place.is_indoor == bindparam("is_indoor")
 
 PRICE_LEVEL = case(
@@ -67,6 +70,8 @@ class PlaceQuery:
     """A place must stay open from `open_at` until this time."""
     is_indoor: bool | None = None
     sort: PlaceSort = PlaceSort.BEST
+    demoted_kinds: Collection[str] = ()
+    """Places with one of these `kind` labels rank after the others."""
     excluded_ids: Collection[str] = ()
     limit: int = 20
     offset: int = 0
@@ -102,16 +107,37 @@ def list_tiers(query: PlaceQuery) -> list[Tier]:
     return [
         Tier(
             tier.has_known_hours,
-            filters + tier.filters + price_filters,
+            filters + tier.filters + price_filters + kind_filters,
             parameters | tier.parameters,
         )
         for tier in hours_tiers
         for price_filters in _list_price_filters(query)
+        for kind_filters in _list_kind_filters(query)
     ]
 
 
+def may_satisfy_query(place: Place, query: PlaceQuery) -> bool:
+    """Apply the tag, price, time and id conditions to a place that name search returned."""
+    min_level, max_level = _get_price_range(query)
+    level = place.effective_price_level
+    if level is not None and not min_level <= level <= max_level:
+        return False
+    if query.open_at and get_open_state(place, query.open_at, query.open_until) == OpenState.CLOSED:
+        return False
+    return (
+        place.id not in query.excluded_ids
+        and set(query.tags).issubset(place.tags)
+        and set(query.excluded_tags).isdisjoint(place.tags)
+    )
+
+
+def _get_price_range(query: PlaceQuery) -> tuple[int, int]:
+    max_level = MAX_PRICE_LEVEL if query.max_price_level is None else query.max_price_level
+    return query.min_price_level or 0, max_level
+
+
 def _bind_query(query: PlaceQuery) -> Parameters:
-    max_price_level = MAX_PRICE_LEVEL if query.max_price_level is None else query.max_price_level
+    min_price_level, max_price_level = _get_price_range(query)
     return {
         **bind_center(query.get_center()),
         **bind_categories(query.categories),
@@ -120,8 +146,9 @@ def _bind_query(query: PlaceQuery) -> Parameters:
         "any_tags": list(query.any_tags),
         "excluded_tags": list(query.excluded_tags),
         "excluded_ids": list(query.excluded_ids),
+        "demoted_kinds": list(query.demoted_kinds),
         "is_indoor": query.is_indoor,
-        "min_price_level": query.min_price_level or 0,
+        "min_price_level": min_price_level,
         "max_price_level": max_price_level,
     }
 
@@ -144,3 +171,7 @@ def _list_price_filters(query: PlaceQuery) -> list[Filters]:
         (HAS_PRICE, HAS_MATCHING_PRICE),
         (MAY_BE_FREE if query.max_price_level == 0 else HAS_UNKNOWN_PRICE,),
     ]
+
+
+def _list_kind_filters(query: PlaceQuery) -> list[Filters]:
+    return [(HAS_NO_DEMOTED_KIND,), (HAS_DEMOTED_KIND,)] if query.demoted_kinds else [()]

@@ -70,10 +70,28 @@ async def test_nearby_notable_place_is_listed_once(db, create_place, text):
     assert await search_names(db, text) == ["Castelo de São Jorge"]
 
 
-async def test_kind_of_place_searches_the_category(db, create_place):
-    await create_place(name="Gulbenkian", category=Category.MUSEUM)
+@pytest.mark.parametrize(
+    ("text", "category"),
+    [("Museums", Category.MUSEUM), ("beaches", Category.BEACH), ("pharmacies", Category.PHARMACY)],
+)
+async def test_kind_of_place_searches_the_category(db, create_place, text, category):
+    await create_place(name="Estrela", category=category)
 
-    assert await search_names(db, "Museums") == ["Gulbenkian"]
+    assert await search_names(db, text) == ["Estrela"]
+
+
+async def test_dish_ranks_restaurants_of_another_cuisine_last(db, create_place):
+    await create_place(name="Liberty", tags=["american", "sushi"], quality_score=0.7)
+    await create_place(name="Umi", tags=["sushi"], quality_score=0.4)
+
+    assert await search_names(db, "sushi") == ["Umi", "Liberty"]
+
+
+async def test_price_limit_leaves_out_dearer_name_matches(db, create_place):
+    await create_place(name="Arco Grill", price_level=4)
+    await create_place(name="Arco Snacks", price_level=1)
+
+    assert await search_names(db, "arco", max_price_level=2) == ["Arco Snacks"]
 
 
 async def test_open_now_leaves_out_closed_name_matches(db, create_place):
