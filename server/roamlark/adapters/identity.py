@@ -50,9 +50,9 @@ class RemoteKeySet:
         try:
             async with open_http_client() as client:
                 response = (await client.get(self._url)).raise_for_status()
-        except httpx.HTTPError as error:
+            return {key["kid"]: key for key in response.json()["keys"]}
+        except (httpx.HTTPError, KeyError, ValueError) as error:
             raise UnavailableError(f"key set at url={self._url} is unavailable") from error
-        return {key["kid"]: key for key in response.json()["keys"]}
 
 
 def create_identity_platforms(

@@ -31,8 +31,9 @@ async def test_rotated_key_is_fetched_after_the_minimum_interval(key_set, key_se
     assert await key_set.get_key("key-2") == {"kid": "key-2"}
 
 
-async def test_failed_fetch_raises_unavailable(key_set, key_set_route):
-    key_set_route.respond(503)
+@pytest.mark.parametrize(("status_code", "body"), [(503, ""), (200, "<html>"), (200, "{}")])
+async def test_failed_fetch_raises_unavailable(key_set, key_set_route, status_code, body):
+    key_set_route.respond(status_code, text=body)
 
     with pytest.raises(UnavailableError):
         await key_set.get_key("key-1")
