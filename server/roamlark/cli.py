@@ -18,6 +18,8 @@ from roamlark.stars.commands import commands as receipt_commands
 
 # At the default of 700, a request for a long Plan spends a tenth of its time in collections.
 GC_ALLOCATION_THRESHOLD = 50_000
+# Longer than the usual 60 s of a proxy, which could otherwise reuse a connection as it closes.
+KEEP_ALIVE_SECONDS = 75
 
 
 def create_cli(entry_point: EntryPoint) -> typer.Typer:
@@ -53,6 +55,7 @@ def create_cli(entry_point: EntryPoint) -> typer.Typer:
             log_config=None,
             log_level="warning",
             ws_max_size=MAX_JSON_BYTES,
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
             timeout_graceful_shutdown=15,
         )
 

@@ -76,6 +76,6 @@ def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # Generic plans of prepared statements make name search several times slower.
             "prepare_threshold": None,
-            "options": "-c timezone=UTC -c jit=off -c pg_trgm.word_similarity_threshold=0.5",
+            "options": "-c timezone=UTC -c jit=off",
         },
     )
