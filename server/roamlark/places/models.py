@@ -65,6 +65,13 @@ class Place(Base):
             "ix_places_night_position", "category", "lat", "lng", postgresql_where=HAS_NIGHT_HOURS
         ),
         Index(
+            "ix_places_priced_night_position",
+            "category",
+            "lat",
+            "lng",
+            postgresql_where=HAS_PRICE & HAS_NIGHT_HOURS,
+        ),
+        Index(
             "ix_places_cell_tags_name",
             "grid_cell_ids",
             "tags",
