@@ -12,6 +12,8 @@ from sqlalchemy.orm import DeclarativeBase, registry
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 CONNECT_TIMEOUT_SECONDS = 10
+# Place search alone has more combinations of conditions than the default cache of 500 holds.
+COMPILED_STATEMENT_COUNT = 2_000
 
 
 class Base(DeclarativeBase):
@@ -70,6 +72,7 @@ def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
         pool_pre_ping=True,
         # Reuses the connection whose PostgreSQL process has the warmest caches.
         pool_use_lifo=True,
+        query_cache_size=COMPILED_STATEMENT_COUNT,
         # Statement parameters contain users' text, which must not reach logs.
         hide_parameters=True,
         connect_args={

@@ -12,6 +12,7 @@ from sqlalchemy import (
     ColumnElement,
     Double,
     Integer,
+    Select,
     SQLColumnExpression,
     Text,
     any_,
@@ -27,6 +28,7 @@ from roamlark.places.models import Place, PlaceState
 
 Filters = tuple[ColumnElement[bool], ...]
 Parameters = dict[str, Any]
+Scan = tuple[Select[Place], Parameters]
 
 LIMIT = bindparam("limit", type_=Integer)
 CATEGORIES = bindparam("categories", type_=ARRAY(Text))
@@ -40,7 +42,6 @@ DISTANCE = func.compute_distance_meters(
 )
 OUTER_RADIUS = bindparam("outer_radius", type_=Double)
 
-WITHIN_OUTER_RADIUS = DISTANCE <= OUTER_RADIUS
 IS_VISIBLE = Place.state == PlaceState.VISIBLE
 HAS_CATEGORY = Place.category == any_(CATEGORIES)
 # Beside a GIN condition, HAS_CATEGORY makes the planner also scan each category worldwide.

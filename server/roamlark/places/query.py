@@ -76,6 +76,10 @@ class PlaceQuery:
     limit: int = 20
     offset: int = 0
 
+    @property
+    def has_tags(self) -> bool:
+        return bool(self.tags or self.any_tags)
+
     def get_center(self) -> HasCoordinates:
         if self.center:
             return self.center

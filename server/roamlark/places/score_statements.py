@@ -13,44 +13,52 @@ from sqlalchemy.sql import FromClause
 from roamlark.places.categories import Category
 from roamlark.places.expressions import (
     CATEGORIES,
+    DISTANCE,
+    IS_VISIBLE,
     LIMIT,
-    WITHIN_OUTER_RADIUS,
+    OUTER_RADIUS,
     Filters,
-    Parameters,
+    Scan,
     get_box_filter,
 )
 from roamlark.places.grid import COARSE_GRID
 from roamlark.places.models import Place
 from roamlark.places.query import PlaceQuery
 
-# The cutoff admits at least this many rows, shared among the categories.
+# Without conditions, the only rows that the scan discards are closed or hidden places.
+UNFILTERED_ROWS_PER_RESULT = 2
+FILTERED_ROWS_PER_RESULT = 10
+# With conditions, the cutoff admits at least this many rows, shared among the categories.
 MIN_SCANNED_ROW_COUNT = 2_000
-SCANNED_ROWS_PER_RESULT = 10
 
 AREA_IDS = bindparam("area_ids", type_=ARRAY(Integer))
 CUTOFF_OFFSET = bindparam("cutoff_offset", type_=Integer)
+WITHIN_OUTER_RADIUS = DISTANCE <= OUTER_RADIUS
 
 AreaColumn = InstrumentedAttribute[int | None]
 
 
-def build_score_scan(query: PlaceQuery, filters: Filters) -> tuple[Select[Place], Parameters]:
-    cutoff_offset = max(
-        MIN_SCANNED_ROW_COUNT // len(query.categories or Category),
-        SCANNED_ROWS_PER_RESULT * (query.offset + query.limit),
-    )
+def build_score_scan(query: PlaceQuery, filters: Filters) -> Scan:
+    cutoff_offset = _choose_cutoff_offset(query, filters)
     if query.center is None:
         statement = _build_statement(Place.city_id, (), filters)
         return statement, {"area_ids": [query.city_id], "cutoff_offset": cutoff_offset}
     box = query.compute_box()
-    statement = _build_statement(
-        Place.coarse_cell_id, (get_box_filter(box),), (*filters, WITHIN_OUTER_RADIUS)
-    )
-    return statement, {
+    circle_filters = (get_box_filter(box), WITHIN_OUTER_RADIUS)
+    return _build_statement(Place.coarse_cell_id, circle_filters, filters), {
         **box._asdict(),
         "area_ids": COARSE_GRID.list_cell_ids(box),
         "outer_radius": query.radius_meters,
         "cutoff_offset": cutoff_offset,
     }
+
+
+def _choose_cutoff_offset(query: PlaceQuery, filters: Filters) -> int:
+    result_count = query.offset + query.limit
+    if all(condition is IS_VISIBLE for condition in filters):
+        return UNFILTERED_ROWS_PER_RESULT * result_count
+    min_offset = MIN_SCANNED_ROW_COUNT // len(query.categories or Category)
+    return max(min_offset, FILTERED_ROWS_PER_RESULT * result_count)
 
 
 @lru_cache(maxsize=256)

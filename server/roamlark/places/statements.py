@@ -20,6 +20,7 @@ from roamlark.places.expressions import (
     OUTER_RADIUS,
     Filters,
     Parameters,
+    Scan,
     build_cell_filter,
     get_box_filter,
 )
@@ -28,7 +29,7 @@ from roamlark.places.models import Place
 from roamlark.places.query import PlaceQuery, PlaceSort
 from roamlark.places.score_statements import build_score_scan
 
-RING_RADII_METERS = {
+RING_RADII_METERS: dict[PlaceSort, tuple[int, ...]] = {
     PlaceSort.DISTANCE: (150, 300, 600, 1_200, 2_500, 5_000, 10_000, 25_000),
     PlaceSort.BEST: (1_000, 2_500, 8_000),
     PlaceSort.TOP: (),
@@ -61,35 +62,35 @@ class Ring(NamedTuple):
     box: BoundingBox
 
 
-def iterate_statements(
-    query: PlaceQuery, filters: Filters
-) -> Iterator[tuple[Select[Place], Parameters]]:
+def iterate_statements(query: PlaceQuery, filters: Filters) -> Iterator[Scan]:
     """Yield statements whose results, joined and without repeated rows, are in ranking order."""
     if query.sort == PlaceSort.TOP and query.radius_meters >= MIN_SCORE_SCAN_RADIUS_METERS:
         yield build_score_scan(query, filters)
     if query.center is None:
         filters += (IN_CITY_UNINDEXED,)
-    if query.tags or query.any_tags:
-        # One statement per ring, because the planner combines indexes by the size of the ring.
-        for ring in _iterate_rings(query, TAG_RING_RADII_METERS[query.sort]):
-            yield _build_tag_scan(query, filters, ring)
+    rings = _list_rings(query)
+    if len(rings) > 1 and not query.has_tags:
+        yield _build_circle_scan(query, filters, rings)
     else:
-        yield _build_position_scan(query, filters)
+        # The planner needs the size of a ring to combine the index of tags with a B-tree.
+        yield from (_build_ring_scan(query, filters, ring) for ring in rings)
 
 
-def _iterate_rings(query: PlaceQuery, radii: tuple[float, ...]) -> Iterator[Ring]:
-    inner_radii = [radius for radius in radii if radius < query.radius_meters]
-    for inner_radius, outer_radius in pairwise([0, *inner_radii, query.radius_meters]):
-        yield Ring(inner_radius, outer_radius, compute_circle_box(query.get_center(), outer_radius))
+def _list_rings(query: PlaceQuery) -> list[Ring]:
+    radii_by_sort = TAG_RING_RADII_METERS if query.has_tags else RING_RADII_METERS
+    radii = [radius for radius in radii_by_sort[query.sort] if radius < query.radius_meters]
+    return [
+        Ring(inner_radius, outer_radius, compute_circle_box(query.get_center(), outer_radius))
+        for inner_radius, outer_radius in pairwise([0, *radii, query.radius_meters])
+    ]
 
 
 def _bind_ring(ring: Ring) -> Parameters:
     return dict(ring.box._asdict(), inner_radius=ring.inner_radius, outer_radius=ring.outer_radius)
 
 
-def _build_position_scan(query: PlaceQuery, filters: Filters) -> tuple[Select[Place], Parameters]:
-    """Search all rings on the category B-trees."""
-    rings = list(_iterate_rings(query, RING_RADII_METERS[query.sort]))
+def _build_circle_scan(query: PlaceQuery, filters: Filters, rings: list[Ring]) -> Scan:
+    """Search all `rings` on the category B-trees, in one round trip."""
     box = rings[-1].box
     longitude_filter = get_box_filter(box) if box.crosses_antimeridian else IN_RING_LONGITUDES
     filters += (HAS_CATEGORY, IN_RING_LATITUDES, longitude_filter)
@@ -97,16 +98,17 @@ def _build_position_scan(query: PlaceQuery, filters: Filters) -> tuple[Select[Pl
     return _select_all_rings(filters, query.sort), parameters
 
 
-def _build_tag_scan(
-    query: PlaceQuery, filters: Filters, ring: Ring
-) -> tuple[Select[Place], Parameters]:
-    """Search `ring` on the GIN index of tags, and on the category B-trees if they help."""
-    if 0 < len(query.categories) <= MAX_SELECTIVE_CATEGORY_COUNT:
-        filters += (IN_CELLS, HAS_CATEGORY, get_box_filter(ring.box))
-    else:
-        filters += (IN_CELLS, HAS_CATEGORY_UNINDEXED)
-    parameters = {**_bind_ring(ring), "cell_ids": list_covering_cell_ids(ring.box)}
-    return _select_ring(filters, query.sort, INNER_RADIUS, OUTER_RADIUS), parameters
+def _build_ring_scan(query: PlaceQuery, filters: Filters, ring: Ring) -> Scan:
+    """Search `ring` on the category B-trees, the GIN index of tags, or both."""
+    parameters = _bind_ring(ring)
+    category_filters: Filters = (HAS_CATEGORY, get_box_filter(ring.box))
+    if query.has_tags:
+        filters += (IN_CELLS,)
+        parameters["cell_ids"] = list_covering_cell_ids(ring.box)
+        if not 0 < len(query.categories) <= MAX_SELECTIVE_CATEGORY_COUNT:
+            category_filters = (HAS_CATEGORY_UNINDEXED,)
+    statement = _select_ring(filters + category_filters, query.sort, INNER_RADIUS, OUTER_RADIUS)
+    return statement, parameters
 
 
 @lru_cache(maxsize=512)
@@ -124,7 +126,7 @@ def _select_ring(
     inner_radius: ColumnElement[float],
     outer_radius: ColumnElement[float],
 ) -> Select[Place]:
-    ranks = {
+    ranks: dict[PlaceSort, ColumnElement[float]] = {
         PlaceSort.DISTANCE: DISTANCE,
         PlaceSort.BEST: DISTANCE * DISTANCE_PENALTY - Place.quality_score * outer_radius,
         PlaceSort.TOP: Place.quality_score.desc(),

@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from dev.statements import record_statements
 from roamlark.core.geometry import Coordinates
 from roamlark.places.categories import Category
 from roamlark.places.models import PlaceState
@@ -135,6 +136,22 @@ async def test_sort_orders(db, create_place, sort, expected):
     await create_place(name="Across town", lat=38.745, quality_score=0.7)
 
     assert await search_names(db, center=CENTER, sort=sort) == expected
+
+
+async def test_equal_scores_are_paged_in_id_order(db, create_place, area):
+    for name in ["B", "A", "C"]:
+        await create_place(id=name, name=name)
+
+    assert await search_names(db, **area, sort=PlaceSort.TOP, limit=1) == ["A"]
+
+
+async def test_sparse_area_is_searched_in_one_statement(db, runtime, create_place):
+    await create_place(lat=38.9)
+
+    with record_statements(runtime) as statements:
+        await search_names(db, center=CENTER, radius_meters=30_000, sort=PlaceSort.DISTANCE)
+
+    assert len(statements) == 1
 
 
 async def test_radius_is_a_circle(db, create_place):
