@@ -35,6 +35,10 @@ def test_exact_lookup_rejects_a_prefix():
     assert find_city("Barcel") is None
 
 
+def test_exact_lookup_rejects_the_nickname_of_a_small_town():
+    assert find_city("the river") is None
+
+
 @pytest.mark.parametrize(
     ("lat", "lng", "expected"),
     [

@@ -1,7 +1,7 @@
 import pytest
 
 from roamlark.places.categories import Category
-from roamlark.places.cities import find_city, get_city
+from roamlark.places.cities import get_city
 from roamlark.places.named_places import find_named_place
 from tests.fixtures.places import LISBON_ID
 
@@ -27,7 +27,3 @@ async def test_name_resolves_to_the_intended_place(db, places, name, expected):
     place = await find_named_place(db, name=name, center=get_city(LISBON_ID))
 
     assert (place and place.name) == expected
-
-
-def test_small_towns_nickname_is_no_city_name():
-    assert find_city("the river") is None

@@ -24,6 +24,7 @@ from roamlark.places.names import normalize_name
 from roamlark.places.sources import PlaceSource
 
 REQUIRED_COLUMNS = ("name", "category", "lat", "lng")
+IGNORED_COLUMN = "#"
 COLUMNS_BY_SPELLING = {
     **{column.replace("_", ""): column for column in ("id", *CELL_PARSERS)},
     "latitude": "lat",
@@ -76,10 +77,13 @@ def _find_header(lines: list[str]) -> Header:
 
 
 def _parse_heading(cell: str) -> str:
-    spelling = normalize_name(cell).replace(" ", "")
+    heading = cell.strip().strip('"')
+    if heading.startswith(IGNORED_COLUMN):
+        return IGNORED_COLUMN
+    spelling = normalize_name(heading).replace(" ", "")
     if match := PHOTO_HEADING_PATTERN.fullmatch(spelling):
         return f"photo_{match[1]}_{match[2]}"
-    return COLUMNS_BY_SPELLING.get(spelling) or cell.strip().strip('"')
+    return COLUMNS_BY_SPELLING.get(spelling) or heading
 
 
 def _build_parsers(source: PlaceSource) -> dict[str, Callable[[str], Any]]:
@@ -96,8 +100,8 @@ def _validate_header(header: Header, parsers: dict[str, Any]) -> None:
     position = f"row {header.row_number}"
     if missing_columns := [name for name in REQUIRED_COLUMNS if name not in header.columns]:
         raise PlaceFileError(f"{position}: CSV header lacks {', '.join(missing_columns)}")
-    for column in filter(None, header.columns):
-        if column not in parsers and not column.startswith("#"):
+    for column in (name for name in header.columns if name and name != IGNORED_COLUMN):
+        if column not in parsers:
             raise PlaceFileError(
                 f"{position}, column {column!r}: unknown column. Start its heading with # to "
                 f"ignore it, or use one of id, {', '.join(CELL_PARSERS)}"
@@ -114,7 +118,7 @@ def _parse_cells(
     for index, cell in enumerate(row):
         text = values.clean_text(cell, max_length=None)
         column = columns[index] if index < len(columns) else ""
-        if text is None or column.startswith("#"):
+        if text is None or column == IGNORED_COLUMN:
             continue
         if not column:
             raise ValueError(f"column {index + 1}: {text[:60]!r} has no heading; check the quoting")

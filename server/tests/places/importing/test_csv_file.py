@@ -38,6 +38,12 @@ def test_spreadsheet_output_reads_like_a_clean_file(read_text, text):
     assert read_text(text) == read_text(CLEAN_CSV)
 
 
+def test_known_column_is_ignored_when_its_heading_starts_with_a_hash(read_text):
+    [record] = read_text(CLEAN_CSV.replace("price_level", "#price_level"))
+
+    assert record.price_level is None
+
+
 def test_decomposed_accents_read_like_composed_ones(read_text):
     assert read_text(unicodedata.normalize("NFD", CLEAN_CSV)) == read_text(CLEAN_CSV)
 
