@@ -1,10 +1,13 @@
+import asyncio
+
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from dev.fakes.esim import PROVISIONER_CONTROL
 from dev.fakes.payment import PAYMENT_CONTROL, REFUND_CONTROL
 from roamlark.esims.erasure import erase_user_data
-from roamlark.esims.models import EsimOrder
+from roamlark.esims.models import EsimOrder, OrderStep
+from tests.locks import wait_until_blocking
 
 
 @pytest.fixture
@@ -23,6 +26,17 @@ async def test_settled_order_is_deleted_at_once(submit_order, erase_orders):
     await submit_order()
 
     assert await erase_orders() == []
+
+
+async def test_order_whose_refund_starts_during_the_erasure_is_kept(submit_order, erase_orders, db):
+    await submit_order()
+    await db.execute(update(EsimOrder).values(step=OrderStep.REFUND))
+    erasure = asyncio.create_task(erase_orders())
+    await wait_until_blocking(db)
+
+    await db.commit()
+
+    assert len(await erasure) == 1
 
 
 @pytest.mark.parametrize(

@@ -7,22 +7,13 @@ from roamlark.account_deletion.tasks import erase_deleted_users
 from roamlark.stars.receipts.storage import write_private_file
 from roamlark.stars.referrals import apply_referral
 from roamlark.users.service import lock_user
-
-IS_BLOCKING_QUERY = text(
-    "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
-)
+from tests.locks import wait_until_blocking
 
 
 async def delete_user(runtime, user):
     async with runtime.open_transaction() as db:
         await request_deletion(db, runtime, user_id=user.id)
     await erase_deleted_users(runtime)
-
-
-async def wait_until_blocking(db):
-    async with asyncio.timeout(10):
-        while not await db.scalar(IS_BLOCKING_QUERY):
-            pass
 
 
 async def test_erasure_deletes_receipt_files(upload_receipt, runtime, user):
