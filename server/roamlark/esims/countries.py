@@ -12,17 +12,17 @@ from roamlark.places.names import normalize_name
 from roamlark.places.schemas import CityRead
 
 ENGLISH = Locale("en")
-OTHER_LANGUAGES = ("de", "es", "fr", "it", "nl", "pt")
+OTHER_LANGUAGES = ("ar", "de", "es", "fr", "it", "ja", "ko", "nl", "pt", "ru", "zh")
 # Former names, and islands or states that travellers name instead of their country.
 AREA_NAMES_BY_COUNTRY_CODE = {
     "ES": ("canary islands", "gran canaria", "ibiza", "lanzarote", "tenerife"),
     "GB": ("great britain", "northern ireland"),
     "GR": ("corfu", "crete", "mykonos", "santorini"),
     "ID": ("bali",),
-    "IT": ("sardinia", "sicily"),
+    "IT": ("amalfi coast", "sardinia", "sicily", "tuscany"),
     "MM": ("burma",),
     "PF": ("bora bora", "tahiti"),
-    "PT": ("azores", "madeira"),
+    "PT": ("algarve", "azores", "madeira"),
     "SZ": ("swaziland",),
     "US": ("alaska", "california", "florida", "hawaii", "united states of america"),
 }

@@ -32,6 +32,11 @@ async def list_trip_package_ids(db, country_codes, day_count, **options):
         ("Itlay", "it"),
         ("Kyoto", "jp"),
         ("Amsterd", "nl"),
+        ("U.K.", "gb"),
+        ("日本", "jp"),
+        ("Ittally", "it"),
+        ("eSIM for Japan 5GB", "jp"),
+        ("southern Europe", "europe"),
     ],
 )
 async def test_search_ranks_the_intended_destination_first(client, query, expected_id):
@@ -48,7 +53,14 @@ async def test_search_adds_the_regions_that_cover_a_city(client):
     ]
 
 
-@pytest.mark.parametrize("query", ["qzxqzx", "%", "🙂"])
+@pytest.mark.parametrize("query", ["Italy and Greece", "italy, greece", "italy gree"])
+async def test_search_for_several_countries_starts_with_their_region(client, query):
+    [region, *_] = await search_destinations(client, query)
+
+    assert (region["id"], region["matchedName"]) == ("europe", "Italy and Greece")
+
+
+@pytest.mark.parametrize("query", ["qzxqzx", "%", "🙂", "italy qzxqzx"])
 async def test_unknown_name_has_no_results(client, query):
     assert await search_destinations(client, query) == []
 
