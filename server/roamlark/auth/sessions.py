@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from jose import JWTError, jwt
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -15,6 +16,12 @@ from roamlark.core.runtime import Runtime
 SESSION_LIFETIME = timedelta(days=30)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "roamlark-app"
+# Built once, because every request runs it.
+SESSION_QUERY = (
+    select(UserSession)
+    .options(joinedload(UserSession.user, innerjoin=True))
+    .where(UserSession.id == bindparam("session_id"))
+)
 
 
 async def create_session_token(db: AsyncSession, runtime: Runtime, *, user_id: UUID) -> str:
@@ -39,7 +46,7 @@ async def authenticate_token(db: AsyncSession, runtime: Runtime, *, token: str) 
     except (JWTError, RecursionError):
         raise UnauthorizedError("session token is invalid") from None
 
-    session = await db.get(UserSession, UUID(claims["jti"]), options=[joinedload(UserSession.user)])
+    session = await db.scalar(SESSION_QUERY, {"session_id": UUID(claims["jti"])})
     # A sign-in that runs concurrently with the account's deletion can leave a session row.
     if session is None or session.expires_at <= runtime.clock.now() or session.user.deleted_at:
         raise UnauthorizedError("session is expired or revoked")
