@@ -1,5 +1,5 @@
-import { useQueryClient } from "@tanstack/react-query";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { focusManager, useQueryClient } from "@tanstack/react-query";
+import { act, screen } from "@testing-library/react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { QUERY_KEYS } from "@api/queryKeys";
 import StarCelebrations from "@components/stars/StarCelebrations";
@@ -17,17 +17,27 @@ jest.mock("react-native-reanimated", () => ({
 
 jest.mock("@hooks/useHasOpenSheet");
 
+const CLAIM_PATH = "/companion/celebrations";
+
 beforeEach(() => {
+  focusManager.setFocused(true);
   useReducedMotion.mockReturnValue(false);
   useHasOpenSheet.mockReturnValue(false);
 });
 
-const renderCelebrations = async ({ celebratedStage = 3 } = {}) => {
+const renderCelebrations = async ({
+  celebratedStage = 3,
+  isGranted = true,
+} = {}) => {
   mockStars({ companion: { celebratedStage } });
-  httpMock.onPatch("/companion").reply(({ data }) => {
-    const companion = { name: "Pip", stage: 3, ...JSON.parse(data) };
+  httpMock.onPost(CLAIM_PATH).reply(({ data }) => {
+    const companion = {
+      name: "Pip",
+      stage: 3,
+      celebratedStage: JSON.parse(data).stage,
+    };
     mockStars({ companion });
-    return [200, companion];
+    return [200, { isGranted, companion }];
   });
   const handles = {};
   const Subject = ({ navigation }) => {
@@ -102,16 +112,36 @@ test("stages earned while the app was closed are celebrated once each, in order"
   expect(openedStages).toEqual([2, 3, undefined]);
 });
 
-test("a celebration is recorded on the server", async () => {
-  const { openRoute } = await renderCelebrations({ celebratedStage: 2 });
+test("a celebration that another device has claimed does not play", async () => {
+  const { openRoute, getCurrentRoute } = await renderCelebrations({
+    celebratedStage: 2,
+    isGranted: false,
+  });
 
   await openRoute(ROUTE_NAMES.TODAY);
 
-  await waitFor(() =>
-    expect(listRequestBodies("patch", "/companion")).toEqual([
-      { celebratedStage: 3 },
-    ]),
-  );
+  expect(listRequestBodies("post", CLAIM_PATH)).toEqual([{ stage: 3 }]);
+  expect(getCurrentRoute().name).toBe(ROUTE_NAMES.TODAY);
+});
+
+test("a celebration plays when its claim gets no response", async () => {
+  const { openRoute, getCurrentRoute } = await renderCelebrations({
+    celebratedStage: 2,
+  });
+  httpMock.onPost(CLAIM_PATH).timeout();
+
+  await openRoute(ROUTE_NAMES.TODAY);
+
+  expect(getCurrentRoute().name).toBe(ROUTE_NAMES.STAGE_CELEBRATION);
+});
+
+test("an app in the background claims no celebration", async () => {
+  const { openRoute } = await renderCelebrations({ celebratedStage: 2 });
+  act(() => focusManager.setFocused(false));
+
+  await openRoute(ROUTE_NAMES.TODAY);
+
+  expect(listRequestBodies("post", CLAIM_PATH)).toEqual([]);
 });
 
 test("a celebration does not interrupt a form", async () => {

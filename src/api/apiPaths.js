@@ -63,6 +63,7 @@ export const API_PATHS = {
   stars: "/stars",
   starEvents: "/stars/events",
   companion: "/companion",
+  celebrations: "/companion/celebrations",
   checkIns: "/check-ins",
   receipts: "/receipts",
   placeRewards: (placeId) => `/places/${placeId}/rewards`,

@@ -1,5 +1,12 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
-import { useContext, useEffect, useRef } from "react";
+import { focusManager } from "@tanstack/react-query";
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useSyncExternalStore,
+} from "react";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 import { useQueuedWrite } from "./useWriteQueue";
 
@@ -11,28 +18,58 @@ const INTERRUPTIBLE_ROUTE_NAMES = [
   ROUTE_NAMES.STARS,
 ];
 
-/** Opens the celebration of `stage`, unless it is null, and records that it has played. */
-export const useStageCelebration = (stage) => {
+/** Returns whether the app is in the foreground, on one of `INTERRUPTIBLE_ROUTE_NAMES`. */
+const useIsInterruptible = (navigation) => {
+  const subscribeToRoute = useCallback(
+    (listener) => navigation.addListener("state", listener),
+    [navigation],
+  );
+  const routeName = useSyncExternalStore(
+    subscribeToRoute,
+    () => navigation.getCurrentRoute()?.name,
+  );
+  const isForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  return isForeground && INTERRUPTIBLE_ROUTE_NAMES.includes(routeName);
+};
+
+/**
+ * Claims the celebration of `stage`, unless it is null, and opens it if the server grants the
+ * claim or is unreachable. Both steps wait while `isPaused`.
+ */
+export const useStageCelebration = (stage, { isPaused }) => {
   const navigation = useContext(NavigationContainerRefContext);
-  const { mutate: updateCompanion } = useQueuedWrite("updateCompanion");
-  const lastOpenedStage = useRef(0);
+  const canCelebrate = useIsInterruptible(navigation) && !isPaused;
+  const {
+    mutate: claimStage,
+    data: outcome,
+    variables: claim,
+    isPending,
+    reset: resetClaim,
+  } = useQueuedWrite("claimCelebration");
+  const lastClaimedStageRef = useRef(0);
+  const isGranted = outcome && (outcome.isQueued || outcome.result.isGranted);
 
   useEffect(() => {
-    if (stage === null) {
-      return undefined;
+    if (!canCelebrate || isPending) {
+      return;
     }
-    const openIfInterruptible = () => {
-      const routeName = navigation.getCurrentRoute()?.name;
-      if (
-        stage > lastOpenedStage.current &&
-        INTERRUPTIBLE_ROUTE_NAMES.includes(routeName)
-      ) {
-        lastOpenedStage.current = stage;
-        updateCompanion({ celebratedStage: stage });
-        navigation.navigate(ROUTE_NAMES.STAGE_CELEBRATION, { stage });
-      }
-    };
-    openIfInterruptible();
-    return navigation.addListener("state", openIfInterruptible);
-  }, [navigation, stage, updateCompanion]);
+    if (isGranted) {
+      navigation.navigate(ROUTE_NAMES.STAGE_CELEBRATION, claim);
+      resetClaim();
+    } else if (stage > lastClaimedStageRef.current) {
+      lastClaimedStageRef.current = stage;
+      claimStage({ stage });
+    }
+  }, [
+    canCelebrate,
+    claim,
+    claimStage,
+    isGranted,
+    isPending,
+    navigation,
+    resetClaim,
+    stage,
+  ]);
 };

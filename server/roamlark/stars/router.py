@@ -11,6 +11,8 @@ from roamlark.stars import check_ins, companions, history, price_reports, referr
 from roamlark.stars.receipts import service as receipts
 from roamlark.stars.schemas import (
     MAX_REFERRAL_INPUT_LENGTH,
+    CelebrationCreate,
+    CelebrationRead,
     CheckInCreate,
     CheckInRead,
     CompanionRead,
@@ -61,8 +63,15 @@ async def list_star_events(
 async def update_companion(
     body: CompanionUpdate, user: OnboardedUser, db: Database, runtime: AppRuntime
 ) -> CompanionRead:
-    companion = await companions.update_companion(db, runtime, user_id=user.id, changes=body)
+    companion = await companions.rename_companion(db, runtime, user_id=user.id, name=body.name)
     return CompanionRead.model_validate(companion)
+
+
+@router.post("/companion/celebrations")
+async def claim_celebration(
+    body: CelebrationCreate, user: OnboardedUser, db: Database, runtime: AppRuntime
+) -> CelebrationRead:
+    return await companions.claim_celebration(db, runtime, user_id=user.id, stage=body.stage)
 
 
 @router.post("/check-ins")

@@ -34,16 +34,22 @@ class CheckInRead(ResponseModel):
 
 
 class CompanionUpdate(RequestModel):
-    """An absent or null field keeps its value."""
-
-    name: Name | None = None
-    celebrated_stage: Annotated[int, Field(ge=1, le=len(STAGE_THRESHOLDS))] | None = None
+    name: Name
 
 
 class CompanionRead(ResponseModel):
     name: str
     stage: int
     celebrated_stage: int
+
+
+class CelebrationCreate(RequestModel):
+    stage: Annotated[int, Field(ge=1, le=len(STAGE_THRESHOLDS))]
+
+
+class CelebrationRead(ResponseModel):
+    is_granted: bool
+    companion: CompanionRead
 
 
 class PriceReportUpdate(RequestModel):

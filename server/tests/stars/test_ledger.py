@@ -28,6 +28,10 @@ async def award_visits(runtime, user, *, visit_count):
         await attempt_award(runtime, user, StarEventKind.VISIT, str(index))
 
 
+async def claim_celebration(client, *, stage):
+    return (await client.post("/v1/companion/celebrations", json={"stage": stage})).json()
+
+
 @pytest.mark.parametrize(("threshold", "stage"), [(100, 2), (300, 3), (700, 4), (1500, 5)])
 def test_stage_starts_at_its_threshold(threshold, stage):
     assert (get_stage(threshold - 1), get_stage(threshold)) == (stage - 1, stage)
@@ -69,25 +73,31 @@ async def test_history_omits_events_of_other_users(runtime, create_user, client)
     assert (await client.get("/v1/stars/events")).json()["items"] == []
 
 
-async def test_new_stage_is_uncelebrated_until_the_app_reports_it(runtime, user, get_stars):
+async def test_new_stage_is_uncelebrated_until_the_app_claims_it(runtime, user, get_stars):
     await award_visits(runtime, user, visit_count=10)
 
     assert (await get_stars())["companion"] == {"name": "Pip", "stage": 2, "celebratedStage": 1}
 
 
+async def test_celebration_is_granted_to_one_of_concurrent_claims(runtime, user, client):
+    await award_visits(runtime, user, visit_count=10)
+
+    claims = await asyncio.gather(*(claim_celebration(client, stage=2) for _ in range(3)))
+
+    assert sorted(claim["isGranted"] for claim in claims) == [False, False, True]
+
+
 async def test_celebrated_stage_never_decreases(runtime, user, client):
     await award_visits(runtime, user, visit_count=10)
-    await client.patch("/v1/companion", json={"celebratedStage": 2})
+    await claim_celebration(client, stage=2)
 
-    response = await client.patch("/v1/companion", json={"celebratedStage": 1})
+    claim = await claim_celebration(client, stage=1)
 
-    assert response.json()["celebratedStage"] == 2
+    assert claim["companion"]["celebratedStage"] == 2
 
 
 async def test_unreached_stage_cannot_be_celebrated(client):
-    response = await client.patch("/v1/companion", json={"celebratedStage": 3})
-
-    assert response.json()["celebratedStage"] == 1
+    assert (await claim_celebration(client, stage=3))["isGranted"] is False
 
 
 async def test_companion_can_be_renamed(client, get_stars):

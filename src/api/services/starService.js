@@ -27,6 +27,12 @@ export const updateCompanion = async (changes) => {
   return response.data;
 };
 
+/** @returns {Promise<import("@api/schema").CelebrationRead>} */
+export const claimCelebration = async ({ stage }) => {
+  const response = await httpClient.post(API_PATHS.celebrations, { stage });
+  return response.data;
+};
+
 /**
  * @param {import("@api/schema").CheckInCreate} checkIn
  * @returns {Promise<import("@api/schema").CheckInRead>}

@@ -1,5 +1,6 @@
 import { QUERY_KEYS } from "@api/queryKeys";
 import {
+  claimCelebration,
   createCheckIn,
   savePriceReport,
   updateCompanion,
@@ -68,5 +69,11 @@ export const starWrites = {
       title: i18n.t("stars.companion.writeTitle"),
       text: name,
     }),
+  },
+  claimCelebration: {
+    send: claimCelebration,
+    updateCache: (queryClient, { companion }) =>
+      mergeAndRefetch(queryClient, QUERY_KEYS.starSummary, { companion }),
+    describe: () => ({ title: i18n.t("stars.companion.writeTitle") }),
   },
 };

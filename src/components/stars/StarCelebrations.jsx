@@ -14,9 +14,10 @@ const StarCelebrations = () => {
   const hasOpenSheet = useHasOpenSheet();
   // The stored copy may predate a celebration on this or another device.
   const isCurrent = isFetchedAfterMount && isSuccess;
-  const canCelebrate = isCurrent && !award && !hasOpenSheet;
+
   useStageCelebration(
-    canCelebrate ? findUncelebratedStage(stars.companion) : null,
+    isCurrent ? findUncelebratedStage(stars.companion) : null,
+    { isPaused: award !== null || hasOpenSheet },
   );
 
   return award && stars ? (

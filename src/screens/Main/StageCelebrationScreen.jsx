@@ -1,3 +1,4 @@
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
@@ -40,16 +41,18 @@ const StageCelebrationScreen = ({ navigation, route }) => {
       </ThemedText>
       <Button
         isCompact
-        variant="text"
+        variant="muted"
+        icon={LayoutGrid}
         label={t("stars.widget.link", { name })}
         onPress={() => navigation.replace(ROUTE_NAMES.WIDGET)}
+        style={styles.widgetButton}
       />
     </View>
   );
 
   return (
     <FullBleedScreen
-      coverFraction={isShort || hasLargeText ? 0.44 : 0.6}
+      coverFraction={isShort || hasLargeText ? 0.42 : 0.58}
       cover={
         <CompanionScene palette="dawn">
           <GrowingCompanion stage={stage} />
@@ -71,5 +74,6 @@ export default StageCelebrationScreen;
 
 const styles = StyleSheet.create({
   message: { alignItems: "center", gap: spacing.sm },
+  widgetButton: { marginTop: spacing.xs, maxWidth: "100%" },
   threshold: { flexDirection: "row", alignItems: "center", gap: spacing.tight },
 });
