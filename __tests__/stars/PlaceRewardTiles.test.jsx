@@ -57,6 +57,16 @@ describe("Check in", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test("explains a second check-in on one day", async () => {
+    const { pressButton } = await renderRewards({
+      rewards: { nextCheckInAt: "2099-01-01T00:00:00Z" },
+    });
+
+    await pressButton(/^Checked in/);
+
+    expect(await screen.findByText(/already checked in/)).toBeOnTheScreen();
+  });
+
   test("announces a refusal to a screen reader", async () => {
     const { pressButton } = await renderRewards({
       controls: { position: POSITION_AT_151_METERS },

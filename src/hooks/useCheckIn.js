@@ -46,24 +46,26 @@ export const useCheckIn = (place, rules) => {
 
   const attemptCheckIn = async () => {
     if (blockingStatus) {
-      return;
+      return { isRefused: true };
     }
     const currentPosition = await location
       .getPosition({ isPrecise: true })
       .catch(() => null);
     setPreciseFix({ position: currentPosition, time: Date.now() });
-    if (getPositionStatus(currentPosition, place, rules) === "inRange") {
-      await writeQueue.submit("createCheckIn", {
-        placeId: place.id,
-        placeName: place.name,
-        checkIn: {
-          id: createId(),
-          placeId: place.id,
-          position: currentPosition,
-          occurredAt: new Date().toISOString(),
-        },
-      });
+    if (getPositionStatus(currentPosition, place, rules) !== "inRange") {
+      return { isRefused: true };
     }
+    await writeQueue.submit("createCheckIn", {
+      placeId: place.id,
+      placeName: place.name,
+      checkIn: {
+        id: createId(),
+        placeId: place.id,
+        position: currentPosition,
+        occurredAt: new Date().toISOString(),
+      },
+    });
+    return { isRefused: false };
   };
   const attempt = useMutation({ mutationFn: attemptCheckIn });
 
@@ -75,7 +77,7 @@ export const useCheckIn = (place, rules) => {
     radiusText: formatDistance(rules.checkInRadiusMeters, distanceUnit),
     isIdle: attempt.isIdle,
     isPending: attempt.isPending,
-    hasAttempted: attempt.isSuccess,
+    isRefused: attempt.data?.isRefused === true,
     error: attempt.error,
     submit: () => attempt.mutate(),
   };

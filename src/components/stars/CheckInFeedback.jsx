@@ -6,13 +6,7 @@ import { useAnnouncement } from "@hooks/useAnnouncement";
 import { openTab } from "@navigation/openTab";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 
-const EXPLAINED_STATUSES = [
-  "noPermission",
-  "noPosition",
-  "imprecise",
-  "mocked",
-  "tooFar",
-];
+const FINAL_STATUSES = ["done", "queued"];
 
 /** Explains why the latest tap on Check in earned nothing. */
 const CheckInFeedback = ({ checkIn }) => {
@@ -21,8 +15,8 @@ const CheckInFeedback = ({ checkIn }) => {
   const { status, distanceText, radiusText } = checkIn;
 
   const explanation =
-    checkIn.hasAttempted &&
-    EXPLAINED_STATUSES.includes(status) &&
+    checkIn.isRefused &&
+    status !== "inRange" &&
     t(`stars.checkIn.explanations.${status}`, {
       distance: distanceText,
       radius: radiusText,
@@ -32,6 +26,9 @@ const CheckInFeedback = ({ checkIn }) => {
 
   if (!explanation) {
     return <ErrorBanner error={checkIn.error} />;
+  }
+  if (FINAL_STATUSES.includes(status)) {
+    return <Banner message={explanation} />;
   }
   const action =
     status === "noPermission"
