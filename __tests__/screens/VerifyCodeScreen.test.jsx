@@ -33,6 +33,16 @@ test("an incorrect code shows the remaining attempts", async () => {
   expect(await screen.findByText(/You have 3 tries left/)).toBeOnTheScreen();
 });
 
+test("an incorrect code is cleared for the next attempt", async () => {
+  httpMock
+    .onPost("/auth/sessions")
+    .reply(422, { code: "code_incorrect", params: { count: 3 } });
+
+  await pasteCode("000000");
+
+  expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
+});
+
 test("a timeout offers Retry", async () => {
   httpMock.onPost("/auth/sessions").timeout();
 

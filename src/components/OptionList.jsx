@@ -2,27 +2,16 @@ import { FlashList } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { searchOptions } from "@utils/searchOptions";
 import Icon from "./Icon";
 import ListItem from "./ListItem";
 import SearchField from "./SearchField";
 import ThemedText from "./ThemedText";
 
-const normalizeText = (text) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .trim();
-
-/** A searchable list of `options`, each `{ value, title, subtitle?, leading? }`. */
+/** A searchable list of `options`, each `{ value, title, subtitle?, aliases?, leading? }`. */
 const OptionList = ({ options, value, onSelect }) => {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const matchingOptions = options.filter((option) =>
-    normalizeText(`${option.title} ${option.subtitle ?? ""}`).includes(
-      normalizeText(query),
-    ),
-  );
 
   const renderOption = ({ item: option }) => (
     <ListItem
@@ -44,9 +33,11 @@ const OptionList = ({ options, value, onSelect }) => {
         onChangeText={setQuery}
       />
       <FlashList
-        data={matchingOptions}
+        key={query}
+        data={searchOptions(options, query, value)}
         keyExtractor={(option) => option.value}
         renderItem={renderOption}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={

@@ -71,3 +71,13 @@ async def test_daily_limit_counts_all_numbers(start_app, settings):
     responses = [await request_phone_code(client, f"07400 12345{index}") for index in range(3)]
 
     assert [response.status_code for response in responses] == [201, 201, 429]
+
+
+async def test_shared_calling_code_has_one_main_country(anonymous_client):
+    countries = (await anonymous_client.get("/v1/auth/calling-codes")).json()
+
+    assert [
+        country["countryCode"]
+        for country in countries
+        if country["callingCode"] == 44 and country["isMainCountry"]
+    ] == ["GB"]

@@ -9,15 +9,25 @@ import PickerField from "@components/PickerField";
 import TextField from "@components/TextField";
 import inputLimits from "@generated/inputLimits.json";
 
-const convertToOption = ({ countryCode, countryName, callingCode }) => ({
+const convertToOption = ({
+  countryCode,
+  countryName,
+  aliases,
+  callingCode,
+}) => ({
   value: countryCode,
   title: countryName,
   subtitle: `+${callingCode}`,
+  aliases,
   leading: <CountryFlag countryCode={countryCode} />,
 });
 
-/** A country picker above a phone number input. */
-const PhoneNumberField = ({ countryCode, onChangeCountry, ...inputProps }) => {
+const hasCallingCode = (phoneNumber, { callingCode }) =>
+  phoneNumber.replace(/[^+\d]/g, "").startsWith(`+${callingCode}`);
+
+/** A country picker above a phone number input. A typed or autofilled "+" code sets the country. */
+const PhoneNumberField = ({ value, onChange, ...inputProps }) => {
+  const { countryCode, phoneNumber } = value;
   const { t } = useTranslation();
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const countriesQuery = useQuery({
@@ -27,6 +37,19 @@ const PhoneNumberField = ({ countryCode, onChangeCountry, ...inputProps }) => {
   const country = countriesQuery.data?.find(
     (item) => item.countryCode === countryCode,
   );
+
+  const changePhoneNumber = (text) => {
+    const matches = (countriesQuery.data ?? []).filter((item) =>
+      hasCallingCode(text, item),
+    );
+    const typedCountry = matches.includes(country)
+      ? country
+      : matches.find((item) => item.isMainCountry);
+    onChange({
+      countryCode: typedCountry?.countryCode ?? countryCode,
+      phoneNumber: text,
+    });
+  };
 
   return (
     <>
@@ -40,12 +63,14 @@ const PhoneNumberField = ({ countryCode, onChangeCountry, ...inputProps }) => {
       />
       <TextField
         label={t("auth.phone.label")}
+        value={phoneNumber}
         leading={
           country && <CountryFlag countryCode={countryCode} width={27} />
         }
         autoComplete="tel"
         inputMode="tel"
         maxLength={inputLimits.PhoneCodeCreate.phoneNumber.maxLength}
+        onChangeText={changePhoneNumber}
         {...inputProps}
       />
       {isChoosingCountry && (
@@ -54,7 +79,9 @@ const PhoneNumberField = ({ countryCode, onChangeCountry, ...inputProps }) => {
           query={countriesQuery}
           convertToOption={convertToOption}
           value={countryCode}
-          onSelect={onChangeCountry}
+          onSelect={(selectedCode) =>
+            onChange({ ...value, countryCode: selectedCode })
+          }
           onClose={() => setIsChoosingCountry(false)}
         />
       )}

@@ -1,34 +1,29 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { requestEmailCode } from "@api/services/sessionService";
 import CodeRequestForm from "@components/auth/CodeRequestForm";
 import TextField from "@components/TextField";
-import { ROUTE_NAMES } from "@navigation/routeNames";
+import { useCodeRequest } from "@hooks/useCodeRequest";
 
-const EmailSignInScreen = ({ navigation }) => {
+const EmailSignInScreen = () => {
   const { t } = useTranslation();
   const [email, setEmail] = useState("");
-  const {
-    mutate: requestCode,
-    isPending,
-    error,
-  } = useMutation({
-    mutationFn: () => requestEmailCode(email),
-    onSuccess: (challenge) =>
-      navigation.navigate(ROUTE_NAMES.VERIFY_CODE, {
-        provider: "email",
-        ...challenge,
-      }),
-  });
+  const { submit, isPending, error, clearError } = useCodeRequest("email", () =>
+    requestEmailCode(email),
+  );
   const isAddressInvalid = error?.code === "invalid_request";
+
+  const changeEmail = (text) => {
+    setEmail(text);
+    clearError();
+  };
 
   return (
     <CodeRequestForm
       provider="email"
       isSending={isPending}
       error={!isAddressInvalid && error}
-      onSubmit={() => requestCode()}
+      onSubmit={submit}
     >
       <TextField
         label={t("auth.email.label")}
@@ -41,8 +36,8 @@ const EmailSignInScreen = ({ navigation }) => {
         autoFocus
         inputMode="email"
         returnKeyType="send"
-        onChangeText={setEmail}
-        onSubmitEditing={() => requestCode()}
+        onChangeText={changeEmail}
+        onSubmitEditing={submit}
       />
     </CodeRequestForm>
   );

@@ -1,43 +1,39 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { requestPhoneCode } from "@api/services/sessionService";
 import CodeRequestForm from "@components/auth/CodeRequestForm";
 import PhoneNumberField from "@components/auth/PhoneNumberField";
-import { ROUTE_NAMES } from "@navigation/routeNames";
+import { useCodeRequest } from "@hooks/useCodeRequest";
 import { getDeviceCountryCode } from "@utils/deviceLocale";
 import { getErrorMessage } from "@utils/getErrorMessage";
 
-const PhoneSignInScreen = ({ navigation }) => {
-  const [countryCode, setCountryCode] = useState(getDeviceCountryCode);
-  const [phoneNumber, setPhoneNumber] = useState("");
-  const {
-    mutate: requestCode,
-    isPending,
-    error,
-  } = useMutation({
-    mutationFn: () => requestPhoneCode({ phoneNumber, countryCode }),
-    onSuccess: (challenge) =>
-      navigation.navigate(ROUTE_NAMES.VERIFY_CODE, {
-        provider: "phone",
-        ...challenge,
-      }),
-  });
+const PhoneSignInScreen = () => {
+  const [phone, setPhone] = useState(() => ({
+    countryCode: getDeviceCountryCode(),
+    phoneNumber: "",
+  }));
+  const { submit, isPending, error, clearError } = useCodeRequest("phone", () =>
+    requestPhoneCode(phone),
+  );
   const isNumberInvalid = error?.code === "phone_number_invalid";
+
+  const changePhone = (changedPhone) => {
+    setPhone(changedPhone);
+    clearError();
+  };
 
   return (
     <CodeRequestForm
       provider="phone"
       isSending={isPending}
       error={!isNumberInvalid && error}
-      onSubmit={() => requestCode()}
+      onSubmit={submit}
     >
       <PhoneNumberField
-        countryCode={countryCode}
-        value={phoneNumber}
+        value={phone}
         error={isNumberInvalid && getErrorMessage(error)}
         autoFocus
-        onChangeCountry={setCountryCode}
-        onChangeText={setPhoneNumber}
+        onChange={changePhone}
+        onSubmitEditing={submit}
       />
     </CodeRequestForm>
   );

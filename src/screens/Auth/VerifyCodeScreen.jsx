@@ -18,8 +18,11 @@ import ThemedText from "@components/ThemedText";
 import { useSession } from "@hooks/useSession";
 import { displayToast } from "@utils/displayToast";
 import { getErrorMessage } from "@utils/getErrorMessage";
+import { readCodeDigits } from "@utils/readCodeDigits";
 
 const CODE_LENGTH = 6;
+
+const isRefusal = (error) => error?.status < 500;
 
 const VerifyCodeScreen = ({ navigation, route }) => {
   const { provider, challengeId, address } = route.params;
@@ -32,6 +35,7 @@ const VerifyCodeScreen = ({ navigation, route }) => {
     mutationFn: (enteredCode) =>
       createSession({ challengeId, code: enteredCode }),
     onSuccess: startSession,
+    onError: (error) => isRefusal(error) && setCode(""),
   });
   const resend = useMutation({
     mutationFn: () =>
@@ -48,7 +52,7 @@ const VerifyCodeScreen = ({ navigation, route }) => {
   });
 
   const changeCode = (text) => {
-    const digits = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    const digits = readCodeDigits(text, code, CODE_LENGTH);
     if (digits === code || verification.isPending) {
       return;
     }
@@ -60,14 +64,14 @@ const VerifyCodeScreen = ({ navigation, route }) => {
   };
 
   const submitCode = () => verification.mutate(code);
-  const isCodeRefused = verification.error?.status < 500;
+  const isCodeRefused = isRefusal(verification.error);
 
   return (
     <FormScreen
       footer={
         <Button
           label={t("common.continue")}
-          disabled={code.length < CODE_LENGTH || isCodeRefused}
+          disabled={code.length < CODE_LENGTH}
           isLoading={verification.isPending}
           onPress={submitCode}
         />
