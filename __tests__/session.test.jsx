@@ -25,6 +25,15 @@ test("status 401 returns to Sign-in", async () => {
   ).toBeOnTheScreen();
 });
 
+test("status 401 is explained", async () => {
+  await renderApp();
+  httpMock.onGet("/profile").reply(401, { code: "unauthorized" });
+
+  await sendFailingRequest();
+
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+});
+
 test("status 401 removes the token and the cached data", async () => {
   const { services } = await renderApp();
   await advanceTime(2000);

@@ -1,14 +1,19 @@
 import { useIsRestoring, useQueryClient } from "@tanstack/react-query";
 import { createContext, useEffect, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { setApiSession, setApiUrl } from "@api/httpClient";
+import { getApiSession, setApiSession, setApiUrl } from "@api/httpClient";
 import { clearUserData } from "@api/queryClient";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { useServices } from "@hooks/useServices";
+import i18n from "@i18n";
 import { markSignedIn, markSignedOut } from "@redux/slices/sessionSlice";
 import { restorePreferences } from "@redux/store";
+import { displayToast } from "@utils/displayToast";
 
 export const SessionContext = createContext(null);
+
+/** Marks a mutation that revokes the session at the user's request. */
+export const SIGN_OUT_MUTATION_KEY = ["signOut"];
 
 const createSessionActions = ({ services, queryClient, dispatch }) => {
   const { apiUrl, credentialStore, storage, widget } = services;
@@ -24,8 +29,18 @@ const createSessionActions = ({ services, queryClient, dispatch }) => {
     ]);
   };
 
+  const handleUnauthorized = () => {
+    const isSigningOut =
+      !getApiSession() ||
+      queryClient.isMutating({ mutationKey: SIGN_OUT_MUTATION_KEY }) > 0;
+    if (!isSigningOut) {
+      displayToast(i18n.t("errors.unauthorized"), { tone: "info" });
+    }
+    return endSession();
+  };
+
   const activateSession = ({ userId, token }) => {
-    setApiSession({ token, onUnauthorized: endSession });
+    setApiSession({ token, onUnauthorized: handleUnauthorized });
     dispatch(markSignedIn(userId));
   };
 

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { deleteAccount } from "@api/services/profileService";
 import { revokeSession } from "@api/services/sessionService";
+import { SIGN_OUT_MUTATION_KEY } from "@context/SessionProvider";
 import { displayToast } from "@utils/displayToast";
 import { useSession } from "./useSession";
 import { useWriteQueue } from "./useWriteQueue";
@@ -19,13 +20,18 @@ const useClearDevice = () => {
 
 /** Signs out of this device even if the server is unreachable. */
 export const useSignOut = () =>
-  useMutation({ mutationFn: revokeSession, onSettled: useClearDevice() });
+  useMutation({
+    mutationKey: SIGN_OUT_MUTATION_KEY,
+    mutationFn: revokeSession,
+    onSettled: useClearDevice(),
+  });
 
 export const useDeleteAccount = () => {
   const { t } = useTranslation();
   const clearDevice = useClearDevice();
 
   return useMutation({
+    mutationKey: SIGN_OUT_MUTATION_KEY,
     mutationFn: deleteAccount,
     onSuccess: async () => {
       await clearDevice();
