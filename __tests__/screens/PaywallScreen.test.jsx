@@ -5,6 +5,12 @@ import { advanceTime, renderScreen } from "../support/render";
 
 const ENTITLEMENT = { tier: "plus", proof: "proof-1" };
 
+const createBilling = () => ({
+  getPrices: async () => [{ tier: "plus", priceText: "€4.99" }],
+  purchase: jest.fn().mockResolvedValue(ENTITLEMENT),
+  restore: async () => ENTITLEMENT,
+});
+
 const buyPlus = async (options) => {
   const { user } = await renderScreen(PaywallScreen, options);
   await user.press(await screen.findByRole("button", { name: /Get Plus/ }));
@@ -40,11 +46,7 @@ test("a failed purchase is explained", async () => {
 
 test("Retry after a server timeout resends the proof without buying again", async () => {
   httpMock.onPost("/subscriptions").timeout();
-  const billing = {
-    getPrices: async () => [{ tier: "plus", priceText: "€4.99" }],
-    purchase: jest.fn().mockResolvedValue(ENTITLEMENT),
-    restore: async () => ENTITLEMENT,
-  };
+  const billing = createBilling();
   const user = await buyPlus({ services: { billing } });
 
   await user.press(screen.getByRole("button", { name: "Retry" }));
@@ -52,6 +54,16 @@ test("Retry after a server timeout resends the proof without buying again", asyn
 
   expect(listRequestBodies("post", "/subscriptions")).toHaveLength(2);
   expect(billing.purchase).toHaveBeenCalledTimes(1);
+});
+
+test("a paid tier cannot be bought again while its activation fails", async () => {
+  httpMock.onPost("/subscriptions").reply(500, { code: "internal_error" });
+  const user = await buyPlus({ services: { billing: createBilling() } });
+
+  await user.press(screen.getByRole("button", { name: "Retry" }));
+  await advanceTime(1);
+
+  expect(screen.getByRole("button", { name: /Get Plus/ })).toBeDisabled();
 });
 
 test("without a store, subscriptions are reported as unavailable", async () => {

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
+import Banner from "@components/Banner";
 import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
 import LegalLinks from "@components/legal/LegalLinks";
@@ -10,11 +11,16 @@ import OfflineBanner from "@components/OfflineBanner";
 import OptionRow from "@components/OptionRow";
 import TextLink from "@components/TextLink";
 import ThemedText from "@components/ThemedText";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useEntitlementMutation } from "@hooks/useBilling";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useProfile } from "@hooks/useProfile";
 import { useServices } from "@hooks/useServices";
 import { displayToast } from "@utils/displayToast";
+
+/** Whether the store holds the subscription and only the server's answer is missing. */
+const isActivationFailure = (error) =>
+  error.code !== "store_failed" && (error.isTransient || error.status >= 500);
 
 const TierOffers = ({ prices, onActivated }) => {
   const { t } = useTranslation();
@@ -27,9 +33,13 @@ const TierOffers = ({ prices, onActivated }) => {
   const purchase = useEntitlementMutation(billing.purchase);
   const restoration = useEntitlementMutation(billing.restore);
   const isBusy = purchase.isPending || restoration.isPending;
+  const error = purchase.error ?? restoration.error;
+  const isUnactivated = error !== null && isActivationFailure(error);
   const isOwned = selectedTier === currentTier;
 
   const getTierName = (tier) => t(`subscriptions.tiers.${tier}`);
+
+  useAnnouncement(isUnactivated && t("subscriptions.unactivated"));
 
   const confirmActivation = (profile) => {
     displayToast(
@@ -54,10 +64,6 @@ const TierOffers = ({ prices, onActivated }) => {
           : displayToast(t("subscriptions.nothingToRestore"), { tone: "info" }),
     });
   };
-
-  // If only the server failed, the store has already charged, so Retry restores and does not buy.
-  const canRestorePurchase =
-    purchase.error?.isTransient && purchase.error.code !== "store_failed";
 
   return (
     <>
@@ -94,16 +100,21 @@ const TierOffers = ({ prices, onActivated }) => {
       />
       <View style={styles.actions}>
         <OfflineBanner message={t("subscriptions.offline")} />
-        <ErrorBanner
-          error={purchase.error ?? restoration.error}
-          onRetry={canRestorePurchase && restorePurchases}
-        />
+        {isUnactivated ? (
+          <Banner
+            tone="warning"
+            message={t("subscriptions.unactivated")}
+            action={{ label: t("common.retry"), onPress: restorePurchases }}
+          />
+        ) : (
+          <ErrorBanner error={error} />
+        )}
         <Button
           label={t(isOwned ? "subscriptions.owned" : "subscriptions.buy", {
             tier: getTierName(selectedTier),
             price: prices.find(({ tier }) => tier === selectedTier).priceText,
           })}
-          disabled={isOwned || !isOnline}
+          disabled={isOwned || isUnactivated || !isOnline}
           isLoading={isBusy}
           onPress={buySelectedTier}
         />
