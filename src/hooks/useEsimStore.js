@@ -7,6 +7,7 @@ import {
   searchEsimDestinations,
 } from "@api/services/esimService";
 import { useConfig } from "./useConfig";
+import { useIsOnline } from "./useIsOnline";
 import { useProfile } from "./useProfile";
 
 export const useHasEsimStore = () => useConfig().data?.hasEsimStore !== false;
@@ -23,11 +24,13 @@ export const useEsimStore = () => {
 
 /** An empty `query` lists every destination. */
 export const useEsimSearch = (query) => {
+  const isOnline = useIsOnline();
   const { currency } = useProfile();
   return useQuery({
     queryKey: QUERY_KEYS.esimSearch(currency, query),
     queryFn: () => searchEsimDestinations(query),
-    placeholderData: keepPreviousData,
+    // Offline, the previous query's results would stay as if they were the answer.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 };
 

@@ -11,29 +11,36 @@ const DestinationResults = ({ query, onOpen }) => {
   const footerInset = useFooterInset();
   const searchQuery = useEsimSearch(query);
 
+  const renderNoResults = () => (
+    <EmptyState
+      illustration="no-results"
+      title={t("esims.store.noResultsTitle", { query })}
+      message={t("esims.store.noResultsMessage")}
+    />
+  );
+
+  // Every state is inside the list, so that it can scroll while the keyboard is open.
   return (
-    <QueryBoundary query={searchQuery} errorTitle={t("esims.store.loadFailed")}>
-      {(destinations) => (
-        <FlashList
-          data={destinations}
-          keyExtractor={(destination) => destination.id}
-          renderItem={({ item }) => (
-            <DestinationRow destination={item} onOpen={onOpen} />
-          )}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: footerInset }}
-          ListEmptyComponent={
-            <EmptyState
-              illustration="no-results"
-              title={t("esims.store.noResultsTitle", { query })}
-              message={t("esims.store.noResultsMessage")}
-            />
-          }
-        />
+    <FlashList
+      data={searchQuery.data}
+      keyExtractor={(destination) => destination.id}
+      renderItem={({ item }) => (
+        <DestinationRow destination={item} onOpen={onOpen} />
       )}
-    </QueryBoundary>
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: footerInset }}
+      ListEmptyComponent={
+        <QueryBoundary
+          query={searchQuery}
+          errorTitle={t("esims.store.loadFailed")}
+          offlineMessage={t("esims.store.offline")}
+        >
+          {renderNoResults}
+        </QueryBoundary>
+      }
+    />
   );
 };
 

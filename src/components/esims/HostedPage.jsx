@@ -14,10 +14,13 @@ const HostedPage = ({ url, label, onMessage }) => {
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
+  const reloadPage = () => {
+    setIsLoaded(false);
+    setHasFailed(false);
+  };
+
   if (hasFailed) {
-    return (
-      <ErrorState error={LOAD_ERROR} onRetry={() => setHasFailed(false)} />
-    );
+    return <ErrorState error={LOAD_ERROR} onRetry={reloadPage} />;
   }
   return (
     <View style={styles.container}>

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { contentColumn, spacing } from "@assets/tokens";
 import EmptyState from "@components/EmptyState";
-import OfflineBanner from "@components/OfflineBanner";
 import ScrollContent from "@components/ScrollContent";
 import SearchField from "@components/SearchField";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
@@ -38,10 +38,13 @@ const Store = ({ onOpenDestination }) => {
         />
       </View>
       {query ? (
-        <View style={styles.results}>
-          <OfflineBanner message={t("esims.store.offline")} />
+        <KeyboardAvoidingView
+          automaticOffset
+          behavior="padding"
+          style={styles.results}
+        >
           <DestinationResults query={query} onOpen={onOpenDestination} />
-        </View>
+        </KeyboardAvoidingView>
       ) : (
         <StoreHome onOpenDestination={onOpenDestination} />
       )}
@@ -53,10 +56,5 @@ export default Store;
 
 const styles = StyleSheet.create({
   search: { ...contentColumn, paddingVertical: spacing.xs },
-  results: {
-    ...contentColumn,
-    flex: 1,
-    gap: spacing.sm,
-    paddingTop: spacing.sm,
-  },
+  results: { ...contentColumn, flex: 1, paddingTop: spacing.sm },
 });
