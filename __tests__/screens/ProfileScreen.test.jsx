@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import ProfileScreen from "@screens/Main/ProfileScreen";
-import { listRequestBodies } from "../support/httpMock";
+import { ACTIVE_ORDER, PAID_ORDER } from "../support/esims";
+import { httpMock, listRequestBodies } from "../support/httpMock";
 import { advanceTime, renderScreen } from "../support/render";
 
 const chooseMilesOffline = async () => {
@@ -45,4 +46,15 @@ test("deletion is disabled until the confirmation is typed", async () => {
   expect(
     screen.getByRole("button", { name: "Delete account", disabled: true }),
   ).toBeOnTheScreen();
+});
+
+test("the My eSIMs row counts the active eSIMs", async () => {
+  jest.setSystemTime(new Date(ACTIVE_ORDER.createdAt));
+  httpMock
+    .onGet("/esim-orders")
+    .reply(200, [ACTIVE_ORDER, { ...PAID_ORDER, id: "order-2" }]);
+
+  await renderScreen(ProfileScreen);
+
+  expect(await screen.findByText("1 active")).toBeOnTheScreen();
 });

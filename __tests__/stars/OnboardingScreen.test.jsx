@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import OnboardingScreen from "@screens/Auth/OnboardingScreen";
 import { httpMock, listRequestBodies } from "../support/httpMock";
 import { advanceTime, PROFILE, renderScreen } from "../support/render";
+import { renderApp } from "../support/renderApp";
 
 const getCodeField = () => screen.getByLabelText("Invite code (optional)");
 
@@ -48,4 +49,27 @@ test("a missing name is explained beside its field", async () => {
   await user.press(screen.getByRole("button", { name: "Start exploring" }));
 
   expect(screen.getByText("Tell us what to call you.")).toBeOnTheScreen();
+});
+
+test("a partly typed code is not reported as unknown", async () => {
+  httpMock.onGet("/referral-codes/MAYA").reply(200, { isValid: false });
+  const { user } = await renderScreen(OnboardingScreen);
+
+  await user.type(getCodeField(), "MAYA", { skipBlur: true });
+  await advanceTime(1000);
+  await advanceTime(10);
+
+  expect(screen.queryByText(/We don’t know that code/)).toBeNull();
+});
+
+test("a user can leave Onboarding for another account", async () => {
+  const { user } = await renderApp({ profile: { isOnboarded: false } });
+
+  await user.press(
+    await screen.findByRole("button", { name: "Use another account" }),
+  );
+
+  expect(
+    await screen.findByRole("button", { name: "Continue with e-mail" }),
+  ).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { PERSISTED_QUERY_OPTIONS } from "@api/queryClient";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { listCurrencies } from "@api/services/profileService";
+import { formatCurrencyLabel } from "@utils/formatCurrencyLabel";
 
 export const useCurrencies = () =>
   useQuery({
@@ -9,3 +10,9 @@ export const useCurrencies = () =>
     queryFn: listCurrencies,
     ...PERSISTED_QUERY_OPTIONS,
   });
+
+/** Returns "EUR €", or only `code` until the currencies have loaded. */
+export const useCurrencyLabel = (code) => {
+  const currency = useCurrencies().data?.find((item) => item.code === code);
+  return currency ? formatCurrencyLabel(currency) : code;
+};

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
-import INPUT_LIMITS from "@generated/inputLimits.json";
+import inputLimits from "@generated/inputLimits.json";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { checkReferralCode } from "@api/services/starService";
 import { setPendingLinkPath } from "@redux/slices/sessionSlice";
@@ -10,8 +10,9 @@ import { displayToast } from "@utils/displayToast";
 import { useDebouncedValue } from "./useDebouncedValue";
 
 const LOOKUP_DELAY_MS = 700;
+const CODE_LENGTH = 8;
 const REFERRAL_LINK_PATTERN = /(?:^|\/)referrals\/([^/?#\s]*)/i;
-const MAX_CODE_LENGTH = INPUT_LIMITS.OnboardingCreate.referralCode.maxLength;
+const MAX_CODE_LENGTH = inputLimits.OnboardingCreate.referralCode.maxLength;
 
 /** Returns the code in typed text or in a pasted link. */
 const extractCode = (text) =>
@@ -28,7 +29,9 @@ export const useReferralCode = () => {
   const dispatch = useDispatch();
   const pendingLinkPath = useSelector((state) => state.session.pendingLinkPath);
   const [code, setCode] = useState("");
+  const [isEditing, setIsEditing] = useState(false);
   const debouncedCode = useDebouncedValue(code, LOOKUP_DELAY_MS);
+  const isComplete = code.length >= (isEditing ? CODE_LENGTH : 1);
 
   useEffect(() => {
     if (pendingLinkPath && REFERRAL_LINK_PATTERN.test(pendingLinkPath)) {
@@ -40,7 +43,7 @@ export const useReferralCode = () => {
   const { data, refetch } = useQuery({
     queryKey: QUERY_KEYS.referralCode(code),
     queryFn: () => checkReferralCode(code),
-    enabled: code !== "" && code === debouncedCode,
+    enabled: isComplete && code === debouncedCode,
   });
 
   /** Covers a code that was submitted before its lookup had answered. */
@@ -59,5 +62,7 @@ export const useReferralCode = () => {
     reportUncheckedCode,
     isValid: data?.isValid,
     onChangeText: (text) => setCode(extractCode(text)),
+    onFocus: () => setIsEditing(true),
+    onBlur: () => setIsEditing(false),
   };
 };

@@ -7,7 +7,8 @@ import Banner from "@components/Banner";
 import ErrorBanner from "@components/ErrorBanner";
 import ListGroup from "@components/ListGroup";
 import ListItem from "@components/ListItem";
-import QueryBoundary from "@components/QueryBoundary";
+import LoadingIndicator from "@components/LoadingIndicator";
+import Note from "@components/Note";
 import SectionHeader from "@components/SectionHeader";
 import SkeletonRows from "@components/SkeletonRows";
 import TextLink from "@components/TextLink";
@@ -16,7 +17,7 @@ import { displayToast } from "@utils/displayToast";
 
 const ConsentList = () => {
   const { t } = useTranslation();
-  const consentsQuery = useConsents();
+  const { data: consents, error, isPaused, refetch } = useConsents();
   const revocation = useRevokeConsent();
 
   const renderConsent = ({ id, recipient, purpose, grantedAt }) => (
@@ -42,21 +43,30 @@ const ConsentList = () => {
     />
   );
 
+  const renderConsents = () => {
+    if (!consents && isPaused) {
+      return <Note text={t("common.offline.noContent")} />;
+    }
+    if (!consents) {
+      return error ? (
+        <ErrorBanner error={error} onRetry={refetch} />
+      ) : (
+        <LoadingIndicator>
+          <SkeletonRows rowCount={1} />
+        </LoadingIndicator>
+      );
+    }
+    return consents.length > 0 ? (
+      <ListGroup>{consents.map(renderConsent)}</ListGroup>
+    ) : (
+      <Banner icon={ShieldCheck} message={t("profile.consents.empty")} />
+    );
+  };
+
   return (
     <View>
       <SectionHeader title={t("profile.consents.title")} />
-      <QueryBoundary
-        query={consentsQuery}
-        skeleton={<SkeletonRows rowCount={1} />}
-      >
-        {(consents) =>
-          consents.length > 0 ? (
-            <ListGroup>{consents.map(renderConsent)}</ListGroup>
-          ) : (
-            <Banner icon={ShieldCheck} message={t("profile.consents.empty")} />
-          )
-        }
-      </QueryBoundary>
+      {renderConsents()}
       <ErrorBanner error={revocation.error} style={styles.error} />
     </View>
   );

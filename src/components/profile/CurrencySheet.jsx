@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 import OptionSheet from "@components/OptionSheet";
 import { useCurrencies } from "@hooks/useCurrencies";
+import { formatCurrencyLabel } from "@utils/formatCurrencyLabel";
 
-const convertToOption = ({ code, name, symbol }) => ({
-  value: code,
-  title: name,
-  subtitle: symbol === code ? code : `${code} ${symbol}`,
+const convertToOption = (currency) => ({
+  value: currency.code,
+  title: currency.name,
+  subtitle: formatCurrencyLabel(currency),
+  aliases: [currency.symbol],
 });
 
 const CurrencySheet = (sheetProps) => {

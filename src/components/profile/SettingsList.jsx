@@ -7,15 +7,20 @@ import { useTranslation } from "react-i18next";
 import ErrorBanner from "@components/ErrorBanner";
 import ListGroup from "@components/ListGroup";
 import ListItem from "@components/ListItem";
+import { useCurrencyLabel } from "@hooks/useCurrencies";
+import { useEsimOrders } from "@hooks/useEsimOrders";
 import { useProfile } from "@hooks/useProfile";
 import { useQueuedWrite } from "@hooks/useWriteQueue";
 import { ROUTE_NAMES } from "@navigation/routeNames";
+import { summarizeOrders } from "@utils/esims/packageText";
 import CurrencySheet from "./CurrencySheet";
 
 const SettingsList = () => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
+  const currencyLabel = useCurrencyLabel(profile.currency);
+  const { data: orders = [] } = useEsimOrders();
   const profileUpdate = useQueuedWrite("updateProfile");
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
 
@@ -25,12 +30,13 @@ const SettingsList = () => {
         <ListItem
           title={t("profile.currency")}
           icon={Coins}
-          value={profile.currency}
+          value={currencyLabel}
           onPress={() => setIsChoosingCurrency(true)}
         />
         <ListItem
           title={t("profile.esims")}
           icon={CardSim}
+          value={summarizeOrders(orders)}
           onPress={() =>
             navigation.navigate(ROUTE_NAMES.ESIMS, { section: "mine" })
           }

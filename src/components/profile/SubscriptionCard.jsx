@@ -39,7 +39,7 @@ const SubscriptionCard = () => {
             {t(`subscriptions.tiers.${tier}`)}
           </ThemedText>
           <ThemedText variant="bodySmall" color="textOnAccent">
-            {usageText}
+            {usageText ?? t(`subscriptions.benefits.${tier}`)}
           </ThemedText>
         </View>
         {hasSubscriptions && tier !== "platinum" && (

@@ -4,7 +4,13 @@ import Icon from "@components/Icon";
 import TextField from "@components/TextField";
 
 /** Its props are the result of `useReferralCode`. */
-const ReferralCodeField = ({ code, isValid, onChangeText }) => {
+const ReferralCodeField = ({
+  code,
+  isValid,
+  onChangeText,
+  onFocus,
+  onBlur,
+}) => {
   const { t } = useTranslation();
 
   return (
@@ -18,6 +24,8 @@ const ReferralCodeField = ({ code, isValid, onChangeText }) => {
       autoComplete="off"
       autoCorrect={false}
       onChangeText={onChangeText}
+      onFocus={onFocus}
+      onBlur={onBlur}
     />
   );
 };

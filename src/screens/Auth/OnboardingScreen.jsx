@@ -3,8 +3,9 @@ import Shuffle from "lucide-react-native/icons/shuffle";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import INPUT_LIMITS from "@generated/inputLimits.json";
+import inputLimits from "@generated/inputLimits.json";
 import { spacing } from "@assets/tokens";
+import BackButton from "@components/BackButton";
 import Banner from "@components/Banner";
 import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
@@ -19,15 +20,20 @@ import ReferralCodeField from "@components/stars/ReferralCodeField";
 import TextField from "@components/TextField";
 import ThemedText from "@components/ThemedText";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import { useCurrencyLabel } from "@hooks/useCurrencies";
 import { useOnboardingForm } from "@hooks/useOnboardingForm";
+import { useSignOut } from "@hooks/useSignOut";
 
 const OnboardingScreen = () => {
   const { t } = useTranslation();
   const { hasLargeText } = useBreakpoint();
+  const signOut = useSignOut();
   const form = useOnboardingForm();
   const { values, errors, submission } = form;
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
+  const currencyLabel = useCurrencyLabel(values.currency);
   const nameInputRef = useRef(null);
+  const companionInputRef = useRef(null);
 
   const submitAnswers = () => {
     form.submit();
@@ -44,6 +50,14 @@ const OnboardingScreen = () => {
         <CompanionScene>
           <Companion stage={1} />
         </CompanionScene>
+      }
+      leading={
+        <BackButton
+          label={t("onboarding.switchAccount")}
+          variant="onCover"
+          disabled={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
       }
       footer={
         <>
@@ -69,24 +83,28 @@ const OnboardingScreen = () => {
           autoCapitalize="words"
           autoCorrect={false}
           autoComplete="given-name"
-          maxLength={INPUT_LIMITS.OnboardingCreate.displayName.maxLength}
+          maxLength={inputLimits.OnboardingCreate.displayName.maxLength}
+          enterKeyHint="next"
+          submitBehavior="submit"
           onChangeText={form.setDisplayName}
+          onSubmitEditing={() => companionInputRef.current.focus()}
           style={hasLargeText ? styles.fullWidthField : styles.nameField}
         />
         <PickerField
           label={t("onboarding.currency")}
-          valueText={values.currency}
+          valueText={currencyLabel}
           onPress={() => setIsChoosingCurrency(true)}
           style={styles.currencyField}
         />
       </View>
       <TextField
+        ref={companionInputRef}
         label={t("onboarding.companionName")}
         value={values.companionName}
         error={errors.companionName}
         autoCapitalize="words"
         autoCorrect={false}
-        maxLength={INPUT_LIMITS.OnboardingCreate.companionName.maxLength}
+        maxLength={inputLimits.OnboardingCreate.companionName.maxLength}
         onChangeText={form.setCompanionName}
         trailing={
           <IconButton

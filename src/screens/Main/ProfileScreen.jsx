@@ -3,6 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import inputLimits from "@generated/inputLimits.json";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { spacing } from "@assets/tokens";
 import IconButton from "@components/IconButton";
@@ -11,8 +12,8 @@ import OfflineBanner from "@components/OfflineBanner";
 import AccountActions from "@components/profile/AccountActions";
 import AccountSummary from "@components/profile/AccountSummary";
 import ConsentList from "@components/profile/ConsentList";
-import DisplayNameSheet from "@components/profile/DisplayNameSheet";
 import DisplaySettings from "@components/profile/DisplaySettings";
+import NameSheet from "@components/profile/NameSheet";
 import PrivacyList from "@components/profile/PrivacyList";
 import SettingsList from "@components/profile/SettingsList";
 import SubscriptionCard from "@components/profile/SubscriptionCard";
@@ -20,17 +21,22 @@ import Screen from "@components/Screen";
 import ScrollContent from "@components/ScrollContent";
 import SplitView from "@components/SplitView";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import { useProfile } from "@hooks/useProfile";
+import { useWriteQueue } from "@hooks/useWriteQueue";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 
 const REFRESHED_QUERY_KEYS = [
   QUERY_KEYS.profile,
   QUERY_KEYS.chatUsage,
   QUERY_KEYS.consents,
+  QUERY_KEYS.esimOrders,
 ];
 
 const ProfileScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const writeQueue = useWriteQueue();
+  const profile = useProfile();
   const { hasTwoPanes } = useBreakpoint();
   const [isEditingName, setIsEditingName] = useState(false);
   const [paneDocumentName, setPaneDocumentName] = useState("privacy");
@@ -75,7 +81,18 @@ const ProfileScreen = ({ navigation }) => {
           <AccountActions />
         </ScrollContent>
         {isEditingName && (
-          <DisplayNameSheet onClose={() => setIsEditingName(false)} />
+          <NameSheet
+            title={t("profile.editName")}
+            label={t("onboarding.displayName")}
+            currentName={profile.displayName}
+            missingNameMessage={t("onboarding.displayNameMissing")}
+            autoComplete="given-name"
+            maxLength={inputLimits.ProfileUpdate.displayName.maxLength}
+            onSave={(displayName) =>
+              writeQueue.submit("updateProfile", { displayName })
+            }
+            onClose={() => setIsEditingName(false)}
+          />
         )}
       </Screen>
     </SplitView>

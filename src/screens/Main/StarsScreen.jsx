@@ -1,11 +1,13 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import inputLimits from "@generated/inputLimits.json";
 import BackButton from "@components/BackButton";
 import Banner from "@components/Banner";
 import FullBleedScreen from "@components/FullBleedScreen";
 import IconButton from "@components/IconButton";
 import OfflineBanner from "@components/OfflineBanner";
+import NameSheet from "@components/profile/NameSheet";
 import QueryBoundary from "@components/QueryBoundary";
 import BalanceHeader from "@components/stars/BalanceHeader";
 import CompanionScene from "@components/stars/CompanionScene";
@@ -13,13 +15,13 @@ import InteractiveCompanion from "@components/stars/InteractiveCompanion";
 import Passport from "@components/stars/Passport";
 import RecentActivity from "@components/stars/RecentActivity";
 import ReferralCard from "@components/stars/ReferralCard";
-import RenameCompanionSheet from "@components/stars/RenameCompanionSheet";
 import StageProgress from "@components/stars/StageProgress";
 import WaysToEarn from "@components/stars/WaysToEarn";
 import WidgetLink from "@components/widget/WidgetLink";
 import { useNow } from "@hooks/useNow";
 import { useStars } from "@hooks/useStars";
 import { useTheme } from "@hooks/useTheme";
+import { useWriteQueue } from "@hooks/useWriteQueue";
 import { isSleepTime } from "@utils/companion";
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -27,6 +29,7 @@ const CLOCK_INTERVAL_MS = 60_000;
 const StarsScreen = ({ route }) => {
   const { t } = useTranslation();
   const { isDark } = useTheme();
+  const writeQueue = useWriteQueue();
   const starsQuery = useStars();
   const isNight = isSleepTime(useNow(CLOCK_INTERVAL_MS));
   const [isRenaming, setIsRenaming] = useState(false);
@@ -58,8 +61,13 @@ const StarsScreen = ({ route }) => {
       <Passport stamps={stars.stamps} />
       <WaysToEarn rules={stars.rules} referralUrl={stars.referralUrl} />
       {isRenaming && (
-        <RenameCompanionSheet
+        <NameSheet
+          title={t("stars.companion.rename")}
+          label={t("stars.companion.name")}
           currentName={companion.name}
+          missingNameMessage={t("onboarding.companionNameMissing")}
+          maxLength={inputLimits.CompanionUpdate.name.maxLength}
+          onSave={(name) => writeQueue.submit("updateCompanion", { name })}
           onClose={() => setIsRenaming(false)}
         />
       )}

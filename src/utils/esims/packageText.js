@@ -2,6 +2,10 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import i18n from "@i18n";
 
 const MB_PER_GB = 1024;
+const STATES_BY_SUMMARY = {
+  activeCount: ["active", "low"],
+  readyCount: ["paid", "installed"],
+};
 
 /** Formats an amount of data as "3 GB", "2.1 GB" or "370 MB". */
 export const formatData = (gigabytes) =>
@@ -38,3 +42,14 @@ export const formatTimeLeft = (expiresAt, nowMs) => {
 /** Returns the sentence that explains `order.state`. */
 export const describeOrder = (order) =>
   i18n.t(`esims.states.${order.state}.message`, { price: order.price.text });
+
+/** Returns "1 active", else "2 ready", or null if none of `orders` is usable. */
+export const summarizeOrders = (orders) => {
+  for (const [summary, states] of Object.entries(STATES_BY_SUMMARY)) {
+    const count = orders.filter(({ state }) => states.includes(state)).length;
+    if (count > 0) {
+      return i18n.t(`esims.mine.${summary}`, { count });
+    }
+  }
+  return null;
+};

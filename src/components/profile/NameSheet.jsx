@@ -1,15 +1,22 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import INPUT_LIMITS from "@generated/inputLimits.json";
 import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
 import FormSheet from "@components/FormSheet";
 import TextField from "@components/TextField";
-import { useQueuedWrite } from "@hooks/useWriteQueue";
 
-const RenameCompanionSheet = ({ currentName, onClose }) => {
+/** Edits one required name. It closes once the promise of `onSave(name)` resolves. */
+const NameSheet = ({
+  title,
+  currentName,
+  missingNameMessage,
+  onSave,
+  onClose,
+  ...fieldProps
+}) => {
   const { t } = useTranslation();
-  const rename = useQueuedWrite("updateCompanion");
+  const update = useMutation({ mutationFn: onSave });
   const [text, setText] = useState(currentName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = text.trim();
@@ -17,21 +24,21 @@ const RenameCompanionSheet = ({ currentName, onClose }) => {
   const saveName = () => {
     setIsSubmitted(true);
     if (name) {
-      rename.mutate({ name }, { onSuccess: onClose });
+      update.mutate(name, { onSuccess: onClose });
     }
   };
 
   return (
     <FormSheet
-      title={t("stars.companion.rename")}
+      title={title}
       isDirty={Boolean(name) && name !== currentName}
       onClose={onClose}
       footer={
         <>
-          <ErrorBanner error={rename.error} />
+          <ErrorBanner error={update.error} />
           <Button
             label={t("common.save")}
-            isLoading={rename.isPending}
+            isLoading={update.isPending}
             onPress={saveName}
           />
         </>
@@ -40,18 +47,17 @@ const RenameCompanionSheet = ({ currentName, onClose }) => {
       <TextField
         autoFocus
         selectTextOnFocus
-        label={t("stars.companion.name")}
         value={text}
-        error={isSubmitted && !name && t("onboarding.companionNameMissing")}
-        maxLength={INPUT_LIMITS.CompanionUpdate.name.maxLength}
+        error={isSubmitted && !name && missingNameMessage}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={setText}
         onSubmitEditing={saveName}
+        {...fieldProps}
       />
     </FormSheet>
   );
 };
 
-export default RenameCompanionSheet;
+export default NameSheet;

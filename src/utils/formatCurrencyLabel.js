@@ -1,0 +1,2 @@
+export const formatCurrencyLabel = ({ code, symbol }) =>
+  symbol === code ? code : `${code} ${symbol}`;
