@@ -1,3 +1,4 @@
+import { grantAiConsent } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 
 test("phone sign-in", async ({ app, page, captureScreen }) => {
@@ -37,4 +38,25 @@ test("Profile and the paywall", async ({ app, page, captureScreen }) => {
 
   await app.getButton("Data credits").click();
   await captureScreen("profile-credits");
+});
+
+test("Profile with a long name, a failed request and offline", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await page.route("**/v1/consents", (route) => route.fulfill({ status: 500 }));
+  await app.launchSignedIn({
+    link: "roamlark://profile",
+    login: { displayName: "Александра 山田-Featherstonehaugh", tier: "plus" },
+  });
+  await app.getButton("Retry").waitFor();
+  await captureScreen("profile-error");
+
+  await grantAiConsent(app);
+  await page.unroute("**/v1/consents");
+  await page.reload();
+  await app.getButton(/^Revoke/).waitFor();
+  await app.goOffline();
+  await captureScreen("profile-offline");
 });

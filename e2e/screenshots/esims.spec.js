@@ -37,6 +37,34 @@ test("eSIM store", async ({ app, page, captureScreen }) => {
   await captureScreen("esims-coverage");
 });
 
+test("eSIM store loading, failed and offline", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await page.route("**/v1/esim-store", () => {});
+  await launchStore(app);
+  const searchField = page.getByRole("searchbox");
+  await searchField.waitFor();
+  await captureScreen("esims-loading");
+
+  await searchField.fill("Middle-earth");
+  await expect(app.getText("No eSIM for")).toBeVisible();
+  await captureScreen("esims-no-results");
+
+  await page.route("**/v1/esim-destinations?*", (route) =>
+    route.fulfill({ status: 500 }),
+  );
+  await searchField.fill("Japan");
+  await expect(app.getText("The store didn’t load")).toBeVisible();
+  await captureScreen("esims-error");
+
+  await app.goOffline();
+  await searchField.fill("Peru");
+  await expect(app.getText("Reconnect to buy data")).toBeVisible();
+  await captureScreen("esims-offline");
+});
+
 test("eSIM checkout and installation", async ({ app, page, captureScreen }) => {
   await launchStore(app);
   await openCheckout(app);
@@ -84,6 +112,25 @@ test("My eSIMs", async ({ app, page, server, captureScreen }) => {
   await captureScreen("esims-mine");
   await page.getByRole("button", { name: /Switzerland/ }).click();
   await captureScreen("esims-refunded");
+});
+
+test("a pending order, low data and long names", async ({
+  app,
+  page,
+  server,
+  captureScreen,
+}) => {
+  await launchStore(app);
+  await createOrder(app, "vc-10gb-30d");
+  await reportUsage(app, "low");
+  await server.setControl("payment", "outage");
+  await createOrder(app, "cf-3gb-7d");
+  await page.getByRole("radio", { name: "My eSIMs" }).click();
+  await expect(app.getText(/^Pending$/)).toBeVisible();
+  await captureScreen("esims-low");
+
+  await page.getByRole("button", { name: /Central African/ }).click();
+  await captureScreen("esims-pending");
 });
 
 test("eSIM card in Chat", async ({ app, captureScreen }) => {

@@ -26,3 +26,20 @@ test("e-mail sign-in and Onboarding", async ({ app, page, captureScreen }) => {
   await expect(app.getText("No plans yet")).toBeVisible();
   await captureScreen("today-empty");
 });
+
+test("sign-in offline and with mistakes", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await app.launch();
+  await app.getButton("Continue with e-mail").waitFor();
+  await app.goOffline();
+  await captureScreen("sign-in-offline");
+  await app.goOnline();
+
+  await requestEmailCode(app);
+  await page.getByLabel("6-digit code").fill("000000");
+  await expect(app.getText("tries left")).toBeVisible();
+  await captureScreen("sign-in-code-incorrect");
+});

@@ -7,6 +7,8 @@ import {
   photographReceipt,
 } from "../support/stars";
 
+const GROWTH_DURATION_MS = 1500;
+
 const setTimeOfDay = (server, utcHour) =>
   server.setTime(new Date(new Date().setUTCHours(utcHour)));
 
@@ -45,6 +47,30 @@ test("Stars of a new account", async ({ app, server, captureScreen }) => {
   await captureScreen("stars-empty");
 });
 
+test("Stars loading, failed, and offline with a long name", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await page.route("**/v1/stars", () => {});
+  await app.launchSignedIn({ link: "roamlark://stars" });
+  await app.getButton("Back").waitFor();
+  await captureScreen("stars-loading");
+
+  await page.route("**/v1/stars", (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await app.getButton("Try again").waitFor();
+  await captureScreen("stars-error");
+
+  await page.unroute("**/v1/stars");
+  await app.callApi("PATCH", "/companion", {
+    name: "Жаворонок ひばり Featherstonehaugh",
+  });
+  await app.getButton("Rename your lark").waitFor();
+  await app.goOffline();
+  await captureScreen("stars-offline");
+});
+
 test("a stage earned while the app was closed, at night", async ({
   app,
   server,
@@ -53,7 +79,7 @@ test("a stage earned while the app was closed, at night", async ({
   await setTimeOfDay(server, 2);
   await app.launchSignedIn({ login: await createLoginWithVisits(server, 10) });
   await expect(app.getText("Pip has hatched!")).toBeVisible();
-  await captureScreen("stars-growth-start");
+  await app.page.waitForTimeout(GROWTH_DURATION_MS);
   await captureScreen("stars-growth");
 
   await app.getButton("Keep exploring").click();
