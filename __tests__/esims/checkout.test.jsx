@@ -84,7 +84,7 @@ test("ignores a token from another origin", async () => {
   expect(listOrderRequests()).toEqual([]);
 });
 
-test("reuses the order id after a timeout", async () => {
+test("Retry after a timeout repeats the request without a new authorization", async () => {
   httpMock.onPost("/esim-orders").timeout();
   await renderCheckout();
 
@@ -92,7 +92,7 @@ test("reuses the order id after a timeout", async () => {
   await pressButton("Retry");
 
   const [first, second] = listOrderRequests();
-  expect(second.id).toBe(first.id);
+  expect(second).toEqual(first);
 });
 
 test("uses a new order id after a decline", async () => {

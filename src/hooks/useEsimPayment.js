@@ -35,12 +35,14 @@ export const useEsimPayment = (checkout, onOrdered) => {
   const cacheOrder = useCacheEsimOrder();
   // Attempts share one order id until it is refused, so a retry cannot charge a second time.
   const orderIdRef = useRef(null);
+  const lastTokenRef = useRef(null);
   // A second tap can arrive before the render that disables the button.
   const isPayingRef = useRef(false);
 
   const submitToken = async (paymentToken) => {
     const { id: packageId, price } = checkout.offer;
     orderIdRef.current ??= createId();
+    lastTokenRef.current = paymentToken;
     const order = await submitEsimOrder({
       id: orderIdRef.current,
       packageId,
@@ -97,7 +99,7 @@ export const useEsimPayment = (checkout, onOrdered) => {
   return {
     payWithCardToken: (token) => startPayment(() => submitToken(token)),
     payWithWallet: () => startPayment(submitWalletPayment),
-    retryPayment: () => startPayment(mutation.variables),
+    retryPayment: () => startPayment(() => submitToken(lastTokenRef.current)),
     isPaying: mutation.isPending,
     error: mutation.error,
   };
