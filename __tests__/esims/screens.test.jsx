@@ -1,8 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import TodayEsimCard from "@components/esims/TodayEsimCard";
 import EsimOrderScreen from "@screens/Main/EsimOrderScreen";
 import EsimsScreen from "@screens/Main/EsimsScreen";
-import { ACTIVE_ORDER, buildUnissuedOrder, PAID_ORDER } from "../support/esims";
+import {
+  ACTIVE_ORDER,
+  buildUnissuedOrder,
+  OFFER,
+  PAID_ORDER,
+} from "../support/esims";
 import { httpMock } from "../support/httpMock";
 import { advanceTime, renderScreen } from "../support/render";
 
@@ -32,6 +38,36 @@ test("the store offers a retry after a failed request", async () => {
   await renderWithOrders(EsimsScreen, []);
 
   expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+test("an offline search shows no results of the previous query", async () => {
+  httpMock
+    .onGet("/esim-destinations")
+    .reply(200, [
+      { ...OFFER.destination, packageCount: 1, lowestPrice: OFFER.price },
+    ]);
+  const { setOnline } = await renderWithOrders(EsimsScreen, []);
+  fireEvent.changeText(screen.getByRole("searchbox"), "Lisbon");
+  await screen.findByText("Portugal");
+  await setOnline(false);
+
+  fireEvent.changeText(screen.getByRole("searchbox"), "Japan");
+  await advanceTime(1000);
+
+  expect(screen.queryByText("Portugal")).toBeNull();
+});
+
+test("an open order stays when the window narrows to one pane", async () => {
+  const narrowWindow = Dimensions.get("window");
+  Dimensions.set({ window: { ...narrowWindow, width: 1194 } });
+  await renderWithOrders(EsimsScreen, [PAID_ORDER], {
+    params: { section: "mine" },
+  });
+  fireEvent.press(screen.getByRole("button", { name: "Install" }));
+
+  await act(async () => Dimensions.set({ window: narrowWindow }));
+
+  expect(screen.getByText("Your eSIM is ready")).toBeOnTheScreen();
 });
 
 test("an empty My eSIMs leads to the store", async () => {

@@ -38,9 +38,9 @@ const OrderDetails = ({ orderId, onOpenDestination }) => {
       {(isMeteredState(order.state) || !isCurrentState(order.state)) && (
         <ReorderButton order={order} onOpenDestination={onOpenDestination} />
       )}
-      {order.activation && isCurrentState(order.state) && (
-        <InstallGuide order={order} />
-      )}
+      {order.activation &&
+        isCurrentState(order.state) &&
+        order.remainingGb > 0 && <InstallGuide order={order} />}
       <OrderReceipt order={order} />
     </>
   );

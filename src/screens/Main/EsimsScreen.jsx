@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { contentColumn, spacing } from "@assets/tokens";
 import EsimDetailPane from "@components/esims/EsimDetailPane";
 import OrderList from "@components/esims/OrderList";
@@ -9,6 +9,7 @@ import Screen from "@components/Screen";
 import SegmentedControl from "@components/SegmentedControl";
 import SplitView from "@components/SplitView";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import { useDetailPane } from "@hooks/useDetailPane";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 
 const SECTIONS = ["store", "mine"];
@@ -16,15 +17,22 @@ const SECTIONS = ["store", "mine"];
 const EsimsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { hasTwoPanes } = useBreakpoint();
-  const [selection, setSelection] = useState({});
+  const [selection, setSelection] = useState(null);
+  const { isDetailOpen, closeDetail } = useDetailPane(selection !== null);
   const section = route.params?.section === "mine" ? "mine" : "store";
 
   const showSection = (nextSection) => {
-    setSelection({});
+    setSelection(null);
     navigation.setParams({ section: nextSection });
   };
-  const openDetail = (routeName, params) =>
-    hasTwoPanes ? setSelection(params) : navigation.navigate(routeName, params);
+  const openDetail = (routeName, params) => {
+    Keyboard.dismiss();
+    if (hasTwoPanes || isDetailOpen) {
+      setSelection(params);
+    } else {
+      navigation.navigate(routeName, params);
+    }
+  };
   const openDestination = (destinationId) =>
     openDetail(ROUTE_NAMES.ESIM_PACKAGES, { destinationId });
   const openOrder = (orderId) => {
@@ -34,12 +42,14 @@ const EsimsScreen = ({ navigation, route }) => {
 
   return (
     <SplitView
+      isDetailOpen={isDetailOpen}
       detail={
         <EsimDetailPane
           {...selection}
           section={section}
           onOpenDestination={openDestination}
           onOpenOrder={openOrder}
+          onClose={isDetailOpen ? closeDetail : undefined}
         />
       }
     >
