@@ -9,6 +9,7 @@ from roamlark.auth import challenges
 from roamlark.auth.models import IdentityProvider, SignInChallenge
 from roamlark.auth.phone_numbers import format_phone_number
 from roamlark.auth.service import ATTEMPTS_PER_IP, SignInMethodUnavailableError, get_or_create_user
+from roamlark.core.errors import RateLimitError
 from roamlark.core.rate_limits import RateLimit
 from roamlark.core.runtime import Runtime
 from roamlark.users.models import User
@@ -51,7 +52,10 @@ async def send_phone_code(
 
     async def deliver_code(code: str) -> None:
         await runtime.rate_limiter.consume(SMS_PER_IP, client_ip)
-        await runtime.rate_limiter.consume(overall_limit, "all")
+        try:
+            await runtime.rate_limiter.consume(overall_limit, "all")
+        except RateLimitError as error:
+            raise SignInMethodUnavailableError("SMS_DAILY_LIMIT is reached") from error
         await sms_sender.send_sms(phone_number=phone_number, text=f"Your Roamlark code is {code}.")
 
     return await _start_challenge(

@@ -70,7 +70,7 @@ async def test_daily_limit_counts_all_numbers(start_app, settings):
 
     responses = [await request_phone_code(client, f"07400 12345{index}") for index in range(3)]
 
-    assert [response.status_code for response in responses] == [201, 201, 429]
+    assert [response.status_code for response in responses] == [201, 201, 503]
 
 
 async def test_shared_calling_code_has_one_main_country(anonymous_client):
