@@ -31,7 +31,7 @@ test("status 401 is explained", async () => {
 
   await sendFailingRequest();
 
-  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
 });
 
 test("status 401 removes the token and the cached data", async () => {

@@ -5,23 +5,18 @@ import { getApiSession, setApiSession, setApiUrl } from "@api/httpClient";
 import { clearUserData } from "@api/queryClient";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { useServices } from "@hooks/useServices";
-import i18n from "@i18n";
 import { markSignedIn, markSignedOut } from "@redux/slices/sessionSlice";
 import { restorePreferences } from "@redux/store";
-import { displayToast } from "@utils/displayToast";
 
 export const SessionContext = createContext(null);
-
-/** Marks a mutation that revokes the session at the user's request. */
-export const SIGN_OUT_MUTATION_KEY = ["signOut"];
 
 const createSessionActions = ({ services, queryClient, dispatch }) => {
   const { apiUrl, credentialStore, storage, widget } = services;
 
   /** Removes the session from this device. Queued writes stay for the user's next sign-in. */
-  const endSession = async () => {
+  const endSession = async (signOutReason = null) => {
     setApiSession(null);
-    dispatch(markSignedOut());
+    dispatch(markSignedOut(signOutReason));
     widget.clearSnapshot();
     await Promise.all([
       clearUserData(queryClient, storage),
@@ -29,18 +24,11 @@ const createSessionActions = ({ services, queryClient, dispatch }) => {
     ]);
   };
 
-  const handleUnauthorized = () => {
-    const isSigningOut =
-      !getApiSession() ||
-      queryClient.isMutating({ mutationKey: SIGN_OUT_MUTATION_KEY }) > 0;
-    if (!isSigningOut) {
-      displayToast(i18n.t("errors.unauthorized"), { tone: "info" });
-    }
-    return endSession();
-  };
+  // A socket also reports the revocation that follows a deliberate sign-out.
+  const endRefusedSession = () => getApiSession() && endSession("refused");
 
   const activateSession = ({ userId, token }) => {
-    setApiSession({ token, onUnauthorized: handleUnauthorized });
+    setApiSession({ token, onUnauthorized: endRefusedSession });
     dispatch(markSignedIn(userId));
   };
 

@@ -12,7 +12,9 @@ const AccountSummary = () => {
     <View style={styles.row}>
       <Avatar name={displayName} size={64} />
       <View style={styles.text}>
-        <Heading variant="title2">{displayName}</Heading>
+        <Heading variant="title2" align="left">
+          {displayName}
+        </Heading>
         <ThemedText variant="bodySmall" color="textSecondary">
           {contact}
         </ThemedText>

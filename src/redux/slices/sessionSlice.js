@@ -6,6 +6,8 @@ export const sessionSlice = createSlice({
     /** "restoring", "signedOut" or "signedIn". */
     status: "restoring",
     userId: null,
+    /** "refused", "deleted", or null if Sign-in has nothing to explain. */
+    signOutReason: null,
     /** The path of an opened link that waits for sign-in and Onboarding. */
     pendingLinkPath: null,
   },
@@ -14,9 +16,10 @@ export const sessionSlice = createSlice({
       state.status = "signedIn";
       state.userId = userId;
     },
-    markSignedOut: (state) => {
+    markSignedOut: (state, { payload: signOutReason }) => {
       state.status = "signedOut";
       state.userId = null;
+      state.signOutReason = signOutReason;
     },
     setPendingLinkPath: (state, { payload: path }) => {
       state.pendingLinkPath = path;

@@ -1,16 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
 import { radii, spacing } from "@assets/tokens";
 import SignInMethods from "@components/auth/SignInMethods";
+import Banner from "@components/Banner";
 import Cover from "@components/Cover";
 import FullBleedScreen from "@components/FullBleedScreen";
 import Heading from "@components/Heading";
 import Illustration from "@components/Illustration";
 import LegalLinks from "@components/legal/LegalLinks";
 import ThemedText from "@components/ThemedText";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 
 const SignInScreen = () => {
   const { t } = useTranslation();
+  const signOutReason = useSelector((state) => state.session.signOutReason);
+  const notice = signOutReason && t(`auth.signOutReasons.${signOutReason}`);
+
+  useAnnouncement(notice);
 
   return (
     <FullBleedScreen
@@ -25,7 +32,11 @@ const SignInScreen = () => {
         <ThemedText variant="title3">{t("common.appName")}</ThemedText>
       </View>
       <Heading variant="display">{t("auth.headline")}</Heading>
-      <ThemedText color="textSecondary">{t("auth.tagline")}</ThemedText>
+      {notice ? (
+        <Banner message={notice} />
+      ) : (
+        <ThemedText color="textSecondary">{t("auth.tagline")}</ThemedText>
+      )}
       <View style={styles.actions}>
         <SignInMethods />
         <View>
