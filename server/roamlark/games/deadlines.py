@@ -12,7 +12,7 @@ from roamlark.games.errors import RoomNotFoundError
 from roamlark.games.models import GameSeat, ReplacementReason
 from roamlark.games.options import BotLevel, Game
 from roamlark.games.presence import apply_presence_deadlines
-from roamlark.games.store import RoomTransaction, open_room_transaction, parse_state
+from roamlark.games.store import RoomTransaction, open_room_transaction
 from roamlark.games.timing import get_expiry_time, is_due, is_paused
 from roamlark.games.turns import deal_next_round, play_turn
 from roamlark.games.views import MatchView
@@ -37,9 +37,7 @@ async def advance_room(runtime: Runtime, room_id: UUID) -> None:
 async def _advance_existing_room(runtime: Runtime, room_id: UUID) -> None:
     async with open_room_transaction(runtime, room_id) as transaction:
         if is_due(get_expiry_time(transaction.room), transaction.now):
-            transaction.publish_change()
-            transaction.refresh_overviews()
-            await transaction.db.delete(transaction.room)
+            await transaction.delete_room()
             return
         bot_turn = await _apply_deadlines(transaction)
         if bot_turn is None:
@@ -61,7 +59,7 @@ async def _apply_deadlines(transaction: RoomTransaction) -> BotTurn | None:
     if not is_due(room.turn_due_at, transaction.now):
         return None
 
-    state = parse_state(room)
+    state = room.parse_state()
     if state.current_seat is None:
         deal_next_round(transaction)
         transaction.publish_change()
@@ -94,9 +92,9 @@ async def _commit_bot_action(
 
 
 async def _play_for_seat(transaction: RoomTransaction, seat: GameSeat, action: GameAction) -> None:
+    await transaction.log_action(action_id=uuid4(), seat_index=seat.index, content=action)
     await play_turn(transaction, seat, action)
     transaction.publish_change()
-    transaction.log_action(action_id=uuid4(), seat_index=seat.index, content=action)
 
 
 def _release_lease(transaction: RoomTransaction) -> None:

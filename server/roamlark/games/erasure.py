@@ -23,5 +23,5 @@ async def erase_user_data(db: AsyncSession, runtime: Runtime, *, user_id: UUID) 
             vacate_seat(transaction, seat)
             transaction.publish_change()
         if not transaction.room.human_seats:
-            await db.delete(transaction.room)
+            await transaction.delete_room()
     await db.flush()

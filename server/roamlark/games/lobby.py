@@ -15,20 +15,22 @@ from roamlark.games.models import GameRoom, GameSeat, RoomStatus
 from roamlark.games.options import MAX_SEAT_COUNT, BotLevel
 from roamlark.games.store import RoomTransaction
 from roamlark.games.turns import has_enough_seats, set_replacement_reason, start_match
+from roamlark.users.models import User
 
 
 def add_seat(
     transaction: RoomTransaction,
     *,
-    user_id: UUID | None = None,
+    user: User | None = None,
     bot_level: BotLevel = BotLevel.MEDIUM,
 ) -> None:
-    """Append a seat, for the computer if `user_id` is None. The first human is the host."""
+    """Append a seat, for the computer if `user` is None. The first human is the host."""
     room = transaction.room
     if len(room.seats) == MAX_SEAT_COUNT:
         raise RoomFullError(f"room reached {MAX_SEAT_COUNT=}")
     seat = GameSeat(
-        user_id=user_id,
+        user=user,
+        user_id=user.id if user else None,
         bot_level=bot_level,
         is_host=not room.human_seats,
         is_ready=True,
@@ -71,7 +73,7 @@ def vacate_seat(transaction: RoomTransaction, seat: GameSeat) -> None:
     if room.status is RoomStatus.WAITING:
         room.seats.remove(seat)
     else:
-        seat.user_id = seat.connection_id = None
+        seat.user = seat.user_id = seat.connection_id = None
         seat.is_connected = False
         seat.is_ready = True
         set_replacement_reason(transaction, seat, None)

@@ -59,7 +59,7 @@ class ConfigureCommand(RequestModel):
 
 
 class SeatCommand(RequestModel):
-    type: Literal["start_game", "reclaim_seat", "leave_room", "request_rematch"]
+    type: Literal["start_game", "reclaim_seat", "leave_room", "request_rematch", "skip_round_pause"]
     action_id: UUID
 
 

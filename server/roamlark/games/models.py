@@ -8,7 +8,9 @@ from sqlalchemy.ext.orderinglist import ordering_list
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from roamlark.core.database import Base
+from roamlark.games.engines import ENGINES
 from roamlark.games.options import BotLevel, Game
+from roamlark.games.state import MatchState
 from roamlark.users.models import User
 
 ROOM_CODE_LENGTH = 6
@@ -42,7 +44,7 @@ class GameSeat(Base):
     replacement_reason: Mapped[ReplacementReason | None]
     is_host: Mapped[bool] = mapped_column(default=False)
     is_ready: Mapped[bool]
-    """False from the end of a match until the user accepts the rematch."""
+    """False from the end of a match until the user accepts the rematch or moves in it."""
     is_connected: Mapped[bool] = mapped_column(default=False)
     connection_id: Mapped[UUID | None]
     """The user's newest connection. Any other connection of this seat closes."""
@@ -50,7 +52,7 @@ class GameSeat(Base):
     consecutive_timeout_count: Mapped[int] = mapped_column(default=0)
     win_count: Mapped[int] = mapped_column(default=0)
 
-    user: Mapped[User | None] = relationship(lazy="raise", viewonly=True)
+    user: Mapped[User | None] = relationship(lazy="raise")
 
     @property
     def is_bot_controlled(self) -> bool:
@@ -100,6 +102,10 @@ class GameRoom(Base):
 
     def find_seat(self, user_id: UUID) -> GameSeat | None:
         return next((seat for seat in self.seats if seat.user_id == user_id), None)
+
+    def parse_state(self) -> MatchState:
+        state: MatchState = ENGINES[self.game].state_class.model_validate(self.state)
+        return state
 
 
 class GameActionLog(Base):

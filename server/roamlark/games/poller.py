@@ -8,7 +8,7 @@ from uuid import UUID
 
 import structlog
 from fastapi import FastAPI
-from sqlalchemy import or_, select, update
+from sqlalchemy import bindparam, or_, select, update
 
 from roamlark.core.runtime import Runtime
 from roamlark.games.deadlines import advance_room
@@ -18,6 +18,23 @@ from roamlark.games.store import open_autocommit_connection
 LEASE_DURATION = timedelta(seconds=10)
 MAX_LEASES_PER_POLL = 50
 FAILURE_DELAY_SECONDS = 1
+
+DUE_ROOM_IDS_QUERY = (
+    select(GameRoom.id)
+    .where(
+        GameRoom.next_deadline_at <= bindparam("now"),
+        or_(GameRoom.lease_expires_at.is_(None), GameRoom.lease_expires_at <= bindparam("now")),
+    )
+    .order_by(GameRoom.next_deadline_at)
+    .limit(MAX_LEASES_PER_POLL)
+    .with_for_update(skip_locked=True)
+)
+LEASE_STATEMENT = (
+    update(GameRoom)
+    .where(GameRoom.id.in_(DUE_ROOM_IDS_QUERY))
+    .values(lease_expires_at=bindparam("expiry"))
+    .returning(GameRoom.id)
+)
 
 logger = structlog.get_logger()
 
@@ -46,23 +63,8 @@ async def poll_due_rooms(runtime: Runtime) -> None:
 
 async def _lease_due_rooms(runtime: Runtime) -> Sequence[UUID]:
     now = runtime.clock.now()
-    due_room_ids = (
-        select(GameRoom.id)
-        .where(
-            GameRoom.next_deadline_at <= now,
-            or_(GameRoom.lease_expires_at.is_(None), GameRoom.lease_expires_at <= now),
-        )
-        .order_by(GameRoom.next_deadline_at)
-        .limit(MAX_LEASES_PER_POLL)
-        .with_for_update(skip_locked=True)
-    )
     async with open_autocommit_connection(runtime) as db:
-        result = await db.scalars(
-            update(GameRoom)
-            .where(GameRoom.id.in_(due_room_ids))
-            .values(lease_expires_at=now + LEASE_DURATION)
-            .returning(GameRoom.id)
-        )
+        result = await db.scalars(LEASE_STATEMENT, {"now": now, "expiry": now + LEASE_DURATION})
         return result.all()
 
 

@@ -9,11 +9,12 @@ from roamlark.core.runtime import Runtime
 from roamlark.games.errors import ConnectionReplacedError, RoomNotFoundError, SeatRemovedError
 from roamlark.games.lobby import transfer_host
 from roamlark.games.models import GameRoom, GameSeat, ReplacementReason, RoomStatus
+from roamlark.games.schemas import RoomSnapshot
+from roamlark.games.snapshots import build_snapshot
 from roamlark.games.store import (
     RoomTransaction,
     open_autocommit_connection,
     open_room_transaction,
-    parse_state,
 )
 from roamlark.games.timing import (
     PRESENCE_TIMEOUT,
@@ -51,13 +52,15 @@ class RoomConnection:
         return seat
 
 
-async def connect_seat(runtime: Runtime, connection: RoomConnection) -> None:
+async def connect_seat(runtime: Runtime, connection: RoomConnection) -> RoomSnapshot:
+    """Make `connection` the newest of its seat, and return its first snapshot."""
     async with open_room_transaction(runtime, connection.room_id) as transaction:
         seat = transaction.room.find_seat(connection.user_id)
         if seat is None:
             raise RoomNotFoundError(f"room_id={connection.room_id} not found")
         seat.connection_id = connection.id
         _mark_connected(transaction, seat)
+    return build_snapshot(runtime, transaction.room, seat)
 
 
 async def disconnect_seat(runtime: Runtime, connection: RoomConnection) -> None:
@@ -120,7 +123,7 @@ def resume_if_paused(transaction: RoomTransaction) -> None:
         seat.is_connected = False
         seat.last_seen_at = transaction.now
     if room.status is RoomStatus.PLAYING:
-        restart_turn_timer(transaction, parse_state(room))
+        restart_turn_timer(transaction, room.parse_state())
 
 
 def _mark_connected(transaction: RoomTransaction, seat: GameSeat) -> None:

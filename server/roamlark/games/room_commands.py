@@ -13,7 +13,7 @@ from roamlark.games.messages import (
 from roamlark.games.models import GameActionLog, GameSeat
 from roamlark.games.presence import RoomConnection, renew_presence
 from roamlark.games.store import RoomTransaction, open_room_transaction
-from roamlark.games.turns import play_turn, set_replacement_reason, start_match
+from roamlark.games.turns import play_turn, set_replacement_reason, skip_round_pause, start_match
 
 
 async def execute_command(
@@ -24,13 +24,18 @@ async def execute_command(
         room = transaction.room
         seat = connection.get_seat(room)
         renew_presence(transaction, seat)
-        if logged_action := await transaction.db.get(GameActionLog, (room.id, command.action_id)):
+        content = command.action if isinstance(command, ActionCommand) else command
+        is_new = await transaction.log_action(
+            action_id=command.action_id, seat_index=seat.index, content=content
+        )
+        if not is_new:
+            logged_action = await transaction.db.get_one(
+                GameActionLog, (room.id, command.action_id)
+            )
             return AckReply(action_id=command.action_id, version=logged_action.version)
 
         await _apply_command(transaction, seat, command)
         transaction.publish_change()
-        content = command.action if isinstance(command, ActionCommand) else command
-        transaction.log_action(action_id=command.action_id, seat_index=seat.index, content=content)
     return AckReply(action_id=command.action_id, version=room.version)
 
 
@@ -53,6 +58,8 @@ async def _apply_command(
             lobby.vacate_seat(transaction, seat)
         case SeatCommand(type="request_rematch"):
             lobby.accept_rematch(transaction, seat)
+        case SeatCommand(type="skip_round_pause"):
+            skip_round_pause(transaction)
 
 
 async def _play_own_turn(
@@ -61,6 +68,7 @@ async def _play_own_turn(
     turn_index = transaction.room.turn_index
     if command.turn_index != turn_index:
         raise StaleTurnError(f"action has turn_index={command.turn_index}, expected {turn_index}")
+    seat.is_ready = True
     seat.replacement_reason = None
     seat.consecutive_timeout_count = 0
     await play_turn(transaction, seat, command.action)

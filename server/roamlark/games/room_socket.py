@@ -2,7 +2,6 @@
 
 import asyncio
 from contextlib import suppress
-from random import Random
 
 from fastapi import WebSocket
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,33 +11,26 @@ from roamlark.core.concurrency import run_until_first_completes
 from roamlark.core.errors import AppError
 from roamlark.core.runtime import Runtime
 from roamlark.core.schemas import ResponseModel
-from roamlark.games.engines import ENGINES
 from roamlark.games.errors import (
     ConnectionReplacedError,
-    IllegalActionError,
-    NotYourTurnError,
     RoomNotFoundError,
     SeatRemovedError,
 )
 from roamlark.games.messages import (
     ClientMessage,
-    DraftReply,
     DraftRequest,
     ErrorReply,
-    HintReply,
     HintRequest,
     PongReply,
     RoomCommand,
     SyncRequest,
     parse_message,
 )
-from roamlark.games.options import BotLevel
 from roamlark.games.presence import RoomConnection, connect_seat, disconnect_seat, record_activity
 from roamlark.games.room_commands import execute_command
-from roamlark.games.rummy.drafts import check_draft
-from roamlark.games.rummy.view import RummyView
+from roamlark.games.room_requests import answer_draft_request, compute_hint
 from roamlark.games.schemas import RoomSnapshot
-from roamlark.games.snapshots import build_snapshot
+from roamlark.games.snapshots import RoomPublication, build_snapshot
 from roamlark.games.store import get_room_channel, load_room, open_autocommit_connection
 
 # The app does not reconnect after these.
@@ -55,15 +47,17 @@ class RoomSocket:
         self._websocket = websocket
         self._runtime = runtime
         self._connection = connection
+        self._pushed_snapshot_json = ""
+        self._pushed_version = 0
 
     async def serve(self) -> None:
         # Subscribing first ensures that no change falls between the first snapshot and the next.
         channel = get_room_channel(self._connection.room_id)
         try:
-            async with self._runtime.bus.subscribe(channel) as versions:
-                await connect_seat(self._runtime, self._connection)
+            async with self._runtime.bus.subscribe(channel) as publications:
+                await self._push_snapshot(await connect_seat(self._runtime, self._connection))
                 await run_until_first_completes(
-                    self._push_snapshots(versions), self._answer_messages()
+                    self._push_snapshots(publications), self._answer_messages()
                 )
         except CLOSING_ERRORS as error:
             await self._websocket.close(CLOSE_CODES[type(error)], error.code)
@@ -71,13 +65,23 @@ class RoomSocket:
             with suppress(*CLOSING_ERRORS):
                 await disconnect_seat(self._runtime, self._connection)
 
-    async def _push_snapshots(self, versions: asyncio.Queue[str]) -> None:
+    async def _push_snapshots(self, publications: asyncio.Queue[str]) -> None:
         while True:
-            snapshot = await self._load_snapshot()
-            await self._send_message(snapshot)
-            published_version = snapshot.version
-            while published_version <= snapshot.version:
-                published_version = int(await versions.get())
+            publication = RoomPublication.model_validate_json(await publications.get())
+            if publication.version <= self._pushed_version:
+                continue
+            if snapshot_json := publication.snapshot_json_by_connection_id.get(self._connection.id):
+                await self._push_snapshot_json(snapshot_json, publication.version)
+            else:
+                # Loading raises the reason if this connection has lost its seat.
+                await self._push_snapshot(await self._load_snapshot())
+
+    async def _push_snapshot(self, snapshot: RoomSnapshot) -> None:
+        await self._push_snapshot_json(snapshot.model_dump_json(by_alias=True), snapshot.version)
+
+    async def _push_snapshot_json(self, snapshot_json: str, version: int) -> None:
+        self._pushed_snapshot_json, self._pushed_version = snapshot_json, version
+        await self._websocket.send_text(snapshot_json)
 
     async def _answer_messages(self) -> None:
         while True:
@@ -111,29 +115,14 @@ class RoomSocket:
             case SyncRequest():
                 return await self._load_snapshot()
             case DraftRequest():
-                return await self._check_draft(message)
+                return answer_draft_request(await self._get_snapshot(version), message)
             case HintRequest():
-                return await self._compute_hint(message)
+                return await compute_hint(self._runtime, await self._get_snapshot(version), message)
 
-    async def _check_draft(self, request: DraftRequest) -> DraftReply:
-        snapshot = await self._load_snapshot()
-        if not isinstance(snapshot.view, RummyView):
-            raise IllegalActionError(
-                f"game={snapshot.game} in status={snapshot.status} has no draft"
-            )
-        check = check_draft(snapshot.view, request.sets, request.selected_tiles)
-        return DraftReply(request_id=request.request_id, **dict(check))
-
-    async def _compute_hint(self, request: HintRequest) -> HintReply:
-        snapshot = await self._load_snapshot()
-        view = snapshot.view
-        if not snapshot.options.has_hints:
-            raise IllegalActionError("room has has_hints=False")
-        if view is None or view.current_seat != view.seat:
-            raise NotYourTurnError(f"seat={snapshot.own_seat_index} is not to move")
-        choose_action = ENGINES[snapshot.game].choose_action
-        action = await self._runtime.bot_pool.run(choose_action, view, BotLevel.MEDIUM, Random())
-        return HintReply(request_id=request.request_id, action=action)
+    async def _get_snapshot(self, min_version: int) -> RoomSnapshot:
+        if self._pushed_version >= min_version:
+            return RoomSnapshot.model_validate_json(self._pushed_snapshot_json)
+        return await self._load_snapshot()
 
     async def _load_snapshot(self) -> RoomSnapshot:
         async with open_autocommit_connection(self._runtime) as bind, AsyncSession(bind) as db:

@@ -22,8 +22,9 @@ from roamlark.games.schemas import (
     RoomSnapshot,
 )
 from roamlark.games.snapshots import build_snapshot
-from roamlark.games.store import ROOMS_WITH_NAMES_QUERY, load_room, lock_room, parse_state
+from roamlark.games.store import ROOMS_WITH_NAMES_QUERY, load_room, lock_room
 from roamlark.games.turns import start_match
+from roamlark.users.models import User
 from roamlark.users.service import lock_user
 
 FAILED_JOIN_LIMIT = RateLimit("failed_room_join", "10/minute")
@@ -37,7 +38,7 @@ async def create_room(
     await runtime.rate_limiter.consume(ROOM_CREATION_LIMIT, str(user_id))
     if await _insert_room(db, runtime, body):
         transaction = await lock_room(db, runtime, room_id=body.id)
-        add_seat(transaction, user_id=user_id)
+        add_seat(transaction, user=await db.get_one(User, user_id))
         if body.solo_opponents:
             for _ in range(body.solo_opponents.count):
                 add_seat(transaction, bot_level=body.solo_opponents.level)
@@ -51,10 +52,10 @@ async def join_room(
     db: AsyncSession, runtime: Runtime, *, user_id: UUID, code: str
 ) -> RoomSnapshot:
     # The lock keeps concurrent attempts from all passing the limit before one is counted.
-    await lock_user(db, user_id=user_id)
+    user = await lock_user(db, user_id=user_id)
     await runtime.rate_limiter.require_capacity(FAILED_JOIN_LIMIT, str(user_id))
     try:
-        room_id = await _take_seat(db, runtime, user_id=user_id, code=normalize_short_code(code))
+        room_id = await _take_seat(db, runtime, user=user, code=normalize_short_code(code))
     except AppError:
         await runtime.rate_limiter.consume(FAILED_JOIN_LIMIT, str(user_id))
         raise
@@ -97,17 +98,17 @@ async def _insert_room(db: AsyncSession, runtime: Runtime, body: GameRoomCreate)
     return False
 
 
-async def _take_seat(db: AsyncSession, runtime: Runtime, *, user_id: UUID, code: str) -> UUID:
+async def _take_seat(db: AsyncSession, runtime: Runtime, *, user: User, code: str) -> UUID:
     room_id = await db.scalar(select(GameRoom.id).where(GameRoom.code == code))
     if room_id is None:
         raise RoomNotFoundError("no room has the given code")
 
     transaction = await lock_room(db, runtime, room_id=room_id)
-    if transaction.room.find_seat(user_id) is None:
+    if transaction.room.find_seat(user.id) is None:
         if transaction.room.status is not RoomStatus.WAITING:
             raise RoomStartedError(f"room has status={transaction.room.status}")
         resume_if_paused(transaction)
-        add_seat(transaction, user_id=user_id)
+        add_seat(transaction, user=user)
         transaction.publish_change()
         transaction.refresh_overviews()
     return room_id
@@ -124,7 +125,7 @@ async def _get_snapshot(
 
 
 def _build_summary(room: GameRoom, user_id: UUID) -> GameRoomSummary:
-    current_seat = parse_state(room).current_seat if room.status is RoomStatus.PLAYING else None
+    current_seat = room.parse_state().current_seat if room.status is RoomStatus.PLAYING else None
     return GameRoomSummary(
         id=room.id,
         code=room.code,

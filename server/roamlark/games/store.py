@@ -4,11 +4,11 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
-from functools import partial
 from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
@@ -16,17 +16,22 @@ from sqlalchemy.orm.attributes import set_committed_value
 from roamlark.core.database import run_after_commit
 from roamlark.core.live_updates import Topic, notify_after_commit
 from roamlark.core.runtime import Runtime
-from roamlark.games.engines import ENGINES
 from roamlark.games.errors import RoomNotFoundError
 from roamlark.games.models import GameActionLog, GameRoom, GameSeat
-from roamlark.games.state import MatchState
+from roamlark.games.snapshots import RoomPublication, build_publication
 from roamlark.games.timing import compute_next_deadline
 from roamlark.users.models import User
 
 # These run on every move, and building a statement costs about as much as executing it.
 ROOM_LOCK_QUERY = select(GameRoom).where(GameRoom.id == bindparam("room_id")).with_for_update()
 SEATS_QUERY = (
-    select(GameSeat).where(GameSeat.room_id == bindparam("room_id")).order_by(GameSeat.index)
+    select(GameSeat)
+    .options(joinedload(GameSeat.user).load_only(User.display_name))
+    .where(GameSeat.room_id == bindparam("room_id"))
+    .order_by(GameSeat.index)
+)
+ACTION_LOG_STATEMENT = (
+    insert(GameActionLog).on_conflict_do_nothing().returning(GameActionLog.version)
 )
 ROOMS_WITH_NAMES_QUERY = (
     select(GameRoom)
@@ -49,28 +54,43 @@ class RoomTransaction:
         self.room.next_deadline_at = compute_next_deadline(self.room, self.now)
 
     def publish_change(self) -> None:
-        """Raise the version, and tell every process after the commit."""
+        """Raise the version, and send each connected seat its snapshot after the commit."""
         self.room.version += 1
         self.room.updated_at = self.now
         self.schedule_next_deadline()
-        channel, message = get_room_channel(self.room.id), str(self.room.version)
-        run_after_commit(self.db, partial(self.runtime.bus.publish, channel, message))
+        run_after_commit(
+            self.db, lambda: self._send_publication(build_publication(self.runtime, self.room))
+        )
+
+    async def delete_room(self) -> None:
+        """Delete the room, and close its sockets after the commit."""
+        self.refresh_overviews()
+        publication = RoomPublication(
+            version=self.room.version + 1, snapshot_json_by_connection_id={}
+        )
+        run_after_commit(self.db, lambda: self._send_publication(publication))
+        await self.db.delete(self.room)
 
     def refresh_overviews(self) -> None:
         """Tell the Games tab of each current member to refetch."""
         user_ids = self.room.player_ids
         notify_after_commit(self.db, self.runtime, user_ids=user_ids, topics=[Topic.GAMES])
 
-    def log_action(self, *, action_id: UUID, seat_index: int, content: BaseModel) -> None:
-        self.db.add(
-            GameActionLog(
-                room_id=self.room.id,
-                action_id=action_id,
-                version=self.room.version,
-                seat_index=seat_index,
-                content=content.model_dump(mode="json"),
-            )
-        )
+    async def log_action(self, *, action_id: UUID, seat_index: int, content: BaseModel) -> bool:
+        """Log the action of the room's next version. Return False if `action_id` is a repeat."""
+        parameters = {
+            "room_id": self.room.id,
+            "action_id": action_id,
+            "version": self.room.version + 1,
+            "seat_index": seat_index,
+            "content": content.model_dump(mode="json"),
+        }
+        connection = await self.db.connection()
+        return await connection.scalar(ACTION_LOG_STATEMENT, parameters) is not None
+
+    async def _send_publication(self, publication: RoomPublication) -> None:
+        channel = get_room_channel(self.room.id)
+        await self.runtime.bus.publish(channel, publication.model_dump_json())
 
 
 def get_room_channel(room_id: UUID) -> str:
@@ -107,8 +127,3 @@ async def load_room(db: AsyncSession, *, room_id: UUID) -> GameRoom:
     if room is None:
         raise RoomNotFoundError(f"room_id={room_id} not found")
     return room
-
-
-def parse_state(room: GameRoom) -> MatchState:
-    state: MatchState = ENGINES[room.game].state_class.model_validate(room.state)
-    return state

@@ -2,7 +2,10 @@
 
 from datetime import datetime, timedelta
 
+from roamlark.games.engines import ENGINES
 from roamlark.games.models import GameRoom, GameSeat, ReplacementReason, RoomStatus
+from roamlark.games.settings import GameSettings
+from roamlark.games.state import MatchState
 
 PRESENCE_TIMEOUT = timedelta(seconds=15)
 ABSENCE_TIMEOUT = timedelta(seconds=60)
@@ -12,6 +15,18 @@ SOLO_ROOM_LIFETIME = timedelta(days=7)
 
 def is_paused(room: GameRoom, now: datetime) -> bool:
     return _get_last_seen_time(room) + PRESENCE_TIMEOUT <= now
+
+
+def get_turn_duration(
+    room: GameRoom, state: MatchState, settings: GameSettings
+) -> timedelta | None:
+    if state.winner_seats:
+        return None
+    if state.current_seat is None:
+        return timedelta(seconds=settings.game_round_pause_seconds)
+    if room.seats[state.current_seat].is_bot_controlled:
+        return timedelta(seconds=settings.game_bot_delay_seconds)
+    return None if room.is_solo else ENGINES[room.game].turn_timeouts[state.options.mode]
 
 
 def get_expiry_time(room: GameRoom) -> datetime:

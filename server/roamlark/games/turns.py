@@ -1,6 +1,5 @@
 """Moves a locked room through its match."""
 
-from datetime import timedelta
 from secrets import SystemRandom
 
 from roamlark.games.actions import GameAction
@@ -10,9 +9,9 @@ from roamlark.games.errors import IllegalActionError, NotYourTurnError
 from roamlark.games.models import GameRoom, GameSeat, ReplacementReason, RoomStatus
 from roamlark.games.options import MAX_SEAT_COUNT, MIN_SEAT_COUNT, Game, GameOptions
 from roamlark.games.records import record_result
-from roamlark.games.settings import GameSettings
 from roamlark.games.state import MatchState
-from roamlark.games.store import RoomTransaction, parse_state
+from roamlark.games.store import RoomTransaction
+from roamlark.games.timing import get_turn_duration
 
 
 def has_enough_seats(room: GameRoom) -> bool:
@@ -41,9 +40,18 @@ def deal_next_round(transaction: RoomTransaction) -> None:
     _begin_turn(transaction, state, latest_event_index=0)
 
 
+def skip_round_pause(transaction: RoomTransaction) -> None:
+    """Deal the next round of a solo game now, unless the pause has already ended."""
+    room = transaction.room
+    if not room.is_solo:
+        raise IllegalActionError(f"room_id={room.id} is not a solo game")
+    if room.status is RoomStatus.PLAYING and room.parse_state().current_seat is None:
+        deal_next_round(transaction)
+
+
 async def play_turn(transaction: RoomTransaction, seat: GameSeat, action: GameAction) -> None:
     room = transaction.room
-    state = parse_state(room) if room.status is RoomStatus.PLAYING else None
+    state = room.parse_state() if room.status is RoomStatus.PLAYING else None
     if state is None or state.current_seat != seat.index:
         raise NotYourTurnError(f"seat={seat.index} is not to move at turn_index={room.turn_index}")
 
@@ -65,21 +73,9 @@ def set_replacement_reason(
     seat.replacement_reason = reason
     seat.consecutive_timeout_count = 0
     if transaction.room.status is RoomStatus.PLAYING:
-        state = parse_state(transaction.room)
+        state = transaction.room.parse_state()
         if state.current_seat == seat.index:
             restart_turn_timer(transaction, state)
-
-
-def get_turn_duration(
-    room: GameRoom, state: MatchState, settings: GameSettings
-) -> timedelta | None:
-    if state.winner_seats:
-        return None
-    if state.current_seat is None:
-        return timedelta(seconds=settings.game_round_pause_seconds)
-    if room.seats[state.current_seat].is_bot_controlled:
-        return timedelta(seconds=settings.game_bot_delay_seconds)
-    return None if room.is_solo else ENGINES[room.game].turn_timeouts[state.options.mode]
 
 
 def _begin_turn(
@@ -97,14 +93,16 @@ async def _finish_match(transaction: RoomTransaction, winner_seats: list[int]) -
     room.status = RoomStatus.FINISHED
     for index in winner_seats:
         room.seats[index].win_count += 1
-    for seat in room.human_seats:
-        seat.is_ready = False
-        seat.replacement_reason = None
 
     winner_ids = {room.seats[index].user_id for index in winner_seats}
+    participant_ids = [seat.user_id for seat in room.seats if seat.user_id and seat.is_ready]
     # A fixed lock order prevents a deadlock between two rooms with the same players.
-    for user_id in sorted(room.player_ids):
+    for user_id in sorted(participant_ids):
         await record_result(
             transaction.db, user_id=user_id, game=room.game, has_won=user_id in winner_ids
         )
+
+    for seat in room.human_seats:
+        seat.is_ready = False
+        seat.replacement_reason = None
     transaction.refresh_overviews()

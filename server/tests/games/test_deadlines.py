@@ -154,6 +154,32 @@ async def test_next_round_is_dealt_after_8_seconds(
     assert (await host.fetch_snapshot())["view"]["roundNumber"] == 2
 
 
+async def test_solo_player_skips_the_round_pause(host, update_state):
+    await host.create_room(soloOpponents=SOLO_OPPONENTS)
+    await host.connect()
+    await update_state(hands=[["6-6"], ["1-0"]], current_seat=0, required_lead=None)
+    await host.play_turn()
+
+    await host.send_command("skip_round_pause")
+
+    assert (await host.fetch_snapshot())["view"]["roundNumber"] == 2
+
+
+async def test_skipping_a_pause_that_has_ended_keeps_the_deal(host):
+    expected_view = (await host.create_room(soloOpponents=SOLO_OPPONENTS))["view"]
+    await host.connect()
+
+    await host.send_command("skip_round_pause")
+
+    assert (await host.fetch_snapshot())["view"] == expected_view
+
+
+async def test_round_pause_cannot_be_skipped_with_friends(host, start_match):
+    await start_match()
+
+    assert (await host.send_command("skip_round_pause"))["code"] == "illegal_action"
+
+
 async def test_solo_turn_has_no_timeout(host, advance_time):
     await host.create_room("tiles", options={"mode": "classic"}, soloOpponents=SOLO_OPPONENTS)
     await host.connect()
@@ -215,6 +241,16 @@ async def test_unattended_room_expires(host, runtime, clock, body, lifetime):
     clock.advance_time(timedelta(seconds=1))
     await advance_room(runtime, room_id)
     assert (await host.get_overview())["rooms"] == []
+
+
+async def test_expiry_closes_a_silent_connection(host, runtime, clock):
+    room_id = UUID((await host.create_room())["roomId"])
+    await host.connect()
+
+    clock.advance_time(timedelta(minutes=30))
+    await advance_room(runtime, room_id)
+
+    assert await host.wait_for_close_code() == 4404
 
 
 async def test_erased_users_seat_passes_to_the_computer(host, guest, start_match, db, runtime):

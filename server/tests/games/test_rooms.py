@@ -119,3 +119,17 @@ async def test_record_counts_matches_and_streaks(host, guest, start_match, finis
     assert (await host.get_overview())["records"] == [
         {"game": "dominoes", "playedCount": 4, "wonCount": 3, "currentStreak": 1, "bestStreak": 2}
     ]
+
+
+async def test_record_omits_a_rematch_that_the_user_did_not_accept(
+    host, guest, start_match, finish_dominoes_match
+):
+    await start_match()
+    await finish_dominoes_match(guest)
+    await host.send_command("request_rematch")
+    await host.send_command("start_game")
+
+    await finish_dominoes_match(host)
+
+    [record] = (await guest.get_overview())["records"]
+    assert (record["playedCount"], record["currentStreak"]) == (1, 1)

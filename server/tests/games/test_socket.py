@@ -1,5 +1,6 @@
 import json
 import re
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
@@ -125,6 +126,19 @@ async def test_draft_check_orders_each_set_and_plays_nothing(host, start_match, 
 
     assert (reply["sets"][0]["tiles"], reply["canSubmit"]) == (sorted(rack), True)
     assert (await host.fetch_snapshot())["view"]["table"] == []
+
+
+async def test_draft_check_uses_a_change_whose_publication_was_lost(
+    host, start_match, update_state, runtime, monkeypatch
+):
+    await start_match("tiles")
+    monkeypatch.setattr(runtime.bus, "publish", AsyncMock())
+    rack = ["red-11-1", "blue-11-1", "green-11-1"]
+    await update_state(hands=[rack, ["blue-1-1"]], current_seat=0)
+
+    reply = await host.send_message("check_draft", requestId=str(uuid4()), sets=[rack])
+
+    assert reply["canSubmit"]
 
 
 async def test_hint_is_a_legal_move(host, guest, start_match):
