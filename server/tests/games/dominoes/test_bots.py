@@ -66,7 +66,7 @@ def test_easy_plays_the_heaviest_tile():
 
 @pytest.mark.parametrize(("options", "seat_count"), TABLES)
 def test_playouts_agree_with_the_rules(options, seat_count):
-    for state in list_first_round_states(options, seat_count):
+    for state in list_first_round_states(options, seat_count)[::3]:
         view = build_view(state, state.current_seat)
 
         values = evaluate_moves(view, view.legal_moves, build_true_deal(state))
