@@ -49,7 +49,7 @@ for (const game of [DOMINOES, TILE_RUMMY]) {
 
     await otherApp.goOffline();
     await expect(
-      otherApp.getText("Games need a connection. Your game is saved."),
+      otherApp.getText(/^You’re offline. After a minute/),
     ).toBeVisible();
     await expect(app.getText(/Jonas is away/)).toBeVisible();
     await advanceRoomTime([app], 60);

@@ -21,6 +21,24 @@ const ROUND_END = {
   pipCounts: [0, 8],
   outcome: { isBlocked: false, winnerSeat: 0, award: 8 },
 };
+const TURN_TIMER = { turnRemainingMs: 20_000, turnDurationMs: 30_000 };
+const ROUND_PAUSE = { turnRemainingMs: 8_000, turnDurationMs: 8_000 };
+const NEXT_TURN = buildDominoes(
+  { currentSeat: 1 },
+  {
+    version: 2,
+    turnIndex: 2,
+    events: [buildEvent({ seat: 0, playedTiles: ["4-2"] })],
+  },
+);
+const MATCH_END = buildDominoes(
+  { ...ROUND_END, winnerSeats: [0] },
+  { status: "finished" },
+);
+const REMATCH_LOBBY = buildLobby({
+  version: 2,
+  seats: [buildSeat("Maya", { isReady: false }), buildSeat("Jonas")],
+});
 
 test("only tiles with a legal move can be chosen", async () => {
   await renderRoom(buildDominoes());
@@ -80,9 +98,7 @@ test("a screen reader hears the last moves and what to do next", async () => {
 });
 
 test("the turn timer counts down", async () => {
-  await renderRoom(
-    buildDominoes({}, { turnRemainingMs: 20_000, turnDurationMs: 30_000 }),
-  );
+  await renderRoom(buildDominoes({}, TURN_TIMER));
 
   await advanceTime(3_000);
 
@@ -91,10 +107,47 @@ test("the turn timer counts down", async () => {
   ).toBeOnTheScreen();
 });
 
-test("a round's result reveals the hands and the draw order", async () => {
+test("a turn that times out says so", async () => {
+  await renderRoom(buildDominoes({}, TURN_TIMER));
+
+  await receiveMessage(NEXT_TURN);
+
+  expect(screen.getByText(/^Time ran out/)).toBeOnTheScreen();
+});
+
+test("a turn that the user plays does not report a timeout", async () => {
+  const { user } = await renderRoom(buildDominoes({}, TURN_TIMER));
+  await user.press(getTile("Domino 4–2"));
+  await user.press(getButton("Play tile"));
+
+  await receiveMessage(NEXT_TURN);
+
+  expect(screen.queryByText(/^Time ran out/)).toBeNull();
+});
+
+test("the screen stays awake until the match ends", async () => {
+  const { device } = await renderRoom(buildDominoes({ currentSeat: 1 }));
+
+  await receiveMessage(MATCH_END);
+
+  expect(
+    device.events.map(({ type }) => type).filter((type) => /Sleep/.test(type)),
+  ).toEqual(["preventSleep", "allowSleep"]);
+});
+
+test("a solo player can deal the next round early", async () => {
   const { user } = await renderRoom(
-    buildDominoes(ROUND_END, { turnRemainingMs: 8_000, turnDurationMs: 8_000 }),
+    buildDominoes(ROUND_END, { ...ROUND_PAUSE, code: null }),
   );
+  await advanceTime(1_000);
+
+  await user.press(getButton("Deal now"));
+
+  expect(getLastMessage("skip_round_pause")).toBeDefined();
+});
+
+test("a round's result reveals the hands and the draw order", async () => {
+  const { user } = await renderRoom(buildDominoes(ROUND_END, ROUND_PAUSE));
   await advanceTime(1_000);
 
   await user.press(getButton("Show the draw order"));
@@ -106,14 +159,19 @@ test("a round's result reveals the hands and the draw order", async () => {
 });
 
 test("the match result stays open when someone else requests a rematch", async () => {
-  await renderRoom(
-    buildDominoes({ ...ROUND_END, winnerSeats: [0] }, { status: "finished" }),
-  );
+  await renderRoom(MATCH_END);
   await advanceTime(1_000);
 
-  const seats = [buildSeat("Maya", { isReady: false }), buildSeat("Jonas")];
-  await receiveMessage(buildLobby({ version: 2, seats }));
+  await receiveMessage(REMATCH_LOBBY);
 
   expect(screen.getByText("You won!")).toBeOnTheScreen();
+  expect(screen.getByText("Jonas wants a rematch")).toBeOnTheScreen();
+});
+
+test("the table shows a rematch request while the result is closed", async () => {
+  await renderRoom(MATCH_END);
+
+  await receiveMessage(REMATCH_LOBBY);
+
   expect(screen.getByText("Jonas wants a rematch")).toBeOnTheScreen();
 });

@@ -35,6 +35,17 @@ test("keeps the table but takes no move while it reconnects", async () => {
 });
 
 test.each([
+  ["a solo game is saved", null, /Your game is saved/],
+  ["the computer will take the seat", "K7PM4X", /the computer plays/],
+])("offline, says that %s", async (name, code, expectedText) => {
+  const { setOnline } = await renderRoom(buildDominoes({}, { code }));
+
+  await setOnline(false);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
   [4403, "You’re no longer in this room"],
   [4404, "This room has closed"],
   [4409, "You’re playing on another device"],

@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { advanceTime } from "../support/render";
 import {
   buildEvent,
@@ -153,6 +153,32 @@ test("the rack can be reordered out of turn", async () => {
   expect(listRackLabels()).toEqual(["Joker", "Red 5", "Blue 1"]);
 });
 
+test("a rack tile stays selected when another player moves", async () => {
+  const { user } = await renderRoom(buildRummy({ currentSeat: 1 }));
+  await user.press(getTile("Joker"));
+
+  const history = [buildEvent({ kind: "draw" })];
+  await receiveMessage(buildRummy({ history }, { version: 2, turnIndex: 2 }));
+
+  expect(getTile("Joker")).toBeChecked();
+});
+
+test("a rematch starts with a sorted rack", async () => {
+  const { user } = await renderRoom(buildRummy({ currentSeat: 1 }));
+  await user.press(getTile("Joker"));
+  await user.press(getTile("Red 5"));
+
+  await receiveMessage(buildRummy({}, { version: 40, turnIndex: 30 }));
+
+  expect(listRackLabels()).toEqual(["Red 5", "Blue 1", "Joker"]);
+});
+
+test("another player's seat says that they drew", async () => {
+  await renderRoom(buildRummy({ history: [buildEvent({ kind: "draw" })] }));
+
+  expect(screen.getByLabelText(/^Jonas.*Drew a tile$/)).toBeOnTheScreen();
+});
+
 test("another player's tiles are marked as new", async () => {
   await renderRoom(
     buildRummy({ history: [buildEvent({ playedTiles: ["red-4-1"] })] }),
@@ -173,4 +199,44 @@ test("the last 12 turns are counted down", async () => {
   await renderRoom(buildRummy({ remainingTurnCount: 12 }));
 
   expect(screen.getByText(/12 turns left/)).toBeOnTheScreen();
+});
+
+describe("a crowded table", () => {
+  const renderCrowdedTable = async () => {
+    const result = await renderRoom(buildRummy());
+    fireEvent(getTile("Red 1, set 1"), "layout", {
+      nativeEvent: { layout: { width: 150, height: 50 } },
+    });
+    return result;
+  };
+
+  test("has no table tile that is a control", async () => {
+    await renderCrowdedTable();
+
+    expect(screen.queryByRole("checkbox", { name: /set 1/ })).toBeNull();
+  });
+
+  test("opens a set, so that its tiles can be selected", async () => {
+    const { user } = await renderCrowdedTable();
+
+    await user.press(getButton("Open set 1: Red 1, Red 2, Red 3, Red 4"));
+
+    expect(getTile("Red 4, set 1")).toHaveStyle({ width: 44, height: 44 });
+  });
+
+  test("adds a rack tile to a set that is not open", async () => {
+    const { user } = await renderCrowdedTable();
+
+    await extendRun(user);
+
+    expect(getLastMessage("check_draft").sets).toEqual([EXTENDED_RUN]);
+  });
+
+  test("shows larger tiles on request", async () => {
+    const { user } = await renderCrowdedTable();
+
+    await user.press(getButton("Show larger tiles"));
+
+    expect(getTile("Red 4, set 1")).toBeEnabled();
+  });
 });

@@ -1,33 +1,57 @@
-import { chooseTableCell } from "@utils/games/rummyLayout";
+import {
+  chooseOverviewCell,
+  chooseTouchCell,
+  countSetColumns,
+  isTableCrowded,
+  SMALLEST_TOUCH_CELL,
+} from "@utils/games/rummyLayout";
 
 const PHONE_TABLE = { width: 374, height: 350 };
-const LATE_QUICK_SET_SIZES = [3, 4, 3, 3, 5, 3, 4, 3, 3, 4, 3, 4];
-const LATE_CLASSIC_SET_SIZES = [
-  ...LATE_QUICK_SET_SIZES,
-  ...LATE_QUICK_SET_SIZES,
-];
+const LATE_QUICK_SETS = [3, 4, 3, 3, 5, 3, 4, 3, 3, 4, 3, 4].map((size) =>
+  Array(size).fill("joker-1"),
+);
+const LATE_CLASSIC_SETS = [...LATE_QUICK_SETS, ...LATE_QUICK_SETS];
 
 test("a late Quick table fits a phone with full touch targets", () => {
-  const { cell, canZoomOut } = chooseTableCell(
-    LATE_QUICK_SET_SIZES,
-    PHONE_TABLE,
-    {},
-  );
-
-  expect(canZoomOut).toBe(false);
-  expect(Math.min(cell.width, cell.height)).toBe(44);
+  expect(isTableCrowded(LATE_QUICK_SETS, PHONE_TABLE)).toBe(false);
 });
 
-test("a crowded table keeps its touch targets", () => {
-  const { cell } = chooseTableCell(LATE_CLASSIC_SET_SIZES, PHONE_TABLE, {});
+test("a late Classic table is crowded on a phone", () => {
+  expect(isTableCrowded(LATE_CLASSIC_SETS, PHONE_TABLE)).toBe(true);
+});
+
+test("a tile that is a control never shrinks below a touch target", () => {
+  const cell = chooseTouchCell(LATE_CLASSIC_SETS, PHONE_TABLE, {});
 
   expect(cell).toMatchObject({ width: 44, height: 44 });
 });
 
-test("zooming out shrinks the tiles of a crowded table", () => {
-  const { cell } = chooseTableCell(LATE_CLASSIC_SET_SIZES, PHONE_TABLE, {
-    isZoomedOut: true,
-  });
+test("the overview shrinks to fit a draft with more sets", () => {
+  const options = { initialSets: LATE_QUICK_SETS };
 
-  expect(cell.width).toBeLessThan(44);
+  const initialCell = chooseOverviewCell(LATE_QUICK_SETS, PHONE_TABLE, options);
+  const draftCell = chooseOverviewCell(LATE_CLASSIC_SETS, PHONE_TABLE, options);
+
+  expect(draftCell.width).toBeLessThan(initialCell.width);
+});
+
+test("the overview does not grow for a draft with fewer sets", () => {
+  const options = { initialSets: LATE_CLASSIC_SETS };
+
+  const initialCell = chooseOverviewCell(
+    LATE_CLASSIC_SETS,
+    PHONE_TABLE,
+    options,
+  );
+  const draftCell = chooseOverviewCell(LATE_QUICK_SETS, PHONE_TABLE, options);
+
+  expect(draftCell).toBe(initialCell);
+});
+
+test("a run wider than the table wraps into rows of similar length", () => {
+  const tiles = Array(9).fill("joker-1");
+
+  expect(countSetColumns(tiles, SMALLEST_TOUCH_CELL, PHONE_TABLE.width)).toBe(
+    5,
+  );
 });

@@ -19,7 +19,7 @@ export const getDrawButton = (app) =>
   getEnabledButton(app, /^(Draw a tile|Draw|Pass)$/);
 
 /** Puts the hinted Tile Rummy move on the table, and returns whether there is one. */
-export const applyHint = async (app) => {
+const applyHint = async (app) => {
   await app.getButton("Hint").click();
   await app.getButton("Show the move").waitFor();
   const hasPlay = (await getOwnTiles(app, { checked: true }).count()) > 0;
@@ -126,11 +126,8 @@ const waitForStep = async (steps) => {
   return step;
 };
 
-/**
- * Plays every turn of `apps` through the interface. Returns true as soon as `shouldStop` holds at
- * the start of a turn of the first app, or false at the end of the match.
- */
-export const playMatch = async (apps, game, shouldStop = () => false) => {
+/** Plays every turn of `apps` through the interface, until the match ends. */
+export const playMatch = async (apps, game) => {
   const [firstApp] = apps;
   const gameOver = {
     locator: firstApp.page.getByRole("heading", { name: "Game over" }),
@@ -143,10 +140,7 @@ export const playMatch = async (apps, game, shouldStop = () => false) => {
   for (;;) {
     const step = await waitForStep([gameOver, roundOver, ...turns]);
     if (step === gameOver) {
-      return false;
-    }
-    if (step.app === firstApp && (await shouldStop())) {
-      return true;
+      return;
     }
     await (step === roundOver
       ? skipRoundPause(firstApp)

@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { sortRack } from "@utils/games/tiles";
+import { useKeyedState } from "./useKeyedState";
 
-/** Orders `hand` by colour, by number or as the user arranged it. */
-export const useRackOrder = (hand) => {
+/** Orders `hand` by colour, by number or as the user arranged it during the match `matchKey`. */
+export const useRackOrder = (hand, matchKey) => {
   const [sortKey, setSortKey] = useState("color");
-  const [customOrder, setCustomOrder] = useState(null);
+  const [customOrder, setCustomOrder] = useKeyedState(null, matchKey);
   const nextSortKey = sortKey === "color" ? "number" : "color";
   const tiles = customOrder
     ? [...new Set([...customOrder, ...hand])].filter((tile) =>

@@ -1,5 +1,6 @@
-import { useCallback, useContext, useState } from "react";
+import { useContext } from "react";
 import { RoomContext } from "@context/RoomContext";
+import { useKeyedState } from "./useKeyedState";
 import { useNow } from "./useNow";
 
 const COUNTDOWN_INTERVAL_MS = 250;
@@ -7,18 +8,8 @@ const COUNTDOWN_INTERVAL_MS = 250;
 export const useRoom = () => useContext(RoomContext);
 
 /** Like `useState`, but the value returns to `initialValue` at each new turn. */
-export const useTurnState = (initialValue) => {
-  const { turnIndex } = useRoom().snapshot;
-  const [stored, setStored] = useState(null);
-  const setValue = useCallback(
-    (value) => setStored({ turnIndex, value }),
-    [turnIndex],
-  );
-  return [
-    stored?.turnIndex === turnIndex ? stored.value : initialValue,
-    setValue,
-  ];
-};
+export const useTurnState = (initialValue) =>
+  useKeyedState(initialValue, useRoom().snapshot.turnIndex);
 
 /** Counts down from `remainingMs`, a duration in the current snapshot. */
 export const useRemainingSeconds = (remainingMs) => {

@@ -1,16 +1,23 @@
 import { moveTiles, removeTiles, splitBefore } from "@utils/games/rummyDraft";
 import { useHint } from "./useHint";
+import { useKeyedState } from "./useKeyedState";
 import { useRackOrder } from "./useRackOrder";
-import { useRoom, useTurnState } from "./useRoom";
+import { useRoom } from "./useRoom";
 import { useRummyDraft } from "./useRummyDraft";
+import { useTableChanges } from "./useTableChanges";
 
 /** The selection and moves of a Tile Rummy turn. Out of turn, only the rack's order changes. */
 export const useRummyTurn = () => {
   const { snapshot, isOwnTurn, pendingAction } = useRoom();
-  const { hand } = snapshot.view;
-  const [selectedTiles, setSelectedTiles] = useTurnState([]);
+  const { hand, history, seat } = snapshot.view;
+  // `history` has one event per turn.
+  const firstTurnIndex = snapshot.turnIndex - history.length;
+  const lastOwnTurnIndex =
+    firstTurnIndex + history.findLastIndex((event) => event.seat === seat);
+  const [selectedTiles, setSelectedTiles] = useKeyedState([], lastOwnTurnIndex);
   const draft = useRummyDraft(selectedTiles);
-  const rackOrder = useRackOrder(hand);
+  const rackOrder = useRackOrder(hand, firstTurnIndex);
+  const tableChanges = useTableChanges(snapshot.view);
 
   const canEdit = isOwnTurn && !pendingAction;
   const sets = draft.sets.map((set) => set.tiles);
@@ -36,9 +43,6 @@ export const useRummyTurn = () => {
   });
 
   const moveSelectionToRack = (targetTile) => {
-    if (!isOwnSelection) {
-      return;
-    }
     rackOrder.moveTiles(selectedTiles, targetTile);
     if (hasTableSelection) {
       returnSelection();
@@ -60,10 +64,12 @@ export const useRummyTurn = () => {
   return {
     draft,
     rackOrder,
+    tableChanges,
     hint,
     hintTile: findHintTile(hint.action),
     rack: rackOrder.tiles.filter((tile) => !tableTiles.includes(tile)),
     selectedTiles,
+    isOwnSelection,
     canEdit,
     canMove: canEdit && selectedTiles.length > 0,
     canReturn: hasTableSelection && isOwnSelection,

@@ -4,17 +4,20 @@ import Banner from "@components/Banner";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useRoom } from "@hooks/useRoom";
+import { isSolo } from "@utils/games/rooms";
 
 /** Renders only while the room's connection is down. */
 const ConnectionBanner = () => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { isConnected, closeReason } = useRoom();
+  const { snapshot, isConnected, closeReason } = useRoom();
+  const canLoseSeat = snapshot.status === "playing" && !isSolo(snapshot);
+  const offlineKey = canLoseSeat ? "games.connection.offline" : "games.offline";
 
   const title =
     !isConnected &&
     !closeReason &&
-    t(isOnline ? "games.connection.reconnecting" : "games.offline");
+    t(isOnline ? "games.connection.reconnecting" : offlineKey);
 
   useAnnouncement(title);
 

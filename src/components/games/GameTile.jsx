@@ -2,10 +2,10 @@ import { parseDomino } from "@utils/games/tiles";
 import DominoTile from "./DominoTile";
 import RummyTile from "./RummyTile";
 
-/** An upright tile of either game, from its id. */
-const GameTile = ({ game, tile, width, ...tileProps }) => {
+/** A tile of either game, from its id. Only a domino can be horizontal. */
+const GameTile = ({ game, tile, width, isVertical, isMuted }) => {
   if (game === "tiles") {
-    return <RummyTile tile={tile} width={width} {...tileProps} />;
+    return <RummyTile tile={tile} width={width} />;
   }
   const [high, low] = parseDomino(tile);
   return (
@@ -13,7 +13,8 @@ const GameTile = ({ game, tile, width, ...tileProps }) => {
       firstNumber={high}
       secondNumber={low}
       unit={width}
-      {...tileProps}
+      isVertical={isVertical}
+      isMuted={isMuted}
     />
   );
 };

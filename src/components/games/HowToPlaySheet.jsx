@@ -8,7 +8,6 @@ import Heading from "@components/Heading";
 import ThemedText from "@components/ThemedText";
 import { isDouble } from "@utils/games/tiles";
 import GameTile from "./GameTile";
-import RummyTile from "./RummyTile";
 
 // Each step's picture is a list of tile groups. Dominoes read from left to right.
 const PICTURES_BY_GAME = {
@@ -30,21 +29,6 @@ const PICTURES_BY_GAME = {
 };
 const TILE_WIDTH = 36;
 
-const renderPictureTile = (game, tile) => {
-  if (game === "tiles") {
-    return <RummyTile key={tile} tile={tile} width={TILE_WIDTH} />;
-  }
-  return (
-    <GameTile
-      key={tile}
-      game={game}
-      tile={tile}
-      width={TILE_WIDTH}
-      isVertical={isDouble(tile)}
-    />
-  );
-};
-
 const HowToPlaySheet = ({ game, onClose }) => {
   const { t } = useTranslation();
 
@@ -59,7 +43,15 @@ const HowToPlaySheet = ({ game, onClose }) => {
           <View style={styles.picture}>
             {groups.map((tiles) => (
               <View key={tiles[0]} style={styles.group}>
-                {tiles.map((tile) => renderPictureTile(game, tile))}
+                {tiles.map((tile) => (
+                  <GameTile
+                    key={tile}
+                    game={game}
+                    tile={tile}
+                    width={TILE_WIDTH}
+                    isVertical={game === "tiles" || isDouble(tile)}
+                  />
+                ))}
               </View>
             ))}
           </View>

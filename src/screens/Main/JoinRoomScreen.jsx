@@ -26,8 +26,9 @@ const JoinRoomScreen = ({ navigation, route }) => {
     isPending,
   } = useMutation({
     mutationFn: joinGameRoom,
+    // A link can open this screen above a room, whose connection a second screen would close.
     onSuccess: ({ roomId }) =>
-      navigation.replace(ROUTE_NAMES.GAME_ROOM, { roomId }),
+      navigation.popTo(ROUTE_NAMES.GAME_ROOM, { roomId }),
   });
 
   useEffect(() => {

@@ -5,6 +5,8 @@ export const MAX_SEAT_COUNT = 4;
 
 const ROOM_PATH = "/rooms/";
 
+export const isSolo = (room) => room.code === null;
+
 export const buildRoomUrl = (publicUrl, code) =>
   `${publicUrl}${ROOM_PATH}${code}`;
 

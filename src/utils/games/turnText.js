@@ -27,7 +27,22 @@ const describeEvent = (
 };
 
 export const describeLatestEvents = (snapshot) =>
-  snapshot.events.map((event) => describeEvent(snapshot, event)).join(" ");
+  snapshot.events.map((event) => describeEvent(snapshot, event)).join(" ") ||
+  i18n.t("games.table.dealt");
+
+/** Returns a short label for the last move of `seatIndex`, or null if the table shows all of it. */
+export const describeLastMove = ({ game, view }, seatIndex) => {
+  const event = view.history.findLast(({ seat }) => seat === seatIndex);
+  if (event?.points > 0) {
+    return i18n.t("games.seats.lastMoves.score", { points: event.points });
+  }
+  if (!event || (game === "dominoes" && event.kind !== "pass")) {
+    return null;
+  }
+  return i18n.t(`games.seats.lastMoves.${event.kind}`, {
+    count: event.playedTiles.length,
+  });
+};
 
 export const describeTurnOwner = (snapshot) => {
   const { currentSeat } = snapshot.view;

@@ -39,6 +39,7 @@ const SeatSheet = ({ seatIndex, onClose }) => {
           <ListItem
             icon={ArrowUp}
             title={t("games.lobby.moveUp")}
+            trailing={false}
             onPress={() =>
               changeSeat({ type: "move_seat", index: seatIndex - 1 })
             }
@@ -48,6 +49,7 @@ const SeatSheet = ({ seatIndex, onClose }) => {
           <ListItem
             icon={ArrowDown}
             title={t("games.lobby.moveDown")}
+            trailing={false}
             onPress={() =>
               changeSeat({ type: "move_seat", index: seatIndex + 1 })
             }
@@ -58,6 +60,7 @@ const SeatSheet = ({ seatIndex, onClose }) => {
             icon={UserMinus}
             color="danger"
             title={t("games.lobby.remove")}
+            trailing={false}
             onPress={() => changeSeat({ type: "remove_seat" })}
           />
         )}

@@ -26,6 +26,7 @@ const RummyRack = ({ turn }) => {
     return (
       <DropTarget
         viewportRef={viewportRef}
+        disabled={!turn.isOwnSelection}
         onDrop={() => turn.moveSelectionToRack(tile)}
         style={styles.target}
       >

@@ -1,68 +1,43 @@
 import Plus from "lucide-react-native/icons/plus";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { fixedColors } from "@assets/colors";
 import { gameColors } from "@assets/gameColors";
 import { radii, spacing } from "@assets/tokens";
-import RummyTile from "@components/games/RummyTile";
-import DraggableTile from "@components/games/table/DraggableTile";
 import DropTarget from "@components/games/table/DropTarget";
-import TableText from "@components/games/table/TableText";
 import Icon from "@components/Icon";
 import Touchable from "@components/Touchable";
-import { MIN_SET_CELL_COUNT, SET_BORDER_WIDTH } from "@utils/games/rummyLayout";
+import { SET_BORDER_WIDTH } from "@utils/games/rummyLayout";
 import { describeRummyTile } from "@utils/games/tiles";
+import SetErrorTag from "./SetErrorTag";
+import SetTiles from "./SetTiles";
 
 const SNAP_DISTANCE = 32;
 
-/** One set on the table. While tiles elsewhere are selected, the whole set is their destination. */
+/**
+ * One set on the table. While tiles elsewhere are selected, the whole set is their destination.
+ * Otherwise, in an overview `cell`, a tap on it calls `onOpen`.
+ */
 const RummySet = ({
   set,
   setIndex,
   cell,
+  tableWidth,
   turn,
-  isChanged,
-  addedTiles,
   scrollAxis,
   viewportRef,
+  onOpen,
 }) => {
   const { t } = useTranslation();
   const { selectedTiles } = turn;
-  const { width, height, setPadding } = cell;
+  const isChanged = turn.tableChanges.changedKeys.includes(set.key);
   const number = setIndex + 1;
+  const tileNames = set.tiles.map(describeRummyTile).join(", ");
   const isDestination =
     turn.canMove && !set.tiles.some((tile) => selectedTiles.includes(tile));
   const isFitting =
     isDestination && turn.draft.check?.fittingSetIndexes.includes(setIndex);
   const moveSelectionHere = () => turn.moveSelectionToSet(setIndex);
-
-  const renderTile = (tile) => {
-    const isAdded = addedTiles.includes(tile);
-    const label = t("games.tiles.tileInSet", {
-      tile: describeRummyTile(tile),
-      number,
-    });
-    return (
-      <DraggableTile
-        key={tile}
-        tile={tile}
-        label={isAdded ? t("games.tiles.newTile", { tile: label }) : label}
-        isSelected={selectedTiles.includes(tile)}
-        disabled={!turn.canEdit}
-        scrollAxis={scrollAxis}
-        onPress={turn.pressTile}
-        style={{ width, height }}
-      >
-        <RummyTile
-          tile={tile}
-          width={width}
-          height={height}
-          isHighlighted={isAdded}
-        />
-      </DraggableTile>
-    );
-  };
 
   return (
     <DropTarget
@@ -72,36 +47,32 @@ const RummySet = ({
       onDrop={moveSelectionHere}
       style={[
         styles.set,
-        { padding: setPadding },
+        { padding: cell.setPadding },
         isChanged && styles.changedSet,
         isDestination && styles.destination,
         set.error && styles.invalidSet,
         isFitting && styles.fittingDestination,
       ]}
     >
-      <View
-        aria-hidden={isDestination}
-        style={[styles.tiles, { minWidth: MIN_SET_CELL_COUNT * width }]}
-      >
-        {set.tiles.map(renderTile)}
-      </View>
-      {set.error && (
-        <View style={styles.error}>
-          <TriangleAlert aria-hidden size={14} color={gameColors.invalidSet} />
-          <TableText variant="captionStrong" style={styles.errorText}>
-            {t(`games.tiles.setErrors.${set.error}.label`)}
-          </TableText>
-        </View>
-      )}
+      <SetTiles
+        tiles={set.tiles}
+        setNumber={number}
+        cell={cell}
+        tableWidth={tableWidth}
+        turn={turn}
+        isCovered={isDestination}
+        scrollAxis={scrollAxis}
+      />
+      {set.error && <SetErrorTag error={set.error} />}
       {isDestination && (
         <Touchable
           aria-label={t("games.tiles.addToSet", {
             number,
-            tiles: set.tiles.map(describeRummyTile).join(", "),
+            tiles: tileNames,
             context: isFitting ? "fitting" : undefined,
           })}
           onPress={moveSelectionHere}
-          style={StyleSheet.absoluteFill}
+          style={styles.touchArea}
         >
           {isFitting && (
             <View style={styles.fitMark}>
@@ -109,6 +80,13 @@ const RummySet = ({
             </View>
           )}
         </Touchable>
+      )}
+      {!isDestination && cell.isOverview && (
+        <Touchable
+          aria-label={t("games.tiles.openSet", { number, tiles: tileNames })}
+          onPress={onOpen}
+          style={styles.touchArea}
+        />
       )}
     </DropTarget>
   );
@@ -126,21 +104,15 @@ const styles = StyleSheet.create({
   changedSet: { borderColor: fixedColors.starOutline },
   destination: {
     borderStyle: "dashed",
-    borderColor: fixedColors.textOnGameTable,
+    borderColor: gameColors.idleTarget,
   },
   fittingDestination: {
     borderColor: fixedColors.star,
     backgroundColor: gameColors.hoveredTargetFill,
+    boxShadow: `0 0 0 3px ${gameColors.hoveredTargetFill}`,
   },
   invalidSet: { borderColor: gameColors.invalidSet },
-  tiles: { flexDirection: "row", flexWrap: "wrap" },
-  error: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    padding: spacing.xxs,
-  },
-  errorText: { color: gameColors.invalidSet },
+  touchArea: { position: "absolute", inset: -SET_BORDER_WIDTH },
   fitMark: {
     position: "absolute",
     right: -spacing.xs,

@@ -14,39 +14,54 @@ import TableText from "@components/games/table/TableText";
 import IconButton from "@components/IconButton";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useLayoutSize } from "@hooks/useLayoutSize";
-import { useRoom } from "@hooks/useRoom";
-import { useTableChanges } from "@hooks/useTableChanges";
-import { chooseTableCell, SET_COLUMN_GAP } from "@utils/games/rummyLayout";
+import { useRoom, useTurnState } from "@hooks/useRoom";
+import {
+  chooseOverviewCell,
+  chooseTouchCell,
+  ERROR_TAG_OVERHANG,
+  isTableCrowded,
+  SET_COLUMN_GAP,
+  SMALLEST_TOUCH_CELL,
+} from "@utils/games/rummyLayout";
 import RummySet from "./RummySet";
 import SetControls from "./SetControls";
 
 // The changed sets of one move appear in turn within this time.
 const SET_SEQUENCE_MS = 800;
-const ERROR_LABEL_HEIGHT = 20;
 
-/** The sets on the table, and the controls that act on the selected tiles. */
+/**
+ * The sets on the table, and the controls that act on the selected tiles. A crowded table is an
+ * overview of small tiles, in which the user opens a set to select from it.
+ */
 const RummySets = ({ turn }) => {
   const { t } = useTranslation();
   const { view } = useRoom().snapshot;
   const windowSize = useWindowDimensions();
   const { isTablet } = useBreakpoint();
-  const { latestKeys, changedKeys, addedTiles } = useTableChanges(view);
+  const { latestKeys } = turn.tableChanges;
   const [measuredSize, onLayout] = useLayoutSize();
   const [contentHeight, setContentHeight] = useState(0);
-  const [isZoomedOut, setIsZoomedOut] = useState(false);
+  const [isZoomedOut, setIsZoomedOut] = useState(true);
+  const [openSetKey, setOpenSetKey] = useTurnState(null);
   const viewportRef = useRef(null);
   const scrollRef = useRef(null);
 
   const { sets, isChanged } = turn.draft;
   const size = measuredSize ?? windowSize;
-  const setSizes = sets.map((set) => set.tiles.length);
-  const labelsHeight =
-    sets.filter((set) => set.error).length * ERROR_LABEL_HEIGHT;
-  const tileArea = { width: size.width, height: size.height - labelsHeight };
-  const { cell, canZoomOut } = chooseTableCell(setSizes, tileArea, {
-    isTablet,
-    isZoomedOut,
-  });
+  const draftSets = sets.map((set) => set.tiles);
+  // The draft is ignored, so that the table's controls do not change in the middle of a turn.
+  const isCrowded = isTableCrowded(view.table, size);
+  const cell =
+    isCrowded && isZoomedOut
+      ? chooseOverviewCell(draftSets, size, { initialSets: view.table })
+      : chooseTouchCell(draftSets, size, { isTablet });
+  const getSetCell = ({ key, tiles }) => {
+    const isOpen =
+      turn.selectedTiles.length > 0
+        ? tiles.some((tile) => turn.selectedTiles.includes(tile))
+        : key === openSetKey;
+    return cell.isOverview && isOpen ? SMALLEST_TOUCH_CELL : cell;
+  };
   const isScrollable = Math.floor(contentHeight) > Math.ceil(size.height);
 
   const entryIntervalMs = SET_SEQUENCE_MS / Math.max(1, latestKeys.length);
@@ -65,7 +80,10 @@ const RummySets = ({ turn }) => {
           persistentScrollbar
           indicatorStyle="white"
           scrollEnabled={isScrollable}
-          onContentSizeChange={(width, height) => setContentHeight(height)}
+          onContentSizeChange={(width, height) =>
+            setContentHeight(height - ERROR_TAG_OVERHANG)
+          }
+          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           <View style={[styles.sets, { rowGap: cell.rowGap }]}>
@@ -77,17 +95,17 @@ const RummySets = ({ turn }) => {
                   Math.max(0, latestKeys.indexOf(set.key)) * entryIntervalMs
                 }
                 offsetY={-spacing.xl}
-                style={styles.set}
+                style={set.error && styles.invalidSet}
               >
                 <RummySet
                   set={set}
                   setIndex={index}
-                  cell={cell}
+                  cell={getSetCell(set)}
+                  tableWidth={size.width}
                   turn={turn}
-                  isChanged={changedKeys.includes(set.key)}
-                  addedTiles={addedTiles}
                   scrollAxis={isScrollable ? "vertical" : "none"}
                   viewportRef={viewportRef}
+                  onOpen={() => setOpenSetKey(set.key)}
                 />
               </EntryAnimation>
             ))}
@@ -106,7 +124,7 @@ const RummySets = ({ turn }) => {
         </ScrollView>
       </View>
       <SetControls turn={turn}>
-        {canZoomOut && (
+        {isCrowded && (
           <IconButton
             variant="onGameTable"
             label={t(
@@ -125,7 +143,13 @@ export default RummySets;
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, marginHorizontal: spacing.xs },
-  content: { flexGrow: 1, justifyContent: "center" },
+  // The last row's error tags extend below the viewport.
+  scrollView: { marginBottom: -ERROR_TAG_OVERHANG },
+  content: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingBottom: ERROR_TAG_OVERHANG,
+  },
   sets: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -133,6 +157,6 @@ const styles = StyleSheet.create({
     columnGap: SET_COLUMN_GAP,
     justifyContent: "center",
   },
-  set: { maxWidth: "100%" },
+  invalidSet: { zIndex: 1 },
   emptyText: { alignSelf: "center", maxWidth: 260 },
 });

@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from "react-native-reanimated";
 import { DragContext, HoveredTargetContext } from "@context/DragContext";
-import { useTurnState } from "@hooks/useRoom";
+import { useRoom } from "@hooks/useRoom";
 import { useServices } from "@hooks/useServices";
 import { createDropTargets } from "@utils/games/dropTargets";
 
@@ -18,8 +18,8 @@ const PREVIEW_SIZE = 400;
 const DragArea = ({ renderPreview, onDragStart, children }) => {
   const { haptics } = useServices();
   const [dropTargets] = useState(createDropTargets);
-  // A timeout can remove the dragged tile, whose gesture then never ends.
-  const [draggedTile, setDraggedTile] = useTurnState(null);
+  const { turnIndex } = useRoom().snapshot;
+  const [draggedTile, setDraggedTile] = useState(null);
   const [hoveredTarget, setHoveredTarget] = useState(null);
   const position = useSharedValue({ x: 0, y: 0 });
   const previewStyle = useAnimatedStyle(() => ({
@@ -29,18 +29,24 @@ const DragArea = ({ renderPreview, onDragStart, children }) => {
     ],
   }));
 
-  // Targets can appear when a drag starts, so they are measured after that render.
+  // Targets can appear when a drag or a turn starts, so they are measured after that render.
   useEffect(() => {
     if (draggedTile) {
       dropTargets.measureTargets();
     }
-  }, [draggedTile, dropTargets]);
+  }, [draggedTile, dropTargets, turnIndex]);
+
+  const releaseTile = useCallback(
+    (tile) => setDraggedTile((current) => (current === tile ? null : current)),
+    [],
+  );
 
   const drag = useMemo(
     () => ({
       dropTargets,
       draggedTile,
       position,
+      releaseTile,
       startDrag: (tile) => {
         setDraggedTile(tile);
         onDragStart(tile);
@@ -57,7 +63,7 @@ const DragArea = ({ renderPreview, onDragStart, children }) => {
         dropTargets.clearMeasurements();
       },
     }),
-    [draggedTile, dropTargets, haptics, onDragStart, position, setDraggedTile],
+    [draggedTile, dropTargets, haptics, onDragStart, position, releaseTile],
   );
 
   return (

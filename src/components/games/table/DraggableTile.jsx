@@ -1,4 +1,4 @@
-import { useContext } from "react";
+import { useContext, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
@@ -32,8 +32,15 @@ const DraggableTile = ({
   style,
   children,
 }) => {
-  const { draggedTile, position, startDrag, moveDrag, endDrag } =
+  const { draggedTile, position, startDrag, moveDrag, endDrag, releaseTile } =
     useContext(DragContext);
+  const isDragged = tile === draggedTile && !disabled;
+
+  // A turn timeout can unmount or disable the dragged tile, whose gesture then never ends.
+  useEffect(
+    () => (isDragged ? () => releaseTile(tile) : undefined),
+    [isDragged, releaseTile, tile],
+  );
 
   const { minDistance, activeOffsetY, failOffsetX, activateAfterLongPress } =
     ACTIVATIONS_BY_SCROLL_AXIS[scrollAxis];
@@ -65,7 +72,7 @@ const DraggableTile = ({
         aria-checked={isSelected}
         disabled={disabled}
         onPress={() => onPress(tile)}
-        style={[styles.cell, style, tile === draggedTile && styles.dragged]}
+        style={[styles.cell, style, isDragged && styles.dragged]}
       >
         <View collapsable={false} style={isSelected && styles.raised}>
           {children}

@@ -3,11 +3,12 @@ import BottomSheet from "@components/BottomSheet";
 import Button from "@components/Button";
 import ThemedText from "@components/ThemedText";
 import { useRoom } from "@hooks/useRoom";
+import { isSolo } from "@utils/games/rooms";
 
 const LeaveSheet = ({ onExit, onClose }) => {
   const { t } = useTranslation();
   const { snapshot, isConnected, leaveRoom } = useRoom();
-  const context = snapshot.code === null ? "solo" : undefined;
+  const context = isSolo(snapshot) ? "solo" : undefined;
 
   const giveUpSeat = () => {
     onClose();

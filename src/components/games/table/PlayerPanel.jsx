@@ -1,11 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, sizes, spacing } from "@assets/tokens";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useRoom } from "@hooks/useRoom";
 import { useThemedStyles } from "@hooks/useTheme";
-import { useTurnSignals } from "@hooks/useTurnSignals";
 import { describeLatestEvents, describeTurnOwner } from "@utils/games/turnText";
 import DropZone from "./DropZone";
 import TableText from "./TableText";
@@ -13,14 +11,10 @@ import TurnTimer from "./TurnTimer";
 
 /** The user's side of the table: whose turn it is, their tiles (`children`) and their actions. */
 const PlayerPanel = ({ instruction, tools, actions, children }) => {
-  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { isShort } = useBreakpoint();
   const { snapshot, isOwnTurn, isConnected } = useRoom();
-  const title = describeTurnOwner(snapshot);
-  const latestEvents = describeLatestEvents(snapshot) || t("games.table.dealt");
-  useTurnSignals({ summary: `${latestEvents} ${title}.`, instruction });
 
   return (
     <DropZone
@@ -34,14 +28,14 @@ const PlayerPanel = ({ instruction, tools, actions, children }) => {
         {isConnected && snapshot.turnRemainingMs !== null && <TurnTimer />}
         <View accessible style={styles.status}>
           <TableText role="heading" variant={isShort ? "title3" : "title2"}>
-            {title}
+            {describeTurnOwner(snapshot)}
           </TableText>
           <TableText
             variant={isShort ? "caption" : "bodySmall"}
             color="textSecondary"
             adjustsFontSizeToFit
           >
-            {isOwnTurn ? instruction : latestEvents}
+            {isOwnTurn ? instruction : describeLatestEvents(snapshot)}
           </TableText>
         </View>
         {tools}

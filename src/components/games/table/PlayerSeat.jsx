@@ -7,11 +7,13 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useRoom } from "@hooks/useRoom";
 import { MIN_SEAT_COUNT } from "@utils/games/rooms";
 import { getSeatName } from "@utils/games/roomText";
+import { describeLastMove } from "@utils/games/turnText";
 import TableText from "./TableText";
 
 const PlayerSeat = ({ seatIndex, hasAvatar }) => {
   const { t } = useTranslation();
-  const { seats, view, options, ownSeatIndex } = useRoom().snapshot;
+  const { snapshot } = useRoom();
+  const { seats, view, options, ownSeatIndex } = snapshot;
   const { isShort } = useBreakpoint();
   const seat = seats[seatIndex];
   const isComputer = seat.name === null;
@@ -34,7 +36,7 @@ const PlayerSeat = ({ seatIndex, hasAvatar }) => {
     options.hasPartners &&
       seatIndex % 2 === ownSeatIndex % 2 &&
       t("games.seats.partner"),
-    isActive && t("games.seats.playing"),
+    isActive ? t("games.seats.playing") : describeLastMove(snapshot, seatIndex),
   ].filter(Boolean);
 
   return (

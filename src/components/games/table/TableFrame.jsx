@@ -5,7 +5,9 @@ import HowToPlaySheet from "@components/games/HowToPlaySheet";
 import MatchResultSheet from "@components/games/results/MatchResultSheet";
 import RoundResultSheet from "@components/games/results/RoundResultSheet";
 import { useBackHandler } from "@hooks/useBackHandler";
+import { useKeepAwake } from "@hooks/useKeepAwake";
 import { useRoom } from "@hooks/useRoom";
+import { useTurnSignals } from "@hooks/useTurnSignals";
 import { openTab } from "@navigation/openTab";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 import LeaveSheet from "./LeaveSheet";
@@ -47,6 +49,8 @@ const TableFrame = ({
 
   const requestExit = () => (isFinished ? exitTable() : setOpenSheet("leave"));
 
+  useTurnSignals(instruction);
+  useKeepAwake(isFocused && !isFinished);
   // On Android, dragging a tile from the edge of the screen is also the back gesture.
   useBackHandler(requestExit, isFocused);
 

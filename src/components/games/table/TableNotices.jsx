@@ -1,19 +1,24 @@
 import Bot from "lucide-react-native/icons/bot";
+import Timer from "lucide-react-native/icons/timer";
+import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { contentColumn, spacing } from "@assets/tokens";
 import Banner from "@components/Banner";
 import ConnectionBanner from "@components/games/ConnectionBanner";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useHasTimedOut } from "@hooks/useHasTimedOut";
 import { useRoom } from "@hooks/useRoom";
 import { listOtherSeatIndexes } from "@utils/games/rooms";
 import AbsenceNotice from "./AbsenceNotice";
+import TableLabel from "./TableLabel";
 
-/** Says when the connection is down, someone is away or the computer has taken a seat. */
+/** Reports a lost connection, a timeout, an absence, a replacement or a rematch request. */
 const TableNotices = () => {
   const { t } = useTranslation();
   const { snapshot, isConnected, sendCommand } = useRoom();
-  const { seats, ownSeatIndex } = snapshot;
+  const { seats, ownSeatIndex, rematchRequesterName } = snapshot;
+  const hasTimedOut = useHasTimedOut();
   const absentSeats = listOtherSeatIndexes(snapshot)
     .map((seatIndex) => seats[seatIndex])
     .filter(
@@ -37,6 +42,18 @@ const TableNotices = () => {
             label: t("games.table.reclaim"),
             onPress: () => sendCommand({ type: "reclaim_seat" }),
           }}
+        />
+      )}
+      {hasTimedOut && !isOwnSeatReplaced && (
+        <TableLabel icon={Timer} text={t("games.table.timedOut")} />
+      )}
+      {Boolean(rematchRequesterName) && (
+        <TableLabel
+          isEmphasized
+          icon={Users}
+          text={t("games.results.rematchRequest", {
+            name: rematchRequesterName,
+          })}
         />
       )}
       {isConnected &&

@@ -24,15 +24,14 @@ const TileTray = ({ tiles, height, focusedTile, getGrid, renderTile }) => {
   const viewportRef = useRef(null);
   const scrollRef = useRef(null);
 
-  const innerWidth =
-    (size?.width ?? 0) - 2 * (isNarrow ? spacing.xxs : spacing.sm);
-  const { rowCount, maxCellWidth } = getGrid(innerWidth);
+  const width = size?.width ?? 0;
+  const { rowCount, maxCellWidth } = getGrid(width);
   const columnCount = Math.max(1, Math.ceil(tiles.length / rowCount));
   const cellWidth = Math.max(
     sizes.touchTarget,
-    Math.min(maxCellWidth, Math.floor(innerWidth / columnCount)),
+    Math.min(maxCellWidth, Math.floor((width - 2 * spacing.sm) / columnCount)),
   );
-  const isScrollable = size !== null && columnCount * cellWidth > innerWidth;
+  const isScrollable = size !== null && columnCount * cellWidth > width;
   const focusedColumn = tiles.indexOf(focusedTile) % columnCount;
   const cell = {
     width: cellWidth,
@@ -44,10 +43,10 @@ const TileTray = ({ tiles, height, focusedTile, getGrid, renderTile }) => {
   useEffect(() => {
     if (isScrollable && focusedColumn >= 0) {
       scrollRef.current.scrollTo({
-        x: Math.max(0, (focusedColumn + 0.5) * cellWidth - innerWidth / 2),
+        x: Math.max(0, (focusedColumn + 0.5) * cellWidth - width / 2),
       });
     }
-  }, [cellWidth, focusedColumn, innerWidth, isScrollable]);
+  }, [cellWidth, focusedColumn, width, isScrollable]);
 
   return (
     <View
