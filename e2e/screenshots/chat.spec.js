@@ -5,6 +5,7 @@ import {
   waitForTurn,
 } from "../support/chat";
 import { expect, test } from "../support/fixtures";
+import { createLisbonPlan } from "../support/plans";
 
 test.beforeEach(({ server }) => server.setTime("2027-05-14T16:20:00Z"));
 
@@ -97,4 +98,45 @@ test("loading, error and a long name", async ({ app, page, captureScreen }) => {
 
   await app.openLink("roamlark://profile");
   await captureScreen("profile-long-name");
+});
+
+test("places with long names and no hours or price", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await launchChat(app);
+  await sendChatMessage(app, "Table for two tonight");
+  const thread = await app.callApi("GET", "/chat/messages");
+  const [firstPlace, secondPlace] = thread.items[0].cards[0].places;
+  Object.assign(firstPlace, {
+    name: "Ресторан «Старый Лиссабон» и винный погреб на набережной",
+    price: null,
+    hours: { state: "unknown", intervals: null, upcoming: [] },
+  });
+  secondPlace.name = "京料理 たん熊北店 本店";
+  await page.route("**/v1/chat/messages", (route) =>
+    route.fulfill({ json: thread }),
+  );
+
+  await app.launch({ link: "roamlark://chat" });
+  await expect(app.getText("Старый Лиссабон").first()).toBeVisible();
+  await captureScreen("chat-unlisted-facts");
+});
+
+test("answers about a Plan, an eSIM and a draft", async ({
+  app,
+  captureScreen,
+}) => {
+  await launchChat(app);
+  await createLisbonPlan(app);
+  await sendChatMessage(app, "What’s on today?");
+  await captureScreen("chat-plan-items");
+
+  await sendChatMessage(app, "I need data in Greece for a week");
+  await captureScreen("chat-esim");
+
+  await sendChatMessage(app, "Two days in Rome in June for five of us");
+  await sendChatMessage(app, "What’s on day 2?");
+  await captureScreen("chat-trip-day");
 });

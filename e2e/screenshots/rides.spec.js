@@ -42,3 +42,29 @@ test("a ride in each state", async ({ app, page, server, captureScreen }) => {
   await app.launch({ link: "roamlark://chat" });
   await captureWhenShown("This pickup time has passed", "ride-past");
 });
+
+test("a ride without drivers or a connection", async ({
+  app,
+  page,
+  server,
+  captureScreen,
+}) => {
+  await server.setTime("2027-05-14T08:41:00Z");
+  await launchChat(app);
+  await sendChatMessage(app, "Taxi for 7 to the airport at 11 pm");
+
+  await page.route("**/drivers", (route) =>
+    route.fulfill({ status: 503, json: { code: "unavailable" } }),
+  );
+  await app.getButton("Call a driver").click();
+  await expect(app.getButton("Try again")).toBeVisible();
+  await captureScreen("ride-drivers-error");
+
+  await page.route("**/drivers", (route) => route.fulfill({ json: [] }));
+  await app.getButton("Try again").click();
+  await captureScreen("ride-drivers-empty");
+  await app.getButton("Close").click();
+
+  await app.goOffline();
+  await captureScreen("ride-offline");
+});

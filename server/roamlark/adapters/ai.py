@@ -5,7 +5,7 @@ neither the name nor the id of a user.
 """
 
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import date, datetime, time
 from typing import Any, Protocol
 
 from pydantic import BaseModel
@@ -62,6 +62,20 @@ class PastTurn:
 
 
 @dataclass(frozen=True)
+class TripOutline:
+    """The draft under discussion, or else the user's current or next Plan."""
+
+    city_names_by_date: dict[date, str]
+    is_saved: bool
+    party_size: int | None = None
+    arrival_time: time | None = None
+    departure_time: time | None = None
+
+    def list_dates(self, city_name: str | None = None) -> list[date]:
+        return [day for day, name in self.city_names_by_date.items() if city_name in (None, name)]
+
+
+@dataclass(frozen=True)
 class Conversation:
     user_text: str
     local_time: datetime
@@ -71,6 +85,9 @@ class Conversation:
     tools: list[ToolDefinition]
     history: list[PastTurn]
     """Oldest first."""
+    trip: TripOutline | None = None
+    is_user_in_city: bool = False
+    """Whether the user's position is in or around `city_name`."""
     rounds: list[ToolRound] = field(default_factory=list)
     """The tool rounds of the current turn."""
 

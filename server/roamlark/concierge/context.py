@@ -12,11 +12,14 @@ from roamlark.adapters.ai import ToolResult
 from roamlark.concierge.card_references import CardReference, TripReference, parse_card_references
 from roamlark.concierge.models import Message
 from roamlark.concierge.schemas import MessageCreate
+from roamlark.concierge.trips import Trip, find_unsaved_draft, list_trips
 from roamlark.core.errors import NotFoundError
 from roamlark.core.geometry import Coordinates
 from roamlark.core.runtime import Runtime
 from roamlark.places.cities import City, find_nearest_city, get_city
-from roamlark.plans.agenda import find_current_stay
+from roamlark.plans.agenda import Stay, find_current_stay
+from roamlark.trip_planner.itinerary import Day
+from roamlark.trip_planner.models import TripDraft
 from roamlark.users.models import User
 
 
@@ -31,8 +34,10 @@ class TurnContext:
     """The city of the position, else of the current Plan, else of the Map."""
     draft_id: UUID | None
     """The trip draft under discussion."""
-    plan_day: int | None = None
-    """The day of the current Plan that the request is about, if it names a date."""
+    trips: list[Trip]
+    """As they were at the start of the turn, the one under discussion first."""
+    trip_day: Day | None = None
+    """The day of a trip that the request is about, if it names a date."""
     cards: list[CardReference] = field(default_factory=list)
     tool_results: list[ToolResult] = field(default_factory=list)
     answer_options: list[str] = field(default_factory=list)
@@ -58,25 +63,32 @@ async def load_turn_context(
     replies: Sequence[Message],
 ) -> TurnContext:
     """`replies` are the recent replies of the thread, oldest first."""
-    cards = [card for reply in replies for card in parse_card_references(reply.cards)]
-    draft_ids = [card.draft_id for card in cards if isinstance(card, TripReference)]
+    now = runtime.clock.now()
+    stay = await find_current_stay(db, runtime, user_id=user.id)
+    draft = await _find_discussed_draft(db, replies)
+    if draft is None and not (stay and stay.is_in_progress):
+        draft = await find_unsaved_draft(db, user_id=user.id, now=now)
     return TurnContext(
         runtime=runtime,
         user=user,
-        now=runtime.clock.now(),
+        now=now,
         position=message.position,
         discussed_city=_find_city_by_id(replies[-1].city_id) if replies else None,
-        fallback_city=await _find_fallback_city(db, runtime, user, message),
-        draft_id=draft_ids[-1] if draft_ids else None,
+        fallback_city=_find_fallback_city(message, stay),
+        draft_id=draft.id if draft else None,
+        trips=await list_trips(db, draft=draft, plan=stay.plan if stay else None, now=now),
     )
 
 
-async def _find_fallback_city(
-    db: AsyncSession, runtime: Runtime, user: User, message: MessageCreate
-) -> City | None:
+async def _find_discussed_draft(db: AsyncSession, replies: Sequence[Message]) -> TripDraft | None:
+    cards = [card for reply in replies for card in parse_card_references(reply.cards)]
+    draft_ids = [card.draft_id for card in cards if isinstance(card, TripReference)]
+    return await db.get(TripDraft, draft_ids[-1]) if draft_ids else None
+
+
+def _find_fallback_city(message: MessageCreate, stay: Stay | None) -> City | None:
     if message.position:
         return find_nearest_city(message.position)
-    stay = await find_current_stay(db, runtime, user_id=user.id)
     return (stay.city if stay else None) or _find_city_by_id(message.map_city_id)
 
 

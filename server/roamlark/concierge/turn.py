@@ -19,6 +19,7 @@ from roamlark.adapters.ai import (
 from roamlark.concierge.context import TurnContext, load_turn_context
 from roamlark.concierge.models import Message, MessageRole, MessageStatus
 from roamlark.concierge.schemas import MAX_MESSAGE_LENGTH, MessageCreate
+from roamlark.concierge.tools.locations import get_local_position
 from roamlark.concierge.tools.registry import list_tool_definitions, run_tool_call
 from roamlark.consents.service import require_ai_consent
 from roamlark.core.runtime import Runtime
@@ -45,6 +46,8 @@ async def generate_reply(runtime: Runtime, *, user: User, message: MessageCreate
         city_name=city.name if city else None,
         tools=list_tool_definitions(),
         history=[_build_past_turn(*exchange) for exchange in past_exchanges],
+        trip=context.trips[0].build_outline() if context.trips else None,
+        is_user_in_city=bool(city and get_local_position(context, city)),
     )
     completion = await _run_rounds(context, conversation)
     reply_text = UNSTORABLE_CHARACTER_PATTERN.sub("", completion.text[:MAX_MESSAGE_LENGTH])

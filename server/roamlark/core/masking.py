@@ -3,6 +3,9 @@
 import calendar
 import re
 from collections.abc import Callable
+from itertools import pairwise
+
+from roamlark.core.number_words import NUMBER_WORD_RUN_PATTERN, convert_to_digits
 
 EMAIL_MASK = "[email]"
 CARD_MASK = "[card]"
@@ -59,17 +62,32 @@ MONTH_PREFIX_PATTERN = re.compile(
     rf"|\b{DAY}/{DAY}/$",
     re.I,
 )
-CURRENCY_PREFIXES = ("$", "€", "£", "¥")
-CURRENCY_SUFFIX_PATTERN = re.compile(r" ?(?:[$€£¥]|(?:euros?|dollars|pounds|yen|baht)\b)", re.I)
+CURRENCY = (
+    r"(?:[$€£¥₫₩₹฿₽]|(?<![a-z])(?:euros?|dollars|pounds|yen|baht|dong|won|rupiah|rupees|pesos"
+    r"|eur|usd|gbp|jpy|thb|vnd|krw|idr|inr|cop|clp|huf|rub|rp)\b)"
+)
+CURRENCY_PREFIX_PATTERN = re.compile(rf"{CURRENCY} ?$", re.I)
+CURRENCY_SUFFIX_PATTERN = re.compile(rf" ?{CURRENCY}", re.I)
 UNIT_SUFFIX_PATTERN = re.compile(r":\d\d| ?(?:[ap]m|people|adults|guests|days|nights)\b", re.I)
+
+# Commas and colons separate digits too, except within a time, a date or an amount.
+PUNCTUATED_RUN_PATTERN = re.compile(rf"[+＋]?\d(?:(?:{SEPARATOR}|[/,，:：;])*\d)*")
+CLOCK_TIME_PATTERN = re.compile(r"(?<![\d:.])(?:[01]?\d|2[0-4])[:.][0-5]\d(?!\d|[:.]\d)")
+THOUSANDS_PATTERN = re.compile(
+    r"(?<![\d+＋])(?<!\d,)[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?:\.\d\d)?(?!,?\d)"
+)
+HOUSE_NUMBER_AND_POSTCODE_PATTERN = re.compile(r"[^,]+, [^,]+")
+MIN_NUMBER_WORD_COUNT = 4
 
 
 def mask_text(text: str) -> str:
     """Return `text` with no e-mail address and no run of 7 or more digits. Idempotent."""
     text = SPELLED_EMAIL_PATTERN.sub(EMAIL_MASK, EMAIL_PATTERN.sub(EMAIL_MASK, text))
+    text = NUMBER_WORD_RUN_PATTERN.sub(_mask_number_words, text)
     text = _replace_long_runs(text, _reword_run)
     text = LOOSE_RUN_PATTERN.sub(_mask_loose_run, text)
-    return _replace_long_runs(text, lambda run, prefix, suffix: _mask_run(run))
+    text = _replace_long_runs(text, lambda run, prefix, suffix: _mask_run(run))
+    return PUNCTUATED_RUN_PATTERN.sub(_mask_punctuated_run, text)
 
 
 def is_luhn_valid(digits: str) -> bool:
@@ -101,11 +119,16 @@ def _reword_run(run: str, prefix: str, suffix: str) -> str:
 
 
 def _is_date_or_range(run: str, prefix: str, suffix: str) -> bool:
-    is_amount = prefix.endswith(CURRENCY_PREFIXES) or CURRENCY_SUFFIX_PATTERN.match(suffix)
     return bool(
         NUMERIC_DATE_PATTERN.fullmatch(run)
         or (MONTH_PREFIX_PATTERN.search(prefix) and AFTER_MONTH_PATTERN.fullmatch(run))
-        or (is_amount and AMOUNT_RANGE_PATTERN.fullmatch(run))
+        or (_is_beside_currency(prefix, suffix) and AMOUNT_RANGE_PATTERN.fullmatch(run))
+    )
+
+
+def _is_beside_currency(prefix: str, suffix: str) -> bool:
+    return bool(
+        CURRENCY_PREFIX_PATTERN.search(prefix[-10:]) or CURRENCY_SUFFIX_PATTERN.match(suffix)
     )
 
 
@@ -125,6 +148,39 @@ def _mask_loose_run(match: re.Match[str]) -> str:
     digit_count = sum(map(str.isdecimal, SLASHED_DATE_PATTERN.sub("", run)))
     is_private = digit_count >= MIN_PHONE_DIGIT_COUNT and not DIGIT_RUN_PATTERN.fullmatch(run)
     return _mask_run(run) if is_private else run
+
+
+def _mask_punctuated_run(match: re.Match[str]) -> str:
+    run, prefix, suffix = match[0], match.string[: match.start()], match.string[match.end() :]
+    is_money = _is_beside_currency(prefix, suffix)
+    remainder = CLOCK_TIME_PATTERN.sub("", SLASHED_DATE_PATTERN.sub("", run))
+    # "912,345,678" is a phone number unless a currency stands beside it.
+    remainder = THOUSANDS_PATTERN.sub(
+        lambda amount: "" if is_money or amount[0].endswith("00") else amount[0], remainder
+    )
+    if HOUSE_NUMBER_AND_POSTCODE_PATTERN.fullmatch(run) and ":" not in remainder:
+        return run
+    return _mask_run(run) if _is_private_sequence(remainder) else run
+
+
+def _mask_number_words(match: re.Match[str]) -> str:
+    digits = convert_to_digits(match[0])
+    word_count = len(re.findall(r"[^\W\d]+", match[0]))
+    is_private = word_count >= MIN_NUMBER_WORD_COUNT and _is_private_sequence(digits)
+    return _mask_run(digits) if is_private else match[0]
+
+
+def _is_private_sequence(run: str) -> bool:
+    """Whether `run` is as long as a phone number, and is no list of ages, times or prices."""
+    items = [digits for item in re.split("[,，;]", run) if (digits := re.sub(r"\D", "", item))]
+    other_items = [item for item in items if not re.fullmatch(YEAR, item)]
+    if all(len(item) <= 2 for item in other_items):
+        items = other_items
+    if sum(map(len, items)) < MIN_PHONE_DIGIT_COUNT:
+        return False
+    values = list(map(int, items))
+    is_ascending = len(values) > 2 and all(first < second for first, second in pairwise(values))
+    return not (is_ascending and all(value < 100 or value % 5 == 0 for value in values))
 
 
 def _mask_run(run: str) -> str:

@@ -6,7 +6,7 @@ import re
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
-from roamlark.places.areas import AreaKind, resolve_area
+from roamlark.places.areas import MAJOR_CITY_POPULATION, AreaKind, resolve_area
 from roamlark.places.cities import City
 from roamlark.places.models import Place
 from roamlark.places.search import PlaceQuery, PlaceSort, search_places
@@ -113,7 +113,7 @@ async def _resolve_text(
     ):
         return RideLocation(name=_get_center_name(city), lat=city.lat, lng=city.lng)
 
-    return await _locate_in_catalogue(db, text, city) or RideLocation(name=text)
+    return await _locate_in_catalogue(db, field, text, city) or RideLocation(name=text)
 
 
 async def _is_airport_name(text: str, city: City) -> bool:
@@ -128,7 +128,9 @@ async def _is_airport_name(text: str, city: City) -> bool:
     return is_distinctive and any(name_words <= split_words(label) for label in labels)
 
 
-async def _locate_in_catalogue(db: AsyncSession, text: str, city: City) -> RideLocation | None:
+async def _locate_in_catalogue(
+    db: AsyncSession, field: LocationField, text: str, city: City
+) -> RideLocation | RideQuestion | None:
     area = await resolve_area(db, text=text, near=city)
     if area is None:
         return None
@@ -136,7 +138,9 @@ async def _locate_in_catalogue(db: AsyncSession, text: str, city: City) -> RideL
         MAX_CITY_DISTANCE_METERS if area.kind == AreaKind.CITY else MAX_PLACE_DISTANCE_METERS
     )
     if compute_distance_meters(area, city) > max_meters:
-        return None
+        # A small town far away more likely shares its name with a local street.
+        is_major_city = area.kind == AreaKind.CITY and area.city.population >= MAJOR_CITY_POPULATION
+        return RideQuestion(RideProblem.TOO_FAR_TO_DRIVE, field, []) if is_major_city else None
     if area.place_id:
         return build_place_location(await db.get_one(Place, area.place_id))
     return RideLocation(name=area.name, lat=area.lat, lng=area.lng)

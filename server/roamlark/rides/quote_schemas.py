@@ -55,6 +55,7 @@ class RideProblem(StrEnum):
     AMBIGUOUS_AIRPORT = "ambiguous_airport"
     NO_AIRPORT = "no_airport"
     SAME_LOCATION = "same_location"
+    TOO_FAR_TO_DRIVE = "too_far_to_drive"
     PICKUP_IN_PAST = "pickup_in_past"
     PICKUP_TOO_FAR_AHEAD = "pickup_too_far_ahead"
 

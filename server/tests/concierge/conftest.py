@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from roamlark.concierge.preload import preload_language_data
+from roamlark.places.categories import Category
 
 
 class Chat:
@@ -53,3 +54,12 @@ def create_chat():
 @pytest.fixture
 async def chat(create_chat, client):
     return await create_chat(client)
+
+
+@pytest.fixture
+async def sights(create_place):
+    categories = [Category.MUSEUM, Category.PARK, Category.LANDMARK, Category.RESTAURANT] * 4
+    for index, category in enumerate(categories):
+        await create_place(
+            name=f"Sight {index}", category=category, lat=38.71 + index / 1000, quality_score=0.8
+        )

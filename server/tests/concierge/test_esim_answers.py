@@ -51,3 +51,13 @@ async def test_uncovered_country_has_no_suggestion(chat):
     reply = await chat.get_reply("esim for antarctica")
 
     assert (reply["text"], reply["suggestions"]) == ("I have no eSIM for Antarctica.", [])
+
+
+async def test_question_about_another_country_adds_it(chat):
+    reply = await chat.get_reply("esim for france", "will it work in spain")
+
+    assert reply["text"].startswith("These cover France and Spain.")
+
+
+async def test_holiday_area_gives_its_countrys_packages(chat):
+    assert "in Italy" in (await chat.get_reply("esim for sicily"))["text"]

@@ -85,3 +85,27 @@ async def test_bare_question_is_about_the_first_place(chat, create_place):
     await create_place(name="Tasquinha", price_level=1)
 
     assert (await chat.get_reply("dinner", "how much?"))["text"] == "Tasquinha is cheap (€)."
+
+
+async def test_upmarket_search_leaves_out_fast_food(chat, create_place):
+    await create_place(name="Slice", tags=["fast_food"])
+    await create_place(name="Palácio")
+
+    assert await chat.get_place_names("a posh dinner") == ["Palácio"]
+
+
+async def test_new_search_in_the_users_city_starts_from_their_position(chat, create_place):
+    await create_place(name="Zimborio", category=Category.LANDMARK)
+    await create_place(category=Category.PHARMACY)
+
+    reply = await chat.get_reply("lunch near zimborio", "i need a pharmacy")
+
+    assert "near you" in reply["text"]
+
+
+async def test_question_about_an_unlisted_feature_says_so(chat, create_place):
+    await create_place(name="Tasquinha")
+
+    reply = await chat.get_reply("dinner", "do they have an english menu")
+
+    assert reply["text"].startswith("The listing of Tasquinha doesn’t say.")

@@ -86,6 +86,7 @@ async def test_plans_hotel_is_on_the_card_but_hidden_from_the_provider(
     [
         (["my flight is at 9 tomorrow from jfk"], "(JFK)"),
         (["my flight is at 9 tomorrow from jfk", "actually its from newark"], "(EWR)"),
+        (["cab to jfk", "wait its newark"], "(EWR)"),
         (["cab to laguardia"], "(LGA)"),
     ],
 )
@@ -133,3 +134,19 @@ async def test_tomorrow_is_given_as_a_date_after_midnight(chat, clock):
     reply = await chat.get_reply("taxi to the airport tomorrow at 6am")
 
     assert "at 06:00 on Sunday 16 May" in reply["text"]
+
+
+async def test_aside_does_not_hide_a_follow_up(chat):
+    card = await chat.get_card("a car to the airport at 6", "30 mins earlier, traffic is awful")
+
+    assert card["ride"]["pickupAt"].startswith("2027-05-14T17:30")
+
+
+async def test_distant_city_is_too_far_for_a_car(chat):
+    assert (await chat.get_reply("taxi to berlin"))["text"].startswith("That’s too far for a car")
+
+
+async def test_question_about_luggage_is_answered(chat):
+    reply = await chat.get_reply("a car to the airport", "is there room for our suitcases")
+
+    assert "ask when you book" in reply["text"]

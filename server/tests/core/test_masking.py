@@ -8,7 +8,7 @@ from roamlark.core.masking import is_luhn_valid, mask_text
 
 SEPARATORS = " -.()\u00a0\u2009\u200b\u2011\u2013\u2212\n"
 LONG_RUN_PATTERN = re.compile(rf"\d(?:[{re.escape(SEPARATORS)}]*\d){{6}}")
-FRAGMENTS = [*SEPARATORS, *"0123456789٣५７+/", "2027-03-12", "19.30", "March ", "for ", "pm", "€"]
+FRAGMENTS = [*SEPARATORS, *"0123456789٣५７+/,:", "2027-03-12", "19.30", "March ", "for ", "pm", "€"]
 
 separated_digits = st.tuples(st.characters(categories=["Nd"]), st.text(SEPARATORS, max_size=2))
 number_like_texts = st.lists(st.sampled_from(FRAGMENTS), min_size=5, max_size=40).map("".join)
@@ -31,6 +31,13 @@ number_like_texts = st.lists(st.sampled_from(FRAGMENTS), min_size=5, max_size=40
         ("+351 912/345/678", "[phone]"),
         ("4111,1111,1111,1111", "[card]"),
         ("4111 1111 1111 1111 12/27", "[card]"),
+        ("555,123,4567", "[phone]"),
+        ("ring 555, 123, 4567 later", "ring [phone] later"),
+        ("912,345,678", "[phone]"),
+        ("06:12:34:56:78", "[phone]"),
+        ("five five five one two three four five six seven", "[phone]"),
+        ("Oh double seven, nine hundred, twenty-one 456", "[phone]"),
+        (f"card four{' one' * 15}", "card [card]"),
         ("maya @ example.com", "[email]"),
         ("maya [at] example [dot] com", "[email]"),
         ("maya at example dot com", "[email]"),
@@ -61,6 +68,25 @@ def test_dates_and_ranges_are_reworded(text, expected):
 
 @pytest.mark.parametrize("text", ["dinner@7.30 for 4", "room 123456", "12/03/2027 at 19:30-21:00"])
 def test_short_numbers_are_kept(text):
+    assert mask_text(text) == text
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "1,250,000 VND",
+        "₩1,234,567",
+        "12,34,567 rupees",
+        "12:30, 13:45, 19:00",
+        "7.30, 8.15, 9.45",
+        "seven thirty, eight thirty, nine thirty",
+        "aged 8, 10, 12, 14",
+        "March 12, 2027, 4 people",
+        "Via Roma 12, 00184 Roma",
+        "table for two, seven thirty",
+    ],
+)
+def test_prices_lists_and_addresses_are_kept(text):
     assert mask_text(text) == text
 
 

@@ -13,6 +13,7 @@ from roamlark.adapters.ai import (
     PastTurn,
     ToolCall,
     ToolRound,
+    TripOutline,
 )
 
 SYSTEM_PROMPT = Path(__file__).with_name("system_prompt.txt").read_text(encoding="utf-8")
@@ -88,8 +89,21 @@ def _build_system_prompt(conversation: Conversation) -> str:
     prompt = SYSTEM_PROMPT.format(
         local_time=f"{conversation.local_time:%H:%M on %A %d %B %Y}",
         city_hint=f"The default city is {city_name}." if city_name else "No city is known yet.",
+        trip_hint=_describe_trip(conversation.trip) if conversation.trip else "",
     )
     return prompt + _describe_past_results(conversation.history)
+
+
+def _describe_trip(trip: TripOutline) -> str:
+    days = ", ".join(f"{day:%a} {day} {name}" for day, name in trip.city_names_by_date.items())
+    facts = {
+        "Party size": trip.party_size,
+        "Arrival on the first day": trip.arrival_time,
+        "Departure on the last day": trip.departure_time,
+    }
+    sentences = [f"{label}: {value}." for label, value in facts.items() if value]
+    kind = "saved Plan" if trip.is_saved else "unsaved draft"
+    return " ".join([f"The traveller's {kind} has these days: {days}.", *sentences])
 
 
 def _describe_past_results(history: list[PastTurn]) -> str:

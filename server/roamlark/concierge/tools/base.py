@@ -25,10 +25,12 @@ class ProblemCode(StrEnum):
     DROPOFF_AIRPORT_REQUIRED = "dropoff_airport_required"
     PICKUP_EQUALS_DROPOFF = "pickup_equals_dropoff"
     PICKUP_IN_PAST = "pickup_in_past"
+    TOO_FAR_TO_DRIVE = "too_far_to_drive"
     DESTINATION_REQUIRED = "destination_required"
     COUNTRY_REQUIRED = "country_required"
     ESIM_STORE_UNAVAILABLE = "esim_store_unavailable"
     NO_TRIP_TO_REVISE = "no_trip_to_revise"
+    NO_TRIP_ON_DATE = "no_trip_on_date"
 
 
 class Problem(BaseModel):

@@ -10,6 +10,7 @@ from roamlark.concierge.understanding.gazetteer import (
     get_country_name,
     is_country_or_region,
     is_holiday_area,
+    list_holiday_area_cities,
     list_region_country_codes,
 )
 from roamlark.core.geometry import HasCoordinates
@@ -41,7 +42,7 @@ async def require_coverage(db: AsyncSession, city: City) -> None:
 async def resolve_cities(db: AsyncSession, name: str) -> list[City]:
     """Return the city called `name`, or a country's covered cities with the best-covered first."""
     if is_holiday_area(name):
-        raise build_city_choice(name, cities=[])
+        return await _list_covered_area_cities(db, name)
     if not is_country_or_region(name):
         if city := find_city(name):
             return [city]
@@ -57,6 +58,18 @@ async def resolve_cities(db: AsyncSession, name: str) -> list[City]:
         return cities
     subject = get_country_name(country_code) if country_code else name
     raise await ask_for_city(db, ProblemCode.LOCATION_NOT_COVERED, subject=subject)
+
+
+async def _list_covered_area_cities(db: AsyncSession, area_name: str) -> list[City]:
+    cities = list_holiday_area_cities(area_name)
+    if covered_cities := [city for city in cities if await is_city_covered(db, city_id=city.id)]:
+        return covered_cities
+    raise await ask_for_city(
+        db,
+        ProblemCode.LOCATION_NOT_COVERED,
+        subject=capitalize_name(area_name),
+        near=next(iter(cities), None),
+    )
 
 
 async def resolve_city(db: AsyncSession, name: str) -> City:

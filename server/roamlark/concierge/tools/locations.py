@@ -19,6 +19,7 @@ from roamlark.concierge.tools.plan_defaults import find_plan_hotel
 from roamlark.concierge.understanding.gazetteer import (
     find_misspelt_city,
     is_country_or_region,
+    is_holiday_area,
     separate_trailing_city,
 )
 from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
@@ -107,7 +108,7 @@ def _build_default_scope(context: TurnContext, city: City) -> Scope:
 
 
 async def _resolve_area_scope(db: AsyncSession, context: TurnContext, text: str) -> Scope:
-    if is_country_or_region(text):
+    if is_country_or_region(text) or is_holiday_area(text):
         return build_city_scope(await resolve_city(db, text))
     area = await resolve_area(db, text=text, near=context.default_city)
     if area and area.kind != AreaKind.PLACE:

@@ -22,6 +22,8 @@ MIN_NEARBY_RESULT_COUNT = 3
 # Searches that are filtered after the query read this many rows.
 CANDIDATE_COUNT = 30
 FAMILY_TAGS = ["aquarium", "family_friendly", "science", "zoo"]
+COUNTER_SERVICE_TAGS = ["fast_food", "street_food"]
+CASUAL_TAGS = [*COUNTER_SERVICE_TAGS, "burger", "chain", "diner", "kebab", "pizza", "sandwich"]
 NEED_TAGS = DIET_TAGS | {"wheelchair"}
 
 
@@ -92,8 +94,7 @@ def _build_query(
     if "family_friendly" in tags and not any_tags:
         tags.remove("family_friendly")
         any_tags = FAMILY_TAGS
-    # Few places list a price, but fine dining is known not to be cheap.
-    is_cheap = has_price and search.max_price_level == 1 and "fine_dining" not in tags
+    unsuitable_tags = _list_unsuitable_tags(search) if has_price else []
     return catalogue.PlaceQuery(
         center=None if Condition.LOCATION in dropped else scope.center,
         radius_meters=scope.radius_meters,
@@ -101,7 +102,7 @@ def _build_query(
         categories=search.categories,
         tags=tags,
         any_tags=any_tags,
-        excluded_tags=[*search.excluded_tags, *(["fine_dining"] if is_cheap else [])],
+        excluded_tags=[*search.excluded_tags, *unsuitable_tags],
         min_price_level=search.min_price_level if has_price else None,
         max_price_level=search.max_price_level if has_price else None,
         open_at=moment.start,
@@ -111,6 +112,17 @@ def _build_query(
         excluded_ids=[*search.excluded_place_ids, *center_ids],
         limit=CANDIDATE_COUNT if moment.date and not moment.start else RESULT_COUNT + 1,
     )
+
+
+def _list_unsuitable_tags(search: PlaceSearch) -> list[str]:
+    """Few places list a price, but fine dining is not cheap and fast food takes no bookings."""
+    if search.max_price_level == 1:
+        tags = ["fine_dining"]
+    elif (search.min_price_level or 0) >= 3:
+        tags = CASUAL_TAGS
+    else:
+        tags = COUNTER_SERVICE_TAGS if search.is_table_request else []
+    return [] if set(tags) & {*search.tags, *search.any_tags} else tags
 
 
 def get_tag_condition(tag: str) -> Condition:

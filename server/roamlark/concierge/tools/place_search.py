@@ -19,7 +19,7 @@ from roamlark.concierge.tools.place_facts import (
 )
 from roamlark.concierge.tools.place_matches import RESULT_COUNT, find_best_matches
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
-from roamlark.concierge.tools.plan_defaults import select_plan_day
+from roamlark.concierge.tools.plan_defaults import select_trip_day
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
 from roamlark.places import search as catalogue
 from roamlark.places.categories import Category
@@ -34,7 +34,7 @@ async def search_places(
     db: AsyncSession, context: TurnContext, search: PlaceSearch
 ) -> PlaceSearchResult:
     """Find places or tables by category, cuisine, price and opening time."""
-    await select_plan_day(db, context, search.schedule.date)
+    select_trip_day(context, search.schedule.date)
     scope = await resolve_scope(db, context, search.location)
     local_now = context.now.astimezone(ZoneInfo(scope.city.time_zone))
     moment = resolve_schedule(search.schedule, local_now)

@@ -13,8 +13,8 @@ from roamlark.places.categories import Category
 from roamlark.places.schemas import PlaceId
 from roamlark.places.search import PlaceSort
 from roamlark.places.tags import TAGS
+from roamlark.trip_planner.requests import PartySize
 
-MAX_PARTY_SIZE = 50
 MAX_EXCLUDED_PLACE_COUNT = 100
 
 
@@ -27,7 +27,6 @@ def require_known_tag(tag: str) -> str:
 Tags = Annotated[list[Annotated[str, AfterValidator(require_known_tag)]], Field(max_length=150)]
 Categories = Annotated[list[Category], Field(max_length=len(Category))]
 PriceLevel = Annotated[int, Field(ge=0, le=4, description="0 is free entry, 4 the most expensive")]
-PartySize = Annotated[int, Field(ge=1, le=MAX_PARTY_SIZE)]
 
 
 class Visit(RequestModel):

@@ -1,35 +1,43 @@
-"""The city and hotel that the user's current Plan implies for a request."""
-
-from zoneinfo import ZoneInfo
+"""The city and hotel that the user's trips imply for a request."""
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.context import TurnContext
-from roamlark.concierge.tools.schedule import DayInput, resolve_day
+from roamlark.concierge.tools.schedule import ONE_DAY, DayInput, resolve_day
+from roamlark.concierge.trips import Trip, get_local_time
 from roamlark.places.cities import get_city
 from roamlark.places.models import Place
-from roamlark.plans.agenda import find_current_stay, find_hotel
+from roamlark.trip_planner.itinerary import Day
 
 
 async def find_plan_hotel(db: AsyncSession, context: TurnContext) -> Place | None:
-    stay = await find_current_stay(db, context.runtime, user_id=context.user.id)
-    return find_hotel(stay.plan, context.plan_day or stay.day) if stay else None
+    """Return the hotel of the requested day, else of the next day in the default city."""
+    days = [day for trip in context.trips for day in trip.list_remaining_days(context.now)]
+    city = context.default_city
+    local_days = [day for day in days if city and day.city.id == city.id]
+    day = context.trip_day or next(iter(local_days or days), None)
+    return await db.get(Place, day.hotel.id) if day and day.hotel else None
 
 
-async def select_plan_day(db: AsyncSession, context: TurnContext, day: DayInput | None) -> None:
-    """Make the Plan's city and hotel on `day` the defaults, unless the topic is another city."""
-    if day is None or day == "today":
+def find_trip_day(context: TurnContext, day_input: DayInput) -> tuple[Trip, Day] | None:
+    for trip in context.trips:
+        local_now = get_local_time(trip.list_remaining_days(context.now)[0], context.now)
+        if day := trip.find_day(resolve_day(day_input, local_now)):
+            return trip, day
+    return None
+
+
+def select_trip_day(context: TurnContext, day_input: DayInput | None) -> None:
+    """Make a trip's city and hotel on that day the defaults, unless the topic is another city."""
+    match = find_trip_day(context, day_input) if day_input and day_input != "today" else None
+    if match is None:
         return
-    stay = await find_current_stay(db, context.runtime, user_id=context.user.id)
-    if stay is None or stay.city is None:
-        return
-    city_ids = [plan_day.city_id for plan_day in stay.plan.days]
+    trip, day = match
+    city_ids = [city.id for city in trip.itinerary.cities]
     if context.discussed_city and context.discussed_city.id not in city_ids:
         return
-    date = resolve_day(day, context.now.astimezone(ZoneInfo(stay.city.time_zone)))
-    index = (date - stay.plan.start_date).days
-    if 0 <= index < len(city_ids) and (city_id := city_ids[index]):
-        # A day of transfer starts in the previous city, so it keeps whichever is being discussed.
-        is_transfer = index > 0 and city_ids[index - 1] != city_id
-        if not is_transfer:
-            context.discussed_city, context.plan_day = get_city(city_id), index + 1
+    # A day of transfer starts in the previous city, so it keeps that city if it is the default.
+    previous_day, city = trip.find_day(day.date - ONE_DAY), context.default_city
+    if previous_day and city and previous_day.city.id == city.id != day.city.id:
+        day = previous_day
+    context.discussed_city, context.trip_day = get_city(day.city.id), day

@@ -17,6 +17,7 @@ from roamlark.concierge.tools.place_search import search_places
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.plan_items import PlanItemQuery, list_plan_items
 from roamlark.concierge.tools.rides import RideQuery, quote_ride
+from roamlark.concierge.tools.trip_lookup import TripLookup, get_trip
 from roamlark.concierge.tools.trips import TripQuery, plan_trip
 
 
@@ -34,6 +35,7 @@ TOOLS_BY_NAME = {
         Tool(get_place, PlaceLookup),
         Tool(quote_ride, RideQuery),
         Tool(plan_trip, TripQuery),
+        Tool(get_trip, TripLookup),
         Tool(search_esim_packages, EsimQuery),
         Tool(list_plan_items, PlanItemQuery),
     )

@@ -12,8 +12,9 @@ from roamlark.concierge.tools.locations import (
     Location,
     resolve_scope,
 )
-from roamlark.concierge.tools.plan_defaults import find_plan_hotel, select_plan_day
+from roamlark.concierge.tools.plan_defaults import find_plan_hotel, select_trip_day
 from roamlark.concierge.tools.schedule import Schedule, resolve_schedule
+from roamlark.concierge.tools.trip_lookup import find_next_stop, get_stop_start
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.core.masking import mask_text
@@ -34,10 +35,14 @@ from roamlark.rides.quote_schemas import (
     RideQuoteInput,
 )
 from roamlark.rides.schemas import PassengerCount, RideLocation, RideRead
+from roamlark.trip_planner.requests import Meal
 
 TimeKind = Literal["pickup_at", "arrive_by", "flight_at"]
+StopInput = Literal["next"] | Meal
 
 PICKUP_TIME_OPTIONS = ["At 06:00", "At 09:00", "At 13:00", "At 18:00"]
+# A ride to a stop that starts sooner than this leaves at once.
+MIN_STOP_LEAD_TIME = dt.timedelta(hours=1)
 
 
 class RideQuery(RequestModel):
@@ -46,6 +51,9 @@ class RideQuery(RequestModel):
         default=None, description="Defaults to the user's position or hotel"
     )
     dropoff: RideLocationInput | None = None
+    dropoff_stop: StopInput | None = Field(
+        default=None, description="A stop of the user's trip on that day, instead of `dropoff`"
+    )
     schedule: Schedule = Field(default_factory=Schedule)
     time_kind: TimeKind = Field(default="pickup_at", description="What `schedule` is the time of")
     passenger_count: PassengerCount = 1
@@ -65,7 +73,8 @@ class RideQuote(BaseModel):
 
 async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -> RideQuote:
     """Draft a ride with a fare estimate. The user books it by tapping the card."""
-    await select_plan_day(db, context, query.schedule.date)
+    query = _resolve_dropoff_stop(context, query)
+    select_trip_day(context, query.schedule.date)
     city = context.discussed_city = await _resolve_city(db, context, query)
     local_now = context.now.astimezone(ZoneInfo(city.time_zone))
     moment = resolve_schedule(query.schedule, local_now)
@@ -79,6 +88,11 @@ async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -
         request = request.model_copy(update={query.time_kind: moment.start.replace(tzinfo=None)})
     hotel = await find_plan_hotel(db, context)
     local_hotel = hotel if hotel and is_near_city(hotel, city) else None
+    # Where the user stands now says little about where they will be on a later day.
+    is_later_day = moment.date is not None and moment.date > local_now.date()
+    is_to_hotel = query.dropoff is not None and query.dropoff.kind == RideLocationKind.HOTEL
+    if is_later_day and local_hotel and not (query.pickup or is_to_hotel):
+        request.pickup = RideLocationInput(kind=RideLocationKind.HOTEL)
     ride = await quotes.quote_ride(
         db,
         context.runtime,
@@ -90,6 +104,25 @@ async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -
         raise _convert_question(ride, hotel)
     context.cards.append(RideReference(ride_id=ride.id))
     return _build_quote(build_ride_read(ride, context.runtime), context, hotel, local_now)
+
+
+def _resolve_dropoff_stop(context: TurnContext, query: RideQuery) -> RideQuery:
+    if query.dropoff or query.dropoff_stop is None:
+        return query
+    meal = query.dropoff_stop if isinstance(query.dropoff_stop, Meal) else None
+    match = find_next_stop(context, query.schedule.date, meal)
+    if match is None:
+        return query
+    day, stop = match
+    dropoff = RideLocationInput(kind=RideLocationKind.PLACE, place_id=stop.place.id)
+    query = query.model_copy(update={"dropoff": dropoff})
+    start = get_stop_start(day, stop, context.now)
+    has_time = query.schedule.time or query.schedule.minutes_from_now is not None
+    if not has_time and start and start - context.now >= MIN_STOP_LEAD_TIME:
+        query.schedule, query.time_kind = Schedule(date=day.date, time=start.time()), "arrive_by"
+    elif not has_time:
+        query.schedule = Schedule()
+    return query
 
 
 async def _resolve_city(db: AsyncSession, context: TurnContext, query: RideQuery) -> City:
@@ -135,6 +168,8 @@ def _convert_question(question: RideQuestion, hotel: Place | None) -> ToolProble
             return ToolProblemError(ProblemCode.PICKUP_IN_PAST, options=["Now", "Tomorrow instead"])
         case RideProblem.PICKUP_TOO_FAR_AHEAD:
             return ToolProblemError(ProblemCode.TOO_FAR_AHEAD, options=["Tomorrow instead"])
+        case RideProblem.TOO_FAR_TO_DRIVE:
+            return ToolProblemError(ProblemCode.TOO_FAR_TO_DRIVE, options=["A car to the airport"])
         case RideProblem.SAME_LOCATION:
             return ToolProblemError(ProblemCode.PICKUP_EQUALS_DROPOFF)
     is_airport = question.problem != RideProblem.MISSING_LOCATION and bool(question.options)

@@ -10,7 +10,6 @@ from roamlark.concierge.card_references import TripReference
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools import destinations
 from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
-from roamlark.concierge.tools.place_search_schemas import PartySize
 from roamlark.concierge.tools.schedule import DayInput, resolve_future_day
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.core.masking import mask_text
@@ -51,7 +50,6 @@ class TripQuery(RequestModel):
     arrival_time: dt.time | None = None
     departure_time: dt.time | None = None
     hotel_name: PlaceName | None = None
-    party_size: PartySize | None = Field(default=None, description="The default for later rides")
     revisions: list[Revision] = Field(
         default_factory=list,
         max_length=MAX_REVISION_COUNT,
@@ -87,6 +85,8 @@ async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) ->
     )
     latest = next((result for result in reversed(results) if result.draft), None)
     if latest and (draft := latest.draft):
+        # A second revision in one message supersedes the card of the first.
+        context.cards = [card for card in context.cards if not isinstance(card, TripReference)]
         context.draft_id = draft.id
         context.cards.append(TripReference(draft_id=draft.id))
         outcome.day_count, outcome.start_date = len(draft.days), draft.start_date

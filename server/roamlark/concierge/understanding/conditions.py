@@ -14,6 +14,7 @@ UNDERSTOOD_TRIP_PHRASES = (
     "revision_faster",
     "refinement_cheaper",
     "late_start",
+    "early_finish",
     "children",
     "limited_mobility",
     "wheelchair_access",
@@ -48,7 +49,7 @@ def extract_unsupported_trip_conditions(
 ) -> list[str]:
     """Return the conditions that the planner has no input for, as the user typed them."""
     conditions = []
-    # "Done by 6" includes a time that an earlier step consumed.
+    # "Lunch at 1" includes a time that an earlier step consumed.
     for match in utterance.restore().consume_all("unsupported_trip_condition"):
         conditions.append(utterance.get_source(match.span()))
         utterance.consume_span(match.span())

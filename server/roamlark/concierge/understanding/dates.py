@@ -1,6 +1,6 @@
 import calendar
 import re
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
@@ -25,9 +25,16 @@ class DateMention:
     """Whether the words are "today" or "tomorrow", whose date depends on the destination's zone."""
 
 
-def extract_date(utterance: Utterance, today: date) -> DateMention | None:
+@dataclass(frozen=True)
+class DateContext:
+    today: date
+    trip_dates: Sequence[date] = ()
+    """The days of the trip that the message is about. "Sunday" and "day 2" are among them."""
+
+
+def extract_date(utterance: Utterance, context: DateContext) -> DateMention | None:
     """Return the first date of the message. A later date ends its range."""
-    entries = sorted(_consume_dates(utterance, today), key=lambda entry: entry[0].start())
+    entries = sorted(_consume_dates(utterance, context), key=lambda entry: entry[0].start())
     if not entries:
         return None
     (first_match, first), (last_match, last) = entries[0], entries[-1]
@@ -43,7 +50,11 @@ def extract_date(utterance: Utterance, today: date) -> DateMention | None:
     return replace(first, text=text, end=end)
 
 
-def _consume_dates(utterance: Utterance, today: date) -> Iterator[tuple[Match, DateMention]]:
+def _consume_dates(
+    utterance: Utterance, context: DateContext
+) -> Iterator[tuple[Match, DateMention]]:
+    today = context.today
+    yield from _consume_trip_days(utterance, context.trip_dates)
     for phrase_name, resolve_dates in RESOLVERS.items():
         for match in utterance.consume_all(phrase_name):
             text = utterance.get_source(match.span())
@@ -52,6 +63,7 @@ def _consume_dates(utterance: Utterance, today: date) -> Iterator[tuple[Match, D
             except ValueError:
                 yield match, DateMention(text, start=None)
             else:
+                start = _find_trip_date(match, start, context) or start
                 yield match, DateMention(text, start, end, phrase_name == "relative_day")
 
     holidays = load_vocabulary("holidays")
@@ -60,6 +72,30 @@ def _consume_dates(utterance: Utterance, today: date) -> Iterator[tuple[Match, D
         utterance.consume_span(holiday.span())
         start = _find_next_date(today, *holidays[holiday[0]])
         yield holiday, DateMention(utterance.get_source(holiday.span()), start)
+
+
+def _consume_trip_days(
+    utterance: Utterance, trip_dates: Sequence[date]
+) -> Iterator[tuple[Match, DateMention]]:
+    for match in utterance.find_matches("day_reference") if trip_dates else []:
+        number = parse_amount(match["day"])
+        if number == -1 or 1 <= number <= len(trip_dates):
+            utterance.consume_span(match.span())
+            start = trip_dates[max(number - 1, -1)]
+            yield match, DateMention(utterance.get_source(match.span()), start)
+
+
+def _find_trip_date(match: Match, start: date, context: DateContext) -> date | None:
+    """Return the day of the trip that a bare "Sunday" or "the 14th" means."""
+    groups = match.groupdict()
+    if groups.get("month") or re.search("this|next|coming", match[0]):
+        return None
+    dates = [day for day in context.trip_dates if day >= context.today]
+    if groups.get("day"):
+        return next((day for day in dates if day.day == start.day), None)
+    if groups.get("weekday"):
+        return next((day for day in dates if day.weekday() == start.weekday()), None)
+    return None
 
 
 def _resolve_calendar_date(match: Match, today: date) -> DateRange:

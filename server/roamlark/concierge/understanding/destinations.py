@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 
 from roamlark.concierge.understanding.gazetteer import (
     is_city_in_country,
+    is_country_or_region,
     is_destination,
     is_holiday_area,
     is_well_known_destination,
@@ -93,8 +94,10 @@ def _match_destination(utterance: Utterance, first_word: Match) -> Span | None:
     is_known = is_destination if is_introduced else is_well_known_destination
     span = find_destination_span(utterance, first_word.start(), is_known)
     if span and is_generic_name(utterance.remaining[slice(*span)]):
-        # "Nice", "LA" and "the US" are also common words, so they need a capital letter.
-        return span if is_introduced and not utterance.get_source(span).islower() else None
+        # "Nice" and "LA" are also common words, so they need a capital letter. "The us" is not.
+        name = utterance.get_source(span)
+        is_country = name.lower().startswith("the ") and is_country_or_region(name)
+        return span if is_country or (is_introduced and not name.islower()) else None
     return span
 
 

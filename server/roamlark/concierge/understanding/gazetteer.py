@@ -44,6 +44,23 @@ def is_holiday_area(name: str) -> bool:
     return normalize_name(name) in load_vocabulary("regions")["holiday_areas"]
 
 
+def find_holiday_area_country_code(name: str) -> str | None:
+    area = load_vocabulary("regions")["holiday_areas"].get(normalize_name(name))
+    return str(area["country"]) if area else None
+
+
+def list_holiday_area_cities(name: str) -> list[City]:
+    area = load_vocabulary("regions")["holiday_areas"].get(normalize_name(name))
+    names = [f"{city_name}, {area['country']}" for city_name in area["cities"]] if area else []
+    return list(filter(None, map(find_city, names)))
+
+
+def find_well_known_city_name(name: str) -> str | None:
+    """Return "New York City" for "nyc"."""
+    city = _find_named_city(name)
+    return city.name if city and is_well_known_destination(name) else None
+
+
 def is_city_in_country(city_name: str, country_name: str) -> bool:
     city = _find_named_city(city_name)
     return city is not None and city.country_code == find_country_code(country_name)

@@ -97,7 +97,7 @@ def _is_table_request(request: ParsedRequest) -> bool:
 
 def _is_implicit_trip_request(request: ParsedRequest) -> bool:
     utterance, trip = request.utterance, request.trip
-    if utterance.contains_any("off_topic", "weather"):
+    if utterance.contains_any("off_topic", "weather", "travel_advice"):
         return False
     is_hotel = any(Category.HOTEL in term.categories for term in request.place.list_terms()[:1])
     if is_hotel and not (utterance.contains("place_request") or trip.hotel_name):
@@ -124,9 +124,11 @@ def _is_place_request(request: ParsedRequest) -> bool:
     if utterance.contains("off_topic") or utterance.contains("emergency"):
         return False
     if not place.terms and utterance.contains_any(
-        "weather", "transport_booking", "unlisted_service"
+        "weather", "transport_booking", "unlisted_service", "travel_advice"
     ):
         return utterance.contains("place_request")
+    if utterance.contains("shopping_request") and not utterance.contains("topic_price"):
+        return True
     if place.reference.name and place.topic == QuestionTopic.HOURS:
         return True
     location = place.location

@@ -1,12 +1,13 @@
 """Runs the parsing steps in order, and splits a message that holds several requests."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
 from itertools import islice
 
 from roamlark.concierge.understanding import quantities, questions, times
 from roamlark.concierge.understanding.conditions import extract_unknown_place_conditions
-from roamlark.concierge.understanding.dates import DateMention, extract_date
+from roamlark.concierge.understanding.dates import DateContext, DateMention, extract_date
 from roamlark.concierge.understanding.destinations import extract_known_destinations
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.locations import (
@@ -18,7 +19,7 @@ from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails
 from roamlark.concierge.understanding.revisions import extract_revisions
 from roamlark.concierge.understanding.routes import extract_route
 from roamlark.concierge.understanding.terms import extract_terms, extract_unlisted_food
-from roamlark.concierge.understanding.trips import extract_trip_details
+from roamlark.concierge.understanding.trips import extract_elliptic_durations, extract_trip_details
 from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
 
 MAX_REQUEST_COUNT = 3
@@ -34,15 +35,16 @@ def parse_message(text: str, today: date) -> list[ParsedRequest]:
     return requests
 
 
-def parse_request(text: str, today: date) -> ParsedRequest:
+def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> ParsedRequest:
+    dates = DateContext(today, trip_dates)
     utterance = Utterance(text)
     utterance.discard_phrase("completed_arrangement")
-    revisions = extract_revisions(utterance.copy(), today)
+    revisions = extract_revisions(utterance.copy(), dates)
     bare_number = next(utterance.find_matches("bare_number"), None)
     data_amount = utterance.consume_phrase("data_amount")
     money_amount = quantities.extract_money_amount(utterance)
     durations = _extract_durations(utterance)
-    timing = _extract_timing(utterance, today)
+    timing = _extract_timing(utterance, dates)
     party_size = quantities.extract_party_size(utterance)
     return ParsedRequest(
         utterance=utterance,
@@ -58,23 +60,38 @@ def parse_request(text: str, today: date) -> ParsedRequest:
     )
 
 
+def split_clauses(utterance: Utterance) -> list[str]:
+    """Return the clauses of a run-on message as the user typed them."""
+    if len(utterance.text) > MAX_SPLIT_TEXT_LENGTH:
+        return []
+    separators = utterance.restore().consume_all("clause_separator")[:MAX_SEPARATOR_COUNT]
+    spans = [utterance.get_source_span(separator.span()) for separator in separators]
+    starts = [0, *(end for _, end in spans)]
+    ends = [*(start for start, _ in spans), len(utterance.text)]
+    clauses = (utterance.text[start:end].strip() for start, end in zip(starts, ends, strict=True))
+    return [clause for clause in clauses if clause] if separators else []
+
+
 def _extract_durations(utterance: Utterance) -> list[quantities.Duration]:
     durations = quantities.extract_durations(utterance)
     if not durations and (match := next(utterance.find_matches("single_day_request"), None)):
         return [quantities.Duration(day_count=1, is_in_nights=False, span=match.span())]
+    if durations:
+        durations += extract_elliptic_durations(utterance, offset=durations[0].span[1])
+        return sorted(durations, key=lambda duration: duration.span)
     # "Rome in 3 days" is a length, but "dinner in 3 days" is a date.
-    if durations or utterance.contains_any("meal", "booking_verb", "table_request"):
-        return durations
-    if utterance.contains("ride_request"):
+    if utterance.contains_any("meal", "booking_verb", "table_request", "ride_request"):
         return []
     return quantities.extract_durations(utterance, phrase_name="duration_within")
 
 
-def _extract_timing(utterance: Utterance, today: date) -> Timing:
+def _extract_timing(utterance: Utterance, dates: DateContext) -> Timing:
     shift = utterance.consume_phrase("shift_amount")
-    date_mention = extract_date(utterance, today)
+    date_mention = extract_date(utterance, dates)
     if date_mention is None and (match := utterance.restore().consume_phrase("implies_today")):
-        date_mention = DateMention(utterance.get_source(match.span()), today, is_relative=True)
+        date_mention = DateMention(
+            utterance.get_source(match.span()), dates.today, is_relative=True
+        )
     day_part = times.find_day_part(utterance)
     return Timing(
         date=date_mention,
@@ -97,6 +114,7 @@ def _extract_place_details(utterance: Utterance) -> PlaceDetails:
     utterance.consume_all("table_word")
     name = name or extract_name(utterance, "venue")
     unchecked_conditions = [match[0] for match in utterance.consume_all("unchecked_condition")]
+    utterance.consume_all("meal_as_time")
     is_indoor = bool(utterance.consume_all("indoors"))
     terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
     if not location.area and (destinations := extract_known_destinations(utterance)):

@@ -13,7 +13,6 @@ from roamlark.concierge.understanding.trips import TripDetails
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
 from roamlark.places.categories import Category
-from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 from roamlark.trip_planner.revisions import Revision
 
 GENERAL_SIGHTS_LABEL = "sights"
@@ -74,9 +73,7 @@ class PlaceDetails:
         specific_terms = [term for term in terms if term.label != GENERAL_SIGHTS_LABEL]
         specific_venues = [term for term in specific_terms if term in venues]
         # "Sunset drinks" asks for a bar, not for a viewpoint.
-        refreshments = [
-            term for term in terms if set(term.categories) & set(FOOD_AND_DRINK_CATEGORIES)
-        ]
+        refreshments = [term for term in terms if term.is_food_or_drink]
         return specific_venues or refreshments or specific_terms or terms
 
     def list_categories(self) -> list[Category]:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from datetime import date
 
-from roamlark.concierge.understanding.dates import extract_date
+from roamlark.concierge.understanding.dates import DateContext, extract_date
 from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amount
 from roamlark.concierge.understanding.terms import extract_terms, is_generic_name
 from roamlark.concierge.understanding.utterance import Match, Utterance
@@ -19,20 +19,27 @@ MAX_DAY_NUMBER = 99
 Day = int | date | None
 
 
-def extract_revisions(utterance: Utterance, today: date) -> list[Revision]:
+def extract_revisions(utterance: Utterance, dates: DateContext) -> list[Revision]:
+    if match := utterance.consume_phrase("revision_swap_days"):
+        first_day, second_day = (_read_day(match[group], dates) for group in ("first", "second"))
+        if first_day and second_day:
+            return [revisions.SwapDays(first_day=first_day, second_day=second_day)]
     if match := utterance.consume_phrase("revision_add_days"):
         groups = match.groupdict()
         day_count = parse_amount(groups.get("amount")) * DAYS_BY_UNIT[groups.get("unit", "day")]
         return [revisions.AddDays(day_count=min(day_count, MAX_TRIP_DAY_COUNT))]
 
-    day = _extract_day(utterance, today)
+    day = _extract_day(utterance, dates)
     if utterance.consume_phrase("revision_remove_day"):
         return [revisions.RemoveDay(day=day or -1)]
     is_redo = utterance.copy().consume_phrase("revision_redo") is not None
     if changes := [*_extract_day_changes(utterance, day), *_extract_stop_changes(utterance, day)]:
         return changes
-    labels = [get_label(mention.term) for mention in extract_terms(utterance.copy())]
-    if is_redo or (isinstance(day, int) and labels):
+    terms = [mention.term for mention in extract_terms(utterance.copy())]
+    labels = list(map(get_label, terms))
+    # "Museums on day 2" sets the day's theme, but "dinner on day 2" is a search.
+    is_theme = bool(terms) and not any(term.is_food_or_drink for term in terms)
+    if is_redo or (isinstance(day, int) and is_theme):
         return [revisions.RedoDay(day=day, interests=[label for label in labels[:10] if label])]
     is_move = utterance.consume_all("revision_move_dates") and not labels
     if isinstance(day, date) and is_move:
@@ -45,12 +52,18 @@ def get_label(term: Term) -> str | None:
     return term.tag or next(iter(term.categories), None)
 
 
-def _extract_day(utterance: Utterance, today: date) -> Day:
+def _read_day(words: str, dates: DateContext) -> Day:
+    if words[0].isdigit() or words == "last":
+        return min(parse_amount(words), MAX_DAY_NUMBER)
+    return _extract_day(Utterance(words), dates)
+
+
+def _extract_day(utterance: Utterance, dates: DateContext) -> Day:
     if match := utterance.consume_phrase("day_reference"):
         return min(parse_amount(match["day"]), MAX_DAY_NUMBER)
-    if mention := extract_date(utterance, today):
+    if mention := extract_date(utterance, dates):
         return mention.start
-    return today if utterance.consume_phrase("implies_today") else None
+    return dates.today if utterance.consume_phrase("implies_today") else None
 
 
 def _extract_day_changes(utterance: Utterance, day: Day) -> Iterator[Revision]:

@@ -12,6 +12,7 @@ class EndpointKind(StrEnum):
     POSITION = "position"
     HOTEL = "hotel"
     AIRPORT = "airport"
+    NEXT_STOP = "next_stop"
     REFERENCE = "reference"
 
 

@@ -14,6 +14,7 @@ LAST_NIGHT_HOUR = 4
 class TimeRole(StrEnum):
     CLOSING = "closing"
     EARLIEST = "earliest"
+    LATEST = "latest"
     FLIGHT = "flight"
     TRAIN = "train"
     DEPARTURE = "departure"

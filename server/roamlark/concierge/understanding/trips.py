@@ -9,7 +9,10 @@ from roamlark.concierge.understanding.destinations import (
     assign_durations,
     extract_destinations,
 )
-from roamlark.concierge.understanding.gazetteer import is_well_known_destination
+from roamlark.concierge.understanding.gazetteer import (
+    find_well_known_city_name,
+    is_well_known_destination,
+)
 from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.quantities import Duration
 from roamlark.concierge.understanding.terms import TermMention, extract_terms, is_generic_name
@@ -17,7 +20,6 @@ from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.trip_planner.requests import Pace
 
 LIST_ITEM_PATTERN = re.compile(r"(?!and |, )\S.*?(?= , | and |$)")
-ELLIPTIC_DURATION_PATTERN = re.compile(r"(?<!\S)(\d{1,2})(?= in )")
 
 
 @dataclass(frozen=True)
@@ -30,14 +32,17 @@ class TripDetails:
     pace: Pace | None
     has_children: bool
     has_limited_mobility: bool
+    needs_wheelchair_access: bool
     unsupported_conditions: list[str]
+
+    def list_city_names(self) -> list[str]:
+        names = (find_well_known_city_name(destination.name) for destination in self.destinations)
+        return list(filter(None, names))
 
 
 def extract_trip_details(utterance: Utterance, durations: list[Duration]) -> TripDetails:
     hotel_name = extract_name(utterance, "hotel_name")
     must_see_names = _extract_must_see_names(utterance)
-    if durations:
-        durations = _add_elliptic_durations(utterance, durations)
     for phrase_name in ("trip_word", "esim_request", "pace_relaxed", "pace_packed"):
         utterance.consume_all(phrase_name)
     destinations = assign_durations(extract_destinations(utterance), durations)
@@ -53,6 +58,7 @@ def extract_trip_details(utterance: Utterance, durations: list[Duration]) -> Tri
         pace=next(paces, None),
         has_children=utterance.contains("children"),
         has_limited_mobility=utterance.contains("limited_mobility"),
+        needs_wheelchair_access=utterance.contains("wheelchair_access"),
         unsupported_conditions=conditions,
     )
 
@@ -72,13 +78,17 @@ def _extract_must_see_names(utterance: Utterance) -> list[str]:
     return names
 
 
-def _add_elliptic_durations(utterance: Utterance, durations: list[Duration]) -> list[Duration]:
-    """Add the second duration of "3 days in Rome and 2 in Paris"."""
-    elliptic_durations = [
-        Duration(int(match[1]), is_in_nights=False, span=match.span())
-        for match in ELLIPTIC_DURATION_PATTERN.finditer(utterance.remaining, durations[0].span[1])
-    ]
-    return sorted([*durations, *elliptic_durations], key=lambda duration: duration.span)
+def extract_elliptic_durations(utterance: Utterance, *, offset: int) -> list[Duration]:
+    """Find the second duration of "3 days in Rome and 2 in Paris" or "... then Paris for 2"."""
+    durations = []
+    for match in utterance.find_matches("elliptic_duration"):
+        span = match.span("count")
+        name_span = match.span("name") if match.groupdict().get("name") else None
+        is_stay = name_span is None or is_well_known_destination(utterance.get_source(name_span))
+        if span[0] >= offset and is_stay:
+            utterance.consume_span(span)
+            durations.append(Duration(int(match["count"]), is_in_nights=False, span=span))
+    return durations
 
 
 def _count_days(destinations: list[Destination], durations: list[Duration]) -> int | None:

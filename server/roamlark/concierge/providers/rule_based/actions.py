@@ -3,58 +3,49 @@
 from pydantic import BaseModel
 
 from roamlark.concierge.providers.rule_based import (
+    card_replies,
     esims,
+    fallback_replies,
     lookups,
     rides,
     searches,
+    trip_questions,
     trip_revisions,
+    trip_stays,
     trips,
 )
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
-from roamlark.concierge.tools.place_lookup import PlaceLookup
-from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE, PlaceSearch
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trips import TripQuery
-from roamlark.concierge.understanding.gazetteer import capitalize_name, is_well_known_destination
+from roamlark.concierge.trips import MAX_PARTY_SIZE
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.request import ParsedRequest
 
 Action = BaseModel | Reply
 
-SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
 URGENT_PHRASES = ("emergency", "lost_property")
-SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather")
-UNSUPPORTED_TOPIC_PHRASES = ("transport_booking", "unlisted_service", "opinion")
-# For each kind of card, the names of phrases about it and of their fixed replies.
-CARD_REPLIES_BY_QUERY_TYPE: dict[type, dict[str, str]] = {
-    EsimQuery: {"confirmation": "buy_esim", "esim_purchase": "buy_esim"},
-    RideQuery: {"confirmation": "book_ride", "topic_price": "ride_fare"},
-    TripQuery: {"undo_request": "undo_revision"},
-}
-HINTS_BY_QUERY_TYPE: dict[type, str] = {
-    PlaceLookup: "search_hint",
-    PlaceSearch: "search_hint",
-    RideQuery: "ride_hint",
-    TripQuery: "trip_hint",
-}
 
 
 def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
     """Return the ways to answer, in order. The next applies if a guessed name is not found."""
-    action = _choose_action(request, state)
+    action = choose_action(request, state)
     guesses: list[Action | None] = []
-    if (action is None or isinstance(action, PlaceSearch)) and not state.problem:
+    is_unknown = action is None and not fallback_replies.is_unsupported_topic(request)
+    if (is_unknown or isinstance(action, PlaceSearch)) and not state.problem:
         guesses.append(lookups.guess_lookup(request, state))
     if isinstance(action, PlaceSearch):
         guesses.append(searches.guess_search_area(request, action))
-    return [*filter(None, guesses), action or _reply_to_unknown_request(request, state)]
+    action = action or fallback_replies.reply_to_unknown_request(request, state)
+    return [*filter(None, guesses), action]
 
 
-def _choose_action(request: ParsedRequest, state: DialogueState) -> Action | None:
+def choose_action(request: ParsedRequest, state: DialogueState) -> Action | None:
+    """Return None if `request` was not understood."""
     intent = classify_intent(request)
     # After a ride, "from the Ritz hotel" changes the pickup and is no search for hotels.
     if isinstance(state.last_query, RideQuery) and request.utterance.contains("route_change"):
@@ -63,14 +54,17 @@ def _choose_action(request: ParsedRequest, state: DialogueState) -> Action | Non
         _check_request(request, intent)
         or _explain_masked_value(request, intent, state)
         or rides.answer_location_question(request, intent, state)
-        or _explain_card_action(request, intent, state)
+        or card_replies.explain_card(request, intent, state)
+        or trip_questions.build_trip_lookup(request, intent, state)
+        or trip_stays.build_stay_change(request, intent, state)
+        or trip_revisions.ask_for_party_size(request, intent, state)
         or trip_revisions.build_revision(request, intent, state)
         or trip_revisions.refuse_unsupported_revision(request, intent, state)
         or lookups.build_lookup(request, intent, state)
         or _act_on_intent(request, intent, state)
-        or _reply_to_special_topic(request)
+        or fallback_replies.reply_to_special_topic(request)
         or _continue_conversation(request, state)
-        or _reply_to_small_talk(request)
+        or fallback_replies.reply_to_small_talk(request, state)
     )
 
 
@@ -96,27 +90,6 @@ def _explain_masked_value(
         return get_fixed_reply("masked_address")
     is_date = request.utterance.contains("masked_date")
     return get_fixed_reply("masked_date" if is_date else "masked_value")
-
-
-def _explain_card_action(
-    request: ParsedRequest, intent: Intent | None, state: DialogueState
-) -> Reply | None:
-    """Only a tap saves, books or cancels, so say where to tap."""
-    utterance = request.utterance
-    if utterance.contains("cancel_request"):
-        return get_fixed_reply("cancel_ride" if intent != Intent.BOOK_TABLE else "cancel_table")
-    if utterance.contains("esim_setup") and (intent or isinstance(state.last_query, EsimQuery)):
-        return get_fixed_reply("esim_setup")
-    if utterance.contains("day_exchange") and not request.trip.day_count:
-        return get_fixed_reply("day_exchange")
-    if state.problem or state.last_query is None:
-        return None
-    if utterance.contains("save_request"):
-        is_trip = isinstance(state.last_query, TripQuery)
-        return get_fixed_reply("save_trip" if is_trip else "save_place")
-    reply_names = {} if intent else CARD_REPLIES_BY_QUERY_TYPE.get(type(state.last_query), {})
-    phrase_name = next(filter(utterance.contains, reply_names), None)
-    return get_fixed_reply(reply_names[phrase_name]) if phrase_name else None
 
 
 def _act_on_intent(
@@ -157,39 +130,6 @@ def _build_plan_item_query(request: ParsedRequest, state: DialogueState) -> Plan
     day_count = (
         MAX_AGENDA_DAY_COUNT if is_week else min(request.day_count or 1, MAX_AGENDA_DAY_COUNT)
     )
-    return PlanItemQuery(date=build_day_input(request.timing.date, state), day_count=day_count)
-
-
-def _reply_to_special_topic(request: ParsedRequest) -> Reply | None:
-    names = filter(request.utterance.contains, SPECIAL_TOPIC_PHRASES)
-    return next(map(get_fixed_reply, names), None)
-
-
-def _reply_to_small_talk(request: ParsedRequest) -> Reply | None:
-    utterance = request.utterance.restore()
-    names = [name for name in SMALL_TALK_PHRASES if utterance.consume_all(name)]
-    return (
-        get_fixed_reply(names[0]) if names and len(utterance.list_unparsed_words()) <= 1 else None
-    )
-
-
-def _reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Reply:
-    utterance = request.utterance
-    if name := next(filter(utterance.contains, UNSUPPORTED_TOPIC_PHRASES), None):
-        return get_fixed_reply(name)
-    names = [
-        item.name for item in request.trip.destinations if is_well_known_destination(item.name)
-    ]
-    if names and not utterance.contains("off_topic"):
-        return _ask_about_destination(capitalize_name(names[0]))
-    is_off_topic = utterance.contains("off_topic") or len(request.place.unparsed_words) > 1
-    hint_name = None if is_off_topic else HINTS_BY_QUERY_TYPE.get(type(state.last_query))
-    if hint_name and state.problem:
-        question = get_fixed_reply(state.problem.problem, subject=state.problem.subject)
-        return Reply(question.text, state.problem.options)
-    return get_fixed_reply(hint_name or "off_topic")
-
-
-def _ask_about_destination(name: str) -> Reply:
-    suggestions = [f"Plan a trip to {name}", f"Things to see in {name}", f"An eSIM for {name}"]
-    return Reply(get_fixed_reply("destination_only", subject=name).text, suggestions)
+    date = build_day_input(request.timing.date, state)
+    is_rest_of_day = date == "today" and request.utterance.contains("remaining")
+    return PlanItemQuery(date=None if is_rest_of_day else date, day_count=day_count)

@@ -1,18 +1,25 @@
 """Words the result of `search_esim_packages`."""
 
+import re
+
+from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, join_list, join_sentences
 from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.wording import describe_count
 
 DAY_STEPS = (7, 15, 30)
+ARTICLE_PATTERN = re.compile(r"^(?=United |Netherlands|Philippines|Bahamas|Maldives|.* Republic$)")
 
 
-def describe_offers(request: ParsedRequest, query: EsimQuery, result: EsimSearchResult) -> Reply:
-    trip = f"{describe_count(result.day_count, 'day')} in {join_list(result.destinations)}"
+def describe_offers(
+    request: ParsedRequest, query: EsimQuery, result: EsimSearchResult, state: DialogueState
+) -> Reply:
+    names = [ARTICLE_PATTERN.sub("the ", name) for name in result.destinations]
+    trip = f"{describe_count(result.day_count, 'day')} in {join_list(names)}"
     if not result.offers:
         if not result.covered_destinations:
-            return Reply(f"I have no eSIM for {join_list(result.destinations, 'or')}.")
+            return Reply(f"I have no eSIM for {join_list(names, 'or')}.")
         suggestions = [f"An eSIM for 7 days in {name}" for name in result.covered_destinations]
         return Reply(f"No single eSIM covers {trip}.", suggestions)
 
@@ -22,12 +29,14 @@ def describe_offers(request: ParsedRequest, query: EsimQuery, result: EsimSearch
     rank = "the cheapest" if is_cheapest else "my pick"
     if offer.data_gb < (query.min_data_gb or 0):
         rank = "the most data I have"
+    party_size = request.party_size or state.find_party_size(request) or 1
     text = join_sentences(
+        f"These cover {join_list(names)}." if request.utterance.contains("esim_coverage") else None,
         f"{offer.price} gets you {offer.data_gb:g} GB{coverage}, valid for "
         f"{describe_count(offer.day_count, 'day')}.",
         f"That’s {rank} for {trip}.",
         "None of the packages is unlimited." if request.utterance.contains("unlimited") else None,
-        "Each phone needs its own." if (request.party_size or 1) > 1 else None,
+        "Each phone needs its own." if party_size > 1 else None,
     )
     larger_amounts = [
         f"At least {other.data_gb:g} GB" for other in result.offers if other.data_gb > offer.data_gb

@@ -59,6 +59,9 @@ def _answer_question(request: ParsedRequest, result: PlaceLookupResult) -> str:
     terms = [term for term in request.place.list_terms() if term.tag]
     if terms and request.utterance.contains("feature_question"):
         return _describe_feature(terms[0], result)
+    has_unknown_feature = request.place.unchecked_conditions or request.place.unparsed_words
+    if has_unknown_feature and _asks_about_feature(request):
+        return f"The listing of {place.name} doesn’t say. {_describe_contact(place)}"
     match request.place.topic:
         case QuestionTopic.PRICE:
             return _describe_price(place)
@@ -67,11 +70,19 @@ def _answer_question(request: ParsedRequest, result: PlaceLookupResult) -> str:
         case QuestionTopic.ADDRESS:
             area = ", ".join(filter(None, [result.district, result.city]))
             address = f"at {result.address}, " if result.address else ""
-            return f"{place.name} is {address}in {area}. Open in Map shows the way."
+            hint = "Open in Map shows the way."
+            if request.utterance.contains("distance_question"):
+                hint = "With location on, the card shows how far that is from you."
+            return f"{place.name} is {address}in {area}. {hint}"
     if request.place.topic == QuestionTopic.HOURS or request.timing.is_stated:
         return _describe_hours(result)
     introduction = f"{describe_priced_place(place)} is in {result.district or result.city}."
     return join_sentences(introduction, result.description, _describe_hours(result, subject="It"))
+
+
+def _asks_about_feature(request: ParsedRequest) -> bool:
+    has_listed_topic = request.place.topic not in (None, QuestionTopic.CONTACT)
+    return request.utterance.contains("place_question") and not has_listed_topic
 
 
 def _describe_hours(result: PlaceLookupResult, *, subject: str | None = None) -> str:

@@ -4,9 +4,11 @@ from roamlark.concierge.providers.rule_based.schedules import changes_schedule, 
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.visits import read_city_answer, update_visit
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.questions import QuestionTopic
@@ -28,7 +30,10 @@ def build_lookup(
     if place.reference.name and (intent or place.topic):
         lookup = PlaceLookup(name=place.reference.name, is_table_request=is_table)
         return lookup.model_copy(update=update_visit(lookup, request, state))
-    if place.location.is_stated or len(place.unparsed_words) > 1:
+    # "Do they take credit cards?" is about the place, although its listing cannot answer.
+    max_unparsed_count = 3 if utterance.contains("place_question") else 1
+    is_about_list = utterance.contains("listed_places_reference")
+    if place.location.is_stated or is_about_list or len(place.unparsed_words) > max_unparsed_count:
         return None
 
     if position := place.reference.position:
@@ -80,6 +85,8 @@ def _guess_place_name(request: ParsedRequest) -> str | None:
     if request.timing.is_stated:
         is_name = place.unparsed_words and not place.terms
         return extract_name(utterance.copy(), "dated_name") if is_name else None
+    if name := extract_name(utterance.copy(), "name_question"):
+        return name
     is_short = len(utterance.normalized.split()) <= MAX_GUESSED_NAME_WORD_COUNT
     if not (is_short and utterance.contains("bare_name")):
         return None
@@ -101,6 +108,8 @@ def _asks_about_focused_place(
     if request.utterance.contains("bare_question"):
         return isinstance(state.last_query, Visit)
     place = request.place
+    if isinstance(state.last_query, EsimQuery | TripQuery):
+        return False
     is_question = place.topic or is_table or request.utterance.contains("feature_question")
     return place.reference.is_pronoun and bool(is_question) and not place.list_kinds()
 

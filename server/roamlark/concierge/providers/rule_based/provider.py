@@ -9,12 +9,12 @@ from pydantic import BaseModel
 from roamlark.adapters.ai import Completion, Conversation, ToolCall, ToolResult
 from roamlark.concierge.providers.rule_based.actions import Action, list_actions
 from roamlark.concierge.providers.rule_based.replies import describe_result
+from roamlark.concierge.providers.rule_based.requests import list_requests
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.settings import BUILT_IN_RECIPIENT
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.registry import TOOLS_BY_NAME
-from roamlark.concierge.understanding.parser import parse_message
 from roamlark.concierge.understanding.request import ParsedRequest
 
 MAX_SUGGESTION_COUNT = 6
@@ -35,13 +35,18 @@ class RuleBasedProvider:
 
 
 def _complete_turn(conversation: Conversation) -> Completion:
-    state = DialogueState(conversation.local_time)
+    state = DialogueState(
+        conversation.local_time,
+        outline=conversation.trip,
+        city_name=conversation.city_name,
+        is_user_in_city=conversation.is_user_in_city,
+    )
     for result in chain.from_iterable(turn.tool_results for turn in conversation.history):
         state.record_result(result)
 
     replies = []
     results = chain.from_iterable(tool_round.results for tool_round in conversation.rounds)
-    for request in parse_message(conversation.user_text, conversation.local_time.date()):
+    for request in list_requests(conversation.user_text, state):
         outcome = _answer_request(request, state, results)
         if not isinstance(outcome, Reply):
             return Completion(tool_calls=[_build_tool_call(outcome, len(conversation.rounds))])

@@ -9,6 +9,7 @@ from roamlark.concierge.providers.rule_based.lookup_replies import describe_plac
 from roamlark.concierge.providers.rule_based.ride_replies import describe_ride
 from roamlark.concierge.providers.rule_based.search_replies import describe_search
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.trip_question_replies import describe_trip_facts
 from roamlark.concierge.providers.rule_based.trip_replies import describe_agenda, describe_trip
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
@@ -20,8 +21,9 @@ from roamlark.concierge.tools.base import Problem, ProblemCode
 from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
 from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch, PlaceSearchResult
-from roamlark.concierge.tools.plan_items import Agenda
+from roamlark.concierge.tools.plan_items import Agenda, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery, RideQuote
+from roamlark.concierge.tools.trip_lookup import TripFacts, TripLookup
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.rides.quote_schemas import RideLocationKind
@@ -61,10 +63,14 @@ def _describe_success(
         case RideQuery():
             return describe_ride(request, query, RideQuote.model_validate(content))
         case EsimQuery():
-            return describe_offers(request, query, EsimSearchResult.model_validate(content))
+            return describe_offers(request, query, EsimSearchResult.model_validate(content), state)
         case TripQuery():
             return describe_trip(request, query, TripOutcome.model_validate(content))
-    return describe_agenda(Agenda.model_validate(content))
+        case TripLookup():
+            return describe_trip_facts(request, query, TripFacts.model_validate(content))
+        case PlanItemQuery():
+            return describe_agenda(query, Agenda.model_validate(content))
+    raise TypeError(f"query has the unsupported type {type(query).__name__}")
 
 
 def _describe_problem(request: ParsedRequest, query: BaseModel, problem: Problem) -> Reply:

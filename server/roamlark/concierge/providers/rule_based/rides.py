@@ -9,13 +9,15 @@ from roamlark.concierge.providers.rule_based.schedules import (
     update_schedule,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.trip_questions import find_meal
 from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
-from roamlark.concierge.tools.rides import RideQuery, TimeKind
+from roamlark.concierge.tools.rides import RideQuery, StopInput, TimeKind
 from roamlark.concierge.tools.schedule import Schedule
 from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, build_endpoint
 from roamlark.concierge.understanding.times import TimeRole
@@ -32,6 +34,7 @@ TIME_KINDS: dict[TimeRole | None, TimeKind] = {
     TimeRole.FLIGHT: "flight_at",
     TimeRole.ARRIVAL: "arrive_by",
     TimeRole.DEADLINE: "arrive_by",
+    TimeRole.LATEST: "arrive_by",
     TimeRole.TRAIN: "arrive_by",
 }
 FIRST_HOUR_ON_LATER_DAY = 5
@@ -39,10 +42,11 @@ FIRST_HOUR_ON_LATER_DAY = 5
 
 def build_ride_query(request: ParsedRequest, state: DialogueState) -> RideQuery | Reply:
     previous = state.last_query
-    base = RideQuery(passenger_count=min(state.trip_party_size or 1, MAX_PASSENGER_COUNT))
+    base = _build_trip_ride(request, state)
     if isinstance(previous, RideQuery) and _is_same_ride(request, state):
         base = previous
-    elif isinstance(previous, Visit) and (ride := _build_visit_ride(request, previous, state)):
+    elif isinstance(previous, Visit):
+        ride = _build_visit_ride(request, previous, state) or base
         party_size = previous.party_size or base.passenger_count
         base = ride.model_copy(update={"passenger_count": min(party_size, MAX_PASSENGER_COUNT)})
     return _apply_request(base, request, state)
@@ -65,6 +69,10 @@ def refine_ride_query(
     has_change = changes_schedule(request) or request.party_size or request.bare_number
     if route.is_whole_message and (has_change or route.pickup or route.dropoff):
         return _apply_request(previous, request, state)
+    if name := extract_name(request.utterance.copy(), "corrected_name"):
+        return _correct_location(
+            previous, _build_location_input(build_endpoint(name), request, state)
+        )
     return None
 
 
@@ -84,9 +92,33 @@ def answer_location_question(
     return previous.model_copy(update={field_name: location})
 
 
+def _correct_location(ride: RideQuery, location: RideLocationInput | None) -> RideQuery:
+    is_from_airport = ride.pickup is not None and ride.pickup.kind == RideLocationKind.AIRPORT
+    return ride.model_copy(update={"pickup" if is_from_airport else "dropoff": location})
+
+
+def _build_trip_ride(request: ParsedRequest, state: DialogueState) -> RideQuery:
+    """Return a ride with the party, and the flight if `request` mentions it, of the user's trip."""
+    ride = RideQuery(passenger_count=min(state.find_party_size(request) or 1, MAX_PASSENGER_COUNT))
+    outline, utterance = state.find_outline(request), request.utterance
+    if outline is None or not utterance.contains_any("landing", "homeward"):
+        return ride
+    dates = outline.list_dates()
+    schedule = Schedule(date=dates[-1], time=outline.departure_time)
+    if utterance.contains("landing"):
+        schedule = Schedule(date=dates[0], time=outline.arrival_time)
+    mention = request.timing.date
+    is_over = utterance.contains("landing") and dates[0] < state.local_time.date()
+    if not is_over and (mention is None or mention.start == schedule.date):
+        ride.schedule, ride.time_kind = schedule, "flight_at"
+    return ride
+
+
 def _is_same_ride(request: ParsedRequest, state: DialogueState) -> bool:
     """A new drop-off starts a new ride, unless the last reply asked for it."""
     dropoff = request.route.dropoff
+    if request.utterance.contains("homeward") and not state.problem:
+        return False
     if dropoff is None or state.is_awaiting(ProblemCode.DROPOFF_REQUIRED):
         return True
     options = "".join(state.problem.options if state.problem else []).lower().replace(" ", "")
@@ -152,10 +184,22 @@ def _apply_request(
         city=route.city or (None if state.is_awaiting_city else base.city),
         pickup=pickup,
         dropoff=dropoff,
+        dropoff_stop=_read_dropoff_stop(request, state) or base.dropoff_stop,
         schedule=update_schedule(base.schedule, request, state, first_hour=first_hour),
         time_kind=time_kind,
         passenger_count=passenger_count,
     )
+
+
+def _read_dropoff_stop(request: ParsedRequest, state: DialogueState) -> StopInput | None:
+    """Read "to the next stop", and "to dinner" unless places for it were just listed."""
+    dropoff = request.route.dropoff
+    if dropoff and dropoff.kind == EndpointKind.NEXT_STOP:
+        return "next"
+    is_reference = dropoff and dropoff.kind == EndpointKind.REFERENCE
+    if dropoff and is_reference and not isinstance(state.last_query, Visit):
+        return find_meal(dropoff.text)
+    return None
 
 
 def _get_first_hour(request: ParsedRequest, state: DialogueState) -> int:
@@ -181,13 +225,15 @@ def _build_location_input(
         case EndpointKind.AIRPORT:
             name = re.sub(r"(my|our|the) (flight|plane)", "", endpoint.text, flags=re.IGNORECASE)
             return RideLocationInput(kind=RideLocationKind.AIRPORT, text=name.strip() or None)
+        case EndpointKind.NEXT_STOP:
+            return None
         case EndpointKind.REFERENCE:
-            return _build_place_input(request, state)
+            is_stop = endpoint == request.route.dropoff and _read_dropoff_stop(request, state)
+            return None if is_stop else _build_place_input(request, state)
         case None:
             return RideLocationInput(kind=RideLocationKind.TEXT, text=endpoint.text)
 
 
 def _build_place_input(request: ParsedRequest, state: DialogueState) -> RideLocationInput | None:
-    position = request.place.reference.position
-    place_id = state.get_listed_place_id(position) if position else state.focused_place_id
+    place_id = state.find_place_id(request)
     return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id) if place_id else None

@@ -141,7 +141,8 @@ def _describe_hours(search: PlaceSearch, places: list[PlaceFacts], when: str | N
 
 
 def _describe_opening(search: PlaceSearch, when: str) -> str:
-    return f"open for a full meal {when}" if search.is_table_request else f"open {when}"
+    is_meal = search.is_table_request and Category.RESTAURANT in search.categories
+    return f"open for a full meal {when}" if is_meal else f"open {when}"
 
 
 def _describe_all(place_count: int) -> str:
@@ -176,10 +177,11 @@ def _suggest_refinements(search: PlaceSearch, result: PlaceSearchResult) -> list
     is_now = result.visit_at == result.local_now
     can_be_cheaper = any((place.price_level or 0) > 1 for place in result.places)
     are_all_open = all(place.open_state == OpenState.OPEN for place in result.places)
+    is_for_hotels = search.categories == [Category.HOTEL]
     suggestions = {
         "More": result.has_more,
         "Cheaper": can_be_cheaper and Condition.PRICE not in result.unmet_conditions,
-        "Open now": result.visit_date is None and not are_all_open,
+        "Open now": result.visit_date is None and not (are_all_open or is_for_hotels),
         "For two people": search.is_table_request and search.party_size is None,
         "Tomorrow instead": is_today and not is_now,
         "A car to the first one": len(result.places) > 1,

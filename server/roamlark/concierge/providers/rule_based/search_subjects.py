@@ -37,7 +37,7 @@ def describe_subject(
         None if Condition.PRICE in dropped else describe_price(search),
         {True: "indoor", False: "outdoor", None: None}[is_indoor],
         noun,
-        join_list(_get_labels(TermKind.FEATURE).get(tag, tag) for tag in tags) if tags else None,
+        _describe_features(tags) if tags else None,
     )
 
 
@@ -57,6 +57,11 @@ def describe_tag(tag: str) -> str:
 def describe_venues(label: str) -> str:
     """Return the plural words for a category or tag, such as "churches"."""
     return _get_labels(TermKind.VENUE).get(label) or describe_tag(label)
+
+
+def _describe_features(tags: list[str]) -> str:
+    labels = sorted((_get_labels(TermKind.FEATURE).get(tag, tag) for tag in tags), reverse=True)
+    return join_list([labels[0], *(label.removeprefix("with ") for label in labels[1:])])
 
 
 def _describe_kind(search: PlaceSearch, dropped: Collection[Condition]) -> str:

@@ -35,7 +35,7 @@ def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool
     else:
         base = PlaceSearch(
             categories=_list_default_categories(request, is_table=is_table),
-            location=previous.location if previous and not state.problem else Location(),
+            location=_inherit_location(request, previous, state),
             schedule=_inherit_schedule(request, previous, state),
             is_table_request=is_table,
         )
@@ -43,7 +43,10 @@ def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool
             base.schedule, base.party_size = lookup.schedule, lookup.party_size
         if not (is_table or request.place.terms or request.utterance.contains("place_request")):
             # "Nearest Zara" names no kind of place.
-            base.categories, base.keyword = [], " ".join(request.place.unparsed_words)[:80]
+            base.categories, base.keyword = [], " ".join(request.place.unparsed_words)[:80] or None
+            if request.utterance.contains("shopping_request"):
+                base.categories = [Category.SHOPPING, Category.MARKET]
+                base.keyword = next(iter(request.place.unparsed_words), None)
     return _apply_request(base, request, state)
 
 
@@ -58,12 +61,13 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
     if previous and (airport_name := _read_airport_answer(request, state)):
         return previous.model_copy(update={"location": Location(near=airport_name)})
     if place.unparsed_words:
-        return None
+        return previous if _adds_unknown_condition(request) else None
     has_condition = (
         changes_schedule(request)
         or place.location.is_stated
         or any([place.location.wants_nearest, place.terms, place.price, place.refinement])
         or any([place.is_indoor, request.money_amount, request.party_size, request.bare_number])
+        or place.unchecked_conditions
     )
     if previous and has_condition:
         return _apply_request(previous, request, state)
@@ -79,6 +83,12 @@ def guess_search_area(request: ParsedRequest, search: PlaceSearch) -> PlaceSearc
     if name is None or not request.place.terms or request.place.location.is_stated:
         return None
     return search.model_copy(update={"location": Location(area=name)})
+
+
+def _adds_unknown_condition(request: ParsedRequest) -> bool:
+    """Whether the message is like "somewhere with a fireplace", which the reply must refuse."""
+    is_about_list = request.utterance.contains_any("place_noun", "listed_places_reference")
+    return is_about_list and bool(request.place.unknown_conditions)
 
 
 def _read_airport_answer(request: ParsedRequest, state: DialogueState) -> str | None:
@@ -121,6 +131,18 @@ def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: b
     return bool(place.terms) and (_serves_food(previous) or not is_food_feature)
 
 
+def _inherit_location(
+    request: ParsedRequest, previous: PlaceSearch | None, state: DialogueState
+) -> Location:
+    """A new search stays in the last one's area, unless the user is out in that city today."""
+    if previous is None or state.problem:
+        return Location()
+    is_linked = request.utterance.contains_any("continuation", "sequence_word")
+    is_later_day = previous.schedule.date not in (None, "today")
+    is_here = state.is_user_in_city and not (is_linked or is_later_day or state.is_mid_message)
+    return Location() if is_here else previous.location
+
+
 def _inherit_schedule(
     request: ParsedRequest, previous: PlaceSearch | None, state: DialogueState
 ) -> Schedule:
@@ -135,7 +157,7 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     place = request.place
     search = base.model_copy(update=read_subject(base, request))
     search = search.model_copy(update=update_visit(search, request, state))
-    search.min_price_level, search.max_price_level = read_price_levels(base, request)
+    search.min_price_level, search.max_price_level = read_price_levels(search, request)
     if place.location.wants_nearest or place.location.is_stated:
         is_nearest = request.utterance.contains("nearest")
         search.sort = PlaceSort.DISTANCE if is_nearest else PlaceSort.BEST

@@ -1,17 +1,21 @@
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import date, datetime
+from typing import Any
 
 from pydantic import BaseModel, ValidationError
 
-from roamlark.adapters.ai import ToolResult
+from roamlark.adapters.ai import ToolResult, TripOutline
 from roamlark.concierge.tools.base import Problem, ProblemCode
-from roamlark.concierge.tools.esims import EsimQuery
+from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
 from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
-from roamlark.concierge.tools.plan_items import PlanItemQuery
+from roamlark.concierge.tools.plan_items import Agenda, PlanItemQuery
 from roamlark.concierge.tools.registry import TOOLS_BY_NAME
 from roamlark.concierge.tools.rides import RideQuery, RideQuote
+from roamlark.concierge.tools.trip_lookup import TripFacts, TripLookup
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH
 
 CITY_PROBLEMS = {
     ProblemCode.CITY_REQUIRED,
@@ -34,12 +38,19 @@ class DialogueState:
     """The question that `last_query` raised."""
     search: PlaceSearch | None = None
     listed_place_ids: list[str] = field(default_factory=list)
+    place_names_by_id: dict[str, str] = field(default_factory=dict)
     focused_place_id: str | None = None
     pickup_at: datetime | None = None
     trip: TripQuery | None = None
     """The request of the last new trip, updated to match its latest draft."""
-    trip_party_size: int | None = None
-    offered_data_gb: float = 0
+    is_trip_topic: bool = False
+    """Whether the last answer, not counting those about a single place, was about a trip."""
+    discussed_date: date | None = None
+    """The day of a trip that the last answer described."""
+    esim_result: EsimSearchResult | None = None
+    outline: TripOutline | None = None
+    city_name: str | None = None
+    is_user_in_city: bool = False
     is_mid_message: bool = False
     """Whether `last_query` came from the current message."""
 
@@ -50,7 +61,34 @@ class DialogueState:
     @property
     def has_open_draft(self) -> bool:
         """Whether the last answer was a trip, so that a follow-up is about it."""
-        return isinstance(self.last_query, TripQuery) and self.problem is None
+        return isinstance(self.last_query, TripQuery | TripLookup) and self.problem is None
+
+    @property
+    def has_unsaved_draft(self) -> bool:
+        return self.is_trip_topic and self.outline is not None and not self.outline.is_saved
+
+    def find_outline(self, request: ParsedRequest) -> TripOutline | None:
+        """Return the outline of the user's trip if `request` is about that trip."""
+        outline, mention = self.outline, request.timing.date
+        if outline is None or (request.revisions and self.is_trip_topic):
+            return outline
+        day = mention.start if mention else self.local_time.date()
+        if day in outline.city_names_by_date and (mention or self.is_user_in_city):
+            return outline
+        trip_city_names = set(outline.city_names_by_date.values())
+        if city_names := request.trip.list_city_names():
+            return outline if trip_city_names.issuperset(city_names) else None
+        if request.utterance.contains("anchor_user") and not self.is_user_in_city:
+            return None
+        has_reference = request.utterance.contains_any("trip_reference", "explicit_revision")
+        return outline if has_reference or self.city_name in trip_city_names else None
+
+    def find_party_size(self, request: ParsedRequest) -> int | None:
+        """Return the size of the party on the trip that `request` is about."""
+        if self.is_mid_message and isinstance(self.last_query, TripQuery) and self.trip:
+            return self.trip.preferences.party_size
+        outline = self.find_outline(request)
+        return outline.party_size if outline else None
 
     def is_awaiting(self, *codes: ProblemCode) -> bool:
         return self.problem is not None and self.problem.problem in codes
@@ -60,6 +98,15 @@ class DialogueState:
         place_ids = self.listed_place_ids
         index = position - 1 if position > 0 else len(place_ids) - 1
         return place_ids[index] if 0 <= index < len(place_ids) else None
+
+    def find_place_id(self, request: ParsedRequest) -> str | None:
+        """Return the place that "the second one" or "it" means."""
+        position = request.place.reference.position
+        return self.get_listed_place_id(position) if position else self.focused_place_id
+
+    def find_place_name(self, request: ParsedRequest) -> str | None:
+        place_id = self.find_place_id(request)
+        return self.place_names_by_id[place_id][:MAX_NAME_LENGTH] if place_id else None
 
     def record_result(self, result: ToolResult) -> None:
         content = result.content
@@ -74,31 +121,49 @@ class DialogueState:
             return
         self.last_query = arguments
         self.problem = Problem.model_validate(content) if "problem" in content else None
+        if not isinstance(arguments, PlaceLookup):
+            self.is_trip_topic, self.discussed_date = self.has_open_draft, None
+        self._record_content(content)
+
+    def _record_content(self, content: dict[str, Any]) -> None:
         match self.last_query:
             case PlaceSearch() as search:
                 self.search = search
                 if content.get("unresolved_location") == search.location.near:
                     search.location.near = None
-                self._set_listed_places([place["id"] for place in content.get("places", [])])
+                places = content.get("places", [])
+                if not (places or search.excluded_place_ids or self.problem):
+                    self.focused_place_id = None
+                self._set_listed_places({place["id"]: place["name"] for place in places})
             case PlaceLookup() if not self.problem:
                 self._record_lookup(PlaceLookupResult(**content))
             case RideQuery():
                 self.pickup_at = None if self.problem else RideQuote(**content).pickup_at
-            case PlanItemQuery():
-                items = content.get("items", [])
-                self._set_listed_places([item["place_id"] for item in items if "place_id" in item])
+            case PlanItemQuery() if not self.problem:
+                agenda = Agenda(**content)
+                self.discussed_date = agenda.date
+                self._set_listed_places(
+                    {item.place_id: str(item.place_name) for item in agenda.items if item.place_id}
+                )
             case EsimQuery() if content.get("offers"):
-                self.offered_data_gb = content["offers"][0]["data_gb"]
+                self.esim_result = EsimSearchResult(**content)
+            case TripLookup() as lookup if not self.problem:
+                facts = TripFacts(**content)
+                self.focused_place_id = None
+                self.discussed_date = facts.days[0].date if lookup.date else None
+                self._set_listed_places({stop.place_id: stop.name for stop in facts.stops})
             case TripQuery() as query:
                 self._record_trip(query, None if self.problem else TripOutcome(**content))
 
     def _record_lookup(self, result: PlaceLookupResult) -> None:
         self.focused_place_id = result.place.id
+        self.place_names_by_id[result.place.id] = result.place.name
         if result.others:
-            self._set_listed_places([item.place.id for item in [result, *result.others]])
+            self._set_listed_places(
+                {item.place.id: item.place.name for item in [result, *result.others]}
+            )
 
     def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
-        self.trip_party_size = query.party_size
         if not query.revisions:
             self.trip = query
         if outcome is None or outcome.day_count is None:
@@ -109,7 +174,8 @@ class DialogueState:
         changes = {name: getattr(outcome, name) for name in field_names}
         self.trip = (self.trip or TripQuery()).model_copy(update=changes)
 
-    def _set_listed_places(self, place_ids: list[str]) -> None:
-        if place_ids:
-            self.listed_place_ids = place_ids
-            self.focused_place_id = place_ids[0]
+    def _set_listed_places(self, names_by_id: dict[str, str]) -> None:
+        if names_by_id:
+            self.place_names_by_id |= names_by_id
+            self.listed_place_ids = list(names_by_id)
+            self.focused_place_id = self.listed_place_ids[0]

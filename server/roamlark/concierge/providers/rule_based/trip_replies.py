@@ -10,7 +10,7 @@ from roamlark.concierge.providers.rule_based.wording import (
     quote_conditions,
     spell_number,
 )
-from roamlark.concierge.tools.plan_items import Agenda
+from roamlark.concierge.tools.plan_items import Agenda, AgendaItem, PlanItemQuery
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.requests import Budget, Pace, TripPreferences
@@ -26,34 +26,44 @@ PREFERENCE_PHRASES: dict[Pace | Budget | None, str] = {
 
 
 def describe_trip(request: ParsedRequest, query: TripQuery, outcome: TripOutcome) -> Reply:
-    unmet_notes = describe_unmet_trip_conditions(request)
+    unmet_note = describe_unmet_trip_conditions(request)
     if not outcome.day_count:
-        return Reply(join_sentences(outcome.summary, *unmet_notes), outcome.suggestions)
+        return Reply(join_sentences(outcome.summary, unmet_note), _list_answers(query, outcome))
     conditions = [*query.must_see_names, *_list_preferences(query.preferences)]
     budget_note = "I plan by price level, so I haven’t checked the total against your budget."
     text = join_sentences(
         outcome.summary,
         f"I kept in mind {join_list(conditions)}." if conditions else None,
         *outcome.notes,
-        *unmet_notes,
+        unmet_note,
         budget_note if request.money_amount else None,
     )
     return Reply(text, outcome.suggestions)
 
 
-def describe_unmet_trip_conditions(request: ParsedRequest) -> list[str]:
-    replies = []
-    if conditions := request.trip.unsupported_conditions:
-        subject = quote_conditions(conditions)
-        replies.append(get_fixed_reply("unsupported_trip_condition", subject=subject))
-    if request.utterance.contains("wheelchair_access"):
-        replies.append(get_fixed_reply("wheelchair_access"))
-    return [reply.text for reply in replies]
+def _list_answers(query: TripQuery, outcome: TripOutcome) -> list[str]:
+    """The answers to "Which one?" must keep the replacement that the user asked for."""
+    swap = next((item for item in query.revisions if isinstance(item, SwapStop)), None)
+    label = swap and swap.replacement_label and describe_label(swap.replacement_label)
+    replacement = label or (swap and swap.replacement_name)
+    return [
+        f"{text} for {replacement}" if replacement and text.startswith("Swap ") else text
+        for text in outcome.suggestions
+    ]
+
+
+def describe_unmet_trip_conditions(request: ParsedRequest) -> str | None:
+    conditions = request.trip.unsupported_conditions
+    if not conditions:
+        return None
+    return get_fixed_reply("unsupported_trip_condition", subject=quote_conditions(conditions)).text
 
 
 def _list_preferences(preferences: TripPreferences) -> list[str]:
-    start_time = preferences.earliest_start_time
+    start_time, end_time = preferences.earliest_start_time, preferences.latest_end_time
+    party_size = preferences.party_size or 1
     phrases = [
+        f"your party of {spell_number(party_size)}" if party_size > 1 else None,
         *map(describe_label, preferences.interests),
         *(f"{describe_label(diet)} meals" for diet in preferences.diets),
         *(f"no {describe_venues(label)}" for label in preferences.exclusions),
@@ -62,11 +72,13 @@ def _list_preferences(preferences: TripPreferences) -> list[str]:
         "the children" if preferences.has_children else None,
         "little walking" if preferences.has_limited_mobility else None,
         f"nothing before {start_time:%H:%M}" if start_time else None,
+        f"days that end by {end_time:%H:%M}" if end_time else None,
+        "wheelchair access" if preferences.needs_wheelchair_access else None,
     ]
     return [phrase for phrase in phrases if phrase]
 
 
-def describe_agenda(agenda: Agenda) -> Reply:
+def describe_agenda(query: PlanItemQuery, agenda: Agenda) -> Reply:
     if agenda.date is None:
         return Reply("You have nothing coming up in your Plans.", ["Plan a trip", "Things to see"])
     day = describe_day(agenda.date, agenda.today)
@@ -75,12 +87,23 @@ def describe_agenda(agenda: Agenda) -> Reply:
             f"You have nothing planned {day}.", [f"Plan a day {day}", f"Things to see {day}"]
         )
 
-    first_item = next((item for item in agenda.items if item.time), agenda.items[0])
-    name = first_item.place_name or (f"“{first_item.note}”" if first_item.note else "a ride")
-    start = f"{name} at {first_item.time}" if first_item.time else name
+    places = [item for item in agenda.items if item.place_name and item.time]
+    first_item = (places or agenda.items)[0]
     if agenda.items[-1].date != agenda.date:
         day = f"from {day.removeprefix('on ')}"
-    count = f"{spell_number(len(agenda.items))} things planned {day}, starting with"
-    text = f"You have {count} {start}." if len(agenda.items) > 1 else f"Just {start} {day}."
+    if len(agenda.items) == 1:
+        text = f"Just one thing {day}: {_describe_item(first_item)}."
+    elif query.date is None:
+        text = f"Next up is {_describe_item(first_item)} {day}."
+    else:
+        count = spell_number(len(agenda.items))
+        text = f"You have {count} things planned {day}, starting with {_describe_item(first_item)}."
     day_name = describe_day(agenda.date, agenda.today).removeprefix("on ")
     return Reply(text, [f"Make {day_name} slower", f"Make {day_name} indoors"])
+
+
+def _describe_item(item: AgendaItem) -> str:
+    if item.note and not item.place_name:
+        return f"“{item.note.rstrip('.')}”"
+    name = item.place_name or "a ride"
+    return f"{name} at {item.time}" if item.time else name

@@ -10,7 +10,6 @@ from roamlark.concierge.providers.rule_based.trip_preferences import (
 )
 from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
-from roamlark.concierge.tools.place_search_schemas import MAX_PARTY_SIZE
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trips import (
     MAX_MUST_SEE_COUNT,
@@ -60,7 +59,6 @@ def _apply_request(
         arrival_time=find_trip_time(request, TimeRole.ARRIVAL) or base.arrival_time,
         departure_time=departure_time or base.departure_time,
         hotel_name=trip.hotel_name or base.hotel_name,
-        party_size=min(request.party_size or 0, MAX_PARTY_SIZE) or base.party_size,
     )
 
 

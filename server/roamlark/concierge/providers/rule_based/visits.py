@@ -39,10 +39,12 @@ def read_city_answer(request: ParsedRequest) -> str | None:
 def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) -> dict[str, Any]:
     """Return the new values of the fields that searches and lookups share."""
     first_hour = _get_first_hour(previous, request)
+    is_for_party = previous.is_table_request or request.utterance.contains("whole_party")
+    trip_party_size = state.find_party_size(request) if is_for_party else None
     return {
         "location": _update_location(previous.location, request, state),
         "schedule": update_schedule(previous.schedule, request, state, first_hour=first_hour),
-        "party_size": read_party_size(request, state) or previous.party_size,
+        "party_size": read_party_size(request, state) or previous.party_size or trip_party_size,
     }
 
 
@@ -60,10 +62,10 @@ def _update_location(previous: Location, request: ParsedRequest, state: Dialogue
     has_last_place = isinstance(state.last_query, PlaceLookup) or (
         state.is_mid_message and isinstance(state.last_query, PlaceSearch)
     )
-    is_near_last_place = has_last_place and not mention.is_stated
+    is_about_here = state.is_user_in_city and request.utterance.contains("nearest")
+    is_near_last_place = has_last_place and not (mention.is_stated or is_about_here)
     if mention.is_near_reference or (mention.wants_nearest and is_near_last_place):
-        position = place.reference.position
-        place_id = state.get_listed_place_id(position) if position else state.focused_place_id
+        place_id = state.find_place_id(request)
         return Location(near_place_id=place_id) if place_id else previous
     if mention.is_stated:
         return Location(area=mention.area, near=mention.near, anchor=mention.anchor)

@@ -7,6 +7,7 @@ from functools import cache
 
 from roamlark.concierge.understanding.vocabulary import load_vocabulary
 from roamlark.places.categories import Category
+from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
 DIET_TAGS = frozenset({"vegan", "vegetarian", "gluten_free", "halal", "kosher"})
 FOOD_CATEGORIES = (Category.RESTAURANT, Category.CAFE)
@@ -27,6 +28,10 @@ class Term:
     categories: tuple[Category, ...] = ()
     """For a feature, the categories to search when the message names no other."""
     tag: str | None = None
+
+    @property
+    def is_food_or_drink(self) -> bool:
+        return any(category in FOOD_AND_DRINK_CATEGORIES for category in self.categories)
 
 
 @cache

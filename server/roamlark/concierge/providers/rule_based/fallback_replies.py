@@ -1,0 +1,69 @@
+"""Fixed replies to small talk, and to messages that no tool can answer."""
+
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.tools.esims import EsimQuery
+from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.tools.trip_lookup import TripLookup
+from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.gazetteer import capitalize_name, is_well_known_destination
+from roamlark.concierge.understanding.request import ParsedRequest
+
+SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
+SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "travel_advice")
+UNSUPPORTED_TOPIC_PHRASES = ("transport_booking", "unlisted_service", "opinion")
+MAX_HINT_UNPARSED_WORD_COUNT = 2
+HINTS_BY_QUERY_TYPE: dict[type, str] = {
+    EsimQuery: "esim_hint",
+    PlaceLookup: "search_hint",
+    PlaceSearch: "search_hint",
+    RideQuery: "ride_hint",
+    TripLookup: "trip_hint",
+    TripQuery: "trip_hint",
+}
+
+
+def is_unsupported_topic(request: ParsedRequest) -> bool:
+    return request.utterance.contains_any("off_topic", *UNSUPPORTED_TOPIC_PHRASES)
+
+
+def reply_to_special_topic(request: ParsedRequest) -> Reply | None:
+    names = filter(request.utterance.contains, SPECIAL_TOPIC_PHRASES)
+    return next(map(get_fixed_reply, names), None)
+
+
+def reply_to_small_talk(request: ParsedRequest, state: DialogueState) -> Reply | None:
+    utterance = request.utterance.restore()
+    names = [name for name in SMALL_TALK_PHRASES if utterance.consume_all(name)]
+    if not names or len(utterance.list_unparsed_words()) > 1:
+        return None
+    is_approval = names[0] in ("thanks", "agreement")
+    return get_fixed_reply(
+        "draft_approved" if state.has_unsaved_draft and is_approval else names[0]
+    )
+
+
+def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Reply:
+    utterance = request.utterance
+    if name := next(filter(utterance.contains, UNSUPPORTED_TOPIC_PHRASES), None):
+        return get_fixed_reply(name)
+    if utterance.contains("off_topic"):
+        return get_fixed_reply("off_topic")
+    names = [
+        item.name for item in request.trip.destinations if is_well_known_destination(item.name)
+    ]
+    if names and not (state.has_open_draft and state.find_outline(request)):
+        return _ask_about_destination(capitalize_name(names[0]))
+    is_unrelated = len(request.place.unparsed_words) > MAX_HINT_UNPARSED_WORD_COUNT
+    hint_name = None if is_unrelated else HINTS_BY_QUERY_TYPE.get(type(state.last_query))
+    if hint_name and state.problem:
+        question = get_fixed_reply(state.problem.problem, subject=state.problem.subject)
+        return Reply(question.text, state.problem.options)
+    return get_fixed_reply(hint_name or "not_understood")
+
+
+def _ask_about_destination(name: str) -> Reply:
+    suggestions = [f"Plan a trip to {name}", f"Things to see in {name}", f"An eSIM for {name}"]
+    return Reply(get_fixed_reply("destination_only", subject=name).text, suggestions)

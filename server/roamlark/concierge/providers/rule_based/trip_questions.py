@@ -1,0 +1,91 @@
+"""Builds the arguments of `get_trip` for a question about a draft or a Plan."""
+
+from enum import StrEnum
+
+from roamlark.adapters.ai import TripOutline
+from roamlark.concierge.providers.rule_based.schedules import build_day_input
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.schedule import DayInput
+from roamlark.concierge.tools.trip_lookup import TripLookup
+from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.trip_planner.requests import Meal
+
+
+class TripTopic(StrEnum):
+    WALKING = "walking"
+    COST = "cost"
+    MEAL = "meal"
+    TRANSFER = "transfer"
+    STOP = "stop"
+    OVERVIEW = "overview"
+
+
+def find_trip_topic(request: ParsedRequest) -> TripTopic | None:
+    topics = [topic for topic in TripTopic if request.utterance.contains(f"trip_question_{topic}")]
+    if TripTopic.TRANSFER in topics and not request.trip.list_city_names():
+        topics.remove(TripTopic.TRANSFER)
+    return next(iter(topics), None)
+
+
+def find_meal(text: str) -> Meal | None:
+    return next((meal for meal in Meal if meal in text.lower().split()), None)
+
+
+def build_trip_lookup(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> TripLookup | None:
+    outline = state.outline
+    if outline is None or (intent == Intent.PLAN_TRIP and request.trip.day_count):
+        return None
+    date = build_day_input(request.timing.date, state)
+    match find_trip_topic(request):
+        case TripTopic.WALKING | TripTopic.COST:
+            return TripLookup(date=date)
+        case TripTopic.MEAL:
+            meal = find_meal(request.utterance.normalized)
+            meal = meal or (Meal.DINNER if request.utterance.contains("day_part_evening") else None)
+            date = date or _get_default_date(outline, state)
+            is_about_trip = state.is_trip_topic or state.find_outline(request)
+            return TripLookup(date=date, meal=meal) if is_about_trip else None
+        case TripTopic.TRANSFER:
+            return _build_transfer_lookup(request, outline)
+        case TripTopic.STOP:
+            utterance = request.utterance.restore()
+            match = next(utterance.find_matches("trip_question_stop"))
+            return TripLookup(stop_name=utterance.get_source(match.span("name")))
+        case TripTopic.OVERVIEW if date is None and not outline.is_saved:
+            return TripLookup(shows_card=True)
+        case TripTopic.OVERVIEW if date is None and intent != Intent.SHOW_PLAN:
+            return TripLookup()
+    return _build_day_lookup(request, intent, outline, state)
+
+
+def _build_day_lookup(
+    request: ParsedRequest, intent: Intent | None, outline: TripOutline, state: DialogueState
+) -> TripLookup | None:
+    mention, previous = request.timing.date, state.last_query
+    if mention is None or mention.start not in outline.city_names_by_date:
+        return None
+    is_bare_date = request.utterance.copy().consume_phrase("bare_date") is not None
+    if is_bare_date and isinstance(previous, TripLookup) and previous.date:
+        return previous.model_copy(update={"date": mention.start})
+    is_question = request.utterance.contains("what_question") and not request.revisions
+    if intent is None and state.has_open_draft and (is_bare_date or is_question):
+        return TripLookup(date=mention.start)
+    # `list_plan_items` answers for a saved Plan, because it also has the notes and rides.
+    is_draft_agenda = intent == Intent.SHOW_PLAN and not outline.is_saved
+    return TripLookup(date=mention.start) if is_draft_agenda else None
+
+
+def _build_transfer_lookup(request: ParsedRequest, outline: TripOutline) -> TripLookup | None:
+    dates = outline.list_dates(request.trip.list_city_names()[-1])
+    is_later_city = bool(dates) and dates[0] != outline.list_dates()[0]
+    is_to_city = not request.utterance.contains("ride_location_airport") and not request.place.terms
+    return TripLookup(date=dates[0]) if is_later_city and is_to_city else None
+
+
+def _get_default_date(outline: TripOutline, state: DialogueState) -> DayInput | None:
+    if isinstance(state.last_query, TripLookup) and state.last_query.date:
+        return state.last_query.date
+    return "today" if state.local_time.date() in outline.city_names_by_date else None
