@@ -152,3 +152,44 @@ test("an earlier version loads its days when it is opened", async () => {
   expect(await screen.findByText("Title 1")).toBeOnTheScreen();
   expect(getButton("Save this version")).toBeEnabled();
 });
+
+test("an overnight flight follows the stops of its day", async () => {
+  const transfer = {
+    originName: "Lisbon",
+    destinationName: "Tokyo",
+    time: "18:00",
+    durationMinutes: 1130,
+    isFlight: true,
+    isOvernight: true,
+  };
+  const { user } = await renderCard({ days: [buildDay(1, { transfer })] });
+
+  await user.press(getButton(/Day 1/));
+
+  expect(screen.root).toHaveTextContent(/Tile Museum.*Fly overnight to Tokyo/);
+});
+
+test("the day after a flight starts with the arrival", async () => {
+  const days = [buildDay(1, { arrivalTime: "08:25" })];
+  const { user } = await renderCard({ days });
+
+  await user.press(getButton(/Day 1/));
+
+  expect(screen.root).toHaveTextContent(/08:25Arrive in Lisbon.*Tile Museum/);
+});
+
+test("a trip that needs wheelchair access marks a stop without that fact", async () => {
+  const { user } = await renderCard({ needsWheelchairAccess: true });
+
+  await user.press(getButton(/Day 1/));
+
+  expect(getButton(/Tile Museum/)).toHaveTextContent(/Access not listed/);
+});
+
+test("a swapped day names its previous number", async () => {
+  await renderCard({
+    days: [buildDay(1, { change: "changed", previousNumber: 2 })],
+  });
+
+  expect(screen.getByText("Was day 2")).toBeOnTheScreen();
+});

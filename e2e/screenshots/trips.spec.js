@@ -29,6 +29,13 @@ test("a trip draft", async ({ app, page, captureScreen }) => {
   await captureScreen("trip-offline");
   await app.goOnline();
 
+  await page.route("**/save", (route) => route.fulfill({ status: 500 }), {
+    times: 1,
+  });
+  await app.getButton("Save to Plans").click();
+  await page.getByRole("alert").last().scrollIntoViewIfNeeded();
+  await captureScreen("trip-save-failed");
+
   await page.route("**/save", async (route) => {
     await captureScreen("trip-saving");
     await route.continue();
@@ -40,14 +47,31 @@ test("a trip draft", async ({ app, page, captureScreen }) => {
   await sendChatMessage(app, "it's raining, change tomorrow");
   await app.getButton("Apply").scrollIntoViewIfNeeded();
   await captureScreen("trip-proposal");
+
+  await app.getButton("Apply").click();
+  await expect(app.getButton("Apply")).toBeHidden();
+  await captureScreen("trip-applied");
 });
 
-test("a trip through two cities", async ({ app, page, captureScreen }) => {
-  await sendChatMessage(app, "2 days in Paris then 5 days in Rome");
+test("a trip through three cities", async ({ app, page, captureScreen }) => {
+  await sendChatMessage(
+    app,
+    "2 days in New York then 3 days in Paris then 2 days in Rome, wheelchair friendly",
+  );
   await captureScreen("trip-long");
 
-  const transferDay = page.getByRole("button", { name: /Day 3 · Rome/ });
+  await page.getByRole("button", { name: /Day 2 · / }).click();
+  await page.getByRole("button", { name: /Day 3 · / }).click();
+  await scrollToTop(app.getText("Fly overnight to Paris"));
+  await captureScreen("trip-overnight-flight");
+
+  await app.getText("Show all 7 days").click();
+  const transferDay = page.getByRole("button", { name: /Day 6 · / });
   await transferDay.click();
   await scrollToTop(transferDay);
   await captureScreen("trip-transfer");
+
+  await sendChatMessage(app, "swap days 4 and 5");
+  await app.getText("Was day 4").scrollIntoViewIfNeeded();
+  await captureScreen("trip-days-swapped");
 });

@@ -57,6 +57,7 @@ KINDS_BY_TAG: dict[Category, dict[str, str]] = {
         "temple": "Temple",
         "shrine": "Shrine",
     },
+    Category.VIEWPOINT: {"bridge": "Bridge"},
     Category.PARK: {"garden": "Garden"},
     Category.SHOPPING: {"mall": "Shopping centre", "books": "Bookshop", "souvenirs": "Gift shop"},
     Category.THEME_PARK: {"zoo": "Zoo", "aquarium": "Aquarium"},

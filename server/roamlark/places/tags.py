@@ -110,6 +110,16 @@ TAG_BY_KEYWORD = {
 }
 KEYWORD_PATTERN = re.compile(f" ({'|'.join(TAG_BY_KEYWORD)})(?= |$)")
 FOOD_AND_DRINK_CATEGORIES = (Category.RESTAURANT, Category.CAFE, Category.BAR, Category.NIGHTLIFE)
+MUSEUM_PATTERNS_BY_TAG = {
+    "art": re.compile(r" (art|arte|artes|arts|kunst\w*)\b"),
+    "family_friendly": re.compile(r" (childrens?|dolls?|puppets?|toys?|transit|transport\w*)\b"),
+    "science": re.compile(r" (natural history|planetarium|science)\b"),
+}
+BRIDGE_NAME_PATTERN = re.compile(r"^(pont|ponte|puente) | bridge$|brucke$")
+
+
+def is_bridge_name(normalized_name: str) -> bool:
+    return BRIDGE_NAME_PATTERN.search(normalized_name) is not None
 
 
 def expand_tags(tags: Iterable[str], category: Category, search_name: str) -> list[str]:
@@ -117,6 +127,10 @@ def expand_tags(tags: Iterable[str], category: Category, search_name: str) -> li
     expanded_tags = set(tags)
     if category in FOOD_AND_DRINK_CATEGORIES:
         expanded_tags.update(TAG_BY_KEYWORD[word] for word in KEYWORD_PATTERN.findall(search_name))
+    if category == Category.MUSEUM:
+        expanded_tags.update(
+            tag for tag, pattern in MUSEUM_PATTERNS_BY_TAG.items() if pattern.search(search_name)
+        )
     if category == Category.CAFE and expanded_tags.isdisjoint(DISH_TAGS):
         expanded_tags.add("coffee")
     for tag in list(expanded_tags):

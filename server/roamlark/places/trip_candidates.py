@@ -1,13 +1,14 @@
 """The best places of a city, in the proportions that a trip needs."""
 
 import math
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 
-from sqlalchemy import Integer, Text, bindparam, column, func, select, true
+from sqlalchemy import Double, Integer, Text, bindparam, column, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from roamlark.core.geometry import HasCoordinates
 from roamlark.places.categories import Category
 from roamlark.places.expressions import IS_VISIBLE
 from roamlark.places.models import Place
@@ -32,6 +33,9 @@ CATEGORY_SHARES = {
     Category.TOUR: 0.02,
 }
 TAGGED_SHARE = 0.25
+# About 900 m of latitude.
+WALK_DEGREES = 0.008
+RESTAURANT_COUNT_PER_POINT = 4
 
 QUOTAS = (
     func.unnest(
@@ -52,6 +56,29 @@ CANDIDATE_STATEMENT = (
     select(aliased(Place, BEST_OF_CATEGORY)).select_from(QUOTAS).join(BEST_OF_CATEGORY, true())
 )
 
+POINTS = (
+    func.unnest(bindparam("lats", type_=ARRAY(Double)), bindparam("lngs", type_=ARRAY(Double)))
+    .table_valued(column("lat", Double), column("lng", Double))
+    .render_derived()
+)
+BEST_RESTAURANTS_AT_POINT = (
+    select(Place)
+    .where(
+        IS_VISIBLE,
+        Place.category == Category.RESTAURANT,
+        Place.lat.between(POINTS.c.lat - WALK_DEGREES, POINTS.c.lat + WALK_DEGREES),
+        Place.lng.between(POINTS.c.lng - WALK_DEGREES, POINTS.c.lng + WALK_DEGREES),
+    )
+    .order_by(Place.quality_score.desc(), Place.id)
+    .limit(RESTAURANT_COUNT_PER_POINT)
+    .lateral()
+)
+NEARBY_RESTAURANT_STATEMENT = (
+    select(aliased(Place, BEST_RESTAURANTS_AT_POINT))
+    .select_from(POINTS)
+    .join(BEST_RESTAURANTS_AT_POINT, true())
+)
+
 
 async def list_trip_candidates(
     db: AsyncSession, *, city_id: int, limit: int = 200, tags: Collection[str] = ()
@@ -68,3 +95,11 @@ async def list_trip_candidates(
         )
         places.update(await search_places(db, query))
     return sorted(places, key=lambda place: (-place.quality_score, place.id))
+
+
+async def list_nearby_restaurants(
+    db: AsyncSession, *, points: Sequence[HasCoordinates]
+) -> list[Place]:
+    """Return the best few restaurants within a walk of each of `points`."""
+    parameters = {"lats": [point.lat for point in points], "lngs": [point.lng for point in points]}
+    return list(dict.fromkeys(await db.scalars(NEARBY_RESTAURANT_STATEMENT, parameters)))

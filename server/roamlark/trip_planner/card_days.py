@@ -23,13 +23,18 @@ PlacesById = Mapping[str, Place]
 
 def build_days(itinerary: Itinerary, base: Itinerary, places: PlacesById) -> list[TripDayRead]:
     base_days_by_id = {day.id: day for day in base.days}
+    has_same_days = base_days_by_id.keys() == {day.id for day in itinerary.days}
     days = []
     for number, day in enumerate(itinerary.days, start=1):
         base_day = base_days_by_id.get(day.id)
-        change = None if base_day else TripChange.ADDED
-        if base_day and (base_day.stops, base_day.transfer) != (day.stops, day.transfer):
-            change = TripChange.CHANGED
-        days.append(_build_day(day, base_day or day, number, change, places))
+        if base_day is None:
+            days.append(_build_day(day, day, number, TripChange.ADDED, places))
+            continue
+        base_number = base.get_day_number(base_day)
+        previous_number = base_number if has_same_days and base_number != number else None
+        is_changed = (base_day.stops, base_day.transfer) != (day.stops, day.transfer)
+        change = TripChange.CHANGED if is_changed or previous_number else None
+        days.append(_build_day(day, base_day, number, change, places, previous_number))
     return days
 
 
@@ -49,16 +54,23 @@ def _clear_day(day: Day) -> Day:
 
 
 def _build_day(
-    day: Day, base_day: Day, number: int, change: TripChange | None, places: PlacesById
+    day: Day,
+    base_day: Day,
+    number: int,
+    change: TripChange | None,
+    places: PlacesById,
+    previous_number: int | None = None,
 ) -> TripDayRead:
     highlight = max(day.sights, key=lambda place: place.quality_score, default=None)
     return TripDayRead(
         id=day.id,
         number=number,
+        previous_number=previous_number,
         date=day.date,
         title=day.title,
         city_name=day.city.name,
         transfer=_build_transfer(day.transfer) if day.transfer else None,
+        arrival_time=None if day.arrival_minute is None else format_minute(day.arrival_minute),
         stops=[_build_stop(stop, day, base_day, places) for stop in day.stops],
         removed_stops=[
             _build_stop(stop, day, base_day, places)
@@ -77,6 +89,7 @@ def _build_transfer(transfer: Transfer) -> TripTransferRead:
         time=format_minute(transfer.departure_minute),
         duration_minutes=transfer.duration_minutes,
         is_flight=transfer.is_flight,
+        is_overnight=transfer.is_overnight,
     )
 
 

@@ -83,6 +83,7 @@ def _build_card(
         previous_start_date=base.days[0].date if base else None,
         previous_end_date=base.days[-1].date if base else None,
         stop_count=len(itinerary.stops),
+        needs_wheelchair_access=itinerary.preferences.needs_wheelchair_access,
         typical_price=_find_typical_price(itinerary, places),
         days=build_days(itinerary, base or itinerary, places) if has_days else [],
         removed_days=build_removed_days(itinerary, base, places) if base and has_days else [],

@@ -2,17 +2,17 @@
 
 from collections import Counter
 from collections.abc import Sequence
+from dataclasses import replace
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roamlark.core.geometry import compute_distance_meters
 from roamlark.places.categories import CATEGORY_DEFAULTS, Category
 from roamlark.places.cities import get_city
 from roamlark.places.coverage import is_city_covered, list_covered_cities
 from roamlark.places.models import Place, PlaceState
 from roamlark.places.named_places import find_named_place
 from roamlark.places.tags import TAGS
-from roamlark.places.trip_candidates import list_trip_candidates
+from roamlark.places.trip_candidates import list_nearby_restaurants, list_trip_candidates
 from roamlark.trip_planner.itinerary import (
     STOP_CATEGORIES,
     CandidatesByCity,
@@ -20,16 +20,17 @@ from roamlark.trip_planner.itinerary import (
     TripPlace,
 )
 from roamlark.trip_planner.outcome import RefusalError
-from roamlark.trip_planner.scheduling.scoring import GUIDEBOOK_QUALITY_SCORE
+from roamlark.trip_planner.scheduling.eligibility import MAJOR_QUALITY_SCORE, MINOR_QUALITY_SCORE
+from roamlark.trip_planner.sites import remove_site_parts
 
 BASE_CANDIDATE_COUNT = 600
-CANDIDATE_COUNT_PER_DAY = 35
+CANDIDATE_COUNT_PER_DAY = 20
 MAX_NAMED_PLACE_METERS = 60_000
 SUGGESTED_CITY_COUNT = 4
-MUSEUM_RADIUS_METERS = 175
-MAJOR_QUALITY_SCORE = 0.8
-MAJOR_VISIT_MINUTES = {Category.MUSEUM: 135, Category.PARK: 75}
-MINOR_QUALITY_SCORE = 0.6
+MAIN_SIGHT_COUNT = 60
+MAX_MEAL_WALK_METERS = 700
+MIN_MAJOR_VISIT_MINUTES = 25
+MAJOR_VISIT_MINUTES = {Category.MUSEUM: 100, Category.PARK: 75}
 MINOR_VISIT_MINUTES = {
     Category.LANDMARK: 25,
     Category.MUSEUM: 60,
@@ -67,7 +68,7 @@ def build_trip_place(place: Place) -> TripPlace:
 async def load_candidates(
     db: AsyncSession, *, day_city_ids: Sequence[int], labels: Sequence[str]
 ) -> CandidatesByCity:
-    """Load each city's best places, and its best with any of `labels`."""
+    """Load each city's best places, its best with any of `labels`, and meals near its sights."""
     candidates = {}
     for city_id, day_count in Counter(day_city_ids).items():
         places = await list_trip_candidates(
@@ -76,7 +77,13 @@ async def load_candidates(
             limit=BASE_CANDIDATE_COUNT + CANDIDATE_COUNT_PER_DAY * day_count,
             tags=TAGS.intersection(labels),
         )
-        candidates[city_id] = [build_trip_place(place) for place in _remove_museum_parts(places)]
+        trip_places = _tag_chains(remove_site_parts(list(map(build_trip_place, places))))
+        restaurants = await list_nearby_restaurants(db, points=_list_outlying_sights(trip_places))
+        candidates[city_id] = trip_places + [
+            build_trip_place(place)
+            for place in restaurants
+            if place.city_id == city_id and place not in places
+        ]
     return candidates
 
 
@@ -108,27 +115,31 @@ async def find_trip_place(
     return build_trip_place(place) if place else None
 
 
-def _remove_museum_parts(places: Sequence[Place]) -> list[Place]:
-    """Drop the minor landmarks at a famous museum, which are usually its exhibits or building."""
-    museums = [
-        place
-        for place in places
-        if place.category == Category.MUSEUM and place.quality_score >= GUIDEBOOK_QUALITY_SCORE
-    ]
+def _tag_chains(places: Sequence[TripPlace]) -> list[TripPlace]:
+    """Venues that share a name are branches of a chain, even if their source does not say so."""
+    counts = Counter(place.name_key for place in places if not place.is_sight)
     return [
-        place
+        replace(place, tags=(*place.tags, "chain")) if counts[place.name_key] > 1 else place
         for place in places
-        if place.category != Category.LANDMARK
-        or place.quality_score >= MINOR_QUALITY_SCORE
-        or all(compute_distance_meters(place, museum) > MUSEUM_RADIUS_METERS for museum in museums)
     ]
+
+
+def _list_outlying_sights(places: Sequence[TripPlace]) -> list[TripPlace]:
+    """Return the best sights that have none of the city's best restaurants within a walk."""
+    restaurants = [place for place in places if place.category == Category.RESTAURANT]
+    sights: list[TripPlace] = []
+    for sight in [place for place in places if place.is_sight][:MAIN_SIGHT_COUNT]:
+        if sight.measure_distance([*restaurants, *sights] or [sight]) > MAX_MEAL_WALK_METERS:
+            sights.append(sight)
+    return sights
 
 
 def _estimate_visit_minutes(place: Place) -> int:
     """Adjust a category's default visit length to how important the place is."""
+    is_major = place.quality_score >= MAJOR_QUALITY_SCORE
     if place.visit_minutes != CATEGORY_DEFAULTS[place.category].visit_minutes:
-        return place.visit_minutes
-    if place.quality_score >= MAJOR_QUALITY_SCORE:
+        return max(place.visit_minutes, MIN_MAJOR_VISIT_MINUTES if is_major else 0)
+    if is_major:
         return MAJOR_VISIT_MINUTES.get(place.category, place.visit_minutes)
     if place.quality_score < MINOR_QUALITY_SCORE:
         return MINOR_VISIT_MINUTES.get(place.category, place.visit_minutes)

@@ -1,16 +1,17 @@
 """The immutable values that the planner works on. A draft stores them as JSON."""
 
 import datetime as dt
-from collections.abc import Mapping, Sequence
+import math
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from enum import StrEnum
 from functools import cached_property
 from uuid import UUID
 
-from roamlark.core.geometry import compute_distance_meters
+from roamlark.core.geometry import EARTH_RADIUS_METERS, HasCoordinates
 from roamlark.places.categories import Category
 from roamlark.places.names import build_name_key
-from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, get_local_minute
 from roamlark.trip_planner.requests import TripPreferences
 
 
@@ -18,6 +19,7 @@ class Role(StrEnum):
     SIGHT = "sight"
     LUNCH = "lunch"
     COFFEE = "coffee"
+    DRINK = "drink"
     DINNER = "dinner"
     EVENING = "evening"
 
@@ -26,13 +28,26 @@ MEAL_ROLES = (Role.LUNCH, Role.DINNER)
 ROLES_BY_CATEGORY: dict[Category, tuple[Role, ...]] = {
     Category.RESTAURANT: MEAL_ROLES,
     Category.CAFE: (Role.COFFEE,),
-    Category.BAR: (Role.EVENING,),
+    Category.BAR: (Role.DRINK, Role.EVENING),
     Category.NIGHTLIFE: (Role.EVENING,),
     Category.THEATRE: (Role.EVENING,),
     Category.CINEMA: (Role.EVENING,),
 }
 SERVICE_CATEGORIES = (Category.HOTEL, Category.STATION, Category.DRIVER, Category.PHARMACY)
 STOP_CATEGORIES = tuple(category for category in Category if category not in SERVICE_CATEGORIES)
+
+Position = tuple[float, float, float]
+"""Earth-centred coordinates in metres, between which a distance needs no trigonometry."""
+
+
+def _compute_position(point: HasCoordinates) -> Position:
+    lat, lng = math.radians(point.lat), math.radians(point.lng)
+    axis_distance = EARTH_RADIUS_METERS * math.cos(lat)
+    return (
+        axis_distance * math.cos(lng),
+        axis_distance * math.sin(lng),
+        EARTH_RADIUS_METERS * math.sin(lat),
+    )
 
 
 @dataclass(frozen=True)
@@ -42,6 +57,10 @@ class TripCity:
     lat: float
     lng: float
     time_zone: str
+
+    @cached_property
+    def position(self) -> Position:
+        return _compute_position(self)
 
 
 @dataclass(frozen=True)
@@ -73,19 +92,37 @@ class TripPlace:
     @cached_property
     def name_key(self) -> str:
         """Equal for the branches of a chain and for duplicate records of one place."""
-        name = self.name if Role.SIGHT in self.roles else self.name.partition(" - ")[0]
+        name = self.name if self.is_sight else self.name.partition(" - ")[0]
         return build_name_key(name) or self.id
 
-    @property
+    @cached_property
+    def name_words(self) -> frozenset[str]:
+        return frozenset(self.name_key.split())
+
+    @cached_property
     def roles(self) -> tuple[Role, ...]:
+        """In the order of the day."""
         return ROLES_BY_CATEGORY.get(self.category, (Role.SIGHT,))
+
+    @cached_property
+    def is_sight(self) -> bool:
+        return self.category not in ROLES_BY_CATEGORY
+
+    @cached_property
+    def position(self) -> Position:
+        return _compute_position(self)
+
+    def measure_distance(self, others: Iterable["TripPlace | TripCity"]) -> float:
+        """Return the straight-line metres to the nearest of `others`."""
+        position = self.position
+        return min([math.dist(position, other.position) for other in others])
 
 
 CandidatesByCity = Mapping[int, Sequence[TripPlace]]
 
 
 def find_nearest_trip_city(place: TripPlace, cities: Sequence[TripCity]) -> TripCity:
-    return min(cities, key=lambda city: compute_distance_meters(city, place))
+    return min(cities, key=lambda city: place.measure_distance([city]))
 
 
 @dataclass(frozen=True)
@@ -119,10 +156,12 @@ class Transfer:
     destination_name: str
     departure_minute: int
     """On the wall clock of the origin."""
-    destination_span: Span
-    """The part of the journey that falls on the day, on the wall clock of the destination."""
+    span: Span
+    """The part of the journey that falls on its day, on the wall clock of that day's city."""
     duration_minutes: int
     is_flight: bool
+    is_overnight: bool
+    """An overnight transfer ends the origin's last day. Any other starts the next city's first."""
 
 
 @dataclass(frozen=True)
@@ -138,6 +177,10 @@ class Day:
     saved_item_ids: tuple[UUID, ...] = ()
     """The order of the stops and fixed items when the day was read from its Plan."""
     transfer: Transfer | None = None
+    arrival_minute: int | None = None
+    """When a transfer that left on an earlier day reaches the city."""
+    allows_overnight_transfer: bool = True
+    """False if the owner's own times show that they stay for the evening of this day."""
     allows_transfer: bool = True
     """False if the owner's own times show that they reach the city before this day."""
     earliest_minute: int = 0
@@ -163,6 +206,11 @@ class Day:
     @property
     def sights(self) -> list[TripPlace]:
         return [stop.place for stop in self.stops if stop.role == Role.SIGHT]
+
+    def get_minute(self, instant: dt.datetime) -> int:
+        """Return `instant` on the day's wall clock, clamped to the day."""
+        minute = get_local_minute(instant, self.date, self.city.time_zone)
+        return min(max(minute, 0), MINUTES_PER_DAY)
 
     def list_stops_absent_from(self, other_day: "Day") -> list[Stop]:
         other_keys = {stop.key for stop in other_day.stops}
@@ -193,6 +241,9 @@ class Itinerary:
     @property
     def cities(self) -> list[TripCity]:
         return list({day.city.id: day.city for day in self.days}.values())
+
+    def has_place(self, place: TripPlace) -> bool:
+        return any(stop.place.name_key == place.name_key for stop in self.stops)
 
     def get_day_number(self, day: Day) -> int:
         return [other.id for other in self.days].index(day.id) + 1

@@ -1,7 +1,7 @@
 """The planner's times are minutes after local midnight, in steps of `STEP_MINUTES`."""
 
 from collections.abc import Iterable
-from datetime import date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -35,6 +35,10 @@ def parse_minute(text: str) -> int:
 def parse_spans(text: str) -> list[Span]:
     """Parse "12:00-15:00,19:00-22:30"."""
     return [Span(*map(parse_minute, part.split("-"))) for part in text.split(",")]
+
+
+def build_instant(local_date: date, local_time: time, time_zone: str) -> datetime:
+    return datetime.combine(local_date, local_time, ZoneInfo(time_zone)).astimezone(UTC)
 
 
 def get_local_minute(instant: datetime, local_date: date, time_zone: str) -> int:

@@ -13,9 +13,9 @@ from roamlark.trip_planner.scheduling.day_bounds import (
     require_daily_hours,
     require_start_date,
 )
-from roamlark.trip_planner.scheduling.days import fill_day
+from roamlark.trip_planner.scheduling.eligibility import is_unsuitable_for_children
+from roamlark.trip_planner.scheduling.filling import fill_trip
 from roamlark.trip_planner.scheduling.insertion import insert_place
-from roamlark.trip_planner.scheduling.scoring import is_unsuitable_for_children
 from roamlark.trip_planner.scheduling.windows import list_known_spans
 from roamlark.trip_planner.titles import build_trip_title, retitle_day
 from roamlark.trip_planner.wording import describe_count, describe_date, join_words
@@ -60,21 +60,22 @@ def build_trip(
 ) -> Outcome:
     itinerary = _build_empty_itinerary(request, stays, now)
     must_sees = [(stay.city.id, place) for stay in stays for place in stay.must_sees]
-    for day in itinerary.days:
-        pending_places = [
+    must_sees_by_city = {
+        stay.city.id: [
             place
-            for city_id, place in must_sees
-            if city_id == day.city.id and _is_pending(itinerary, place)
+            for place in stay.must_sees
+            if not is_unsuitable_for_children(place, request.preferences)
         ]
-        new_day = fill_day(itinerary, day, candidates, must_sees=pending_places)
-        itinerary = itinerary.replace_day(new_day)
+        for stay in stays
+    }
+    itinerary = fill_trip(itinerary, candidates, must_sees_by_city)
 
     notes = []
     for city_id, place in must_sees:
         days = [day for day in itinerary.days if day.city.id == city_id]
         if is_unsuitable_for_children(place, request.preferences):
             notes.append(f"I left out {place.name}, since children are coming.")
-        elif _is_pending(itinerary, place):
+        elif not itinerary.has_place(place):
             if changed_day := insert_place(place, days, request.preferences, is_must_see=True):
                 itinerary = itinerary.replace_day(changed_day)
             else:
@@ -110,11 +111,6 @@ def _build_empty_itinerary(request: TripRequest, stays: Sequence[Stay], now: dat
         departure_time=request.departure_time,
     )
     return apply_day_bounds(itinerary, request.start_date, now)
-
-
-def _is_pending(itinerary: Itinerary, place: TripPlace) -> bool:
-    is_planned = any(stop.place.name_key == place.name_key for stop in itinerary.stops)
-    return not is_planned and not is_unsuitable_for_children(place, itinerary.preferences)
 
 
 def _summarize_trip(itinerary: Itinerary) -> str:

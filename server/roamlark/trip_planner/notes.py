@@ -3,9 +3,10 @@
 from collections.abc import Iterator, Sequence
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Stop, TripPlace
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, Stop, TripPlace
+from roamlark.trip_planner.minutes import format_minute
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.scoring import ADULT_LABELS, suits_diets
+from roamlark.trip_planner.scheduling.eligibility import ADULT_LABELS, suits_diets
 from roamlark.trip_planner.scheduling.windows import list_known_spans
 from roamlark.trip_planner.wording import (
     describe_count,
@@ -28,8 +29,7 @@ def describe_day_shortfall(day: Day) -> str | None:
 def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str]:
     """Yield what falls short on `days`."""
     for day in days:
-        if day.transfer and not day.stops:
-            yield f"The journey to {day.city.name} takes all of {_describe_days(itinerary, [day])}."
+        yield from _iterate_journey_notes(itinerary, day)
     if short_days := [day for day in days if day.lacks_sights]:
         yield (
             f"I kept {_describe_days(itinerary, short_days)} short, because I know few other "
@@ -57,6 +57,9 @@ def iterate_trip_notes(itinerary: Itinerary) -> Iterator[str]:
     preferences = itinerary.preferences
     yield from iterate_interest_notes(itinerary.stops, preferences.interests, preferences)
     meals = [stop.place for stop in itinerary.stops if stop.role in MEAL_ROLES]
+    has_dinner = any(stop.role == Role.DINNER for stop in itinerary.stops)
+    if preferences.latest_end_time and not has_dinner:
+        yield f"You’re back by {preferences.latest_end_time:%H:%M}, so I’ve left dinner to you."
     unpriced_count = sum(place.price_level is None for place in meals)
     if preferences.budget and unpriced_count > len(meals) / 2:
         yield "Most of these restaurants list no prices, so I couldn’t check your budget."
@@ -85,6 +88,17 @@ def iterate_interest_notes(
         yield "I left out bars and nightlife, since children are coming."
     if missed := [interest for interest in interests if interest not in labels]:
         yield f"I couldn’t fit in anything for {join_words(map(describe_label, missed))}."
+
+
+def _iterate_journey_notes(itinerary: Itinerary, day: Day) -> Iterator[str]:
+    day_name, transfer = _describe_days(itinerary, [day]), day.transfer
+    if transfer and transfer.is_overnight:
+        yield (
+            f"I’ve assumed an overnight flight to {transfer.destination_name}, "
+            f"setting off at {format_minute(transfer.departure_minute)} on {day_name}."
+        )
+    elif not day.stops and (transfer or day.arrival_minute is not None):
+        yield f"The journey to {day.city.name} takes all of {day_name}."
 
 
 def _iterate_access_notes(places: Sequence[TripPlace]) -> Iterator[str]:

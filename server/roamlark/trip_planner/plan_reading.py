@@ -27,11 +27,11 @@ from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
 
 DEFAULT_RIDE_MINUTES = 30
-LATEST_LUNCH_MINUTE = parse_minute("16:00")
+LATEST_START_MINUTES = {Role.LUNCH: parse_minute("16:00"), Role.DRINK: parse_minute("20:00")}
 
 
 async def read_plan_itinerary(db: AsyncSession, *, plan: Plan, now: datetime) -> Itinerary:
-    """Combine the Plan's current items with the wishes of the draft that last shaped it."""
+    """Combine the Plan's current items with the preferences of the draft that last shaped it."""
     city_ids = [plan_day.city_id for plan_day in plan.days if plan_day.city_id]
     if not city_ids:
         raise RefusalError("That Plan has no city yet. Give it one in Plans, then ask me again.")
@@ -48,10 +48,10 @@ async def read_plan_itinerary(db: AsyncSession, *, plan: Plan, now: datetime) ->
         for plan_day in plan.days
     )
     itinerary = apply_day_bounds(replace(source, title=plan.title, days=days), plan.start_date, now)
-    days = tuple(
-        replace(day, allows_transfer=_has_room_for_transfer(day)) for day in itinerary.days
-    )
-    return apply_day_bounds(replace(itinerary, days=days), plan.start_date, now)
+    for constrain_day in (_constrain_overnight_transfer, _constrain_transfer):
+        days = tuple(map(constrain_day, itinerary.days))
+        itinerary = apply_day_bounds(replace(itinerary, days=days), plan.start_date, now)
+    return itinerary
 
 
 def _read_day(plan: Plan, number: int, city_id: int, must_see_ids: set[str]) -> Day:
@@ -77,10 +77,11 @@ def _read_day(plan: Plan, number: int, city_id: int, must_see_ids: set[str]) -> 
 
 def _read_stop(item: PlanItem, place: TripPlace, must_see_ids: set[str]) -> Stop:
     span = _read_span(item, item.duration_minutes or place.visit_minutes)
-    is_lunch = Role.LUNCH in place.roles and span and span.start < LATEST_LUNCH_MINUTE
+    first_role, last_role = place.roles[0], place.roles[-1]
+    is_early = span is not None and span.start < LATEST_START_MINUTES.get(first_role, 0)
     return Stop(
         place=place,
-        role=Role.LUNCH if is_lunch else place.roles[-1],
+        role=first_role if is_early else last_role,
         span=span,
         # A note on a stop shows that the owner means to go there.
         is_must_see=place.id in must_see_ids or bool(item.note),
@@ -102,5 +103,14 @@ def _read_span(item: PlanItem, duration_minutes: int) -> Span | None:
     return Span(convert_to_minute(start_time), convert_to_minute(start_time) + duration_minutes)
 
 
-def _has_room_for_transfer(day: Day) -> bool:
-    return all(stop.span.start >= day.earliest_minute for stop in day.stops if stop.span)
+def _constrain_overnight_transfer(day: Day) -> Day:
+    if day.transfer is None or not day.transfer.is_overnight:
+        return day
+    departure_minute = day.transfer.departure_minute
+    has_room = all(stop.span.start < departure_minute for stop in day.stops if stop.span)
+    return replace(day, allows_overnight_transfer=has_room)
+
+
+def _constrain_transfer(day: Day) -> Day:
+    has_room = all(stop.span.start >= day.earliest_minute for stop in day.stops if stop.span)
+    return replace(day, allows_transfer=has_room)

@@ -17,11 +17,11 @@ def build_new_plan_days(itinerary: Itinerary) -> list[NewDay]:
     days = []
     previous_hotel = None
     for day in itinerary.days:
-        items = [_build_transfer_item(day.transfer)] if day.transfer else []
+        items = []
         if day.hotel and day.hotel != previous_hotel:
             items.append(NewItem(ItemKind.PLACE, place_id=day.hotel.id))
         items += map(_build_stop_item, day.stops)
-        days.append(NewDay(get_city(day.city.id), items, day.title))
+        days.append(NewDay(get_city(day.city.id), _add_journey_items(items, day), day.title))
         previous_hotel = day.hotel
     return days
 
@@ -59,13 +59,11 @@ class PlanRewriter:
             return [_copy_row(row) for row in self._plan.list_day_items(day.id)]
 
         items = [self._build_item(stop) for stop in day.stops]
-        transfer_note = describe_transfer(day.transfer) if day.transfer else None
-        base_transfers = filter(None, (other.transfer for other in self._base.days))
-        obsolete_notes = set(map(describe_transfer, base_transfers))
-        if day.transfer == base_day.transfer:
-            obsolete_notes.discard(transfer_note)
-        elif day.transfer:
-            items.insert(0, _build_transfer_item(day.transfer))
+        obsolete_notes = {note for other in self._base.days for note in _list_journey_notes(other)}
+        if _get_journey_key(day) == _get_journey_key(base_day):
+            obsolete_notes -= _list_journey_notes(day)
+        else:
+            items = _add_journey_items(items, day)
         for fixed_item in day.fixed_items:
             row = self._rows_by_id[fixed_item.item_id]
             if row.note in obsolete_notes:
@@ -104,7 +102,27 @@ class PlanRewriter:
 
 
 def _list_contents(day: Day) -> list[object]:
-    return [day.transfer, *day.stops, *day.fixed_items]
+    return [_get_journey_key(day), *day.stops, *day.fixed_items]
+
+
+def _get_journey_key(day: Day) -> object:
+    """Equal if the saved notes about a day's journeys still apply to it."""
+    return day.transfer, day.arrival_minute, day.saved_item_ids
+
+
+def _list_journey_notes(day: Day) -> set[str | None]:
+    return {item.note for item in _add_journey_items([], day)}
+
+
+def _add_journey_items(items: list[NewItem], day: Day) -> list[NewItem]:
+    if day.arrival_minute is not None:
+        arrival_time = convert_to_time(day.arrival_minute)
+        note = f"Arrive in {day.city.name} and leave your bags."
+        items = [NewItem(ItemKind.NOTE, time=arrival_time, note=note), *items]
+    if day.transfer is None:
+        return items
+    transfer_item = _build_transfer_item(day.transfer)
+    return [*items, transfer_item] if day.transfer.is_overnight else [transfer_item, *items]
 
 
 def _copy_row(row: PlanItem) -> NewItem:
@@ -120,7 +138,7 @@ def _build_stop_item(stop: Stop) -> NewItem:
 
 
 def _build_transfer_item(transfer: Transfer) -> NewItem:
-    start, end = transfer.destination_span
+    start, end = transfer.span
     return NewItem(
         ItemKind.NOTE,
         time=convert_to_time(start),

@@ -43,15 +43,21 @@ class TripTransferRead(ResponseModel):
     time: str
     duration_minutes: int
     is_flight: bool
+    is_overnight: bool
+    """An overnight transfer follows the day's stops. Any other precedes them."""
 
 
 class TripDayRead(ResponseModel):
     id: int
     number: int
+    previous_number: int | None
+    """Set if the revision swapped this day with another."""
     date: dt.date
     title: str | None
     city_name: str
     transfer: TripTransferRead | None
+    arrival_time: str | None
+    """When a transfer that left on an earlier day reaches the city."""
     stops: list[TripStopRead]
     removed_stops: list[TripStopRead]
     highlight_place_id: str | None
@@ -71,6 +77,7 @@ class TripDraftRead(ResponseModel):
     previous_start_date: dt.date | None
     previous_end_date: dt.date | None
     stop_count: int
+    needs_wheelchair_access: bool
     typical_price: str | None
     """The commonest price level of the meals, such as "€€", if most of them list one."""
     days: list[TripDayRead]

@@ -15,7 +15,7 @@ from roamlark.trip_planner.errors import DayOverError
 from roamlark.trip_planner.itinerary import Day, Itinerary
 from roamlark.trip_planner.models import TripDraft
 from roamlark.trip_planner.plan_reading import read_plan_itinerary
-from roamlark.trip_planner.scheduling.days import tidy_day
+from roamlark.trip_planner.scheduling.rearranging import tidy_day
 from roamlark.trip_planner.schemas import TidyResultRead
 
 

@@ -1,36 +1,23 @@
 """Short titles for a trip and its days, made only from what they contain."""
 
-from collections import Counter
+import re
 from collections.abc import Iterator
 from dataclasses import replace
 
-from roamlark.places.categories import Category
+from roamlark.places.names import normalize_name
 from roamlark.trip_planner.itinerary import Day, Itinerary
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY
 from roamlark.trip_planner.requests import Pace
-from roamlark.trip_planner.scheduling.scoring import GUIDEBOOK_QUALITY_SCORE
+from roamlark.trip_planner.scheduling.windows import get_day_end
 from roamlark.trip_planner.wording import join_words
 
 MAX_LISTED_CITY_COUNT = 3
-MAX_DAY_TITLE_LENGTH = 28
-MIN_DISTRICT_SHARE = 0.75
+MAX_DAY_TITLE_LENGTH = 52
+TITLE_SIGHT_COUNT = 4
+QUALIFIER_PATTERN = re.compile(r" \(.*\)$")
 NUMBER_WORDS = dict(
     enumerate(["Two", "Three", "Four", "Five", "Six", "Seven", "Eight", "Nine", "Ten"], start=2)
 )
-# The first label that a sight has names its theme.
-THEMES = {
-    "art": "art",
-    "garden": "gardens",
-    Category.BEACH: "the beach",
-    Category.MARKET: "the market",
-    Category.VIEWPOINT: "views",
-    Category.SHOPPING: "shopping",
-    Category.SPA: "a spa",
-    Category.TOUR: "a tour",
-    Category.PARK: "a stroll",
-    "history": "history",
-    Category.MUSEUM: "a museum",
-}
 
 
 def build_trip_title(itinerary: Itinerary) -> str:
@@ -50,45 +37,40 @@ def build_trip_title(itinerary: Itinerary) -> str:
 
 
 def retitle_day(itinerary: Itinerary, day: Day) -> Itinerary:
-    other_districts = {
-        place.district for other in itinerary.days if other.id != day.id for place in other.sights
-    }
-    titles = list(_iterate_day_titles(day, other_districts))
+    """Give `day` its best title, unless its title still describes it."""
+    titles = list(_iterate_day_titles(itinerary, day))
     if day.title in titles:
         return itinerary
     return itinerary.replace_day(replace(day, title=titles[0]))
 
 
-def _iterate_day_titles(day: Day, other_districts: set[str | None]) -> Iterator[str]:
+def _iterate_day_titles(itinerary: Itinerary, day: Day) -> Iterator[str]:
     """Yield the possible titles, best first."""
     if not day.sights:
-        yield _build_title_without_sights(day)
+        yield _build_title_without_sights(itinerary, day)
         return
-    highlight, *others = sorted(day.sights, key=lambda place: -place.quality_score)
-    [(district, sight_count)] = Counter(place.district for place in day.sights).most_common(1)
-    is_main_district = sight_count >= max(2, MIN_DISTRICT_SHARE * len(day.sights))
-    if district and is_main_district and district not in other_districts:
-        yield f"Around {district}"
-    themes = (
-        theme
-        for place in others
-        for label, theme in THEMES.items()
-        if label in place.labels - highlight.labels
-    )
-    famous_names = (
-        place.name for place in others[:2] if place.quality_score >= GUIDEBOOK_QUALITY_SCORE
-    )
-    for ending in [*famous_names, *themes]:
-        if len(title := f"{highlight.name} and {ending}") <= MAX_DAY_TITLE_LENGTH:
+    sights = sorted(day.sights, key=lambda place: -place.quality_score)[:TITLE_SIGHT_COUNT]
+    names = [QUALIFIER_PATTERN.sub("", place.name) for place in sights]
+    # The app is in English, so its reader may not be able to read another script.
+    first_name, *other_names = list(filter(_is_in_latin_script, names)) or names[:1]
+    for name in other_names:
+        title = f"{first_name} and {re.sub('^The ', 'the ', name)}"
+        if len(title) <= MAX_DAY_TITLE_LENGTH:
             yield title
-    yield highlight.name
+    yield first_name
 
 
-def _build_title_without_sights(day: Day) -> str:
-    if day.transfer or day.earliest_minute == MINUTES_PER_DAY:
-        return f"On to {day.city.name}"
+def _is_in_latin_script(name: str) -> bool:
+    return normalize_name(name).isascii()
+
+
+def _build_title_without_sights(itinerary: Itinerary, day: Day) -> str:
+    if day.transfer:
+        return f"On to {day.transfer.destination_name}"
+    if day.earliest_minute == MINUTES_PER_DAY:
+        return f"On the way to {day.city.name}"
     if day.earliest_minute > 0:
         return f"Arriving in {day.city.name}"
-    if day.latest_minute < MINUTES_PER_DAY:
+    if day.latest_minute < get_day_end(itinerary.preferences):
         return f"Leaving {day.city.name}"
     return f"Free time in {day.city.name}"

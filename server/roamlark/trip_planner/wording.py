@@ -60,10 +60,10 @@ def describe_transfer(transfer: Transfer) -> str:
     hours, minutes = divmod(transfer.duration_minutes, 60)
     parts = [f"{count} {unit}" for count, unit in [(hours, "h"), (minutes, "min")] if count]
     departure = format_minute(transfer.departure_minute)
-    if transfer.departure_minute != transfer.destination_span.start:
+    if transfer.departure_minute != transfer.span.start:
         departure += f" {transfer.origin_name} time"
+    verb = "Fly overnight" if transfer.is_overnight else "Fly" if transfer.is_flight else "Travel"
     return (
-        f"{'Fly' if transfer.is_flight else 'Travel'} from {transfer.origin_name} to "
-        f"{transfer.destination_name}. Set off at {departure} "
-        f"and allow {' '.join(parts)} door to door."
+        f"{verb} from {transfer.origin_name} to {transfer.destination_name}. "
+        f"Set off at {departure} and allow {' '.join(parts)} door to door."
     )

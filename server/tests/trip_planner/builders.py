@@ -18,6 +18,7 @@ TUESDAY = date(2027, 5, 18)
 LISBON = TripCity(1, "Lisbon", 38.71, -9.14, "Europe/Lisbon")
 PORTO = TripCity(2, "Porto", 41.15, -8.61, "Europe/Lisbon")
 TOKYO = TripCity(3, "Tokyo", 35.69, 139.69, "Asia/Tokyo")
+NEW_YORK = TripCity(4, "New York", 40.71, -74.01, "America/New_York")
 PLACE_COUNTS = {
     Category.LANDMARK: 6,
     Category.MUSEUM: 8,
@@ -82,9 +83,9 @@ def plan_stays(stays, candidates, *, start_date=TUESDAY, **values):
     return build_trip(request, stays, candidates, NOW)
 
 
-def plan_two_cities(second_city):
-    candidates = {city.id: build_city_places(city) for city in (LISBON, second_city)}
-    return plan_stays([Stay(LISBON, 1), Stay(second_city, 2)], candidates)
+def plan_two_cities(second_city, *, first_city=LISBON, **values):
+    candidates = {city.id: build_city_places(city) for city in (first_city, second_city)}
+    return plan_stays([Stay(first_city, 1), Stay(second_city, 2)], candidates, **values)
 
 
 def revise_trip(itinerary, revision, places=CITY_PLACES, *, now=NOW, **context_values):

@@ -1,7 +1,24 @@
+import pytest
+
 from roamlark.places.categories import Category
 from roamlark.trip_planner.catalogue import load_candidates
+from roamlark.trip_planner.itinerary import Role
+from roamlark.trip_planner.revisions import AddDays
 from tests.fixtures.places import LISBON_ID
-from tests.trip_planner.builders import CITY_PLACES, build_place, list_names, plan_days
+from tests.trip_planner.builders import (
+    CITY_PLACES,
+    build_place,
+    get_start,
+    list_names,
+    plan_days,
+    revise_trip,
+)
+
+EARLY_CLOSING_PLACES = [
+    build_place("Museum", Category.MUSEUM, opening_hours="14:00-16:00"),
+    build_place("Grill", Category.RESTAURANT, opening_hours="19:00-23:00"),
+    build_place("Bar", Category.BAR),
+]
 
 
 def test_interest_in_art_adds_no_performance():
@@ -12,29 +29,136 @@ def test_interest_in_art_adds_no_performance():
     assert theatre.name not in list_names(stops)
 
 
-def test_second_day_goes_to_another_neighbourhood():
+def test_added_day_goes_to_another_neighbourhood():
     distant_sights = [
-        build_place(f"Distant {number}", meters_north=6000 + 50 * number, quality_score=0.47)
-        for number in range(5)
+        build_place(f"Distant {number}", meters_north=6000 + 50 * number) for number in range(5)
     ]
 
-    days = plan_days([*CITY_PLACES, *distant_sights], day_count=3).itinerary.days
+    revised = revise_trip(plan_days().itinerary, AddDays(), [*CITY_PLACES, *distant_sights])
 
-    assert not set(days[1].sights).isdisjoint(distant_sights)
+    assert not set(revised.itinerary.days[1].sights).isdisjoint(distant_sights)
 
 
-async def test_exhibit_of_a_famous_museum_is_no_candidate(db, create_place):
-    await create_place(name="Museum", category=Category.MUSEUM, quality_score=0.9)
-    await create_place(name="Exhibit", category=Category.LANDMARK, quality_score=0.5)
+def test_famous_sights_of_two_districts_get_one_day_each():
+    icons = [
+        build_place(
+            f"{district} {number}",
+            meters_north=meters + 90 * number,
+            quality_score=0.85,
+            district=district,
+        )
+        for district, meters in [("North", 5000), ("South", -5000)]
+        for number in range(3)
+    ]
+
+    days = plan_days([*CITY_PLACES, *icons], day_count=2).itinerary.days
+
+    icon_districts = [[place.district for place in day.sights if place in icons] for day in days]
+    assert sorted(icon_districts) == [["North"] * 3, ["South"] * 3]
+
+
+def test_famous_museum_gets_the_day_on_which_it_opens():
+    museum = build_place(
+        "Museum",
+        Category.MUSEUM,
+        opening_hours="Tu 10:00-18:00",
+        quality_score=0.8,
+        meters_north=-3000,
+    )
+
+    assert museum in plan_days([*CITY_PLACES, museum], day_count=3).itinerary.days[0].sights
+
+
+def test_day_has_one_large_museum():
+    museums = [
+        build_place(name, Category.MUSEUM, visit_minutes=150, quality_score=0.9) for name in "AB"
+    ]
+
+    [day] = plan_days([*CITY_PLACES, *museums]).itinerary.days
+
+    assert len(set(museums) & set(day.sights)) == 1
+
+
+def test_viewpoint_comes_late_in_the_afternoon():
+    viewpoint = build_place("Terrace", Category.VIEWPOINT, quality_score=0.7)
+
+    stops = plan_days([*CITY_PLACES, viewpoint]).itinerary.stops
+
+    assert [get_start(stop) >= "17:30" for stop in stops if stop.place == viewpoint] == [True]
+
+
+def test_long_wait_for_dinner_is_filled_with_a_drink():
+    assert plan_days(EARLY_CLOSING_PLACES).itinerary.stops[-2].role == Role.DRINK
+
+
+def test_halal_diet_gets_no_drink():
+    stops = plan_days(EARLY_CLOSING_PLACES, diets=["halal"]).itinerary.stops
+
+    assert "Bar" not in list_names(stops)
+
+
+def test_scattered_sights_still_fill_a_day():
+    sights = [build_place(f"Fort {number}", meters_north=2500 * number) for number in range(5)]
+
+    assert not plan_days(sights).itinerary.days[0].lacks_sights
+
+
+def test_local_cuisine_is_preferred():
+    tasca = build_place("Tasca", Category.RESTAURANT, tags=("portuguese",), meters_north=100)
+
+    assert "Tasca" in list_names(plan_days([*CITY_PLACES, tasca]).itinerary.stops)
+
+
+def test_lunch_and_dinner_differ_in_cuisine():
+    trattorias = [
+        build_place(name, Category.RESTAURANT, kind="Italian", tags=("italian",), quality_score=0.8)
+        for name in "AB"
+    ]
+
+    stops = plan_days([*CITY_PLACES, *trattorias]).itinerary.stops
+
+    assert [stop.place.kind for stop in stops].count("Italian") == 1
+
+
+@pytest.mark.parametrize(("budget", "is_planned"), [(None, False), ("luxury", True)])
+def test_starred_restaurant_needs_a_luxury_budget(budget, is_planned):
+    star = build_place("Star", Category.RESTAURANT, tags=("fine_dining",), quality_score=0.65)
+
+    stops = plan_days([*CITY_PLACES, star], budget=budget).itinerary.stops
+
+    assert ("Star" in list_names(stops)) == is_planned
+
+
+def test_famous_stadium_needs_an_interest_in_sports():
+    stadium = build_place("Stadium", Category.SPORTS, quality_score=0.9)
+
+    assert "Stadium" not in list_names(plan_days([*CITY_PLACES, stadium]).itinerary.stops)
+
+
+async def test_restaurants_that_share_a_name_count_as_a_chain(db, create_place):
+    await create_place(name="Grill")
+    await create_place(name="Grill")
 
     candidates = await load_candidates(db, day_city_ids=[LISBON_ID], labels=[])
 
-    assert [place.name for place in candidates[LISBON_ID]] == ["Museum"]
+    assert [place.tags for place in candidates[LISBON_ID]] == [("chain",), ("chain",)]
+
+
+async def test_outlying_sight_gets_a_restaurant_nearby(db, create_place, monkeypatch):
+    monkeypatch.setattr("roamlark.trip_planner.catalogue.BASE_CANDIDATE_COUNT", 0)
+    monkeypatch.setattr("roamlark.trip_planner.catalogue.CANDIDATE_COUNT_PER_DAY", 1)
+    await create_place(name="Grill", quality_score=0.9)
+    await create_place(name="Fort", category=Category.LANDMARK, lat=38.75, lng=-9.14)
+    await create_place(name="Kiosk", quality_score=0.3, lat=38.751, lng=-9.14)
+
+    candidates = await load_candidates(db, day_city_ids=[LISBON_ID], labels=[])
+
+    assert "Kiosk" in [place.name for place in candidates[LISBON_ID]]
 
 
 def test_interest_in_one_dish_still_fills_both_meals():
     pizzerias = [
-        build_place(f"Pizzeria {number}", Category.RESTAURANT, tags=("pizza",))
+        build_place(f"Pizzeria {number}", Category.RESTAURANT, kind="Pizza", tags=("pizza",))
         for number in range(8)
     ]
 
@@ -43,7 +167,7 @@ def test_interest_in_one_dish_still_fills_both_meals():
     assert not day.lacks_meal
 
 
-def test_adult_museum_is_not_planned_unasked():
+def test_adult_museum_is_not_planned_by_default():
     museum = build_place("Museum of Sex", Category.MUSEUM, quality_score=0.9)
 
     assert museum.name not in list_names(plan_days([*CITY_PLACES, museum]).itinerary.stops)

@@ -7,7 +7,13 @@ from roamlark.places.categories import Category
 from roamlark.plans.items import NewItem
 from roamlark.plans.models import Guest, ItemKind, Rsvp
 from roamlark.rides.models import RideRequest
-from roamlark.trip_planner.revisions import MoveIndoors, RemoveDay, RemoveStop, StopSelector
+from roamlark.trip_planner.revisions import (
+    MoveIndoors,
+    RemoveDay,
+    RemoveStop,
+    StopSelector,
+    SwapDays,
+)
 from roamlark.trip_planner.service import revise_draft, revise_plan
 from tests.fixtures.places import LISBON_ID
 from tests.trip_planner.builders import NOW, TUESDAY
@@ -113,6 +119,22 @@ async def test_notes_and_rides_of_a_removed_day_are_kept(client, plan, propose_c
 
     expected = ["Bring cash", "ride", "Tavern: Table for two"]
     assert describe_items(await reload_plan(plan.id)) == expected
+
+
+async def test_swapped_day_shows_its_previous_number(propose_change):
+    proposal = await propose_change(SwapDays(first_day=1, second_day=2))
+
+    assert [day.previous_number for day in proposal.days] == [2, 1]
+
+
+async def test_notes_and_rides_of_a_swapped_day_keep_their_date(
+    client, plan, propose_change, reload_plan
+):
+    await apply_proposal(client, await propose_change(SwapDays(first_day=1, second_day=2)))
+
+    plan = await reload_plan(plan.id)
+    days_by_item = dict(zip(describe_items(plan), [item.day for item in plan.items], strict=True))
+    assert days_by_item == {"Bring cash": 1, "ride": 1, "Park": 2, "Tavern": 2}
 
 
 async def test_guest_cannot_propose_a_change(plan, create_user, save_row, call_service):

@@ -10,6 +10,7 @@ from roamlark.trip_planner.outcome import RefusalError
 from roamlark.trip_planner.revisions import StopSelector
 from tests.trip_planner.builders import (
     CITY_PLACES,
+    LISBON,
     MONDAY,
     PORTO,
     TUESDAY,
@@ -22,6 +23,7 @@ from tests.trip_planner.builders import (
     revise_trip,
 )
 
+SWAP_DAYS = revisions.SwapDays(first_day=1, second_day=2)
 SWAP_DINNER = revisions.SwapStop(stop=StopSelector(day=2, meal="dinner"))
 
 
@@ -119,6 +121,39 @@ def test_added_day_leaves_the_others_unchanged(itinerary):
     assert revised.title == "Three days in Lisbon"
 
 
+def test_day_added_in_an_earlier_city_lengthens_that_stay():
+    itinerary = plan_two_cities(PORTO).itinerary
+
+    revised = revise_trip(itinerary, revisions.AddDays(city_id=LISBON.id), added_city=LISBON)
+
+    assert [day.city for day in revised.itinerary.days] == [LISBON, LISBON, PORTO, PORTO]
+
+
+def test_swapped_days_exchange_their_stops(itinerary):
+    days = revise_trip(itinerary, SWAP_DAYS).itinerary.days
+
+    assert [day.stops for day in days] == [day.stops for day in reversed(itinerary.days)]
+
+
+def test_swapped_day_loses_a_stop_that_is_closed_on_its_new_date():
+    crypt = build_place("Crypt", opening_hours="Tu 10:00-18:00")
+    itinerary = plan_days(day_count=2, must_sees=[crypt]).itinerary
+
+    assert (
+        revise_trip(itinerary, SWAP_DAYS).notes[-1] == "That leaves out Crypt, which you asked for."
+    )
+
+
+def test_days_in_different_cities_are_not_swapped():
+    with pytest.raises(RefusalError, match="in the same city"):
+        revise_trip(plan_two_cities(PORTO).itinerary, SWAP_DAYS)
+
+
+def test_day_that_has_started_is_not_swapped(itinerary):
+    with pytest.raises(RefusalError, match="Day 1 has already started"):
+        revise_trip(itinerary, SWAP_DAYS, now=datetime(2027, 5, 18, 14, tzinfo=UTC))
+
+
 def test_departure_moves_to_an_added_day():
     itinerary = plan_days(departure_time=time(18)).itinerary
 
@@ -137,7 +172,7 @@ def test_transfer_of_a_removed_day_moves_to_the_next_day():
 
     day = revise_trip(itinerary, revisions.RemoveDay(day=2)).itinerary.days[1]
 
-    assert day.stops[0].span.start > day.transfer.destination_span.end
+    assert day.stops[0].span.start > day.transfer.span.end
 
 
 def test_moved_dates_keep_the_stops_that_still_fit(itinerary):

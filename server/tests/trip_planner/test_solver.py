@@ -1,6 +1,6 @@
 from roamlark.trip_planner.itinerary import Role
 from roamlark.trip_planner.minutes import Span
-from roamlark.trip_planner.scheduling.orienteering import OrienteeringProblem, Visit
+from roamlark.trip_planner.scheduling.orienteering import OrienteeringProblem, TourLimits, Visit
 from roamlark.trip_planner.scheduling.solver import solve_orienteering
 from roamlark.trip_planner.scheduling.timing import assign_spans
 from roamlark.trip_planner.scheduling.windows import Window
@@ -8,9 +8,9 @@ from roamlark.trip_planner.scheduling.windows import Window
 TRAVEL_TIMES = [[0 if row == column else 10 for column in range(4)] for row in range(4)]
 
 
-def solve_visits(visits, *, end_time=100, **values):
-    problem = OrienteeringProblem(visits, TRAVEL_TIMES, start_time=0, end_time=end_time, **values)
-    return solve_orienteering(problem, max_seconds=60, max_iteration_count=200)
+def solve_visits(visits, *, tours=None, capacities=()):
+    problem = OrienteeringProblem(visits, TRAVEL_TIMES, tours or [TourLimits(0, 100, capacities)])
+    return solve_orienteering(problem, max_seconds=60, max_stalled_iteration_count=200)
 
 
 def test_two_short_visits_beat_one_long_visit_with_a_higher_score():
@@ -34,11 +34,17 @@ def test_only_one_visit_of_a_group_is_selected():
 def test_capacity_limits_the_visits():
     visits = [Visit(index, 10, 0, 90, index, demands=[1]) for index in (1, 2, 3)]
 
-    assert solve_visits(visits, capacities=[1]) == [[2]]
+    assert solve_visits(visits, capacities=(1,)) == [[2]]
 
 
-def test_unreachable_visit_gives_no_tour():
-    assert solve_visits([Visit(1, 10, 0, 5, 100)]) == []
+def test_unreachable_visit_gives_an_empty_tour():
+    assert solve_visits([Visit(1, 10, 0, 5, 100)]) == [[]]
+
+
+def test_each_tour_keeps_to_its_own_limits():
+    visits = [Visit(1, 10, 200, 250, 5), Visit(2, 10, 0, 50, 5)]
+
+    assert solve_visits(visits, tours=[TourLimits(0, 100), TourLimits(200, 300)]) == [[1], [0]]
 
 
 def test_spare_time_extends_the_visits_before_dinner_evenly():

@@ -1,3 +1,4 @@
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Clock from "lucide-react-native/icons/clock";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -12,6 +13,7 @@ import { joinFacts } from "@utils/placeText";
 const APPEARANCES = {
   added: { icon: Plus, tone: "success" },
   changed: { icon: Clock, tone: "info" },
+  moved: { icon: ArrowUpDown, tone: "info" },
   removed: { icon: Minus, tone: "muted" },
 };
 

@@ -9,7 +9,7 @@ import ExpandableRow, { THUMBNAIL_SIZE } from "./ExpandableRow";
 import TripDayChanges from "./TripDayChanges";
 import TripTimeline from "./TripTimeline";
 
-const TripDay = ({ day, palette, showsCity }) => {
+const TripDay = ({ day, palette, showsCity, showsAccess }) => {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const stops = day.change === "removed" ? day.removedStops : day.stops;
@@ -37,7 +37,9 @@ const TripDay = ({ day, palette, showsCity }) => {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {day.change && <TripDayChanges day={day} />}
-      {isExpanded && <TripTimeline day={day} stops={stops} />}
+      {isExpanded && (
+        <TripTimeline day={day} stops={stops} showsAccess={showsAccess} />
+      )}
     </View>
   );
 };

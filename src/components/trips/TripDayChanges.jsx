@@ -22,6 +22,12 @@ const TripDayChanges = ({ day }) => {
   const retimedStops = day.stops.filter((stop) => stop.change === "changed");
   return (
     <View style={styles.changes}>
+      {Boolean(day.previousNumber) && (
+        <ChangeLine
+          change="moved"
+          text={t("trips.dayChange.moved", { number: day.previousNumber })}
+        />
+      )}
       {[...day.removedStops, ...addedStops].map((stop, index) => (
         <ChangeLine
           key={index}

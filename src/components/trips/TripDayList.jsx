@@ -39,6 +39,7 @@ const TripDayList = ({ trip }) => {
           day={day}
           palette={palettes[index]}
           showsCity={hasSeveralCities}
+          showsAccess={trip.needsWheelchairAccess}
         />
       ))}
       {mainDays.length < trip.days.length && (

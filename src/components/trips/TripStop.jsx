@@ -9,6 +9,7 @@ import { useOpenPlace } from "@hooks/useOpenPlace";
 import i18n from "@i18n";
 import { formatDuration } from "@utils/measures";
 import { formatIntervals, joinFacts } from "@utils/placeText";
+import AccessNote from "./AccessNote";
 import TimelineRow from "./TimelineRow";
 
 const describeDayHours = (intervals) => {
@@ -20,7 +21,7 @@ const describeDayHours = (intervals) => {
     : i18n.t("trips.openHours", { intervals: formatIntervals(intervals) });
 };
 
-const TripStop = ({ stop }) => {
+const TripStop = ({ stop, showsAccess }) => {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
   const { place, change, previousTime } = stop;
@@ -57,6 +58,7 @@ const TripStop = ({ stop }) => {
             {describeDayHours(intervals)}
           </ThemedText>
         </View>
+        {showsAccess && <AccessNote tags={place.tags} />}
       </TimelineRow>
     </Touchable>
   );

@@ -8,12 +8,13 @@ import TimelineRow from "./TimelineRow";
 
 const TripTransfer = ({ transfer }) => {
   const { t } = useTranslation();
-  const { isFlight, originName, destinationName } = transfer;
+  const { isFlight, isOvernight, originName, destinationName } = transfer;
 
   return (
     <TimelineRow hasMarker time={transfer.time}>
       <ThemedText variant="label">
         {t(isFlight ? "trips.transfer.flight" : "trips.transfer.ground", {
+          context: isOvernight ? "overnight" : undefined,
           originName,
           destinationName,
         })}

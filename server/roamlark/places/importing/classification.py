@@ -15,7 +15,7 @@ class PlaceType(NamedTuple):
 
 # An element with several of these tags takes the category of the one listed first.
 OSM_PLACE_TYPES = {
-    ("tourism", "museum"): PlaceType(Category.MUSEUM, 0.42),
+    ("tourism", "museum"): PlaceType(Category.MUSEUM, 0.38),
     ("tourism", "zoo"): PlaceType(Category.THEME_PARK, 0.42, ("zoo", "family_friendly")),
     ("tourism", "aquarium"): PlaceType(Category.THEME_PARK, 0.42, ("aquarium", "family_friendly")),
     ("tourism", "theme_park"): PlaceType(Category.THEME_PARK, 0.40, ("family_friendly",)),

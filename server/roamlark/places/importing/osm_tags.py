@@ -13,11 +13,14 @@ from roamlark.places.importing.classification import (
     PlaceType,
 )
 from roamlark.places.importing.osm_scoring import compute_quality_score
+from roamlark.places.importing.osm_visits import estimate_visit_minutes
 from roamlark.places.importing.records import PlaceRecord, SkippedRow, SkipReason, derive_record_id
 from roamlark.places.importing.values import MAX_TEXT_LENGTH, clean_text
 from roamlark.places.models import Photo
+from roamlark.places.names import normalize_name
 from roamlark.places.prices import PAID_ENTRY_TEXT
 from roamlark.places.sources import PlaceSource
+from roamlark.places.tags import is_bridge_name
 
 Tags = Mapping[str, str]
 
@@ -56,6 +59,7 @@ NEGATIVE_VALUES = frozenset({"no", "none", "limited", "unknown", "bad"})
 TAGS_BY_OSM_TAG = {
     ("building", "palace"): "palace",
     ("man_made", "bridge"): "bridge",
+    ("man_made", "campanile"): "tower",
     ("man_made", "tower"): "tower",
     ("museum", "art"): "art",
     ("museum", "children"): "family_friendly",
@@ -63,6 +67,7 @@ TAGS_BY_OSM_TAG = {
     ("museum", "nature"): "science",
     ("museum", "science"): "science",
     ("museum", "technology"): "science",
+    ("museum", "transport"): "family_friendly",
     ("location", "roof"): "rooftop",
     ("location", "rooftop"): "rooftop",
     ("outdoor_seating", "roof"): "rooftop",
@@ -76,6 +81,9 @@ TAGS_BY_OSM_TAG = {
     ("station", "subway"): "metro",
     ("wheelchair", "no"): "no_wheelchair",
 }
+CHAIN_KEYS = frozenset({"branch", "brand", "brand:wikidata"})
+RESTAURANT_AWARD_KEYS = frozenset({"award:michelin", "stars"})
+BRIDGE_CATEGORIES = (Category.LANDMARK, Category.VIEWPOINT)
 ALTERNATE_NAME_KEYS = ("short_name", "alt_name", "int_name", "name:ja-Latn", "name:ja_rm")
 TRANSLATED_DESCRIPTION_PATTERN = re.compile("description:[A-Za-z]{2}")
 DISTRICT_KEYS = ("addr:suburb", "addr:district")
@@ -124,7 +132,7 @@ def convert_element(element: OsmElement, today: date) -> PlaceRecord | SkippedRo
         place_types = [LANDMARK_STATION_TYPE]
     place_type = place_types[0]
     # A flagship with its own article is not an ordinary branch.
-    is_chain = ("brand" in tags or "brand:wikidata" in tags) and "wikipedia" not in tags
+    is_chain = not CHAIN_KEYS.isdisjoint(tags) and "wikipedia" not in tags
     price_level, is_free, admission = _read_price(tags, place_type.category)
     return PlaceRecord(
         id=_build_id(element, name),
@@ -141,7 +149,7 @@ def convert_element(element: OsmElement, today: date) -> PlaceRecord | SkippedRo
             text for key in ALTERNATE_NAME_KEYS if key in tags and (text := clean_text(tags[key]))
         ),
         kind=place_type.kind,
-        tags=_list_tags(tags, place_type, is_chain=is_chain),
+        tags=_list_tags(tags, name, place_type, is_chain=is_chain),
         district=_get_text(tags, *DISTRICT_KEYS),
         address=_format_address(tags),
         opening_hours=clean_text(tags.get("opening_hours"), MAX_TEXT_LENGTH),
@@ -152,6 +160,7 @@ def convert_element(element: OsmElement, today: date) -> PlaceRecord | SkippedRo
         website=_read_website(tags),
         description=_read_description(tags),
         photos=_list_photos(tags),
+        visit_minutes=estimate_visit_minutes(tags, place_type.category, element.area_square_meters),
         is_closed=not current_types or _is_marked_closed(tags, place_type, today) or None,
     )
 
@@ -191,9 +200,13 @@ def _get_text(tags: Tags, *keys: str) -> str | None:
     return None
 
 
-def _list_tags(tags: Tags, place_type: PlaceType, *, is_chain: bool) -> tuple[str, ...]:
+def _list_tags(tags: Tags, name: str, place_type: PlaceType, *, is_chain: bool) -> tuple[str, ...]:
     cuisines = tags.get("cuisine", "").replace(",", ";").split(";")
     features = {"chain"} if is_chain else set()
+    if place_type.category in BRIDGE_CATEGORIES and is_bridge_name(normalize_name(name)):
+        features.add("bridge")
+    if place_type.category == Category.RESTAURANT and not RESTAURANT_AWARD_KEYS.isdisjoint(tags):
+        features.add("fine_dining")
     for key, value in tags.items():
         if key in FEATURE_TAGS_BY_KEY and value not in NEGATIVE_VALUES:
             features.add(FEATURE_TAGS_BY_KEY[key])

@@ -1,6 +1,5 @@
 """Revisions that replace every stop that breaks a new condition."""
 
-from roamlark.core.geometry import compute_distance_meters
 from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, Stop, TripPlace
 from roamlark.trip_planner.outcome import Outcome, RefusalError
@@ -9,9 +8,9 @@ from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.replacement import replace_stops
 from roamlark.trip_planner.revising.selection import select_days, select_one_day
 from roamlark.trip_planner.revisions import AddPreferences, MakeCheaper, MoveIndoors
-from roamlark.trip_planner.scheduling.scoring import (
+from roamlark.trip_planner.scheduling.eligibility import (
     is_acceptable,
-    is_offered_unasked,
+    is_offered_by_default,
     is_unsuitable_for_children,
     list_offered_places,
     list_unused_places,
@@ -62,7 +61,7 @@ def move_indoors(itinerary: Itinerary, revision: MoveIndoors, context: RevisionC
         place
         for place in list_unused_places(itinerary, day, context.candidates)
         if place.category in RAINY_DAY_CATEGORIES
-        or is_offered_unasked(place, day, itinerary.preferences)
+        or is_offered_by_default(place, day, itinerary.preferences)
     ]
     new_day = replace_stops(
         day,
@@ -158,7 +157,7 @@ def _list_costly_stops(day: Day, *, keeps_sights: bool) -> list[Stop]:
 
 def _is_cheaper(stop: Stop, place: TripPlace) -> bool:
     """A place with no listed price is replaced only by one of the lowest level."""
-    if place.price_level is None or compute_distance_meters(stop.place, place) > MAX_SAVING_METERS:
+    if place.price_level is None or place.measure_distance([stop.place]) > MAX_SAVING_METERS:
         return False
     if stop.place.price_level is None:
         return place.price_level <= (0 if stop.role == Role.SIGHT else 1)

@@ -11,7 +11,7 @@ from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.selection import select_day
 from roamlark.trip_planner.revisions import AddDays, MoveDates, RemoveDay, SwapDays
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_start_date
-from roamlark.trip_planner.scheduling.days import fill_day
+from roamlark.trip_planner.scheduling.filling import fill_day
 from roamlark.trip_planner.scheduling.quotas import build_quota, count_usage
 from roamlark.trip_planner.scheduling.windows import find_current_window
 from roamlark.trip_planner.wording import describe_count, describe_date, describe_day_numbers

@@ -9,8 +9,9 @@ from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.dates import has_more_time
 from roamlark.trip_planner.revisions import ChangeLogistics
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_daily_hours
-from roamlark.trip_planner.scheduling.days import MODERATE_TIME_SCORE, fill_day, list_kept_options
+from roamlark.trip_planner.scheduling.filling import fill_day
 from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
+from roamlark.trip_planner.scheduling.rearranging import MODERATE_TIME_SCORE, list_kept_options
 from roamlark.trip_planner.scheduling.routing import find_departure, route_day
 from roamlark.trip_planner.scheduling.scoring import measure_leg
 from roamlark.trip_planner.scheduling.windows import find_current_window
@@ -66,7 +67,7 @@ def _is_feasible(day: Day, preferences: TripPreferences) -> bool:
     origin, start_minute = find_departure(day, preferences)
     return all(
         find_current_window(stop, day)
-        and stop.span.start >= start_minute + measure_leg(origin, stop.place, preferences)[0]
+        and stop.span.start >= start_minute + measure_leg(origin, stop.place, preferences).minutes
         for stop in day.upcoming_stops
         if stop.span
     )

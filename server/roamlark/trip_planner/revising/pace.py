@@ -9,11 +9,7 @@ from roamlark.trip_planner.requests import Pace
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.selection import select_days, select_one_day
 from roamlark.trip_planner.revisions import ChangePace, RedoDay
-from roamlark.trip_planner.scheduling.days import (
-    LOOSE_TIME_SCORE,
-    fill_day,
-    list_kept_options,
-)
+from roamlark.trip_planner.scheduling.filling import fill_day
 from roamlark.trip_planner.scheduling.quotas import (
     MEAL_QUOTA,
     ORDINARY_SIGHT_EFFORT,
@@ -22,6 +18,7 @@ from roamlark.trip_planner.scheduling.quotas import (
     count_usage,
     get_daily_effort,
 )
+from roamlark.trip_planner.scheduling.rearranging import LOOSE_TIME_SCORE, list_kept_options
 from roamlark.trip_planner.scheduling.routing import route_day
 from roamlark.trip_planner.scheduling.scoring import score_place
 from roamlark.trip_planner.wording import describe_count

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from roamlark.trip_planner.itinerary import Day, Role, Stop, TripPlace
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, round_up
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.quotas import SIGHT_LABEL_LIMITS
+from roamlark.trip_planner.scheduling.quotas import SIGHT_LABEL_LIMITS, list_limited_labels
 from roamlark.trip_planner.scheduling.routing import REPETITION_COST, is_repetitive
 from roamlark.trip_planner.scheduling.scoring import measure_leg, score_place
 from roamlark.trip_planner.scheduling.windows import Window, list_windows
@@ -31,7 +31,7 @@ class Gap:
 
         def compute_net_score(place: TripPlace) -> int:
             route = neighbours or [self.old_stop.place]
-            travel_cost = sum(measure_leg(other, place, self.preferences)[1] for other in route)
+            travel_cost = sum(measure_leg(other, place, self.preferences).cost for other in route)
             repetition_count = sum(is_repetitive(other, place) for other in neighbours)
             cost = travel_cost + REPETITION_COST * repetition_count
             return score_place(place, self.preferences) - cost
@@ -66,9 +66,9 @@ class Gap:
             origin, start = self.previous_stop.place, self.previous_stop.span.end
         end = MINUTES_PER_DAY
         if self.next_stop and self.next_stop.span:
-            onward_minutes, _ = measure_leg(place, self.next_stop.place, self.preferences)
-            end = self.next_stop.span.start - onward_minutes
-        return Span(start + measure_leg(origin, place, self.preferences)[0], end)
+            onward_leg = measure_leg(place, self.next_stop.place, self.preferences)
+            end = self.next_stop.span.start - onward_leg.minutes
+        return Span(start + measure_leg(origin, place, self.preferences).minutes, end)
 
 
 def get_replacement_role(old_stop: Stop, place: TripPlace) -> Role:
@@ -122,6 +122,7 @@ def _adds_variety(place: TripPlace, other_places: Sequence[TripPlace]) -> bool:
     if any(other.name_key == place.name_key for other in other_places):
         return False
     return all(
-        sum(label in other.labels for other in other_places) < SIGHT_LABEL_LIMITS[label]
-        for label in place.labels & SIGHT_LABEL_LIMITS.keys()
+        sum(label in list_limited_labels(other) for other in other_places)
+        < SIGHT_LABEL_LIMITS[label]
+        for label in list_limited_labels(place)
     )

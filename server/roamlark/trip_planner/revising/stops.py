@@ -24,19 +24,18 @@ from roamlark.trip_planner.revising.replacement import (
 )
 from roamlark.trip_planner.revising.selection import select_days, select_stop
 from roamlark.trip_planner.revisions import AddPlace, RemoveStop, SwapStop
-from roamlark.trip_planner.scheduling.days import insert_stop
+from roamlark.trip_planner.scheduling.eligibility import (
+    is_unsuitable_for_children,
+    list_offered_places,
+    list_unused_places,
+)
 from roamlark.trip_planner.scheduling.insertion import (
     MAX_ATTEMPT_COUNT,
     insert_place,
     measure_day_distance,
 )
-from roamlark.trip_planner.scheduling.scoring import (
-    DETOUR_COST_PER_METER,
-    is_unsuitable_for_children,
-    list_offered_places,
-    list_unused_places,
-    score_place,
-)
+from roamlark.trip_planner.scheduling.rearranging import insert_stop
+from roamlark.trip_planner.scheduling.scoring import DETOUR_COST_PER_METER, score_place
 from roamlark.trip_planner.scheduling.windows import is_visitable
 from roamlark.trip_planner.wording import join_words
 

@@ -2,10 +2,9 @@
 
 from collections.abc import Sequence
 
-from roamlark.core.geometry import HasCoordinates, compute_distance_meters
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Stop, TripPlace
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.days import insert_stop
+from roamlark.trip_planner.scheduling.rearranging import insert_stop
 from roamlark.trip_planner.scheduling.windows import list_windows
 
 MAX_ATTEMPT_COUNT = 4
@@ -13,8 +12,7 @@ MAX_ATTEMPT_COUNT = 4
 
 def measure_day_distance(place: TripPlace, day: Day) -> float:
     """Return the metres from `place` to the nearest stop of `day`."""
-    points: Sequence[HasCoordinates] = [stop.place for stop in day.stops]
-    return min(compute_distance_meters(place, point) for point in points or [day.city])
+    return place.measure_distance([stop.place for stop in day.stops] or [day.city])
 
 
 def insert_place(
@@ -27,7 +25,7 @@ def insert_place(
     attempts = [
         (day, role)
         for day in sorted(days, key=lambda day: measure_day_distance(place, day))
-        # Dinner is tried before lunch.
+        # Dinner is tried before lunch, and a bar after dinner before one ahead of it.
         for role in reversed(place.roles)
         if list_windows(place, role, day, preferences)
     ]

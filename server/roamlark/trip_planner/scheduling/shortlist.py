@@ -1,43 +1,46 @@
-"""Chooses a day's neighbourhood, and the few places in it that the solver considers."""
+"""Chooses the few places around a day's highlights that the solver considers, and scores them."""
 
-import math
 from collections import Counter
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
-from functools import cached_property
-from heapq import nlargest
-from itertools import islice
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass, replace
 
-from roamlark.core.geometry import HasCoordinates, compute_distance_meters
-from roamlark.places.tags import CUISINE_TAGS
-from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, Stop, TripPlace
+from roamlark.places.categories import Category
+from roamlark.trip_planner.itinerary import (
+    MEAL_ROLES,
+    Day,
+    Itinerary,
+    Role,
+    Stop,
+    TripCity,
+    TripPlace,
+)
+from roamlark.trip_planner.scheduling.cuisines import (
+    get_cuisine_key,
+    list_adjacent_meals,
+    score_cuisine,
+)
 from roamlark.trip_planner.scheduling.quotas import (
-    DISH_LIMITS,
-    ORDINARY_SIGHT_EFFORT,
     Quota,
     get_sight_effort,
+    list_limited_labels,
 )
+from roamlark.trip_planner.scheduling.ranking import MUST_SEE_SCORE, score_sights
 from roamlark.trip_planner.scheduling.routing import Option
-from roamlark.trip_planner.scheduling.scoring import (
-    DETOUR_COST_PER_METER,
-    is_famous_sight,
-    score_place,
+from roamlark.trip_planner.scheduling.scoring import DETOUR_COST_PER_METER, score_place
+from roamlark.trip_planner.scheduling.windows import (
+    Window,
+    get_role_start,
+    is_visitable,
+    list_windows,
 )
-from roamlark.trip_planner.scheduling.windows import AFTERNOON_START, is_visitable, list_windows
 
-PLACE_COUNTS = {Role.SIGHT: 16, Role.LUNCH: 7, Role.DINNER: 7, Role.COFFEE: 4, Role.EVENING: 5}
-SPARE_PLACE_COUNT = 2
-ROUTE_POINT_COUNT = 4
-TOP_SIGHT_COUNT = 30
-ANCHOR_CANDIDATE_COUNT = 5
-NEIGHBOURHOOD_RADIUS_METERS = 1500
-# No later day can pick up a distant sight, so the last day in a city ranges further.
-LAST_DAY_RADIUS_METERS = 3000
-VISITED_NEIGHBOURHOOD_FACTOR = 0.8
-RECENT_DAY_COUNT = 4
-MUST_SEE_SCORE = 5000
-ANCHOR_SCORE = 1000
-NEW_CUISINE_SCORE = 50
+ScoresById = Mapping[str, float]
+
+PLACE_COUNTS = {Role.SIGHT: 13, Role.LUNCH: 5, Role.DINNER: 5, Role.COFFEE: 3, Role.EVENING: 4}
+NEARBY_PLACE_COUNT = 100
+SPARE_PLACE_COUNT = 1
+HIGHLIGHT_SCORE = 450
+NEIGHBOURHOOD_RADIUS_METERS = 1200
 # Added to every option of a role. It exceeds the cost of the travel that the role justifies.
 ROLE_SCORES = {
     Role.SIGHT: 170,
@@ -48,6 +51,11 @@ ROLE_SCORES = {
 }
 # A café only fills spare time, so it must score less than any sight.
 COFFEE_SCORE_FACTOR = 0.25
+LATE_OPENING_COST_PER_MINUTE = 3
+# An open-air sight can use the time between the closing of the museums and dinner.
+PRE_DINNER_SCORE = 130
+PRE_DINNER_VIEW_SCORE = 230
+PRE_DINNER_MARGIN_MINUTES = 45
 
 
 @dataclass(frozen=True)
@@ -55,141 +63,143 @@ class Shortlister:
     itinerary: Itinerary
     day: Day
     quota: Quota
-    must_see_ids: frozenset[str]
+    must_see_ids: Collection[str] = ()
 
-    def list_options(self, places: Sequence[TripPlace]) -> list[Option]:
-        options = self._list_sight_options([place for place in places if Role.SIGHT in place.roles])
-        sights = list(dict.fromkeys([*self.day.sights, *(option.stop.place for option in options)]))
-        route_points: Sequence[HasCoordinates] = sights[:ROUTE_POINT_COUNT]
-        route_points = route_points or [self.day.hotel or self.day.city]
+    def list_options(
+        self, places: Sequence[TripPlace], highlights: Sequence[TripPlace]
+    ) -> list[Option]:
+        """Offer `highlights`, and the other `places` at a discount for their distance from them."""
+        route: Sequence[TripPlace | TripCity] = [*self.day.sights, *highlights] or [
+            self._find_centre(places)
+        ]
+        distances = {place.id: place.measure_distance(route) for place in places}
+        nearest_places = sorted(places, key=lambda place: distances[place.id])
+        sights = [place for place in nearest_places if place.is_sight]
+        venues = [place for place in nearest_places if not place.is_sight]
+        sights, venues = self._keep_nearest(sights), self._keep_nearest(venues)
 
-        venues = [place for place in places if Role.SIGHT not in place.roles]
-        scores = self._score_venues(venues)
-        venues.sort(key=lambda place: _compute_detour_cost(place, route_points) - scores[place.id])
-        for role in (*MEAL_ROLES, Role.COFFEE, Role.EVENING):
-            role_venues = (place for place in venues if role in place.roles)
-            options += self._take_best(role_venues, role, scores)
-        return options
-
-    def _list_sight_options(self, sights: list[TripPlace]) -> list[Option]:
-        """Discount each sight by its distance from the day's own sights, or from a new anchor."""
-        scores = {place.id: self._score_sight(place) for place in sights}
-        anchors = self.day.sights
-        if not anchors:
-            anchor = self._choose_anchor(sights, scores)
-            if anchor is None:
-                return []
-            scores[anchor.id] += ANCHOR_SCORE
-            anchors = [anchor]
+        scores = score_sights(self.itinerary, sights, self.must_see_ids)
+        highlight_ids = {place.id for place in highlights}
         for place in sights:
-            proximity = max(self._compute_proximity(place, anchor) for anchor in anchors)
-            # A famous sight justifies a longer detour.
-            scores[place.id] *= math.sqrt(proximity) if is_famous_sight(place) else proximity
-        sights.sort(key=lambda place: -scores[place.id])
-        return self._take_best(sights, Role.SIGHT, scores)
+            scores[place.id] *= _compute_proximity(distances[place.id])
+            scores[place.id] += HIGHLIGHT_SCORE if place.id in highlight_ids else 0
+        return self._list_sight_options(sights, scores) + self._list_venue_options(
+            venues, distances
+        )
 
-    def _choose_anchor(self, sights: list[TripPlace], scores: dict[str, float]) -> TripPlace | None:
-        """Return the best open sight of the neighbourhood that has the best open sights."""
-        scores = {place.id: scores[place.id] * self._get_novelty_factor(place) for place in sights}
+    def _find_centre(self, places: Sequence[TripPlace]) -> TripPlace | TripCity:
+        """Without highlights, the day centres on the best minor sight that is open."""
         open_sights = (
             place
-            for place in sorted(sights, key=lambda place: -scores[place.id])
-            if is_visitable(place, self.day, self.itinerary.preferences)
+            for place in sorted(places, key=lambda place: -place.quality_score)
+            if place.is_sight and is_visitable(place, self.day, self.itinerary.preferences)
         )
-        top_sights = list(islice(open_sights, TOP_SIGHT_COUNT))
+        return next(open_sights, self.day.hotel or self.day.city)
 
-        def score_neighbourhood(anchor: TripPlace) -> float:
-            nearby_scores = (
-                scores[place.id] * self._compute_proximity(place, anchor) for place in top_sights
-            )
-            return scores[anchor.id] + sum(nlargest(ROUTE_POINT_COUNT, nearby_scores))
+    def _keep_nearest(self, nearest_places: list[TripPlace]) -> list[TripPlace]:
+        """Keep the first of `nearest_places`, and any that the traveller specifically needs."""
+        diets = self.itinerary.preferences.diets
+        return nearest_places[:NEARBY_PLACE_COUNT] + [
+            place
+            for place in nearest_places[NEARBY_PLACE_COUNT:]
+            if place.id in self.must_see_ids or not place.labels.isdisjoint(diets)
+        ]
 
-        # The last day is the last chance for the best sight, wherever it is.
-        centres = top_sights[: 1 if self._is_last_day else ANCHOR_CANDIDATE_COUNT]
-        centre = max(centres, key=score_neighbourhood, default=None)
-        if centre is None:
-            return None
-        return next(place for place in top_sights if self._compute_proximity(place, centre) > 0.5)
-
-    def _take_best(
-        self, ranked_places: Iterable[TripPlace], role: Role, scores: dict[str, float]
-    ) -> list[Option]:
+    def _list_sight_options(self, sights: Sequence[TripPlace], scores: ScoresById) -> list[Option]:
         options: list[Option] = []
         counts: Counter[str] = Counter()
-        for place in ranked_places:
-            if counts[role] == PLACE_COUNTS[role] or self.quota[role] == 0:
+        for place in sorted(sights, key=lambda place: -scores[place.id]):
+            if counts[Role.SIGHT] == PLACE_COUNTS[Role.SIGHT]:
                 break
-            # Seven pizzerias would leave a meal unfilled, since a day has pizza only once.
-            labels = ({place.category} | (place.labels & DISH_LIMITS.keys())) & self.quota.keys()
+            labels = list_limited_labels(place)
             if any(counts[label] >= self.quota[label] + SPARE_PLACE_COUNT for label in labels):
                 continue
-            if windows := list_windows(place, role, self.day, self.itinerary.preferences):
-                stop = Stop(place, role, is_must_see=place.id in self.must_see_ids)
-                effort = get_sight_effort(place) if role == Role.SIGHT else 1
-                factor = COFFEE_SCORE_FACTOR if role == Role.COFFEE else 1
-                score = round(ROLE_SCORES[role] * effort + scores[place.id] * factor)
-                options += [Option(stop, window, score) for window in windows]
-                counts.update([role, *labels])
+            score = ROLE_SCORES[Role.SIGHT] * get_sight_effort(place) + scores[place.id]
+            if place_options := self._build_options(place, Role.SIGHT, score):
+                options += place_options + self._list_pre_dinner_options(place_options[-1])
+                counts.update([Role.SIGHT, *labels])
         return options
+
+    def _list_pre_dinner_options(self, option: Option) -> list[Option]:
+        """Repeat the `option` of an open-air sight with a bonus for ending just before dinner."""
+        place, window = option.stop.place, option.window
+        dinner_start = get_role_start(Role.DINNER, self.itinerary.preferences)
+        start = dinner_start - PRE_DINNER_MARGIN_MINUTES - window.duration
+        if (
+            place.is_indoor is not False
+            or not window.earliest_start <= start <= window.latest_start
+        ):
+            return []
+        bonus = PRE_DINNER_VIEW_SCORE if place.category == Category.VIEWPOINT else PRE_DINNER_SCORE
+        # The window is too narrow for a second such visit to follow.
+        latest_start = min(window.latest_start, start + window.duration)
+        late_window = replace(window, earliest_start=start, latest_start=latest_start)
+        return [Option(option.stop, late_window, option.score + bonus)]
+
+    def _list_venue_options(
+        self, venues: Sequence[TripPlace], distances: Mapping[str, float]
+    ) -> list[Option]:
+        adjacent_kinds = [place.kind for place in list_adjacent_meals(self.itinerary, self.day)]
+        scores = {
+            place.id: self._score_place(place)
+            + (score_cuisine(place, adjacent_kinds) if place.roles == MEAL_ROLES else 0)
+            for place in venues
+        }
+        ranked_venues = sorted(
+            venues,
+            key=lambda place: DETOUR_COST_PER_METER * distances[place.id] - scores[place.id],
+        )
+        return [
+            option
+            for role in (*MEAL_ROLES, Role.COFFEE, Role.EVENING)
+            if self.quota[role]
+            for option in self._list_role_options(ranked_venues, role, scores)
+        ]
+
+    def _list_role_options(
+        self, ranked_venues: Sequence[TripPlace], role: Role, scores: ScoresById
+    ) -> list[Option]:
+        """Offer one venue of each cuisine, so that lunch and dinner can differ."""
+        options: list[Option] = []
+        group_keys = {_get_group_key(stop.place) for stop in self.day.stops}
+        max_key_count = len(group_keys) + PLACE_COUNTS[role]
+        factor = COFFEE_SCORE_FACTOR if role == Role.COFFEE else 1
+        for place in ranked_venues:
+            if len(group_keys) == max_key_count:
+                break
+            if role not in place.roles or _get_group_key(place) in group_keys:
+                continue
+            score = ROLE_SCORES[role] + scores[place.id] * factor
+            if place_options := self._build_options(place, role, score):
+                options += place_options
+                group_keys.add(_get_group_key(place))
+        return options
+
+    def _build_options(self, place: TripPlace, role: Role, score: float) -> list[Option]:
+        stop = Stop(place, role, is_must_see=place.id in self.must_see_ids)
+        return [
+            Option(
+                stop, window, round(score) - self._compute_delay_cost(window), _get_group_key(place)
+            )
+            for window in list_windows(place, role, self.day, self.itinerary.preferences)
+        ]
+
+    def _compute_delay_cost(self, window: Window) -> int:
+        """A restaurant that opens late leaves a gap before the meal."""
+        if window.role not in MEAL_ROLES:
+            return 0
+        usual_start = get_role_start(window.role, self.itinerary.preferences)
+        return LATE_OPENING_COST_PER_MINUTE * (window.earliest_start - usual_start)
 
     def _score_place(self, place: TripPlace) -> float:
         bonus = MUST_SEE_SCORE if place.id in self.must_see_ids else 0
         return score_place(place, self.itinerary.preferences) + bonus
 
-    def _score_sight(self, place: TripPlace) -> float:
-        """Discount a brief sight, so that two statues do not displace a museum."""
-        if is_famous_sight(place):
-            return self._score_place(place)
-        return self._score_place(place) * min(1, get_sight_effort(place) / ORDINARY_SIGHT_EFFORT)
 
-    def _score_venues(self, venues: Sequence[TripPlace]) -> dict[str, float]:
-        """Favour the cuisines that the adjacent days lack or that the traveller asked for."""
-        recent_cuisines = {
-            tag
-            for day in self.itinerary.days
-            if abs((day.date - self.day.date).days) <= 1
-            for stop in day.stops
-            for tag in stop.place.labels & CUISINE_TAGS
-        }.difference(self.itinerary.preferences.interests)
-        return {
-            place.id: self._score_place(place)
-            + (NEW_CUISINE_SCORE if place.labels.isdisjoint(recent_cuisines) else 0)
-            for place in venues
-        }
-
-    def _get_novelty_factor(self, place: TripPlace) -> float:
-        """Discount a neighbourhood that another day visits, so that a trip covers the city."""
-        distances = (compute_distance_meters(place, other) for other in self._other_day_anchors)
-        is_visited = any(distance < NEIGHBOURHOOD_RADIUS_METERS for distance in distances)
-        return VISITED_NEIGHBOURHOOD_FACTOR if is_visited else 1
-
-    @cached_property
-    def _other_day_anchors(self) -> list[TripPlace]:
-        """The middle sight of each recent day, which stands for that day's neighbourhood."""
-        days = [day for day in self.itinerary.days if day.id != self.day.id and day.sights]
-        return [day.sights[len(day.sights) // 2] for day in days[-RECENT_DAY_COUNT:]]
-
-    def _compute_proximity(self, place: TripPlace, anchor: TripPlace) -> float:
-        """Return 1 at `anchor`, falling to 0.5 at the edge of its neighbourhood."""
-        radius_meters = LAST_DAY_RADIUS_METERS if self._is_last_day else NEIGHBOURHOOD_RADIUS_METERS
-        return 1 / (1 + (compute_distance_meters(place, anchor) / radius_meters) ** 2)
-
-    @cached_property
-    def _is_last_day(self) -> bool:
-        return count_days_to_plan(self.itinerary, self.day) == 1
+def _compute_proximity(distance_meters: float) -> float:
+    """Return 1 for no distance, falling to 0.5 at the edge of a neighbourhood."""
+    return 1 / (1 + (distance_meters / NEIGHBOURHOOD_RADIUS_METERS) ** 2)
 
 
-def count_days_to_plan(itinerary: Itinerary, day: Day) -> int:
-    """Count `day` and the later empty days in its city, which share the remaining places."""
-    return 1 + sum(
-        other.city.id == day.city.id
-        and other.date > day.date
-        and not other.stops
-        and other.latest_minute > AFTERNOON_START
-        for other in itinerary.days
-    )
-
-
-def _compute_detour_cost(place: TripPlace, route_points: Sequence[HasCoordinates]) -> float:
-    distance_meters = min(compute_distance_meters(place, point) for point in route_points)
-    return DETOUR_COST_PER_METER * distance_meters
+def _get_group_key(place: TripPlace) -> str:
+    return get_cuisine_key(place) if place.roles == MEAL_ROLES else place.name_key

@@ -1,6 +1,6 @@
 """Solves an `OrienteeringProblem` with PyVRP's iterated local search."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from typing import Any
 
@@ -33,27 +33,34 @@ def solve_orienteering(
     problem: OrienteeringProblem,
     *,
     max_seconds: float,
-    max_iteration_count: int | None = None,
-    initial_tour: Sequence[int] = (),
+    max_stalled_iteration_count: int | None = None,
+    initial_tours: Sequence[Sequence[int]] = (),
 ) -> list[list[int]]:
-    """Return the non-empty tours of the best feasible solution, as indexes of `problem.visits`.
+    """Return the indexes of `problem.visits` for each of `problem.tours`, in visiting order.
 
-    `initial_tour` must be feasible. The result depends only on the arguments, unless
+    `initial_tours` must be feasible. The result depends only on the arguments, unless
     `max_seconds` ends the search.
     """
     if not problem.visits:
-        return []
+        return [[] for _ in problem.tours]
     criteria: list[stop.StoppingCriterion] = [stop.MaxRuntime(max_seconds)]
-    if max_iteration_count is not None:
-        criteria.append(stop.MaxIterations(max_iteration_count))
+    if max_stalled_iteration_count is not None:
+        criteria.append(stop.NoImprovement(max_stalled_iteration_count))
     data = _build_problem_data(problem)
     # The initial solution is feasible, so the best solution always is.
-    initial_solution = pyvrp.Solution(data, [list(initial_tour)] if initial_tour else [])
-    algorithm = _build_algorithm(data, initial_solution)
-    solution = algorithm.run(stop.MultipleCriteria(criteria), collect_stats=False).best
-    return [
-        [activity.idx for activity in route if activity.is_client()] for route in solution.routes()
+    distinct_limits = list(dict.fromkeys(problem.tours))
+    initial_routes = [
+        pyvrp.Route(data, list(tour), distinct_limits.index(limits))
+        for tour, limits in zip(initial_tours, problem.tours, strict=False)
+        if tour
     ]
+    algorithm = _build_algorithm(data, pyvrp.Solution(data, initial_routes))
+    solution = algorithm.run(stop.MultipleCriteria(criteria), collect_stats=False).best
+    tours_by_limits = defaultdict(list)
+    for route in solution.routes():
+        tour = [activity.idx for activity in route if activity.is_client()]
+        tours_by_limits[distinct_limits[route.vehicle_type()]].append(tour)
+    return [(tours_by_limits[limits] or [[]]).pop() for limits in problem.tours]
 
 
 def _build_algorithm(
@@ -106,18 +113,21 @@ def _build_problem_data(problem: OrienteeringProblem) -> pyvrp.ProblemData:
         )
         for visit in problem.visits
     ]
-    vehicle_type = pyvrp.VehicleType(
-        problem.tour_count,
-        capacity=list(problem.capacities),
-        tw_early=problem.start_time,
-        tw_late=problem.end_time,
-    )
+    vehicle_types = [
+        pyvrp.VehicleType(
+            tour_count,
+            capacity=list(limits.capacities),
+            tw_early=limits.start_time,
+            tw_late=limits.end_time,
+        )
+        for limits, tour_count in Counter(problem.tours).items()
+    ]
     return pyvrp.ProblemData(
         # The search reads only the matrices, not the coordinates.
         locations=[pyvrp.Location(0, 0) for _ in problem.travel_times],
         clients=clients,
         depots=[pyvrp.Depot(0)],
-        vehicle_types=[vehicle_type],
+        vehicle_types=vehicle_types,
         distance_matrices=[travel_costs],
         duration_matrices=[travel_times],
         groups=[

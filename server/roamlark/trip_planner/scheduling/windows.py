@@ -20,6 +20,7 @@ from roamlark.trip_planner.minutes import (
     round_down,
     round_up,
     subtract_span,
+    sum_minutes,
 )
 from roamlark.trip_planner.requests import Pace, TripPreferences
 
@@ -27,7 +28,7 @@ DEFAULT_USUAL_HOURS = "10:00-18:00"
 USUAL_HOURS = {
     Category.RESTAURANT: "12:00-15:00,19:00-22:30",
     Category.CAFE: "09:00-18:00",
-    Category.BAR: "19:00-24:00",
+    Category.BAR: "17:30-24:00",
     Category.NIGHTLIFE: "21:30-24:00",
     Category.MUSEUM: "10:00-17:00",
     Category.LANDMARK: "09:30-18:00",
@@ -40,6 +41,8 @@ USUAL_HOURS = {
     Category.MARKET: "09:00-15:00",
     Category.SPA: "10:00-19:00",
 }
+OPEN_AIR_HOURS = "09:00-19:00"
+NIGHT_MARKET_HOURS = "18:00-22:00"
 LATE_DINING_COUNTRY_CODES = ("AR", "ES", "UY")
 LATE_DINING_HOURS = "13:00-16:00,20:00-23:00"
 MONDAY = 0
@@ -52,6 +55,7 @@ START_SPANS = {
     Role.SIGHT: parse_spans("00:00-12:55,13:00-18:30"),
     Role.LUNCH: parse_spans("12:30-14:00"),
     Role.COFFEE: parse_spans("15:00-17:45"),
+    Role.DRINK: parse_spans("17:30-19:30"),
     Role.DINNER: parse_spans("19:00-21:00"),
     Role.EVENING: parse_spans("20:30-22:30"),
 }
@@ -59,9 +63,12 @@ FAMILY_START_SPANS = START_SPANS | {
     Role.LUNCH: parse_spans("12:00-13:30"),
     Role.DINNER: parse_spans("18:00-20:00"),
 }
+SIGHTSEEING_SPANS = parse_spans("10:30-12:30,14:00-17:30")
+SIGHTSEEING_MINUTES = sum_minutes(SIGHTSEEING_SPANS)
 MIN_MEAL_MINUTES = {Role.LUNCH: 45, Role.DINNER: 60}
-MAX_LUNCH_MINUTES = 75
+MAX_ROLE_MINUTES = {Role.LUNCH: 75, Role.DRINK: 45}
 MAX_EXTENSION_MINUTES = 30
+MAX_DINNER_DELAY_MINUTES = 60
 
 
 @dataclass(frozen=True)
@@ -98,6 +105,10 @@ def list_usual_spans(place: TripPlace, local_date: date) -> list[Span]:
         return []
     if place.category == Category.RESTAURANT and place.country_code in LATE_DINING_COUNTRY_CODES:
         return parse_spans(LATE_DINING_HOURS)
+    if "night market" in place.name_key:
+        return parse_spans(NIGHT_MARKET_HOURS)
+    if place.category == Category.LANDMARK and place.is_indoor is False:
+        return parse_spans(OPEN_AIR_HOURS)
     return parse_spans(USUAL_HOURS.get(place.category, DEFAULT_USUAL_HOURS))
 
 
@@ -137,20 +148,33 @@ def get_day_end(preferences: TripPreferences) -> int:
     return round_down(convert_to_minute(end_time))
 
 
+def get_role_start(role: Role, preferences: TripPreferences) -> int:
+    return _get_role_spans(role, preferences)[0].start
+
+
 def list_start_spans(role: Role, preferences: TripPreferences) -> list[Span]:
-    spans = (FAMILY_START_SPANS if preferences.has_children else START_SPANS)[role]
-    return subtract_span(spans, Span(0, get_day_start(preferences)))
+    return subtract_span(_get_role_spans(role, preferences), Span(0, get_day_start(preferences)))
+
+
+def compute_sightseeing_share(day: Day, preferences: TripPreferences) -> float:
+    """Return how much of the usual sightseeing time is free on `day`, from 0 to 1."""
+    spans = intersect_spans(SIGHTSEEING_SPANS, list_start_spans(Role.SIGHT, preferences))
+    return sum_minutes(intersect_spans(list_free_spans(day), spans)) / SIGHTSEEING_MINUTES
 
 
 def get_visit_minutes(place: TripPlace, role: Role) -> int:
     minutes = max(round_up(place.visit_minutes), MIN_MEAL_MINUTES.get(role, 0))
-    return min(minutes, MAX_LUNCH_MINUTES) if role == Role.LUNCH else minutes
+    return min(minutes, MAX_ROLE_MINUTES.get(role, minutes))
 
 
 def list_windows(
     place: TripPlace, role: Role, day: Day, preferences: TripPreferences
 ) -> list[Window]:
     duration = get_visit_minutes(place, role)
+    start_spans = list_start_spans(role, preferences)
+    if role == Role.SIGHT:
+        latest_end = get_role_start(Role.DINNER, preferences) + MAX_DINNER_DELAY_MINUTES
+        start_spans = intersect_spans(start_spans, [Span(0, latest_end - duration)])
     windows = (
         Window(
             role=role,
@@ -161,7 +185,7 @@ def list_windows(
             latest_end=open_span.end,
         )
         for open_span in list_visitable_spans(place, day)
-        for start_span in list_start_spans(role, preferences)
+        for start_span in start_spans
     )
     return [window for window in windows if window.earliest_start <= window.latest_start]
 
@@ -181,6 +205,10 @@ def find_current_window(stop: Stop, day: Day) -> Window | None:
     if not any(span.start <= start and end <= span.end for span in spans):
         return None
     return Window(stop.role, start, start, end - start, end - start, end)
+
+
+def _get_role_spans(role: Role, preferences: TripPreferences) -> list[Span]:
+    return (FAMILY_START_SPANS if preferences.has_children else START_SPANS)[role]
 
 
 def _convert_intervals(

@@ -7,12 +7,14 @@ from roamlark.places.importing.osm_tags import OsmElement, convert_element
 from roamlark.places.importing.records import SkipReason
 
 MUSEUM = {"tourism": "museum"}
+ATTRACTION = {"tourism": "attraction"}
+VIEWPOINT = {"tourism": "viewpoint"}
 RESTAURANT = {"amenity": "restaurant"}
 FULL_LISTING = {"opening_hours": "24/7", "website": "example.com", "phone": "+1 212 555 0100"}
 
 
-def convert_tags(tags, node_id=1):
-    element = OsmElement("node", node_id, {"name": "Sol", **tags}, 38.71, -9.13)
+def convert_tags(tags, node_id=1, area_square_meters=0):
+    element = OsmElement("node", node_id, {"name": "Sol", **tags}, 38.71, -9.13, area_square_meters)
     return convert_element(element, date(2027, 5, 14))
 
 
@@ -126,6 +128,48 @@ def test_restaurant_gains_nothing_from_an_early_wikidata_item():
     early, late = (convert_tags(RESTAURANT | {"wikidata": item}) for item in ("Q243", "Q99000000"))
 
     assert early.quality_score == late.quality_score
+
+
+@pytest.mark.parametrize(
+    ("better_tags", "worse_tags"),
+    [
+        (ATTRACTION | {"height": "75"}, ATTRACTION | {"height": "12"}),
+        (ATTRACTION | {"fee": "yes"}, ATTRACTION | {"fee": "no"}),
+        (ATTRACTION, ATTRACTION | {"amenity": "townhall"}),
+        (VIEWPOINT | {"name": "Ponte Velha"}, VIEWPOINT),
+        ({"historic": "city_gate"}, {"historic": "city_gate", "name": "Gate 21"}),
+    ],
+)
+def test_sight_that_visitors_prefer_scores_higher(better_tags, worse_tags):
+    assert convert_tags(better_tags).quality_score > convert_tags(worse_tags).quality_score
+
+
+@pytest.mark.parametrize(
+    ("tags", "area_square_meters", "expected"),
+    [
+        (ATTRACTION | {"building": "yes"}, 900, 20),
+        (ATTRACTION | {"building": "yes", "fee": "yes"}, 900, None),
+        ({"leisure": "park"}, 900, 20),
+        ({"leisure": "park"}, 3_000_000, 110),
+        (MUSEUM, 50_000, 150),
+        (MUSEUM, 0, None),
+    ],
+)
+def test_visit_length_follows_size_and_use(tags, area_square_meters, expected):
+    assert convert_tags(tags, area_square_meters=area_square_meters).visit_minutes == expected
+
+
+@pytest.mark.parametrize(
+    ("tags", "expected"),
+    [
+        (MUSEUM | {"wheelchair": "no"}, "no_wheelchair"),
+        (RESTAURANT | {"stars": "2"}, "fine_dining"),
+        (RESTAURANT | {"branch": "Chiado"}, "chain"),
+        (ATTRACTION | {"name": "Iron Bridge"}, "bridge"),
+    ],
+)
+def test_derived_tag(tags, expected):
+    assert convert_tags(tags).tags == (expected,)
 
 
 def test_negative_ids_of_different_files_do_not_collide():

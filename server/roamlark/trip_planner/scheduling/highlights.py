@@ -1,0 +1,184 @@
+"""Divides a city's best sights among the next few days, one compact group a day.
+
+This is a team orienteering problem with one tour per day. Its clock counts days, so that a sight's
+time windows are the runs of days on which it is open.
+"""
+
+import math
+from collections import Counter
+from collections.abc import Collection, Mapping, Sequence
+from itertools import combinations, groupby, islice
+from statistics import median
+
+from roamlark.trip_planner.itinerary import Day, Itinerary, Role, TripPlace
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY
+from roamlark.trip_planner.requests import TripPreferences
+from roamlark.trip_planner.scheduling.eligibility import MAJOR_QUALITY_SCORE
+from roamlark.trip_planner.scheduling.orienteering import (
+    OrienteeringProblem,
+    TourLimits,
+    Visit,
+    is_feasible_tour,
+)
+from roamlark.trip_planner.scheduling.quotas import (
+    LONG_SIGHT_EFFORT,
+    Quota,
+    get_daily_effort,
+    get_sight_effort,
+    list_limited_labels,
+)
+from roamlark.trip_planner.scheduling.ranking import is_destination, score_sights
+from roamlark.trip_planner.scheduling.rationing import list_later_days, ration_places
+from roamlark.trip_planner.scheduling.routing import (
+    MAX_STALLED_ITERATION_COUNT,
+    build_matrices,
+    solve_problem,
+)
+from roamlark.trip_planner.scheduling.windows import compute_sightseeing_share, is_visitable
+
+HighlightsByDayId = Mapping[int, Sequence[TripPlace]]
+
+MAX_DAY_COUNT = 5
+THOROUGH_ITERATION_COUNT = 200
+BASE_SIGHT_COUNT = 15
+SIGHT_COUNT_PER_DAY = 6
+# A first visit should not miss a city's very best sights, even for a more compact day.
+ESSENTIAL_SIGHT_COUNT_PER_DAY = 1.4
+ESSENTIAL_SIGHT_FACTOR = 1.5
+MIN_ESSENTIAL_VISIT_MINUTES = 30
+ORDINARY_SIGHT_SCORE = 230
+MAX_TRAVEL_COST_FACTOR = 2.2
+VISITED_AREA_RADIUS_METERS = 1300
+NEW_AREA_FACTOR = 1.4
+
+
+def assign_highlights(
+    itinerary: Itinerary,
+    first_day: Day,
+    places: Sequence[TripPlace],
+    must_see_ids: Collection[str] = (),
+) -> HighlightsByDayId:
+    """Return the highlights of `first_day`, and of the next empty days in its city."""
+    preferences = itinerary.preferences
+    days = [first_day, *list_later_days(itinerary, first_day)][:MAX_DAY_COUNT]
+    sights = [
+        place
+        for place in places
+        if place.is_sight and (place.id in must_see_ids or is_destination(place, preferences))
+    ]
+    city_days = [day for day in itinerary.days if day.city == first_day.city]
+    scores = _favour_new_areas(city_days, sights, score_sights(itinerary, sights, must_see_ids))
+    quota = ration_places(itinerary, first_day, sights, get_daily_effort(preferences))
+    open_sights = (
+        place
+        for place in sorted(sights, key=lambda place: -scores[place.id])
+        if any(is_visitable(place, day, preferences) for day in days)
+    )
+    sights = list(islice(open_sights, BASE_SIGHT_COUNT + SIGHT_COUNT_PER_DAY * len(days)))
+    major_sights = [
+        place
+        for place in sights
+        if place.quality_score >= MAJOR_QUALITY_SCORE
+        and place.visit_minutes >= MIN_ESSENTIAL_VISIT_MINUTES
+    ]
+    for place in major_sights[: math.ceil(ESSENTIAL_SIGHT_COUNT_PER_DAY * len(days))]:
+        scores[place.id] *= ESSENTIAL_SIGHT_FACTOR
+
+    problem = _build_problem(days, sights, scores, quota, preferences)
+    iteration_count = THOROUGH_ITERATION_COUNT if major_sights else MAX_STALLED_ITERATION_COUNT
+    tours = _order_by_score(problem, solve_problem(problem, iteration_count))
+    return {
+        day.id: [sights[problem.visits[index].location_index - 1] for index in sorted(tour)]
+        for day, tour in zip(days, tours, strict=True)
+    }
+
+
+def _favour_new_areas(
+    days: Sequence[Day], sights: Sequence[TripPlace], scores: dict[str, float]
+) -> dict[str, float]:
+    """Raise the scores of the sights that are far from the middle of each of `days`."""
+    centres = [day.sights[len(day.sights) // 2] for day in days if day.sights]
+    return scores | {
+        place.id: scores[place.id] * NEW_AREA_FACTOR
+        for place in sights
+        if centres and place.measure_distance(centres) > VISITED_AREA_RADIUS_METERS
+    }
+
+
+def _build_problem(
+    days: Sequence[Day],
+    sights: Sequence[TripPlace],
+    scores: Mapping[str, float],
+    quota: Quota,
+    preferences: TripPreferences,
+) -> OrienteeringProblem:
+    label_counts = Counter(label for place in sights for label in list_limited_labels(place))
+    labels = [label for label, count in label_counts.items() if count > quota[label]]
+    visits = [
+        Visit(
+            location_index=location_index,
+            duration=0,
+            earliest_start=first_index * MINUTES_PER_DAY,
+            latest_start=last_index * MINUTES_PER_DAY,
+            score=round(scores[place.id]),
+            group=place.name_key,
+            demands=[
+                get_sight_effort(place),
+                *(int(label in list_limited_labels(place)) for label in labels),
+            ],
+        )
+        for location_index, place in enumerate(sights, start=1)
+        for first_index, last_index in _list_open_runs(place, days, preferences)
+    ]
+    tours = [
+        TourLimits(
+            start_time=index * MINUTES_PER_DAY,
+            end_time=index * MINUTES_PER_DAY,
+            capacities=(
+                min(quota[Role.SIGHT], _compute_available_effort(day, preferences)),
+                *(quota[label] for label in labels),
+            ),
+        )
+        for index, day in enumerate(days)
+    ]
+    _, leg_costs = build_matrices(sights, preferences)
+    cost_factor = _compute_travel_cost_factor([scores[place.id] for place in sights])
+    travel_costs = [[round(cost_factor * cost) for cost in row] for row in leg_costs]
+    travel_times = [[0] * len(travel_costs) for _ in travel_costs]
+    return OrienteeringProblem(visits, travel_times, tours, travel_costs)
+
+
+def _compute_travel_cost_factor(scores: Sequence[float]) -> float:
+    """Travel takes no time on this problem's clock, so it costs the visits that it displaces."""
+    return min(max(median(scores or [0]) / ORDINARY_SIGHT_SCORE, 1), MAX_TRAVEL_COST_FACTOR)
+
+
+def _list_open_runs(
+    place: TripPlace, days: Sequence[Day], preferences: TripPreferences
+) -> list[tuple[int, int]]:
+    """Return the first and last index of each run of `days` on which `place` can be visited."""
+    groups = groupby(range(len(days)), lambda index: is_visitable(place, days[index], preferences))
+    runs = [list(indexes) for is_open, indexes in groups if is_open]
+    return [(run[0], run[-1]) for run in runs]
+
+
+def _compute_available_effort(day: Day, preferences: TripPreferences) -> int:
+    effort = get_daily_effort(preferences, day) * compute_sightseeing_share(day, preferences)
+    return max(math.ceil(effort), LONG_SIGHT_EFFORT)
+
+
+def _order_by_score(problem: OrienteeringProblem, tours: Sequence[list[int]]) -> list[list[int]]:
+    """Put the better groups on the earlier days, where both days allow it."""
+    tours = list(tours)
+    for earlier, later in combinations(range(len(tours)), 2):
+        earlier_score, later_score = (
+            sum(problem.visits[index].score for index in tours[day_index])
+            for day_index in (earlier, later)
+        )
+        if (
+            later_score > earlier_score
+            and is_feasible_tour(problem, problem.tours[earlier], tours[later])
+            and is_feasible_tour(problem, problem.tours[later], tours[earlier])
+        ):
+            tours[earlier], tours[later] = tours[later], tours[earlier]
+    return tours
