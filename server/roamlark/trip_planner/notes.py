@@ -28,8 +28,6 @@ def describe_day_shortfall(day: Day) -> str | None:
 
 def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str]:
     """Yield what falls short on `days`."""
-    for day in days:
-        yield from _iterate_journey_notes(itinerary, day)
     if short_days := [day for day in days if day.lacks_sights]:
         yield (
             f"I kept {_describe_days(itinerary, short_days)} short, because I know few other "
@@ -53,6 +51,7 @@ def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str
 
 
 def iterate_trip_notes(itinerary: Itinerary) -> Iterator[str]:
+    yield from iterate_journey_notes(itinerary)
     yield from iterate_day_notes(itinerary, itinerary.days)
     preferences = itinerary.preferences
     yield from iterate_interest_notes(itinerary.stops, preferences.interests, preferences)
@@ -90,15 +89,16 @@ def iterate_interest_notes(
         yield f"I couldn’t fit in anything for {join_words(map(describe_label, missed))}."
 
 
-def _iterate_journey_notes(itinerary: Itinerary, day: Day) -> Iterator[str]:
-    day_name, transfer = _describe_days(itinerary, [day]), day.transfer
-    if transfer and transfer.is_overnight:
-        yield (
-            f"I’ve assumed an overnight flight to {transfer.destination_name}, "
-            f"setting off at {format_minute(transfer.departure_minute)} on {day_name}."
-        )
-    elif not day.stops and (transfer or day.arrival_minute is not None):
-        yield f"The journey to {day.city.name} takes all of {day_name}."
+def iterate_journey_notes(itinerary: Itinerary) -> Iterator[str]:
+    for day in itinerary.days:
+        day_name, transfer = _describe_days(itinerary, [day]), day.transfer
+        if transfer and transfer.is_overnight:
+            yield (
+                f"I’ve assumed an overnight flight to {transfer.destination_name}, "
+                f"setting off at {format_minute(transfer.departure_minute)} on {day_name}."
+            )
+        elif not day.stops and (transfer or day.arrival_minute is not None):
+            yield f"The journey to {day.city.name} takes all of {day_name}."
 
 
 def _iterate_access_notes(places: Sequence[TripPlace]) -> Iterator[str]:

@@ -17,7 +17,7 @@ const ExpandableRow = ({ thumbnail, title, subtitle, isExpanded, onPress }) => (
   >
     {thumbnail}
     <View style={styles.text}>
-      <ThemedText variant="bodyStrong" numberOfLines={2}>
+      <ThemedText variant="bodyStrong" numberOfLines={3}>
         {title}
       </ThemedText>
       <ThemedText variant="bodySmall" color="textSecondary">
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.tight,
   },
   text: { flex: 1 },
 });

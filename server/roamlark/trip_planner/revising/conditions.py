@@ -19,6 +19,7 @@ from roamlark.trip_planner.scheduling.eligibility import (
 from roamlark.trip_planner.wording import describe_count, join_words
 
 RAINY_DAY_CATEGORIES = (Category.SHOPPING,)
+MIN_SHOP_QUALITY_SCORE = 0.4
 # Beyond this distance, the fare to a cheaper place outweighs the saving.
 MAX_SAVING_METERS = 2_500
 
@@ -60,7 +61,9 @@ def move_indoors(itinerary: Itinerary, revision: MoveIndoors, context: RevisionC
     places = [
         place
         for place in list_unused_places(itinerary, day, context.candidates)
-        if place.category in RAINY_DAY_CATEGORIES
+        if (
+            place.category in RAINY_DAY_CATEGORIES and place.quality_score >= MIN_SHOP_QUALITY_SCORE
+        )
         or is_offered_by_default(place, day, itinerary.preferences)
     ]
     new_day = replace_stops(

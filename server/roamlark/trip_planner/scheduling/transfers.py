@@ -20,6 +20,7 @@ from roamlark.trip_planner.requests import TripPreferences
 
 MORNING_DEPARTURE_TIME = time(9)
 CHECK_IN_DURATION = timedelta(minutes=45)
+NIGHT_FLIGHT_RECOVERY_DURATION = timedelta(hours=2)
 # Travel to and from both airports, security and boarding.
 FLIGHT_OVERHEAD_MINUTES = 270
 FLIGHT_METERS_PER_MINUTE = 13_000
@@ -91,7 +92,8 @@ def _apply_journey(day: Day, journey: Journey) -> Day:
         day = replace(day, transfer=transfer)
     elif day.city == journey.first_day.city and 0 <= arrival_minute < MINUTES_PER_DAY:
         day = replace(day, arrival_minute=arrival_minute)
-    free_minute = round_up(day.get_minute(journey.arrival + CHECK_IN_DURATION))
+    pause = NIGHT_FLIGHT_RECOVERY_DURATION if journey.is_overnight else CHECK_IN_DURATION
+    free_minute = round_up(day.get_minute(journey.arrival + pause))
     return replace(day, earliest_minute=max(day.earliest_minute, free_minute))
 
 
