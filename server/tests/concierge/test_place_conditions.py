@@ -109,3 +109,18 @@ async def test_question_about_an_unlisted_feature_says_so(chat, create_place):
     reply = await chat.get_reply("dinner", "do they have an english menu")
 
     assert reply["text"].startswith("The listing of Tasquinha doesn’t say.")
+
+
+async def test_widened_search_prefers_near_places_to_better_ones(chat, create_place):
+    for number in range(5):
+        await create_place(name=f"Near {number}", lat=38.74, quality_score=0.3)
+    await create_place(name="Far", lat=38.79, quality_score=0.9)
+
+    assert "Far" not in await chat.get_place_names("restaurants")
+
+
+async def test_shop_is_found_by_its_name(chat, create_place):
+    await create_place(name="Zimborio Outlet", category=Category.SHOPPING)
+    await create_place(name="Loja", category=Category.SHOPPING)
+
+    assert await chat.get_place_names("is there a zimborio store") == ["Zimborio Outlet"]

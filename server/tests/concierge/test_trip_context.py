@@ -131,3 +131,15 @@ async def test_change_of_party_without_a_number_asks_for_it(chat, draft):
 
 async def test_bare_weekday_shows_that_day_and_changes_nothing(chat, draft):
     assert "on Saturday 12 June:" in (await chat.get_reply("and saturday?"))["text"]
+
+
+async def test_ride_to_the_airport_uses_the_departure(chat, draft):
+    reply = await chat.get_reply("we fly home at 9pm", "when should we leave for the airport")
+
+    assert "on Saturday 12 June, with two hours to spare before your 21:00 flight" in reply["text"]
+
+
+async def test_answers_to_which_one_keep_the_replacement(chat, draft):
+    reply = await chat.get_reply("swap the museum for a park")
+
+    assert reply["suggestions"][0].endswith(" for parks")

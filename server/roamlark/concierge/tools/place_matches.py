@@ -1,6 +1,7 @@
 """Runs a place search, dropping conditions one at a time until something matches."""
 
 from collections.abc import Iterator, Sequence
+from dataclasses import replace
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,11 +17,13 @@ from roamlark.places.hours import OpenState
 from roamlark.places.models import Place
 from roamlark.places.name_search import search_places_by_name
 from roamlark.places.names import normalize_name
+from roamlark.places.query import may_satisfy_query
 
 RESULT_COUNT = 5
 MIN_NEARBY_RESULT_COUNT = 3
 # Searches that are filtered after the query read this many rows.
 CANDIDATE_COUNT = 30
+WIDENED_RADIUS_METERS = 20_000
 FAMILY_TAGS = ["aquarium", "family_friendly", "science", "zoo"]
 COUNTER_SERVICE_TAGS = ["fast_food", "street_food"]
 CASUAL_TAGS = [*COUNTER_SERVICE_TAGS, "burger", "chain", "diner", "kebab", "pizza", "sandwich"]
@@ -89,6 +92,8 @@ def _build_query(
     area = scope.center if isinstance(scope.center, Area) else None
     center_ids = filter(None, [area.place_id if area else None, search.location.near_place_id])
     is_district = area is not None and area.kind == AreaKind.DISTRICT
+    is_widened = Condition.LOCATION in dropped
+    sort = catalogue.PlaceSort.TOP if is_district else search.sort
     tags = [tag for tag in search.tags if get_tag_condition(tag) not in dropped]
     any_tags = [] if Condition.ANY_TAGS in dropped else search.any_tags
     if "family_friendly" in tags and not any_tags:
@@ -96,8 +101,8 @@ def _build_query(
         any_tags = FAMILY_TAGS
     unsuitable_tags = _list_unsuitable_tags(search) if has_price else []
     return catalogue.PlaceQuery(
-        center=None if Condition.LOCATION in dropped else scope.center,
-        radius_meters=scope.radius_meters,
+        center=scope.center,
+        radius_meters=WIDENED_RADIUS_METERS if is_widened else scope.radius_meters,
         city_id=scope.city.id,
         categories=search.categories,
         tags=tags,
@@ -108,7 +113,8 @@ def _build_query(
         open_at=moment.start,
         open_until=moment.start and moment.start + get_visit_duration(search.is_table_request),
         is_indoor=None if Condition.INDOOR in dropped else search.is_indoor,
-        sort=catalogue.PlaceSort.TOP if is_district else search.sort,
+        # The best match of a whole city can be an hour away.
+        sort=catalogue.PlaceSort.DISTANCE if is_widened else sort,
         excluded_ids=[*search.excluded_place_ids, *center_ids],
         limit=CANDIDATE_COUNT if moment.date and not moment.start else RESULT_COUNT + 1,
     )
@@ -137,26 +143,15 @@ async def _find_by_keyword(
     candidates = await search_places_by_name(
         db, text=keyword, center=center, categories=query.categories, limit=CANDIDATE_COUNT
     )
+    # A place that is named after a dish serves it, whatever its cuisine tags.
+    name_query = replace(query, any_tags=[])
     places = [
         place
         for place in candidates
         if f" {normalize_name(keyword)}" in f" {normalize_name(place.name)}"
         and compute_distance_meters(center, place) <= radius_meters
-        and _meets_filters(place, query)
+        and may_satisfy_query(place, name_query)
     ]
     if query.sort == catalogue.PlaceSort.DISTANCE:
         places.sort(key=lambda place: compute_distance_meters(center, place))
     return places
-
-
-def _meets_filters(place: Place, query: catalogue.PlaceQuery) -> bool:
-    """Apply the filters that the catalogue's name search lacks."""
-    level, max_level = place.effective_price_level, query.max_price_level
-    is_affordable = level is None or max_level is None or level <= max_level
-    return (
-        is_affordable
-        and (level is None or level >= (query.min_price_level or 0))
-        and place.id not in query.excluded_ids
-        and set(query.tags).issubset(place.tags)
-        and set(query.excluded_tags).isdisjoint(place.tags)
-    )

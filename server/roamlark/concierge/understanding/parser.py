@@ -38,7 +38,7 @@ def parse_message(text: str, today: date) -> list[ParsedRequest]:
 def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> ParsedRequest:
     dates = DateContext(today, trip_dates)
     utterance = Utterance(text)
-    utterance.discard_phrase("completed_arrangement")
+    utterance.discard_phrase("aside")
     revisions = extract_revisions(utterance.copy(), dates)
     bare_number = next(utterance.find_matches("bare_number"), None)
     data_amount = utterance.consume_phrase("data_amount")

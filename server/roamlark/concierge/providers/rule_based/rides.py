@@ -2,6 +2,7 @@
 
 import re
 
+from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.schedules import (
     SHIFT_DIRECTIONS,
     changes_schedule,
@@ -100,18 +101,27 @@ def _correct_location(ride: RideQuery, location: RideLocationInput | None) -> Ri
 def _build_trip_ride(request: ParsedRequest, state: DialogueState) -> RideQuery:
     """Return a ride with the party, and the flight if `request` mentions it, of the user's trip."""
     ride = RideQuery(passenger_count=min(state.find_party_size(request) or 1, MAX_PASSENGER_COUNT))
-    outline, utterance = state.find_outline(request), request.utterance
-    if outline is None or not utterance.contains_any("landing", "homeward"):
-        return ride
-    dates = outline.list_dates()
-    schedule = Schedule(date=dates[-1], time=outline.departure_time)
-    if utterance.contains("landing"):
-        schedule = Schedule(date=dates[0], time=outline.arrival_time)
+    outline = state.find_outline(request)
+    flight = _find_trip_flight(request, outline, state) if outline else None
     mention = request.timing.date
-    is_over = utterance.contains("landing") and dates[0] < state.local_time.date()
-    if not is_over and (mention is None or mention.start == schedule.date):
-        ride.schedule, ride.time_kind = schedule, "flight_at"
+    if flight and (mention is None or mention.start == flight.date):
+        ride.schedule, ride.time_kind = flight, "flight_at"
     return ride
+
+
+def _find_trip_flight(
+    request: ParsedRequest, outline: TripOutline, state: DialogueState
+) -> Schedule | None:
+    utterance, dates, today = request.utterance, outline.list_dates(), state.local_time.date()
+    if utterance.contains("landing"):
+        return Schedule(date=dates[0], time=outline.arrival_time) if today <= dates[0] else None
+    dropoff, timing = request.route.dropoff, request.timing
+    is_to_airport = dropoff is not None and dropoff.kind == EndpointKind.AIRPORT
+    is_for_later = timing.date is not None or utterance.contains("departure_question")
+    lacks_time = is_for_later and not timing.times and outline.departure_time is not None
+    if utterance.contains("homeward") or (is_to_airport and lacks_time):
+        return Schedule(date=dates[-1], time=outline.departure_time)
+    return None
 
 
 def _is_same_ride(request: ParsedRequest, state: DialogueState) -> bool:

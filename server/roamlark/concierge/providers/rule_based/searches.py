@@ -167,6 +167,10 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
         search.tags.remove("outdoor_seating")
         search.is_indoor = False
 
+    if search.categories == [Category.SHOPPING] and place.unknown_conditions:
+        # Shops have few tags, so "Apple store" and "toy shop" are looked for by name.
+        search.keyword = place.unknown_conditions[0]
+
     has_time = search.schedule.time or search.schedule.day_part
     if search.party_size and has_time and Category.RESTAURANT in search.categories:
         search.is_table_request = True

@@ -14,6 +14,7 @@ from roamlark.concierge.tools.plan_items import Agenda, AgendaItem, PlanItemQuer
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.requests import Budget, Pace, TripPreferences
+from roamlark.trip_planner.revisions import SwapStop
 from roamlark.trip_planner.wording import describe_label
 
 PREFERENCE_PHRASES: dict[Pace | Budget | None, str] = {
