@@ -25,6 +25,7 @@ from roamlark.trip_planner.models import TripDraft
 from roamlark.trip_planner.outcome import RefusalError
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
+from roamlark.trip_planner.wording import describe_transfer
 
 DEFAULT_RIDE_MINUTES = 30
 LATEST_START_MINUTES = {Role.LUNCH: parse_minute("16:00"), Role.DRINK: parse_minute("20:00")}
@@ -51,7 +52,9 @@ async def read_plan_itinerary(db: AsyncSession, *, plan: Plan, now: datetime) ->
     for constrain_day in (_constrain_overnight_transfer, _constrain_transfer):
         days = tuple(map(constrain_day, itinerary.days))
         itinerary = apply_day_bounds(replace(itinerary, days=days), plan.start_date, now)
-    return itinerary
+    return replace(
+        itinerary, days=tuple(_release_transfer_note(plan, day) for day in itinerary.days)
+    )
 
 
 def _read_day(plan: Plan, number: int, city_id: int, must_see_ids: set[str]) -> Day:
@@ -101,6 +104,18 @@ def _read_span(item: PlanItem, duration_minutes: int) -> Span | None:
     if start_time is None:
         return None
     return Span(convert_to_minute(start_time), convert_to_minute(start_time) + duration_minutes)
+
+
+def _release_transfer_note(plan: Plan, day: Day) -> Day:
+    """The day's bounds reserve the time of its transfer. Its note must not, as it may move."""
+    if day.transfer is None:
+        return day
+    note_ids = {item.id for item in plan.items if item.note == describe_transfer(day.transfer)}
+    fixed_items = (
+        replace(item, busy_span=None) if item.item_id in note_ids else item
+        for item in day.fixed_items
+    )
+    return replace(day, fixed_items=tuple(fixed_items))
 
 
 def _constrain_overnight_transfer(day: Day) -> Day:

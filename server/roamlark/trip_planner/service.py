@@ -28,7 +28,14 @@ from roamlark.trip_planner.revisions import Revision
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
 from roamlark.trip_planner.schemas import TripDraftRead
 
-__all__ = ["TripResult", "get_draft_cards", "plan_trip", "revise_draft", "revise_plan"]
+__all__ = [
+    "TripResult",
+    "get_draft_cards",
+    "plan_trip",
+    "revise_draft",
+    "revise_plan",
+    "undo_revision",
+]
 
 
 @dataclass(frozen=True)
@@ -76,17 +83,23 @@ async def revise_draft(
         outcome = await _run_revision(db, runtime, draft.itinerary, revision)
     except RefusalError as refusal:
         return _report_refusal(refusal)
-    draft.is_superseded = True
-    notify_after_commit(db, runtime, user_ids=[user_id], topics=[Topic.CHAT])
-    new_draft = TripDraft(
-        user_id=user_id,
-        itinerary=outcome.itinerary,
-        base_itinerary=draft.base_itinerary if draft.is_proposal else draft.itinerary,
-        plan_id=draft.plan_id,
-        plan_version=draft.plan_version,
-        created_at=runtime.clock.now(),
-    )
-    return await _store_draft(db, new_draft, outcome.summary, outcome.notes)
+    return await _replace_draft(db, runtime, draft, outcome)
+
+
+async def undo_revision(
+    db: AsyncSession, runtime: Runtime, *, user_id: UUID, draft_id: UUID
+) -> TripResult:
+    """Restore the previous version of an unsaved draft, or withdraw a pending proposal."""
+    draft = await get_draft(db, draft_id=draft_id, user_id=user_id)
+    if draft.accepted_at and draft.plan_id:
+        return TripResult(None, "That’s already in your Plan. Tell me what to change back.")
+    if draft.base_itinerary is None or draft.is_superseded:
+        return TripResult(None, "There’s nothing to undo.")
+    if draft.is_proposal:
+        _supersede_draft(db, runtime, draft)
+        return TripResult(None, "I dropped that change. Your Plan is as it was.")
+    outcome = Outcome(draft.base_itinerary, "I put the trip back as it was.")
+    return await _replace_draft(db, runtime, draft, outcome)
 
 
 async def revise_plan(
@@ -123,6 +136,26 @@ async def _run_revision(
     return await runtime.planner_pool.run(apply_revision, current_itinerary, revision, context)
 
 
+def _supersede_draft(db: AsyncSession, runtime: Runtime, draft: TripDraft) -> None:
+    draft.is_superseded = True
+    notify_after_commit(db, runtime, user_ids=[draft.user_id], topics=[Topic.CHAT])
+
+
+async def _replace_draft(
+    db: AsyncSession, runtime: Runtime, draft: TripDraft, outcome: Outcome
+) -> TripResult:
+    _supersede_draft(db, runtime, draft)
+    new_draft = TripDraft(
+        user_id=draft.user_id,
+        itinerary=outcome.itinerary,
+        base_itinerary=draft.base_itinerary if draft.is_proposal else draft.itinerary,
+        plan_id=draft.plan_id,
+        plan_version=draft.plan_version,
+        created_at=runtime.clock.now(),
+    )
+    return await _store_draft(db, new_draft, outcome.summary, outcome.notes)
+
+
 async def _store_draft(
     db: AsyncSession, draft: TripDraft, summary: str, notes: Sequence[str]
 ) -> TripResult:
@@ -130,7 +163,8 @@ async def _store_draft(
     await db.flush()
     card = await get_draft_card(db, user_id=draft.user_id, draft_id=draft.id)
     if draft.is_proposal:
-        return TripResult(card, summary, [*notes, "Tap Apply to update your Plan."])
+        notes = [*notes, "Tap Apply to update your Plan."]
+        return TripResult(card, summary, notes, preferences=draft.itinerary.preferences)
     suggestions = _suggest_revisions(draft.itinerary)
     return TripResult(card, summary, list(notes), suggestions, draft.itinerary.preferences)
 

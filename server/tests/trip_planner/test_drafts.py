@@ -4,12 +4,14 @@ import pytest
 
 from roamlark.places.categories import Category
 from roamlark.trip_planner.requests import CityStay, TripRequest
-from roamlark.trip_planner.revisions import RemoveDay, RemoveStop, StopSelector
-from roamlark.trip_planner.service import get_draft_cards, plan_trip, revise_draft
+from roamlark.trip_planner.revisions import AddDays, RemoveDay, RemoveStop, StopSelector
+from roamlark.trip_planner.service import get_draft_cards, plan_trip, revise_draft, undo_revision
 from tests.fixtures.places import LISBON_ID
 from tests.trip_planner.builders import TUESDAY
 
+NEW_YORK_ID = 5128581
 PORTO_ID = 2735943
+ADD_NEW_YORK_DAY = AddDays(city_id=NEW_YORK_ID)
 REMOVE_CASTLE = RemoveStop(stop=StopSelector(name="castle"))
 
 
@@ -34,6 +36,13 @@ async def draft(request_trip):
 async def two_city_draft(request_trip, create_place):
     await create_place(name="Cellar", lat=41.145, lng=-8.61)
     stays = [CityStay(city_id=LISBON_ID, day_count=1), CityStay(city_id=PORTO_ID, day_count=2)]
+    return (await request_trip(stays=stays)).draft
+
+
+@pytest.fixture
+async def transatlantic_draft(request_trip, create_place):
+    await create_place(name="Diner", lat=40.714, lng=-74.006, opening_hours="19:00-23:00")
+    stays = [CityStay(city_id=NEW_YORK_ID, day_count=1), CityStay(city_id=LISBON_ID, day_count=1)]
     return (await request_trip(stays=stays)).draft
 
 
@@ -94,6 +103,61 @@ async def test_removing_the_transfer_day_leaves_one_transfer_note(
 
     plan = await reload_plan(plan_id)
     assert (plan.day_count, [item.day for item in plan.items if item.note]) == (2, [2])
+
+
+async def test_overnight_flight_is_saved_as_a_departure_and_an_arrival(
+    client, transatlantic_draft, reload_plan
+):
+    plan = await reload_plan(await save_draft(client, transatlantic_draft))
+
+    assert plan.list_day_items(1)[-1].note.startswith("Fly overnight from New York City to Lisbon")
+    assert plan.list_day_items(2)[0].note == "Arrive in Lisbon and leave your bags."
+
+
+async def test_longer_first_stay_moves_the_saved_flight(
+    client, transatlantic_draft, call_service, reload_plan
+):
+    plan_id = await save_draft(client, transatlantic_draft)
+    result = await call_service(
+        revise_draft, draft_id=transatlantic_draft.id, revision=ADD_NEW_YORK_DAY
+    )
+
+    await client.post(f"/v1/trip-drafts/{result.draft.id}/apply")
+
+    assert [item.day for item in (await reload_plan(plan_id)).items if item.note] == [2, 3]
+
+
+async def test_evening_of_a_moved_flight_gets_a_dinner(client, transatlantic_draft, call_service):
+    await save_draft(client, transatlantic_draft)
+
+    result = await call_service(
+        revise_draft, draft_id=transatlantic_draft.id, revision=ADD_NEW_YORK_DAY
+    )
+
+    assert [stop.place.name for stop in result.draft.days[0].stops] == ["Diner"]
+
+
+async def test_undo_restores_the_previous_version(draft, call_service):
+    revised = await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)
+
+    result = await call_service(undo_revision, draft_id=revised.draft.id)
+
+    assert result.draft.stop_count == draft.stop_count
+
+
+async def test_undo_withdraws_a_proposal(client, draft, call_service):
+    await save_draft(client, draft)
+    proposal = (await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)).draft
+
+    await call_service(undo_revision, draft_id=proposal.id)
+
+    assert (await client.get(f"/v1/trip-drafts/{proposal.id}")).json()["status"] == "superseded"
+
+
+async def test_first_draft_has_nothing_to_undo(draft, call_service):
+    result = await call_service(undo_revision, draft_id=draft.id)
+
+    assert result.summary == "There’s nothing to undo."
 
 
 async def test_parallel_saves_create_one_plan(client, draft):

@@ -218,7 +218,8 @@ def _list_tags(tags: Tags, name: str, place_type: PlaceType, *, is_chain: bool) 
 def _format_address(tags: Tags) -> str | None:
     if "addr:street" not in tags:
         return _get_text(tags, "addr:full")
-    return clean_text(f"{tags.get('addr:housenumber', '')} {tags['addr:street']}")
+    house_number = tags.get("addr:housenumber", "").replace(";", "/")
+    return clean_text(f"{house_number} {tags['addr:street']}")
 
 
 def _read_description(tags: Tags) -> str | None:

@@ -109,7 +109,7 @@ def add_preferences(
         changed_count += len(day.list_stops_absent_from(new_day))
         itinerary = itinerary.replace_day(new_day)
     if not changed_count:
-        return Outcome(itinerary, "Noted. I changed no stops, and I’ll keep it in mind.")
+        return Outcome(itinerary, "Noted. The stops stay as they are.")
     return Outcome(itinerary, f"Noted. I changed {describe_count(changed_count, 'stop')} to suit.")
 
 

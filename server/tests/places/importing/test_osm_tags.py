@@ -172,6 +172,12 @@ def test_derived_tag(tags, expected):
     assert convert_tags(tags).tags == (expected,)
 
 
+def test_several_house_numbers_are_joined_by_a_slash():
+    tags = MUSEUM | {"addr:housenumber": "22;24", "addr:street": "Rua Nova"}
+
+    assert convert_tags(tags).address == "22/24 Rua Nova"
+
+
 def test_negative_ids_of_different_files_do_not_collide():
     first = convert_tags(MUSEUM | {"name": "First"}, node_id=-1)
     second = convert_tags(MUSEUM | {"name": "Second"}, node_id=-1)
