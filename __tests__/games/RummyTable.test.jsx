@@ -187,6 +187,14 @@ test("another player's tiles are marked as new", async () => {
   expect(getTile("Red 4, set 1, new")).toBeOnTheScreen();
 });
 
+test("a draft marks the user's tiles as new", async () => {
+  const { user } = await renderRoom(buildRummy());
+
+  await extendRun(user);
+
+  expect(getTile("Red 5, set 1, new")).toBeOnTheScreen();
+});
+
 test("Pass replaces drawing when the pool is empty", async () => {
   const { user } = await renderRoom(buildRummy({ poolCount: 0 }));
 

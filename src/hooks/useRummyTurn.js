@@ -64,7 +64,9 @@ export const useRummyTurn = () => {
   return {
     draft,
     rackOrder,
-    tableChanges,
+    enteringSetKeys: draft.isChanged ? [] : tableChanges.latestKeys,
+    highlightedSetKeys: draft.isChanged ? [] : tableChanges.changedKeys,
+    highlightedTiles: draft.isChanged ? hand : tableChanges.addedTiles,
     hint,
     hintTile: findHintTile(hint.action),
     rack: rackOrder.tiles.filter((tile) => !tableTiles.includes(tile)),

@@ -9,11 +9,20 @@ export const formatList = (items, conjunction) =>
         last: items.at(-1),
       });
 
-/** Returns a person's name, or "Computer", numbered if there are several. */
+const getFirstName = (name) => name.split(" ")[0];
+
+/** Returns a first name, the full name if two seats share it, or "Computer", numbered if needed. */
 export const getSeatName = (seats, seatIndex) => {
   const seat = seats[seatIndex];
   if (seat.name !== null) {
-    return seat.name;
+    const firstName = getFirstName(seat.name);
+    const isShared = seats.some(
+      (other) =>
+        other !== seat &&
+        other.name !== null &&
+        getFirstName(other.name) === firstName,
+    );
+    return isShared ? seat.name : firstName;
   }
   const computerSeats = seats.filter(({ name }) => name === null);
   return computerSeats.length === 1
@@ -23,9 +32,9 @@ export const getSeatName = (seats, seatIndex) => {
       });
 };
 
-/** Returns the seat's name, marked if it is the user's. */
+/** Returns the seat's full name, marked if it is the user's. */
 export const getSeatTitle = ({ seats, ownSeatIndex }, seatIndex) => {
-  const name = getSeatName(seats, seatIndex);
+  const name = seats[seatIndex].name ?? getSeatName(seats, seatIndex);
   return seatIndex === ownSeatIndex
     ? i18n.t("games.seats.own", { name })
     : name;

@@ -53,6 +53,7 @@ const GameCard = ({ game, style }) => {
             disabled={!isOnline}
             isLoading={creation.isPending && isSoloRequest}
             onPress={() => createRoom(soloSetup)}
+            style={styles.button}
           />
           <Button
             isCompact
@@ -63,6 +64,7 @@ const GameCard = ({ game, style }) => {
             disabled={!isOnline}
             isLoading={creation.isPending && !isSoloRequest}
             onPress={() => createRoom()}
+            style={styles.button}
           />
         </ButtonRow>
         <ErrorBanner
@@ -100,5 +102,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
+  button: { paddingHorizontal: spacing.xs },
   optionsButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import ListItem from "@components/ListItem";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import GameThumbnail from "./GameThumbnail";
 
 const FIELDS_BY_LABEL = {
@@ -15,6 +16,7 @@ const FIELDS_BY_LABEL = {
 
 const RecordCard = ({ record }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useBreakpoint();
 
   return (
     <Card style={styles.card}>
@@ -28,7 +30,7 @@ const RecordCard = ({ record }) => {
             key={field}
             accessible
             aria-label={`${t(`games.home.${label}`)}: ${record[field]}`}
-            style={styles.figure}
+            style={[styles.figure, hasLargeText && styles.halfRowFigure]}
           >
             <ThemedText variant="title2">{record[field]}</ThemedText>
             <ThemedText variant="caption" color="textSecondary">
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.sm },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   figure: { flexGrow: 1 },
+  halfRowFigure: { flexBasis: "40%" },
 });

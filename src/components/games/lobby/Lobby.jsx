@@ -3,6 +3,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { contentColumn, spacing } from "@assets/tokens";
 import Button from "@components/Button";
 import ConnectionBanner from "@components/games/ConnectionBanner";
@@ -11,33 +12,24 @@ import IconButton from "@components/IconButton";
 import ListGroup from "@components/ListGroup";
 import ListItem from "@components/ListItem";
 import Screen from "@components/Screen";
-import SectionHeader from "@components/SectionHeader";
-import ThemedText from "@components/ThemedText";
-import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useRoom } from "@hooks/useRoom";
-import { MAX_SEAT_COUNT } from "@utils/games/rooms";
-import { describeRules, formatList, getSeatName } from "@utils/games/roomText";
+import { describeRules } from "@utils/games/roomText";
 import LobbyFooter from "./LobbyFooter";
-import LobbySeat from "./LobbySeat";
-import OpenSeat from "./OpenSeat";
+import LobbySeats from "./LobbySeats";
 import RoomCodeCard from "./RoomCodeCard";
 import RoomRulesSheet from "./RoomRulesSheet";
-import SeatSheet from "./SeatSheet";
 
 const Lobby = () => {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { isLandscapePhone } = useBreakpoint();
   const { snapshot, isConnected, isLeaving, leaveRoom } = useRoom();
   const { game, seats, options, ownSeatIndex } = snapshot;
   const [openSheet, setOpenSheet] = useState(null);
-  const [editedSeatId, setEditedSeatId] = useState(null);
-  const editedSeatIndex = seats.findIndex((seat) => seat.id === editedSeatId);
   const canConfigure = seats[ownSeatIndex].isHost && isConnected;
   const closeSheet = () => setOpenSheet(null);
-
-  const names = seats.map((_, seatIndex) => getSeatName(seats, seatIndex));
-  useAnnouncement(
-    t("games.lobby.seatsAnnouncement", { names: formatList(names, "and") }),
-  );
+  const codeCard = <RoomCodeCard game={game} code={snapshot.code} />;
 
   return (
     <Screen
@@ -51,71 +43,56 @@ const Lobby = () => {
         />
       }
     >
-      <ScrollView contentContainerStyle={styles.content}>
-        <ConnectionBanner />
-        <RoomCodeCard game={game} code={snapshot.code} />
-        <View>
-          <SectionHeader
-            title={t("games.lobby.seats")}
-            trailing={
-              <ThemedText variant="bodySmall" color="textSecondary">
-                {t("games.lobby.seatCount", {
-                  count: seats.length,
-                  max: MAX_SEAT_COUNT,
-                })}
-              </ThemedText>
-            }
-          />
-          {seats.map((seat, seatIndex) => (
-            <LobbySeat
-              key={seat.id}
-              seatIndex={seatIndex}
-              onEdit={
-                canConfigure && seats.length > 1
-                  ? () => setEditedSeatId(seat.id)
-                  : undefined
+      <View style={styles.columns}>
+        {isLandscapePhone && (
+          <ScrollView
+            style={styles.column}
+            contentContainerStyle={styles.sideContent}
+          >
+            <View style={styles.content}>{codeCard}</View>
+            <LobbyFooter />
+          </ScrollView>
+        )}
+        <ScrollView
+          style={styles.column}
+          contentContainerStyle={[
+            styles.content,
+            isLandscapePhone && { paddingBottom: insets.bottom },
+          ]}
+        >
+          <ConnectionBanner />
+          {!isLandscapePhone && codeCard}
+          <LobbySeats canConfigure={canConfigure} />
+          <ListGroup>
+            <ListItem
+              icon={SlidersHorizontal}
+              title={describeRules(game, options)}
+              subtitle={t(
+                options.hasHints
+                  ? "games.options.hintsOn"
+                  : "games.options.hintsOff",
+              )}
+              accessibilityHint={
+                canConfigure ? t("games.options.change") : undefined
               }
+              onPress={canConfigure ? () => setOpenSheet("rules") : undefined}
             />
-          ))}
-          {seats.length < MAX_SEAT_COUNT && (
-            <OpenSeat canAddComputer={canConfigure} />
-          )}
-        </View>
-        <ListGroup>
-          <ListItem
-            icon={SlidersHorizontal}
-            title={describeRules(game, options)}
-            subtitle={t(
-              options.hasHints
-                ? "games.options.hintsOn"
-                : "games.options.hintsOff",
-            )}
-            accessibilityHint={
-              canConfigure ? t("games.options.change") : undefined
-            }
-            onPress={canConfigure ? () => setOpenSheet("rules") : undefined}
+          </ListGroup>
+          <Button
+            isCompact
+            variant="subtle"
+            label={t("games.lobby.leave")}
+            disabled={!isConnected}
+            isLoading={isLeaving}
+            onPress={leaveRoom}
           />
-        </ListGroup>
-        <Button
-          isCompact
-          variant="subtle"
-          label={t("games.lobby.leave")}
-          disabled={!isConnected}
-          isLoading={isLeaving}
-          onPress={leaveRoom}
-        />
-      </ScrollView>
-      <LobbyFooter />
+        </ScrollView>
+      </View>
+      {!isLandscapePhone && <LobbyFooter />}
       {openSheet === "guide" && (
         <HowToPlaySheet game={game} onClose={closeSheet} />
       )}
       {openSheet === "rules" && <RoomRulesSheet onClose={closeSheet} />}
-      {editedSeatIndex >= 0 && (
-        <SeatSheet
-          seatIndex={editedSeatIndex}
-          onClose={() => setEditedSeatId(null)}
-        />
-      )}
     </Screen>
   );
 };
@@ -123,5 +100,8 @@ const Lobby = () => {
 export default Lobby;
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  column: { flex: 1 },
+  sideContent: { flexGrow: 1, justifyContent: "space-between" },
   content: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.xs },
 });

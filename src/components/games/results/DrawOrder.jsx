@@ -13,6 +13,15 @@ const DrawOrder = () => {
   const { t } = useTranslation();
   const { game, seats, view } = useRoom().snapshot;
 
+  const abbreviateSeat = (seat) => {
+    if (seat === null) {
+      return "–";
+    }
+    return seat === view.seat
+      ? t("games.seats.you")
+      : abbreviateName(getSeatName(seats, seat));
+  };
+
   const renderEntry = ({ tile, seat }) => {
     const name = seat === null ? null : getSeatName(seats, seat);
     const label = t(
@@ -32,7 +41,7 @@ const DrawOrder = () => {
       >
         <RevealedTile game={game} tile={tile} />
         <TableText variant="caption" color="textOnGameTable">
-          {name === null ? "–" : abbreviateName(name)}
+          {abbreviateSeat(seat)}
         </TableText>
       </View>
     );

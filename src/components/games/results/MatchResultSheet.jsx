@@ -30,6 +30,7 @@ const MatchResultSheet = ({ onExit, onClose }) => {
   const tally = seats
     .map((seat, index) => `${getSeatName(seats, index)} ${seat.winCount}`)
     .join(" · ");
+  const artwork = <ResultArtwork hasWon={hasWon} size={isCrowded ? 84 : 144} />;
 
   return (
     <BottomSheet
@@ -37,6 +38,7 @@ const MatchResultSheet = ({ onExit, onClose }) => {
       onClose={onClose}
       footer={
         <>
+          {isLandscapePhone && artwork}
           <ConnectionBanner />
           {Boolean(rematchRequesterName) && (
             <Banner
@@ -63,9 +65,7 @@ const MatchResultSheet = ({ onExit, onClose }) => {
       }
     >
       <View style={styles.header}>
-        {!isLandscapePhone && (
-          <ResultArtwork hasWon={hasWon} size={isCrowded ? 84 : 144} />
-        )}
+        {!isLandscapePhone && artwork}
         <Heading variant={isCrowded ? "title1" : "display"} align="center">
           {title}
         </Heading>

@@ -42,7 +42,7 @@ const StandingRow = ({ standing }) => {
     >
       <View style={styles.summary}>
         <SeatAvatar name={seats[seatIndex].name} size={AVATAR_SIZE} />
-        <TitleBlock title={title} subtitle={note} numberOfLines={1} />
+        <TitleBlock title={title} subtitle={note} numberOfLines={2} />
         {isWinner && <Icon source={Trophy} color="warning" />}
         <View>
           <ThemedText variant="title3" align="right">

@@ -30,7 +30,7 @@ const RummySet = ({
 }) => {
   const { t } = useTranslation();
   const { selectedTiles } = turn;
-  const isChanged = turn.tableChanges.changedKeys.includes(set.key);
+  const isHighlighted = turn.highlightedSetKeys.includes(set.key);
   const number = setIndex + 1;
   const tileNames = set.tiles.map(describeRummyTile).join(", ");
   const isDestination =
@@ -48,7 +48,7 @@ const RummySet = ({
       style={[
         styles.set,
         { padding: cell.setPadding },
-        isChanged && styles.changedSet,
+        isHighlighted && styles.highlightedSet,
         isDestination && styles.destination,
         set.error && styles.invalidSet,
         isFitting && styles.fittingDestination,
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.gameTableInset,
     backgroundColor: fixedColors.gameTableInset,
   },
-  changedSet: { borderColor: fixedColors.starOutline },
+  highlightedSet: { borderColor: fixedColors.starOutline },
   destination: {
     borderStyle: "dashed",
     borderColor: gameColors.idleTarget,

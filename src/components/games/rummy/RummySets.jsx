@@ -38,7 +38,7 @@ const RummySets = ({ turn }) => {
   const { view } = useRoom().snapshot;
   const windowSize = useWindowDimensions();
   const { isTablet } = useBreakpoint();
-  const { latestKeys } = turn.tableChanges;
+  const { enteringSetKeys } = turn;
   const [measuredSize, onLayout] = useLayoutSize();
   const [contentHeight, setContentHeight] = useState(0);
   const [isZoomedOut, setIsZoomedOut] = useState(true);
@@ -46,7 +46,7 @@ const RummySets = ({ turn }) => {
   const viewportRef = useRef(null);
   const scrollRef = useRef(null);
 
-  const { sets, isChanged } = turn.draft;
+  const { sets } = turn.draft;
   const size = measuredSize ?? windowSize;
   const draftSets = sets.map((set) => set.tiles);
   // The draft is ignored, so that the table's controls do not change in the middle of a turn.
@@ -64,7 +64,7 @@ const RummySets = ({ turn }) => {
   };
   const isScrollable = Math.floor(contentHeight) > Math.ceil(size.height);
 
-  const entryIntervalMs = SET_SEQUENCE_MS / Math.max(1, latestKeys.length);
+  const entryIntervalMs = SET_SEQUENCE_MS / Math.max(1, enteringSetKeys.length);
 
   // New sets are appended, which can put them out of view.
   const lastSet = sets.at(-1);
@@ -90,9 +90,10 @@ const RummySets = ({ turn }) => {
             {sets.map((set, index) => (
               <EntryAnimation
                 key={set.key}
-                isEnabled={!isChanged && latestKeys.includes(set.key)}
+                isEnabled={enteringSetKeys.includes(set.key)}
                 delayMs={
-                  Math.max(0, latestKeys.indexOf(set.key)) * entryIntervalMs
+                  Math.max(0, enteringSetKeys.indexOf(set.key)) *
+                  entryIntervalMs
                 }
                 offsetY={-spacing.xl}
                 style={set.error && styles.invalidSet}

@@ -12,12 +12,21 @@ import TableText from "@components/games/table/TableText";
 import Icon from "@components/Icon";
 import IconButton from "@components/IconButton";
 import Touchable from "@components/Touchable";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 
 /** The "New set" slot, which also takes a tile dropped on an empty part of the table. */
 const SetControls = ({ turn, children }) => {
   const { t } = useTranslation();
+  const { isNarrow, hasLargeText } = useBreakpoint();
+  const isRowFull = turn.canReturn && (isNarrow || hasLargeText);
   const color = turn.canMove ? "star" : "textOnGameTable";
   const createSet = () => turn.moveSelectionToSet(turn.draft.sets.length);
+  const splitProps = {
+    variant: "onGameTable",
+    label: t("games.tiles.split"),
+    icon: Scissors,
+    onPress: turn.splitAtSelection,
+  };
 
   return (
     <View style={styles.row}>
@@ -38,15 +47,12 @@ const SetControls = ({ turn, children }) => {
           </TableText>
         </Touchable>
       </DropTarget>
-      {turn.canSplit && (
-        <Button
-          isCompact
-          variant="onGameTable"
-          label={t("games.tiles.split")}
-          icon={Scissors}
-          onPress={turn.splitAtSelection}
-        />
-      )}
+      {turn.canSplit &&
+        (isRowFull ? (
+          <IconButton {...splitProps} />
+        ) : (
+          <Button isCompact {...splitProps} />
+        ))}
       {turn.canReturn && (
         <IconButton
           variant="onGameTable"

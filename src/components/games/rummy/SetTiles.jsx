@@ -17,7 +17,7 @@ const SetTiles = ({
 }) => {
   const { t } = useTranslation();
   const { width, height, isOverview } = cell;
-  const { addedTiles } = turn.tableChanges;
+  const { highlightedTiles } = turn;
 
   const renderFace = (tile) => (
     <RummyTile
@@ -25,7 +25,7 @@ const SetTiles = ({
       tile={tile}
       width={width}
       height={height}
-      isHighlighted={addedTiles.includes(tile)}
+      isHighlighted={highlightedTiles.includes(tile)}
     />
   );
 
@@ -39,7 +39,7 @@ const SetTiles = ({
         key={tile}
         tile={tile}
         label={
-          addedTiles.includes(tile)
+          highlightedTiles.includes(tile)
             ? t("games.tiles.newTile", { tile: label })
             : label
         }

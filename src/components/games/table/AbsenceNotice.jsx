@@ -2,12 +2,15 @@ import Bot from "lucide-react-native/icons/bot";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { useAnnouncement } from "@hooks/useAnnouncement";
-import { useRemainingSeconds } from "@hooks/useRoom";
+import { useRemainingSeconds, useRoom } from "@hooks/useRoom";
+import { getSeatName } from "@utils/games/roomText";
 import TableLabel from "./TableLabel";
 
-const AbsenceNotice = ({ seat }) => {
+const AbsenceNotice = ({ seatIndex }) => {
   const { t } = useTranslation();
-  const { name, replacementReason, replacementRemainingMs } = seat;
+  const { seats } = useRoom().snapshot;
+  const name = getSeatName(seats, seatIndex);
+  const { replacementReason, replacementRemainingMs } = seats[seatIndex];
   const seconds = useRemainingSeconds(replacementRemainingMs);
 
   useAnnouncement(

@@ -59,6 +59,7 @@ const PlayerSeat = ({ seatIndex, hasAvatar }) => {
         <TableText
           variant="label"
           color="white"
+          style={!hasAvatar && styles.centeredTitle}
           align={hasAvatar ? "left" : "center"}
         >
           {title}
@@ -73,7 +74,13 @@ const PlayerSeat = ({ seatIndex, hasAvatar }) => {
         </TableText>
       </View>
       {tags.length > 0 && (
-        <View style={[styles.tag, isActive && styles.activeTag]}>
+        <View
+          style={[
+            styles.tag,
+            isShort && styles.shortSeatTag,
+            isActive && styles.activeTag,
+          ]}
+        >
           <TableText
             variant="captionStrong"
             color="black"
@@ -103,9 +110,10 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.gameTableInset,
     backgroundColor: fixedColors.gameTableInset,
   },
-  shortSeat: { padding: 0 },
+  shortSeat: { paddingHorizontal: spacing.xxs, paddingVertical: 0 },
   activeSeat: { borderColor: fixedColors.star },
   text: { flex: 1 },
+  centeredTitle: { paddingHorizontal: spacing.xs },
   tag: {
     position: "absolute",
     bottom: -14,
@@ -113,5 +121,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: fixedColors.textOnGameTable,
   },
+  shortSeatTag: { bottom: -17 },
   activeTag: { backgroundColor: fixedColors.star },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fixedColors } from "@assets/colors";
+import { spacing } from "@assets/tokens";
 import FocusedStatusBar from "@components/FocusedStatusBar";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import DropZone from "./DropZone";
@@ -36,7 +37,7 @@ const TableLayout = ({ header, panel, children }) => {
       <FocusedStatusBar hasDarkBackground />
       {isLandscapePhone ? (
         <View style={styles.row}>
-          <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+          <View style={[styles.tableColumn, { paddingBottom: insets.bottom }]}>
             {table}
           </View>
           <View style={styles.sideColumn}>
@@ -67,5 +68,6 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   row: { flex: 1, flexDirection: "row" },
+  tableColumn: { flex: 1, paddingTop: spacing.tight },
   sideColumn: { justifyContent: "space-between", width: SIDE_COLUMN_WIDTH },
 });

@@ -13,17 +13,18 @@ import { listOtherSeatIndexes } from "@utils/games/rooms";
 import AbsenceNotice from "./AbsenceNotice";
 import TableLabel from "./TableLabel";
 
+const isAbsent = (seat) =>
+  seat.replacementReason !== null || seat.replacementRemainingMs !== null;
+
 /** Reports a lost connection, a timeout, an absence, a replacement or a rematch request. */
 const TableNotices = () => {
   const { t } = useTranslation();
   const { snapshot, isConnected, sendCommand } = useRoom();
   const { seats, ownSeatIndex, rematchRequesterName } = snapshot;
   const hasTimedOut = useHasTimedOut();
-  const absentSeats = listOtherSeatIndexes(snapshot)
-    .map((seatIndex) => seats[seatIndex])
-    .filter(
-      (seat) => seat.replacementReason || seat.replacementRemainingMs !== null,
-    );
+  const absentSeatIndexes = listOtherSeatIndexes(snapshot).filter((seatIndex) =>
+    isAbsent(seats[seatIndex]),
+  );
 
   const isOwnSeatReplaced =
     isConnected && Boolean(seats[ownSeatIndex].replacementReason);
@@ -57,7 +58,9 @@ const TableNotices = () => {
         />
       )}
       {isConnected &&
-        absentSeats.map((seat) => <AbsenceNotice key={seat.id} seat={seat} />)}
+        absentSeatIndexes.map((seatIndex) => (
+          <AbsenceNotice key={seatIndex} seatIndex={seatIndex} />
+        ))}
     </View>
   );
 };

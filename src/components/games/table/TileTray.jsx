@@ -1,12 +1,18 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { motion, radii, sizes, spacing } from "@assets/tokens";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { motion, radii, spacing } from "@assets/tokens";
 import EntryAnimation from "@components/games/EntryAnimation";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useRoom } from "@hooks/useRoom";
 import { useThemedStyles } from "@hooks/useTheme";
+import { layOutTray } from "@utils/games/trayLayout";
 
 const DEAL_OFFSET = -48;
 
@@ -20,22 +26,22 @@ const TileTray = ({ tiles, height, focusedTile, getGrid, renderTile }) => {
   const styles = useThemedStyles(createStyles);
   const { isNarrow } = useBreakpoint();
   const isDeal = useRoom().snapshot.view.history.length === 0;
+  const windowSize = useWindowDimensions();
   const [size, onLayout] = useLayoutSize();
   const viewportRef = useRef(null);
   const scrollRef = useRef(null);
 
-  const width = size?.width ?? 0;
-  const { rowCount, maxCellWidth } = getGrid(width);
-  const columnCount = Math.max(1, Math.ceil(tiles.length / rowCount));
-  const cellWidth = Math.max(
-    sizes.touchTarget,
-    Math.min(maxCellWidth, Math.floor((width - 2 * spacing.sm) / columnCount)),
+  const { width } = size ?? windowSize;
+  const grid = getGrid(width);
+  const { columnCount, cellWidth, isScrollable } = layOutTray(
+    tiles.length,
+    width,
+    grid,
   );
-  const isScrollable = size !== null && columnCount * cellWidth > width;
   const focusedColumn = tiles.indexOf(focusedTile) % columnCount;
   const cell = {
     width: cellWidth,
-    height: height / rowCount,
+    height: height / grid.rowCount,
     scrollAxis: isScrollable ? "horizontal" : "none",
     viewportRef,
   };
@@ -96,5 +102,5 @@ const createStyles = ({ colors }) =>
       paddingTop: spacing.tight,
       paddingBottom: spacing.xs,
     },
-    grid: { flexDirection: "row", flexWrap: "wrap" },
+    grid: { flexDirection: "row", flexWrap: "wrap", alignContent: "center" },
   });
