@@ -129,3 +129,12 @@ test("jumping to the latest message drops the older pages", async () => {
   expect(listLoadedIds()).toHaveLength(90);
   expect(listLoadedIds().at(-1)).toBe("1000");
 });
+
+test("a long thread mounts only the rows near the view", async () => {
+  await renderChat({ listMessages: listEndlessThread });
+
+  await loadOlderPages(4);
+
+  expect(listLoadedIds()).toHaveLength(150);
+  expect(screen.getAllByText("Dinner tonight").length).toBeLessThan(30);
+});

@@ -112,7 +112,12 @@ test("places with long names and no hours or price", async ({
   Object.assign(firstPlace, {
     name: "Ресторан «Старый Лиссабон» и винный погреб на набережной",
     price: null,
-    hours: { state: "unknown", intervals: null, upcoming: [] },
+    hours: {
+      date: firstPlace.hours.date,
+      state: "unknown",
+      intervals: null,
+      upcoming: [],
+    },
   });
   secondPlace.name = "京料理 たん熊北店 本店";
   await page.route("**/v1/chat/messages", (route) =>

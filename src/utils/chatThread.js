@@ -62,7 +62,7 @@ export const getSeparatorDate = (message, previousMessage) => {
 /** A follow-up such as "30 minutes later" makes a new draft; it cannot move a booked ride. */
 export const hasUsableSuggestions = ({ suggestions, cards }) =>
   suggestions.length > 0 &&
-  !cards.some((card) => ["requested", "confirmed"].includes(card.ride?.status));
+  cards.every(({ ride }) => !ride || ride.status === "draft");
 
 /** Returns the places of the latest card that has any, each once. */
 export const listLatestPlaces = (messages) => {

@@ -40,6 +40,7 @@ class PlanCardItem(ResponseModel):
     id: UUID
     plan_id: UUID
     plan_title: str
+    day: int
     kind: ItemKind
     title: str
     time: str | None

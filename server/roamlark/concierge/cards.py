@@ -130,6 +130,7 @@ def _build_plan_card_item(entry: DatedItem, now: datetime) -> PlanCardItem:
         id=item.id,
         plan_id=entry.plan.id,
         plan_title=entry.plan.title,
+        day=item.day,
         kind=item.kind,
         title=_get_item_title(item),
         time=f"{entry.starts_at:%H:%M}" if entry.starts_at else None,

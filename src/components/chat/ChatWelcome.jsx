@@ -21,7 +21,7 @@ const listStarters = (hasEsimStore) => [
 /** The empty thread: a greeting and four requests to try. */
 const ChatWelcome = ({ canSend, onSend }) => {
   const { t } = useTranslation();
-  const { displayName } = useProfile();
+  const [firstName] = useProfile().displayName.split(" ");
   const { data: config } = useConfig();
   const { hasLargeText, isShort } = useBreakpoint();
 
@@ -30,7 +30,7 @@ const ChatWelcome = ({ canSend, onSend }) => {
       <View style={styles.greeting}>
         <View style={styles.greetingText}>
           <Heading numberOfLines={3}>
-            {t("chat.welcome.title", { name: displayName })}
+            {t("chat.welcome.title", { name: firstName })}
           </Heading>
           <ThemedText color="textSecondary">
             {t("chat.welcome.message")}

@@ -1,20 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import ListGroup from "@components/ListGroup";
 import ListItem from "@components/ListItem";
 import ItemThumbnail from "@components/plans/ItemThumbnail";
-import { ROUTE_NAMES } from "@navigation/routeNames";
+import { useOpenPlan } from "@hooks/useOpenPlan";
 import { joinFacts } from "@utils/placeText";
 
-/** One day of the user's Plans. Each row opens its Plan. */
+/** One day of the user's Plans. Each row opens its Plan at that day. */
 const PlanItemsCard = ({ items }) => {
-  const navigation = useNavigation();
+  const openPlan = useOpenPlan();
 
-  if (items.length === 0) {
-    return null;
-  }
   return (
     <ListGroup>
-      {items.map(({ id, kind, title, time, place, planId, planTitle }) => (
+      {items.map(({ id, kind, title, time, place, planId, planTitle, day }) => (
         <ListItem
           key={id}
           title={title}
@@ -24,9 +20,7 @@ const PlanItemsCard = ({ items }) => {
           leading={
             <ItemThumbnail item={{ place, ride: kind === "ride" && { id } }} />
           }
-          onPress={() =>
-            navigation.navigate(ROUTE_NAMES.PLAN_DETAIL, { planId })
-          }
+          onPress={() => openPlan(planId, day)}
         />
       ))}
     </ListGroup>

@@ -1,5 +1,7 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { formatCalendarDate, formatClockTime } from "@utils/dates";
 
 const TONES_BY_STATE = {
@@ -14,16 +16,21 @@ const TONES_BY_STATE = {
 /** Says what `state` means for the traveller. A draft or a cancelled ride needs no banner. */
 const RideStateBanner = ({ ride, state }) => {
   const { t } = useTranslation();
+  const [initialState] = useState(state);
   const tone = TONES_BY_STATE[state];
-
-  if (!tone) {
-    return null;
-  }
   const values = {
     provider: ride.providerName,
     time: formatClockTime(ride.pickupAt),
     date: formatCalendarDate(ride.pickupAt),
   };
+  const title = tone && t(`rides.banners.${state}.title`, values);
+
+  // A card that scrolls into view has nothing new to announce.
+  useAnnouncement(state === initialState ? null : title);
+
+  if (!tone) {
+    return null;
+  }
   const lines = [
     ride.providerNote ?? t(`rides.banners.${state}.message`, values),
     ride.externalRef && t("rides.reference", { reference: ride.externalRef }),
@@ -31,7 +38,7 @@ const RideStateBanner = ({ ride, state }) => {
   return (
     <Banner
       tone={tone}
-      title={t(`rides.banners.${state}.title`, values)}
+      title={title}
       message={lines.filter(Boolean).join("\n")}
     />
   );

@@ -1,7 +1,6 @@
 """Runs a place search, dropping conditions one at a time until something matches."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import replace
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -143,14 +142,12 @@ async def _find_by_keyword(
     candidates = await search_places_by_name(
         db, text=keyword, center=center, categories=query.categories, limit=CANDIDATE_COUNT
     )
-    # A place that is named after a dish serves it, whatever its cuisine tags.
-    name_query = replace(query, any_tags=[])
     places = [
         place
         for place in candidates
         if f" {normalize_name(keyword)}" in f" {normalize_name(place.name)}"
         and compute_distance_meters(center, place) <= radius_meters
-        and may_satisfy_query(place, name_query)
+        and may_satisfy_query(place, query)
     ]
     if query.sort == catalogue.PlaceSort.DISTANCE:
         places.sort(key=lambda place: compute_distance_meters(center, place))

@@ -18,10 +18,8 @@ def describe_ride(request: ParsedRequest, query: RideQuery, quote: RideQuote) ->
         f"About {quote.estimate}{party} {route}." if quote.estimate else f"A car{party} {route}.",
         f"Leave {describe_time(quote.pickup_at, quote.local_now)}{arrival}"
         f"{_describe_deadline(query, quote)}.",
-        "The card has the fare." if quote.has_estimate and not quote.estimate else None,
         quote.unlocated_address
-        and f"I can’t place “{quote.unlocated_address}” on the map, so there’s no estimate; "
-        "the driver gets it as you wrote it.",
+        and f"I can’t place “{quote.unlocated_address}” on the map, so there’s no estimate.",
     )
     return Reply(text, _suggest_ride_changes(request, query))
 

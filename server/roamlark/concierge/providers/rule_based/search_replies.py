@@ -151,7 +151,7 @@ def _describe_all(place_count: int) -> str:
 
 def _describe_reservation(search: PlaceSearch) -> str:
     party = f" for {spell_number(search.party_size)}" if search.party_size else ""
-    return f"To reserve{party}, call them or use their website."
+    return f"Contact them to reserve{party}."
 
 
 def _describe_unchecked_conditions(request: ParsedRequest) -> str | None:
