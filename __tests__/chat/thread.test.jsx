@@ -85,6 +85,18 @@ test("a card of an unknown type leaves the reply readable", async () => {
   expect(screen.getByText("Here.")).toBeOnTheScreen();
 });
 
+test("a Plan item opens its Plan at its day", async () => {
+  const item = { id: "item-1", planId: "plan-1", day: 3, title: "Pack" };
+  const cards = [{ type: "plan_items", items: [item] }];
+  const { getCurrentRoute } = await renderChat({
+    messages: [buildMessage({ role: "assistant", cards })],
+  });
+
+  await pressButton(/Pack/);
+
+  expect(getCurrentRoute().params).toEqual({ planId: "plan-1", day: 3 });
+});
+
 test("a failed load offers to try again", async () => {
   await renderChat({ listMessages: () => [503, { code: "unavailable" }] });
 

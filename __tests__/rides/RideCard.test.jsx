@@ -1,5 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { useState } from "react";
+import Button from "@components/Button";
 import RideCard from "@components/rides/RideCard";
+import { listAnnouncements } from "../support/announcements";
 import { httpMock, listRequestBodies } from "../support/httpMock";
 import { advanceTime, renderWithProviders } from "../support/render";
 
@@ -108,4 +111,22 @@ test("a rejected change keeps the form and shows the reason", async () => {
 
   expect(screen.getByText(/That time has already passed/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Local time")).toHaveDisplayValue("05:00");
+});
+
+const AnsweredRide = () => {
+  const [status, setStatus] = useState("requested");
+  return (
+    <>
+      <RideCard ride={{ ...RIDE, status }} />
+      <Button label="Reply" onPress={() => setStatus("confirmed")} />
+    </>
+  );
+};
+
+test("only a change of state is announced to screen readers", async () => {
+  await renderWithProviders(<AnsweredRide />);
+
+  await pressButton("Reply");
+
+  expect(listAnnouncements()).toEqual(["Confirmed by Tejo Cars"]);
 });

@@ -110,6 +110,7 @@ def test_times(text, expected):
         ("for me and my wife", 2),
         ("me and 3 friends", 4),
         ("2 adults and 2 kids", 4),
+        ("me, husband + 2 kids", 4),
         ("table for 6 at 8", 6),
         ("table for 8pm", None),
         ("rome for 3 days", None),

@@ -150,3 +150,15 @@ async def test_question_about_luggage_is_answered(chat):
     reply = await chat.get_reply("a car to the airport", "is there room for our suitcases")
 
     assert "ask when you book" in reply["text"]
+
+
+async def test_onward_ride_starts_at_the_last_dropoff(chat):
+    card = await chat.get_card("cab to the city centre", "then jfk at 6pm", position=NEW_YORK)
+
+    assert card["ride"]["pickup"]["name"] == "New York city centre"
+
+
+async def test_terminal_is_added_to_the_airport(chat):
+    ride = (await chat.get_card("a car to the airport", "terminal 2"))["ride"]
+
+    assert ride["dropoff"]["name"].endswith("(LIS), Terminal 2")

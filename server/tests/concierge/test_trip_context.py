@@ -143,3 +143,17 @@ async def test_answers_to_which_one_keep_the_replacement(chat, draft):
     reply = await chat.get_reply("swap the museum for a park")
 
     assert reply["suggestions"][0].endswith(" for parks")
+
+
+async def test_last_revision_can_be_undone(chat, draft):
+    trip = (await chat.get_card("drop the last day", "no, put it back"))["trip"]
+
+    assert trip["endDate"] == draft["endDate"]
+
+
+async def test_trip_can_be_shifted(chat, draft):
+    assert (await chat.get_card("push it back a week"))["trip"]["startDate"] == "2027-06-18"
+
+
+async def test_new_length_in_the_same_city_keeps_the_start(chat, draft):
+    assert (await chat.get_card("just 1 day in lisbon"))["trip"]["startDate"] == "2027-06-11"

@@ -6,6 +6,7 @@ import { radii, sizes, spacing } from "@assets/tokens";
 import { typography } from "@assets/typography";
 import ErrorBanner from "@components/ErrorBanner";
 import IconButton from "@components/IconButton";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useTheme, useThemedStyles } from "@hooks/useTheme";
 import { useVoiceInput } from "@hooks/useVoiceInput";
@@ -26,6 +27,7 @@ const Composer = ({ ref, canSend, onSend }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const { hasLargeText } = useBreakpoint();
   const isOnline = useIsOnline();
   const [draft, setDraft] = useState("");
   const [serverError, setServerError] = useState(null);
@@ -35,6 +37,7 @@ const Composer = ({ ref, canSend, onSend }) => {
     announceText(t("chat.voice.heard", { text }));
   });
   const lengthError = validateMessageText(draft);
+  const hint = t(`chat.composer.${isOnline ? "placeholder" : "offline"}`);
   const hasText = draft.trim() !== "";
 
   const replaceText = (text) => {
@@ -80,9 +83,7 @@ const Composer = ({ ref, canSend, onSend }) => {
           <TextInput
             multiline
             aria-label={t("chat.composer.label")}
-            placeholder={t(
-              `chat.composer.${isOnline ? "placeholder" : "offline"}`,
-            )}
+            placeholder={hasLargeText ? t("chat.composer.label") : hint}
             placeholderTextColor={colors.textSecondary}
             maxFontSizeMultiplier={2}
             editable={isOnline}

@@ -58,6 +58,7 @@ class TripQuery(RequestModel):
     is_for_saved_plan: bool = Field(
         default=False, description="Apply `revisions` to the user's current Plan, not to a draft"
     )
+    is_undo: bool = Field(default=False, description="Take back the last revision")
 
 
 class TripOutcome(BaseModel):
@@ -73,7 +74,9 @@ class TripOutcome(BaseModel):
 
 async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) -> TripOutcome:
     """Draft a day-by-day trip, or revise one. The user saves or applies it by tapping the card."""
-    if query.revisions:
+    if query.is_undo:
+        results = [await _undo_revision(db, context)]
+    elif query.revisions:
         results = await _revise_trip(db, context, query)
     else:
         results = [await _create_trip(db, context, query)]
@@ -175,6 +178,14 @@ async def _revise_trip(
             break
         stay, draft_id = None, result.draft.id
     return results
+
+
+async def _undo_revision(db: AsyncSession, context: TurnContext) -> TripResult:
+    if context.draft_id is None:
+        raise ToolProblemError(ProblemCode.NO_TRIP_TO_REVISE, options=["Plan a trip"])
+    return await planner.undo_revision(
+        db, context.runtime, user_id=context.user.id, draft_id=context.draft_id
+    )
 
 
 async def _resolve_added_cities(db: AsyncSession, query: TripQuery) -> list[Revision]:

@@ -85,12 +85,8 @@ def is_well_known_destination(name: str) -> bool:
 def find_misspelt_city(name: str) -> City | None:
     """Return the well-known city that `name` misspells ("lisbn") or shortens ("San Fran")."""
     key = normalize_name(name)
-    for city in search_cities(name) if len(key) > MAX_CODE_LENGTH else []:
-        city_key = normalize_name(city.name)
-        is_similar = city_key.startswith(key) or OSA.distance(key, city_key[: len(key) + 1]) <= 1
-        if is_similar and city.population >= WELL_KNOWN_POPULATION:
-            return city
-    return None
+    candidates = search_cities(name) if len(key) > MAX_CODE_LENGTH else []
+    return next((city for city in candidates if _is_likely_meant(city, key)), None)
 
 
 def capitalize_name(name: str) -> str:
@@ -104,6 +100,15 @@ def separate_trailing_city(name: str) -> str | None:
         if is_well_known_destination(city_name := " ".join(words[index:])):
             return f"{' '.join(words[:index])}, {city_name}"
     return None
+
+
+def _is_likely_meant(city: City, key: str) -> bool:
+    city_key = normalize_name(city.name)
+    if OSA.distance(key, city_key) <= 1:
+        return city.population >= WELL_KNOWN_POPULATION
+    # Many words begin the name of some town, so only a metropolis can be shortened.
+    is_shortened = city_key.startswith(key) or OSA.distance(key, city_key[: len(key) + 1]) <= 1
+    return is_shortened and city.population >= METROPOLIS_POPULATION
 
 
 def _is_wider_than_city(name: str) -> bool:

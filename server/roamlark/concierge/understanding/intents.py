@@ -92,7 +92,8 @@ def _is_table_request(request: ParsedRequest) -> bool:
     if utterance.contains("table_request"):
         return not any(Category.HOTEL in term.categories for term in kinds)
     has_details = bool(place.reference.name or request.party_size)
-    return utterance.contains("booking_command") and has_details and not kinds
+    is_stay = (request.day_count or 0) >= WEEKEND_DAY_COUNT
+    return utterance.contains("booking_command") and has_details and not (kinds or is_stay)
 
 
 def _is_implicit_trip_request(request: ParsedRequest) -> bool:

@@ -79,6 +79,8 @@ def _extract_durations(utterance: Utterance) -> list[quantities.Duration]:
     if durations:
         durations += extract_elliptic_durations(utterance, offset=durations[0].span[1])
         return sorted(durations, key=lambda duration: duration.span)
+    if utterance.contains("stay_split"):
+        return extract_elliptic_durations(utterance, offset=0)
     # "Rome in 3 days" is a length, but "dinner in 3 days" is a date.
     if utterance.contains_any("meal", "booking_verb", "table_request", "ride_request"):
         return []

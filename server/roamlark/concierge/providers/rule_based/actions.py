@@ -56,6 +56,7 @@ def choose_action(request: ParsedRequest, state: DialogueState) -> Action | None
         or rides.answer_location_question(request, intent, state)
         or card_replies.explain_card(request, intent, state)
         or trip_questions.build_trip_lookup(request, intent, state)
+        or trip_stays.build_date_shift(request, state)
         or trip_stays.build_stay_change(request, intent, state)
         or trip_revisions.ask_for_party_size(request, intent, state)
         or trip_revisions.build_revision(request, intent, state)

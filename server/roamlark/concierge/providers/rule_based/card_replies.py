@@ -5,7 +5,6 @@ from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_rep
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import RideQuery
-from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 
@@ -24,7 +23,6 @@ CARD_REPLIES_BY_QUERY_TYPE: dict[type, dict[str, str]] = {
         "ride_vehicle": "ride_vehicle",
         "topic_price": "ride_fare",
     },
-    TripQuery: {"undo_request": "undo_revision"},
 }
 
 

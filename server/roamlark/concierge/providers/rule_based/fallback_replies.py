@@ -60,7 +60,7 @@ def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Re
     hint_name = None if is_unrelated else HINTS_BY_QUERY_TYPE.get(type(state.last_query))
     if hint_name and state.problem:
         question = get_fixed_reply(state.problem.problem, subject=state.problem.subject)
-        return Reply(question.text, state.problem.options)
+        return Reply(f"I didn’t follow that. {question.text}", state.problem.options)
     return get_fixed_reply(hint_name or "not_understood")
 
 

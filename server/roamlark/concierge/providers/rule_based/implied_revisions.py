@@ -58,7 +58,7 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
         "revision_verb", "continuation"
     )
     is_liking = request.utterance.contains("liking") and not request.revisions
-    is_search = preferences.interests and not is_liking
+    is_search = preferences.interests and not (is_liking or request.revisions)
     if conditions != AddPreferences() and not (is_search or is_about_stop):
         yield conditions
     if is_liking:

@@ -22,6 +22,7 @@ from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, build_endpoint
 from roamlark.concierge.understanding.times import TimeRole
+from roamlark.rides.airports import TERMINAL_PATTERN
 from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
 from roamlark.rides.schemas import MAX_LOCATION_TEXT_LENGTH, MAX_PASSENGER_COUNT
 
@@ -63,6 +64,13 @@ def refine_ride_query(
         dropoff = previous.pickup or RideLocationInput(kind=RideLocationKind.CURRENT_POSITION)
         swapped_ends = {"pickup": previous.dropoff, "dropoff": dropoff, "time_kind": "pickup_at"}
         return _apply_request(previous.model_copy(update=swapped_ends), request, state)
+    if name := extract_name(request.utterance.copy(), "onward_ride"):
+        ends = {
+            "pickup": previous.dropoff,
+            "dropoff": _build_location_input(build_endpoint(name), request, state),
+            "time_kind": "pickup_at",
+        }
+        return _apply_request(previous.model_copy(update=ends), request, state)
     if request.place.refinement in SHIFT_DIRECTIONS and (pickup_at := state.pickup_at):
         # "Earlier" moves the pickup, even if the time that was given is that of a flight.
         schedule = Schedule(date=pickup_at.date(), time=pickup_at.time())
@@ -70,11 +78,7 @@ def refine_ride_query(
     has_change = changes_schedule(request) or request.party_size or request.bare_number
     if route.is_whole_message and (has_change or route.pickup or route.dropoff):
         return _apply_request(previous, request, state)
-    if name := extract_name(request.utterance.copy(), "corrected_name"):
-        return _correct_location(
-            previous, _build_location_input(build_endpoint(name), request, state)
-        )
-    return None
+    return _correct_location(previous, request, state)
 
 
 def answer_location_question(
@@ -93,9 +97,19 @@ def answer_location_question(
     return previous.model_copy(update={field_name: location})
 
 
-def _correct_location(ride: RideQuery, location: RideLocationInput | None) -> RideQuery:
+def _correct_location(
+    ride: RideQuery, request: ParsedRequest, state: DialogueState
+) -> RideQuery | None:
+    """Apply "wait, it's Stansted" or "terminal 2" to the airport, or else to the drop-off."""
     is_from_airport = ride.pickup is not None and ride.pickup.kind == RideLocationKind.AIRPORT
-    return ride.model_copy(update={"pickup" if is_from_airport else "dropoff": location})
+    field_name, location = ("pickup", ride.pickup) if is_from_airport else ("dropoff", ride.dropoff)
+    name = extract_name(request.utterance.copy(), "corrected_name")
+    if location and (terminal := TERMINAL_PATTERN.search(request.utterance.text)):
+        name = f"{TERMINAL_PATTERN.sub('', location.text or '')[:100]} airport {terminal[0]}"
+    if name is None:
+        return None
+    location = _build_location_input(build_endpoint(name.strip()), request, state)
+    return ride.model_copy(update={field_name: location})
 
 
 def _build_trip_ride(request: ParsedRequest, state: DialogueState) -> RideQuery:

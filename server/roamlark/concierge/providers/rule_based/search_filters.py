@@ -22,12 +22,14 @@ def read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
     negated_tags = {item.term.tag for item in place.terms if item.is_negated and item.term.tag}
     requested_tags = {term.tag for term in place.list_terms() if term.tag}
     feature_tags = {term.tag for term in place.list_terms(TermKind.FEATURE) if term.tag}
+    foods, kinds = place.list_terms(TermKind.FOOD, TermKind.DISH), place.list_kinds()
+    if (foods or kinds) and request.utterance.contains("child_subject"):
+        feature_tags.discard("family_friendly")
     subject: dict[str, Any] = {
         "tags": sorted({*base.tags, *feature_tags} - negated_tags),
         "any_tags": [tag for tag in base.any_tags if tag not in negated_tags],
         "excluded_tags": sorted({*base.excluded_tags, *negated_tags} - requested_tags),
     }
-    foods, kinds = place.list_terms(TermKind.FOOD, TermKind.DISH), place.list_kinds()
     if foods or kinds:
         tags = [term.tag for term in foods or kinds]
         subject["any_tags"] = list(dict.fromkeys(tags)) if all(tags) else []

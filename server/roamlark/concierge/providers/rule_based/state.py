@@ -122,7 +122,8 @@ class DialogueState:
         self.last_query = arguments
         self.problem = Problem.model_validate(content) if "problem" in content else None
         if not isinstance(arguments, PlaceLookup):
-            self.is_trip_topic, self.discussed_date = self.has_open_draft, None
+            self.is_trip_topic = isinstance(arguments, TripQuery | TripLookup)
+            self.discussed_date = None
         self._record_content(content)
 
     def _record_content(self, content: dict[str, Any]) -> None:
@@ -148,10 +149,7 @@ class DialogueState:
             case EsimQuery() if content.get("offers"):
                 self.esim_result = EsimSearchResult(**content)
             case TripLookup() as lookup if not self.problem:
-                facts = TripFacts(**content)
-                self.focused_place_id = None
-                self.discussed_date = facts.days[0].date if lookup.date else None
-                self._set_listed_places({stop.place_id: stop.name for stop in facts.stops})
+                self._record_trip_facts(lookup, TripFacts(**content))
             case TripQuery() as query:
                 self._record_trip(query, None if self.problem else TripOutcome(**content))
 
@@ -163,13 +161,20 @@ class DialogueState:
                 {item.place.id: item.place.name for item in [result, *result.others]}
             )
 
+    def _record_trip_facts(self, lookup: TripLookup, facts: TripFacts) -> None:
+        dates = [day.date for day in facts.days if lookup.date or day.stops]
+        self.discussed_date = dates[0] if len(dates) == 1 else None
+        self.focused_place_id = None
+        self._set_listed_places({stop.place_id: stop.name for stop in facts.stops})
+
     def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
-        if not query.revisions:
+        is_new_trip = not (query.revisions or query.is_undo)
+        if is_new_trip:
             self.trip = query
         if outcome is None or outcome.day_count is None:
             return
         field_names = ["day_count", "start_date"]
-        if query.revisions:
+        if not is_new_trip:
             field_names += ["stays", "preferences"]
         changes = {name: getattr(outcome, name) for name in field_names}
         self.trip = (self.trip or TripQuery()).model_copy(update=changes)

@@ -23,7 +23,10 @@ class TripTopic(StrEnum):
 
 def find_trip_topic(request: ParsedRequest) -> TripTopic | None:
     topics = [topic for topic in TripTopic if request.utterance.contains(f"trip_question_{topic}")]
-    if TripTopic.TRANSFER in topics and not request.trip.list_city_names():
+    is_between_cities = request.trip.list_city_names() or request.utterance.contains(
+        "between_cities"
+    )
+    if TripTopic.TRANSFER in topics and not is_between_cities:
         topics.remove(TripTopic.TRANSFER)
     return next(iter(topics), None)
 
@@ -79,7 +82,8 @@ def _build_day_lookup(
 
 
 def _build_transfer_lookup(request: ParsedRequest, outline: TripOutline) -> TripLookup | None:
-    dates = outline.list_dates(request.trip.list_city_names()[-1])
+    city_names = request.trip.list_city_names() or list(outline.city_names_by_date.values())
+    dates = outline.list_dates(city_names[-1])
     is_later_city = bool(dates) and dates[0] != outline.list_dates()[0]
     is_to_city = not request.utterance.contains("ride_location_airport") and not request.place.terms
     return TripLookup(date=dates[0]) if is_later_city and is_to_city else None

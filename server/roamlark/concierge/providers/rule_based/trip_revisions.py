@@ -40,6 +40,8 @@ NON_TRIP_INTENTS = (Intent.BOOK_TABLE, Intent.FIND_ESIM, Intent.SHOW_PLAN)
 def build_revision(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> TripQuery | None:
+    if state.is_trip_topic and request.utterance.contains("undo_request"):
+        return TripQuery(is_undo=True)
     revisions = _list_revisions(request, state)
     if not revisions or _is_other_request(request, intent, revisions[0]):
         return None
@@ -70,7 +72,8 @@ def refuse_unsupported_revision(
     note = describe_unmet_trip_conditions(request)
     if not (note and state.has_open_draft) or intent not in (None, Intent.FIND_PLACES):
         return None
-    if _asks_about_places(request) or refine_trip_query(request, state):
+    is_search = _asks_about_places(request) and not request.utterance.contains("meal_deadline")
+    if is_search or refine_trip_query(request, state):
         return None
     return Reply(join_sentences(note, get_fixed_reply("trip_unchanged").text))
 

@@ -1,6 +1,7 @@
-"""Builds the arguments of `plan_trip` for a change to the length or order of a trip's cities."""
+"""Builds the arguments of `plan_trip` for a change to a trip's dates or stays."""
 
 from collections import Counter
+from datetime import timedelta
 
 from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -8,9 +9,22 @@ from roamlark.concierge.providers.rule_based.trips import read_day_count
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.trips import MAX_REVISION_COUNT, MAX_STAY_COUNT, Stay, TripQuery
 from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amount
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
-from roamlark.trip_planner.revisions import AddDays, RemoveDay, Revision
+from roamlark.trip_planner.revisions import AddDays, MoveDates, RemoveDay, Revision
+
+
+def build_date_shift(request: ParsedRequest, state: DialogueState) -> TripQuery | None:
+    """Read "push it back a week"."""
+    match = request.utterance.restore().consume_phrase("date_shift")
+    is_about_trip = state.is_trip_topic or request.utterance.contains("whole_trip")
+    if not (match and state.outline and is_about_trip):
+        return None
+    shift = timedelta(days=parse_amount(match["amount"]) * DAYS_BY_UNIT[match["unit"]])
+    direction = -1 if request.utterance.contains("earlier_date") else 1
+    start_date = state.outline.list_dates()[0] + direction * shift
+    return TripQuery(revisions=[MoveDates(start_date=start_date)])
 
 
 def build_stay_change(

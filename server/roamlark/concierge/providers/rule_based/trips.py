@@ -24,7 +24,10 @@ from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT
 
 def build_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery | Reply:
     is_answer = state.problem is not None and state.last_query is state.trip
-    return _apply_request(state.trip if is_answer and state.trip else TripQuery(), request, state)
+    # "5 days in Rome instead" keeps the dates and conditions of the Rome draft.
+    is_same_trip = state.has_unsaved_draft and _names_only_trip_cities(request, state)
+    base = state.trip if is_answer or is_same_trip else None
+    return _apply_request(base or TripQuery(), request, state)
 
 
 def refine_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery | Reply | None:
@@ -39,6 +42,13 @@ def refine_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery
     if has_change and not request.place.unparsed_words:
         return _apply_request(state.trip, request, state)
     return None
+
+
+def _names_only_trip_cities(request: ParsedRequest, state: DialogueState) -> bool:
+    names = request.trip.list_city_names()
+    trip_names = state.outline.city_names_by_date.values() if state.outline else []
+    is_restart = request.utterance.contains("restart")
+    return bool(names) and all(name in trip_names for name in names) and not is_restart
 
 
 def _apply_request(

@@ -27,6 +27,8 @@ class Reply:
 def get_fixed_reply(name: str, *, subject: str = "") -> Reply:
     if name in REPLIES["with_starters"]:
         return Reply(REPLIES["with_starters"][name], REPLIES["starters"])
+    if name in REPLIES["hint"]:
+        return Reply(**REPLIES["hint"][name])
     return Reply((REPLIES["plain"] | REPLIES["problem"])[name].format(subject=subject))
 
 
