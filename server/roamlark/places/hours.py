@@ -17,6 +17,8 @@ from roamlark.places.schedule import (
 )
 from roamlark.places.time_spans import SOLAR_EVENT_PATTERN
 
+ONE_DAY = timedelta(days=1)
+
 
 class OpenState(StrEnum):
     OPEN = "open"
@@ -42,14 +44,23 @@ class OpenInterval(NamedTuple):
     end: datetime
 
 
+class DayHours(NamedTuple):
+    """The intervals that start on one date."""
+
+    certain: list[OpenInterval]
+    uncertain: list[OpenInterval]
+
+    def get_intervals(self, *, is_certain: bool) -> list[OpenInterval]:
+        return self.certain if is_certain else self.uncertain
+
+
 def list_open_intervals(place: HasHours, day: date) -> list[OpenInterval] | None:
     """Return the intervals that start on the local date `day`: [] if closed, None if unknown."""
     schedule = _get_schedule(place)
     if schedule is None:
         return None
-    intervals = _list_day_intervals(schedule, day, place.time_zone, is_certain=True)
-    is_uncertain = not intervals and bool(list_day_spans(schedule, day))
-    return None if is_uncertain else intervals
+    hours = _compute_day_hours(schedule, day, place.time_zone)
+    return None if hours.uncertain and not hours.certain else list(hours.certain)
 
 
 def iterate_open_periods(
@@ -65,8 +76,8 @@ def iterate_open_periods(
     first_day = start.astimezone(ZoneInfo(place.time_zone)).date()
     period = None
     for day_offset in range(-1, day_count):
-        day = first_day + timedelta(days=day_offset)
-        for interval in _list_day_intervals(schedule, day, place.time_zone, is_certain=is_certain):
+        hours = _compute_day_hours(schedule, first_day + day_offset * ONE_DAY, place.time_zone)
+        for interval in hours.get_intervals(is_certain=is_certain):
             if period and interval.start <= period.end:
                 interval = OpenInterval(period.start, max(period.end, interval.end))
             elif period and period.end > start:
@@ -78,17 +89,16 @@ def iterate_open_periods(
 
 def get_open_state(place: HasHours, start: datetime, end: datetime | None = None) -> OpenState:
     """Return OPEN only if `place` is open at `start` and stays open until `end`."""
-    if _get_schedule(place) is None:
+    schedule = _get_schedule(place)
+    if schedule is None:
         return OpenState.UNKNOWN
-    end = end or start
-    day_count = 1 if end == start else (end - start).days + 2
-    period = next(iterate_open_periods(place, start, day_count=day_count), None)
-    if period and period.start <= start:
-        if end <= period.end:
+    moment = start
+    while interval := _find_interval(schedule, moment, place.time_zone, is_certain=True):
+        if end is None or end <= interval.end:
             return OpenState.OPEN
-        start = period.end
-    period = next(iterate_open_periods(place, start, day_count=day_count, is_certain=False), None)
-    return OpenState.UNKNOWN if period and period.start <= start else OpenState.CLOSED
+        moment = interval.end
+    may_be_open = _find_interval(schedule, moment, place.time_zone, is_certain=False) is not None
+    return OpenState.UNKNOWN if may_be_open else OpenState.CLOSED
 
 
 def _get_schedule(place: HasHours) -> Schedule | None:
@@ -103,14 +113,25 @@ def _get_schedule(place: HasHours) -> Schedule | None:
     return parse_schedule(expression, country_code, location)
 
 
-def _list_day_intervals(
-    schedule: Schedule, day: date, time_zone: str, *, is_certain: bool
-) -> list[OpenInterval]:
-    return [
-        _convert_span(span, day, time_zone)
-        for span in list_day_spans(schedule, day)
-        if span.is_certain == is_certain
-    ]
+def _find_interval(
+    schedule: Schedule, moment: datetime, time_zone: str, *, is_certain: bool
+) -> OpenInterval | None:
+    """Return the interval that contains `moment`."""
+    local_date = moment.astimezone(ZoneInfo(time_zone)).date()
+    for day in (local_date, local_date - ONE_DAY):
+        hours = _compute_day_hours(schedule, day, time_zone)
+        for interval in hours.get_intervals(is_certain=is_certain):
+            if interval.start <= moment < interval.end:
+                return interval
+    return None
+
+
+@lru_cache(maxsize=32768)
+def _compute_day_hours(schedule: Schedule, day: date, time_zone: str) -> DayHours:
+    hours = DayHours([], [])
+    for span in list_day_spans(schedule, day):
+        hours.get_intervals(is_certain=span.is_certain).append(_convert_span(span, day, time_zone))
+    return hours
 
 
 @lru_cache(maxsize=32768)

@@ -82,7 +82,9 @@ async def list_pins(
             lng=row.lng,
             price_text=format_price(row),
         )
-    return list(pins_by_cell.values())[:MAX_PIN_COUNT]
+        if len(pins_by_cell) == MAX_PIN_COUNT:
+            break
+    return list(pins_by_cell.values())
 
 
 @cache

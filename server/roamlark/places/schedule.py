@@ -85,15 +85,14 @@ def parse_schedule(
     return Schedule(layers)
 
 
-@lru_cache(maxsize=32768)
-def list_day_spans(schedule: Schedule, day: date) -> tuple[MinuteSpan, ...]:
+def list_day_spans(schedule: Schedule, day: date) -> list[MinuteSpan]:
     """Return the spans that start on `day`, in order."""
     first_layer, *later_layers = schedule.layers
     spans = _evaluate_layer(first_layer, day)
     for layer in later_layers:
         for span in _evaluate_layer(layer, day):
             spans = sorted(spans + _subtract_spans(span, spans))
-    return tuple(_join_adjacent_spans(spans))
+    return _join_adjacent_spans(spans)
 
 
 def compute_week_minutes(expression: str) -> tuple[tuple[int, int], ...] | None:
