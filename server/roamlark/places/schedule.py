@@ -23,6 +23,7 @@ from roamlark.places.time_spans import (
     PLACEHOLDER_MINUTE_COUNT,
     SOLAR_EVENT_PATTERN,
     clip_at_midnight,
+    extend_open_ends,
     keep_after_midnight,
     remove_open_ends,
 )
@@ -78,7 +79,7 @@ def parse_schedule(
         for rules in split_fallbacks(normalize_expression(expression)):
             layers.append(_parse_layer(remove_open_ends(rules), country_code, location))
             if OPEN_END_PATTERN.search(rules):
-                layer = _parse_layer(rules, country_code, location)
+                layer = _parse_layer(extend_open_ends(rules), country_code, location)
                 layers.append(layer._replace(is_certain=False))
     except ParserError:
         return None

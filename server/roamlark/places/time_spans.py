@@ -8,7 +8,9 @@ SOLAR_EVENT_PATTERN = re.compile("dawn|sunrise|sunset|dusk")
 NOMINAL_SOLAR_MINUTES = {"dawn": 330, "sunrise": 360, "sunset": 1080, "dusk": 1110}
 TIME = rf"\d\d?:\d\d|{SOLAR_EVENT_PATTERN.pattern}|\(\w+ ?[+-] ?\d\d:\d\d\)"
 TIME_SPAN_PATTERN = re.compile(rf"(?P<start>{TIME}) ?- ?(?P<end>{TIME})")
-OPEN_END_PATTERN = re.compile(rf"(?:(?P<span>{TIME_SPAN_PATTERN.pattern})|{TIME})\+(?!\d)")
+OPEN_END_PATTERN = re.compile(
+    rf"(?:(?P<span>{TIME_SPAN_PATTERN.pattern})|(?P<time>{TIME}))\+(?!\d)"
+)
 # Stands for "no time", so that a rule whose span is removed still overrides earlier rules.
 PLACEHOLDER_SPAN = "23:59-24:00"
 PLACEHOLDER_MINUTE_COUNT = 1
@@ -27,6 +29,11 @@ def keep_after_midnight(rules: str) -> str:
 def remove_open_ends(rules: str) -> str:
     """Keep only what is certain of `17:00-23:00+` and `17:00+`."""
     return OPEN_END_PATTERN.sub(lambda match: match["span"] or PLACEHOLDER_SPAN, rules)
+
+
+def extend_open_ends(rules: str) -> str:
+    """Turn `17:00-23:00+`, which the library closes at 23:00, into `17:00+`."""
+    return OPEN_END_PATTERN.sub(lambda match: f"{match['start'] or match['time']}+", rules)
 
 
 def _parse_nominal_minute(text: str) -> int:

@@ -116,6 +116,12 @@ def test_span_across_midnight_of_a_continuous_schedule_is_open():
     assert get_open_state(place, parse_time("Mo 23:00"), parse_time("Tu 01:00")) == "open"
 
 
+def test_span_into_an_open_end_is_unknown():
+    place = build_place("17:00-22:00+")
+
+    assert get_open_state(place, parse_time("Mo 21:00"), parse_time("Mo 23:00")) == "unknown"
+
+
 def test_minutes_to_close_account_for_a_clock_change():
     before_spring_change = datetime(2027, 3, 28, 0, 30, tzinfo=LISBON)
 
