@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { pressAndroidBack } from "../support/backButton";
 import { httpMock } from "../support/httpMock";
 import { renderMap } from "../support/map";
-import { LISBON } from "../support/places";
+import { buildPlace, LISBON } from "../support/places";
+import { advanceTime } from "../support/render";
 
 const LOCATION_BLOCKED = { controls: { locationPermission: "blocked" } };
 
@@ -58,6 +60,27 @@ test("a tap on the map clears the selection", async () => {
   expect(screen.queryByLabelText("Close")).not.toBeOnTheScreen();
 });
 
+test("Android's back action clears the selection", async () => {
+  await renderMap({ params: { placeId: "place-1" } });
+
+  await pressAndroidBack();
+
+  expect(screen.queryByLabelText("Close")).not.toBeOnTheScreen();
+});
+
+test("the position marker follows the user", async () => {
+  const { device, page } = await renderMap();
+  device.setControl({ name: "position" }, "38.715, -9.14");
+
+  await advanceTime(16_000);
+
+  expect(page.commands.setMarkers).toContainEqual({
+    kind: "position",
+    lat: 38.715,
+    lng: -9.14,
+  });
+});
+
 test("sends the chosen filters with the pins request", async () => {
   const { user } = await renderMap();
 
@@ -82,13 +105,49 @@ test("a row of the list opens Place Detail", async () => {
   });
 });
 
-test("a search result is selected on the map", async () => {
-  const { user } = await renderMap();
+describe("search", () => {
+  const renderSearch = async () => {
+    const result = await renderMap({
+      pinsResponse: [200, [buildPlace({ id: "area-place" })]],
+    });
+    await result.user.type(screen.getByRole("searchbox"), "tab");
+    await screen.findByText("Taberna do Arco");
+    return result;
+  };
+  const listPinIds = (page) =>
+    page.commands.setMarkers.map(({ id }) => id).filter(Boolean);
 
-  await user.type(screen.getByRole("searchbox"), "tab");
-  await user.press(await screen.findByText("Taberna do Arco"));
+  test("a result is selected on the map", async () => {
+    const { user } = await renderSearch();
 
-  expect(await screen.findByLabelText("Close")).toBeOnTheScreen();
+    await user.press(screen.getByText("Taberna do Arco"));
+
+    expect(await screen.findByLabelText("Close")).toBeOnTheScreen();
+  });
+
+  test("the text stays after a result is selected", async () => {
+    const { user } = await renderSearch();
+
+    await user.press(screen.getByText("Taberna do Arco"));
+
+    expect(screen.getByRole("searchbox")).toHaveDisplayValue("tab");
+  });
+
+  test("Show map has the pins of the results only", async () => {
+    const { user, page } = await renderSearch();
+
+    await user.press(getButton("Show map"));
+
+    expect(listPinIds(page)).toEqual(["place-1"]);
+  });
+
+  test("closing it restores the pins of the area", async () => {
+    const { user, page } = await renderSearch();
+
+    await user.press(getButton("Close search"));
+
+    expect(listPinIds(page)).toEqual(["area-place"]);
+  });
 });
 
 test("an area without places offers covered cities", async () => {

@@ -1,10 +1,15 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import EditPlanScreen from "@screens/Main/EditPlanScreen";
 import PlanDetailScreen from "@screens/Main/PlanDetailScreen";
 import PlanInvitationScreen from "@screens/Main/PlanInvitationScreen";
+import PlansScreen from "@screens/Main/PlansScreen";
 import { summarizePlan } from "@utils/plans/summaries";
+import { pressAndroidBack } from "../support/backButton";
 import { httpMock, listRequestBodies } from "../support/httpMock";
+import { LISBON } from "../support/places";
 import {
+  AIRPORT_RIDE,
   buildNote,
   buildPlan,
   buildRideItem,
@@ -59,6 +64,62 @@ describe("Plan detail", () => {
 
     expect(screen.getByText("Closed at 19:00")).toBeOnTheScreen();
     expect(screen.getByText("You’d arrive 12 min late")).toBeOnTheScreen();
+  });
+
+  test("says how far the destination's clock is from the phone's", async () => {
+    const newYorkOffset = jest
+      .spyOn(Date.prototype, "getTimezoneOffset")
+      .mockReturnValue(240);
+
+    await renderPlan(buildPlan([[buildStop("Museum", "10:00")]]));
+    newYorkOffset.mockRestore();
+
+    expect(
+      screen.getByText("Times are local to Lisbon, 5 h ahead of you."),
+    ).toBeOnTheScreen();
+  });
+
+  test("numbers stops as the day map does, without notes", async () => {
+    await renderPlan(
+      buildPlan([
+        [buildStop("Tower"), buildNote("Stamps"), buildStop("Museum")],
+      ]),
+    );
+
+    expect(getButton(/Museum/)).toHaveTextContent(/2Museum/);
+  });
+
+  test.each([
+    ["in the whole city on an empty day", [], { cityId: LISBON.id }],
+    [
+      "around the day's last stop",
+      [buildStop("Tower")],
+      { lat: 38.7115, lng: -9.13 },
+    ],
+  ])("suggests places %s", async (_, items, expectedParams) => {
+    const { user } = await renderPlan(buildPlan([items]));
+
+    await user.press(getButton("Add a place"));
+
+    const request = httpMock.history.get.find(({ url }) => url === "/places");
+    expect(request.params).toMatchObject(expectedParams);
+  });
+
+  test("a ride is added to the day of its pickup", async () => {
+    mockPlans(
+      [PLAN],
+      [{ ...AIRPORT_RIDE, pickupAt: "2027-05-15T18:00:00+01:00" }],
+    );
+    const { user } = await renderScreen(PlanDetailScreen, {
+      params: { planId: PLAN.id },
+    });
+    await user.press(await screen.findByLabelText("Add a ride"));
+
+    await user.press(await screen.findByText("Ride to Airport"));
+
+    expect(listRequestBodies("post", "/plans/plan-1/items")).toMatchObject([
+      { rideId: "ride-1", day: 2 },
+    ]);
   });
 
   test("a screen-reader action moves an item", async () => {
@@ -173,6 +234,35 @@ describe("Plan detail", () => {
     expect(
       await screen.findByText("This Plan is no longer here"),
     ).toBeOnTheScreen();
+  });
+});
+
+describe("a Plan beside the list, after rotation to one pane", () => {
+  const initialWindow = Dimensions.get("window");
+  const resizeWindow = (size) =>
+    act(async () => Dimensions.set({ window: { ...initialWindow, ...size } }));
+
+  beforeEach(() => resizeWindow({ width: 1194, height: 834 }));
+  afterEach(() => resizeWindow(initialWindow));
+
+  test("keeps a typed note", async () => {
+    const { user } = await renderPlan(PLAN, PlansScreen);
+    await user.press(await screen.findByLabelText("Add a note"));
+    fireEvent.changeText(screen.getByLabelText("Note"), "Tram tickets");
+
+    await resizeWindow({ width: 834, height: 1194 });
+
+    expect(screen.getByDisplayValue("Tram tickets")).toBeOnTheScreen();
+  });
+
+  test("closes on Android's back action", async () => {
+    await renderPlan(PLAN, PlansScreen);
+    await screen.findByText("Stamps");
+    await resizeWindow({ width: 834, height: 1194 });
+
+    await pressAndroidBack();
+
+    expect(screen.queryByText("Stamps")).toBeNull();
   });
 });
 

@@ -121,6 +121,17 @@ describe("Today", () => {
 
     expect(await screen.findByText("Today didn’t load")).toBeOnTheScreen();
   });
+
+  test("shows the offline state, not a free day, if the current Plan is not stored", async () => {
+    httpMock.onGet("/plans/plan-1").networkError();
+    const { setOnline } = await renderScreen(TodayScreen);
+    await advanceTime(1);
+
+    await setOnline(false);
+    await advanceTime(5_000);
+
+    expect(screen.getByText(/This loads as soon as/)).toBeOnTheScreen();
+  });
 });
 
 describe("queued writes", () => {

@@ -2,6 +2,10 @@ import { expect, test } from "../support/fixtures";
 import { ARCH_LINK, getPins, LOCATION_GRANTED } from "../support/map";
 
 const SAMPLE_LINK_PREFIX = "roamlark://places/sample-";
+const LONG_NAMES = {
+  name: "Cathedral of the Intercession of the Most Holy Theotokos on the Moat",
+  localName: "Собор Покрова Пресвятой Богородицы, что на Рву",
+};
 
 test.beforeEach(({ server }) => server.setTime("2027-05-14T17:22:00+01:00"));
 
@@ -16,11 +20,15 @@ test("Map", async ({ app, page, captureScreen }) => {
   await page.getByRole("searchbox").fill("arco");
   await expect(app.getText("Taberna do Arco Torto")).toBeVisible();
   await captureScreen("map-search");
+  await app.getButton("Show map").click();
+  await captureScreen("map-search-pins");
+  await page.getByRole("searchbox").click();
   await app.getText("Taberna do Arco Torto").click();
   await expect(app.getButton("Close")).toBeVisible();
   await captureScreen("map-selection");
 
   await app.getButton("Close").click();
+  await app.getButton("Close search").click();
   await page.getByRole("checkbox", { name: "Food" }).click();
   if (await app.getButton("List").isVisible()) {
     await app.getButton("List").click();
@@ -48,6 +56,14 @@ test("Map without location or tiles", async ({ app, page, captureScreen }) => {
   await app.getText("Portugal").click();
   await expect(getPins(page).first()).toBeVisible();
   await captureScreen("map-tiles-failed");
+
+  await page.getByRole("searchbox").fill("qqqq");
+  await expect(app.getText("“qqqq”")).toBeVisible();
+  await captureScreen("map-search-empty");
+  await page.route("**/v1/places?*", (route) => route.fulfill({ status: 500 }));
+  await page.getByRole("searchbox").fill("sushi");
+  await expect(app.getButton("Try again")).toBeVisible();
+  await captureScreen("map-search-error");
 });
 
 test("Place Detail", async ({ app, page, captureScreen }) => {
@@ -67,6 +83,32 @@ test("Place Detail", async ({ app, page, captureScreen }) => {
   await app.openLink(`${SAMPLE_LINK_PREFIX}missing`);
   await expect(app.getButton("Open the Map")).toBeVisible();
   await captureScreen("place-not-found");
+});
+
+test("Place Detail with photos, and while it loads", async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await page.route("**/v1/places/sample-*", async (route) => {
+    const place = await (await route.fetch()).json();
+    const { publicUrl } = await app.callApi("GET", "/config");
+    const photos = ["dusk/sanctuary", "day/park"].map((name) => ({
+      url: `${publicUrl}/page-assets/${name}.svg`,
+      blurhash: "LEHV6nWB2yk8pyo0adR*.7kCMdnj",
+      credit: "Ana Lima, CC BY-SA 4.0, via Wikimedia Commons",
+    }));
+    await route.fulfill({
+      json: { ...place, ...LONG_NAMES, photo: photos[0], photos },
+    });
+  });
+  await app.launchSignedIn({ link: ARCH_LINK });
+  await expect(app.getText("1 of 2")).toBeVisible();
+  await captureScreen("place-photos");
+
+  await page.route("**/v1/places/slow*", () => {});
+  await app.openLink("roamlark://places/slow");
+  await captureScreen("place-loading");
 });
 
 test("Map of places without prices", async ({ app, page, captureScreen }) => {

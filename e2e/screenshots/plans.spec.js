@@ -78,6 +78,10 @@ test("Plan detail and guests", async ({ app, page, captureScreen }) => {
   await expect(app.getButton("Send link")).toBeEnabled();
   await captureScreen("plan-invite");
   await app.getButton("Done").click();
+  await page.getByRole("button", { name: "Tomás" }).click();
+  await app.getButton("Remove from Plan").click();
+  await captureScreen("plan-remove-guest");
+  await app.getButton("Remove").click();
   await app.getButton("Close").click();
 
   await page.getByRole("button", { name: "Torre de Belém" }).click();

@@ -31,7 +31,7 @@ export const useAgenda = (nowMs) => {
   // Without the earliest Plan's items, Today would wrongly say that nothing is planned.
   const [firstPlanQuery] = planQueries;
   const isIncomplete =
-    firstPlanQuery?.isLoading || firstPlanQuery?.isLoadingError;
+    firstPlanQuery?.isEnabled && firstPlanQuery.data === undefined;
   const { error, isError, isPaused } = isIncomplete
     ? firstPlanQuery
     : todayQuery;

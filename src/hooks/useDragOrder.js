@@ -44,12 +44,12 @@ export const useDragOrder = ({ items, scrollRef, onMove }) => {
     setScrollActive(draggedId !== null);
   }, [draggedId, setScrollActive]);
 
-  const liftRow = (index) => {
+  const handleDragStart = (index) => {
     setDraggedId(items[index].id);
     haptics.signalDragStart();
   };
 
-  const dropRow = (fromIndex, offset) => {
+  const handleDrop = (fromIndex, offset) => {
     const index = findDropIndex(rowHeights, fromIndex, offset);
     setDraggedId(null);
     if (index === fromIndex) {
@@ -62,7 +62,7 @@ export const useDragOrder = ({ items, scrollRef, onMove }) => {
   const startDrag = (fromIndex) => {
     "worklet";
     resetDistance();
-    scheduleOnRN(liftRow, fromIndex);
+    scheduleOnRN(handleDragStart, fromIndex);
   };
 
   const moveDrag = (fromIndex, { translationY, absoluteY }) => {
@@ -78,7 +78,7 @@ export const useDragOrder = ({ items, scrollRef, onMove }) => {
     "worklet";
     scrollVelocity.set(0);
     scheduleOnRN(
-      dropRow,
+      handleDrop,
       fromIndex,
       canceled ? 0 : translationY + distance.get(),
     );

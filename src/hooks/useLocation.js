@@ -3,6 +3,8 @@ import { useCallback } from "react";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { useServices } from "./useServices";
 
+const POSITION_POLL_INTERVAL_MS = 15_000;
+
 /**
  * Returns `status` ("granted", "requestable", "blocked", or undefined while it is read) and
  * `requestPermission`, which only the Map tab calls.
@@ -27,8 +29,11 @@ export const useLocationPermission = () => {
   return { status, requestPermission };
 };
 
-/** Queries a recent position. Its data is null without permission; it never shows a prompt. */
-export const usePosition = () => {
+/**
+ * Queries a recent position. Its data is null without permission; it never shows a prompt.
+ * With `isPolling`, it follows the user while the app is in the foreground.
+ */
+export const usePosition = ({ isPolling = false } = {}) => {
   const { location } = useServices();
   const { status } = useLocationPermission();
   return useQuery({
@@ -36,6 +41,7 @@ export const usePosition = () => {
     queryFn: () =>
       status === "granted" ? location.getPosition({ isPrecise: false }) : null,
     enabled: status !== undefined,
+    refetchInterval: isPolling && POSITION_POLL_INTERVAL_MS,
     networkMode: "always",
   });
 };

@@ -8,7 +8,10 @@ import { usePosition } from "./useLocation";
 const listPageItems = ({ pages }) => pages.flatMap((page) => page.items);
 
 /** Queries pages of places around `center`. Distances are from the user's position. */
-export const usePlaceSearch = ({ center, ...filters }, { enabled } = {}) => {
+export const usePlaceSearch = (
+  { center, ...filters },
+  { enabled = true } = {},
+) => {
   const isOnline = useIsOnline();
   const origin = roundCoordinates(usePosition().data);
   const params = {
@@ -25,7 +28,7 @@ export const usePlaceSearch = ({ center, ...filters }, { enabled } = {}) => {
     getNextPageParam: (page) => page.nextOffset,
     select: listPageItems,
     // Offline, the previous results would pass for the answer to the new search.
-    placeholderData: isOnline ? keepPreviousData : undefined,
+    placeholderData: isOnline && enabled ? keepPreviousData : undefined,
     enabled,
   });
 };

@@ -11,7 +11,9 @@ const Tab = createBottomTabNavigator();
 
 const renderTabBar = (props) => <TabBar {...props} />;
 const renderNavigationRail = (props) => <NavigationRail {...props} />;
-const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
+const renderScene = ({ route, children }) => (
+  <TabScene isFullBleed={route.name === ROUTE_NAMES.MAP}>{children}</TabScene>
+);
 
 const TabNavigator = () => {
   const { isTablet } = useBreakpoint();

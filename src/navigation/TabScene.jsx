@@ -6,14 +6,20 @@ import {
 } from "react-native-safe-area-context";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 
-/** Consumes the side insets for a tab's screen. The navigation rail covers the left one. */
-const TabScene = ({ children }) => {
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const { isTablet } = useBreakpoint();
-  const padding = { paddingLeft: isTablet ? 0 : left, paddingRight: right };
+/**
+ * Consumes the side insets for a tab's screen, unless it `isFullBleed` and draws under them.
+ * The navigation rail covers the left one.
+ */
+const TabScene = ({ isFullBleed, children }) => {
+  const { top, right, bottom, left: windowLeft } = useSafeAreaInsets();
+  const left = useBreakpoint().isTablet ? 0 : windowLeft;
+  const padding = !isFullBleed && { paddingLeft: left, paddingRight: right };
   const remainingInsets = useMemo(
-    () => ({ top, right: 0, bottom, left: 0 }),
-    [top, bottom],
+    () =>
+      isFullBleed
+        ? { top, right, bottom, left }
+        : { top, right: 0, bottom, left: 0 },
+    [isFullBleed, top, right, bottom, left],
   );
 
   return (

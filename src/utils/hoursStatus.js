@@ -7,7 +7,7 @@ const MAX_CLOCK_SKEW_MS = 5 * MS_PER_MINUTE;
 export const getDateAtOffset = (nowMs, utcOffsetMinutes) =>
   new Date(nowMs + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 10);
 
-const getUtcOffsetMinutes = (isoDateTime) =>
+export const getUtcOffsetMinutes = (isoDateTime) =>
   (Date.parse(`${isoDateTime.slice(0, 19)}Z`) - Date.parse(isoDateTime)) /
   MS_PER_MINUTE;
 

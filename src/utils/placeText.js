@@ -1,6 +1,7 @@
 import i18n from "@i18n";
 import { formatCalendarDate, formatClockTime } from "./dates";
 import { getHoursStatus } from "./hoursStatus";
+import { formatDuration } from "./measures";
 
 // Beyond six days, a weekday alone would be ambiguous.
 const MAX_WEEKDAY_DISTANCE_MS = 6 * 24 * 3_600_000;
@@ -35,6 +36,12 @@ export const describePrice = ({ price }) =>
 /** Formats a place's kind and area as "Portuguese · Alfama". */
 export const formatPlaceSubtitle = (place) =>
   joinFacts([place.kind, place.district ?? place.cityName]);
+
+/** Formats a travel estimate as "6 min walk" or "18 min by car". */
+export const formatTravel = ({ mode, durationMinutes }) =>
+  i18n.t(`places.travel.${mode}`, {
+    duration: formatDuration(durationMinutes),
+  });
 
 /** Formats one day's intervals as "12:00–15:00, 19:00–23:00". `null` means unknown. */
 export const formatIntervals = (intervals) => {

@@ -6,8 +6,10 @@ import PlaceList from "@components/places/PlaceList";
 import SegmentedControl from "@components/SegmentedControl";
 import { usePosition } from "@hooks/useLocation";
 import { usePlaceSearch } from "@hooks/usePlaceSearch";
+import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { isInBounds } from "@utils/coordinates";
 import EmptyAreaCard from "./EmptyAreaCard";
+import { MAP_BUTTON_CLEARANCE } from "./MapPanel";
 
 const METERS_PER_DEGREE = 111_200;
 const MAX_RADIUS_METERS = 100_000;
@@ -35,6 +37,7 @@ const AreaPlaceList = ({ viewport, filters, onSelectPlace, ...emptyProps }) => {
     radiusMeters: computeRadiusMeters(viewport.bounds),
     sort: isSortedByDistance ? "distance" : "top",
   });
+  const refreshProps = usePullToRefresh(placesQuery.refetch);
 
   const sortControl = (
     <SegmentedControl
@@ -55,7 +58,7 @@ const AreaPlaceList = ({ viewport, filters, onSelectPlace, ...emptyProps }) => {
       query={placesQuery}
       onSelect={onSelectPlace}
       ListHeaderComponent={canSortByDistance ? sortControl : null}
-      ListEmptyComponent={
+      emptyState={
         <EmptyAreaCard
           center={viewport.center}
           filters={filters}
@@ -63,6 +66,7 @@ const AreaPlaceList = ({ viewport, filters, onSelectPlace, ...emptyProps }) => {
         />
       }
       contentContainerStyle={styles.content}
+      {...refreshProps}
     />
   );
 };
@@ -70,7 +74,9 @@ const AreaPlaceList = ({ viewport, filters, onSelectPlace, ...emptyProps }) => {
 export default AreaPlaceList;
 
 const styles = StyleSheet.create({
-  // The bottom padding keeps the last row clear of the floating button.
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: 88 },
+  content: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: MAP_BUTTON_CLEARANCE,
+  },
   sortControl: { marginBottom: spacing.sm },
 });

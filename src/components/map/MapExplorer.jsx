@@ -1,11 +1,14 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@assets/tokens";
+import { useBackHandler } from "@hooks/useBackHandler";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useMapCamera } from "@hooks/useMapCamera";
-import { useMapMode } from "@hooks/useMapMode";
+import { useMapSearch } from "@hooks/useMapSearch";
 import { useOpenPlace } from "@hooks/useOpenPlace";
+import { listPointsNearFirst } from "@utils/coordinates";
 import AreaPlaceList from "./AreaPlaceList";
 import MapFilters from "./MapFilters";
 import MapPane from "./MapPane";
@@ -29,17 +32,52 @@ const MapExplorer = ({
   onSelectCity,
 }) => {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const { hasTwoPanes } = useBreakpoint();
   const openPlace = useOpenPlace();
   const { camera, fitPoints } = useMapCamera();
-  const { mode, setMode, searchText, setSearchText, showMap } = useMapMode();
+  /** "area" or "search" while that list is open. With one pane, it covers the map. */
+  const [openList, setOpenList] = useState(null);
   const [viewport, setViewport] = useState(null);
   const [filters, setFilters] = useState({});
   const [controlsHeight, setControlsHeight] = useState(
     insets.top + DEFAULT_CONTROLS_HEIGHT,
   );
-  const isSearching = mode === "search";
+  const search = useMapSearch(viewport?.center);
+  const searchResults = search.placesQuery.data;
+  const isSearching = openList === "search" || search.text !== "";
+  const isMapCovered = openList !== null && !hasTwoPanes;
   const isSelectionLoaded = Boolean(selectionQuery.data);
+
+  const closeList = () => {
+    Keyboard.dismiss();
+    setOpenList(null);
+  };
+  const closeSearch = () => {
+    closeList();
+    search.setText("");
+  };
+  const clearSelection = () => onSelectPlace(undefined);
+  const selectPlace = (place) => {
+    onSelectPlace(place.id);
+    closeList();
+  };
+  const selectCity = (city) => {
+    onSelectCity(city);
+    clearSelection();
+    closeSearch();
+    fitPoints([city], CITY_ZOOM);
+  };
+  const showResultsOnMap = () => {
+    clearSelection();
+    closeList();
+    fitPoints(listPointsNearFirst(searchResults), PLACE_ZOOM);
+  };
+
+  useBackHandler(
+    isSelectionLoaded && !isMapCovered ? clearSelection : closeSearch,
+    isFocused && (isMapCovered || isSelectionLoaded || isSearching),
+  );
 
   useEffect(() => {
     const isCity = "countryName" in startPoint;
@@ -47,7 +85,7 @@ const MapExplorer = ({
   }, [startPoint, fitPoints]);
 
   const showSelection = useEffectEvent(() => {
-    showMap();
+    closeList();
     fitPoints([selectionQuery.data], PLACE_ZOOM);
   });
   useEffect(() => {
@@ -55,18 +93,6 @@ const MapExplorer = ({
       showSelection();
     }
   }, [selection, isSelectionLoaded]);
-
-  const selectPlace = (place) => {
-    onSelectPlace(place.id);
-    showMap();
-  };
-  const clearSelection = () => onSelectPlace(undefined);
-  const selectCity = (city) => {
-    onSelectCity(city);
-    clearSelection();
-    showMap();
-    fitPoints([city], CITY_ZOOM);
-  };
 
   const areaProps = {
     viewport,
@@ -78,45 +104,49 @@ const MapExplorer = ({
     <>
       <MapSearchBar
         center={viewport?.zoom >= MIN_SINGLE_CITY_ZOOM ? viewport.center : null}
-        value={searchText}
+        value={search.text}
         isSearching={isSearching}
-        onChangeText={setSearchText}
-        onFocus={() => setMode("search")}
-        onCancel={showMap}
+        onChangeText={search.setText}
+        onFocus={() => setOpenList("search")}
+        onCancel={closeSearch}
       />
       {!isSearching && <MapFilters filters={filters} onChange={setFilters} />}
     </>
   );
   const list = isSearching ? (
     <MapSearchResults
-      text={searchText}
-      center={viewport?.center}
+      query={search.query}
+      placesQuery={search.placesQuery}
       onSelectCity={selectCity}
       onSelectPlace={selectPlace}
     />
   ) : (
-    (hasTwoPanes || mode === "list") &&
     viewport && <AreaPlaceList onSelectPlace={openPlace} {...areaProps} />
   );
+  const showMap = isSearching
+    ? searchResults?.length > 0 && showResultsOnMap
+    : isMapCovered && closeList;
+  const showList = () => setOpenList(isSearching ? "search" : "area");
 
   return (
     <View style={styles.screen}>
       <MapPanel
         controls={controls}
-        onControlsLayout={(height) => !isSearching && setControlsHeight(height)}
-        onShowMap={mode === "list" && !hasTwoPanes && showMap}
+        onControlsLayout={setControlsHeight}
+        onShowMap={openList && showMap}
       >
-        {list}
+        {(hasTwoPanes || openList) && list}
       </MapPanel>
       <MapPane
         camera={camera}
         fitPoints={fitPoints}
+        searchResults={searchResults}
         selectionQuery={selectionQuery}
         topInset={hasTwoPanes ? insets.top + spacing.md : controlsHeight}
-        isCovered={mode !== "map" && !hasTwoPanes}
+        isCovered={isMapCovered}
         onViewportChange={setViewport}
         onClearSelection={clearSelection}
-        onShowList={!hasTwoPanes && (() => setMode("list"))}
+        onShowList={!hasTwoPanes && showList}
         onLocate={(position) => fitPoints([position], NEIGHBORHOOD_ZOOM)}
         {...areaProps}
       />

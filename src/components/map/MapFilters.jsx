@@ -59,6 +59,6 @@ const MapFilters = ({ filters, onChange }) => {
 export default MapFilters;
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -3,20 +3,25 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@assets/tokens";
 import Button from "@components/Button";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useFooterInset } from "@hooks/useFooterInset";
 import { useTheme } from "@hooks/useTheme";
+import { SIDE_CARD_WIDTH } from "./cameraPadding";
 import MapAttribution from "./MapAttribution";
 import RecenterButton from "./RecenterButton";
 
-/** The controls along the bottom of the map, above an optional card (`children`). */
+/** The controls along the bottom of the map, above or beside an optional card (`children`). */
 const MapFooter = ({ onShowList, onLocate, children }) => {
   const { t } = useTranslation();
   const { elevation } = useTheme();
+  const { isLandscapePhone } = useBreakpoint();
   const paddingBottom = Math.max(useFooterInset(), spacing.md);
 
   return (
-    <View style={[styles.footer, { paddingBottom }]}>
-      <View style={styles.controls}>
+    <View
+      style={[styles.footer, isLandscapePhone && styles.row, { paddingBottom }]}
+    >
+      <View style={[styles.controls, isLandscapePhone && styles.fill]}>
         <MapAttribution style={styles.attribution} />
         {onShowList && (
           <Button
@@ -30,7 +35,11 @@ const MapFooter = ({ onShowList, onLocate, children }) => {
         )}
         <RecenterButton onLocate={onLocate} />
       </View>
-      {children && <View style={styles.card}>{children}</View>}
+      {children && (
+        <View style={isLandscapePhone ? styles.sideCard : styles.card}>
+          {children}
+        </View>
+      )}
     </View>
   );
 };
@@ -50,6 +59,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: "box-none",
   },
+  row: { flexDirection: "row-reverse", alignItems: "flex-end" },
+  fill: { flex: 1 },
+  sideCard: { width: SIDE_CARD_WIDTH },
   attribution: { marginRight: "auto" },
   card: { alignSelf: "center", width: "100%", maxWidth: sizes.dialogWidth },
 });

@@ -1,33 +1,27 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@assets/tokens";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import PlaceCard from "@components/places/PlaceCard";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { usePosition } from "@hooks/useLocation";
 import { useOpenPlace } from "@hooks/useOpenPlace";
 import { usePlacePins } from "@hooks/usePlacePins";
 import { isInBounds } from "@utils/coordinates";
+import { computeCameraPadding } from "./cameraPadding";
 import EmptyAreaCard from "./EmptyAreaCard";
 import MapCanvas from "./MapCanvas";
 import MapFooter from "./MapFooter";
 import MapNotice from "./MapNotice";
 
-const PIN_MARGIN = 8;
-const SELECTED_PIN_HEIGHT = 50;
-const FOOTER_HEIGHT = 70;
-
-// An estimate, because the camera moves before the card is measured.
-const getFooterHeightWithCard = ({ hasLargeText, isLandscapePhone }) => {
-  if (isLandscapePhone) {
-    return 170;
-  }
-  return hasLargeText ? 440 : 270;
-};
-
-/** The Map tab's map, with its notices and bottom controls. Other controls cover `topInset`. */
+/**
+ * The Map tab's map, with its notices and bottom controls. Other controls cover `topInset`.
+ * `searchResults`, if given, replace the pins of the `viewport`.
+ */
 const MapPane = ({
   viewport,
   filters,
+  searchResults,
   selectionQuery,
   topInset,
   isCovered,
@@ -38,20 +32,24 @@ const MapPane = ({
   onLocate,
   ...canvasProps
 }) => {
+  const insets = { ...useSafeAreaInsets(), top: topInset };
   const breakpoint = useBreakpoint();
-  const { hasLargeText, hasTwoPanes, isLandscapePhone } = breakpoint;
+  const { hasLargeText, hasTwoPanes } = breakpoint;
   const openPlace = useOpenPlace();
-  const { data: position } = usePosition();
-  const pinsQuery = usePlacePins(viewport, filters);
+  // A new position reloads the list, so polling stops while one is on screen.
+  const isPolling = useIsFocused() && !isCovered && !hasTwoPanes;
+  const { data: position } = usePosition({ isPolling });
+  const pinsQuery = usePlacePins(searchResults ? null : viewport, filters);
   const [hasTileFailure, setHasTileFailure] = useState(false);
   const [tileRetryCount, setTileRetryCount] = useState(0);
 
   const selectedPlace = selectionQuery.data;
   // Pins north of the viewport's bounds would show between the search controls.
-  const pins = (pinsQuery.data ?? []).filter(
-    ({ id, lat }) => id !== selectedPlace?.id && lat <= viewport.bounds.north,
+  const pins = (searchResults ?? pinsQuery.data ?? []).filter(
+    ({ id, lat }) => id !== selectedPlace?.id && lat <= viewport?.bounds.north,
   );
   const isAreaEmpty =
+    !searchResults &&
     pinsQuery.isSuccess &&
     !pinsQuery.isPaused &&
     (pinsQuery.isPlaceholderData
@@ -63,7 +61,7 @@ const MapPane = ({
       variant="compact"
       place={selectedPlace}
       // The buttons would make the card cover its pin. Place Detail has them too.
-      hasActions={!hasLargeText && !isLandscapePhone}
+      hasActions={!hasLargeText}
       onClose={onClearSelection}
     />
   ) : (
@@ -81,19 +79,24 @@ const MapPane = ({
   return (
     <View
       aria-hidden={isCovered}
-      style={[styles.pane, { paddingTop: topInset }]}
+      style={[
+        styles.pane,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       <MapCanvas
         places={selectedPlace ? [selectedPlace, ...pins] : pins}
         selectedPlaceId={selectedPlace?.id}
         position={position}
-        padding={{
-          horizontal: spacing.xl,
-          top: topInset + (selectedPlace ? SELECTED_PIN_HEIGHT : PIN_MARGIN),
-          bottom: selectedPlace
-            ? getFooterHeightWithCard(breakpoint)
-            : FOOTER_HEIGHT,
-        }}
+        padding={computeCameraPadding({
+          insets,
+          hasSelection: Boolean(selectedPlace),
+          breakpoint,
+        })}
         tileRetryCount={tileRetryCount}
         onSelectPlace={openPlace}
         onPressMap={onClearSelection}

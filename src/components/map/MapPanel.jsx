@@ -1,12 +1,16 @@
 import MapIcon from "lucide-react-native/icons/map";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "@assets/tokens";
 import Button from "@components/Button";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useFooterInset } from "@hooks/useFooterInset";
 import { useThemedStyles } from "@hooks/useTheme";
+
+/** The bottom padding that keeps a list's last row clear of the floating button. */
+export const MAP_BUTTON_CLEARANCE = 88;
 
 /**
  * Holds the search `controls` and a list (`children`). With two panes it stands beside the map.
@@ -17,30 +21,45 @@ const MapPanel = ({ controls, onControlsLayout, onShowMap, children }) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const footerInset = useFooterInset();
-  const { hasTwoPanes } = useBreakpoint();
+  const { hasTwoPanes, isLandscapePhone } = useBreakpoint();
+  const insetStyle = {
+    paddingLeft: insets.left,
+    paddingRight: hasTwoPanes ? 0 : insets.right,
+  };
 
   return (
     <View
       style={[
         hasTwoPanes ? styles.sidePane : styles.overlay,
         children && styles.opaque,
+        insetStyle,
       ]}
     >
       <View
         onLayout={(event) => onControlsLayout(event.nativeEvent.layout.height)}
-        style={[styles.controls, { paddingTop: insets.top + spacing.md }]}
+        style={[
+          styles.controls,
+          isLandscapePhone && styles.controlsRow,
+          { paddingTop: insets.top + spacing.md },
+        ]}
       >
         {controls}
       </View>
-      {children}
-      {onShowMap && (
-        <Button
-          isCompact
-          label={t("map.showMap")}
-          icon={MapIcon}
-          onPress={onShowMap}
-          style={[styles.mapButton, { bottom: footerInset + spacing.md }]}
-        />
+      {children && (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            {children}
+            {onShowMap && (
+              <Button
+                isCompact
+                label={t("map.showMap")}
+                icon={MapIcon}
+                onPress={onShowMap}
+                style={[styles.mapButton, { bottom: footerInset + spacing.md }]}
+              />
+            )}
+          </View>
+        </KeyboardAvoidingView>
       )}
     </View>
   );
@@ -67,5 +86,7 @@ const createStyles = ({ colors }) =>
       paddingBottom: spacing.md,
       pointerEvents: "box-none",
     },
+    controlsRow: { flexDirection: "row", alignItems: "center", gap: 0 },
+    fill: { flex: 1 },
     mapButton: { position: "absolute", alignSelf: "center" },
   });

@@ -4,16 +4,24 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
 import IconButton from "@components/IconButton";
 import SearchField from "@components/SearchField";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useNearestCity } from "@hooks/useCities";
 import { useThemedStyles } from "@hooks/useTheme";
 
 const MapSearchBar = ({ center, isSearching, onCancel, ...fieldProps }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const { isLandscapePhone } = useBreakpoint();
   const { data: city } = useNearestCity(center);
 
   return (
-    <View style={styles.row}>
+    <View
+      style={[
+        styles.row,
+        isLandscapePhone &&
+          (isSearching ? styles.fullWidth : styles.besideFilters),
+      ]}
+    >
       {isSearching && (
         <IconButton
           label={t("map.search.cancel")}
@@ -45,6 +53,8 @@ const createStyles = ({ elevation }) =>
       gap: spacing.sm,
       marginHorizontal: spacing.gutter,
     },
+    fullWidth: { flexGrow: 1 },
+    besideFilters: { width: "40%", marginRight: 0 },
     field: { flex: 1 },
     frame: { ...elevation.raised, borderRadius: radii.full },
   });

@@ -7,18 +7,17 @@ import PlaceList from "@components/places/PlaceList";
 import SectionHeader from "@components/SectionHeader";
 import ThemedText from "@components/ThemedText";
 import { useCitySearch } from "@hooks/useCities";
-import { useDebouncedValue } from "@hooks/useDebouncedValue";
-import { usePlaceSearch } from "@hooks/usePlaceSearch";
 import CityChips from "./CityChips";
+import { MAP_BUTTON_CLEARANCE } from "./MapPanel";
 
-/** The cities and places that match `text`, or the covered cities while it is empty. */
-const MapSearchResults = ({ text, center, onSelectCity, onSelectPlace }) => {
+/** The cities and places that match `query`, or the covered cities while it is empty. */
+const MapSearchResults = ({
+  query,
+  placesQuery,
+  onSelectCity,
+  onSelectPlace,
+}) => {
   const { t } = useTranslation();
-  const query = useDebouncedValue(text.trim());
-  const placesQuery = usePlaceSearch(
-    { query, center },
-    { enabled: query !== "" },
-  );
   const { data: cities = [] } = useCitySearch(query);
 
   if (query === "") {
@@ -63,7 +62,7 @@ const MapSearchResults = ({ text, center, onSelectCity, onSelectPlace }) => {
       ListHeaderComponent={
         hasCities && placesQuery.data?.length ? cityChips : null
       }
-      ListEmptyComponent={hasCities ? cityRows : emptyMessage}
+      emptyState={hasCities ? cityRows : emptyMessage}
       contentContainerStyle={styles.content}
     />
   );
@@ -72,6 +71,9 @@ const MapSearchResults = ({ text, center, onSelectCity, onSelectPlace }) => {
 export default MapSearchResults;
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  content: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: MAP_BUTTON_CLEARANCE,
+  },
   cityChips: { marginHorizontal: -spacing.gutter, marginBottom: spacing.sm },
 });

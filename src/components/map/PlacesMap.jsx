@@ -48,7 +48,8 @@ const PlacesMap = ({
         camera={camera}
         fitPoints={fitPoints}
         padding={{
-          horizontal: FIT_PADDING,
+          left: FIT_PADDING,
+          right: FIT_PADDING,
           top: FIT_PADDING + topInset,
           bottom: FIT_PADDING + bottomInset,
         }}

@@ -10,7 +10,8 @@ const PIN_GAP = 8;
 const METRICS_BY_KIND = {
   pin: { baseWidth: 36, characterWidth: 8, height: 32, rise: 0 },
   selected: { baseWidth: 48, characterWidth: 11, height: 50, rise: 25 },
-  stop: { baseWidth: 24, characterWidth: 8, height: 32, rise: 0 },
+  // Less than the circle's size: stops may touch, which keeps them near their places.
+  stop: { baseWidth: 12, characterWidth: 6, height: 18, rise: 0 },
 };
 
 const OFFSET_STEP = 38;
@@ -20,11 +21,12 @@ const OFFSET_DIRECTIONS = [
   [1, 0],
   [-1, 0],
 ];
-const CANDIDATE_OFFSETS = [0.5, 1, 1.5, 2, 3, 4].flatMap((stepCount) =>
-  OFFSET_DIRECTIONS.map(([x, y]) => ({
-    x: x * stepCount * OFFSET_STEP,
-    y: y * stepCount * OFFSET_STEP,
-  })),
+const CANDIDATE_OFFSETS = [0.25, 0.5, 0.75, 1, 1.5, 2, 3, 4].flatMap(
+  (stepCount) =>
+    OFFSET_DIRECTIONS.map(([x, y]) => ({
+      x: x * stepCount * OFFSET_STEP,
+      y: y * stepCount * OFFSET_STEP,
+    })),
 );
 
 /** Returns Web Mercator pixel coordinates. */

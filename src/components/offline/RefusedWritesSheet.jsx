@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import Toast from "react-native-toast-message";
 import BottomSheet from "@components/BottomSheet";
 import { useRefusedWrites } from "@hooks/useRefusedWrites";
 import { useWriteQueue } from "@hooks/useWriteQueue";
@@ -10,6 +11,11 @@ const RefusedWritesSheet = ({ onClose }) => {
   const writeQueue = useWriteQueue();
   const entries = useRefusedWrites();
   const isEmpty = entries.length === 0;
+
+  // The toast that announced the refusal would cover the sheet's buttons.
+  useEffect(() => {
+    Toast.hide();
+  }, []);
 
   useEffect(() => {
     if (isEmpty) {

@@ -26,7 +26,10 @@ const CitySearchSheet = ({ title, onSelect, onClose }) => {
         value={text}
         onChangeText={setText}
       />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      >
         <CityResults text={text} onSelect={selectCity} />
       </ScrollView>
     </BottomSheet>

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
@@ -12,7 +12,8 @@ const PlaceGallery = ({ place, palette }) => {
   const { t } = useTranslation();
   const [size, storeSize] = useLayoutSize();
   const pageWidth = size?.width;
-  const [pageIndex, setPageIndex] = useState(0);
+  const scrollViewRef = useRef(null);
+  const [scrolledIndex, setScrolledIndex] = useState(0);
   const [failedUrls, setFailedUrls] = useState([]);
   const photos = place.photos.filter(({ url }) => !failedUrls.includes(url));
 
@@ -27,6 +28,8 @@ const PlaceGallery = ({ place, palette }) => {
     );
   }
 
+  // A photo that fails to load leaves the list, even after the user has scrolled to it.
+  const pageIndex = Math.min(scrolledIndex, photos.length - 1);
   const caption = joinFacts([
     photos.length > 1 &&
       t("places.detail.photoIndex", {
@@ -36,15 +39,25 @@ const PlaceGallery = ({ place, palette }) => {
     photos[pageIndex]?.credit,
   ]);
 
+  // Rotation changes the width of the pages, but not the scroll offset.
+  const restorePage = () =>
+    pageIndex > 0 &&
+    scrollViewRef.current.scrollTo({
+      x: pageIndex * pageWidth,
+      animated: false,
+    });
+
   return (
     <View onLayout={storeSize} style={styles.fill}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={100}
+        onContentSizeChange={restorePage}
         onScroll={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
+          setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
         }
       >
         {photos.map((photo) => (

@@ -5,13 +5,9 @@ import QueryBoundary from "@components/QueryBoundary";
 import PlaceRow from "./PlaceRow";
 
 /** The paged rows of a `usePlaceSearch` query. `onSelect` receives the place and its palette. */
-const PlaceList = ({
-  query,
-  onSelect,
-  contentContainerStyle,
-  ...listProps
-}) => {
-  const palettes = selectRowPalettes(query.data?.map(({ id }) => id) ?? []);
+const PlaceList = ({ query, onSelect, emptyState, ...listProps }) => {
+  const places = query.data ?? [];
+  const palettes = selectRowPalettes(places.map(({ id }) => id));
 
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching) {
@@ -27,25 +23,26 @@ const PlaceList = ({
     />
   );
 
+  // Inside the list, Retry can be scrolled into view above a keyboard.
+  const fallback = (
+    <QueryBoundary query={query}>{() => emptyState}</QueryBoundary>
+  );
+
   return (
-    <QueryBoundary query={query} fallbackStyle={contentContainerStyle}>
-      {(places) => (
-        <FlashList
-          data={places}
-          keyExtractor={(place) => place.id}
-          renderItem={renderRow}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={loadNextPage}
-          ListFooterComponent={
-            <NextPageFooter query={query} onRetry={loadNextPage} />
-          }
-          contentContainerStyle={contentContainerStyle}
-          {...listProps}
-        />
-      )}
-    </QueryBoundary>
+    <FlashList
+      data={places}
+      keyExtractor={(place) => place.id}
+      renderItem={renderRow}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      ListEmptyComponent={fallback}
+      ListFooterComponent={
+        <NextPageFooter query={query} onRetry={loadNextPage} />
+      }
+      {...listProps}
+    />
   );
 };
 

@@ -7,14 +7,17 @@ import { useDebouncedValue } from "@hooks/useDebouncedValue";
 import { usePlaceSearch } from "@hooks/usePlaceSearch";
 import PlaceList from "./PlaceList";
 
-/** Searches places by name. Before the user types, it suggests the best around `center`. */
-const PlaceSearchSheet = ({ title, center, onSelect, onClose }) => {
+/** Searches places. Until the user types, it suggests the best around `nearbyPlace` or in `city`. */
+const PlaceSearchSheet = ({ title, city, nearbyPlace, onSelect, onClose }) => {
   const { t } = useTranslation();
   const [text, setText] = useState("");
   const query = useDebouncedValue(text.trim());
+  const center = nearbyPlace ?? city;
   const canSearch = Boolean(query || center);
   const placesQuery = usePlaceSearch(
-    { query: query || undefined, center },
+    query || nearbyPlace
+      ? { query: query || undefined, center }
+      : { cityId: city?.id },
     { enabled: canSearch },
   );
 
@@ -32,11 +35,7 @@ const PlaceSearchSheet = ({ title, center, onSelect, onClose }) => {
   );
 
   return (
-    <BottomSheet
-      title={title ?? t("places.placeSearch.title")}
-      isFullHeight
-      onClose={onClose}
-    >
+    <BottomSheet title={title} isFullHeight onClose={onClose}>
       <SearchField
         autoFocus
         placeholder={t("places.placeSearch.placeholder")}
@@ -47,7 +46,7 @@ const PlaceSearchSheet = ({ title, center, onSelect, onClose }) => {
         <PlaceList
           query={placesQuery}
           onSelect={selectPlace}
-          ListEmptyComponent={emptyMessage}
+          emptyState={emptyMessage}
         />
       ) : (
         emptyMessage

@@ -8,8 +8,8 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useHoursDescription } from "@hooks/useHoursDescription";
 import { useProfile } from "@hooks/useProfile";
 import { useThemedStyles } from "@hooks/useTheme";
-import { formatDistance, formatDuration } from "@utils/measures";
-import { describePrice } from "@utils/placeText";
+import { formatDistance } from "@utils/measures";
+import { describePrice, formatTravel } from "@utils/placeText";
 
 // Beyond this distance, a driving time is no longer a useful estimate.
 const MAX_TRAVEL_TIME_METERS = 300_000;
@@ -23,13 +23,12 @@ const PlaceStats = ({ place }) => {
   const stats = [describePrice(place), useHoursDescription(place)];
 
   if (place.travel) {
-    const duration = formatDuration(place.travel.durationMinutes);
     stats.push({
       headline: formatDistance(place.distanceMeters, distanceUnit),
       detail:
         place.distanceMeters > MAX_TRAVEL_TIME_METERS
           ? t("places.travel.far")
-          : t(`places.travel.${place.travel.mode}`, { duration }),
+          : formatTravel(place.travel),
     });
   }
 

@@ -19,8 +19,18 @@ const AddItemBar = ({ plan, day, onSelectDay }) => {
   const { t } = useTranslation();
   const [openKind, setOpenKind] = useState(null);
   const addition = usePlanWrite("addPlanItem", plan, TOAST_ON_ERROR);
-  const addItem = (item) => addition.mutate({ item, day: day.day });
   const closeSheet = () => setOpenKind(null);
+
+  const addPlace = (place) =>
+    addition.mutate({ item: buildPlaceItem(place), day: day.day });
+
+  /** A ride goes to the day of its pickup, if the Plan has that day. */
+  const addRide = (ride) => {
+    const rideDay =
+      plan.days.find(({ date }) => ride.pickupAt.startsWith(date)) ?? day;
+    addition.mutate({ item: buildRideItem(ride), day: rideDay.day });
+    onSelectDay(rideDay.day);
+  };
 
   return (
     <>
@@ -40,17 +50,14 @@ const AddItemBar = ({ plan, day, onSelectDay }) => {
       {openKind === "place" && (
         <PlaceSearchSheet
           title={t("plans.add.placeLabel")}
-          center={day.city ?? undefined}
-          onSelect={(place) => addItem(buildPlaceItem(place))}
+          city={day.city}
+          nearbyPlace={day.items.findLast((item) => item.place)?.place}
+          onSelect={addPlace}
           onClose={closeSheet}
         />
       )}
       {openKind === "ride" && (
-        <RidePickerSheet
-          plan={plan}
-          onSelect={(ride) => addItem(buildRideItem(ride))}
-          onClose={closeSheet}
-        />
+        <RidePickerSheet plan={plan} onSelect={addRide} onClose={closeSheet} />
       )}
       {openKind === "note" && (
         <ItemSheet

@@ -8,6 +8,7 @@ import { useOpenPlace } from "@hooks/useOpenPlace";
 import { buildAgenda } from "@utils/plans/agenda";
 import AddItemBar from "./AddItemBar";
 import ItemSheet from "./ItemSheet";
+import LocalTimeNote from "./LocalTimeNote";
 import TidyDayButton from "./TidyDayButton";
 import Timeline from "./Timeline";
 
@@ -29,6 +30,7 @@ const DaySchedule = ({ plan, day, nowMs, scrollRef, onSelectDay }) => {
 
   return (
     <>
+      {day.items.some((item) => item.time) && <LocalTimeNote day={day} />}
       {day.items.length > 0 ? (
         <Timeline
           day={day}

@@ -56,7 +56,7 @@ const DraggableRow = ({ dragOrder, id, index, children }) => {
       onLayout={(event) =>
         dragOrder.setRowHeight(id, event.nativeEvent.layout.height)
       }
-      style={[dragOrder.draggedId === id && styles.lifted, positionStyle]}
+      style={[dragOrder.draggedId === id && styles.dragged, positionStyle]}
     >
       {children(handle)}
     </Animated.View>
@@ -66,7 +66,7 @@ const DraggableRow = ({ dragOrder, id, index, children }) => {
 export default DraggableRow;
 
 const styles = StyleSheet.create({
-  lifted: { zIndex: 1 },
+  dragged: { zIndex: 1 },
   handle: {
     alignItems: "center",
     justifyContent: "center",

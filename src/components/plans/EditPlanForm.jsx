@@ -24,19 +24,19 @@ const EditPlanForm = ({ plan }) => {
     }
   }, [navigation, update.isSuccess]);
 
-  const save = () => {
+  const saveChanges = () => {
     setEffectsToConfirm(null);
     update.mutate({ changes: form.changes });
   };
 
-  const submit = () => {
+  const submitForm = () => {
     const effects =
       form.changes.startDate &&
       findDateChangeEffects(plan, form.values.range, bookedRides);
     if (effects) {
       setEffectsToConfirm(effects);
     } else if (form.isDirty) {
-      save();
+      saveChanges();
     } else {
       navigation.goBack();
     }
@@ -49,13 +49,13 @@ const EditPlanForm = ({ plan }) => {
       form={form}
       write={update}
       submitLabel={t("plans.form.save")}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       {effectsToConfirm && (
         <DateChangeSheet
           range={form.values.range}
           effects={effectsToConfirm}
-          onConfirm={save}
+          onConfirm={saveChanges}
           onClose={() => setEffectsToConfirm(null)}
         />
       )}

@@ -23,7 +23,7 @@ const InviteSheet = ({ plan, onClose }) => {
 
   useAnnouncement(guest && t("plans.guests.personalLinkTitle", { name }));
 
-  const submit = () => {
+  const submitForm = () => {
     setIsSubmitted(true);
     if (name) {
       invitation.mutate({ guest: { id: guestId, name } });
@@ -38,7 +38,7 @@ const InviteSheet = ({ plan, onClose }) => {
       <Button
         label={t("plans.guests.createInvitation")}
         isLoading={invitation.isPending}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );
@@ -65,7 +65,7 @@ const InviteSheet = ({ plan, onClose }) => {
           autoCorrect={false}
           enterKeyHint="done"
           onChangeText={setNameText}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
       )}
     </FormSheet>

@@ -34,15 +34,15 @@ const ItemSheet = ({
   const isNew = !onDelete;
   const isNote = item.kind === "note";
 
-  const finish = () => {
+  const handleSaved = () => {
     onSaved(selectedDay);
     onClose();
   };
   const write = usePlanWrite(isNew ? "addPlanItem" : "updatePlanItem", plan, {
-    onSuccess: finish,
+    onSuccess: handleSaved,
   });
 
-  const save = () => {
+  const saveItem = () => {
     const changes = {
       ...form.changes,
       ...(selectedDay !== day && { day: selectedDay }),
@@ -75,7 +75,7 @@ const ItemSheet = ({
       <Button
         label={t("common.save")}
         isLoading={write.isPending}
-        onPress={() => form.validate() && save()}
+        onPress={() => form.validate() && saveItem()}
       />
     </>
   );

@@ -15,7 +15,7 @@ const NewPlanSheet = ({ city, date, onCreated, onClose }) => {
   });
   const { planId, creation, createPlan } = useCreatePlan();
 
-  const submit = () =>
+  const submitForm = () =>
     form.validate() &&
     createPlan(form.values, { onSuccess: () => onCreated(planId) });
 
@@ -25,7 +25,7 @@ const NewPlanSheet = ({ city, date, onCreated, onClose }) => {
       <Button
         label={t("plans.form.create")}
         isLoading={creation.isPending}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

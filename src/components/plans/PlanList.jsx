@@ -2,15 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { selectRowPalettes } from "@assets/illustrations";
 import { contentColumn, spacing } from "@assets/tokens";
-import ErrorBanner from "@components/ErrorBanner";
-import LoadingIndicator from "@components/LoadingIndicator";
+import NextPageFooter from "@components/NextPageFooter";
 import SyncBanners from "@components/offline/SyncBanners";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useFooterInset } from "@hooks/useFooterInset";
 import { useNow } from "@hooks/useNow";
 import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { formatPlanStatus } from "@utils/plans/planText";
-import CoverCardSkeleton from "./CoverCardSkeleton";
 import PlanCard from "./PlanCard";
 import PlanListFallback from "./PlanListFallback";
 
@@ -44,14 +42,7 @@ const PlanList = ({ query, period, selectedPlanId, onOpen }) => {
 
   const footer = (
     <View style={[styles.row, { marginBottom: footerInset }]}>
-      {query.isFetchingNextPage && (
-        <LoadingIndicator>
-          <CoverCardSkeleton />
-        </LoadingIndicator>
-      )}
-      {query.isFetchNextPageError && (
-        <ErrorBanner error={query.error} onRetry={query.fetchNextPage} />
-      )}
+      <NextPageFooter query={query} onRetry={query.fetchNextPage} />
     </View>
   );
 

@@ -21,6 +21,7 @@ const Timeline = ({
   const palettes = selectRowPalettes(
     items.map((item) => (item.place ?? item).id),
   );
+  const stops = items.filter((item) => item.place);
   const canReorder = Boolean(onMove) && items.length > 1;
 
   const getScreenReaderProps = (item, index) => ({
@@ -52,6 +53,7 @@ const Timeline = ({
                 item={item}
                 date={day.date}
                 palette={palettes[index]}
+                stopNumber={stops.indexOf(item) + 1}
                 isCurrent={item.id === currentItemId}
                 isDragged={item.id === dragOrder.draggedId}
                 handle={canReorder && handle}

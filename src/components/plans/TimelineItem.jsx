@@ -14,6 +14,7 @@ import {
   listItemWarnings,
 } from "@utils/plans/itemText";
 import ItemThumbnail from "./ItemThumbnail";
+import StopNumber from "./StopNumber";
 import {
   THUMBNAIL_SIZE,
   TIME_COLUMN_WIDTH,
@@ -24,6 +25,7 @@ const TimelineItem = ({
   item,
   date,
   palette,
+  stopNumber,
   isCurrent,
   isDragged,
   handle,
@@ -66,7 +68,10 @@ const TimelineItem = ({
             )}
           </View>
         )}
-        <ItemThumbnail item={item} palette={palette} size={THUMBNAIL_SIZE} />
+        <View>
+          <ItemThumbnail item={item} palette={palette} size={THUMBNAIL_SIZE} />
+          {item.place && <StopNumber number={stopNumber} />}
+        </View>
         <View style={styles.text}>
           {!hasTimeColumn && (
             <View style={styles.timeRow}>

@@ -7,8 +7,7 @@ import Note from "@components/Note";
 import { useProfile } from "@hooks/useProfile";
 import { useTheme } from "@hooks/useTheme";
 import { formatDistance } from "@utils/measures";
-import { joinFacts } from "@utils/placeText";
-import { formatTravel } from "@utils/plans/itemText";
+import { formatTravel, joinFacts } from "@utils/placeText";
 import { THUMBNAIL_SIZE, useTimelineLayout } from "./timelineLayout";
 
 const ICONS_BY_MODE = { walk: Footprints, drive: Car };

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import LocalTimeNote from "@components/plans/LocalTimeNote";
 import RideSheet from "@components/rides/RideSheet";
 import CheckInCard from "@components/stars/CheckInCard";
 import { useOpenPlace } from "@hooks/useOpenPlace";
@@ -22,6 +23,9 @@ const Agenda = ({
   const { data: stars } = useStars();
   const [openRideId, setOpenRideId] = useState(null);
   const featuredPlan = mainEntry ? undefined : plans[0];
+  const timedEntry = [mainEntry, ...nextEntries].find(
+    (entry) => entry?.plan && entry.item.time,
+  );
 
   const openEntry = ({ item, plan, day }, palette) => {
     if (item.place) {
@@ -55,6 +59,9 @@ const Agenda = ({
     <TodayColumns main={main}>
       {nextEntries.length > 0 && (
         <UpNext entries={nextEntries} onOpen={openEntry} />
+      )}
+      {timedEntry && (
+        <LocalTimeNote day={timedEntry.plan.days[timedEntry.day - 1]} />
       )}
       {children}
       <NextTripRow

@@ -2,8 +2,8 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
 import { useDirections } from "@hooks/useDirections";
+import { formatTravel } from "@utils/placeText";
 import { findDeparture } from "@utils/plans/agenda";
-import { formatTravel } from "@utils/plans/itemText";
 
 const COUNTDOWN_MINUTES = 30;
 

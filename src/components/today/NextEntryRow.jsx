@@ -5,9 +5,8 @@ import ItemThumbnail from "@components/plans/ItemThumbnail";
 import ThemedText from "@components/ThemedText";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { formatCalendarDate } from "@utils/dates";
-import { joinFacts } from "@utils/placeText";
+import { formatTravel, joinFacts } from "@utils/placeText";
 import {
-  formatTravel,
   getItemSubtitle,
   getItemTitle,
   listItemWarnings,

@@ -13,7 +13,7 @@ const TripCard = ({ plan, nowMs }) => {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const openPlan = useOpenPlan();
-  const daysToGo = 1 - getDayNumberAt(plan, nowMs);
+  const daysUntilStart = 1 - getDayNumberAt(plan, nowMs);
 
   return (
     <>
@@ -21,15 +21,17 @@ const TripCard = ({ plan, nowMs }) => {
         plan={plan}
         palette={isDark ? "night" : undefined}
         statusText={
-          daysToGo > 0
-            ? t("today.countdown", { count: daysToGo })
+          daysUntilStart > 0
+            ? t("today.countdown", { count: daysUntilStart })
             : formatPlanStatus(plan, nowMs)
         }
         isFeatured
         onPress={() => openPlan(plan.id)}
       />
-      {daysToGo <= 0 && <Banner icon={Sun} title={t("today.nothingLeft")} />}
-      {daysToGo > 0 && plan.stopCount === 0 && plan.isOwner && (
+      {daysUntilStart <= 0 && (
+        <Banner icon={Sun} title={t("today.nothingLeft")} />
+      )}
+      {daysUntilStart > 0 && plan.stopCount === 0 && plan.isOwner && (
         <Banner
           icon={MapPin}
           title={t("today.noStops.title")}

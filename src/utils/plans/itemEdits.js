@@ -71,13 +71,13 @@ export const updateItem = (plan, { itemId, changes }) => {
   if (day !== location.day) {
     return insertItem(deleteItem(plan, { itemId }), item, day, index);
   }
-  const canStay =
+  const canKeepIndex =
     item.time === location.item.time ||
     isInTimeOrder(plan.days[day - 1].items, location.index, item.time);
   return insertItem(
     plan,
     item,
     day,
-    index ?? (canStay ? location.index : null),
+    index ?? (canKeepIndex ? location.index : null),
   );
 };

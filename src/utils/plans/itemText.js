@@ -45,10 +45,6 @@ export const getItemSubtitle = ({ place, ride, time, isPending }, date) => {
     : "";
 };
 
-/** Formats a leg as "6 min walk" or "18 min by car". */
-export const formatTravel = ({ mode, durationMinutes }) =>
-  i18n.t(`plans.leg.${mode}`, { duration: formatDuration(durationMinutes) });
-
 export const listItemWarnings = ({ warning, lateMinutes, time, startsAt }) =>
   [
     warning &&

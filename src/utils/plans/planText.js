@@ -7,7 +7,7 @@ import { getDayNumberAt, getPlanPeriod } from "./summaries";
 const DAYS_PER_WEEK = 7;
 const DAYS_PER_MONTH = 30.4;
 
-const formatWait = (dayCount) => {
+const formatCountdown = (dayCount) => {
   if (dayCount < 2 * DAYS_PER_WEEK) {
     return i18n.t("plans.status.inDays", { count: dayCount });
   }
@@ -30,7 +30,7 @@ export const formatPlanStatus = (plan, nowMs) => {
   }
   const day = getDayNumberAt(plan, nowMs);
   return day < 1
-    ? formatWait(1 - day)
+    ? formatCountdown(1 - day)
     : formatDayOfTrip(plan, clampDay(day, countDays(plan)));
 };
 

@@ -114,6 +114,9 @@ body,
 }
 
 .stop {
+  min-width: 28px;
+  height: 28px;
+  padding: 0 4px;
   color: var(--onPrimary);
   background: var(--primary);
 }

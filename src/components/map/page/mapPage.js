@@ -14,7 +14,8 @@ const routeLine = L.polyline([], { className: "route", interactive: false });
 const layersByMarkerJson = new Map();
 let tileLayer = null;
 let fitOptions = {};
-let pendingCamera = null;
+/** The last camera that the app set, until the user touches the map. */
+let activeCamera = null;
 
 const sendMessage = (type, payload) =>
   window.ReactNativeWebView.postMessage(JSON.stringify({ type, payload }));
@@ -117,11 +118,13 @@ const setTheme = ({ isDark, colors }) => {
 const setOptions = ({ minZoom, maxZoom, padding, isAnimated }) => {
   map.setMinZoom(minZoom).setMaxZoom(maxZoom);
   fitOptions = {
-    paddingTopLeft: [padding.horizontal, padding.top],
-    paddingBottomRight: [padding.horizontal, padding.bottom],
+    paddingTopLeft: [padding.left, padding.top],
+    paddingBottomRight: [padding.right, padding.bottom],
     // With `undefined`, Leaflet animates only a move that is shorter than the viewport.
     animate: isAnimated ? undefined : false,
   };
+  // The viewport excludes the top padding.
+  map.whenReady(sendViewport);
 };
 
 const setTiles = ({ url }) => {
@@ -137,10 +140,10 @@ const setTiles = ({ url }) => {
     .addTo(map);
 };
 
-/** Fits `camera.points`. A hidden page has no size, so the move waits until it is shown. */
+/** Fits `camera.points`, and again when the page is resized or shown. */
 const setCamera = (camera) => {
-  pendingCamera = hasVisibleArea() ? null : camera;
-  if (pendingCamera) {
+  activeCamera = camera;
+  if (!hasVisibleArea()) {
     return;
   }
   map.invalidateSize({ pan: false }).fitBounds(L.latLngBounds(camera.points), {
@@ -151,9 +154,14 @@ const setCamera = (camera) => {
 
 map.on("moveend", sendViewport);
 map.on("click", () => sendMessage("mapPress"));
+for (const eventName of ["pointerdown", "wheel"]) {
+  window.addEventListener(eventName, () => (activeCamera = null), {
+    capture: true,
+  });
+}
 window.addEventListener(
   "resize",
-  () => pendingCamera && setCamera(pendingCamera),
+  () => activeCamera && setCamera(activeCamera),
 );
 window.addEventListener("online", () => tileLayer?.redraw());
 
