@@ -11,8 +11,9 @@ from roamlark.core.runtime import Runtime
 from roamlark.plans.calendar_file import CalendarContent, EventProperties, write_calendar
 from roamlark.plans.models import Plan, PlanItem
 from roamlark.plans.public_text import hide_contact_details
-from roamlark.plans.responses import build_plan_ride
+from roamlark.plans.queries import load_plan
 from roamlark.plans.schedule import add_minutes, get_item_start
+from roamlark.plans.timeline import build_plan_ride
 from roamlark.rides.models import RideStatus
 
 DEFAULT_DURATION_MINUTES = 30
@@ -26,9 +27,10 @@ EXPORTS_PER_PLAN = RateLimit("calendar_exports", "60/minute")
 
 
 async def export_calendar(
-    db: AsyncSession, runtime: Runtime, *, plan: Plan, viewer_id: UUID | None
+    db: AsyncSession, runtime: Runtime, *, plan_id: UUID, viewer_id: UUID | None
 ) -> bytes:
     """Return the iCalendar file. `viewer_id` is None on the guest page."""
+    plan = await load_plan(db, plan_id=plan_id)
     # Releases the connection while the export waits for the pool.
     await db.commit()
     await runtime.rate_limiter.consume(EXPORTS_PER_PLAN, str(plan.id))

@@ -5,7 +5,7 @@ from datetime import date
 from roamlark.places.cities import City, find_nearest_city, get_city
 from roamlark.places.models import Place
 from roamlark.plans.errors import InvalidDatesError
-from roamlark.plans.models import MAX_DAY_COUNT, Plan, PlanDay
+from roamlark.plans.models import MAX_DAY_COUNT, Plan, PlanDay, PlanItem
 from roamlark.plans.ordering import assign_positions
 
 
@@ -31,12 +31,13 @@ def set_dates(plan: Plan, start_date: date, end_date: date) -> None:
     day_shift = (plan.start_date - start_date).days if end_date == plan.end_date else 0
     days = range(1, day_count + 1)
 
-    items_by_day = {day: plan.list_day_items(day - day_shift) for day in days}
-    for old_day in range(1, plan.day_count + 1):
-        if old_day + day_shift not in days:
-            for item in plan.list_day_items(old_day):
-                item.time = None
-                items_by_day[_clamp_day(old_day + day_shift, day_count)].append(item)
+    items_by_day: dict[int, list[PlanItem]] = {day: [] for day in days}
+    displaced_items: list[PlanItem] = []
+    for item in plan.items:
+        items_by_day.get(item.day + day_shift, displaced_items).append(item)
+    for item in displaced_items:
+        item.time = None
+        items_by_day[_clamp_day(item.day + day_shift, day_count)].append(item)
     for day, items in items_by_day.items():
         assign_positions(items, day)
 

@@ -9,9 +9,13 @@ from fastapi import Depends, Response
 from roamlark.auth.dependencies import AuthenticatedUser
 from roamlark.core.dependencies import AppRuntime, Database
 from roamlark.plans.models import Plan
-from roamlark.plans.queries import get_visible_plan, load_plan, lock_owned_plan
+from roamlark.plans.queries import (
+    get_visible_plan_without_items,
+    load_plan_without_items,
+    lock_owned_plan,
+)
 from roamlark.plans.response_schemas import PlanDetail
-from roamlark.plans.responses import build_plan_detail
+from roamlark.plans.responses import load_plan_detail
 
 
 class CalendarResponse(Response):
@@ -19,7 +23,7 @@ class CalendarResponse(Response):
 
 
 async def get_requested_plan(plan_id: UUID, user: AuthenticatedUser, db: Database) -> Plan:
-    return await get_visible_plan(db, plan_id=plan_id, user_id=user.id)
+    return await get_visible_plan_without_items(db, plan_id=plan_id, user_id=user.id)
 
 
 async def lock_requested_plan(plan_id: UUID, user: AuthenticatedUser, db: Database) -> Plan:
@@ -32,8 +36,8 @@ async def create_detail_loader(
     """Return a function that reads a changed Plan again, as the response to the change."""
 
     async def load_detail(plan_id: UUID) -> PlanDetail:
-        plan = await load_plan(db, plan_id=plan_id)
-        return build_plan_detail(plan, viewer_id=user.id, public_url=runtime.settings.public_url)
+        plan = await load_plan_without_items(db, plan_id=plan_id)
+        return await load_plan_detail(db, runtime, plan=plan, viewer_id=user.id)
 
     return load_detail
 

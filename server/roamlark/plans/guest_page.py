@@ -6,14 +6,14 @@ from datetime import datetime
 from babel.dates import format_date, format_interval
 
 from roamlark.pages.artwork import Palette, get_category_scene, get_destination_scene
-from roamlark.places.prices import format_price
 from roamlark.places.sources import SOURCE_CREDITS
 from roamlark.places.travel import TravelMode
 from roamlark.plans.days import get_day_city
-from roamlark.plans.models import Plan, PlanDay, PlanItem, Rsvp
+from roamlark.plans.item_warnings import ItemWarning
+from roamlark.plans.models import Plan, PlanDay, Rsvp
 from roamlark.plans.public_text import hide_contact_details
-from roamlark.plans.timeline import Leg, TimelineEntry, build_timelines
-from roamlark.plans.visits import ItemWarning
+from roamlark.plans.response_schemas import PlanItemRead, PlanLegRead
+from roamlark.plans.timeline import Timeline
 from roamlark.rides.models import RideStatus
 
 LOCALE = "en_GB"
@@ -37,9 +37,10 @@ WARNING_TEXTS = {
 class PageStop:
     title: str
     subtitle: str
+    address: str | None
     scene: str | None
     palette: Palette
-    time_text: str
+    time_text: str | None
     note: str
     leg_text: str
     warning: str
@@ -65,10 +66,11 @@ class GuestPage:
     days: list[PageDay]
 
 
-def build_guest_page(plan: Plan) -> GuestPage:
+def build_guest_page(plan: Plan, timelines: dict[int, Timeline]) -> GuestPage:
     owner_and_guest_answers = [Rsvp.GOING, *(guest.rsvp for guest in plan.guests)]
-    sources = sorted({item.place.source for item in plan.items if item.place})
-    timelines = build_timelines(plan)
+    sources = sorted(
+        {source for timeline in timelines.values() for source in timeline.place_sources}
+    )
     return GuestPage(
         title=hide_contact_details(plan.title),
         owner_name=hide_contact_details(plan.owner.display_name),
@@ -81,35 +83,38 @@ def build_guest_page(plan: Plan) -> GuestPage:
     )
 
 
-def _build_day(plan: Plan, plan_day: PlanDay, timeline: list[TimelineEntry]) -> PageDay:
+def _build_day(plan: Plan, plan_day: PlanDay, timeline: Timeline) -> PageDay:
     date = plan.get_date(plan_day.day)
     city = get_day_city(plan_day)
     return PageDay(
         date_text=format_date(date, "EEEE d MMMM", locale=LOCALE),
         short_date_text=format_date(date, "EEE d", locale=LOCALE),
         subtitle=_join_parts(f"Day {plan_day.day}", city.name if city else None, plan_day.title),
-        stops=[_build_stop(entry) for entry in timeline],
+        stops=[_build_stop(item) for item in timeline.items],
     )
 
 
-def _build_stop(entry: TimelineEntry) -> PageStop:
-    title, subtitle, scene = _describe_item(entry.item)
+def _build_stop(item: PlanItemRead) -> PageStop:
+    title, subtitle, scene = _describe_item(item)
     return PageStop(
         title=title,
         subtitle=subtitle,
+        address=item.place.address if item.place else None,
         scene=scene,
-        palette=_select_palette(entry.starts_at),
-        time_text=f"{entry.starts_at:%H:%M}" if entry.starts_at else "",
-        note=hide_contact_details(entry.item.note) if entry.item.note else "",
-        leg_text=_format_leg(entry.leg) if entry.leg else "",
-        warning=WARNING_TEXTS[entry.warning] if entry.warning else "",
+        palette=_select_palette(item.starts_at),
+        time_text=item.time,
+        note=hide_contact_details(item.note) if item.note else "",
+        leg_text=_format_leg(item.leg) if item.leg else "",
+        warning=WARNING_TEXTS[item.warning] if item.warning else "",
     )
 
 
-def _describe_item(item: PlanItem) -> tuple[str, str, str | None]:
+def _describe_item(item: PlanItemRead) -> tuple[str, str, str | None]:
     """Return the title, subtitle and scene. A ride's pickup and drop-off are never public."""
     if place := item.place:
-        subtitle = _join_parts(format_price(place), place.kind, place.district)
+        subtitle = _join_parts(
+            place.price.text if place.price else None, place.kind, place.district
+        )
         return place.name, subtitle, get_category_scene(place.category)
     if item.ride:
         return "Ride", RIDE_STATUS_TEXTS[item.ride.status], "ride"
@@ -123,7 +128,7 @@ def _select_palette(starts_at: datetime | None) -> Palette:
     return PALETTES_BY_FIRST_HOUR[elapsed_hours[-1]] if elapsed_hours else Palette.NIGHT
 
 
-def _format_leg(leg: Leg) -> str:
+def _format_leg(leg: PlanLegRead) -> str:
     hours, minutes = divmod(leg.duration_minutes, 60)
     duration = f"{hours} h {minutes} min" if hours else f"{minutes} min"
     return f"{duration} walk" if leg.mode == TravelMode.WALK else f"{duration} by car"

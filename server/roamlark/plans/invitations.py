@@ -11,14 +11,14 @@ from roamlark.plans.changes import save_change
 from roamlark.plans.errors import InvitationNotFoundError, InvitationUsedError
 from roamlark.plans.guests import append_guest
 from roamlark.plans.models import Guest, Plan, Rsvp
-from roamlark.plans.queries import lock_plan, select_plans
+from roamlark.plans.queries import STOP_COUNT, lock_plan, select_plans_without_items
 from roamlark.plans.response_schemas import InvitationRead, InviteeRead
-from roamlark.plans.responses import build_plan_summary, count_stops
+from roamlark.plans.responses import build_plan_summary
 from roamlark.users.models import User
 
 
 async def find_plan_by_token(db: AsyncSession, *, token: str) -> Plan | None:
-    plans = await db.scalars(select_plans().where(_build_token_condition(token)))
+    plans = await db.scalars(select_plans_without_items().where(_build_token_condition(token)))
     return plans.unique().one_or_none()
 
 
@@ -26,8 +26,9 @@ async def get_invitation(db: AsyncSession, *, token: str, user: User) -> Invitat
     plan = _require_valid_link(await find_plan_by_token(db, token=token), token, user)
     invitees = _list_invitees(plan, token, user)
     suggested_guest = _find_personal_guest(plan, token) or _match_name(invitees, user)
+    counts = await db.scalars(select(STOP_COUNT).where(Plan.id == plan.id))
     return InvitationRead(
-        plan=build_plan_summary(plan, viewer_id=user.id, stop_count=count_stops(plan)),
+        plan=build_plan_summary(plan, viewer_id=user.id, stop_count=counts.one()),
         invitees=[InviteeRead.model_validate(guest) for guest in invitees],
         suggested_guest_id=suggested_guest.id if suggested_guest else None,
     )

@@ -4,14 +4,18 @@ from datetime import timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.runtime import Runtime
-from roamlark.plans.models import ItemKind, Plan, PlanItem
-from roamlark.plans.queries import build_visibility_condition, select_plans_without_items
+from roamlark.plans.models import Plan
+from roamlark.plans.queries import (
+    STOP_COUNT,
+    build_visibility_condition,
+    select_plans_without_items,
+)
 from roamlark.plans.response_schemas import PlanPage, TodayRead
-from roamlark.plans.responses import build_plan_ride, build_plan_summary
+from roamlark.plans.responses import build_plan_summary
+from roamlark.plans.timeline import build_plan_ride
 from roamlark.rides.service import list_booked_rides
 
 MAX_TODAY_PLAN_COUNT = 100
@@ -33,11 +37,6 @@ async def list_plans(
     offset: int = 0,
 ) -> PlanPage:
     """Return Plans nearest to the present first. `UPCOMING` includes Plans in progress."""
-    stop_count = (
-        select(func.count())
-        .where(PlanItem.plan_id == Plan.id, PlanItem.kind == ItemKind.PLACE)
-        .scalar_subquery()
-    )
     statement = select_plans_without_items().where(build_visibility_condition(user_id))
     now = runtime.clock.now()
     if period == PlanPeriod.UPCOMING:
@@ -45,12 +44,12 @@ async def list_plans(
     else:
         statement = statement.where(Plan.ends_at <= now).order_by(Plan.start_date.desc(), Plan.id)
 
-    result = await db.execute(statement.add_columns(stop_count).offset(offset).limit(limit + 1))
+    result = await db.execute(statement.add_columns(STOP_COUNT).offset(offset).limit(limit + 1))
     rows = result.unique().all()
     return PlanPage(
         items=[
-            build_plan_summary(plan, viewer_id=user_id, stop_count=plan_stop_count)
-            for plan, plan_stop_count in rows[:limit]
+            build_plan_summary(plan, viewer_id=user_id, stop_count=stop_count)
+            for plan, stop_count in rows[:limit]
         ],
         next_offset=offset + limit if len(rows) > limit else None,
     )

@@ -9,6 +9,7 @@ from roamlark.plans.calendar_export import export_calendar
 from roamlark.plans.dependencies import CalendarResponse
 from roamlark.plans.guest_page import build_guest_page
 from roamlark.plans.invitations import find_plan_by_token
+from roamlark.plans.timeline_cache import load_timelines
 
 router = APIRouter(include_in_schema=False)
 
@@ -21,7 +22,7 @@ async def render_guest_page(token: str, db: Database, runtime: AppRuntime) -> Re
     return render_page(
         "plans/templates/guest_page.html",
         public_url=runtime.settings.public_url,
-        page=build_guest_page(plan),
+        page=build_guest_page(plan, await load_timelines(db, plan=plan, viewer_id=None)),
         token=token,
     )
 
@@ -31,7 +32,7 @@ async def export_guest_calendar(token: str, db: Database, runtime: AppRuntime) -
     plan = await find_plan_by_token(db, token=token)
     if plan is None:
         return _render_revoked_link_page(runtime)
-    content = await export_calendar(db, runtime, plan=plan, viewer_id=None)
+    content = await export_calendar(db, runtime, plan_id=plan.id, viewer_id=None)
     return CalendarResponse(content, headers=PRIVATE_LINK_HEADERS)
 
 

@@ -2,14 +2,23 @@
 
 import asyncio
 from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.places.models import Place
 from roamlark.places.schemas import PlaceDetail, build_place_detail
-from roamlark.plans.models import Plan
+from roamlark.plans.models import PlanItem
 
 
-async def build_place_details(plan: Plan, *, at: datetime) -> list[PlaceDetail]:
+async def load_place_details(db: AsyncSession, *, plan_id: UUID, at: datetime) -> list[PlaceDetail]:
+    place_ids = select(PlanItem.place_id).where(PlanItem.plan_id == plan_id)
+    places = await db.scalars(select(Place).where(Place.id.in_(place_ids)).order_by(Place.id))
+    # Releases the connection while the details are built.
+    await db.commit()
     details = []
-    for place in dict.fromkeys(item.place for item in plan.items if item.place):
+    for place in places:
         details.append(build_place_detail(place, at=at))
         # Lets other requests run: a Plan has up to 500 places, each with a week of hours.
         await asyncio.sleep(0)

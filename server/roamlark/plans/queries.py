@@ -3,12 +3,19 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, union_all
+from sqlalchemy import ColumnElement, Select, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from roamlark.plans.errors import PlanNotFoundError
-from roamlark.plans.models import Guest, Plan, PlanItem
+from roamlark.plans.models import Guest, ItemKind, Plan, PlanItem
+
+STOP_COUNT = (
+    select(func.count())
+    .where(PlanItem.plan_id == Plan.id, PlanItem.kind == ItemKind.PLACE)
+    .scalar_subquery()
+)
+"""A column for a statement that selects from `Plan`."""
 
 
 def build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
@@ -36,18 +43,20 @@ def select_plans() -> Select[Plan]:
 
 
 async def load_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
-    """Read a Plan again after a change or a lock. The caller has checked access."""
-    statement = select_plans().where(Plan.id == plan_id).execution_options(populate_existing=True)
-    return (await db.scalars(statement)).unique().one()
+    """Read a Plan with its items, replacing loaded values. The caller has checked access."""
+    return await _reload_plan(db, select_plans(), plan_id)
+
+
+async def load_plan_without_items(db: AsyncSession, *, plan_id: UUID) -> Plan:
+    return await _reload_plan(db, select_plans_without_items(), plan_id)
 
 
 async def get_visible_plan(db: AsyncSession, *, plan_id: UUID, user_id: UUID) -> Plan:
-    plan = await db.scalar(
-        select_plans().where(Plan.id == plan_id, build_visibility_condition(user_id))
-    )
-    if plan is None:
-        raise PlanNotFoundError(f"plan_id={plan_id} is not visible to the user")
-    return plan
+    return await _get_visible_plan(db, select_plans(), plan_id, user_id)
+
+
+async def get_visible_plan_without_items(db: AsyncSession, *, plan_id: UUID, user_id: UUID) -> Plan:
+    return await _get_visible_plan(db, select_plans_without_items(), plan_id, user_id)
 
 
 async def lock_plan(db: AsyncSession, *conditions: ColumnElement[bool]) -> Plan | None:
@@ -60,4 +69,18 @@ async def lock_owned_plan(db: AsyncSession, *, plan_id: UUID, owner_id: UUID) ->
     plan = await lock_plan(db, Plan.id == plan_id, Plan.owner_id == owner_id)
     if plan is None:
         raise PlanNotFoundError(f"plan_id={plan_id} is not owned by the user")
+    return plan
+
+
+async def _reload_plan(db: AsyncSession, statement: Select[Plan], plan_id: UUID) -> Plan:
+    statement = statement.where(Plan.id == plan_id).execution_options(populate_existing=True)
+    return (await db.scalars(statement)).unique().one()
+
+
+async def _get_visible_plan(
+    db: AsyncSession, statement: Select[Plan], plan_id: UUID, user_id: UUID
+) -> Plan:
+    plan = await db.scalar(statement.where(Plan.id == plan_id, build_visibility_condition(user_id)))
+    if plan is None:
+        raise PlanNotFoundError(f"plan_id={plan_id} is not visible to the user")
     return plan

@@ -7,8 +7,8 @@ from pydantic import Field
 
 from roamlark.core.schemas import ResponseModel
 from roamlark.places.schemas import CityRead, PlaceSummary, TravelRead
+from roamlark.plans.item_warnings import ItemWarning
 from roamlark.plans.models import MAX_GUEST_COUNT, ItemKind, Rsvp
-from roamlark.plans.visits import ItemWarning
 from roamlark.rides.models import RideStatus
 
 

@@ -2,6 +2,9 @@
 
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamlark.core.runtime import Runtime
 from roamlark.places.schemas import CityRead
 from roamlark.plans.days import get_day_city
 from roamlark.plans.models import Guest, ItemKind, Plan, PlanDay, Rsvp
@@ -9,23 +12,15 @@ from roamlark.plans.response_schemas import (
     GuestRead,
     PlanDayRead,
     PlanDetail,
-    PlanItemRead,
-    PlanLegRead,
-    PlanRideRead,
     PlanSummary,
 )
 from roamlark.plans.schedule import get_day_end, get_day_start
-from roamlark.plans.timeline import TimelineEntry, build_timelines
-from roamlark.plans.visits import summarize_visited_place
-from roamlark.rides.models import RideRequest
+from roamlark.plans.timeline import Timeline
+from roamlark.plans.timeline_cache import load_timelines
 
 
 def build_invitation_url(public_url: str, token: str) -> str:
     return f"{public_url}/invitations/{token}"
-
-
-def count_stops(plan: Plan) -> int:
-    return sum(item.kind == ItemKind.PLACE for item in plan.items)
 
 
 def build_plan_summary(plan: Plan, *, viewer_id: UUID, stop_count: int) -> PlanSummary:
@@ -47,28 +42,21 @@ def build_plan_summary(plan: Plan, *, viewer_id: UUID, stop_count: int) -> PlanS
     )
 
 
-def build_plan_detail(plan: Plan, *, viewer_id: UUID, public_url: str) -> PlanDetail:
-    summary = build_plan_summary(plan, viewer_id=viewer_id, stop_count=count_stops(plan))
-    timelines = build_timelines(plan)
+async def load_plan_detail(
+    db: AsyncSession, runtime: Runtime, *, plan: Plan, viewer_id: UUID
+) -> PlanDetail:
+    """`plan.items` need not be loaded."""
+    public_url = runtime.settings.public_url
+    timelines = await load_timelines(db, plan=plan, viewer_id=viewer_id)
+    items = [item for timeline in timelines.values() for item in timeline.items]
+    stop_count = sum(item.kind == ItemKind.PLACE for item in items)
+    summary = build_plan_summary(plan, viewer_id=viewer_id, stop_count=stop_count)
     return PlanDetail(
         **dict(summary),
         version=plan.version,
         share_url=build_invitation_url(public_url, plan.share_token) if summary.is_owner else None,
-        days=[
-            _build_day(plan, plan_day, timelines[plan_day.day], viewer_id) for plan_day in plan.days
-        ],
+        days=[_build_day(plan, plan_day, timelines[plan_day.day]) for plan_day in plan.days],
         guests=[_build_guest(plan, guest, viewer_id, public_url) for guest in plan.guests],
-    )
-
-
-def build_plan_ride(ride: RideRequest, *, viewer_id: UUID | None) -> PlanRideRead:
-    is_own_ride = ride.user_id == viewer_id
-    return PlanRideRead(
-        id=ride.id,
-        status=ride.status,
-        pickup_at=ride.local_pickup_at,
-        pickup_name=ride.pickup if is_own_ride else None,
-        dropoff_name=ride.dropoff if is_own_ride else None,
     )
 
 
@@ -77,9 +65,7 @@ def _build_city(plan_day: PlanDay) -> CityRead | None:
     return CityRead.model_validate(city) if city else None
 
 
-def _build_day(
-    plan: Plan, plan_day: PlanDay, timeline: list[TimelineEntry], viewer_id: UUID
-) -> PlanDayRead:
+def _build_day(plan: Plan, plan_day: PlanDay, timeline: Timeline) -> PlanDayRead:
     day = plan_day.day
     return PlanDayRead(
         day=day,
@@ -88,24 +74,7 @@ def _build_day(
         city=_build_city(plan_day),
         starts_at=get_day_start(plan, day),
         ends_at=get_day_end(plan, day),
-        items=[_build_item(entry, viewer_id) for entry in timeline],
-    )
-
-
-def _build_item(entry: TimelineEntry, viewer_id: UUID) -> PlanItemRead:
-    item = entry.item
-    return PlanItemRead(
-        id=item.id,
-        kind=item.kind,
-        time=f"{entry.starts_at:%H:%M}" if entry.starts_at else None,
-        starts_at=entry.starts_at,
-        duration_minutes=item.duration_minutes,
-        note=item.note,
-        place=summarize_visited_place(entry.visit) if entry.visit else None,
-        ride=build_plan_ride(item.ride, viewer_id=viewer_id) if item.ride else None,
-        leg=PlanLegRead.model_validate(entry.leg) if entry.leg else None,
-        warning=entry.warning,
-        late_minutes=entry.late_minutes,
+        items=list(timeline.items),
     )
 
 

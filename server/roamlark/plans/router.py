@@ -13,7 +13,7 @@ from roamlark.plans.days import count_days
 from roamlark.plans.dependencies import CalendarResponse, DetailLoader, OwnedPlan, VisiblePlan
 from roamlark.plans.guest_router import router as guest_router
 from roamlark.plans.models import MAX_DAY_COUNT
-from roamlark.plans.place_details import build_place_details
+from roamlark.plans.place_details import load_place_details
 from roamlark.plans.request_schemas import (
     PlanCreate,
     PlanDayUpdate,
@@ -22,7 +22,7 @@ from roamlark.plans.request_schemas import (
     PlanUpdate,
 )
 from roamlark.plans.response_schemas import PlanDetail, PlanPage, TodayRead
-from roamlark.plans.responses import build_plan_detail
+from roamlark.plans.responses import load_plan_detail
 
 router = APIRouter(tags=["plans"])
 router.include_router(guest_router)
@@ -61,12 +61,14 @@ async def create_plan(
         start_date=body.start_date,
         days=[empty_day] * count_days(body.start_date, body.end_date),
     )
-    return build_plan_detail(plan, viewer_id=user.id, public_url=runtime.settings.public_url)
+    return await load_plan_detail(db, runtime, plan=plan, viewer_id=user.id)
 
 
 @router.get("/plans/{plan_id}")
-async def get_plan(plan: VisiblePlan, user: AuthenticatedUser, runtime: AppRuntime) -> PlanDetail:
-    return build_plan_detail(plan, viewer_id=user.id, public_url=runtime.settings.public_url)
+async def get_plan(
+    plan: VisiblePlan, user: AuthenticatedUser, db: Database, runtime: AppRuntime
+) -> PlanDetail:
+    return await load_plan_detail(db, runtime, plan=plan, viewer_id=user.id)
 
 
 @router.patch("/plans/{plan_id}")
@@ -95,16 +97,14 @@ async def list_plan_places(
     plan: VisiblePlan, db: Database, runtime: AppRuntime
 ) -> list[PlaceDetail]:
     """Return each of the Plan's places once, for Place Detail to open offline."""
-    # Releases the connection while the details are built.
-    await db.commit()
-    return await build_place_details(plan, at=runtime.clock.now())
+    return await load_place_details(db, plan_id=plan.id, at=runtime.clock.now())
 
 
 @router.get("/plans/{plan_id}/calendar", response_class=CalendarResponse)
 async def export_plan_calendar(
     plan: VisiblePlan, user: AuthenticatedUser, db: Database, runtime: AppRuntime
 ) -> CalendarResponse:
-    return CalendarResponse(await export_calendar(db, runtime, plan=plan, viewer_id=user.id))
+    return CalendarResponse(await export_calendar(db, runtime, plan_id=plan.id, viewer_id=user.id))
 
 
 @router.patch("/plans/{plan_id}/days/{day}")

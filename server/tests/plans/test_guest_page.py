@@ -48,6 +48,13 @@ async def test_server_has_every_asset_of_page(
     assert {(await anonymous_client.get(path)).status_code for path in paths} == {200}
 
 
+async def test_page_has_address_of_stop(get_page, user, create_plan, create_place):
+    place = await create_place(address="Rua do Arco 14")
+    plan = await create_plan(owner=user, items_by_day={1: [build_stop(place)]})
+
+    assert "Rua do Arco 14" in (await get_page(plan)).text
+
+
 async def test_markup_in_title_and_note_stays_text(get_page, user, create_plan):
     items_by_day = {1: [build_note("<b>Bold</b>")]}
     plan = await create_plan(owner=user, title='"><b>Trip</b> & co', items_by_day=items_by_day)

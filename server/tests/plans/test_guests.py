@@ -6,8 +6,10 @@ import pytest
 from roamlark.plans.erasure import erase_user_data
 from tests.plans.support import (
     answer_invitation,
+    build_note,
     build_ride,
     build_ride_item,
+    build_stop,
     get_detail,
     invite_guest,
 )
@@ -28,6 +30,16 @@ async def test_owner_sees_answer_given_by_link(client, other_client, plan):
     await answer_invitation(other_client, plan.share_token)
 
     assert await list_answers(client, plan) == [("Jonas", "going")]
+
+
+async def test_invitation_counts_stops_of_its_plan(other_client, user, create_plan, create_place):
+    place = await create_place()
+    await create_plan(owner=user, items_by_day={1: [build_stop(place)]})
+    plan = await create_plan(owner=user, items_by_day={1: [build_stop(place), build_note("Hat")]})
+
+    response = await other_client.get(f"/v1/invitations/{plan.share_token}")
+
+    assert response.json()["plan"]["stopCount"] == 1
 
 
 async def test_guest_changes_answer(client, guest_client, plan):

@@ -232,6 +232,9 @@ a:active {
   font-weight: 600;
   line-height: 48px;
 }
+.any-time {
+  padding-top: 8px;
+}
 .thumbnail {
   height: 48px;
   border-radius: 12px;

@@ -32,7 +32,11 @@
     <li>
       {% if stop.leg_text %}<p class="leg caption">{{ stop.leg_text }}</p>{% endif %}
       <div class="stop">
+        {% if stop.time_text %}
         <time>{{ stop.time_text }}</time>
+        {% else %}
+        <p class="any-time caption">Any<br>time</p>
+        {% endif %}
         {% if stop.scene %}
         <img class="thumbnail" src="/page-assets/{{ stop.palette }}/{{ stop.scene }}.svg" alt="" loading="lazy">
         {% else %}
@@ -41,6 +45,7 @@
         <div>
           {% if stop.title %}<h3><bdi>{{ stop.title }}</bdi></h3>{% endif %}
           {% if stop.subtitle %}<p class="secondary">{{ stop.subtitle }}</p>{% endif %}
+          {% if stop.address %}<p class="secondary"><bdi>{{ stop.address }}</bdi></p>{% endif %}
           {% if stop.note %}<p class="note{{ ' secondary' if stop.title else '' }}" dir="auto">{{ stop.note }}</p>{% endif %}
           {% if stop.warning %}<p class="warning">{{ stop.warning }}</p>{% endif %}
         </div>
