@@ -4,6 +4,7 @@ from fastapi import APIRouter, Response
 
 from roamlark.core.dependencies import AppRuntime, Database
 from roamlark.core.runtime import Runtime
+from roamlark.pages.page_route import PageRoute
 from roamlark.pages.rendering import PRIVATE_LINK_HEADERS, render_page
 from roamlark.plans.calendar_export import export_calendar
 from roamlark.plans.dependencies import CalendarResponse
@@ -11,7 +12,7 @@ from roamlark.plans.guest_page import build_guest_page
 from roamlark.plans.invitations import find_plan_by_token
 from roamlark.plans.timeline_cache import load_timelines
 
-router = APIRouter(include_in_schema=False)
+router = APIRouter(include_in_schema=False, route_class=PageRoute)
 
 
 @router.get("/invitations/{token}")

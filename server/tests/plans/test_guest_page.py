@@ -1,7 +1,10 @@
 import re
+from unittest.mock import AsyncMock
 
 import pytest
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+from roamlark.plans import page_router
 from tests.plans.support import build_note, build_ride, build_ride_item, build_stop, invite_guest
 
 PUBLIC_SUFFIXES = ["", "/calendar.ics"]
@@ -97,6 +100,15 @@ async def test_revoked_link_has_its_own_page(get_page, client, plan, suffix):
     assert response.status_code == 404
     assert "This link no longer works" in response.text
     assert plan.title not in response.text
+
+
+async def test_database_outage_has_its_own_page(get_page, plan, monkeypatch):
+    monkeypatch.setattr(page_router, "find_plan_by_token", AsyncMock(side_effect=PoolTimeoutError))
+
+    response = await get_page(plan)
+
+    assert response.status_code == 503
+    assert "Try again" in response.text
 
 
 @pytest.mark.parametrize(
