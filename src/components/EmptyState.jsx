@@ -9,11 +9,11 @@ import ThemedText from "./ThemedText";
 /** An illustration, a title and one sentence. `children` are the actions. */
 const EmptyState = ({ illustration, title, message, style, children }) => {
   const { isDark } = useTheme();
-  const { hasLargeText, isShort } = useBreakpoint();
+  const { hasLargeText, isShort, isLandscapePhone } = useBreakpoint();
   const illustrationWidth = hasLargeText || isShort ? 180 : 290;
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isLandscapePhone && styles.row, style]}>
       <View style={styles.illustration}>
         <Illustration
           name={illustration}
@@ -22,13 +22,15 @@ const EmptyState = ({ illustration, title, message, style, children }) => {
           height={illustrationWidth * 0.75}
         />
       </View>
-      <Heading variant="title2" align="center">
-        {title}
-      </Heading>
-      <ThemedText color="textSecondary" align="center">
-        {message}
-      </ThemedText>
-      {children && <View style={styles.actions}>{children}</View>}
+      <View style={[styles.text, isLandscapePhone && styles.fill]}>
+        <Heading variant="title2" align="center">
+          {title}
+        </Heading>
+        <ThemedText color="textSecondary" align="center">
+          {message}
+        </ThemedText>
+        {children && <View style={styles.actions}>{children}</View>}
+      </View>
     </View>
   );
 };
@@ -45,6 +47,14 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     paddingVertical: spacing.lg,
   },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xl,
+    maxWidth: 560,
+  },
+  fill: { flex: 1 },
+  text: { gap: spacing.sm },
   illustration: { alignItems: "center", marginBottom: spacing.xs },
   actions: { gap: spacing.sm, marginTop: spacing.lg },
 });

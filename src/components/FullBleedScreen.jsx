@@ -16,9 +16,11 @@ import FormLayout from "./FormLayout";
 import Heading from "./Heading";
 import StatusBarGradient from "./StatusBarGradient";
 
+const LANDSCAPE_PANE_WIDTH = "56%";
+
 /**
  * A screen whose `cover` extends behind the status bar, with the content on a rounded surface
- * below it. In a window wide enough for two panes, the cover is on the left instead.
+ * below it. With two panes, or on a phone in landscape, the cover is on the left instead.
  *
  * `cover` must fill its parent. `coverFraction` is its share of the window height. `leading` and
  * `trailing` are buttons that stay at the top corners; `title` joins them once the cover is gone.
@@ -38,7 +40,8 @@ const FullBleedScreen = ({
   const styles = useThemedStyles(createStyles);
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const { hasTwoPanes } = useBreakpoint();
+  const { hasTwoPanes, isLandscapePhone } = useBreakpoint();
+  const hasSideCover = hasTwoPanes || isLandscapePhone;
   const coverHeight = useWindowDimensions().height * coverFraction;
   const refreshProps = usePullToRefresh(onRefresh);
   const [isCoverHidden, setIsCoverHidden] = useState(false);
@@ -47,15 +50,20 @@ const FullBleedScreen = ({
   const topBarHeight =
     insets.top + (hasButtons ? sizes.touchTarget + 2 * spacing.sm : 0);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  // Keeps both buttons over the cover, where they hide no content.
+  const landscapeTopBar = {
+    right: insets.right,
+    paddingRight: LANDSCAPE_PANE_WIDTH,
+  };
 
   const handleScroll = ({ nativeEvent }) =>
     setIsCoverHidden(
-      !hasTwoPanes && nativeEvent.contentOffset.y > coverHeight - topBarHeight,
+      !hasSideCover && nativeEvent.contentOffset.y > coverHeight - topBarHeight,
     );
 
   const coverPane = (
     <View
-      style={hasTwoPanes ? styles.fill : { height: coverHeight + radii.xl }}
+      style={hasSideCover ? styles.fill : { height: coverHeight + radii.xl }}
     >
       <IsFullBleedContext value>{cover}</IsFullBleedContext>
       {!hasDarkCover && insets.top > 0 && <StatusBarGradient />}
@@ -72,6 +80,7 @@ const FullBleedScreen = ({
           styles.topBar,
           isCoverHidden && styles.opaqueTopBar,
           sideInsets,
+          isLandscapePhone && landscapeTopBar,
           { height: topBarHeight, paddingTop: insets.top },
         ]}
       >
@@ -89,11 +98,14 @@ const FullBleedScreen = ({
         )}
         <View style={styles.buttons}>{trailing}</View>
       </View>
-      {hasTwoPanes && coverPane}
+      {hasSideCover && coverPane}
       <View
         style={
-          hasTwoPanes
-            ? [styles.sidePane, { paddingTop: insets.top }]
+          hasSideCover
+            ? [
+                hasTwoPanes ? styles.sidePane : styles.landscapePane,
+                { paddingTop: insets.top, marginRight: insets.right },
+              ]
             : styles.fill
         }
       >
@@ -104,15 +116,15 @@ const FullBleedScreen = ({
           scrollEventThrottle={32}
           onScroll={handleScroll}
         >
-          {!hasTwoPanes && coverPane}
+          {!hasSideCover && coverPane}
           <View
             style={
-              hasTwoPanes
-                ? styles.centeredSurface
+              hasSideCover
+                ? hasTwoPanes && styles.centeredSurface
                 : [styles.surface, sideInsets]
             }
           >
-            <View style={[styles.content, !hasTwoPanes && styles.growing]}>
+            <View style={[styles.content, !hasSideCover && styles.growing]}>
               {children}
             </View>
           </View>
@@ -139,7 +151,8 @@ const createStyles = ({ colors }) =>
       flexDirection: "row",
       alignItems: "center",
       justifyContent: "space-between",
-      width: "100%",
+      left: 0,
+      right: 0,
       pointerEvents: "box-none",
     },
     opaqueTopBar: {
@@ -155,6 +168,7 @@ const createStyles = ({ colors }) =>
       marginHorizontal: spacing.gutter,
     },
     sidePane: { width: sizes.dialogWidth, paddingHorizontal: spacing.gutter },
+    landscapePane: { width: LANDSCAPE_PANE_WIDTH },
     surface: {
       flexGrow: 1,
       marginTop: -radii.xl,
