@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import EditPlanScreen from "@screens/Main/EditPlanScreen";
 import PlanDetailScreen from "@screens/Main/PlanDetailScreen";
 import PlanInvitationScreen from "@screens/Main/PlanInvitationScreen";
@@ -18,6 +17,7 @@ import {
   parseMayTime,
 } from "../support/plans";
 import { advanceTime, renderScreen } from "../support/render";
+import { resizeWindow } from "../support/window";
 
 // The preset's scroll view has no native tag whose scroll events Reanimated could observe.
 jest.mock("react-native-reanimated", () => ({
@@ -238,12 +238,7 @@ describe("Plan detail", () => {
 });
 
 describe("a Plan beside the list, after rotation to one pane", () => {
-  const initialWindow = Dimensions.get("window");
-  const resizeWindow = (size) =>
-    act(async () => Dimensions.set({ window: { ...initialWindow, ...size } }));
-
   beforeEach(() => resizeWindow({ width: 1194, height: 834 }));
-  afterEach(() => resizeWindow(initialWindow));
 
   test("keeps a typed note", async () => {
     const { user } = await renderPlan(PLAN, PlansScreen);

@@ -22,6 +22,7 @@ import {
   renderWithProviders,
 } from "../support/render";
 import { mockStars } from "../support/stars";
+import { resizeWindow } from "../support/window";
 
 const PLAN = buildPlan([
   [
@@ -104,6 +105,14 @@ describe("Today", () => {
     expect(
       screen.getByText("Lisbon with friends · Day 2 of 2"),
     ).toBeOnTheScreen();
+  });
+
+  test("leads to Profile on a phone in landscape, whose rail has no room for it", async () => {
+    await resizeWindow({ width: 844, height: 390 });
+
+    await renderScreen(TodayScreen);
+
+    expect(getButton(/Profile/)).toBeOnTheScreen();
   });
 
   test("counts down before a trip", async () => {

@@ -10,7 +10,7 @@ const VIEWPORT = {
   zoom: 15,
   bounds: { south: 38.7, west: -9.15, north: 38.72, east: -9.12 },
 };
-const COMMAND_PATTERN = /^mapPage\.(\w+)\((.*)\); true;$/;
+const COMMAND_PATTERN = /^window\.mapPage\?\.(\w+)\((.*)\); true;$/;
 
 /** Returns a `WebView` stand-in and its `page`, which keeps each command's last argument. */
 const createFakeWebView = () => {

@@ -50,10 +50,10 @@ test("Map without location or tiles", async ({ app, page, captureScreen }) => {
   await page.route("**/dev/tiles/**", (route) => route.abort());
   await app.launchSignedIn({ controls: { locationPermission: "blocked" } });
   await app.openTab("Map");
-  await expect(app.getText("Portugal")).toBeVisible();
+  await expect(app.getText("Lisbon")).toBeVisible();
   await captureScreen("map-location-off");
 
-  await app.getText("Portugal").click();
+  await app.getText("Lisbon").click();
   await expect(getPins(page).first()).toBeVisible();
   await captureScreen("map-tiles-failed");
 

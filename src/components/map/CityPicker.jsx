@@ -14,10 +14,12 @@ import SearchField from "@components/SearchField";
 import ThemedText from "@components/ThemedText";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useEnableLocation } from "@hooks/useEnableLocation";
+import { useTheme } from "@hooks/useTheme";
 
 /** Replaces the map while there is neither a position nor a chosen city. */
 const CityPicker = ({ onSelect }) => {
   const { t } = useTranslation();
+  const { isDark } = useTheme();
   const { isShort } = useBreakpoint();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { message, action } = useEnableLocation();
@@ -30,7 +32,12 @@ const CityPicker = ({ onSelect }) => {
         {!isSearching && (
           <View style={styles.introduction}>
             {!isShort && (
-              <Illustration name="location-off" width={220} height={165} />
+              <Illustration
+                name="location-off"
+                palette={isDark ? "dimmed" : "day"}
+                width={220}
+                height={165}
+              />
             )}
             <Heading variant="title2" align="center">
               {t("map.pickCity")}

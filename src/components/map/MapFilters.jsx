@@ -1,15 +1,17 @@
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@assets/tokens";
 import Chip from "@components/Chip";
 import { useTheme } from "@hooks/useTheme";
 import { ICONS_BY_GROUP } from "./categoryStyles";
 
-/** `filters` is `{ group?, openNow? }`. */
+/** `filters` is `{ group?, openNow? }`. The row scrolls under the right inset. */
 const MapFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
   const { elevation } = useTheme();
+  const rightInset = useSafeAreaInsets().right;
 
   const toggleGroup = (group) =>
     onChange({
@@ -41,8 +43,11 @@ const MapFilters = ({ filters, onChange }) => {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
+      style={[styles.scroller, { marginRight: -rightInset }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingRight: spacing.gutter + rightInset },
+      ]}
     >
       {chips.map((chip) => (
         <Chip
@@ -60,5 +65,5 @@ export default MapFilters;
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.sm, paddingLeft: spacing.gutter },
 });

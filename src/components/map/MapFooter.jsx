@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@assets/tokens";
 import Button from "@components/Button";
+import IconButton from "@components/IconButton";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useFooterInset } from "@hooks/useFooterInset";
 import { useTheme } from "@hooks/useTheme";
@@ -14,25 +15,30 @@ import RecenterButton from "./RecenterButton";
 const MapFooter = ({ onShowList, onLocate, children }) => {
   const { t } = useTranslation();
   const { elevation } = useTheme();
-  const { isLandscapePhone } = useBreakpoint();
+  const { isLandscapePhone, isNarrow, hasLargeText } = useBreakpoint();
+  const hasListLabel =
+    !isNarrow && !hasLargeText && !(isLandscapePhone && children);
   const paddingBottom = Math.max(useFooterInset(), spacing.md);
+  const listButtonProps = {
+    label: t("map.showList"),
+    icon: List,
+    variant: "surface",
+    onPress: onShowList,
+    style: elevation.floating,
+  };
 
   return (
     <View
       style={[styles.footer, isLandscapePhone && styles.row, { paddingBottom }]}
     >
-      <View style={[styles.controls, isLandscapePhone && styles.fill]}>
+      <View style={[styles.controls, isLandscapePhone && styles.sideControls]}>
         <MapAttribution style={styles.attribution} />
-        {onShowList && (
-          <Button
-            isCompact
-            label={t("map.showList")}
-            icon={List}
-            variant="surface"
-            onPress={onShowList}
-            style={elevation.floating}
-          />
-        )}
+        {onShowList &&
+          (hasListLabel ? (
+            <Button isCompact {...listButtonProps} />
+          ) : (
+            <IconButton {...listButtonProps} />
+          ))}
         <RecenterButton onLocate={onLocate} />
       </View>
       {children && (
@@ -60,7 +66,11 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   row: { flexDirection: "row-reverse", alignItems: "flex-end" },
-  fill: { flex: 1 },
+  sideControls: {
+    flex: 1,
+    flexWrap: "wrap-reverse",
+    justifyContent: "flex-end",
+  },
   sideCard: { width: SIDE_CARD_WIDTH },
   attribution: { marginRight: "auto" },
   card: { alignSelf: "center", width: "100%", maxWidth: sizes.dialogWidth },

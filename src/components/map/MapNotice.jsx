@@ -27,6 +27,7 @@ const MapNotice = ({ queries, hasTileFailure, onRetryTiles }) => {
   return (
     hasTileFailure && (
       <Banner
+        tone="warning"
         message={t("map.tilesFailed")}
         action={{ label: t("common.retry"), onPress: onRetryTiles }}
         style={styles.banner}

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import CityResults from "@components/places/CityResults";
 import CityRow from "@components/places/CityRow";
+import NoMatchesState from "@components/places/NoMatchesState";
 import PlaceList from "@components/places/PlaceList";
 import SectionHeader from "@components/SectionHeader";
-import ThemedText from "@components/ThemedText";
 import { useCitySearch } from "@hooks/useCities";
 import CityChips from "./CityChips";
 import { MAP_BUTTON_CLEARANCE } from "./MapPanel";
@@ -48,11 +48,6 @@ const MapSearchResults = ({
       ))}
     </View>
   );
-  const emptyMessage = (
-    <ThemedText color="textSecondary">
-      {t("common.noMatches", { query })}
-    </ThemedText>
-  );
   const hasCities = cities.length > 0;
 
   return (
@@ -62,7 +57,7 @@ const MapSearchResults = ({
       ListHeaderComponent={
         hasCities && placesQuery.data?.length ? cityChips : null
       }
-      emptyState={hasCities ? cityRows : emptyMessage}
+      emptyState={hasCities ? cityRows : <NoMatchesState query={query} />}
       contentContainerStyle={styles.content}
     />
   );

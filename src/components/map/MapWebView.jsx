@@ -37,7 +37,10 @@ const MapWebView = ({ commands, handlers }) => {
       const json = JSON.stringify(argument);
       if (argument && sentArguments.get(name) !== json) {
         sentArguments.set(name, json);
-        webViewRef.current.injectJavaScript(`mapPage.${name}(${json}); true;`);
+        // `mapPage` is undefined while the page reloads.
+        webViewRef.current.injectJavaScript(
+          `window.mapPage?.${name}(${json}); true;`,
+        );
       }
     }
   }, [commands, sentArguments]);

@@ -1,9 +1,8 @@
-import { spacing } from "@assets/tokens";
-
 /** On a phone in landscape, the footer's card stands beside its buttons at this width. */
 export const SIDE_CARD_WIDTH = 360;
 
 const PIN_MARGIN = 8;
+const PIN_HALF_WIDTH = 64;
 const SELECTED_PIN_HEIGHT = 50;
 // Estimates, because the camera moves before the footer is measured.
 const FOOTER_HEIGHTS = { buttons: 70, card: 270, largeTextCard: 440 };
@@ -20,8 +19,8 @@ export const computeCameraPadding = ({ insets, hasSelection, breakpoint }) => {
   const hasSideCard = hasSelection && breakpoint.isLandscapePhone;
   return {
     top: insets.top + (hasSelection ? SELECTED_PIN_HEIGHT : PIN_MARGIN),
-    right: insets.right + spacing.xl,
+    right: insets.right + PIN_HALF_WIDTH,
     bottom: getFooterHeight(hasSelection, breakpoint),
-    left: insets.left + spacing.xl + (hasSideCard ? SIDE_CARD_WIDTH : 0),
+    left: insets.left + PIN_HALF_WIDTH + (hasSideCard ? SIDE_CARD_WIDTH : 0),
   };
 };

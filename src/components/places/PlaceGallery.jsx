@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     right: spacing.gutter,
     bottom: radii.xl + spacing.md,
     maxWidth: "80%",
+    borderRadius: radii.sm,
   },
 });

@@ -6,12 +6,18 @@ import Heading from "@components/Heading";
 import ThemedText from "@components/ThemedText";
 import { formatPlaceSubtitle } from "@utils/placeText";
 
+const LONG_NAME_LENGTH = 36;
+
 const PlaceHeading = ({ place }) => {
   const { t } = useTranslation();
 
   return (
     <View style={styles.heading}>
-      <Heading selectable align="left">
+      <Heading
+        selectable
+        variant={place.name.length > LONG_NAME_LENGTH ? "title2" : "title1"}
+        align="left"
+      >
         {place.name}
       </Heading>
       {Boolean(place.localName) && (

@@ -5,6 +5,7 @@ import SearchField from "@components/SearchField";
 import ThemedText from "@components/ThemedText";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
 import { usePlaceSearch } from "@hooks/usePlaceSearch";
+import NoMatchesState from "./NoMatchesState";
 import PlaceList from "./PlaceList";
 
 /** Searches places. Until the user types, it suggests the best around `nearbyPlace` or in `city`. */
@@ -26,11 +27,9 @@ const PlaceSearchSheet = ({ title, city, nearbyPlace, onSelect, onClose }) => {
     onClose();
   };
 
-  const emptyMessage = (
+  const prompt = (
     <ThemedText color="textSecondary">
-      {query
-        ? t("common.noMatches", { query })
-        : t("places.placeSearch.prompt")}
+      {t("places.placeSearch.prompt")}
     </ThemedText>
   );
 
@@ -46,10 +45,10 @@ const PlaceSearchSheet = ({ title, city, nearbyPlace, onSelect, onClose }) => {
         <PlaceList
           query={placesQuery}
           onSelect={selectPlace}
-          emptyState={emptyMessage}
+          emptyState={query ? <NoMatchesState query={query} /> : prompt}
         />
       ) : (
-        emptyMessage
+        prompt
       )}
     </BottomSheet>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
 import Button from "@components/Button";
 import OptionRow from "@components/OptionRow";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { formatDateRange } from "@utils/dates";
 import PlanCover from "./PlanCover";
 
@@ -19,6 +20,7 @@ const PlanOptions = ({
   onLoadMore,
 }) => {
   const { t } = useTranslation();
+  const { isNarrow, hasLargeText } = useBreakpoint();
   const [isExpanded, setIsExpanded] = useState(false);
   const visiblePlans = plans.filter(
     (plan, index) =>
@@ -34,7 +36,10 @@ const PlanOptions = ({
           key={plan.id}
           title={plan.title}
           subtitle={formatDateRange(plan.startDate, plan.endDate)}
-          trailing={<PlanCover plan={plan} style={styles.cover} />}
+          trailing={
+            !isNarrow &&
+            !hasLargeText && <PlanCover plan={plan} style={styles.cover} />
+          }
           isSelected={plan.id === selectedPlanId}
           onPress={() => onSelect(plan.id)}
         />

@@ -30,7 +30,7 @@ const TodayScreen = () => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { displayName } = useProfile();
-  const { isTablet, hasTwoPanes, hasLargeText } = useBreakpoint();
+  const { isTablet, isShort, hasTwoPanes, hasLargeText } = useBreakpoint();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const agendaQuery = useAgenda(nowMs);
 
@@ -63,7 +63,7 @@ const TodayScreen = () => {
       trailing={
         <>
           <StarsPill />
-          {!isTablet && <AccountButton />}
+          {(!isTablet || isShort) && <AccountButton />}
         </>
       }
     >
