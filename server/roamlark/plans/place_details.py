@@ -1,6 +1,7 @@
 """The details of a Plan's places, which the app stores so that Place Detail opens offline."""
 
 import asyncio
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -17,6 +18,10 @@ async def load_place_details(db: AsyncSession, *, plan_id: UUID, at: datetime) -
     places = await db.scalars(select(Place).where(Place.id.in_(place_ids)).order_by(Place.id))
     # Releases the connection while the details are built.
     await db.commit()
+    return await build_place_details(places, at=at)
+
+
+async def build_place_details(places: Iterable[Place], *, at: datetime) -> list[PlaceDetail]:
     details = []
     for place in places:
         details.append(build_place_detail(place, at=at))

@@ -1,8 +1,9 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/tokens";
 import Button from "@components/Button";
-import ButtonRow from "@components/ButtonRow";
 import PlaceSearchSheet from "@components/places/PlaceSearchSheet";
 import { TOAST_ON_ERROR, usePlanWrite } from "@hooks/usePlanWrite";
 import {
@@ -34,7 +35,7 @@ const AddItemBar = ({ plan, day, onSelectDay }) => {
 
   return (
     <>
-      <ButtonRow>
+      <View style={styles.row}>
         {ITEM_KINDS.map((kind) => (
           <Button
             key={kind}
@@ -44,9 +45,10 @@ const AddItemBar = ({ plan, day, onSelectDay }) => {
             variant="muted"
             isCompact
             onPress={() => setOpenKind(kind)}
+            style={styles.button}
           />
         ))}
-      </ButtonRow>
+      </View>
       {openKind === "place" && (
         <PlaceSearchSheet
           title={t("plans.add.placeLabel")}
@@ -73,3 +75,8 @@ const AddItemBar = ({ plan, day, onSelectDay }) => {
 };
 
 export default AddItemBar;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

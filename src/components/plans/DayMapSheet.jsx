@@ -19,10 +19,21 @@ const DayMapSheet = ({ date, places, onClose }) => {
     openPlace(selectedPlace);
   };
 
+  const selectedRow = (
+    <ListItem
+      title={selectedPlace.name}
+      subtitle={formatPlaceSubtitle(selectedPlace)}
+      numberOfLines={1}
+      leading={<PlaceThumbnail place={selectedPlace} />}
+      onPress={openSelectedPlace}
+    />
+  );
+
   return (
     <BottomSheet
       title={formatCalendarDate(date, "EEEE d MMMM")}
       isFullHeight
+      footer={selectedRow}
       onClose={onClose}
     >
       <Card style={styles.map}>
@@ -34,13 +45,6 @@ const DayMapSheet = ({ date, places, onClose }) => {
           style={styles.map}
         />
       </Card>
-      <ListItem
-        title={selectedPlace.name}
-        subtitle={formatPlaceSubtitle(selectedPlace)}
-        numberOfLines={1}
-        leading={<PlaceThumbnail place={selectedPlace} />}
-        onPress={openSelectedPlace}
-      />
     </BottomSheet>
   );
 };

@@ -58,7 +58,7 @@ const PlanInvitationScreen = ({ navigation, route }) => {
             message={getErrorMessage(error)}
           >
             <Button
-              label={t("plans.invitation.goToPlans")}
+              label={t("plans.goToPlans")}
               onPress={() => openTab(navigation, ROUTE_NAMES.PLANS)}
             />
           </EmptyState>

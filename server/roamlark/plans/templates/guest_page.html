@@ -46,7 +46,7 @@
           {% if stop.title %}<h3><bdi>{{ stop.title }}</bdi></h3>{% endif %}
           {% if stop.subtitle %}<p class="secondary">{{ stop.subtitle }}</p>{% endif %}
           {% if stop.address %}<p class="secondary"><bdi>{{ stop.address }}</bdi></p>{% endif %}
-          {% if stop.note %}<p class="note{{ ' secondary' if stop.title else '' }}" dir="auto">{{ stop.note }}</p>{% endif %}
+          {% if stop.note %}<p class="note" dir="auto">{{ stop.note }}</p>{% endif %}
           {% if stop.warning %}<p class="warning">{{ stop.warning }}</p>{% endif %}
         </div>
       </div>
