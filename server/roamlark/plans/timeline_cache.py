@@ -22,7 +22,10 @@ from roamlark.rides.models import RideRequest
 
 MAX_CACHED_ITEM_COUNT = 4096
 
-_WHOLE_ROWS = [model.__table__.table_valued() for model in (PlanItem, Place, RideRequest)]
+_WHOLE_ROWS = [
+    model.metadata.tables[model.__tablename__].table_valued()
+    for model in (PlanItem, Place, RideRequest)
+]
 _DIGEST_STATEMENT = (
     select(PlanItem.day, func.md5(cast(func.row(*_WHOLE_ROWS), Text)).label("digest"))
     .outerjoin(PlanItem.place)

@@ -12,7 +12,6 @@ import SectionHeader from "@components/SectionHeader";
 import TextLink from "@components/TextLink";
 import { TOAST_ON_ERROR, usePlanWrite } from "@hooks/usePlanWrite";
 import { formatCalendarDate } from "@utils/dates";
-import { joinFacts } from "@utils/placeText";
 import DayMapSheet from "./DayMapSheet";
 
 /** The city of `day`, which the owner can change, and its stops on a map. */
@@ -33,7 +32,7 @@ const DayMap = ({ plan, day }) => {
   return (
     <>
       <SectionHeader
-        title={joinFacts([day.city?.name ?? t("plans.day.noCity"), day.title])}
+        title={day.city?.name ?? t("plans.day.noCity")}
         trailing={plan.isOwner && cityLink}
       />
       {places.length > 0 && (

@@ -2,6 +2,7 @@ import Sun from "lucide-react-native/icons/sun";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
+import Heading from "@components/Heading";
 import { useDragOrder } from "@hooks/useDragOrder";
 import { useItemActions } from "@hooks/useItemActions";
 import { useOpenPlace } from "@hooks/useOpenPlace";
@@ -30,6 +31,7 @@ const DaySchedule = ({ plan, day, nowMs, scrollRef, onSelectDay }) => {
 
   return (
     <>
+      {Boolean(day.title) && <Heading variant="title3">{day.title}</Heading>}
       {day.items.some((item) => item.time) && <LocalTimeNote day={day} />}
       {day.items.length > 0 ? (
         <Timeline
