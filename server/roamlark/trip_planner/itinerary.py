@@ -8,7 +8,7 @@ from enum import StrEnum
 from functools import cached_property
 from uuid import UUID
 
-from roamlark.core.geometry import EARTH_RADIUS_METERS, HasCoordinates
+from roamlark.core.geometry import EARTH_RADIUS_METERS
 from roamlark.places.categories import Category
 from roamlark.places.names import build_name_key
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, get_local_minute
@@ -36,35 +36,41 @@ ROLES_BY_CATEGORY: dict[Category, tuple[Role, ...]] = {
 SERVICE_CATEGORIES = (Category.HOTEL, Category.STATION, Category.DRIVER, Category.PHARMACY)
 STOP_CATEGORIES = tuple(category for category in Category if category not in SERVICE_CATEGORIES)
 
-Position = tuple[float, float, float]
-"""Earth-centred coordinates in metres, between which a distance needs no trigonometry."""
 
+class Point:
+    """Measures distances without trigonometry, since a trip needs tens of thousands of them."""
 
-def _compute_position(point: HasCoordinates) -> Position:
-    lat, lng = math.radians(point.lat), math.radians(point.lng)
-    axis_distance = EARTH_RADIUS_METERS * math.cos(lat)
-    return (
-        axis_distance * math.cos(lng),
-        axis_distance * math.sin(lng),
-        EARTH_RADIUS_METERS * math.sin(lat),
-    )
+    lat: float
+    lng: float
+
+    @cached_property
+    def position(self) -> tuple[float, float, float]:
+        """Earth-centred coordinates, in metres."""
+        lat, lng = math.radians(self.lat), math.radians(self.lng)
+        axis_distance = EARTH_RADIUS_METERS * math.cos(lat)
+        return (
+            axis_distance * math.cos(lng),
+            axis_distance * math.sin(lng),
+            EARTH_RADIUS_METERS * math.sin(lat),
+        )
+
+    def measure_distance(self, others: Iterable["Point"]) -> float:
+        """Return the straight-line metres to the nearest of `others`."""
+        position = self.position
+        return min([math.dist(position, other.position) for other in others])
 
 
 @dataclass(frozen=True)
-class TripCity:
+class TripCity(Point):
     id: int
     name: str
     lat: float
     lng: float
     time_zone: str
 
-    @cached_property
-    def position(self) -> Position:
-        return _compute_position(self)
-
 
 @dataclass(frozen=True)
-class TripPlace:
+class TripPlace(Point):
     """The columns of a catalogue place that planning reads."""
 
     id: str
@@ -107,15 +113,6 @@ class TripPlace:
     @cached_property
     def is_sight(self) -> bool:
         return self.category not in ROLES_BY_CATEGORY
-
-    @cached_property
-    def position(self) -> Position:
-        return _compute_position(self)
-
-    def measure_distance(self, others: Iterable["TripPlace | TripCity"]) -> float:
-        """Return the straight-line metres to the nearest of `others`."""
-        position = self.position
-        return min([math.dist(position, other.position) for other in others])
 
 
 CandidatesByCity = Mapping[int, Sequence[TripPlace]]

@@ -16,7 +16,7 @@ from roamlark.trip_planner.scheduling.day_bounds import (
 from roamlark.trip_planner.scheduling.eligibility import is_unsuitable_for_children
 from roamlark.trip_planner.scheduling.filling import fill_trip
 from roamlark.trip_planner.scheduling.insertion import insert_place
-from roamlark.trip_planner.scheduling.windows import list_known_spans
+from roamlark.trip_planner.scheduling.opening_times import list_known_spans
 from roamlark.trip_planner.titles import build_trip_title, retitle_day
 from roamlark.trip_planner.wording import describe_count, describe_date, join_words
 

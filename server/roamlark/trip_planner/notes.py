@@ -1,13 +1,14 @@
 """Tells the traveller which of their conditions an itinerary does not meet."""
 
 from collections.abc import Iterator, Sequence
+from datetime import time
 
 from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, Stop, TripPlace
 from roamlark.trip_planner.minutes import format_minute
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.eligibility import ADULT_LABELS, suits_diets
-from roamlark.trip_planner.scheduling.windows import list_known_spans
+from roamlark.trip_planner.scheduling.opening_times import list_known_spans
 from roamlark.trip_planner.wording import (
     describe_count,
     describe_day_numbers,
@@ -51,14 +52,11 @@ def iterate_day_notes(itinerary: Itinerary, days: Sequence[Day]) -> Iterator[str
 
 
 def iterate_trip_notes(itinerary: Itinerary) -> Iterator[str]:
-    yield from iterate_journey_notes(itinerary)
+    yield from iterate_timing_notes(itinerary)
     yield from iterate_day_notes(itinerary, itinerary.days)
     preferences = itinerary.preferences
     yield from iterate_interest_notes(itinerary.stops, preferences.interests, preferences)
     meals = [stop.place for stop in itinerary.stops if stop.role in MEAL_ROLES]
-    has_dinner = any(stop.role == Role.DINNER for stop in itinerary.stops)
-    if preferences.latest_end_time and not has_dinner:
-        yield f"You’re back by {preferences.latest_end_time:%H:%M}, so I’ve left dinner to you."
     unpriced_count = sum(place.price_level is None for place in meals)
     if preferences.budget and unpriced_count > len(meals) / 2:
         yield "Most of these restaurants list no prices, so I couldn’t check your budget."
@@ -89,7 +87,8 @@ def iterate_interest_notes(
         yield f"I couldn’t fit in anything for {join_words(map(describe_label, missed))}."
 
 
-def iterate_journey_notes(itinerary: Itinerary) -> Iterator[str]:
+def iterate_timing_notes(itinerary: Itinerary) -> Iterator[str]:
+    """Yield the time that transfers and the daily finishing time take from the trip."""
     for day in itinerary.days:
         day_name, transfer = _describe_days(itinerary, [day]), day.transfer
         if transfer and transfer.is_overnight:
@@ -99,6 +98,16 @@ def iterate_journey_notes(itinerary: Itinerary) -> Iterator[str]:
             )
         elif not day.stops and (transfer or day.arrival_minute is not None):
             yield f"The journey to {day.city.name} takes all of {day_name}."
+    if end_time := find_end_before_dinner(itinerary):
+        yield f"You’re back by {end_time:%H:%M}, so I’ve left dinner to you."
+
+
+def find_end_before_dinner(itinerary: Itinerary) -> time | None:
+    """Return the daily finishing time if it leaves the trip without dinners."""
+    has_dinner = any(
+        stop.role == Role.DINNER for day in itinerary.days for stop in day.upcoming_stops
+    )
+    return None if has_dinner else itinerary.preferences.latest_end_time
 
 
 def _iterate_access_notes(places: Sequence[TripPlace]) -> Iterator[str]:

@@ -20,7 +20,7 @@ from roamlark.trip_planner.itinerary import (
     Stop,
     TripPlace,
 )
-from roamlark.trip_planner.minutes import Span, convert_to_minute, parse_minute
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, convert_to_minute, parse_minute
 from roamlark.trip_planner.models import TripDraft
 from roamlark.trip_planner.outcome import RefusalError
 from roamlark.trip_planner.requests import TripPreferences
@@ -127,5 +127,7 @@ def _constrain_overnight_transfer(day: Day) -> Day:
 
 
 def _constrain_transfer(day: Day) -> Day:
-    has_room = all(stop.span.start >= day.earliest_minute for stop in day.stops if stop.span)
+    arrival_minute = day.transfer.span.end if day.transfer else day.arrival_minute
+    first_minute = min(day.earliest_minute, arrival_minute or MINUTES_PER_DAY)
+    has_room = all(stop.span.start >= first_minute for stop in day.stops if stop.span)
     return replace(day, allows_transfer=has_room)

@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -135,6 +136,21 @@ async def test_evening_of_a_moved_flight_gets_a_dinner(client, transatlantic_dra
     )
 
     assert [stop.place.name for stop in result.draft.days[0].stops] == ["Diner"]
+
+
+async def test_stop_soon_after_the_landing_keeps_the_flight(
+    client, transatlantic_draft, call_service, create_place
+):
+    plan_id = await save_draft(client, transatlantic_draft)
+    bakery = await create_place(name="Bakery", category=Category.CAFE)
+    item = {"id": str(uuid4()), "day": 2, "kind": "place", "placeId": bakery.id, "time": "11:00"}
+    (await client.post(f"/v1/plans/{plan_id}/items", json=item)).raise_for_status()
+
+    result = await call_service(
+        revise_draft, draft_id=transatlantic_draft.id, revision=REMOVE_CASTLE
+    )
+
+    assert result.draft.days[0].transfer.is_overnight
 
 
 async def test_undo_restores_the_previous_version(draft, call_service):

@@ -103,6 +103,22 @@ def test_scattered_sights_still_fill_a_day():
     assert not plan_days(sights).itinerary.days[0].lacks_sights
 
 
+def test_day_in_two_districts_has_a_meal_in_each():
+    fort = build_place(
+        "Fort",
+        meters_north=6000,
+        opening_hours="10:00-12:30",
+        visit_minutes=150,
+        quality_score=0.95,
+    )
+    chapel = build_place(
+        "Chapel", meters_north=6100, opening_hours="14:00-15:00", quality_score=0.9
+    )
+    kiosk = build_place("Kiosk", Category.RESTAURANT, meters_north=6400, quality_score=0.3)
+
+    assert "Kiosk" in list_names(plan_days([*CITY_PLACES, fort, chapel, kiosk]).itinerary.stops)
+
+
 def test_local_cuisine_is_preferred():
     tasca = build_place("Tasca", Category.RESTAURANT, tags=("portuguese",), meters_north=100)
 

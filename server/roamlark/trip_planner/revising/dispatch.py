@@ -6,7 +6,7 @@ from typing import Any
 
 from roamlark.trip_planner import revisions
 from roamlark.trip_planner.itinerary import Itinerary
-from roamlark.trip_planner.notes import iterate_day_notes, iterate_journey_notes
+from roamlark.trip_planner.notes import iterate_day_notes, iterate_timing_notes
 from roamlark.trip_planner.outcome import Outcome
 from roamlark.trip_planner.revising import conditions, dates, logistics, pace, stops
 from roamlark.trip_planner.revising.context import RevisionContext
@@ -48,11 +48,9 @@ def apply_revision(
         or day.id not in old_day_ids
         or any(stop.key not in old_keys for stop in day.stops)
     ]
-    old_journey_notes = set(iterate_journey_notes(itinerary))
-    journey_notes = (
-        note for note in iterate_journey_notes(revised) if note not in old_journey_notes
-    )
-    notes = [*outcome.notes, *journey_notes, *iterate_day_notes(revised, affected_days)]
+    old_timing_notes = set(iterate_timing_notes(itinerary))
+    timing_notes = (note for note in iterate_timing_notes(revised) if note not in old_timing_notes)
+    notes = [*outcome.notes, *timing_notes, *iterate_day_notes(revised, affected_days)]
     if lost_names := _list_lost_must_sees(itinerary, revised):
         notes.append(f"That leaves out {join_words(lost_names)}, which you asked for.")
     return Outcome(revised, outcome.summary, notes)

@@ -2,7 +2,15 @@
 
 from dataclasses import replace
 
-from roamlark.trip_planner.itinerary import Day, Itinerary, TripPlace, find_nearest_trip_city
+from roamlark.trip_planner.itinerary import (
+    Day,
+    Itinerary,
+    Role,
+    Stop,
+    TripPlace,
+    find_nearest_trip_city,
+)
+from roamlark.trip_planner.notes import find_end_before_dinner
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.revising.context import RevisionContext
@@ -37,7 +45,7 @@ def change_logistics(
     revised = apply_day_bounds(revised, revised.days[0].date, context.now)
 
     preferences = revised.preferences
-    dropped_names: list[str] = []
+    dropped_stops: list[Stop] = []
     for old_day, day in zip(itinerary.days, revised.days, strict=True):
         if has_more_time(day, old_day):
             new_day = fill_day(revised, day, context.candidates)
@@ -46,9 +54,12 @@ def change_logistics(
         else:
             options = list_kept_options(day, preferences, MODERATE_TIME_SCORE)
             new_day = route_day(day, options, MEAL_QUOTA, preferences)
-        dropped_names += [stop.place.name for stop in day.list_stops_absent_from(new_day)]
+        dropped_stops += day.list_stops_absent_from(new_day)
         revised = revised.replace_day(new_day)
-    notes = [_describe_dropped_stops(dropped_names)] if dropped_names else []
+    if find_end_before_dinner(revised):
+        # Another note explains the dinners.
+        dropped_stops = [stop for stop in dropped_stops if stop.role != Role.DINNER]
+    notes = [_describe_dropped_stops(dropped_stops)] if dropped_stops else []
     return Outcome(revised, _summarize_change(revision, hotel), notes)
 
 
@@ -73,7 +84,8 @@ def _is_feasible(day: Day, preferences: TripPreferences) -> bool:
     )
 
 
-def _describe_dropped_stops(names: list[str]) -> str:
+def _describe_dropped_stops(dropped_stops: list[Stop]) -> str:
+    names = [stop.place.name for stop in dropped_stops]
     is_short = len(names) <= MAX_NAMED_STOP_COUNT
     stops = join_words(names) if is_short else describe_count(len(names), "stop")
     return f"That leaves no time for {stops}."

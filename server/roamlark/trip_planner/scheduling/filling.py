@@ -7,8 +7,8 @@ from roamlark.trip_planner.itinerary import (
     CandidatesByCity,
     Day,
     Itinerary,
+    Point,
     Role,
-    TripCity,
     TripPlace,
 )
 from roamlark.trip_planner.requests import TripPreferences
@@ -27,7 +27,7 @@ from roamlark.trip_planner.scheduling.quotas import (
 from roamlark.trip_planner.scheduling.ranking import is_destination
 from roamlark.trip_planner.scheduling.rationing import list_later_days, ration_places
 from roamlark.trip_planner.scheduling.rearranging import FIRM_TIME_SCORE, list_kept_options
-from roamlark.trip_planner.scheduling.routing import Option, route_day
+from roamlark.trip_planner.scheduling.routing import Option, get_search_length, route_day
 from roamlark.trip_planner.scheduling.shortfalls import mark_shortfalls
 from roamlark.trip_planner.scheduling.shortlist import Shortlister
 from roamlark.trip_planner.scheduling.windows import is_visitable
@@ -47,10 +47,9 @@ def fill_trip(
         if day.id not in highlights:
             places = _list_places(itinerary, day, candidates, must_sees[day.city.id])
             highlights = assign_highlights(itinerary, day, places, must_see_ids)
+        later_days = list_later_days(itinerary, day)
         later_highlights = [
-            place
-            for later_day in list_later_days(itinerary, day)
-            for place in highlights.get(later_day.id, [])
+            place for later_day in later_days for place in highlights.get(later_day.id, [])
         ]
         quota = ration_places(itinerary, day, places, get_daily_effort(itinerary.preferences, day))
         new_day = _route_places(
@@ -63,7 +62,8 @@ def fill_trip(
         places = _exclude_places(places, [stop.place for stop in new_day.stops])
 
         missed_places = _exclude_places(highlights[day.id], new_day.sights)
-        if any(is_famous_sight(place) or place.id in must_see_ids for place in missed_places):
+        has_later_division = any(other.id not in highlights for other in later_days)
+        if any(map(is_famous_sight, missed_places)) and not has_later_division:
             # The next day divides the sights again, with the missed ones among them.
             highlights = {}
     return itinerary
@@ -105,7 +105,9 @@ def _route_places(
 
     def route_sights(sights: Sequence[TripPlace]) -> Day:
         options = [*kept_options, *shortlister.list_options(places, sights)]
-        return mark_shortfalls(route_day(day, options, quota, preferences), preferences)
+        search_length = get_search_length(shortlister.itinerary)
+        new_day = route_day(day, options, quota, preferences, search_length=search_length)
+        return mark_shortfalls(new_day, preferences)
 
     new_day = route_sights(highlights)
     spare_effort = quota[Role.SIGHT] - count_usage(new_day.upcoming_stops)[Role.SIGHT]
@@ -132,7 +134,7 @@ def _list_further_sights(
     day: Day, places: Sequence[TripPlace], preferences: TripPreferences
 ) -> list[TripPlace]:
     """List the nearest open sights that `day` lacks."""
-    route: Sequence[TripPlace | TripCity] = day.sights or [day.city]
+    route: Sequence[Point] = day.sights or [day.city]
     sights = [
         place
         for place in _exclude_places(places, day.sights)

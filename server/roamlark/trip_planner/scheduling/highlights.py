@@ -30,8 +30,8 @@ from roamlark.trip_planner.scheduling.quotas import (
 from roamlark.trip_planner.scheduling.ranking import is_destination, score_sights
 from roamlark.trip_planner.scheduling.rationing import list_later_days, ration_places
 from roamlark.trip_planner.scheduling.routing import (
-    MAX_STALLED_ITERATION_COUNT,
     build_matrices,
+    get_search_length,
     solve_problem,
 )
 from roamlark.trip_planner.scheduling.windows import compute_sightseeing_share, is_visitable
@@ -39,10 +39,9 @@ from roamlark.trip_planner.scheduling.windows import compute_sightseeing_share, 
 HighlightsByDayId = Mapping[int, Sequence[TripPlace]]
 
 MAX_DAY_COUNT = 5
-THOROUGH_ITERATION_COUNT = 200
+FIRST_SEARCH_FACTOR = 3
 BASE_SIGHT_COUNT = 15
 SIGHT_COUNT_PER_DAY = 6
-# A first visit should not miss a city's very best sights, even for a more compact day.
 ESSENTIAL_SIGHT_COUNT_PER_DAY = 1.4
 ESSENTIAL_SIGHT_FACTOR = 1.5
 MIN_ESSENTIAL_VISIT_MINUTES = 30
@@ -75,18 +74,13 @@ def assign_highlights(
         if any(is_visitable(place, day, preferences) for day in days)
     )
     sights = list(islice(open_sights, BASE_SIGHT_COUNT + SIGHT_COUNT_PER_DAY * len(days)))
-    major_sights = [
-        place
-        for place in sights
-        if place.quality_score >= MAJOR_QUALITY_SCORE
-        and place.visit_minutes >= MIN_ESSENTIAL_VISIT_MINUTES
-    ]
-    for place in major_sights[: math.ceil(ESSENTIAL_SIGHT_COUNT_PER_DAY * len(days))]:
-        scores[place.id] *= ESSENTIAL_SIGHT_FACTOR
+    scores = _favour_essential_sights(len(days), sights, scores)
 
     problem = _build_problem(days, sights, scores, quota, preferences)
-    iteration_count = THOROUGH_ITERATION_COUNT if major_sights else MAX_STALLED_ITERATION_COUNT
-    tours = _order_by_score(problem, solve_problem(problem, iteration_count))
+    # The first division in a city places its best sights, so it gets the longest search.
+    is_first = not any(day.sights for day in city_days)
+    search_length = get_search_length(itinerary) * (FIRST_SEARCH_FACTOR if is_first else 1)
+    tours = _order_by_score(problem, solve_problem(problem, search_length))
     return {
         day.id: [sights[problem.visits[index].location_index - 1] for index in sorted(tour)]
         for day, tour in zip(days, tours, strict=True)
@@ -102,6 +96,22 @@ def _favour_new_areas(
         place.id: scores[place.id] * NEW_AREA_FACTOR
         for place in sights
         if centres and place.measure_distance(centres) > VISITED_AREA_RADIUS_METERS
+    }
+
+
+def _favour_essential_sights(
+    day_count: int, ranked_sights: Sequence[TripPlace], scores: dict[str, float]
+) -> dict[str, float]:
+    """Raise the scores of the very best sights, so that no compact day displaces them."""
+    major_sights = [
+        place
+        for place in ranked_sights
+        if place.quality_score >= MAJOR_QUALITY_SCORE
+        and place.visit_minutes >= MIN_ESSENTIAL_VISIT_MINUTES
+    ]
+    return scores | {
+        place.id: scores[place.id] * ESSENTIAL_SIGHT_FACTOR
+        for place in major_sights[: math.ceil(ESSENTIAL_SIGHT_COUNT_PER_DAY * day_count)]
     }
 
 

@@ -7,7 +7,7 @@ from functools import cached_property
 from itertools import combinations, pairwise
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import Day, Stop, TripPlace
+from roamlark.trip_planner.itinerary import Day, Itinerary, Stop, TripPlace
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.greedy_tours import build_greedy_tours
@@ -22,7 +22,11 @@ from roamlark.trip_planner.scheduling.scoring import measure_leg
 from roamlark.trip_planner.scheduling.timing import assign_spans
 from roamlark.trip_planner.scheduling.windows import Window, get_day_start
 
-MAX_STALLED_ITERATION_COUNT = 45
+# A search length is the number of iterations without improvement after which the solver stops.
+MIN_SEARCH_LENGTH = 25
+MAX_SEARCH_LENGTH = 80
+SEARCH_LENGTH_PER_TRIP = 220
+NEIGHBOUR_COUNT = 14
 MAX_SOLVER_SECONDS = 0.5
 REPETITION_COST = 140
 FOOD_CATEGORIES = {Category.RESTAURANT, Category.CAFE}
@@ -50,6 +54,7 @@ def route_day(
     preferences: TripPreferences,
     *,
     repetition_cost: int = REPETITION_COST,
+    search_length: int = MAX_SEARCH_LENGTH,
 ) -> Day:
     """Return `day` with its upcoming stops replaced by the best route through `options`."""
     origin, start_minute = find_departure(day, preferences)
@@ -65,7 +70,7 @@ def route_day(
     # Each window already ends within the day, and the way home may take longer.
     limits = TourLimits(start_minute, 2 * MINUTES_PER_DAY, tuple(quota.values()))
     problem = OrienteeringProblem(visits, travel_times, [limits], travel_costs)
-    [tour] = solve_problem(problem, MAX_STALLED_ITERATION_COUNT)
+    [tour] = solve_problem(problem, search_length)
 
     path = [0, *(visits[index].location_index for index in tour)]
     leg_minutes = [travel_times[start][end] for start, end in pairwise(path)]
@@ -77,16 +82,21 @@ def route_day(
     return replace(day, stops=(*day.past_stops, *stops))
 
 
-def solve_problem(
-    problem: OrienteeringProblem, max_stalled_iteration_count: int
-) -> list[list[int]]:
+def get_search_length(itinerary: Itinerary) -> int:
+    """A long trip searches less for each day, which bounds the time that its answer takes."""
+    search_length = SEARCH_LENGTH_PER_TRIP // len(itinerary.days)
+    return min(max(search_length, MIN_SEARCH_LENGTH), MAX_SEARCH_LENGTH)
+
+
+def solve_problem(problem: OrienteeringProblem, search_length: int) -> list[list[int]]:
     # Imported on use, so that only the planner's worker processes load PyVRP.
     from roamlark.trip_planner.scheduling.solver import solve_orienteering
 
     return solve_orienteering(
         problem,
         max_seconds=MAX_SOLVER_SECONDS * len(problem.tours),
-        max_stalled_iteration_count=max_stalled_iteration_count,
+        max_stalled_iteration_count=search_length,
+        neighbour_count=NEIGHBOUR_COUNT,
         initial_tours=build_greedy_tours(problem),
     )
 

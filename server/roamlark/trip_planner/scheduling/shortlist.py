@@ -3,15 +3,16 @@
 from collections import Counter
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, replace
+from itertools import cycle, islice
 
 from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import (
     MEAL_ROLES,
     Day,
     Itinerary,
+    Point,
     Role,
     Stop,
-    TripCity,
     TripPlace,
 )
 from roamlark.trip_planner.scheduling.cuisines import (
@@ -34,10 +35,12 @@ from roamlark.trip_planner.scheduling.windows import (
     list_windows,
 )
 
+Route = Sequence[Point]
 ScoresById = Mapping[str, float]
 
 PLACE_COUNTS = {Role.SIGHT: 13, Role.LUNCH: 5, Role.DINNER: 5, Role.COFFEE: 3, Role.EVENING: 4}
 NEARBY_PLACE_COUNT = 100
+ROUTE_POINT_COUNT = 4
 SPARE_PLACE_COUNT = 1
 HIGHLIGHT_SCORE = 450
 NEIGHBOURHOOD_RADIUS_METERS = 1200
@@ -69,9 +72,7 @@ class Shortlister:
         self, places: Sequence[TripPlace], highlights: Sequence[TripPlace]
     ) -> list[Option]:
         """Offer `highlights`, and the other `places` at a discount for their distance from them."""
-        route: Sequence[TripPlace | TripCity] = [*self.day.sights, *highlights] or [
-            self._find_centre(places)
-        ]
+        route: Route = [*self.day.sights, *highlights] or [self._find_centre(places)]
         distances = {place.id: place.measure_distance(route) for place in places}
         nearest_places = sorted(places, key=lambda place: distances[place.id])
         sights = [place for place in nearest_places if place.is_sight]
@@ -83,11 +84,9 @@ class Shortlister:
         for place in sights:
             scores[place.id] *= _compute_proximity(distances[place.id])
             scores[place.id] += HIGHLIGHT_SCORE if place.id in highlight_ids else 0
-        return self._list_sight_options(sights, scores) + self._list_venue_options(
-            venues, distances
-        )
+        return self._list_sight_options(sights, scores) + self._list_venue_options(venues, route)
 
-    def _find_centre(self, places: Sequence[TripPlace]) -> TripPlace | TripCity:
+    def _find_centre(self, places: Sequence[TripPlace]) -> Point:
         """Without highlights, the day centres on the best minor sight that is open."""
         open_sights = (
             place
@@ -136,43 +135,33 @@ class Shortlister:
         late_window = replace(window, earliest_start=start, latest_start=latest_start)
         return [Option(option.stop, late_window, option.score + bonus)]
 
-    def _list_venue_options(
-        self, venues: Sequence[TripPlace], distances: Mapping[str, float]
-    ) -> list[Option]:
+    def _list_venue_options(self, venues: Sequence[TripPlace], route: Route) -> list[Option]:
         adjacent_kinds = [place.kind for place in list_adjacent_meals(self.itinerary, self.day)]
-        scores = {
-            place.id: self._score_place(place)
-            + (score_cuisine(place, adjacent_kinds) if place.roles == MEAL_ROLES else 0)
-            for place in venues
-        }
-        ranked_venues = sorted(
-            venues,
-            key=lambda place: DETOUR_COST_PER_METER * distances[place.id] - scores[place.id],
-        )
+        scores = {place.id: self._score_venue(place, adjacent_kinds) for place in venues}
+        rankings = [_rank_venues(venues, scores, point) for point in _select_spread_points(route)]
         return [
             option
             for role in (*MEAL_ROLES, Role.COFFEE, Role.EVENING)
             if self.quota[role]
-            for option in self._list_role_options(ranked_venues, role, scores)
+            for option in self._list_role_options(rankings, role, scores)
         ]
 
     def _list_role_options(
-        self, ranked_venues: Sequence[TripPlace], role: Role, scores: ScoresById
+        self, rankings: Sequence[Sequence[TripPlace]], role: Role, scores: ScoresById
     ) -> list[Option]:
-        """Offer one venue of each cuisine, so that lunch and dinner can differ."""
+        """Take the best open venue of each of `rankings` in turn, at most one of each cuisine."""
         options: list[Option] = []
         group_keys = {_get_group_key(stop.place) for stop in self.day.stops}
-        max_key_count = len(group_keys) + PLACE_COUNTS[role]
         factor = COFFEE_SCORE_FACTOR if role == Role.COFFEE else 1
-        for place in ranked_venues:
-            if len(group_keys) == max_key_count:
-                break
-            if role not in place.roles or _get_group_key(place) in group_keys:
-                continue
-            score = ROLE_SCORES[role] + scores[place.id] * factor
-            if place_options := self._build_options(place, role, score):
-                options += place_options
-                group_keys.add(_get_group_key(place))
+        for ranking in islice(cycle(map(iter, rankings)), PLACE_COUNTS[role]):
+            for place in ranking:
+                if role not in place.roles or _get_group_key(place) in group_keys:
+                    continue
+                score = ROLE_SCORES[role] + scores[place.id] * factor
+                if place_options := self._build_options(place, role, score):
+                    options += place_options
+                    group_keys.add(_get_group_key(place))
+                    break
         return options
 
     def _build_options(self, place: TripPlace, role: Role, score: float) -> list[Option]:
@@ -191,9 +180,28 @@ class Shortlister:
         usual_start = get_role_start(window.role, self.itinerary.preferences)
         return LATE_OPENING_COST_PER_MINUTE * (window.earliest_start - usual_start)
 
-    def _score_place(self, place: TripPlace) -> float:
-        bonus = MUST_SEE_SCORE if place.id in self.must_see_ids else 0
-        return score_place(place, self.itinerary.preferences) + bonus
+    def _score_venue(self, place: TripPlace, adjacent_kinds: Sequence[str]) -> float:
+        score = score_place(place, self.itinerary.preferences)
+        if place.roles == MEAL_ROLES:
+            score += score_cuisine(place, adjacent_kinds)
+        return score + (MUST_SEE_SCORE if place.id in self.must_see_ids else 0)
+
+
+def _select_spread_points(route: Route) -> Route:
+    """Return points of `route` that are far apart, so that each part of the day has venues."""
+    points = [route[0]]
+    while len(points) < min(len(route), ROUTE_POINT_COUNT):
+        points.append(max(route, key=lambda point: point.measure_distance(points)))
+    return points
+
+
+def _rank_venues(venues: Sequence[TripPlace], scores: ScoresById, point: Point) -> list[TripPlace]:
+    return sorted(
+        venues,
+        key=lambda place: (
+            DETOUR_COST_PER_METER * place.measure_distance([point]) - scores[place.id]
+        ),
+    )
 
 
 def _compute_proximity(distance_meters: float) -> float:

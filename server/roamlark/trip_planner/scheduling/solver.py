@@ -13,7 +13,7 @@ from roamlark.trip_planner.scheduling.orienteering import OrienteeringProblem
 SEED = 1
 # PyVRP's costs are integers. Scores are scaled so that one time unit is worth about this much.
 COST_PER_TIME_UNIT = 100
-NEIGHBOUR_COUNT = 30
+DEFAULT_NEIGHBOUR_COUNT = 30
 MAX_PERTURBATION_COUNT = 40
 HISTORY_LENGTH = 50
 PENALTY_PARAMS = pyvrp.PenaltyParams(
@@ -34,6 +34,7 @@ def solve_orienteering(
     *,
     max_seconds: float,
     max_stalled_iteration_count: int | None = None,
+    neighbour_count: int = DEFAULT_NEIGHBOUR_COUNT,
     initial_tours: Sequence[Sequence[int]] = (),
 ) -> list[list[int]]:
     """Return the indexes of `problem.visits` for each of `problem.tours`, in visiting order.
@@ -54,7 +55,7 @@ def solve_orienteering(
         for tour, limits in zip(initial_tours, problem.tours, strict=False)
         if tour
     ]
-    algorithm = _build_algorithm(data, pyvrp.Solution(data, initial_routes))
+    algorithm = _build_algorithm(data, pyvrp.Solution(data, initial_routes), neighbour_count)
     solution = algorithm.run(stop.MultipleCriteria(criteria), collect_stats=False).best
     tours_by_limits = defaultdict(list)
     for route in solution.routes():
@@ -64,9 +65,9 @@ def solve_orienteering(
 
 
 def _build_algorithm(
-    data: pyvrp.ProblemData, initial_solution: pyvrp.Solution
+    data: pyvrp.ProblemData, initial_solution: pyvrp.Solution, neighbour_count: int
 ) -> pyvrp.IteratedLocalSearch:
-    neighbourhood = search.NeighbourhoodParams(num_neighbours=NEIGHBOUR_COUNT)
+    neighbourhood = search.NeighbourhoodParams(num_neighbours=neighbour_count)
     perturbation_count = min(MAX_PERTURBATION_COUNT, max(3, data.num_locations // 4))
     local_search = search.LocalSearch(
         data,

@@ -1,19 +1,14 @@
-"""When a place can be visited on a day: its hours, daylight, meal times and the day's bounds."""
+"""When a place can be visited on a day: its opening times, meal times and the day's bounds."""
 
-from dataclasses import dataclass, replace
-from datetime import date, datetime, time, timedelta
-from functools import lru_cache
-from zoneinfo import ZoneInfo
+from dataclasses import dataclass
+from datetime import time
 
-from roamlark.places.categories import Category
-from roamlark.places.hours import OpenInterval, iterate_open_periods, list_open_intervals
 from roamlark.places.travel import estimate_travel
 from roamlark.trip_planner.itinerary import Day, Role, Stop, TripPlace
 from roamlark.trip_planner.minutes import (
     MINUTES_PER_DAY,
     Span,
     convert_to_minute,
-    get_local_minute,
     intersect_spans,
     parse_minute,
     parse_spans,
@@ -23,32 +18,9 @@ from roamlark.trip_planner.minutes import (
     sum_minutes,
 )
 from roamlark.trip_planner.requests import Pace, TripPreferences
+from roamlark.trip_planner.scheduling.opening_times import list_known_spans, list_open_spans
 
-DEFAULT_USUAL_HOURS = "10:00-18:00"
-USUAL_HOURS = {
-    Category.RESTAURANT: "12:00-15:00,19:00-22:30",
-    Category.CAFE: "09:00-18:00",
-    Category.BAR: "17:30-24:00",
-    Category.NIGHTLIFE: "21:30-24:00",
-    Category.MUSEUM: "10:00-17:00",
-    Category.LANDMARK: "09:30-18:00",
-    Category.VIEWPOINT: "09:00-20:00",
-    Category.PARK: "09:00-19:00",
-    Category.BEACH: "09:00-19:00",
-    Category.WORSHIP: "09:30-17:00",
-    Category.THEATRE: "19:30-23:30",
-    Category.CINEMA: "14:00-24:00",
-    Category.MARKET: "09:00-15:00",
-    Category.SPA: "10:00-19:00",
-}
-OPEN_AIR_HOURS = "09:00-19:00"
-NIGHT_MARKET_HOURS = "18:00-22:00"
-LATE_DINING_COUNTRY_CODES = ("AR", "ES", "UY")
-LATE_DINING_HOURS = "13:00-16:00,20:00-23:00"
-MONDAY = 0
-DAYLIGHT_CATEGORIES = (Category.PARK, Category.VIEWPOINT, Category.BEACH)
-
-DAY_STARTS = {Pace.RELAXED: "10:30", Pace.BALANCED: "09:30", Pace.PACKED: "09:00"}
+DAY_START_TIMES = {Pace.RELAXED: time(10, 30), Pace.BALANCED: time(9, 30), Pace.PACKED: time(9)}
 NIGHT_END_TIME = time(5)
 AFTERNOON_START = parse_minute("13:00")
 START_SPANS = {
@@ -83,35 +55,6 @@ class Window:
     latest_end: int
 
 
-@lru_cache(maxsize=8192)
-def list_known_spans(place: TripPlace, local_date: date) -> list[Span] | None:
-    """Return the listed opening hours on `local_date`, or None if they are unknown."""
-    intervals = list_open_intervals(place, local_date)
-    if intervals is None:
-        return None
-    overnight_intervals = list_open_intervals(place, local_date - timedelta(days=1)) or []
-    return _convert_intervals([*overnight_intervals, *intervals], local_date, place.time_zone)
-
-
-def list_possible_spans(place: TripPlace, local_date: date) -> list[Span]:
-    """Return when a place with unknown hours may be open, as in `17:00-23:00 "by request"`."""
-    midnight = datetime.combine(local_date, time.min, ZoneInfo(place.time_zone))
-    periods = list(iterate_open_periods(place, midnight, day_count=1, is_certain=False))
-    return _convert_intervals(periods, local_date, place.time_zone) or [Span(0, MINUTES_PER_DAY)]
-
-
-def list_usual_spans(place: TripPlace, local_date: date) -> list[Span]:
-    if place.category == Category.MUSEUM and local_date.weekday() == MONDAY:
-        return []
-    if place.category == Category.RESTAURANT and place.country_code in LATE_DINING_COUNTRY_CODES:
-        return parse_spans(LATE_DINING_HOURS)
-    if "night market" in place.name_key:
-        return parse_spans(NIGHT_MARKET_HOURS)
-    if place.category == Category.LANDMARK and place.is_indoor is False:
-        return parse_spans(OPEN_AIR_HOURS)
-    return parse_spans(USUAL_HOURS.get(place.category, DEFAULT_USUAL_HOURS))
-
-
 def list_free_spans(day: Day) -> list[Span]:
     spans = [Span(max(day.earliest_minute, day.elapsed_minute), day.latest_minute)]
     for item in day.fixed_items:
@@ -121,13 +64,7 @@ def list_free_spans(day: Day) -> list[Span]:
 
 
 def list_visitable_spans(place: TripPlace, day: Day) -> list[Span]:
-    spans = list_known_spans(place, day.date)
-    if spans is None:
-        usual_spans = list_usual_spans(place, day.date)
-        spans = intersect_spans(usual_spans, list_possible_spans(place, day.date))
-    if place.category in DAYLIGHT_CATEGORIES:
-        daylight = list_known_spans(replace(place, opening_hours="sunrise-sunset"), day.date)
-        spans = intersect_spans(spans, daylight or [])
+    spans = list_open_spans(place, day.date)
     if day.hotel and day.latest_minute < MINUTES_PER_DAY:
         return_minutes = round_up(estimate_travel(place, day.hotel).duration_minutes)
         spans = intersect_spans(spans, [Span(0, day.latest_minute - return_minutes)])
@@ -135,9 +72,8 @@ def list_visitable_spans(place: TripPlace, day: Day) -> list[Span]:
 
 
 def get_day_start(preferences: TripPreferences) -> int:
-    if preferences.earliest_start_time is not None:
-        return round_up(convert_to_minute(preferences.earliest_start_time))
-    return parse_minute(DAY_STARTS[preferences.pace])
+    start_time = preferences.earliest_start_time or DAY_START_TIMES[preferences.pace]
+    return round_up(convert_to_minute(start_time))
 
 
 def get_day_end(preferences: TripPreferences) -> int:
@@ -209,15 +145,3 @@ def find_current_window(stop: Stop, day: Day) -> Window | None:
 
 def _get_role_spans(role: Role, preferences: TripPreferences) -> list[Span]:
     return (FAMILY_START_SPANS if preferences.has_children else START_SPANS)[role]
-
-
-def _convert_intervals(
-    intervals: list[OpenInterval], local_date: date, time_zone: str
-) -> list[Span]:
-    return [
-        Span(
-            round_up(get_local_minute(interval.start, local_date, time_zone)),
-            round_down(get_local_minute(interval.end, local_date, time_zone)),
-        )
-        for interval in intervals
-    ]
