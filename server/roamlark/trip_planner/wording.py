@@ -1,6 +1,6 @@
 """Phrases that the planner's sentences share."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import date
 
 from babel.lists import format_list
@@ -9,6 +9,7 @@ from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import Transfer
 from roamlark.trip_planner.minutes import format_minute
 
+MAX_NAMED_STOP_COUNT = 5
 LABEL_PLURALS: dict[str, str] = {
     Category.RESTAURANT: "restaurants",
     Category.CAFE: "cafés",
@@ -33,6 +34,12 @@ LABEL_PLURALS: dict[str, str] = {
 
 def join_words(words: Iterable[str]) -> str:
     return format_list(list(words), locale="en_GB")
+
+
+def summarize_names(stop_names: Sequence[str]) -> str:
+    """Name a few stops, and count more."""
+    is_short = len(stop_names) <= MAX_NAMED_STOP_COUNT
+    return join_words(stop_names) if is_short else describe_count(len(stop_names), "stop")
 
 
 def describe_label(label: str) -> str:

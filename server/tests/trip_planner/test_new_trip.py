@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date, time
 from itertools import pairwise
 
@@ -141,6 +142,12 @@ def test_faster_pace_has_more_sights():
     assert relaxed < balanced < packed
 
 
+def test_relaxed_day_has_at_most_four_sights_however_brief():
+    places = [replace(place, visit_minutes=15) for place in CITY_PLACES]
+
+    assert len(plan_days(places, pace=Pace.RELAXED).itinerary.days[0].sights) == 4
+
+
 def test_cheap_budget_leaves_out_expensive_places():
     palace = build_place("Palace", Category.RESTAURANT, price_level=3, quality_score=1)
 
@@ -167,7 +174,7 @@ def test_must_see_is_planned_on_the_day_that_it_opens():
 
 
 def test_closed_must_see_is_reported():
-    crypt = build_place("Crypt", opening_hours="Su 10:00-12:00")
+    crypt = build_place("Crypt", opening_hours="Mo 10:00-12:00")
 
     assert plan_days(must_sees=[crypt]).notes == ["Crypt is closed on Tuesday 18 May."]
 

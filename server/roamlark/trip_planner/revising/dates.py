@@ -12,9 +12,15 @@ from roamlark.trip_planner.revising.selection import select_day
 from roamlark.trip_planner.revisions import AddDays, MoveDates, RemoveDay, SwapDays
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_start_date
 from roamlark.trip_planner.scheduling.filling import fill_day
+from roamlark.trip_planner.scheduling.opening_times import list_known_spans
 from roamlark.trip_planner.scheduling.quotas import build_quota, count_usage
 from roamlark.trip_planner.scheduling.windows import find_current_window
-from roamlark.trip_planner.wording import describe_count, describe_date, describe_day_numbers
+from roamlark.trip_planner.wording import (
+    describe_count,
+    describe_date,
+    describe_day_numbers,
+    summarize_names,
+)
 
 
 def add_days(itinerary: Itinerary, revision: AddDays, context: RevisionContext) -> Outcome:
@@ -110,6 +116,7 @@ def _reschedule(
     old_days_by_id = {day.id: day for day in itinerary.days}
     revised = apply_day_bounds(replace(itinerary, days=tuple(days)), start_date, context.now)
     repaired_numbers = []
+    closed_names: list[str] = []
     for number, day in enumerate(revised.days, start=1):
         old_day = old_days_by_id.get(day.id)
         if old_day is None or has_more_time(day, old_day):
@@ -121,6 +128,9 @@ def _reschedule(
         revised = revised.replace_day(new_day)
         if old_day and new_day.stops != day.stops:
             repaired_numbers.append(number)
+            closed_names += [
+                place.name for place in day.sights if list_known_spans(place, day.date) == []
+            ]
 
     notes = []
     if repaired_numbers:
@@ -128,6 +138,8 @@ def _reschedule(
             f"I adjusted {describe_day_numbers(repaired_numbers)} to fit the opening hours "
             "and the time you have."
         )
+    if closed_names:
+        notes.append(f"{summarize_names(closed_names)} would be closed on the new date.")
     if _get_ride_dates(revised) != _get_ride_dates(itinerary):
         notes.append("Your rides keep their pickup times, so check that they still suit you.")
     return Outcome(revised, summary, notes)

@@ -23,9 +23,7 @@ from roamlark.trip_planner.scheduling.rearranging import MODERATE_TIME_SCORE, li
 from roamlark.trip_planner.scheduling.routing import find_departure, route_day
 from roamlark.trip_planner.scheduling.scoring import measure_leg
 from roamlark.trip_planner.scheduling.windows import find_current_window
-from roamlark.trip_planner.wording import describe_count, join_words
-
-MAX_NAMED_STOP_COUNT = 5
+from roamlark.trip_planner.wording import join_words, summarize_names
 
 
 def change_logistics(
@@ -59,7 +57,8 @@ def change_logistics(
     if find_end_before_dinner(revised):
         # Another note explains the dinners.
         dropped_stops = [stop for stop in dropped_stops if stop.role != Role.DINNER]
-    notes = [_describe_dropped_stops(dropped_stops)] if dropped_stops else []
+    names = [stop.place.name for stop in dropped_stops]
+    notes = [f"That leaves no time for {summarize_names(names)}."] if names else []
     return Outcome(revised, _summarize_change(revision, hotel), notes)
 
 
@@ -82,13 +81,6 @@ def _is_feasible(day: Day, preferences: TripPreferences) -> bool:
         for stop in day.upcoming_stops
         if stop.span
     )
-
-
-def _describe_dropped_stops(dropped_stops: list[Stop]) -> str:
-    names = [stop.place.name for stop in dropped_stops]
-    is_short = len(names) <= MAX_NAMED_STOP_COUNT
-    stops = join_words(names) if is_short else describe_count(len(names), "stop")
-    return f"That leaves no time for {stops}."
 
 
 def _summarize_change(revision: ChangeLogistics, hotel: TripPlace | None) -> str:

@@ -22,6 +22,7 @@ from roamlark.trip_planner.scheduling.orienteering import (
 )
 from roamlark.trip_planner.scheduling.quotas import (
     LONG_SIGHT_EFFORT,
+    SIGHT_COUNT,
     Quota,
     get_daily_effort,
     get_sight_effort,
@@ -122,7 +123,8 @@ def _build_problem(
     quota: Quota,
     preferences: TripPreferences,
 ) -> OrienteeringProblem:
-    label_counts = Counter(label for place in sights for label in list_limited_labels(place))
+    labels_by_id = {place.id: [SIGHT_COUNT, *list_limited_labels(place)] for place in sights}
+    label_counts = Counter(label for labels in labels_by_id.values() for label in labels)
     labels = [label for label, count in label_counts.items() if count > quota[label]]
     visits = [
         Visit(
@@ -134,7 +136,7 @@ def _build_problem(
             group=place.name_key,
             demands=[
                 get_sight_effort(place),
-                *(int(label in list_limited_labels(place)) for label in labels),
+                *(int(label in labels_by_id[place.id]) for label in labels),
             ],
         )
         for location_index, place in enumerate(sights, start=1)

@@ -49,7 +49,8 @@ def list_known_spans(place: TripPlace, local_date: date) -> list[Span] | None:
     if intervals is None:
         return None
     overnight_intervals = list_open_intervals(place, local_date - timedelta(days=1)) or []
-    return _convert_intervals([*overnight_intervals, *intervals], local_date, place.time_zone)
+    spans = _convert_intervals([*overnight_intervals, *intervals], local_date, place.time_zone)
+    return [span for span in spans if span.end > 0]
 
 
 @lru_cache(maxsize=8192)

@@ -1,6 +1,7 @@
 """Limits on what one day holds, which set its pace and keep it varied.
 
-A quota's keys are roles, labels and the two halves of the day. An absent key has no limit.
+A quota's keys are roles, labels and the constants below. An absent key has no limit. `Role.SIGHT`
+and the halves of the day limit effort, which is higher for a longer visit. The others limit counts.
 """
 
 import math
@@ -17,6 +18,7 @@ Quota = dict[str, int]
 
 MORNING = "morning"
 AFTERNOON = "afternoon"
+SIGHT_COUNT = "sight_count"
 LARGE_MUSEUM = "large_museum"
 BRIEF_SIGHT_EFFORT = 1
 ORDINARY_SIGHT_EFFORT = 2
@@ -79,7 +81,7 @@ def list_limited_labels(place: TripPlace) -> list[str]:
 def count_demands(place: TripPlace, role: Role, start_minute: int) -> Counter[str]:
     if role != Role.SIGHT:
         return Counter([role])
-    demands = Counter(list_limited_labels(place))
+    demands = Counter([SIGHT_COUNT, *list_limited_labels(place)])
     half_day = MORNING if start_minute < AFTERNOON_START else AFTERNOON
     demands[Role.SIGHT] = demands[half_day] = get_sight_effort(place)
     return demands
@@ -97,6 +99,7 @@ def build_sight_quota(sight_effort: int) -> Quota:
     """Cap each half of the day too, so that sights do not bunch before or after lunch."""
     return {
         Role.SIGHT: sight_effort,
+        SIGHT_COUNT: sight_effort // ORDINARY_SIGHT_EFFORT + 1,
         MORNING: max(math.floor(MAX_MORNING_SHARE * sight_effort), LONG_SIGHT_EFFORT),
         AFTERNOON: max(math.ceil(MAX_AFTERNOON_SHARE * sight_effort), 2 * ORDINARY_SIGHT_EFFORT),
     }
