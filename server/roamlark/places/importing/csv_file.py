@@ -62,6 +62,8 @@ def read_csv(stream: TextIO, source: PlaceSource) -> RowIterator:
                 yield SkippedRow(SkipReason.MALFORMED, f"row {row_number}, {error}")
     except csv.Error as error:
         raise PlaceFileError(f"row {row_number + 1}: invalid quoting ({error})") from None
+    if row_number == header.row_number:
+        raise PlaceFileError(f"row {row_number}: no rows follow the header")
 
 
 def _find_header(lines: list[str]) -> Header:

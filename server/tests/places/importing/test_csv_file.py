@@ -85,6 +85,7 @@ def test_unquoted_decimal_commas_are_not_misread(read_text):
     ("text", "message"),
     [
         ("", "file is empty"),
+        ("name,category,lat,lng\n", "no rows follow the header"),
         ("name,category,lat\n", "header lacks lng"),
         ("name,category,lat,lng,prise\n", "'prise': unknown column"),
         ("name,category,lat,lng,Latitude\n", "'lat': appears more than once"),
