@@ -131,5 +131,5 @@ def _select_ring(
         PlaceSort.BEST: DISTANCE * DISTANCE_PENALTY - Place.quality_score * outer_radius,
         PlaceSort.TOP: Place.quality_score.desc(),
     }
-    is_in_ring = (outer_radius >= DISTANCE) & ((inner_radius == 0) | (inner_radius < DISTANCE))
+    is_in_ring = (inner_radius <= DISTANCE) & (outer_radius > DISTANCE)
     return select(Place).where(*filters, is_in_ring).order_by(ranks[sort], Place.id).limit(LIMIT)
