@@ -8,6 +8,7 @@ import {
   getOwnTiles,
   openGamesTab,
   playMatch,
+  setPosition,
   TILE_RUMMY,
 } from "./support/games";
 
@@ -15,55 +16,63 @@ const getResultHeading = (app) =>
   app.page.getByRole("heading", { name: / won!?$/ });
 
 for (const game of [DOMINOES, TILE_RUMMY]) {
-  test(`a solo game of ${game.name} is saved, resumed and played to its end`, async ({
-    app,
-    page,
-  }) => {
-    test.slow();
-    await openGamesTab(app);
-    await app.getButton(`Play solo: ${game.name}`).click();
-    await app.getButton("Leave the table").click();
-    await app.getButton("Save for later").click();
-    await page.getByRole("button", { name: /Against the computer/ }).click();
+  test.describe(game.name, () => {
+    // Playwright waits for each animated tile to stop before it taps.
+    test.use({ contextOptions: { reducedMotion: "reduce" } });
 
-    await playMatch([app], game);
+    test("a solo game is saved, resumed and played to its end", async ({
+      app,
+      page,
+    }) => {
+      test.slow();
+      await openGamesTab(app);
+      await app.getButton(`Play solo: ${game.name}`).click();
+      await app.getButton("Leave the table").click();
+      await app.getButton("Save for later").click();
+      await page.getByRole("button", { name: /Against the computer/ }).click();
 
-    await expect(getResultHeading(app)).toBeVisible();
-    await app.getButton("Back to Games").click();
-    await expect(page.getByLabel("Played: 1")).toBeVisible();
-  });
+      await playMatch([app], game);
 
-  test(`two friends finish ${game.name} after one is replaced and returns`, async ({
-    app,
-    otherApp,
-  }) => {
-    test.slow();
-    await openGamesTab(app);
-    const link = await createRoom(app, game, ["Hints"]);
-    await otherApp.launchSignedIn({ login: { displayName: "Jonas" }, link });
-    await expect(
-      otherApp.getButton("Waiting for the host to start"),
-    ).toBeVisible();
-    await app.getButton("Start with 2 players").click();
-    await expect(getOwnTiles(otherApp).first()).toBeVisible();
+      await expect(getResultHeading(app)).toBeVisible();
+      await app.getButton("Back to Games").click();
+      await expect(page.getByLabel("Played: 1")).toBeVisible();
+    });
 
-    await otherApp.goOffline();
-    await expect(
-      otherApp.getText(/^You’re offline. After a minute/),
-    ).toBeVisible();
-    await expect(app.getText(/Jonas is away/)).toBeVisible();
-    await advanceRoomTime([app], 60);
-    await expect(app.getText("Computer is playing for Jonas")).toBeVisible();
-    await otherApp.goOnline();
-    await expect(app.getText("Computer is playing for Jonas")).toBeHidden();
+    test("two friends finish after one is replaced and returns", async ({
+      app,
+      otherApp,
+    }) => {
+      test.slow();
+      await openGamesTab(app);
+      const link = await createRoom(app, game, ["Hints"]);
+      await otherApp.launchSignedIn({ login: { displayName: "Jonas" }, link });
+      await expect(
+        otherApp.getButton("Waiting for the host to start"),
+      ).toBeVisible();
+      await app.getButton("Start with 2 players").click();
+      await expect(getOwnTiles(otherApp).first()).toBeVisible();
 
-    await playMatch([app, otherApp], game);
+      await otherApp.goOffline();
+      await expect(
+        otherApp.getText(/^You’re offline. After a minute/),
+      ).toBeVisible();
+      await expect(app.getText(/Jonas is away/)).toBeVisible();
+      await advanceRoomTime([app], 60);
+      await expect(app.getText("Computer is playing for Jonas")).toBeVisible();
+      await setPosition(app, { isNearEnd: true });
+      await otherApp.goOnline();
+      await expect(app.getText("Computer is playing for Jonas")).toBeHidden();
 
-    await expect(getResultHeading(app)).toBeVisible();
-    await otherApp.getButton("Play again").click();
-    await expect(app.getText("Jonas wants a rematch")).toBeVisible();
-    await app.getButton("Play again").click();
-    await expect(getOwnTiles(otherApp).first()).toBeVisible();
+      await playMatch([app, otherApp], game);
+
+      await expect(getResultHeading(app)).toBeVisible();
+      await otherApp.getButton("Play again").click();
+      await expect(
+        app.page.getByRole("dialog").getByText("Jonas wants a rematch"),
+      ).toBeVisible();
+      await app.getButton("Play again").click();
+      await expect(getOwnTiles(otherApp).first()).toBeVisible();
+    });
   });
 }
 

@@ -7,8 +7,10 @@ import {
   dragTile,
   getDrawButton,
   getEndTargets,
+  getOpenRoom,
   getOwnTiles,
   openGamesTab,
+  setPosition,
   startSoloGame,
   TILE_RUMMY,
 } from "../support/games";
@@ -22,18 +24,6 @@ const LONG_NAMES = [
   "山田 さくら",
   "Александра Константинопольская",
 ];
-
-const getOpenRoom = async (app) =>
-  (await app.callApi("GET", "/games")).rooms[0];
-
-/** Moves the open room to a seeded position. See `PositionRequest` in server/dev. */
-const setPosition = async (app, data) => {
-  await app.getButton("Leave the table").waitFor();
-  const { id } = await getOpenRoom(app);
-  await app.server.sendRequest("PUT", `/dev/games/rooms/${id}/position`, {
-    data,
-  });
-};
 
 /** Seats a friend who has a socket but no app. Returns a function that disconnects them. */
 const seatFriend = async (app, displayName) => {

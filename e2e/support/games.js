@@ -75,6 +75,18 @@ export const createRoom = async (app, game, optionNames) => {
   return (await app.listEvents("shareLink")).at(-1).url;
 };
 
+export const getOpenRoom = async (app) =>
+  (await app.callApi("GET", "/games")).rooms[0];
+
+/** Moves the open room to a seeded position. See `PositionRequest` in server/dev. */
+export const setPosition = async (app, data) => {
+  await app.getButton("Leave the table").waitFor();
+  const { id } = await getOpenRoom(app);
+  await app.server.sendRequest("PUT", `/dev/games/rooms/${id}/position`, {
+    data,
+  });
+};
+
 /** Makes the app contact its room now. Returning to the foreground reconnects at once. */
 const refreshPresence = async ({ page }) => {
   const connection = page.waitForEvent("websocket", (socket) =>

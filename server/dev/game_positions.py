@@ -1,8 +1,9 @@
-"""Moves a room to a late position of a seeded match, so that screenshots need not play up to it."""
+"""Moves a room to a late position of a seeded match, so that a browser need not play up to it."""
 
+from collections.abc import Iterable
 from itertools import pairwise
 from random import Random
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -18,6 +19,7 @@ from roamlark.games.store import lock_room
 from roamlark.games.turns import play_turn
 
 MAX_SEED_COUNT = 50
+NEAR_END_STATE_COUNT = 10
 
 router = APIRouter(prefix="/dev")
 
@@ -28,6 +30,7 @@ class PositionRequest(RequestModel):
     phase: Literal["turn", "round_end", "won", "lost"] = "turn"
     min_played_count: int = 0
     min_hand_size: int = 0
+    is_near_end: bool = False
 
     def is_met_by(self, state: MatchState) -> bool:
         phases = {
@@ -53,7 +56,10 @@ async def set_game_position(
     levels = [BotLevel.EASY] * len(room.seats)
 
     for seed in range(MAX_SEED_COUNT):
-        for state, next_state in pairwise(simulate_match(room.game, options, levels, seed)):
+        states: Iterable[Any] = simulate_match(room.game, options, levels, seed)
+        if body.is_near_end:
+            states = list(states)[-NEAR_END_STATE_COUNT:]
+        for state, next_state in pairwise(states):
             if body.is_met_by(next_state):
                 room.state = state.model_dump(mode="json")
                 view = engine.build_view(state, state.current_seat)

@@ -267,5 +267,6 @@ async def test_erased_users_solo_game_is_deleted(host, db, runtime):
     await host.create_room(soloOpponents=SOLO_OPPONENTS)
 
     await erase_user_data(db, runtime, user_id=host.user.id)
+    await db.commit()
 
     assert await db.scalar(select(func.count(GameRoom.id))) == 0
