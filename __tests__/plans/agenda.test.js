@@ -121,7 +121,7 @@ test.each([
 test.each([
   ["02T12:00", "In 12 days"],
   ["13T23:59", "Tomorrow"],
-  ["15T00:00", "Day 2 of 3"],
+  ["15T00:00", "Day\u00a02\u00a0of\u00a03"],
   ["17T00:00", "May 2027"],
 ])("at %s the Plan's status is %j", (dayAndTime, expectedText) => {
   expect(formatPlanStatus(PLAN, parseMayTime(dayAndTime))).toBe(expectedText);
