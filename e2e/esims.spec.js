@@ -22,7 +22,7 @@ test("a package bought by card is paid, installed and listed", async ({
 
   await payByCard(app);
   await expect(app.getText(/^Paid$/)).toBeVisible();
-  await app.getButton("Install on this phone").click();
+  await app.getButton("Install on this device").click();
   await app.getButton("Continue").click();
   await app.getButton("I’ve installed it").click();
   await expect(app.getText("Your eSIM is installed")).toBeVisible();
@@ -122,7 +122,7 @@ test("a device without eSIM gets only the QR and manual codes", async ({
 
   await expect(page.getByRole("img", { name: "eSIM QR code" })).toBeVisible();
   await expect(app.getButton("Copy Activation code")).toBeVisible();
-  await expect(app.getButton("Install on this phone")).toBeHidden();
+  await expect(app.getButton("Install on this device")).toBeHidden();
 });
 
 test("Today's data bar leads to the codes after an offline restart", async ({

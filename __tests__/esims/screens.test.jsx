@@ -106,7 +106,7 @@ test("manual steps replace an installer that fails to open", async () => {
     .mockRejectedValue(new Error("No handler"));
 
   fireEvent.press(
-    screen.getByRole("button", { name: "Install on this phone" }),
+    screen.getByRole("button", { name: "Install on this device" }),
   );
   await advanceTime(10);
 

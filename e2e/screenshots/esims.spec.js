@@ -85,7 +85,7 @@ test("eSIM checkout and installation", async ({ app, page, captureScreen }) => {
   await captureScreen("esims-bank-check");
   await approveButton.click();
 
-  await expect(app.getButton("Install on this phone")).toBeVisible();
+  await expect(app.getButton("Install on this device")).toBeVisible();
   await captureScreen("esims-install");
   await app.getText("Order details").scrollIntoViewIfNeeded();
   await captureScreen("esims-install-steps");

@@ -7,18 +7,24 @@ import Card from "@components/Card";
 import CountryFlag from "@components/CountryFlag";
 import ThemedText from "@components/ThemedText";
 import { useNow } from "@hooks/useNow";
+import { useTheme } from "@hooks/useTheme";
 import { formatCalendarDate, toCalendarDate } from "@utils/dates";
 import DestinationCover from "./DestinationCover";
 
-const DestinationCard = ({ destination, onOpen }) => {
+const DestinationCard = ({ destination, isSelected, onOpen }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const nowMs = useNow(millisecondsInHour);
   const { id, name, countryCode, arrivalDate, lowestPrice } = destination;
   const isUpcoming =
     arrivalDate !== null && arrivalDate > toCalendarDate(nowMs);
 
   return (
-    <Card onPress={() => onOpen(id)} style={styles.card}>
+    <Card
+      aria-selected={isSelected}
+      onPress={() => onOpen(id)}
+      style={[styles.card, isSelected && { borderColor: colors.primary }]}
+    >
       <DestinationCover destination={destination} style={styles.cover}>
         {isUpcoming && (
           <Badge

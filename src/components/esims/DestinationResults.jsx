@@ -1,12 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { spacing } from "@assets/tokens";
 import EmptyState from "@components/EmptyState";
 import QueryBoundary from "@components/QueryBoundary";
 import { useEsimSearch } from "@hooks/useEsimStore";
 import { useFooterInset } from "@hooks/useFooterInset";
 import DestinationRow from "./DestinationRow";
 
-const DestinationResults = ({ query, onOpen }) => {
+const DestinationResults = ({ query, selectedId, onOpen }) => {
   const { t } = useTranslation();
   const footerInset = useFooterInset();
   const searchQuery = useEsimSearch(query);
@@ -25,12 +27,20 @@ const DestinationResults = ({ query, onOpen }) => {
       data={searchQuery.data}
       keyExtractor={(destination) => destination.id}
       renderItem={({ item }) => (
-        <DestinationRow destination={item} onOpen={onOpen} />
+        <DestinationRow
+          destination={item}
+          isSelected={item.id === selectedId}
+          onOpen={onOpen}
+        />
       )}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: footerInset }}
+      style={styles.list}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.gutter,
+        paddingBottom: footerInset,
+      }}
       ListEmptyComponent={
         <QueryBoundary
           query={searchQuery}
@@ -45,3 +55,7 @@ const DestinationResults = ({ query, onOpen }) => {
 };
 
 export default DestinationResults;
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.gutter },
+});

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { radii, sizes } from "@assets/tokens";
+import { radii, sizes, spacing } from "@assets/tokens";
 import CountryFlag from "@components/CountryFlag";
 import ListItem from "@components/ListItem";
 import { useThemedStyles } from "@hooks/useTheme";
 import DestinationThumbnail from "./DestinationThumbnail";
 
-const DestinationRow = ({ destination, onOpen }) => {
+const DestinationRow = ({ destination, isSelected, onOpen }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { id, name, countryCode, matchedName, lowestPrice } = destination;
@@ -30,7 +30,9 @@ const DestinationRow = ({ destination, onOpen }) => {
           <DestinationThumbnail destination={destination} />
         )
       }
+      aria-selected={isSelected}
       onPress={() => onOpen(id)}
+      style={isSelected && styles.selected}
     />
   );
 };
@@ -39,6 +41,12 @@ export default DestinationRow;
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
+    selected: {
+      marginHorizontal: -spacing.sm,
+      paddingHorizontal: spacing.sm,
+      borderRadius: radii.md,
+      backgroundColor: colors.accentSubtle,
+    },
     flagTile: {
       alignItems: "center",
       justifyContent: "center",

@@ -7,6 +7,7 @@ import Card from "@components/Card";
 import ListItem from "@components/ListItem";
 import ThemedText from "@components/ThemedText";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import { useTheme } from "@hooks/useTheme";
 import { isMeteredState } from "@utils/esims/orderState";
 import { describeOrder, formatAllowance } from "@utils/esims/packageText";
 import DataGauge from "./DataGauge";
@@ -14,8 +15,9 @@ import DestinationThumbnail from "./DestinationThumbnail";
 import OrderStateBadge from "./OrderStateBadge";
 import ReorderButton from "./ReorderButton";
 
-const OrderCard = ({ order, onOpen, onOpenDestination }) => {
+const OrderCard = ({ order, isSelected, onOpen, onOpenDestination }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { isNarrow, hasLargeText } = useBreakpoint();
   const isStacked = isNarrow || hasLargeText;
   const isMetered = isMeteredState(order.state);
@@ -25,7 +27,7 @@ const OrderCard = ({ order, onOpen, onOpenDestination }) => {
     <Card
       isPadded
       elevation={isMetered ? "raised" : "flat"}
-      style={styles.card}
+      style={[styles.card, isSelected && { borderColor: colors.primary }]}
     >
       <ListItem
         title={order.destination.name}
@@ -34,6 +36,7 @@ const OrderCard = ({ order, onOpen, onOpenDestination }) => {
         trailing={
           isStacked ? undefined : <OrderStateBadge state={order.state} />
         }
+        aria-selected={isSelected}
         onPress={openOrder}
         style={styles.header}
       />

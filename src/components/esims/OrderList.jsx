@@ -8,7 +8,12 @@ import { useEsimOrders, useRefreshEsimUsage } from "@hooks/useEsimOrders";
 import { useHasEsimStore } from "@hooks/useEsimStore";
 import OrderCard from "./OrderCard";
 
-const OrderList = ({ onOpenOrder, onOpenDestination, onOpenStore }) => {
+const OrderList = ({
+  selectedId,
+  onOpenOrder,
+  onOpenDestination,
+  onOpenStore,
+}) => {
   const { t } = useTranslation();
   const hasStore = useHasEsimStore();
   const ordersQuery = useEsimOrders({ isPolling: true });
@@ -32,6 +37,7 @@ const OrderList = ({ onOpenOrder, onOpenDestination, onOpenStore }) => {
           <OrderCard
             key={order.id}
             order={order}
+            isSelected={order.id === selectedId}
             onOpen={onOpenOrder}
             onOpenDestination={onOpenDestination}
           />

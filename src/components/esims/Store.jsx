@@ -11,7 +11,7 @@ import { useHasEsimStore } from "@hooks/useEsimStore";
 import DestinationResults from "./DestinationResults";
 import StoreHome from "./StoreHome";
 
-const Store = ({ onOpenDestination }) => {
+const Store = ({ selectedId, onOpenDestination }) => {
   const { t } = useTranslation();
   const hasStore = useHasEsimStore();
   const [text, setText] = useState("");
@@ -43,10 +43,17 @@ const Store = ({ onOpenDestination }) => {
           behavior="padding"
           style={styles.results}
         >
-          <DestinationResults query={query} onOpen={onOpenDestination} />
+          <DestinationResults
+            query={query}
+            selectedId={selectedId}
+            onOpen={onOpenDestination}
+          />
         </KeyboardAvoidingView>
       ) : (
-        <StoreHome onOpenDestination={onOpenDestination} />
+        <StoreHome
+          selectedId={selectedId}
+          onOpenDestination={onOpenDestination}
+        />
       )}
     </>
   );

@@ -14,7 +14,7 @@ import DestinationCard from "./DestinationCard";
 import DestinationResults from "./DestinationResults";
 import DestinationRow from "./DestinationRow";
 
-const StoreHome = ({ onOpenDestination }) => {
+const StoreHome = ({ selectedId, onOpenDestination }) => {
   const { t } = useTranslation();
   const storeQuery = useEsimStore();
   const [isListingAll, setIsListingAll] = useState(false);
@@ -29,6 +29,7 @@ const StoreHome = ({ onOpenDestination }) => {
       <Item
         key={destination.id}
         destination={destination}
+        isSelected={destination.id === selectedId}
         onOpen={onOpenDestination}
       />
     ));

@@ -66,9 +66,13 @@ const EsimsScreen = ({ navigation, route }) => {
           />
         </View>
         {section === "store" ? (
-          <Store onOpenDestination={openDestination} />
+          <Store
+            selectedId={hasTwoPanes && selection?.destinationId}
+            onOpenDestination={openDestination}
+          />
         ) : (
           <OrderList
+            selectedId={hasTwoPanes && selection?.orderId}
             onOpenOrder={openOrder}
             onOpenDestination={openDestination}
             onOpenStore={() => showSection("store")}
