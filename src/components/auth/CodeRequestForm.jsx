@@ -4,6 +4,7 @@ import ErrorBanner from "@components/ErrorBanner";
 import FormScreen from "@components/FormScreen";
 import Heading from "@components/Heading";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 
 /** Asks where to send a one-time code. `provider` is "email" or "phone". */
 const CodeRequestForm = ({
@@ -14,9 +15,12 @@ const CodeRequestForm = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const { isLandscapePhone } = useBreakpoint();
+  const title = t(`auth.${provider}.title`);
 
   return (
     <FormScreen
+      title={isLandscapePhone && title}
       footer={
         <Button
           label={t("auth.code.send")}
@@ -25,10 +29,14 @@ const CodeRequestForm = ({
         />
       }
     >
-      <Heading variant="display">{t(`auth.${provider}.title`)}</Heading>
-      <ThemedText color="textSecondary">
-        {t(`auth.${provider}.message`)}
-      </ThemedText>
+      {!isLandscapePhone && (
+        <>
+          <Heading variant="display">{title}</Heading>
+          <ThemedText color="textSecondary">
+            {t(`auth.${provider}.message`)}
+          </ThemedText>
+        </>
+      )}
       {children}
       <ErrorBanner error={error} onRetry={onSubmit} />
     </FormScreen>

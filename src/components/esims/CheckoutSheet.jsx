@@ -6,6 +6,7 @@ import BottomSheet from "@components/BottomSheet";
 import Button from "@components/Button";
 import Note from "@components/Note";
 import QueryBoundary from "@components/QueryBoundary";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useCanPayWithWallet, useEsimPayment } from "@hooks/useEsimPayment";
 import { useEsimCheckout } from "@hooks/useEsimStore";
 import { useIsOnline } from "@hooks/useIsOnline";
@@ -16,6 +17,7 @@ import PaymentMethods from "./PaymentMethods";
 
 const CheckoutSheet = ({ packageId, onOpenOrder, onClose }) => {
   const { t } = useTranslation();
+  const { isLandscapePhone } = useBreakpoint();
   const isOnline = useIsOnline();
   const checkoutQuery = useEsimCheckout(packageId);
   const checkout = checkoutQuery.data;
@@ -32,12 +34,17 @@ const CheckoutSheet = ({ packageId, onOpenOrder, onClose }) => {
     payment.payWithCardToken(token);
   };
 
+  // In landscape these two swap, so that both payment methods fit beside the footer.
+  const summary = (
+    <CheckoutSummary checkout={checkout} onOpenOrder={onOpenOrder} />
+  );
+  const errorBanner = (
+    <PaymentErrorBanner error={payment.error} onRetry={payment.retryPayment} />
+  );
+
   const footer = checkout && (
     <>
-      <PaymentErrorBanner
-        error={payment.error}
-        onRetry={payment.retryPayment}
-      />
+      {isLandscapePhone ? summary : errorBanner}
       <Button
         label={
           isOnline
@@ -65,7 +72,7 @@ const CheckoutSheet = ({ packageId, onOpenOrder, onClose }) => {
       <QueryBoundary query={checkoutQuery}>
         {() => (
           <>
-            <CheckoutSummary checkout={checkout} onOpenOrder={onOpenOrder} />
+            {isLandscapePhone ? errorBanner : summary}
             <PaymentMethods
               methods={methods}
               value={method}

@@ -7,12 +7,21 @@ import OfflineBanner from "@components/OfflineBanner";
 import QueryBoundary from "@components/QueryBoundary";
 import ScrollContent from "@components/ScrollContent";
 import SectionHeader from "@components/SectionHeader";
+import Skeleton from "@components/Skeleton";
 import SkeletonRows from "@components/SkeletonRows";
 import TextLink from "@components/TextLink";
 import { useEsimStore } from "@hooks/useEsimStore";
 import DestinationCard from "./DestinationCard";
 import DestinationResults from "./DestinationResults";
 import DestinationRow from "./DestinationRow";
+
+const SKELETON = (
+  <>
+    <Skeleton width="45%" height={20} />
+    <Skeleton height={186} radius="lg" />
+    <SkeletonRows rowCount={5} />
+  </>
+);
 
 const StoreHome = ({ selectedId, onOpenDestination }) => {
   const { t } = useTranslation();
@@ -93,7 +102,8 @@ const StoreHome = ({ selectedId, onOpenDestination }) => {
         query={storeQuery}
         errorTitle={t("esims.store.loadFailed")}
         offlineMessage={t("esims.store.offline")}
-        skeleton={<SkeletonRows rowCount={7} />}
+        skeleton={SKELETON}
+        fallbackStyle={styles.fallback}
       >
         {renderStore}
       </QueryBoundary>
@@ -104,6 +114,7 @@ const StoreHome = ({ selectedId, onOpenDestination }) => {
 export default StoreHome;
 
 const styles = StyleSheet.create({
+  fallback: { marginTop: spacing.md },
   carousel: { marginHorizontal: -spacing.gutter },
   cards: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -7,6 +7,7 @@ import Card from "@components/Card";
 import ProgressBar from "@components/ProgressBar";
 import ThemedText from "@components/ThemedText";
 import { useHasSubscriptions } from "@hooks/useBilling";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useChatUsage } from "@hooks/useChatUsage";
 import { useOpenUrl } from "@hooks/useOpenUrl";
 import { useProfile } from "@hooks/useProfile";
@@ -20,6 +21,7 @@ const STORE_SUBSCRIPTIONS_URL =
 const SubscriptionCard = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasLargeText } = useBreakpoint();
   const openUrl = useOpenUrl();
   const hasSubscriptions = useHasSubscriptions();
   const { tier } = useProfile();
@@ -34,7 +36,7 @@ const SubscriptionCard = () => {
   return (
     <Card fill="accent" isPadded style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.text}>
+        <View style={hasLargeText ? styles.fullWidth : styles.fill}>
           <ThemedText variant="title3">
             {t(`subscriptions.tiers.${tier}`)}
           </ThemedText>
@@ -74,7 +76,8 @@ export default SubscriptionCard;
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  text: { flexShrink: 1 },
+  fill: { flex: 1 },
+  fullWidth: { width: "100%" },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

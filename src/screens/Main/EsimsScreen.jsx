@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { contentColumn, spacing } from "@assets/tokens";
 import EsimDetailPane from "@components/esims/EsimDetailPane";
 import OrderList from "@components/esims/OrderList";
@@ -16,7 +17,9 @@ const SECTIONS = ["store", "mine"];
 
 const EsimsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { hasTwoPanes } = useBreakpoint();
+  const { hasTwoPanes, isLandscapePhone } = useBreakpoint();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasRoomForSections = !(isLandscapePhone && isKeyboardVisible);
   const [selection, setSelection] = useState(null);
   const { isDetailOpen, closeDetail } = useDetailPane(selection !== null);
   const section = route.params?.section === "mine" ? "mine" : "store";
@@ -54,17 +57,19 @@ const EsimsScreen = ({ navigation, route }) => {
       }
     >
       <Screen title={t("esims.title")} hasBackButton>
-        <View style={styles.sections}>
-          <SegmentedControl
-            label={t("esims.title")}
-            options={SECTIONS.map((value) => ({
-              value,
-              label: t(`esims.sections.${value}`),
-            }))}
-            value={section}
-            onChange={showSection}
-          />
-        </View>
+        {hasRoomForSections && (
+          <View style={styles.sections}>
+            <SegmentedControl
+              label={t("esims.title")}
+              options={SECTIONS.map((value) => ({
+                value,
+                label: t(`esims.sections.${value}`),
+              }))}
+              value={section}
+              onChange={showSection}
+            />
+          </View>
+        )}
         {section === "store" ? (
           <Store
             selectedId={hasTwoPanes && selection?.destinationId}

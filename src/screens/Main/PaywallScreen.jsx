@@ -12,9 +12,11 @@ import CompanionScene from "@components/stars/CompanionScene";
 import TierOffers from "@components/subscriptions/TierOffers";
 import ThemedText from "@components/ThemedText";
 import { useHasSubscriptions, usePrices } from "@hooks/useBilling";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 
 const PaywallScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const { isShort, hasLargeText } = useBreakpoint();
   const hasSubscriptions = useHasSubscriptions();
   const pricesQuery = usePrices();
   const limitMessageKey = hasSubscriptions
@@ -25,7 +27,7 @@ const PaywallScreen = ({ navigation, route }) => {
     <FullBleedScreen
       title={t("subscriptions.title")}
       hasDarkCover
-      coverFraction={0.36}
+      coverFraction={isShort || hasLargeText ? 0.22 : 0.36}
       cover={
         <CompanionScene palette="night">
           <Companion stage={5} />

@@ -9,6 +9,8 @@ import IconButton from "@components/IconButton";
 import OfflineBanner from "@components/OfflineBanner";
 import NameSheet from "@components/profile/NameSheet";
 import QueryBoundary from "@components/QueryBoundary";
+import Skeleton from "@components/Skeleton";
+import SkeletonRows from "@components/SkeletonRows";
 import BalanceHeader from "@components/stars/BalanceHeader";
 import CompanionScene from "@components/stars/CompanionScene";
 import InteractiveCompanion from "@components/stars/InteractiveCompanion";
@@ -25,6 +27,15 @@ import { useWriteQueue } from "@hooks/useWriteQueue";
 import { isSleepTime } from "@utils/companion";
 
 const CLOCK_INTERVAL_MS = 60_000;
+
+const SKELETON = (
+  <>
+    <Skeleton width="55%" height={44} />
+    <Skeleton height={116} radius="lg" />
+    <Skeleton height={68} radius="lg" />
+    <SkeletonRows rowCount={3} />
+  </>
+);
 
 const StarsScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -99,7 +110,13 @@ const StarsScreen = ({ route }) => {
       }
       onRefresh={starsQuery.refetch}
     >
-      <QueryBoundary query={starsQuery}>{renderStars}</QueryBoundary>
+      <QueryBoundary
+        query={starsQuery}
+        skeleton={SKELETON}
+        errorTitle={t("stars.loadFailed")}
+      >
+        {renderStars}
+      </QueryBoundary>
     </FullBleedScreen>
   );
 };
