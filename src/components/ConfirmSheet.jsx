@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import BottomSheet from "./BottomSheet";
 import Button from "./Button";
 import ErrorBanner from "./ErrorBanner";
@@ -22,6 +23,7 @@ const ConfirmSheet = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const { isShort } = useBreakpoint();
 
   return (
     <BottomSheet
@@ -45,7 +47,7 @@ const ConfirmSheet = ({
         </>
       }
     >
-      {icon && (
+      {icon && !isShort && (
         <IconTile icon={icon} tone={isDestructive ? "danger" : "info"} />
       )}
       <Heading>{title}</Heading>

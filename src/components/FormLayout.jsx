@@ -5,6 +5,7 @@ import {
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { contentColumn, spacing } from "@assets/tokens";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useFooterInset } from "@hooks/useFooterInset";
 import { useTheme } from "@hooks/useTheme";
 
@@ -19,11 +20,13 @@ const FormLayout = ({
   const { colors } = useTheme();
   const bottomPadding = Math.max(useFooterInset(), spacing.lg);
   const [footerHeight, setFooterHeight] = useState(0);
+  // Above the keyboard, a phone in landscape has room for the field only.
+  const isFooterSticky = !useBreakpoint().isLandscapePhone;
 
   return (
     <View style={styles.fill}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xl}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
@@ -35,7 +38,10 @@ const FormLayout = ({
         {children}
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomPadding - spacing.md }}>
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: bottomPadding - spacing.md }}
+        >
           <View
             onLayout={(event) =>
               setFooterHeight(event.nativeEvent.layout.height)

@@ -4,12 +4,10 @@ import { useTranslation } from "react-i18next";
 import Banner from "@components/Banner";
 import ConfirmSheet from "@components/ConfirmSheet";
 import TextField from "@components/TextField";
-import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useDeleteAccount } from "@hooks/useSignOut";
 
 const DeleteAccountSheet = ({ onClose }) => {
   const { t } = useTranslation();
-  const { isShort } = useBreakpoint();
   const deletion = useDeleteAccount();
   const [typedText, setTypedText] = useState("");
   const word = t("profile.deletion.word");
@@ -17,7 +15,7 @@ const DeleteAccountSheet = ({ onClose }) => {
   return (
     <ConfirmSheet
       isDestructive
-      icon={!isShort && Trash}
+      icon={Trash}
       title={t("profile.deletion.title")}
       message={t("profile.deletion.message")}
       confirmLabel={t("profile.deletion.label")}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Cover from "@components/Cover";
 
+const BACKDROP_WIDTH = 400;
 const BACKDROP_HEIGHT = 280;
 const GROUND_HEIGHT = 24;
 const MAX_HEIGHT_FRACTION = 0.78;
@@ -14,14 +15,26 @@ const CompanionScene = ({ palette, children }) => {
     height * MAX_HEIGHT_FRACTION,
     width * MAX_WIDTH_FRACTION,
   );
-  const marginBottom = (height * GROUND_HEIGHT) / BACKDROP_HEIGHT;
+  const marginBottom = Math.max(
+    (height * GROUND_HEIGHT) / BACKDROP_HEIGHT,
+    GROUND_HEIGHT,
+  );
+  // A wide cover crops only the sky, because a centred crop would remove the hill.
+  const marginTop = Math.min(
+    0,
+    height - (width * BACKDROP_HEIGHT) / BACKDROP_WIDTH,
+  );
 
   return (
     <View
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
-      style={styles.fill}
+      style={styles.frame}
     >
-      <Cover scene="backdrop" palette={palette} style={styles.cover}>
+      <Cover
+        scene="backdrop"
+        palette={palette}
+        style={[styles.cover, { marginTop }]}
+      >
         <View style={{ width: size, height: size, marginBottom }}>
           {children}
         </View>
@@ -33,6 +46,6 @@ const CompanionScene = ({ palette, children }) => {
 export default CompanionScene;
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  frame: { flex: 1, overflow: "hidden" },
   cover: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
 });

@@ -12,6 +12,7 @@ import { useTheme } from "@hooks/useTheme";
 import { formatCalendarDate } from "@utils/dates";
 
 const STAMP_SIZE = 124;
+const MAX_ONE_LINE_NAME_LENGTH = 9;
 const STAMP_TONES = ["info", "danger", "success", "warning"];
 const STAMP_DESIGNS = [
   {
@@ -40,6 +41,7 @@ const PassportStamp = ({ stamp: { city, firstVisitDate }, number }) => {
   const { foreground, background } =
     tones[STAMP_TONES[number % STAMP_TONES.length]];
   const date = formatCalendarDate(firstVisitDate, "d MMM yyyy");
+  const isNameLong = city.name.length > MAX_ONE_LINE_NAME_LENGTH;
   const textProps = {
     color: foreground,
     align: "center",
@@ -77,7 +79,11 @@ const PassportStamp = ({ stamp: { city, firstVisitDate }, number }) => {
       </Svg>
       <View style={styles.text}>
         <Icon source={icon} size="sm" color={foreground} />
-        <ThemedText variant="title3" {...textProps}>
+        <ThemedText
+          {...textProps}
+          variant={isNameLong ? "label" : "title3"}
+          numberOfLines={isNameLong ? 2 : 1}
+        >
           {city.name}
         </ThemedText>
         <ThemedText variant="captionStrong" {...textProps}>

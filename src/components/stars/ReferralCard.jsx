@@ -13,13 +13,16 @@ import { useServices } from "@hooks/useServices";
 const ReferralCard = ({ code, url, points }) => {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const { hasLargeText } = useBreakpoint();
+  const { isNarrow, hasLargeText } = useBreakpoint();
   const copyText = useCopyText();
 
   return (
     <Card fill="warningSubtle" style={styles.card}>
       <View style={hasLargeText ? styles.fullWidth : styles.fill}>
-        <ThemedText variant="bodySmall" color="warning">
+        <ThemedText
+          variant={isNarrow ? "caption" : "bodySmall"}
+          color="warning"
+        >
           {t("stars.referral.invite", { points })}
         </ThemedText>
         <ThemedText selectable variant="title3" style={styles.code}>

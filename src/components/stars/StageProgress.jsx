@@ -9,6 +9,8 @@ import { getStageTrackFraction } from "@utils/companion";
 import StageThumbnail from "./StageThumbnail";
 
 const THUMBNAIL_SIZE = 48;
+// Extends the fill past a marker that has just been reached.
+const MARKER_MARGIN_FRACTION = 0.012;
 
 const StageProgress = ({ balance, currentStage, thresholds }) => {
   const { t, i18n } = useTranslation();
@@ -58,7 +60,9 @@ const StageProgress = ({ balance, currentStage, thresholds }) => {
       <View>
         <ProgressBar
           label={t("stars.growth")}
-          fraction={getStageTrackFraction(balance, thresholds)}
+          fraction={
+            getStageTrackFraction(balance, thresholds) + MARKER_MARGIN_FRACTION
+          }
         />
         <View style={styles.markers}>
           {thresholds.map((threshold) => (

@@ -11,9 +11,11 @@ import Illustration from "@components/Illustration";
 import LegalLinks from "@components/legal/LegalLinks";
 import ThemedText from "@components/ThemedText";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 
 const SignInScreen = () => {
   const { t } = useTranslation();
+  const { isShort, hasLargeText } = useBreakpoint();
   const signOutReason = useSelector((state) => state.session.signOutReason);
   const notice = signOutReason && t(`auth.signOutReasons.${signOutReason}`);
 
@@ -21,6 +23,7 @@ const SignInScreen = () => {
 
   return (
     <FullBleedScreen
+      coverFraction={isShort || hasLargeText ? 0.22 : 0.38}
       cover={
         <Cover scene="destination-coast" palette="dawn" style={styles.cover} />
       }

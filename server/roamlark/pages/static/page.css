@@ -95,7 +95,7 @@ a:active {
 }
 .cover img {
   aspect-ratio: 10 / 7;
-  max-height: 360px;
+  max-height: min(360px, 36vh);
 }
 .brand {
   display: flex;
