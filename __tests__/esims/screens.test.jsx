@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import TodayEsimCard from "@components/esims/TodayEsimCard";
 import EsimOrderScreen from "@screens/Main/EsimOrderScreen";
 import EsimsScreen from "@screens/Main/EsimsScreen";
@@ -11,6 +10,7 @@ import {
 } from "../support/esims";
 import { httpMock } from "../support/httpMock";
 import { advanceTime, renderScreen } from "../support/render";
+import { resizeWindow } from "../support/window";
 
 const renderWithOrders = async (Component, orders, options) => {
   httpMock.onGet("/esim-orders").reply(200, orders);
@@ -58,14 +58,13 @@ test("an offline search shows no results of the previous query", async () => {
 });
 
 test("an open order stays when the window narrows to one pane", async () => {
-  const narrowWindow = Dimensions.get("window");
-  Dimensions.set({ window: { ...narrowWindow, width: 1194 } });
+  await resizeWindow({ width: 1194, height: 834 });
   await renderWithOrders(EsimsScreen, [PAID_ORDER], {
     params: { section: "mine" },
   });
   fireEvent.press(screen.getByRole("button", { name: "Install" }));
 
-  await act(async () => Dimensions.set({ window: narrowWindow }));
+  await resizeWindow({ width: 834, height: 1194 });
 
   expect(screen.getByText("Your eSIM is ready")).toBeOnTheScreen();
 });
@@ -89,6 +88,15 @@ test("a pending order is polled until it is ready", async () => {
   await advanceTime(10);
 
   expect(screen.getByText("Your eSIM is ready")).toBeOnTheScreen();
+});
+
+test("a used-up eSIM has no steps to get online", async () => {
+  await renderWithOrders(EsimOrderScreen, [
+    { ...ACTIVE_ORDER, remainingGb: 0 },
+  ]);
+
+  await screen.findByText("You’re out of data");
+  expect(screen.queryByText("How to get online")).toBeNull();
 });
 
 test("a code is copied", async () => {
