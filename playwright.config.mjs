@@ -34,6 +34,18 @@ const SCREENSHOT_DEVICES = {
   },
 };
 
+// This list replaces Playwright's own.
+const DISABLED_CHROMIUM_FEATURES = [
+  // These contact Google's servers.
+  "AimEnabled",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+  // These load two hidden pages for every test, which takes about 2 s of CPU time.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+];
+
 const findFreePort = async () => {
   const server = createServer().listen(0, "127.0.0.1");
   await once(server, "listening");
@@ -81,7 +93,10 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: ["--disable-gpu"],
+      args: [
+        "--disable-gpu",
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+      ],
     },
   },
   projects: [
