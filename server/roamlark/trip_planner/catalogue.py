@@ -29,6 +29,8 @@ MAX_NAMED_PLACE_METERS = 60_000
 SUGGESTED_CITY_COUNT = 4
 MAIN_SIGHT_COUNT = 60
 MAX_MEAL_WALK_METERS = 700
+QUICK_MEAL_TAGS = frozenset(["fast_food", "kebab", "noodles", "pho", "ramen", "street_food"])
+QUICK_MEAL_MINUTES = 45
 MIN_MAJOR_VISIT_MINUTES = 25
 MAJOR_VISIT_MINUTES = {Category.MUSEUM: 100, Category.PARK: 75}
 MINOR_VISIT_MINUTES = {
@@ -127,18 +129,23 @@ def _tag_chains(places: Sequence[TripPlace]) -> list[TripPlace]:
 def _list_outlying_sights(places: Sequence[TripPlace]) -> list[TripPlace]:
     """Return the best sights that have none of the city's best restaurants within a walk."""
     restaurants = [place for place in places if place.category == Category.RESTAURANT]
+    if not restaurants:
+        return []
     sights: list[TripPlace] = []
     for sight in [place for place in places if place.is_sight][:MAIN_SIGHT_COUNT]:
-        if sight.measure_distance([*restaurants, *sights] or [sight]) > MAX_MEAL_WALK_METERS:
+        # Neighbouring sights share their restaurants, so the first of them is enough.
+        if sight.measure_distance([*restaurants, *sights]) > MAX_MEAL_WALK_METERS:
             sights.append(sight)
     return sights
 
 
 def _estimate_visit_minutes(place: Place) -> int:
-    """Adjust a category's default visit length to how important the place is."""
+    """Adjust a category's default visit length to the kind and the importance of the place."""
     is_major = place.quality_score >= MAJOR_QUALITY_SCORE
     if place.visit_minutes != CATEGORY_DEFAULTS[place.category].visit_minutes:
         return max(place.visit_minutes, MIN_MAJOR_VISIT_MINUTES if is_major else 0)
+    if place.category == Category.RESTAURANT and not QUICK_MEAL_TAGS.isdisjoint(place.tags):
+        return QUICK_MEAL_MINUTES
     if is_major:
         return MAJOR_VISIT_MINUTES.get(place.category, place.visit_minutes)
     if place.quality_score < MINOR_QUALITY_SCORE:

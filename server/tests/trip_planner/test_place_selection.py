@@ -1,7 +1,9 @@
+from datetime import time
+
 import pytest
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.catalogue import load_candidates
+from roamlark.trip_planner.catalogue import build_trip_place, load_candidates
 from roamlark.trip_planner.itinerary import Role
 from roamlark.trip_planner.revisions import AddDays
 from tests.fixtures.places import LISBON_ID
@@ -123,6 +125,20 @@ def test_local_cuisine_is_preferred():
     tasca = build_place("Tasca", Category.RESTAURANT, tags=("portuguese",), meters_north=100)
 
     assert "Tasca" in list_names(plan_days([*CITY_PLACES, tasca]).itinerary.stops)
+
+
+def test_restaurant_a_short_walk_away_beats_fast_food_next_door():
+    places = [
+        build_place("Tower"),
+        build_place("Kiosk", Category.RESTAURANT, tags=("fast_food",)),
+        build_place("Grill", Category.RESTAURANT, meters_north=1000),
+    ]
+
+    assert "Grill" in list_names(plan_days(places, latest_end_time=time(17)).itinerary.stops)
+
+
+async def test_ramen_is_a_quick_meal(create_place):
+    assert build_trip_place(await create_place(tags=("ramen",))).visit_minutes == 45
 
 
 def test_lunch_and_dinner_differ_in_cuisine():

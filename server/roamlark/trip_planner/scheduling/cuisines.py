@@ -19,6 +19,8 @@ CUISINES_BY_COUNTRY_CODE = {
 LOCAL_CUISINE_SCORE = 90
 FOREIGN_CUISINE_SCORE = -50
 REPEATED_CUISINE_SCORE = -70
+SNACK_TAGS = frozenset(["bubble_tea", "donut", "fast_food", "ice_cream", "juice", "tea"])
+SNACK_SCORE = -200
 
 
 def get_cuisine_key(place: TripPlace) -> str:
@@ -39,7 +41,9 @@ def list_adjacent_meals(itinerary: Itinerary, day: Day) -> list[TripPlace]:
 
 def score_cuisine(place: TripPlace, adjacent_kinds: Sequence[str]) -> int:
     """`adjacent_kinds` lists the kinds of restaurant of the previous and the next day."""
-    if _is_local(place):
+    if not place.labels.isdisjoint(SNACK_TAGS):
+        score = SNACK_SCORE
+    elif _is_local(place):
         score = LOCAL_CUISINE_SCORE
     elif _is_foreign(place):
         score = FOREIGN_CUISINE_SCORE

@@ -36,7 +36,6 @@ FAMILY_LABELS = frozenset(
 PREFERRED_PRICE_LEVELS = {Budget.CHEAP: (0, 1), Budget.MODERATE: (2,), Budget.LUXURY: (3, 4)}
 # The factors below do not apply to a label that is among the traveller's interests.
 ORDINARY_PLACE_FACTORS = {"chain": 0.5, "fast_food": 0.5, "memorial": 0.7}
-MEAL_FACTORS = dict.fromkeys(["bubble_tea", "donut", "fast_food", "ice_cream", "juice", "tea"], 0.4)
 UNLISTED_ACCESS_FACTORS = {"castle": 0.4, "tower": 0.2}
 ADULT_FACTORS: dict[str, float] = {Category.THEME_PARK: 0.6}
 FAMILY_FACTORS: dict[str, float] = {Category.MUSEUM: 0.7, Category.WORSHIP: 0.8, "fine_dining": 0.3}
@@ -87,8 +86,6 @@ def measure_leg(
 
 def _list_factor_tables(place: TripPlace, preferences: TripPreferences) -> list[dict[str, float]]:
     tables = [] if is_famous_sight(place) else [ORDINARY_PLACE_FACTORS]
-    if place.roles == MEAL_ROLES:
-        tables.append(MEAL_FACTORS)
     if preferences.needs_wheelchair_access and "wheelchair" not in place.labels:
         tables.append(UNLISTED_ACCESS_FACTORS)
     if not preferences.has_children:

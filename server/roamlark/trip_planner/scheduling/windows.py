@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import time
 
 from roamlark.places.travel import estimate_travel
-from roamlark.trip_planner.itinerary import Day, Role, Stop, TripPlace
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Role, Stop, TripPlace
 from roamlark.trip_planner.minutes import (
     MINUTES_PER_DAY,
     Span,
@@ -40,6 +40,7 @@ SIGHTSEEING_MINUTES = sum_minutes(SIGHTSEEING_SPANS)
 MIN_MEAL_MINUTES = {Role.LUNCH: 45, Role.DINNER: 60}
 MAX_ROLE_MINUTES = {Role.LUNCH: 75, Role.DRINK: 45}
 MAX_EXTENSION_MINUTES = 30
+MAX_MEAL_EXTENSION_MINUTES = 15
 MAX_DINNER_DELAY_MINUTES = 60
 
 
@@ -107,6 +108,7 @@ def list_windows(
     place: TripPlace, role: Role, day: Day, preferences: TripPreferences
 ) -> list[Window]:
     duration = get_visit_minutes(place, role)
+    max_extension = MAX_MEAL_EXTENSION_MINUTES if role in MEAL_ROLES else MAX_EXTENSION_MINUTES
     start_spans = list_start_spans(role, preferences)
     if role == Role.SIGHT:
         latest_end = get_role_start(Role.DINNER, preferences) + MAX_DINNER_DELAY_MINUTES
@@ -117,7 +119,7 @@ def list_windows(
             earliest_start=max(open_span.start, start_span.start),
             latest_start=min(open_span.end - duration, start_span.end),
             duration=duration,
-            max_duration=duration + min(round_down(duration / 2), MAX_EXTENSION_MINUTES),
+            max_duration=duration + min(round_down(duration / 2), max_extension),
             latest_end=open_span.end,
         )
         for open_span in list_visitable_spans(place, day)
