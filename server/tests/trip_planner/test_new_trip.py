@@ -200,7 +200,7 @@ def test_trip_that_starts_today_has_no_stop_in_the_past():
     assert get_start(stops[0]) >= "13:00"
 
 
-def test_thin_catalogue_is_shared_among_the_days_and_explained():
+def test_sparse_catalogue_is_shared_among_the_days_and_explained():
     outcome = plan_days([build_place(f"Tower {n}") for n in range(3)], day_count=3)
 
     assert [len(day.stops) for day in outcome.itinerary.days] == [1, 1, 1]

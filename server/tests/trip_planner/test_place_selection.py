@@ -93,6 +93,12 @@ def test_long_wait_for_dinner_is_filled_with_a_drink():
     assert plan_days(EARLY_CLOSING_PLACES).itinerary.stops[-2].role == Role.DRINK
 
 
+def test_long_gap_is_filled_with_a_cafe_that_is_off_the_way():
+    cafe = build_place("Café", Category.CAFE, meters_north=650)
+
+    assert "Café" in list_names(plan_days([*EARLY_CLOSING_PLACES, cafe]).itinerary.stops)
+
+
 def test_halal_diet_gets_no_drink():
     stops = plan_days(EARLY_CLOSING_PLACES, diets=["halal"]).itinerary.stops
 

@@ -66,8 +66,8 @@ def swap_days(itinerary: Itinerary, revision: SwapDays, context: RevisionContext
     second_day = select_day(itinerary, revision.second_day)
     _require_swappable(itinerary, first_day, second_day)
     swapped_days_by_id = {
-        first_day.id: _take_contents(first_day, source=second_day),
-        second_day.id: _take_contents(second_day, source=first_day),
+        first_day.id: _copy_contents(first_day, source=second_day),
+        second_day.id: _copy_contents(second_day, source=first_day),
     }
     days = [swapped_days_by_id.get(day.id, day) for day in itinerary.days]
     numbers = sorted(map(itinerary.get_day_number, [first_day, second_day]))
@@ -97,7 +97,7 @@ def _require_swappable(itinerary: Itinerary, first_day: Day, second_day: Day) ->
             raise RefusalError(f"Day {itinerary.get_day_number(day)} has already started.")
 
 
-def _take_contents(day: Day, *, source: Day) -> Day:
+def _copy_contents(day: Day, *, source: Day) -> Day:
     """Give `day` the stops of `source`. Its notes, rides and hotel belong to its date, and stay."""
     return replace(
         day,

@@ -32,7 +32,7 @@ def change_pace(itinerary: Itinerary, revision: ChangePace, context: RevisionCon
     paces = SLOWER_PACES if is_slower else FASTER_PACES
     revised = itinerary.replace_preferences(pace=paces[itinerary.preferences.pace])
     for day in select_days(itinerary, revision.day):
-        new_day = _slow_day(revised, day) if is_slower else _quicken_day(revised, day, context)
+        new_day = _remove_sights(revised, day) if is_slower else _add_sights(revised, day, context)
         revised = revised.replace_day(new_day)
     if revision.day is not None:
         revised = replace(revised, preferences=itinerary.preferences)
@@ -74,7 +74,7 @@ def redo_day(itinerary: Itinerary, revision: RedoDay, context: RevisionContext) 
     )
 
 
-def _slow_day(itinerary: Itinerary, day: Day) -> Day:
+def _remove_sights(itinerary: Itinerary, day: Day) -> Day:
     """Drop the weakest sights down to the pace, and at least one. Then spread out the rest."""
     preferences = itinerary.preferences
     weakest_first = sorted(
@@ -94,7 +94,7 @@ def _slow_day(itinerary: Itinerary, day: Day) -> Day:
     return spread_day if len(spread_day.stops) == len(slow_day.stops) else slow_day
 
 
-def _quicken_day(itinerary: Itinerary, day: Day, context: RevisionContext) -> Day:
+def _add_sights(itinerary: Itinerary, day: Day, context: RevisionContext) -> Day:
     preferences = itinerary.preferences
     effort = count_usage(day.stops)[Role.SIGHT] + ORDINARY_SIGHT_EFFORT
     quota = build_quota(max(effort, get_daily_effort(preferences)), preferences)

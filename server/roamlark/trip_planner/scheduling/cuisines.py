@@ -25,8 +25,8 @@ SNACK_SCORE = -200
 
 def get_cuisine_key(place: TripPlace) -> str:
     """Equal for two restaurants that are too alike for one day, such as two pizzerias."""
-    is_specialised = not place.labels.isdisjoint(DISH_TAGS) or _is_foreign(place)
-    return place.kind if is_specialised else place.name_key
+    is_specialized = not place.labels.isdisjoint(DISH_TAGS) or _is_foreign(place)
+    return place.kind if is_specialized else place.name_key
 
 
 def list_adjacent_meals(itinerary: Itinerary, day: Day) -> list[TripPlace]:

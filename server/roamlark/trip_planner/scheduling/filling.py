@@ -12,7 +12,8 @@ from roamlark.trip_planner.itinerary import (
     TripPlace,
 )
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.drinks import add_pre_dinner_drink
+from roamlark.trip_planner.scheduling.allocation import allocate_quota, list_later_days
+from roamlark.trip_planner.scheduling.breaks import add_breaks
 from roamlark.trip_planner.scheduling.eligibility import (
     is_famous_sight,
     list_offered_places,
@@ -25,7 +26,6 @@ from roamlark.trip_planner.scheduling.quotas import (
     get_daily_effort,
 )
 from roamlark.trip_planner.scheduling.ranking import is_destination
-from roamlark.trip_planner.scheduling.rationing import list_later_days, ration_places
 from roamlark.trip_planner.scheduling.rearranging import FIRM_TIME_SCORE, list_kept_options
 from roamlark.trip_planner.scheduling.routing import Option, get_search_length, route_day
 from roamlark.trip_planner.scheduling.shortfalls import mark_shortfalls
@@ -51,13 +51,13 @@ def fill_trip(
         later_highlights = [
             place for later_day in later_days for place in highlights.get(later_day.id, [])
         ]
-        quota = ration_places(itinerary, day, places, get_daily_effort(itinerary.preferences, day))
+        quota = allocate_quota(itinerary, day, places, get_daily_effort(itinerary.preferences, day))
         new_day = _route_places(
             Shortlister(itinerary, day, quota, must_see_ids),
             _exclude_places(places, later_highlights),
             highlights[day.id],
         )
-        new_day = add_pre_dinner_drink(itinerary, new_day, candidates)
+        new_day = add_breaks(itinerary, new_day, candidates, quota)
         itinerary = itinerary.replace_day(new_day)
         places = _exclude_places(places, [stop.place for stop in new_day.stops])
 
@@ -80,7 +80,7 @@ def fill_day(
     """Add the best unused places to the stops of `day`, up to `quota` or the trip's pace."""
     preferences = itinerary.preferences
     places = list_offered_places(itinerary, day, candidates)
-    quota = quota or ration_places(itinerary, day, places, get_daily_effort(preferences, day))
+    quota = quota or allocate_quota(itinerary, day, places, get_daily_effort(preferences, day))
     usage, past_usage = count_usage(day.upcoming_stops), count_usage(day.past_stops)
     quota = {key: max(limit - past_usage[key], usage[key]) for key, limit in quota.items()}
     new_day = _route_places(
@@ -89,9 +89,7 @@ def fill_day(
         [] if day.sights else assign_highlights(itinerary, day, places)[day.id],
         list_kept_options(day, preferences, time_score),
     )
-    if quota[Role.DRINK] > count_usage(new_day.upcoming_stops)[Role.DRINK]:
-        return add_pre_dinner_drink(itinerary, new_day, candidates)
-    return new_day
+    return add_breaks(itinerary, new_day, candidates, quota)
 
 
 def _route_places(

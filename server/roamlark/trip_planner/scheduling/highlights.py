@@ -13,6 +13,7 @@ from statistics import median
 from roamlark.trip_planner.itinerary import Day, Itinerary, Role, TripPlace
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY
 from roamlark.trip_planner.requests import TripPreferences
+from roamlark.trip_planner.scheduling.allocation import allocate_quota, list_later_days
 from roamlark.trip_planner.scheduling.eligibility import MAJOR_QUALITY_SCORE
 from roamlark.trip_planner.scheduling.orienteering import (
     OrienteeringProblem,
@@ -29,7 +30,6 @@ from roamlark.trip_planner.scheduling.quotas import (
     list_limited_labels,
 )
 from roamlark.trip_planner.scheduling.ranking import is_destination, score_sights
-from roamlark.trip_planner.scheduling.rationing import list_later_days, ration_places
 from roamlark.trip_planner.scheduling.routing import (
     build_matrices,
     get_search_length,
@@ -67,15 +67,15 @@ def assign_highlights(
         if place.is_sight and (place.id in must_see_ids or is_destination(place, preferences))
     ]
     city_days = [day for day in itinerary.days if day.city == first_day.city]
-    scores = _favour_new_areas(city_days, sights, score_sights(itinerary, sights, must_see_ids))
-    quota = ration_places(itinerary, first_day, sights, get_daily_effort(preferences))
+    scores = _boost_new_areas(city_days, sights, score_sights(itinerary, sights, must_see_ids))
+    quota = allocate_quota(itinerary, first_day, sights, get_daily_effort(preferences))
     open_sights = (
         place
         for place in sorted(sights, key=lambda place: -scores[place.id])
         if any(is_visitable(place, day, preferences) for day in days)
     )
     sights = list(islice(open_sights, BASE_SIGHT_COUNT + SIGHT_COUNT_PER_DAY * len(days)))
-    scores = _favour_essential_sights(len(days), sights, scores)
+    scores = _boost_essential_sights(len(days), sights, scores)
 
     problem = _build_problem(days, sights, scores, quota, preferences)
     # The first division in a city places its best sights, so it gets the longest search.
@@ -88,19 +88,19 @@ def assign_highlights(
     }
 
 
-def _favour_new_areas(
+def _boost_new_areas(
     days: Sequence[Day], sights: Sequence[TripPlace], scores: dict[str, float]
 ) -> dict[str, float]:
     """Raise the scores of the sights that are far from the middle of each of `days`."""
-    centres = [day.sights[len(day.sights) // 2] for day in days if day.sights]
+    centers = [day.sights[len(day.sights) // 2] for day in days if day.sights]
     return scores | {
         place.id: scores[place.id] * NEW_AREA_FACTOR
         for place in sights
-        if centres and place.measure_distance(centres) > VISITED_AREA_RADIUS_METERS
+        if centers and place.measure_distance(centers) > VISITED_AREA_RADIUS_METERS
     }
 
 
-def _favour_essential_sights(
+def _boost_essential_sights(
     day_count: int, ranked_sights: Sequence[TripPlace], scores: dict[str, float]
 ) -> dict[str, float]:
     """Raise the scores of the very best sights, so that no compact day displaces them."""

@@ -26,7 +26,7 @@ from roamlark.trip_planner.scheduling.windows import Window, get_day_start
 MIN_SEARCH_LENGTH = 25
 MAX_SEARCH_LENGTH = 80
 SEARCH_LENGTH_PER_TRIP = 220
-NEIGHBOUR_COUNT = 14
+NEIGHBOR_COUNT = 14
 MAX_SOLVER_SECONDS = 0.5
 REPETITION_COST = 140
 FOOD_CATEGORIES = {Category.RESTAURANT, Category.CAFE}
@@ -96,7 +96,7 @@ def solve_problem(problem: OrienteeringProblem, search_length: int) -> list[list
         problem,
         max_seconds=MAX_SOLVER_SECONDS * len(problem.tours),
         max_stalled_iteration_count=search_length,
-        neighbour_count=NEIGHBOUR_COUNT,
+        neighbor_count=NEIGHBOR_COUNT,
         initial_tours=build_greedy_tours(problem),
     )
 

@@ -43,7 +43,7 @@ NEARBY_PLACE_COUNT = 100
 ROUTE_POINT_COUNT = 4
 SPARE_PLACE_COUNT = 1
 HIGHLIGHT_SCORE = 450
-NEIGHBOURHOOD_RADIUS_METERS = 1200
+NEIGHBORHOOD_RADIUS_METERS = 1200
 # Added to every option of a role. It exceeds the cost of the travel that the role justifies.
 ROLE_SCORES = {
     Role.SIGHT: 170,
@@ -72,7 +72,7 @@ class Shortlister:
         self, places: Sequence[TripPlace], highlights: Sequence[TripPlace]
     ) -> list[Option]:
         """Offer `highlights`, and the other `places` at a discount for their distance from them."""
-        route: Route = [*self.day.sights, *highlights] or [self._find_centre(places)]
+        route: Route = [*self.day.sights, *highlights] or [self._find_center(places)]
         distances = {place.id: place.measure_distance(route) for place in places}
         nearest_places = sorted(places, key=lambda place: distances[place.id])
         sights = [place for place in nearest_places if place.is_sight]
@@ -86,7 +86,7 @@ class Shortlister:
             scores[place.id] += HIGHLIGHT_SCORE if place.id in highlight_ids else 0
         return self._list_sight_options(sights, scores) + self._list_venue_options(venues, route)
 
-    def _find_centre(self, places: Sequence[TripPlace]) -> Point:
+    def _find_center(self, places: Sequence[TripPlace]) -> Point:
         """Without highlights, the day centres on the best minor sight that is open."""
         open_sights = (
             place
@@ -206,7 +206,7 @@ def _rank_venues(venues: Sequence[TripPlace], scores: ScoresById, point: Point) 
 
 def _compute_proximity(distance_meters: float) -> float:
     """Return 1 for no distance, falling to 0.5 at the edge of a neighbourhood."""
-    return 1 / (1 + (distance_meters / NEIGHBOURHOOD_RADIUS_METERS) ** 2)
+    return 1 / (1 + (distance_meters / NEIGHBORHOOD_RADIUS_METERS) ** 2)
 
 
 def _get_group_key(place: TripPlace) -> str:

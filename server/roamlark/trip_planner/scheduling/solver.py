@@ -13,7 +13,7 @@ from roamlark.trip_planner.scheduling.orienteering import OrienteeringProblem
 SEED = 1
 # PyVRP's costs are integers. Scores are scaled so that one time unit is worth about this much.
 COST_PER_TIME_UNIT = 100
-DEFAULT_NEIGHBOUR_COUNT = 30
+DEFAULT_NEIGHBOR_COUNT = 30
 MAX_PERTURBATION_COUNT = 40
 HISTORY_LENGTH = 50
 PENALTY_PARAMS = pyvrp.PenaltyParams(
@@ -34,7 +34,7 @@ def solve_orienteering(
     *,
     max_seconds: float,
     max_stalled_iteration_count: int | None = None,
-    neighbour_count: int = DEFAULT_NEIGHBOUR_COUNT,
+    neighbor_count: int = DEFAULT_NEIGHBOR_COUNT,
     initial_tours: Sequence[Sequence[int]] = (),
 ) -> list[list[int]]:
     """Return the indexes of `problem.visits` for each of `problem.tours`, in visiting order.
@@ -55,7 +55,7 @@ def solve_orienteering(
         for tour, limits in zip(initial_tours, problem.tours, strict=False)
         if tour
     ]
-    algorithm = _build_algorithm(data, pyvrp.Solution(data, initial_routes), neighbour_count)
+    algorithm = _build_algorithm(data, pyvrp.Solution(data, initial_routes), neighbor_count)
     solution = algorithm.run(stop.MultipleCriteria(criteria), collect_stats=False).best
     tours_by_limits = defaultdict(list)
     for route in solution.routes():
@@ -65,9 +65,9 @@ def solve_orienteering(
 
 
 def _build_algorithm(
-    data: pyvrp.ProblemData, initial_solution: pyvrp.Solution, neighbour_count: int
+    data: pyvrp.ProblemData, initial_solution: pyvrp.Solution, neighbor_count: int
 ) -> pyvrp.IteratedLocalSearch:
-    neighbourhood = search.NeighbourhoodParams(num_neighbours=neighbour_count)
+    neighbourhood = search.NeighbourhoodParams(num_neighbours=neighbor_count)
     perturbation_count = min(MAX_PERTURBATION_COUNT, max(3, data.num_locations // 4))
     local_search = search.LocalSearch(
         data,

@@ -22,7 +22,7 @@ def list_later_days(itinerary: Itinerary, day: Day) -> list[Day]:
     ]
 
 
-def ration_places(
+def allocate_quota(
     itinerary: Itinerary, day: Day, places: Sequence[TripPlace], max_effort: int
 ) -> Quota:
     """Return the quota for `max_effort`, adjusted so that few `places` last for the whole stay."""
