@@ -19,7 +19,8 @@ const Banner = ({
 }) => {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
-  const { hasLargeText } = useBreakpoint();
+  const { hasLargeText, isNarrow } = useBreakpoint();
+  const isStacked = hasLargeText || isNarrow;
   const isInfo = tone === "info";
   const actionLink = action && <TextLink color={foreground} {...action} />;
 
@@ -44,10 +45,10 @@ const Banner = ({
               {message}
             </ThemedText>
           )}
-          {hasLargeText && actionLink}
+          {isStacked && actionLink}
         </View>
       </View>
-      {!hasLargeText && actionLink}
+      {!isStacked && actionLink}
     </View>
   );
 };
