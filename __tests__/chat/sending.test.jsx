@@ -51,6 +51,25 @@ test("sends the position only if location is already permitted", async () => {
   expect(listSentMessages()[0].position).toBeNull();
 });
 
+test.each([
+  ["waits for a first fix", 1000, { lat: 1, lng: 2 }],
+  ["gives up on a slow fix", 60_000, null],
+])("a message %s", async (_, delayMs, expectedPosition) => {
+  const location = {
+    checkPermission: async () => "granted",
+    getPosition: () =>
+      new Promise((resolve) =>
+        setTimeout(() => resolve({ lat: 1, lng: 2 }), delayMs),
+      ),
+  };
+  await renderChat({ services: { location } });
+
+  await sendText("Coffee");
+  await advanceTime(2000);
+
+  expect(listSentMessages()[0].position).toEqual(expectedPosition);
+});
+
 test("a suggestion is sent without touching the draft", async () => {
   await renderChat();
   await sendText("Dinner tonight");

@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 import { ScrollView } from "react-native";
 import * as userMessageModule from "@components/chat/UserMessage";
+import { listLatestPlaces } from "@utils/chatThread";
 import {
   buildMessage,
   getButton,
@@ -95,6 +96,16 @@ test("a Plan item opens its Plan at its day", async () => {
   await pressButton(/Pack/);
 
   expect(getCurrentRoute().params).toEqual({ planId: "plan-1", day: 3 });
+});
+
+test("the map pane gets only the first city of a trip", () => {
+  const days = ["Lisbon", "Porto"].map((cityName) => ({
+    cityName,
+    stops: [{ place: { id: cityName } }],
+  }));
+  const cards = [{ trip: { city: { name: "Lisbon" }, days } }];
+
+  expect(listLatestPlaces([{ cards }])).toEqual([{ id: "Lisbon" }]);
 });
 
 test("a failed load offers to try again", async () => {

@@ -1,35 +1,16 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
 import { QUERY_KEYS } from "@api/queryKeys";
 import { sendMessage } from "@api/services/chatService";
 import { announceText } from "@utils/announceText";
 import { addTurnToPages } from "@utils/chatThread";
-import { usePosition } from "./useLocation";
+import { useMessageLocation } from "./useMessageLocation";
 
 // The server stored nothing, and the same request would be refused again.
 const isRefusal = (error) =>
   ["consent_required", "chat_limit_reached"].includes(error.code) ||
   [413, 422].includes(error.status);
-
-const useMessageLocation = () => {
-  const { data: position, refetch } = usePosition();
-  const mapCityId = useSelector((state) => state.preferences.mapCity?.id);
-
-  // The tab stays mounted while the user travels.
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
-
-  return {
-    position: position && { lat: position.lat, lng: position.lng },
-    mapCityId,
-  };
-};
 
 const storeTurn = async (queryClient, turn) => {
   const queryKey = QUERY_KEYS.chatMessages;
@@ -55,7 +36,7 @@ const storeTurn = async (queryClient, turn) => {
 export const useMessageDelivery = ({ onRefusal }) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const location = useMessageLocation();
+  const readLocation = useMessageLocation();
   const [unconfirmedMessages, setUnconfirmedMessages] = useState([]);
 
   const removeUnconfirmed = ({ id }) =>
@@ -73,7 +54,8 @@ export const useMessageDelivery = ({ onRefusal }) => {
   };
 
   const { mutate: deliver, isPending } = useMutation({
-    mutationFn: ({ id, text }) => sendMessage({ id, text, ...location }),
+    mutationFn: async ({ id, text }) =>
+      sendMessage({ id, text, ...(await readLocation()) }),
     onMutate: (message) => setUnconfirmed(message, "sending"),
     onSuccess: async (turn, message) => {
       await storeTurn(queryClient, turn);

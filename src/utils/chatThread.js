@@ -2,8 +2,12 @@ import { toCalendarDate } from "./dates";
 
 const getLocalDate = (message) => toCalendarDate(new Date(message.createdAt));
 
+// A map that fits several cities would show no streets.
+const listFirstCityStops = ({ city, days }) =>
+  days.filter((day) => day.cityName === city.name).flatMap((day) => day.stops);
+
 const listCardPlaces = (card) => {
-  const stops = card.trip?.days.flatMap((day) => day.stops) ?? card.items ?? [];
+  const stops = card.trip ? listFirstCityStops(card.trip) : (card.items ?? []);
   return card.places ?? stops.map((stop) => stop.place).filter(Boolean);
 };
 

@@ -252,3 +252,9 @@ def test_every_city_of_a_holiday_area_is_in_the_city_list():
 
 def test_meal_that_gives_the_time_is_not_the_kind_of_place():
     assert parse_text("a walk after lunch").place.list_categories() == ["park"]
+
+
+def test_every_food_that_someone_does_not_eat_is_ruled_out():
+    terms = parse_text("he doesnt eat pork and seafood").place.terms
+
+    assert [(item.term.tag, item.is_negated) for item in terms] == [("seafood", True)]

@@ -162,3 +162,11 @@ async def test_terminal_is_added_to_the_airport(chat):
     ride = (await chat.get_card("a car to the airport", "terminal 2"))["ride"]
 
     assert ride["dropoff"]["name"].endswith("(LIS), Terminal 2")
+
+
+async def test_unnamed_airport_is_the_local_one(chat, create_place):
+    await create_place(name="Zimborio", category=Category.LANDMARK)
+
+    ride = (await chat.get_card("taxi from airport to zimborio"))["ride"]
+
+    assert ride["pickup"]["name"].endswith("(LIS)")

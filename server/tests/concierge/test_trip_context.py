@@ -157,3 +157,11 @@ async def test_trip_can_be_shifted(chat, draft):
 
 async def test_new_length_in_the_same_city_keeps_the_start(chat, draft):
     assert (await chat.get_card("just 1 day in lisbon"))["trip"]["startDate"] == "2027-06-11"
+
+
+async def test_question_about_the_next_city_describes_the_transfer(chat, sights, create_place):
+    await create_place(category=Category.MUSEUM, lat=41.1465, lng=-8.611, quality_score=0.8)
+
+    reply = await chat.get_reply("1 day in lisbon and 2 in porto", "how do we get to porto")
+
+    assert "from Lisbon to Porto. Set off at" in reply["text"]

@@ -144,6 +144,8 @@ async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQu
             compute_distance_meters(default_city, airport_cities[0]) <= airports.CITY_RADIUS_METERS
         )
         return default_city if is_reachable else airport_cities[0]
+    # A bare "airport" is also a district of Honolulu.
+    names = [name for name in names if not airports.split_words(name) <= airports.GENERIC_WORDS]
     if len(names) < (2 if context.default_city else 1):
         return None
     areas = [await resolve_area(db, text=name, near=context.default_city) for name in names]

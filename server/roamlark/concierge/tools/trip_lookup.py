@@ -17,7 +17,7 @@ from roamlark.places.models import Place
 from roamlark.places.names import build_name_key
 from roamlark.places.travel import TravelMode, estimate_travel
 from roamlark.trip_planner.itinerary import Day, Role, Stop
-from roamlark.trip_planner.minutes import convert_to_time, get_local_minute
+from roamlark.trip_planner.minutes import convert_to_time
 from roamlark.trip_planner.requests import Meal
 from roamlark.trip_planner.wording import describe_transfer
 
@@ -47,6 +47,7 @@ class DayFacts(BaseModel):
     walking_meters: int
     """Between the day's stops, without the way from and to the hotel."""
     transfer: str | None = None
+    transfer_destination: str | None = None
 
 
 class TripFacts(BaseModel):
@@ -85,7 +86,7 @@ def find_next_stop(
 ) -> tuple[Day, Stop] | None:
     """Return the first stop of the day, or its `meal`, that has not started."""
     for day in _select_days(context, day_input or "today"):
-        minute = get_local_minute(context.now, day.date, day.city.time_zone)
+        minute = day.get_minute(context.now)
         for stop in _select_stops(day, TripLookup(meal=meal)):
             # A traveller who is late for a meal still goes there.
             if stop.span and (stop.span.end if meal else stop.span.start) >= minute:
@@ -125,6 +126,7 @@ def _build_day_facts(day: Day, lookup: TripLookup) -> DayFacts:
         stops=list(map(_build_stop_facts, _select_stops(day, lookup))),
         walking_meters=sum(leg.distance_meters for leg in legs if leg.mode == TravelMode.WALK),
         transfer=describe_transfer(day.transfer) if day.transfer else None,
+        transfer_destination=day.transfer.destination_name if day.transfer else None,
     )
 
 

@@ -103,7 +103,7 @@ def _read_stop(utterance: Utterance, match: Match, group: str, day: Day) -> Stop
     # The day, already consumed, can end the group, as in "swap the museum on Friday".
     words = (match.groupdict().get(group) or "").lstrip("# ")
     start = match.end(group) - len(words) if words else 0
-    words = re.sub(r"( (on|for|to))?( #.*)?$", "", words)
+    words = re.sub(r"( (on|of|for|to))?( #.*)?$", "", words)
     if not words:
         return None
 

@@ -7,6 +7,7 @@ from roamlark.concierge.providers.rule_based import (
     esims,
     fallback_replies,
     lookups,
+    ride_locations,
     rides,
     searches,
     trip_questions,
@@ -53,7 +54,7 @@ def choose_action(request: ParsedRequest, state: DialogueState) -> Action | None
     return (
         _check_request(request, intent)
         or _explain_masked_value(request, intent, state)
-        or rides.answer_location_question(request, intent, state)
+        or ride_locations.answer_location_question(request, intent, state)
         or card_replies.explain_card(request, intent, state)
         or trip_questions.build_trip_lookup(request, intent, state)
         or trip_stays.build_date_shift(request, state)
@@ -87,7 +88,7 @@ def _explain_masked_value(
 ) -> Reply | None:
     if intent or not request.utterance.contains("masked_value"):
         return None
-    if state.is_awaiting(*rides.PICKUP_PROBLEMS, *rides.DROPOFF_PROBLEMS):
+    if state.is_awaiting(*ride_locations.PICKUP_PROBLEMS, *ride_locations.DROPOFF_PROBLEMS):
         return get_fixed_reply("masked_address")
     is_date = request.utterance.contains("masked_date")
     return get_fixed_reply("masked_date" if is_date else "masked_value")

@@ -13,7 +13,13 @@ from roamlark.concierge.understanding.request import ParsedRequest
 
 SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
 SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "travel_advice")
-UNSUPPORTED_TOPIC_PHRASES = ("transport_booking", "unlisted_service", "opinion", "crowds")
+UNSUPPORTED_TOPIC_PHRASES = (
+    "transit_timetable",
+    "transport_booking",
+    "unlisted_service",
+    "opinion",
+    "crowds",
+)
 MAX_HINT_UNPARSED_WORD_COUNT = 2
 HINTS_BY_QUERY_TYPE: dict[type, str] = {
     EsimQuery: "esim_hint",

@@ -1,8 +1,12 @@
 """Builds the arguments of `quote_ride` from a request and the ride before it."""
 
-import re
-
 from roamlark.adapters.ai import TripOutline
+from roamlark.concierge.providers.rule_based.ride_locations import (
+    build_location_input,
+    build_place_input,
+    correct_location,
+    read_dropoff_stop,
+)
 from roamlark.concierge.providers.rule_based.schedules import (
     SHIFT_DIRECTIONS,
     changes_schedule,
@@ -10,28 +14,19 @@ from roamlark.concierge.providers.rule_based.schedules import (
     update_schedule,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.trip_questions import find_meal
 from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
-from roamlark.concierge.tools.rides import RideQuery, StopInput, TimeKind
+from roamlark.concierge.tools.rides import RideQuery, TimeKind
 from roamlark.concierge.tools.schedule import Schedule
-from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, build_endpoint
+from roamlark.concierge.understanding.routes import EndpointKind, build_endpoint
 from roamlark.concierge.understanding.times import TimeRole
-from roamlark.rides.airports import TERMINAL_PATTERN
 from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
-from roamlark.rides.schemas import MAX_LOCATION_TEXT_LENGTH, MAX_PASSENGER_COUNT
+from roamlark.rides.schemas import MAX_PASSENGER_COUNT
 
-PICKUP_PROBLEMS = (
-    ProblemCode.PICKUP_REQUIRED,
-    ProblemCode.PICKUP_AIRPORT_REQUIRED,
-    ProblemCode.PICKUP_EQUALS_DROPOFF,
-)
-DROPOFF_PROBLEMS = (ProblemCode.DROPOFF_REQUIRED, ProblemCode.DROPOFF_AIRPORT_REQUIRED)
 TIME_KINDS: dict[TimeRole | None, TimeKind] = {
     TimeRole.FLIGHT: "flight_at",
     TimeRole.ARRIVAL: "arrive_by",
@@ -67,7 +62,7 @@ def refine_ride_query(
     if name := extract_name(request.utterance.copy(), "onward_ride"):
         ends = {
             "pickup": previous.dropoff,
-            "dropoff": _build_location_input(build_endpoint(name), request, state),
+            "dropoff": build_location_input(build_endpoint(name), request, state),
             "time_kind": "pickup_at",
         }
         return _apply_request(previous.model_copy(update=ends), request, state)
@@ -78,38 +73,7 @@ def refine_ride_query(
     has_change = changes_schedule(request) or request.party_size or request.bare_number
     if route.is_whole_message and (has_change or route.pickup or route.dropoff):
         return _apply_request(previous, request, state)
-    return _correct_location(previous, request, state)
-
-
-def answer_location_question(
-    request: ParsedRequest, intent: Intent | None, state: DialogueState
-) -> RideQuery | None:
-    """Take the whole message as the pickup or drop-off that the last reply asked for."""
-    previous, text = state.last_query, request.utterance.text
-    is_asked = state.is_awaiting(*PICKUP_PROBLEMS, *DROPOFF_PROBLEMS)
-    if not (is_asked and state.problem and isinstance(previous, RideQuery)):
-        return None
-    if text not in state.problem.options and not _is_location_answer(request, intent):
-        return None
-    endpoint = build_endpoint(text[:MAX_LOCATION_TEXT_LENGTH].rstrip(".!"))
-    location = _build_location_input(endpoint, request, state)
-    field_name = "pickup" if state.is_awaiting(*PICKUP_PROBLEMS) else "dropoff"
-    return previous.model_copy(update={field_name: location})
-
-
-def _correct_location(
-    ride: RideQuery, request: ParsedRequest, state: DialogueState
-) -> RideQuery | None:
-    """Apply "wait, it's Stansted" or "terminal 2" to the airport, or else to the drop-off."""
-    is_from_airport = ride.pickup is not None and ride.pickup.kind == RideLocationKind.AIRPORT
-    field_name, location = ("pickup", ride.pickup) if is_from_airport else ("dropoff", ride.dropoff)
-    name = extract_name(request.utterance.copy(), "corrected_name")
-    if location and (terminal := TERMINAL_PATTERN.search(request.utterance.text)):
-        name = f"{TERMINAL_PATTERN.sub('', location.text or '')[:100]} airport {terminal[0]}"
-    if name is None:
-        return None
-    location = _build_location_input(build_endpoint(name.strip()), request, state)
-    return ride.model_copy(update={field_name: location})
+    return correct_location(previous, request, state)
 
 
 def _build_trip_ride(request: ParsedRequest, state: DialogueState) -> RideQuery:
@@ -150,22 +114,11 @@ def _is_same_ride(request: ParsedRequest, state: DialogueState) -> bool:
     return state.is_awaiting(ProblemCode.DROPOFF_AIRPORT_REQUIRED) and is_listed
 
 
-def _is_location_answer(request: ParsedRequest, intent: Intent | None) -> bool:
-    utterance, place = request.utterance, request.place
-    if build_endpoint(utterance.text).kind in (EndpointKind.POSITION, EndpointKind.HOTEL):
-        return True
-    if not utterance.contains("bare_name") or utterance.contains("small_talk"):
-        return False
-    # "Hotel Miradouro" is a name, but "museums" is a new request.
-    is_name = intent is None or bool(place.unparsed_words) or len(place.terms) > 1
-    return intent in (None, Intent.FIND_PLACES) and is_name and not changes_schedule(request)
-
-
 def _build_visit_ride(
     request: ParsedRequest, visit: Visit, state: DialogueState
 ) -> RideQuery | None:
     """Return the ride to or back from the place under discussion, if `request` asks for one."""
-    dropoff, place = request.route.dropoff, _build_place_input(request, state)
+    dropoff, place = request.route.dropoff, build_place_input(request, state)
     has_time = bool(visit.schedule.time or visit.schedule.day_part)
     if request.utterance.contains("return_ride") and has_time and request.timing.times:
         return RideQuery(pickup=place, schedule=visit.schedule)
@@ -190,8 +143,8 @@ def _apply_request(
         time_kind = TIME_KINDS.get(timing.times[0].role, default_kind)
     elif timing.offset:
         time_kind = "pickup_at"
-    pickup = _build_location_input(route.pickup, request, state) or base.pickup
-    dropoff = _build_location_input(route.dropoff, request, state) or base.dropoff
+    pickup = build_location_input(route.pickup, request, state) or base.pickup
+    dropoff = build_location_input(route.dropoff, request, state) or base.dropoff
     airport = RideLocationInput(kind=RideLocationKind.AIRPORT)
     if request.utterance.contains("landing"):
         pickup, time_kind = pickup or airport, "flight_at"
@@ -208,22 +161,11 @@ def _apply_request(
         city=route.city or (None if state.is_awaiting_city else base.city),
         pickup=pickup,
         dropoff=dropoff,
-        dropoff_stop=_read_dropoff_stop(request, state) or base.dropoff_stop,
+        dropoff_stop=read_dropoff_stop(request, state) or base.dropoff_stop,
         schedule=update_schedule(base.schedule, request, state, first_hour=first_hour),
         time_kind=time_kind,
         passenger_count=passenger_count,
     )
-
-
-def _read_dropoff_stop(request: ParsedRequest, state: DialogueState) -> StopInput | None:
-    """Read "to the next stop", and "to dinner" unless places for it were just listed."""
-    dropoff = request.route.dropoff
-    if dropoff and dropoff.kind == EndpointKind.NEXT_STOP:
-        return "next"
-    is_reference = dropoff and dropoff.kind == EndpointKind.REFERENCE
-    if dropoff and is_reference and not isinstance(state.last_query, Visit):
-        return find_meal(dropoff.text)
-    return None
 
 
 def _get_first_hour(request: ParsedRequest, state: DialogueState) -> int:
@@ -234,30 +176,3 @@ def _get_first_hour(request: ParsedRequest, state: DialogueState) -> int:
     mention = timing.times[0]
     is_evening_next = mention.value <= now.time() < mention.resolve(first_hour=12)
     return 12 if is_evening_next or (timing.date and now.hour >= 12) else 0
-
-
-def _build_location_input(
-    endpoint: Endpoint | None, request: ParsedRequest, state: DialogueState
-) -> RideLocationInput | None:
-    if endpoint is None:
-        return None
-    match endpoint.kind:
-        case EndpointKind.POSITION:
-            return RideLocationInput(kind=RideLocationKind.CURRENT_POSITION)
-        case EndpointKind.HOTEL:
-            return RideLocationInput(kind=RideLocationKind.HOTEL)
-        case EndpointKind.AIRPORT:
-            name = re.sub(r"(my|our|the) (flight|plane)", "", endpoint.text, flags=re.IGNORECASE)
-            return RideLocationInput(kind=RideLocationKind.AIRPORT, text=name.strip() or None)
-        case EndpointKind.NEXT_STOP:
-            return None
-        case EndpointKind.REFERENCE:
-            is_stop = endpoint == request.route.dropoff and _read_dropoff_stop(request, state)
-            return None if is_stop else _build_place_input(request, state)
-        case None:
-            return RideLocationInput(kind=RideLocationKind.TEXT, text=endpoint.text)
-
-
-def _build_place_input(request: ParsedRequest, state: DialogueState) -> RideLocationInput | None:
-    place_id = state.find_place_id(request)
-    return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id) if place_id else None

@@ -27,7 +27,7 @@ def describe_trip_facts(request: ParsedRequest, lookup: TripLookup, facts: TripF
     if topic == TripTopic.COST:
         return _describe_cost(facts)
     if topic == TripTopic.TRANSFER:
-        return _describe_transfer(facts.days[0], facts)
+        return _describe_transfer(request, facts)
     return _describe_stops(facts.days[0], facts) if lookup.date else _describe_overview(facts)
 
 
@@ -85,13 +85,16 @@ def _describe_cost(facts: TripFacts) -> Reply:
     return Reply(text, ["Make it cheaper"])
 
 
-def _describe_transfer(day: DayFacts, facts: TripFacts) -> Reply:
-    text = join_sentences(
-        f"You travel {describe_day(day.date, facts.today)}.",
-        day.transfer,
-        "I can’t book flights or trains, so check the timetable.",
+def _describe_transfer(request: ParsedRequest, facts: TripFacts) -> Reply:
+    destination_names = request.trip.list_city_names()[-1:]
+    sentences = [
+        f"You travel {describe_day(day.date, facts.today)}. {day.transfer}"
+        for day in facts.days
+        if day.transfer and destination_names in ([], [day.transfer_destination])
+    ]
+    return Reply(
+        join_sentences(*sentences, "I can’t book flights or trains, so check the timetable.")
     )
-    return Reply(text)
 
 
 def _describe_stops(day: DayFacts, facts: TripFacts) -> Reply:

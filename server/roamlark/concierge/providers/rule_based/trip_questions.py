@@ -82,11 +82,10 @@ def _build_day_lookup(
 
 
 def _build_transfer_lookup(request: ParsedRequest, outline: TripOutline) -> TripLookup | None:
-    city_names = request.trip.list_city_names() or list(outline.city_names_by_date.values())
-    dates = outline.list_dates(city_names[-1])
-    is_later_city = bool(dates) and dates[0] != outline.list_dates()[0]
+    first_name, *later_names = dict.fromkeys(outline.city_names_by_date.values())
+    destination_name = (request.trip.list_city_names() or later_names or [first_name])[-1]
     is_to_city = not request.utterance.contains("ride_location_airport") and not request.place.terms
-    return TripLookup(date=dates[0]) if is_later_city and is_to_city else None
+    return TripLookup() if is_to_city and destination_name in later_names else None
 
 
 def _get_default_date(outline: TripOutline, state: DialogueState) -> DayInput | None:
