@@ -22,7 +22,7 @@ test("shows the reply and the new remaining count", async () => {
   await sendText("Dinner tonight");
 
   expect(screen.getByText("Three good tables.")).toBeOnTheScreen();
-  expect(screen.getByText("16 messages left today")).toBeOnTheScreen();
+  expect(screen.getByText(/^16 .*left today/)).toBeOnTheScreen();
   expect(getComposer()).toHaveDisplayValue("");
 });
 

@@ -3,7 +3,6 @@
 import calendar
 import re
 from collections.abc import Callable
-from itertools import pairwise
 
 from roamlark.core.number_words import NUMBER_WORD_RUN_PATTERN, convert_to_digits
 
@@ -71,13 +70,14 @@ CURRENCY_SUFFIX_PATTERN = re.compile(rf" ?{CURRENCY}", re.I)
 UNIT_SUFFIX_PATTERN = re.compile(r":\d\d| ?(?:[ap]m|people|adults|guests|days|nights)\b", re.I)
 
 # Commas and colons separate digits too, except within a time, a date or an amount.
-PUNCTUATED_RUN_PATTERN = re.compile(rf"[+＋]?\d(?:(?:{SEPARATOR}|[/,，:：;])*\d)*")
+PUNCTUATED_RUN_PATTERN = re.compile(rf"[+＋]?\d(?:(?:(?!\. ){SEPARATOR}|[/,，:：;])*\d)*")
 CLOCK_TIME_PATTERN = re.compile(r"(?<![\d:.])(?:[01]?\d|2[0-4])[:.][0-5]\d(?!\d|[:.]\d)")
 THOUSANDS_PATTERN = re.compile(
     r"(?<![\d+＋])(?<!\d,)[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?:\.\d\d)?(?!,?\d)"
 )
 HOUSE_NUMBER_AND_POSTCODE_PATTERN = re.compile(r"[^,]+, [^,]+")
 MIN_NUMBER_WORD_COUNT = 4
+MAX_AGE = 100
 
 
 def mask_text(text: str) -> str:
@@ -160,7 +160,8 @@ def _mask_punctuated_run(match: re.Match[str]) -> str:
     )
     if HOUSE_NUMBER_AND_POSTCODE_PATTERN.fullmatch(run) and ":" not in remainder:
         return run
-    return _mask_run(run) if _is_private_sequence(remainder) else run
+    # Colons never separate the items of a list.
+    return _mask_run(run) if _is_private_sequence(re.sub("[:：]", "", remainder)) else run
 
 
 def _mask_number_words(match: re.Match[str]) -> str:
@@ -172,15 +173,15 @@ def _mask_number_words(match: re.Match[str]) -> str:
 
 def _is_private_sequence(run: str) -> bool:
     """Whether `run` is as long as a phone number, and is no list of ages, times or prices."""
-    items = [digits for item in re.split("[,，;]", run) if (digits := re.sub(r"\D", "", item))]
+    items = re.findall(r"\d+", run)
     other_items = [item for item in items if not re.fullmatch(YEAR, item)]
     if all(len(item) <= 2 for item in other_items):
         items = other_items
     if sum(map(len, items)) < MIN_PHONE_DIGIT_COUNT:
         return False
     values = list(map(int, items))
-    is_ascending = len(values) > 2 and all(first < second for first, second in pairwise(values))
-    return not (is_ascending and all(value < 100 or value % 5 == 0 for value in values))
+    is_ordered = len(values) > 2 and sorted(set(values)) in (values, values[::-1])
+    return not (is_ordered and all(value < MAX_AGE or value % 5 == 0 for value in values))
 
 
 def _mask_run(run: str) -> str:

@@ -61,7 +61,7 @@ def _find_last_card_reply_name(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> str | None:
     if request.utterance.contains("save_request"):
-        return "save_trip" if state.has_open_draft else "save_place"
+        return "save_trip" if state.follows_trip_answer else "save_place"
     if intent or request.party_size or request.timing.times or request.day_count:
         return None
     reply_names = CARD_REPLIES_BY_QUERY_TYPE.get(type(state.last_query), {})

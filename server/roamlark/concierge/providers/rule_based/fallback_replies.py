@@ -60,7 +60,7 @@ def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Re
     names = [
         item.name for item in request.trip.destinations if is_well_known_destination(item.name)
     ]
-    if names and not (state.has_open_draft and state.find_outline(request)):
+    if names and not (state.follows_trip_answer and state.find_outline(request)):
         return _ask_about_destination(capitalize_name(names[0]))
     is_unrelated = len(request.place.unparsed_words) > MAX_HINT_UNPARSED_WORD_COUNT
     hint_name = None if is_unrelated else HINTS_BY_QUERY_TYPE.get(type(state.last_query))

@@ -58,7 +58,8 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
         "revision_verb", "continuation"
     )
     is_liking = request.utterance.contains("liking") and not request.revisions
-    is_search = preferences.interests and not (is_liking or request.revisions)
+    is_statement = is_liking or request.revisions or request.utterance.contains("diet_statement")
+    is_search = preferences.interests and not is_statement
     if conditions != AddPreferences() and not (is_search or is_about_stop):
         yield conditions
     if is_liking:

@@ -51,7 +51,8 @@ def correct_location(
     field_name, location = ("pickup", ride.pickup) if is_from_airport else ("dropoff", ride.dropoff)
     name = extract_name(request.utterance.copy(), "corrected_name")
     if location and (terminal := TERMINAL_PATTERN.search(request.utterance.text)):
-        name = f"{TERMINAL_PATTERN.sub('', location.text or '')[:MAX_NAME_LENGTH]} airport {terminal[0]}"
+        airport_name = TERMINAL_PATTERN.sub("", location.text or "")[:MAX_NAME_LENGTH]
+        name = f"{airport_name} airport {terminal[0]}"
     if name is None:
         return None
     location = build_location_input(build_endpoint(name.strip()), request, state)

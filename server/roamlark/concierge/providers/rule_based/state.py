@@ -59,8 +59,8 @@ class DialogueState:
         return self.is_awaiting(*CITY_PROBLEMS)
 
     @property
-    def has_open_draft(self) -> bool:
-        """Whether the last answer was a trip, so that a follow-up is about it."""
+    def follows_trip_answer(self) -> bool:
+        """Whether the last answer drafted, changed or described a trip."""
         return isinstance(self.last_query, TripQuery | TripLookup) and self.problem is None
 
     @property

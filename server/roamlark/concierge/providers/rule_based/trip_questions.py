@@ -74,7 +74,7 @@ def _build_day_lookup(
     if is_bare_date and isinstance(previous, TripLookup) and previous.date:
         return previous.model_copy(update={"date": mention.start})
     is_question = request.utterance.contains("what_question") and not request.revisions
-    if intent is None and state.has_open_draft and (is_bare_date or is_question):
+    if intent is None and state.follows_trip_answer and (is_bare_date or is_question):
         return TripLookup(date=mention.start)
     # `list_plan_items` answers for a saved Plan, because it also has the notes and rides.
     is_draft_agenda = intent == Intent.SHOW_PLAN and not outline.is_saved

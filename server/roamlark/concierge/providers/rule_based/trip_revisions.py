@@ -61,7 +61,7 @@ def ask_for_party_size(
     if intent or has_number or not (state.outline and request.utterance.contains("party_change")):
         return None
     size = state.outline.party_size or 1
-    suggestions = [f"We are {other}" for other in (size - 1, size + 1, size + 2) if other > 1]
+    suggestions = [f"We’re {other} now" for other in (size - 1, size + 1, size + 2) if other > 1]
     return Reply(get_fixed_reply("party_size_required").text, suggestions)
 
 
@@ -70,7 +70,7 @@ def refuse_unsupported_revision(
 ) -> Reply | None:
     """Answer a message about the draft whose only conditions are ones that the planner lacks."""
     note = describe_unmet_trip_conditions(request)
-    if not (note and state.has_open_draft) or intent not in (None, Intent.FIND_PLACES):
+    if not (note and state.follows_trip_answer) or intent not in (None, Intent.FIND_PLACES):
         return None
     is_search = _asks_about_places(request) and not request.utterance.contains("meal_deadline")
     if is_search or refine_trip_query(request, state):
@@ -80,7 +80,7 @@ def refuse_unsupported_revision(
 
 def _list_revisions(request: ParsedRequest, state: DialogueState) -> list[Revision]:
     """The further the conversation has moved from the trip, the more explicit a change must be."""
-    if isinstance(state.last_query, TripQuery) and state.has_open_draft:
+    if isinstance(state.last_query, TripQuery) and state.follows_trip_answer:
         return [*request.revisions, *iterate_implied_revisions(request, state)]
     is_explicit = request.utterance.contains("explicit_revision")
     # After "what's on tomorrow?", "what about Friday?" is another question and moves no dates.
@@ -111,7 +111,7 @@ def _is_for_saved_plan(request: ParsedRequest, state: DialogueState) -> bool:
     if request.utterance.contains("saved_plan") or isinstance(state.last_query, PlanItemQuery):
         return True
     outline, mention = state.outline, request.timing.date
-    if state.has_open_draft or mention is None:
+    if state.follows_trip_answer or mention is None:
         return False
     return outline is None or outline.is_saved or mention.start not in outline.city_names_by_date
 
