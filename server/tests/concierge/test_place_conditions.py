@@ -124,3 +124,18 @@ async def test_shop_is_found_by_its_name(chat, create_place):
     await create_place(name="Loja", category=Category.SHOPPING)
 
     assert await chat.get_place_names("is there a zimborio store") == ["Zimborio Outlet"]
+
+
+async def test_unknown_word_does_not_hide_a_new_time(chat, create_place):
+    await create_place()
+
+    card = await chat.get_card("dinner tonight", "9pm would be grand")
+
+    assert card["visitAt"] == "2027-05-14T21:00:00+01:00"
+
+
+async def test_unknown_dish_is_looked_for_in_names(chat, create_place):
+    await create_place(name="Casa dos Arancini")
+    await create_place(name="Tasquinha")
+
+    assert await chat.get_place_names("where can i get arancini") == ["Casa dos Arancini"]

@@ -23,7 +23,7 @@ const ChatWelcome = ({ canSend, onSend }) => {
   const { t } = useTranslation();
   const [firstName] = useProfile().displayName.split(" ");
   const { data: config } = useConfig();
-  const { hasLargeText, isShort } = useBreakpoint();
+  const { hasLargeText, isLandscapePhone, isShort } = useBreakpoint();
 
   return (
     <View style={styles.content}>
@@ -36,10 +36,12 @@ const ChatWelcome = ({ canSend, onSend }) => {
             {t("chat.welcome.message")}
           </ThemedText>
         </View>
-        <Illustration
-          name="stage-3-fledgling"
-          width={hasLargeText || isShort ? 96 : 160}
-        />
+        {!isLandscapePhone && (
+          <Illustration
+            name="stage-3-fledgling"
+            width={hasLargeText || isShort ? 96 : 160}
+          />
+        )}
       </View>
       <View style={styles.starters}>
         {listStarters(config?.hasEsimStore).map(({ name, ...artwork }) => {

@@ -7,6 +7,7 @@ import { joinFacts } from "@utils/placeText";
 /** One day of the user's Plans. Each row opens its Plan at that day. */
 const PlanItemsCard = ({ items }) => {
   const openPlan = useOpenPlan();
+  const isOnePlan = items.every(({ planId }) => planId === items[0].planId);
 
   return (
     <ListGroup>
@@ -14,7 +15,10 @@ const PlanItemsCard = ({ items }) => {
         <ListItem
           key={id}
           title={title}
-          subtitle={joinFacts([place?.price?.text, planTitle])}
+          subtitle={joinFacts([
+            place?.price?.text,
+            isOnePlan ? place?.kind : planTitle,
+          ])}
           value={time}
           numberOfLines={2}
           leading={

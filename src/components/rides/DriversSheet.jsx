@@ -29,7 +29,7 @@ const DriversSheet = ({ ride, onClose }) => {
         driver.isOpen
           ? t("rides.drivers.open", { time })
           : t("places.hours.unknown.text"),
-        driver.phone,
+        driver.phone.replaceAll(" ", "\u00A0"),
       ])}
       leading={<IconTile icon={CarTaxiFront} />}
       trailing={<Icon source={Phone} />}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import Cover from "@components/Cover";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { formatClockTime } from "@utils/dates";
 import RideDetails from "./RideDetails";
 import RideStatusBadge from "./RideStatusBadge";
@@ -19,25 +20,31 @@ const selectPaletteForTime = (isoDateTime) =>
     ([startTime]) => startTime <= formatClockTime(isoDateTime),
   )[1];
 
-const RideCard = ({ ride }) => (
-  <Card elevation="raised">
-    <Cover
-      scene="ride"
-      palette={selectPaletteForTime(ride.pickupAt)}
-      style={styles.cover}
-    >
-      <RideStatusBadge isOnCover ride={ride} style={styles.badge} />
-    </Cover>
-    <View style={styles.details}>
-      <RideDetails ride={ride} />
-    </View>
-  </Card>
-);
+const RideCard = ({ ride }) => {
+  const { isLandscapePhone } = useBreakpoint();
+
+  return (
+    <Card elevation="raised">
+      {!isLandscapePhone && (
+        <Cover
+          scene="ride"
+          palette={selectPaletteForTime(ride.pickupAt)}
+          style={styles.cover}
+        >
+          <RideStatusBadge isOnCover ride={ride} style={styles.coverBadge} />
+        </Cover>
+      )}
+      <View style={styles.details}>
+        <RideDetails ride={ride} hasBadge={isLandscapePhone} />
+      </View>
+    </Card>
+  );
+};
 
 export default RideCard;
 
 const styles = StyleSheet.create({
   cover: { width: "100%", aspectRatio: 2.4 },
-  badge: { position: "absolute", top: spacing.md, left: spacing.md },
+  coverBadge: { position: "absolute", top: spacing.md, left: spacing.md },
   details: { gap: spacing.md, padding: spacing.lg },
 });

@@ -1,5 +1,6 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Note from "@components/Note";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useRideState } from "@hooks/useRideState";
@@ -7,15 +8,17 @@ import RideActions from "./RideActions";
 import RideHeadline from "./RideHeadline";
 import RideRoute from "./RideRoute";
 import RideStateBanner from "./RideStateBanner";
+import RideStatusBadge from "./RideStatusBadge";
 
 /** The content that `RideCard` and `RideSheet` share. */
-const RideDetails = ({ ride }) => {
+const RideDetails = ({ ride, hasBadge }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const state = useRideState(ride);
 
   return (
     <>
+      {hasBadge && <RideStatusBadge ride={ride} style={styles.badge} />}
       <RideHeadline ride={ride} />
       <RideRoute ride={ride} />
       <RideStateBanner ride={ride} state={state} />
@@ -29,3 +32,5 @@ const RideDetails = ({ ride }) => {
 };
 
 export default RideDetails;
+
+const styles = StyleSheet.create({ badge: { alignSelf: "flex-start" } });

@@ -1,11 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import BottomSheet from "@components/BottomSheet";
 import CoverThumbnail from "@components/CoverThumbnail";
 import QueryBoundary from "@components/QueryBoundary";
 import { useRide } from "@hooks/useRide";
 import RideDetails from "./RideDetails";
-import RideStatusBadge from "./RideStatusBadge";
 
 const RideSheet = ({ rideId, onClose }) => {
   const { t } = useTranslation();
@@ -18,17 +16,10 @@ const RideSheet = ({ rideId, onClose }) => {
       onClose={onClose}
     >
       <QueryBoundary query={rideQuery}>
-        {(ride) => (
-          <>
-            <RideStatusBadge ride={ride} style={styles.badge} />
-            <RideDetails ride={ride} />
-          </>
-        )}
+        {(ride) => <RideDetails hasBadge ride={ride} />}
       </QueryBoundary>
     </BottomSheet>
   );
 };
 
 export default RideSheet;
-
-const styles = StyleSheet.create({ badge: { alignSelf: "flex-start" } });

@@ -41,6 +41,8 @@ def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
         guesses.append(lookups.guess_lookup(request, state))
     if isinstance(action, PlaceSearch):
         guesses.append(searches.guess_search_area(request, action))
+    if is_unknown:
+        action = searches.guess_keyword_search(request, state)
     action = action or fallback_replies.reply_to_unknown_request(request, state)
     return [*filter(None, guesses), action]
 

@@ -10,6 +10,7 @@ from roamlark.concierge.providers.rule_based.ride_locations import (
 from roamlark.concierge.providers.rule_based.schedules import (
     SHIFT_DIRECTIONS,
     changes_schedule,
+    is_clear_correction,
     read_party_size,
     update_schedule,
 )
@@ -71,7 +72,8 @@ def refine_ride_query(
         schedule = Schedule(date=pickup_at.date(), time=pickup_at.time())
         previous = previous.model_copy(update={"schedule": schedule, "time_kind": "pickup_at"})
     has_change = changes_schedule(request) or request.party_size or request.bare_number
-    if route.is_whole_message and (has_change or route.pickup or route.dropoff):
+    is_understood = route.is_whole_message or is_clear_correction(request)
+    if is_understood and (has_change or route.pickup or route.dropoff):
         return _apply_request(previous, request, state)
     return correct_location(previous, request, state)
 

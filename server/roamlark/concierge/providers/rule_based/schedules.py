@@ -35,6 +35,14 @@ def changes_schedule(request: ParsedRequest) -> bool:
     return request.timing.is_stated or request.place.refinement in SHIFT_DIRECTIONS
 
 
+def is_clear_correction(request: ParsedRequest) -> bool:
+    """Whether a new time or party is clear despite an unknown word: "8pm would be grand"."""
+    place = request.place
+    has_change = request.timing.times or request.party_size or place.refinement in SHIFT_DIRECTIONS
+    is_question = request.utterance.contains("general_question")
+    return bool(has_change) and len(place.unparsed_words) <= 1 and not is_question
+
+
 def read_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
     return request.party_size or (None if _is_bare_hour(request, state) else request.bare_number)
 

@@ -2,6 +2,7 @@
 
 from roamlark.concierge.providers.rule_based.schedules import (
     changes_schedule,
+    is_clear_correction,
 )
 from roamlark.concierge.providers.rule_based.search_filters import read_price_levels, read_subject
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -20,6 +21,8 @@ from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.search import PlaceSort
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
+
+MAX_KEYWORD_WORD_COUNT = 2
 
 
 def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool) -> PlaceSearch:
@@ -60,7 +63,7 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         return _apply_request(previous, request, state).model_copy(update={"location": location})
     if previous and (airport_name := _read_airport_answer(request, state)):
         return previous.model_copy(update={"location": Location(near=airport_name)})
-    if place.unparsed_words:
+    if place.unparsed_words and not is_clear_correction(request):
         return previous if _adds_unknown_condition(request) else None
     has_condition = (
         changes_schedule(request)
@@ -76,6 +79,13 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
     if any(mention.term.kind == TermKind.FOOD for mention in place.terms):
         return _apply_request(PlaceSearch(categories=[Category.RESTAURANT]), request, state)
     return None
+
+
+def guess_keyword_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch | None:
+    """Look for the unknown words of "where can I get arancini" in the names of places."""
+    is_search = request.utterance.contains("search_request") and not request.place.terms
+    has_keyword = 1 <= len(request.place.unparsed_words) <= MAX_KEYWORD_WORD_COUNT
+    return build_search(request, state, is_table=False) if is_search and has_keyword else None
 
 
 def guess_search_area(request: ParsedRequest, search: PlaceSearch) -> PlaceSearch | None:
