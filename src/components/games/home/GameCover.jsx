@@ -3,8 +3,10 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { fixedColors } from "@assets/colors";
 import { coverColorsByGame, gameColors } from "@assets/gameColors";
 import GameTile from "@components/games/GameTile";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 
 const COVER_HEIGHT = 136;
+const TABLET_COVER_HEIGHT = 208;
 const FANS_BY_GAME = {
   dominoes: {
     tiles: ["3-5", "6-6", "2-4"],
@@ -29,15 +31,20 @@ const SPARKLE_TRANSFORMS = [
 
 const GameCover = ({ game }) => {
   const { tiles, tileWidth, stepDegrees, gap } = FANS_BY_GAME[game];
+  const { isTablet, isShort } = useBreakpoint();
+  const height = isTablet && !isShort ? TABLET_COVER_HEIGHT : COVER_HEIGHT;
 
   return (
     <View
       aria-hidden
-      style={[styles.cover, { gap, backgroundColor: coverColorsByGame[game] }]}
+      style={[
+        styles.cover,
+        { gap, height, backgroundColor: coverColorsByGame[game] },
+      ]}
     >
       <Svg
         width="100%"
-        height={COVER_HEIGHT}
+        height={height}
         viewBox={`-175 0 350 ${COVER_HEIGHT}`}
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
@@ -76,6 +83,5 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    height: COVER_HEIGHT,
   },
 });

@@ -20,6 +20,7 @@ const RummyRack = ({ turn }) => {
     history.findLast((event) => event.seat === seat)?.kind === "draw";
   const drawnTile = hasDrawn ? hand.at(-1) : undefined;
   const fullHeight = isTablet ? 132 : 116;
+  const fullCellWidth = isTablet ? 56 : 50;
 
   const renderTile = (tile, { width, height, scrollAxis, viewportRef }) => {
     const name = describeRummyTile(tile);
@@ -58,7 +59,7 @@ const RummyRack = ({ turn }) => {
       focusedTile={turn.hintTile ?? drawnTile}
       getGrid={() => ({
         rowCount: 2,
-        maxCellWidth: isShort ? sizes.touchTarget : 50,
+        maxCellWidth: isShort ? sizes.touchTarget : fullCellWidth,
       })}
       renderTile={renderTile}
     />
