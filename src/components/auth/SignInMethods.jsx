@@ -9,6 +9,7 @@ import ErrorBanner from "@components/ErrorBanner";
 import LoadingIndicator from "@components/LoadingIndicator";
 import OfflineBanner from "@components/OfflineBanner";
 import Skeleton from "@components/Skeleton";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useConfig } from "@hooks/useConfig";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useServices } from "@hooks/useServices";
@@ -25,6 +26,7 @@ const SignInMethods = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { platformSignIn } = useServices();
+  const { hasLargeText } = useBreakpoint();
   const isOnline = useIsOnline();
   const { data: config, error, refetch } = useConfig();
 
@@ -60,7 +62,7 @@ const SignInMethods = () => {
         <Button
           key={provider}
           label={t(`auth.${provider}.start`)}
-          icon={icon}
+          icon={!hasLargeText && icon}
           variant={index === 0 && !hasPlatformMethod ? "primary" : "outline"}
           onPress={() => navigation.navigate(routeName)}
         />

@@ -3,14 +3,16 @@ import { spacing } from "@assets/tokens";
 import Avatar from "@components/Avatar";
 import Heading from "@components/Heading";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useProfile } from "@hooks/useProfile";
 
 const AccountSummary = () => {
   const { displayName, contact } = useProfile();
+  const { hasLargeText } = useBreakpoint();
 
   return (
     <View style={styles.row}>
-      <Avatar name={displayName} size={64} />
+      {!hasLargeText && <Avatar name={displayName} size={64} />}
       <View style={styles.text}>
         <Heading variant="title2" align="left">
           {displayName}

@@ -25,7 +25,7 @@ const PaywallScreen = ({ navigation, route }) => {
 
   return (
     <FullBleedScreen
-      title={t("subscriptions.title")}
+      title={t("profile.usage.upgrade")}
       hasDarkCover
       coverFraction={isShort || hasLargeText ? 0.22 : 0.36}
       cover={

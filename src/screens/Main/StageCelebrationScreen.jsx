@@ -18,6 +18,7 @@ const StageCelebrationScreen = ({ navigation, route }) => {
   const { isShort, hasLargeText } = useBreakpoint();
   const { data: stars } = useStars();
   const { stage } = route.params;
+  const standardCoverFraction = isShort ? 0.42 : 0.58;
 
   const renderMessage = ({
     companion: { name },
@@ -52,7 +53,7 @@ const StageCelebrationScreen = ({ navigation, route }) => {
 
   return (
     <FullBleedScreen
-      coverFraction={isShort || hasLargeText ? 0.42 : 0.58}
+      coverFraction={hasLargeText ? 0.28 : standardCoverFraction}
       cover={
         <CompanionScene palette="dawn">
           <GrowingCompanion stage={stage} />
