@@ -145,7 +145,8 @@ test("a booked ride in Today and a Plan", async ({
 test("queued and refused writes", async ({ app, page, captureScreen }) => {
   const plan = await launchWithTrip(app);
   await openPlan(app);
-  await page.getByRole("radio", { name: "Sunday 16 May" }).click();
+  // A click would scroll the chip into view, and the scroll event can cancel the press.
+  await page.getByRole("radio", { name: "Sunday 16 May" }).press("Enter");
   await captureScreen("plan-free-day");
   await app.goOffline();
   await addNote(app, "Leave the keys in the box");
