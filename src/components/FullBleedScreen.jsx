@@ -20,16 +20,18 @@ const LANDSCAPE_PANE_WIDTH = "56%";
 
 /**
  * A screen whose `cover` extends behind the status bar, with the content on a rounded surface
- * below it. With two panes, or on a phone in landscape, the cover is on the left instead.
+ * below it. With two panes, or on a phone in landscape, the cover is on the left.
  *
  * `cover` must fill its parent. `coverFraction` is its share of the window height. `leading` and
  * `trailing` are buttons that stay at the top corners; `title` joins them once the cover is gone.
+ * With two panes the content is centred, unless its height changes and it sets `isTopAligned`.
  */
 const FullBleedScreen = ({
   title,
   cover,
   coverFraction = 0.38,
   hasDarkCover = false,
+  isTopAligned = false,
   leading,
   trailing,
   footer,
@@ -50,11 +52,15 @@ const FullBleedScreen = ({
   const topBarHeight =
     insets.top + (hasButtons ? sizes.touchTarget + 2 * spacing.sm : 0);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  // Keeps both buttons over the cover, where they hide no content.
-  const landscapeTopBar = {
-    right: insets.right,
-    paddingRight: LANDSCAPE_PANE_WIDTH,
+  const sidePaneWidth = hasTwoPanes ? sizes.dialogWidth : LANDSCAPE_PANE_WIDTH;
+  const sidePane = {
+    width: sidePaneWidth,
+    marginRight: insets.right,
+    paddingTop: insets.top,
+    paddingHorizontal: hasTwoPanes ? spacing.gutter : 0,
   };
+  // Keeps both buttons over the cover, where they hide no content.
+  const sideCoverTopBar = { right: insets.right, paddingRight: sidePaneWidth };
 
   const handleScroll = ({ nativeEvent }) =>
     setIsCoverHidden(
@@ -80,7 +86,7 @@ const FullBleedScreen = ({
           styles.topBar,
           isCoverHidden && styles.opaqueTopBar,
           sideInsets,
-          isLandscapePhone && landscapeTopBar,
+          hasSideCover && sideCoverTopBar,
           { height: topBarHeight, paddingTop: insets.top },
         ]}
       >
@@ -99,16 +105,7 @@ const FullBleedScreen = ({
         <View style={styles.buttons}>{trailing}</View>
       </View>
       {hasSideCover && coverPane}
-      <View
-        style={
-          hasSideCover
-            ? [
-                hasTwoPanes ? styles.sidePane : styles.landscapePane,
-                { paddingTop: insets.top, marginRight: insets.right },
-              ]
-            : styles.fill
-        }
-      >
+      <View style={hasSideCover ? sidePane : styles.fill}>
         <FormLayout
           ref={scrollRef}
           footer={footer}
@@ -120,7 +117,7 @@ const FullBleedScreen = ({
           <View
             style={
               hasSideCover
-                ? hasTwoPanes && styles.centeredSurface
+                ? hasTwoPanes && !isTopAligned && styles.centeredSurface
                 : [styles.surface, sideInsets]
             }
           >
@@ -167,8 +164,6 @@ const createStyles = ({ colors }) =>
       minWidth: sizes.touchTarget,
       marginHorizontal: spacing.gutter,
     },
-    sidePane: { width: sizes.dialogWidth, paddingHorizontal: spacing.gutter },
-    landscapePane: { width: LANDSCAPE_PANE_WIDTH },
     surface: {
       flexGrow: 1,
       marginTop: -radii.xl,
@@ -179,7 +174,6 @@ const createStyles = ({ colors }) =>
     centeredSurface: {
       flexGrow: 1,
       justifyContent: "center",
-      paddingTop: sizes.touchTarget,
     },
     content: { ...contentColumn, gap: spacing.lg, paddingTop: spacing.xl },
   });

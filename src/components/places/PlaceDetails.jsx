@@ -49,6 +49,7 @@ const PlaceDetails = ({
       title={place.name}
       cover={<PlaceGallery place={place} palette={palette} />}
       coverFraction={COVER_FRACTION}
+      isTopAligned
       hasDarkCover={palette === "night" && !place.photo}
       leading={<BackButton variant="onCover" />}
       trailing={

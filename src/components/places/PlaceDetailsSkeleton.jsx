@@ -13,6 +13,7 @@ const PlaceDetailsSkeleton = () => {
     <FullBleedScreen
       cover={<Skeleton height="100%" />}
       coverFraction={COVER_FRACTION}
+      isTopAligned
       hasDarkCover={isDark}
       leading={<BackButton variant="onCover" />}
     >

@@ -56,7 +56,8 @@ const PlanList = ({ query, period, selectedPlanId, onOpen }) => {
       onEndReached={() =>
         query.hasNextPage && !query.isFetching && query.fetchNextPage()
       }
-      ListHeaderComponent={SyncBanners}
+      // The Plan beside the list has the same banners.
+      ListHeaderComponent={selectedPlanId ? null : SyncBanners}
       ListHeaderComponentStyle={styles.banners}
       ListFooterComponent={footer}
       {...refreshProps}

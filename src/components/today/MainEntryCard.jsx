@@ -9,6 +9,7 @@ import QueuedNote from "@components/offline/QueuedNote";
 import RideStatusBadge from "@components/rides/RideStatusBadge";
 import ThemedText from "@components/ThemedText";
 import Touchable from "@components/Touchable";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useTheme } from "@hooks/useTheme";
 import { joinFacts } from "@utils/placeText";
 import { formatEntryTime } from "@utils/plans/agenda";
@@ -24,6 +25,7 @@ import MainEntryCover from "./MainEntryCover";
 /** The item in progress, or else today's next one. */
 const MainEntryCard = ({ entry, onOpen }) => {
   const { t } = useTranslation();
+  const { hasTwoPanes } = useBreakpoint();
   const palette = useTheme().isDark ? "night" : "day";
   const { item, plan, day } = entry;
   const openEntry = () => onOpen(entry, palette);
@@ -40,7 +42,11 @@ const MainEntryCard = ({ entry, onOpen }) => {
   return (
     <Card elevation="raised">
       <Pressable accessible={false} tabIndex={-1} onPress={openEntry}>
-        <MainEntryCover entry={entry} palette={palette} style={styles.cover}>
+        <MainEntryCover
+          entry={entry}
+          palette={palette}
+          style={[styles.cover, hasTwoPanes && styles.tallCover]}
+        >
           <Badge
             label={getTimingText()}
             icon={Clock}
@@ -88,6 +94,7 @@ export default MainEntryCard;
 
 const styles = StyleSheet.create({
   cover: { width: "100%", aspectRatio: 1.77 },
+  tallCover: { aspectRatio: 1.3 },
   badge: { alignSelf: "flex-start", margin: spacing.md },
   text: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
   rideStatus: { alignItems: "flex-start", marginTop: spacing.xs },

@@ -29,6 +29,7 @@ const PlanDetailScreen = ({ navigation, route }) => {
       scrollRef={scrollRef}
       cover={<PlanCover plan={plan} palette={palette} style={styles.cover} />}
       coverFraction={COVER_FRACTION}
+      isTopAligned
       hasDarkCover={palette === "night"}
       leading={<BackButton variant="onCover" />}
       trailing={

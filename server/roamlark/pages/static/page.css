@@ -250,6 +250,9 @@ svg.thumbnail {
 .note {
   white-space: pre-line;
 }
+h3 ~ .note {
+  font-size: 0.875rem;
+}
 .leg {
   margin: 0 0 8px calc(2.75rem + 35px);
   padding: 2px 0 2px 35px;
