@@ -259,6 +259,13 @@ h3 ~ .note {
   border-left: 2px dotted var(--border-strong);
 }
 
+@media (max-width: 380px) {
+  .button {
+    padding: 0 8px;
+    font-size: 0.875rem;
+  }
+}
+
 @media (min-width: 700px) {
   .cover {
     margin: 24px 20px 0;
