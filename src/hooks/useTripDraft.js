@@ -6,7 +6,7 @@ import {
   getTripDraft,
   saveTripDraft,
 } from "@api/services/tripService";
-import { displayToast } from "@utils/displayToast";
+import { announceText } from "@utils/announceText";
 
 export const useTripDraft = (draftId) =>
   useQuery({
@@ -27,7 +27,8 @@ export const useAcceptTripDraft = (trip) => {
   return useMutation({
     mutationFn: () =>
       trip.isProposal ? applyTripDraft(trip.id) : saveTripDraft(trip.id),
-    onSuccess: ({ status }) => displayToast(t(`trips.status.${status}`)),
+    // The card shows its new status. A toast would cover its Open Plan button.
+    onSuccess: ({ status }) => announceText(t(`trips.status.${status}`)),
     // The mutation stays pending until the thread has the card's new status.
     onSettled: () =>
       Promise.all(

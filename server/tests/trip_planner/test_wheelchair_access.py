@@ -12,6 +12,14 @@ def test_place_without_access_is_left_out():
     assert "Tower" not in list_names(stops)
 
 
+def test_famous_stairway_is_left_out():
+    stairway = build_place("Harbour Steps", quality_score=0.95)
+
+    stops = plan_days([*CITY_PLACES, stairway], needs_wheelchair_access=True).itinerary.stops
+
+    assert stairway.name not in list_names(stops)
+
+
 def test_place_with_listed_access_is_preferred():
     stops = plan_days([*CITY_PLACES, BISTRO], needs_wheelchair_access=True).itinerary.stops
 

@@ -12,6 +12,7 @@ import Cover from "@components/Cover";
 import Heading from "@components/Heading";
 import Note from "@components/Note";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { formatDateRange } from "@utils/dates";
 import { joinFacts } from "@utils/placeText";
 import { getDestinationScene } from "@utils/scenes";
@@ -28,6 +29,11 @@ const STATUS_ICONS = {
 
 const CurrentTripCard = ({ trip }) => {
   const { t } = useTranslation();
+  const { isLandscapePhone } = useBreakpoint();
+  const statusProps = {
+    icon: STATUS_ICONS[trip.status],
+    label: t(`trips.status.${trip.status}`),
+  };
   const dates = formatDateRange(trip.startDate, trip.endDate);
   const previousDates = trip.previousStartDate
     ? formatDateRange(trip.previousStartDate, trip.previousEndDate)
@@ -35,15 +41,14 @@ const CurrentTripCard = ({ trip }) => {
 
   return (
     <Card elevation="raised">
-      <Cover scene={getDestinationScene(trip.city)} style={styles.cover}>
-        <Badge
-          tone="onCover"
-          icon={STATUS_ICONS[trip.status]}
-          label={t(`trips.status.${trip.status}`)}
-        />
-      </Cover>
+      {!isLandscapePhone && (
+        <Cover scene={getDestinationScene(trip.city)} style={styles.cover}>
+          <Badge tone="onCover" {...statusProps} />
+        </Cover>
+      )}
       <View style={styles.body}>
         <View style={styles.summary}>
+          {isLandscapePhone && <Badge tone="info" {...statusProps} />}
           <Heading variant="title2">{trip.title}</Heading>
           <ThemedText variant="bodySmall" color="textSecondary">
             {joinFacts([
@@ -78,5 +83,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   body: { gap: spacing.md, padding: spacing.lg },
-  summary: { gap: spacing.xxs },
+  summary: { alignItems: "flex-start", gap: spacing.xxs },
 });

@@ -7,6 +7,7 @@ from roamlark.places.categories import Category
 EXTERIOR_VISIT_MINUTES = 20
 MAX_EXTERIOR_SQUARE_METERS = 5_000
 WORKPLACE_AMENITIES = frozenset({"bank", "courthouse", "embassy", "police", "townhall"})
+OBSERVATION_DECK_VISIT_MINUTES = 60
 OPEN_SPACE_CATEGORIES = (Category.BEACH, Category.PARK)
 MAX_SMALL_SPACE_SQUARE_METERS = 5_000
 SMALL_SPACE_VISIT_MINUTES = 20
@@ -29,8 +30,14 @@ def estimate_visit_minutes(
         return EXTERIOR_VISIT_MINUTES
     if category in OPEN_SPACE_CATEGORIES and 0 < area_square_meters < MAX_SMALL_SPACE_SQUARE_METERS:
         return SMALL_SPACE_VISIT_MINUTES
+    if category == Category.VIEWPOINT and _is_observation_deck(tags):
+        return OBSERVATION_DECK_VISIT_MINUTES
     sizes = LARGE_SITE_VISIT_MINUTES.get(category, [])
     return next((minutes for min_area, minutes in sizes if area_square_meters >= min_area), None)
+
+
+def _is_observation_deck(tags: Mapping[str, str]) -> bool:
+    return tags.get("fee") == "yes" or ("website" in tags and "wikidata" in tags)
 
 
 def _is_seen_from_outside(tags: Mapping[str, str], area_square_meters: float) -> bool:

@@ -16,6 +16,7 @@ DEFAULT_CATEGORIES = frozenset(
 TICKETED_CATEGORIES = frozenset([Category.THEATRE, Category.CINEMA, Category.SPORTS])
 ADULT_LABELS = frozenset([Category.BAR, Category.NIGHTLIFE, "casino"])
 ADULT_NAME_WORDS = frozenset(["erotic", "erotica", "sex"])
+STAIRWAY_NAME_WORDS = frozenset(["staircase", "stairs", "stairway", "steps"])
 MEAT_TAGS = frozenset(["barbecue", "burger", "chicken", "kebab", "seafood", "steak", "sushi"])
 MEAT_FREE_DIETS = frozenset(["vegan", "vegetarian"])
 MAX_PRICE_LEVELS = {Budget.CHEAP: 2, Budget.MODERATE: 3, Budget.LUXURY: 4, None: 3}
@@ -43,7 +44,7 @@ def is_acceptable(place: TripPlace, preferences: TripPreferences) -> bool:
         return False
     if is_unsuitable_for_children(place, preferences):
         return False
-    if preferences.needs_wheelchair_access and "no_wheelchair" in place.labels:
+    if preferences.needs_wheelchair_access and _has_steps(place):
         return False
     if preferences.budget and (place.price_level or 0) > MAX_PRICE_LEVELS[preferences.budget]:
         return False
@@ -97,6 +98,11 @@ def list_offered_places(
 ) -> list[TripPlace]:
     places = list_unused_places(itinerary, day, candidates)
     return [place for place in places if is_offered_by_default(place, day, itinerary.preferences)]
+
+
+def _has_steps(place: TripPlace) -> bool:
+    is_stairway = place.is_sight and not STAIRWAY_NAME_WORDS.isdisjoint(place.name_words)
+    return "no_wheelchair" in place.labels or (is_stairway and "wheelchair" not in place.labels)
 
 
 def _has_adult_name(place: TripPlace) -> bool:

@@ -153,6 +153,7 @@ def test_sight_that_visitors_prefer_scores_higher(better_tags, worse_tags):
         ({"leisure": "park"}, 3_000_000, 110),
         (MUSEUM, 50_000, 150),
         (MUSEUM, 0, None),
+        (VIEWPOINT | {"fee": "yes"}, 0, 60),
     ],
 )
 def test_visit_length_follows_size_and_use(tags, area_square_meters, expected):
