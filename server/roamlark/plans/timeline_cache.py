@@ -11,7 +11,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from cachetools import LRUCache
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -22,12 +22,14 @@ from roamlark.rides.models import RideRequest
 
 MAX_CACHED_ITEM_COUNT = 4096
 
-_WHOLE_ROWS = [
-    model.metadata.tables[model.__tablename__].table_valued()
-    for model in (PlanItem, Place, RideRequest)
-]
+_ITEM_CONTENT = func.row(
+    literal_column(PlanItem.__tablename__),
+    literal_column(RideRequest.__tablename__),
+    # PostgreSQL's row version. A place's whole row is several times as slow to convert to text.
+    literal_column(f"{Place.__tablename__}.xmin"),
+)
 _DIGEST_STATEMENT = (
-    select(PlanItem.day, func.md5(cast(func.row(*_WHOLE_ROWS), Text)).label("digest"))
+    select(PlanItem.day, func.md5(cast(_ITEM_CONTENT, Text)).label("digest"))
     .outerjoin(PlanItem.place)
     .outerjoin(PlanItem.ride)
     .order_by(PlanItem.day, PlanItem.order)
