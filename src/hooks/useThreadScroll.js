@@ -7,7 +7,7 @@ const END_TOLERANCE = 80;
 export const useThreadScroll = (thread, { id, status }) => {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
-  const heightRef = useRef(0);
+  const layoutRef = useRef(null);
   const isAtEndRef = useRef(true);
   const [isTurnBelowView, setIsTurnBelowView] = useState(false);
 
@@ -38,12 +38,15 @@ export const useThreadScroll = (thread, { id, status }) => {
     setIsTurnBelowView(turnTop > contentOffset.y + layoutMeasurement.height);
   };
 
-  // The list shrinks when the keyboard opens or the composer grows.
-  const keepEndVisible = ({ nativeEvent: { layout } }) => {
-    if (isAtEndRef.current && layout.height < heightRef.current) {
+  // A rotation changes every row's height. The keyboard or a longer draft only shrinks the list.
+  const keepPosition = ({ nativeEvent: { layout } }) => {
+    const previousLayout = layoutRef.current ?? layout;
+    layoutRef.current = layout;
+    if (layout.width !== previousLayout.width && !isTurnBelowView) {
+      setJumpCount(jumpCount + 1);
+    } else if (isAtEndRef.current && layout.height < previousLayout.height) {
       listRef.current.scrollToEnd({ animated: false });
     }
-    heightRef.current = layout.height;
   };
 
   const jumpToLatest = () => {
@@ -58,7 +61,7 @@ export const useThreadScroll = (thread, { id, status }) => {
       ref: listRef,
       initialScrollIndex: Math.max(turnIndex, 0),
       onScroll: trackPosition,
-      onLayout: keepEndVisible,
+      onLayout: keepPosition,
     },
   };
 };

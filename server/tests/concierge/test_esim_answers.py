@@ -61,3 +61,11 @@ async def test_question_about_another_country_adds_it(chat):
 
 async def test_holiday_area_gives_its_countrys_packages(chat):
     assert "in Italy" in (await chat.get_reply("esim for sicily"))["text"]
+
+
+async def test_streaming_needs_a_large_package(chat):
+    assert (await chat.get_card("esim for japan", "i stream a lot"))["offers"][0]["dataGb"] >= 10
+
+
+async def test_message_that_changes_nothing_does_not_repeat_the_offer(chat):
+    assert (await chat.get_reply("esim for japan", "is the data throttled"))["cards"] == []

@@ -93,6 +93,7 @@ def test_dates(text, start, end):
         ("quarter to 8 in the morning", time(7, 45)),
         ("7.15pm", time(19, 15)),
         ("lunch at 12", time(12)),
+        ("dinner at like 9", time(21)),
         ("12am", time(0)),
         ("tonight at 1", time(1)),
         ("20h30", time(20, 30)),
@@ -133,6 +134,7 @@ def test_words_inside_a_landmarks_name_are_not_conditions():
         "from Madrid, 2 days in Rome and 3 in Paris",
         "Rome for 2 days then Paris for 3, 4 of us",
         "Rome 2 days, Paris 3",
+        "2 days Rome then 3 Paris",
     ],
 )
 def test_each_city_of_a_trip_keeps_its_own_length(text):
@@ -161,6 +163,7 @@ def test_esim_request_has_destinations_days_and_data():
         ("cheaper restaurants", revisions.MakeCheaper(keeps_sights=True)),
         ("redo day 2", revisions.RedoDay(day=2)),
         ("swap the museum on day 2", revisions.SwapStop(stop=StopSelector(day=2, label="museum"))),
+        ("no temples on day 2", revisions.SwapStop(stop=StopSelector(day=2, label="temple"))),
         ("Remove Belém Tower", revisions.RemoveStop(stop=StopSelector(name="Belém Tower"))),
         ("it's raining, change tomorrow", revisions.MoveIndoors(day=date(2027, 5, 15))),
         ("start on 3 June", revisions.MoveDates(start_date=date(2027, 6, 3))),

@@ -139,3 +139,34 @@ async def test_unknown_dish_is_looked_for_in_names(chat, create_place):
     await create_place(name="Tasquinha")
 
     assert await chat.get_place_names("where can i get arancini") == ["Casa dos Arancini"]
+
+
+async def test_local_name_outranks_a_district_of_an_uncovered_city(chat, create_place):
+    kyoto = {"lat": 35.0037, "lng": 135.7788}
+    await create_place(name="Gion Corner", category=Category.THEATRE, **kyoto)
+    await create_place(name="Izuju", **kyoto)
+
+    assert await chat.get_place_names("dinner in gion", position=kyoto) == ["Izuju"]
+
+
+async def test_new_subject_drops_the_conditions_of_the_last_search(chat, create_place):
+    await create_place(name="Tasquinha", tags=["wifi"])
+    await create_place(name="Bica", category=Category.CAFE, tags=["wifi"])
+
+    assert await chat.get_place_names("im starving", "somewhere to sit with wifi") == ["Bica"]
+
+
+async def test_first_kind_of_a_compound_is_a_condition(chat, create_place):
+    await create_place(category=Category.BAR)
+
+    assert "I couldn’t search by “beach”." in (await chat.get_reply("beach bars"))["text"]
+
+
+async def test_thanks_does_not_hide_a_question(chat):
+    assert "earn Stars" in (await chat.get_reply("thx. how do i get stars"))["text"]
+
+
+async def test_directions_show_the_place_and_not_a_ride(chat, create_place):
+    await create_place(name="Tasquinha")
+
+    assert await chat.get_place_names("dinner", "how do i get there") == ["Tasquinha"]

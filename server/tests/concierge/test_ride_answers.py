@@ -87,6 +87,7 @@ async def test_plans_hotel_is_on_the_card_but_hidden_from_the_provider(
         (["my flight is at 9 tomorrow from jfk"], "(JFK)"),
         (["my flight is at 9 tomorrow from jfk", "actually its from newark"], "(EWR)"),
         (["cab to jfk", "wait its newark"], "(EWR)"),
+        (["cab to jfk", "actually newark"], "(EWR)"),
         (["cab to laguardia"], "(LGA)"),
     ],
 )
@@ -170,3 +171,16 @@ async def test_unnamed_airport_is_the_local_one(chat, create_place):
     ride = (await chat.get_card("taxi from airport to zimborio"))["ride"]
 
     assert ride["pickup"]["name"].endswith("(LIS)")
+
+
+@pytest.mark.parametrize(
+    ("texts", "expected_time"),
+    [
+        (["food at midnight", "taxi there at half 11"], "2027-05-14T23:30"),
+        (["dinner tomorrow", "taxi from there to the airport at 10"], "2027-05-15T22:00"),
+    ],
+)
+async def test_ride_time_follows_the_visit(chat, create_place, texts, expected_time):
+    await create_place(lat=38.72)
+
+    assert (await chat.get_card(*texts))["ride"]["pickupAt"].startswith(expected_time)

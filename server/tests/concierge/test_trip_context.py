@@ -167,3 +167,19 @@ async def test_question_about_the_next_city_describes_the_transfer(chat, sights,
     reply = await chat.get_reply("1 day in lisbon and 2 in porto", "how do we get to porto")
 
     assert "from Lisbon to Porto. Set off at" in reply["text"]
+
+
+async def test_unclear_message_about_a_stop_says_when_it_is(chat, current_plan):
+    reply = await chat.get_reply("what time is dinner", "has the azul made it in")
+
+    assert reply["text"] == "Museu Azul is today at 15:00."
+
+
+async def test_party_can_grow_by_a_number(chat, draft):
+    card = await chat.get_card("2 more are coming", "a table on saturday at 8")
+
+    assert card["partySize"] == 7
+
+
+async def test_number_alone_does_not_change_the_length(chat, draft):
+    assert (await chat.get_reply("11"))["cards"] == []

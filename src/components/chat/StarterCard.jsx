@@ -1,5 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import { spacing } from "@assets/tokens";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { sizes, spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import Cover from "@components/Cover";
 import ThemedText from "@components/ThemedText";
@@ -7,8 +7,9 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 
 /** A first-run suggestion. A row has two; four in landscape, and one with large text. */
 const StarterCard = ({ title, text, scene, palette, disabled, onPress }) => {
-  const { hasLargeText, isLandscapePhone, isShort, isTablet } = useBreakpoint();
-  const hasWideCover = hasLargeText || isShort || isTablet;
+  const { hasLargeText, isLandscapePhone, isShort } = useBreakpoint();
+  const isWiderThanPhone = useWindowDimensions().width > sizes.dialogWidth;
+  const hasWideCover = hasLargeText || isShort || isWiderThanPhone;
 
   const sharedWidth = isLandscapePhone ? styles.quarterWidth : styles.halfWidth;
   return (

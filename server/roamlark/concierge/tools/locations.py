@@ -33,6 +33,7 @@ from roamlark.places.areas import (
     resolve_area,
 )
 from roamlark.places.cities import City, find_nearest_city
+from roamlark.places.coverage import is_city_covered
 from roamlark.places.models import Place
 from roamlark.places.named_places import find_named_place
 from roamlark.places.schemas import PlaceId
@@ -112,7 +113,8 @@ async def _resolve_area_scope(db: AsyncSession, context: TurnContext, text: str)
         return build_city_scope(await resolve_city(db, text))
     area = await resolve_area(db, text=text, near=context.default_city)
     if area and area.kind != AreaKind.PLACE:
-        return _build_area_scope(area)
+        local_scope = await _find_local_namesake_scope(db, text, area, context.default_city)
+        return local_scope or _build_area_scope(area)
     # "Soho New York" and "Lisbn" mean a district and a city, although places have such names.
     if qualified_text := separate_trailing_city(text):
         scope = await _resolve_area_scope(db, context, qualified_text)
@@ -150,19 +152,28 @@ async def _find_named_scope(db: AsyncSession, name: str, city: City | None) -> S
     area = await resolve_area(db, text=name, near=city)
     if area is None and (qualified_text := separate_trailing_city(name)):
         area = await resolve_area(db, text=qualified_text)
-    # In Porto, "near Ribeira" means the quay and not the Spanish town.
-    is_town = area and area.kind == AreaKind.CITY and area.city.population < MAJOR_CITY_POPULATION
-    if area and city and is_town and not _are_close(area.city, city):
-        sight = await find_named_place(
-            db,
-            name=name,
-            center=city,
-            categories=LOCATOR_CATEGORIES,
-            max_meters=MAX_LOCAL_DISTANCE_METERS,
-        )
-        if sight:
-            return _build_place_scope(sight)
-    return _build_area_scope(area) if area else None
+    if area is None:
+        return None
+    return await _find_local_namesake_scope(db, name, area, city) or _build_area_scope(area)
+
+
+async def _find_local_namesake_scope(
+    db: AsyncSession, name: str, area: Area, city: City | None
+) -> Scope | None:
+    """In Porto, "Ribeira" is the quay and not the Spanish town. Only a major city outranks it."""
+    is_major_city = area.kind == AreaKind.CITY and area.city.population >= MAJOR_CITY_POPULATION
+    if city is None or is_major_city or _are_close(area.city, city):
+        return None
+    # Many restaurants are named after a town or a famous district, so only a sight outranks those.
+    is_covered = await is_city_covered(db, city_id=area.city.id)
+    place = await find_named_place(
+        db,
+        name=name,
+        center=city,
+        categories=LOCATOR_CATEGORIES if is_covered or area.kind == AreaKind.CITY else (),
+        max_meters=MAX_LOCAL_DISTANCE_METERS,
+    )
+    return _build_place_scope(place) if place else None
 
 
 def _find_airport_scope(context: TurnContext, name: str, city: City | None) -> Scope | None:

@@ -135,7 +135,7 @@ def _is_place_request(request: ParsedRequest) -> bool:
     location = place.location
     is_nearby = bool(location.anchor or location.wants_nearest)
     is_located = is_nearby or bool(location.near) or is_destination(location.area or "")
-    has_context = is_located or utterance.contains("place_context")
+    has_context = is_located or utterance.contains_any("place_context", "whole_party")
     # The weaker the evidence, the fewer unknown words the message may have.
     unparsed_count = len(place.unparsed_words)
     if place.list_terms(TermKind.VENUE) or utterance.contains("place_request"):

@@ -35,7 +35,11 @@ def extract_revisions(utterance: Utterance, dates: DateContext) -> list[Revision
     is_redo = utterance.copy().consume_phrase("revision_redo") is not None
     if changes := [*_extract_day_changes(utterance, day), *_extract_stop_changes(utterance, day)]:
         return changes
-    terms = [mention.term for mention in extract_terms(utterance.copy())]
+    mentions = extract_terms(utterance.copy())
+    excluded_labels = [get_label(mention.term) for mention in mentions if mention.is_negated]
+    if day and excluded_labels:
+        return [revisions.SwapStop(stop=StopSelector(day=day, label=excluded_labels[0]))]
+    terms = [mention.term for mention in mentions]
     labels = list(map(get_label, terms))
     # "Museums on day 2" sets the day's theme, but "dinner on day 2" is a search.
     is_theme = bool(terms) and not any(term.is_food_or_drink for term in terms)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cache
 
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
-from roamlark.concierge.understanding.utterance import Utterance, is_common_word
+from roamlark.concierge.understanding.utterance import Match, Utterance, is_common_word
 from roamlark.concierge.understanding.vocabulary import compile_word_pattern, get_words
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind, get_terms_by_phrase
 
@@ -28,10 +28,22 @@ def extract_terms(utterance: Utterance) -> list[TermMention]:
             bool(mentions) and mentions[-1].is_negated and connector in NEGATED_LIST_CONNECTORS
         )
         term = get_terms_by_phrase()[match["phrase"]]
+        if _modifies_next_venue(utterance, match):
+            continue
         mentions.append(TermMention(term, utterance.get_source(match.span()), is_negated))
         utterance.consume_span(match.span())
         previous_end = match.end()
     return mentions
+
+
+def _modifies_next_venue(utterance: Utterance, match: Match) -> bool:
+    """In "beach bar", the first word is a condition and not a second kind of place."""
+    next_match = get_term_pattern().match(utterance.remaining, match.end() + 1)
+    if next_match is None or match[0].endswith("s"):
+        return False
+    term, next_term = (get_terms_by_phrase()[item["phrase"]] for item in (match, next_match))
+    are_venues = term.kind == next_term.kind == TermKind.VENUE
+    return are_venues and next_term.is_food_or_drink and not term.is_food_or_drink
 
 
 def extract_unlisted_food(utterance: Utterance) -> list[TermMention]:

@@ -30,6 +30,7 @@ from roamlark.concierge.understanding.request import ParsedRequest
 Action = BaseModel | Reply
 
 URGENT_PHRASES = ("emergency", "lost_property")
+RESTATEMENT_PHRASES = ("esim_request", "esim_coverage", "ride_request")
 
 
 def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
@@ -42,7 +43,9 @@ def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
     if isinstance(action, PlaceSearch):
         guesses.append(searches.guess_search_area(request, action))
     if is_unknown:
-        action = searches.guess_keyword_search(request, state)
+        action = searches.guess_keyword_search(request, state) or trip_questions.guess_stop_lookup(
+            request, state
+        )
     action = action or fallback_replies.reply_to_unknown_request(request, state)
     return [*filter(None, guesses), action]
 
@@ -53,7 +56,7 @@ def choose_action(request: ParsedRequest, state: DialogueState) -> Action | None
     # After a ride, "from the Ritz hotel" changes the pickup and is no search for hotels.
     if isinstance(state.last_query, RideQuery) and request.utterance.contains("route_change"):
         intent = None if intent == Intent.FIND_PLACES else intent
-    return (
+    action = (
         _check_request(request, intent)
         or _explain_masked_value(request, intent, state)
         or ride_locations.answer_location_question(request, intent, state)
@@ -64,12 +67,26 @@ def choose_action(request: ParsedRequest, state: DialogueState) -> Action | None
         or trip_revisions.ask_for_party_size(request, intent, state)
         or trip_revisions.build_revision(request, intent, state)
         or trip_revisions.refuse_unsupported_revision(request, intent, state)
+        or lookups.build_directions_lookup(request, state)
         or lookups.build_lookup(request, intent, state)
         or _act_on_intent(request, intent, state)
         or fallback_replies.reply_to_special_topic(request)
         or _continue_conversation(request, state)
         or fallback_replies.reply_to_small_talk(request, state)
     )
+    return None if _is_unexplained_repeat(action, request, state) else action
+
+
+def _is_unexplained_repeat(
+    action: Action | None, request: ParsedRequest, state: DialogueState
+) -> bool:
+    """Whether `action` repeats the last answer and ignores the words that the message added."""
+    place = request.place
+    if action != state.last_query or not isinstance(action, PlaceSearch | RideQuery | EsimQuery):
+        return False
+    is_reported = isinstance(action, PlaceSearch) and place.unknown_conditions
+    is_restated = place.terms or request.utterance.contains_any(*RESTATEMENT_PHRASES)
+    return bool(place.unparsed_words) and not (is_reported or is_restated)
 
 
 def _check_request(request: ParsedRequest, intent: Intent | None) -> Reply | None:

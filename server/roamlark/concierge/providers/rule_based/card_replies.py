@@ -49,6 +49,7 @@ def _find_general_reply_name(
         "esim_amount": is_about_esim,
         "esim_hotspot": is_about_esim,
         "share_request": state.outline and not (is_about_esim or is_about_place),
+        "booking_question": is_about_place,
         "ride_status": not is_about_place,
         "day_reordering": not request.trip.day_count,
         "stop_time_change": state.outline and not is_about_place,

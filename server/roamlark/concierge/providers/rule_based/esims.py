@@ -14,6 +14,7 @@ from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 
 # Less than any package, and than the difference between two packages.
 DATA_INCREMENT_GB = 0.1
+HEAVY_USE_DATA_GB = 10
 
 
 def build_esim_query(request: ParsedRequest, state: DialogueState) -> EsimQuery:
@@ -61,6 +62,8 @@ def _read_min_data_gb(request: ParsedRequest, state: DialogueState) -> float | N
         return request.data_gb
     if request.utterance.contains("unlimited"):
         return MAX_DATA_GB
+    if request.utterance.contains("heavy_data_use"):
+        return HEAVY_USE_DATA_GB
     if place.refinement == Refinement.CHEAPER or place.price == Price.CHEAP:
         return DATA_INCREMENT_GB
     result = state.esim_result if isinstance(state.last_query, EsimQuery) else None

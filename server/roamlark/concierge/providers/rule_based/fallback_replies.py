@@ -12,7 +12,7 @@ from roamlark.concierge.understanding.gazetteer import capitalize_name, is_well_
 from roamlark.concierge.understanding.request import ParsedRequest
 
 SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
-SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "travel_advice")
+SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "travel_advice", "stars_help")
 UNSUPPORTED_TOPIC_PHRASES = (
     "transit_timetable",
     "transport_booking",
@@ -43,7 +43,8 @@ def reply_to_special_topic(request: ParsedRequest) -> Reply | None:
 def reply_to_small_talk(request: ParsedRequest, state: DialogueState) -> Reply | None:
     utterance = request.utterance.restore()
     names = [name for name in SMALL_TALK_PHRASES if utterance.consume_all(name)]
-    if not names or len(utterance.list_unparsed_words()) > 1:
+    has_question = utterance.consume_phrase("question_word") is not None
+    if not names or has_question or len(utterance.list_unparsed_words()) > 1:
         return None
     is_approval = names[0] in ("thanks", "agreement")
     return get_fixed_reply(

@@ -11,10 +11,12 @@ from roamlark.concierge.providers.rule_based.trip_preferences import (
 from roamlark.concierge.providers.rule_based.trips import (
     read_day_count,
 )
+from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.trips import MAX_PARTY_SIZE
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.times import TimeRole
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddDays,
@@ -23,6 +25,8 @@ from roamlark.trip_planner.revisions import (
     ChangeLogistics,
     ChangePace,
     Revision,
+    StopSelector,
+    SwapStop,
 )
 
 MAX_UNPARSED_WORD_COUNT = 2
@@ -42,7 +46,12 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
     if len(place.unparsed_words) > MAX_UNPARSED_WORD_COUNT or place.location.is_stated:
         return
 
-    day_count = 0 if request.revisions or logistics.party_size else read_day_count(request) or 0
+    if swap := _read_meal_swap(request, state):
+        yield swap
+        return
+    day_count = (
+        0 if request.revisions or logistics.party_size else read_day_count(request, state) or 0
+    )
     current_count = state.trip.day_count if state.trip else None
     if current_count and current_count < day_count <= MAX_TRIP_DAY_COUNT:
         yield AddDays(day_count=day_count - current_count)
@@ -64,6 +73,15 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
         yield conditions
     if is_liking:
         yield from (AddPlace(label=label) for label in preferences.interests if label != FOOD_LABEL)
+
+
+def _read_meal_swap(request: ParsedRequest, state: DialogueState) -> SwapStop | None:
+    """After "where's dinner?", the message "something Thai instead" replaces that dinner."""
+    lookup, foods = state.last_query, request.place.list_terms(TermKind.FOOD)
+    is_replacement = request.place.refinement or request.utterance.contains("continuation")
+    if not (isinstance(lookup, TripLookup) and lookup.meal and foods and is_replacement):
+        return None
+    return SwapStop(stop=StopSelector(meal=lookup.meal), replacement_label=foods[0].tag)
 
 
 def _needs_less_walking(request: ParsedRequest) -> bool:
@@ -90,6 +108,9 @@ def read_logistics(request: ParsedRequest, state: DialogueState) -> ChangeLogist
 
 
 def _read_new_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
+    known_size = state.outline and state.outline.party_size
+    if known_size and (match := request.utterance.restore().consume_phrase("party_increase")):
+        return known_size + int(match["count"])
     query = state.last_query
     last_revisions = query.revisions if isinstance(query, TripQuery) else []
     if any(isinstance(item, ChangeLogistics) and item.party_size for item in last_revisions):

@@ -13,6 +13,7 @@ from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.routes import EndpointKind
 from roamlark.places.categories import SIGHT_CATEGORIES
 
 MAX_GUESSED_NAME_WORD_COUNT = 6
@@ -22,8 +23,8 @@ def build_lookup(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> PlaceLookup | Reply | None:
     place, utterance = request.place, request.utterance
-    if intent not in (None, Intent.FIND_PLACES, Intent.BOOK_TABLE) or utterance.contains(
-        "off_topic"
+    if intent not in (None, Intent.FIND_PLACES, Intent.BOOK_TABLE) or utterance.contains_any(
+        "off_topic", "travel_advice"
     ):
         return None
     is_table = intent == Intent.BOOK_TABLE or utterance.contains("booking_verb")
@@ -49,6 +50,15 @@ def build_lookup(
     return (
         _build_reference_lookup(place_id, request, state, is_table=is_table) if place_id else None
     )
+
+
+def build_directions_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
+    """Answer "how do I get there?" with the place's card. It is often within walking distance."""
+    dropoff = request.route.dropoff
+    is_to_last_place = dropoff is not None and dropoff.kind == EndpointKind.REFERENCE
+    place_id = state.find_place_id(request) if is_to_last_place else None
+    is_question = request.utterance.contains("directions_question")
+    return PlaceLookup(place_id=place_id) if place_id and is_question else None
 
 
 def refine_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:

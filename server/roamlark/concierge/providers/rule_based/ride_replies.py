@@ -14,10 +14,12 @@ def describe_ride(request: ParsedRequest, query: RideQuery, quote: RideQuote) ->
     party = f" for {spell_number(query.passenger_count)}" if query.passenger_count > 1 else ""
     route = f"from {quote.pickup} to {quote.dropoff}"
     arrival = f" and you’ll be there by {quote.arrival_at:%H:%M}" if quote.arrival_at else ""
+    has_vehicle_wish = request.utterance.contains("ride_vehicle")
     text = join_sentences(
         f"About {quote.estimate}{party} {route}." if quote.estimate else f"A car{party} {route}.",
         f"Leave {describe_time(quote.pickup_at, quote.local_now)}{arrival}"
         f"{_describe_deadline(query, quote)}.",
+        "For a large car or a child seat, ask when you book." if has_vehicle_wish else None,
         quote.unlocated_address
         and f"I can’t place “{quote.unlocated_address}” on the map, so there’s no estimate.",
     )

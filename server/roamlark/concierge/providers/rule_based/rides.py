@@ -122,7 +122,13 @@ def _build_visit_ride(
     """Return the ride to or back from the place under discussion, if `request` asks for one."""
     dropoff, place = request.route.dropoff, build_place_input(request, state)
     has_time = bool(visit.schedule.time or visit.schedule.day_part)
-    if request.utterance.contains("return_ride") and has_time and request.timing.times:
+    pickup = request.route.pickup
+    is_from_place = (
+        pickup.kind == EndpointKind.REFERENCE
+        if pickup
+        else request.utterance.contains("return_ride")
+    )
+    if is_from_place and has_time and request.timing.times:
         return RideQuery(pickup=place, schedule=visit.schedule)
     is_to_place = dropoff.kind == EndpointKind.REFERENCE if dropoff else state.is_mid_message
     if is_to_place and has_time:

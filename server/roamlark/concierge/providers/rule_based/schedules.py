@@ -7,6 +7,7 @@ from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.schedule import (
+    END_OF_NIGHT,
     MAX_MINUTES_FROM_NOW,
     TIMES_BY_DAY_PART,
     DayInput,
@@ -20,6 +21,7 @@ DEFAULT_SHIFT_MINUTES = 60
 # How long before a closing time or a train the traveller must be there.
 LEAD_MINUTES_BY_ROLE: dict[TimeRole | None, int] = {TimeRole.CLOSING: 15, TimeRole.TRAIN: 15}
 MAX_CORRECTION_HOURS = 2
+NIGHT_FIRST_HOUR = 19
 SHIFT_DIRECTIONS: dict[Refinement | None, int] = {Refinement.LATER: 1, Refinement.EARLIER: -1}
 RELATIVE_DAYS: dict[int, DayInput] = {0: "today", 1: "tomorrow"}
 
@@ -59,7 +61,8 @@ def update_schedule(
         lead_minutes = LEAD_MINUTES_BY_ROLE.get(mention.role, 0)
         # "At 8 instead" stays in the same half of the day.
         if not lead_minutes and (previous_time := _get_clock_time(previous)):
-            first_hour = min(max(previous_time.hour - 6, 0), 12)
+            is_night = previous_time < END_OF_NIGHT
+            first_hour = NIGHT_FIRST_HOUR if is_night else min(max(previous_time.hour - 6, 0), 12)
         schedule = Schedule(date=date or previous.date, time=mention.resolve(first_hour=first_hour))
         return _shift_schedule(schedule, -lead_minutes)
     if timing.offset and (timing.offset.minutes or not date):

@@ -20,7 +20,7 @@ from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
-from roamlark.places.categories import Category
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.hours import OpenState
 from roamlark.places.names import normalize_name
 from roamlark.places.search import PlaceSort
@@ -164,9 +164,17 @@ def _describe_unchecked_conditions(request: ParsedRequest) -> str | None:
 def _describe_unknown_conditions(request: ParsedRequest, search: PlaceSearch) -> str | None:
     location = search.location
     used_words = normalize_name(join_phrases(search.keyword, location.area, location.near)).split()
+    place = request.place
+    # With no kind of place named, the leftover words are what the user was asking for.
+    is_default_kind = not (place.terms or request.utterance.contains("place_request"))
+    leftover_words = (
+        place.unparsed_words
+        if is_default_kind and search.categories == list(SIGHT_CATEGORIES)
+        else []
+    )
     conditions = [
         condition
-        for condition in request.place.unknown_conditions
+        for condition in place.unknown_conditions or leftover_words
         if set(used_words).isdisjoint(normalize_name(condition).split())
     ]
     return f"I couldn’t search by {quote_conditions(conditions)}." if conditions else None

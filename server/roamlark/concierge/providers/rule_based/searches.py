@@ -72,7 +72,8 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         or any([place.is_indoor, request.money_amount, request.party_size, request.bare_number])
         or place.unchecked_conditions
     )
-    if previous and has_condition:
+    is_new_subject = request.utterance.contains("new_subject") and not place.refinement
+    if previous and has_condition and not is_new_subject:
         return _apply_request(previous, request, state)
     if place.location.is_stated or place.is_indoor:
         return _apply_request(PlaceSearch(categories=list(SIGHT_CATEGORIES)), request, state)
@@ -135,7 +136,7 @@ def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: b
         return is_same_kind and bool(place.refinement or utterance.contains("continuation"))
     if is_table or place.list_terms(TermKind.FOOD, TermKind.DISH):
         return Category.RESTAURANT in previous.categories
-    if utterance.contains("place_request"):
+    if utterance.contains_any("place_request", "new_subject"):
         return place.refinement is not None
     is_food_feature = not set(FOOD_AND_DRINK_CATEGORIES).isdisjoint(place.list_categories())
     return bool(place.terms) and (_serves_food(previous) or not is_food_feature)
@@ -144,13 +145,14 @@ def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: b
 def _inherit_location(
     request: ParsedRequest, previous: PlaceSearch | None, state: DialogueState
 ) -> Location:
-    """A new search stays in the last one's area, unless the user is out in that city today."""
-    if previous is None or state.problem:
-        return Location()
-    is_linked = request.utterance.contains_any("continuation", "sequence_word")
-    is_later_day = previous.schedule.date not in (None, "today")
-    is_here = state.is_user_in_city and not (is_linked or is_later_day or state.is_mid_message)
-    return Location() if is_here else previous.location
+    """A new search stays in the last one's area only if its words link the two."""
+    is_linked = state.is_mid_message or request.utterance.contains_any(
+        "continuation", "sequence_word"
+    )
+    is_around_last_area = request.place.location.wants_nearest and not state.is_user_in_city
+    if previous and not state.problem and (is_linked or is_around_last_area):
+        return previous.location
+    return Location()
 
 
 def _inherit_schedule(

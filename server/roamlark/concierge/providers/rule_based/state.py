@@ -7,6 +7,7 @@ from pydantic import BaseModel, ValidationError
 from roamlark.adapters.ai import ToolResult, TripOutline
 from roamlark.concierge.tools.base import Problem, ProblemCode
 from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
+from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.plan_items import Agenda, PlanItemQuery
@@ -130,12 +131,7 @@ class DialogueState:
         match self.last_query:
             case PlaceSearch() as search:
                 self.search = search
-                if content.get("unresolved_location") == search.location.near:
-                    search.location.near = None
-                places = content.get("places", [])
-                if not (places or search.excluded_place_ids or self.problem):
-                    self.focused_place_id = None
-                self._set_listed_places({place["id"]: place["name"] for place in places})
+                self._record_search(search, content)
             case PlaceLookup() if not self.problem:
                 self._record_lookup(PlaceLookupResult(**content))
             case RideQuery():
@@ -152,6 +148,16 @@ class DialogueState:
                 self._record_trip_facts(lookup, TripFacts(**content))
             case TripQuery() as query:
                 self._record_trip(query, None if self.problem else TripOutcome(**content))
+
+    def _record_search(self, search: PlaceSearch, content: dict[str, Any]) -> None:
+        if content.get("unresolved_location") == search.location.near:
+            search.location.near = None
+        if content.get("unresolved_location") and search.location.anchor == Anchor.HOTEL:
+            search.location.anchor = None
+        places = content.get("places", [])
+        if not (places or search.excluded_place_ids or self.problem):
+            self.focused_place_id = None
+        self._set_listed_places({place["id"]: place["name"] for place in places})
 
     def _record_lookup(self, result: PlaceLookupResult) -> None:
         self.focused_place_id = result.place.id

@@ -39,7 +39,8 @@ def _describe_named_stop(name: str, facts: TripFacts) -> Reply:
     ]
     if not sentences:
         return Reply(f"I don’t see “{name}” in the trip.", [f"Add {name} to the trip"])
-    return Reply(join_sentences(*sentences[:MAX_DESCRIBED_DAY_COUNT]))
+    suggestions = ["Swap it", "Remove it"] if len(sentences) == 1 else []
+    return Reply(join_sentences(*sentences[:MAX_DESCRIBED_DAY_COUNT]), suggestions)
 
 
 def _describe_meals(lookup: TripLookup, facts: TripFacts) -> Reply:

@@ -8,6 +8,7 @@ from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.requests import Meal
 
@@ -62,6 +63,12 @@ def build_trip_lookup(
         case TripTopic.OVERVIEW if date is None and intent != Intent.SHOW_PLAN:
             return TripLookup()
     return _build_day_lookup(request, intent, outline, state)
+
+
+def guess_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLookup | None:
+    """Read an unclear message about "the Louvre" as a question about that stop of the trip."""
+    name = extract_name(request.utterance.copy(), "mentioned_stop") if state.is_trip_topic else None
+    return TripLookup(stop_name=name) if name else None
 
 
 def _build_day_lookup(

@@ -14,7 +14,7 @@ from roamlark.concierge.tools.plan_items import Agenda, AgendaItem, PlanItemQuer
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.requests import Budget, Pace, TripPreferences
-from roamlark.trip_planner.revisions import SwapStop
+from roamlark.trip_planner.revisions import AddPreferences, SwapStop
 from roamlark.trip_planner.wording import describe_label
 
 PREFERENCE_PHRASES: dict[Pace | Budget | None, str] = {
@@ -35,11 +35,18 @@ def describe_trip(request: ParsedRequest, query: TripQuery, outcome: TripOutcome
     text = join_sentences(
         outcome.summary,
         f"I kept in mind {join_list(conditions)}." if conditions else None,
+        _describe_new_exclusions(query),
         *outcome.notes,
         unmet_note,
         budget_note if request.money_amount else None,
     )
-    return Reply(text, outcome.suggestions)
+    return Reply(text, ["Undo", *outcome.suggestions] if query.revisions else outcome.suggestions)
+
+
+def _describe_new_exclusions(query: TripQuery) -> str | None:
+    additions = [item for item in query.revisions if isinstance(item, AddPreferences)]
+    kinds = [describe_venues(label) for item in additions for label in item.exclusions]
+    return f"I’m leaving out {join_list(kinds)}." if kinds else None
 
 
 def _list_answers(query: TripQuery, outcome: TripOutcome) -> list[str]:

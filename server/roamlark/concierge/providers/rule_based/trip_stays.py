@@ -5,7 +5,6 @@ from datetime import timedelta
 
 from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.trips import read_day_count
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.trips import MAX_REVISION_COUNT, MAX_STAY_COUNT, Stay, TripQuery
 from roamlark.concierge.understanding.intents import Intent
@@ -43,7 +42,7 @@ def build_stay_change(
     city_names = request.trip.list_city_names() or _list_revised_city_names(state)
     if len(city_names) != 1 or city_names[0] not in day_counts:
         return None
-    [city_name], day_count = city_names, read_day_count(request)
+    [city_name], day_count = city_names, request.day_count or request.bare_number
     if day_count and (request.bare_number or utterance.contains("stay_change")):
         return _change_stay_length(city_name, day_count, outline, state)
     if utterance.contains("city_order") and not day_count:

@@ -38,7 +38,9 @@ def refine_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery
         if len(request.trip.destinations) > 1:
             return _apply_request(state.trip, request, state)
         return state.trip.model_copy(update={"stays": [Stay(destination=city)]})
-    has_change = request.timing.date or request.place.location.area or read_day_count(request)
+    has_change = (
+        request.timing.date or request.place.location.area or read_day_count(request, state)
+    )
     if has_change and not request.place.unparsed_words:
         return _apply_request(state.trip, request, state)
     return None
@@ -55,7 +57,7 @@ def _apply_request(
     base: TripQuery, request: ParsedRequest, state: DialogueState
 ) -> TripQuery | Reply:
     trip = request.trip
-    day_count = read_day_count(request)
+    day_count = read_day_count(request, state)
     if day_count and day_count > MAX_TRIP_DAY_COUNT:
         return get_fixed_reply("trip_too_long", subject=str(MAX_TRIP_DAY_COUNT))
     unsplit_stays = [Stay(destination=stay.destination) for stay in base.stays]
@@ -72,8 +74,10 @@ def _apply_request(
     )
 
 
-def read_day_count(request: ParsedRequest) -> int | None:
-    return request.day_count or request.bare_number
+def read_day_count(request: ParsedRequest, state: DialogueState) -> int | None:
+    """A number alone is a length only in "make it 5", or as the answer to a question."""
+    is_length = state.problem or request.utterance.contains("continuation")
+    return request.day_count or (request.bare_number if is_length else None)
 
 
 def _get_start(base: TripQuery, request: ParsedRequest, state: DialogueState) -> DayInput:
