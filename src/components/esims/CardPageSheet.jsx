@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import BottomSheet from "@components/BottomSheet";
 import { useTheme } from "@hooks/useTheme";
@@ -12,6 +13,8 @@ const CardPageSheet = ({
 }) => {
   const { t } = useTranslation();
   const { isDark } = useTheme();
+  // A new URL would reload the page and clear the typed card details.
+  const [url] = useState(`${cardPageUrl}&theme=${isDark ? "dark" : "light"}`);
 
   const handleMessage = ({ nativeEvent }) => {
     const token = readCardToken(nativeEvent, cardPageUrl);
@@ -30,7 +33,7 @@ const CardPageSheet = ({
     >
       <HostedPage
         label={t("esims.checkout.cardPage")}
-        url={`${cardPageUrl}&theme=${isDark ? "dark" : "light"}`}
+        url={url}
         onMessage={handleMessage}
       />
     </BottomSheet>
