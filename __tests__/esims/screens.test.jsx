@@ -69,6 +69,14 @@ test("an open order stays when the window narrows to one pane", async () => {
   expect(screen.getByText("Your eSIM is ready")).toBeOnTheScreen();
 });
 
+test("an empty My eSIMs has no second pane", async () => {
+  await resizeWindow({ width: 1194, height: 834 });
+
+  await renderWithOrders(EsimsScreen, [], { params: { section: "mine" } });
+
+  expect(screen.queryByText(/Pick an eSIM/)).toBeNull();
+});
+
 test("an empty My eSIMs leads to the store", async () => {
   await renderWithOrders(EsimsScreen, [], { params: { section: "mine" } });
 

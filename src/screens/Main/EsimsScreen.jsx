@@ -11,6 +11,7 @@ import SegmentedControl from "@components/SegmentedControl";
 import SplitView from "@components/SplitView";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useDetailPane } from "@hooks/useDetailPane";
+import { useEsimOrders } from "@hooks/useEsimOrders";
 import { ROUTE_NAMES } from "@navigation/routeNames";
 
 const SECTIONS = ["store", "mine"];
@@ -23,6 +24,8 @@ const EsimsScreen = ({ navigation, route }) => {
   const [selection, setSelection] = useState(null);
   const { isDetailOpen, closeDetail } = useDetailPane(selection !== null);
   const section = route.params?.section === "mine" ? "mine" : "store";
+  const { data: orders } = useEsimOrders();
+  const isListEmpty = section === "mine" && orders?.length === 0;
 
   const showSection = (nextSection) => {
     setSelection(null);
@@ -47,13 +50,15 @@ const EsimsScreen = ({ navigation, route }) => {
     <SplitView
       isDetailOpen={isDetailOpen}
       detail={
-        <EsimDetailPane
-          {...selection}
-          section={section}
-          onOpenDestination={openDestination}
-          onOpenOrder={openOrder}
-          onClose={isDetailOpen ? closeDetail : undefined}
-        />
+        !isListEmpty && (
+          <EsimDetailPane
+            {...selection}
+            section={section}
+            onOpenDestination={openDestination}
+            onOpenOrder={openOrder}
+            onClose={isDetailOpen ? closeDetail : undefined}
+          />
+        )
       }
     >
       <Screen title={t("esims.title")} hasBackButton>
