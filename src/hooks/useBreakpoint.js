@@ -5,7 +5,8 @@ export const useBreakpoint = () => {
   return {
     isNarrow: width < 360,
     isShort: height < 700,
-    isLandscapePhone: height < 500,
+    // Half of an upright Android phone, in split screen, is as short but has no room for columns.
+    isLandscapePhone: height < 500 && width >= 500,
     isTablet: width >= 700,
     hasTwoPanes: width >= 1000,
     hasLargeText: fontScale > 1.3,
