@@ -6,13 +6,13 @@ import QueryBoundary from "@components/QueryBoundary";
 import { httpMock } from "../support/httpMock";
 import { renderScreen } from "../support/render";
 
-const ExampleScreen = () => {
+const ExampleScreen = ({ route }) => {
   const query = useQuery({
     queryKey: ["example"],
     queryFn: () => httpClient.get("/example"),
   });
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} {...route.params}>
       {(response) => <Text>{response.data}</Text>}
     </QueryBoundary>
   );
@@ -26,15 +26,18 @@ test("a timeout is explained", async () => {
   expect(await screen.findByText(/That took too long/)).toBeOnTheScreen();
 });
 
-test("Try again loads the content", async () => {
+test.each([
+  ["Try again", { isCompact: false }],
+  ["Retry", { isCompact: true }],
+])("%s loads the content", async (buttonName, params) => {
   httpMock
     .onGet("/example")
     .timeoutOnce()
     .onGet("/example")
     .reply(200, "Content");
-  const { user } = await renderScreen(ExampleScreen);
+  const { user } = await renderScreen(ExampleScreen, { params });
 
-  await user.press(await screen.findByRole("button", { name: "Try again" }));
+  await user.press(await screen.findByRole("button", { name: buttonName }));
 
   expect(await screen.findByText("Content")).toBeOnTheScreen();
 });

@@ -7,8 +7,7 @@ import Banner from "@components/Banner";
 import ErrorBanner from "@components/ErrorBanner";
 import ListGroup from "@components/ListGroup";
 import ListItem from "@components/ListItem";
-import LoadingIndicator from "@components/LoadingIndicator";
-import Note from "@components/Note";
+import QueryBoundary from "@components/QueryBoundary";
 import SectionHeader from "@components/SectionHeader";
 import SkeletonRows from "@components/SkeletonRows";
 import TextLink from "@components/TextLink";
@@ -17,7 +16,7 @@ import { displayToast } from "@utils/displayToast";
 
 const ConsentList = () => {
   const { t } = useTranslation();
-  const { data: consents, error, isPaused, refetch } = useConsents();
+  const consentsQuery = useConsents();
   const revocation = useRevokeConsent();
 
   const renderConsent = ({ id, recipient, purpose, grantedAt }) => (
@@ -43,30 +42,23 @@ const ConsentList = () => {
     />
   );
 
-  const renderConsents = () => {
-    if (!consents && isPaused) {
-      return <Note text={t("common.offline.noContent")} />;
-    }
-    if (!consents) {
-      return error ? (
-        <ErrorBanner error={error} onRetry={refetch} />
-      ) : (
-        <LoadingIndicator>
-          <SkeletonRows rowCount={1} />
-        </LoadingIndicator>
-      );
-    }
-    return consents.length > 0 ? (
+  const renderConsents = (consents) =>
+    consents.length > 0 ? (
       <ListGroup>{consents.map(renderConsent)}</ListGroup>
     ) : (
       <Banner icon={ShieldCheck} message={t("profile.consents.empty")} />
     );
-  };
 
   return (
     <View>
       <SectionHeader title={t("profile.consents.title")} />
-      {renderConsents()}
+      <QueryBoundary
+        isCompact
+        query={consentsQuery}
+        skeleton={<SkeletonRows rowCount={1} />}
+      >
+        {renderConsents}
+      </QueryBoundary>
       <ErrorBanner error={revocation.error} style={styles.error} />
     </View>
   );
