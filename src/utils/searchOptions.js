@@ -19,12 +19,16 @@ export const searchOptions = (options, query, selectedValue) => {
   const text = normalizeText(query);
   const candidates = [
     ...options.filter(({ value }) => value === selectedValue),
-    ...options,
+    ...options.filter(({ value }) => value !== selectedValue),
   ];
+  if (!text) {
+    return candidates;
+  }
+  const nameLists = candidates.map(listNames);
   const matches = MATCHERS_BY_RANK.flatMap((isMatch) =>
-    candidates.filter((option) =>
-      listNames(option).some((name) => isMatch(name, text)),
+    candidates.filter((_, index) =>
+      nameLists[index].some((name) => isMatch(name, text)),
     ),
   );
-  return [...new Set(text ? matches : candidates)];
+  return [...new Set(matches)];
 };
