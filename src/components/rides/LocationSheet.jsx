@@ -50,7 +50,10 @@ const LocationSheet = ({ rideId, title, onSelect, onClose }) => {
         value={text}
         onChangeText={setText}
       />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      >
         {query === "" &&
           position &&
           renderOption({
