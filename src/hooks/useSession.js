@@ -1,5 +1,5 @@
 import { useContext } from "react";
 import { SessionContext } from "@context/SessionProvider";
 
-/** Returns `startSession(sessionRead)` and `endSession()`. */
+/** Returns `startSession(sessionRead)` and `endSession(signOutReason)`. */
 export const useSession = () => useContext(SessionContext);

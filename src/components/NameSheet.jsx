@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "@components/Button";
-import ErrorBanner from "@components/ErrorBanner";
-import FormSheet from "@components/FormSheet";
-import TextField from "@components/TextField";
+import Button from "./Button";
+import ErrorBanner from "./ErrorBanner";
+import FormSheet from "./FormSheet";
+import TextField from "./TextField";
 
 /** Edits one required name. It closes once the promise of `onSave(name)` resolves. */
 const NameSheet = ({
