@@ -22,11 +22,14 @@ SEPARATOR = rf"[\s.．·・()（）{DASHES}{INVISIBLES}]"
 DIGIT_RUN_PATTERN = re.compile(rf"(?:[(（](?=[+＋]?\d+[)）]\W*\d))?[+＋]?\d(?:{SEPARATOR}*\d)*")
 
 DOMAIN_CHARACTER = r"""[^\s@＠.,;:!?<>()\[\]"'/。、]"""
+LOCAL_CHARACTER = r"""[^\s@＠,;:<>()\[\]"]"""
 EMAIL_PATTERN = re.compile(
-    r"""(?:"[^"]{1,64}"|[^\s@＠,;:<>()\[\]"]+)[@＠]"""
+    rf"""(?P<address>(?:"[^"]{{1,64}}"|{LOCAL_CHARACTER}+)[@＠]"""
     # "dinner@7.30" is a time.
     r"(?!\d{1,2}(?:[.:]\d\d)?(?:[ap]m)?(?![\w.-]*\w))"
-    rf"{DOMAIN_CHARACTER}+(?:\.{DOMAIN_CHARACTER}+)*"
+    rf"{DOMAIN_CHARACTER}+(?:\.{DOMAIN_CHARACTER}+)*)"
+    # Consumes a long word that is no address, which would be scanned again from each character.
+    rf"|{LOCAL_CHARACTER}{{32,}}"
 )
 # "maya @ gmail.com", "maya(at)gmail.com" and "maya at gmail dot com".
 SPELLED_AT = r"(?: ?[@＠] ?| ?[(\[]at[)\]] ?)"
@@ -82,7 +85,8 @@ MAX_AGE = 100
 
 def mask_text(text: str) -> str:
     """Return `text` with no e-mail address and no run of 7 or more digits. Idempotent."""
-    text = SPELLED_EMAIL_PATTERN.sub(EMAIL_MASK, EMAIL_PATTERN.sub(EMAIL_MASK, text))
+    text = EMAIL_PATTERN.sub(lambda match: EMAIL_MASK if match["address"] else match[0], text)
+    text = SPELLED_EMAIL_PATTERN.sub(EMAIL_MASK, text)
     text = NUMBER_WORD_RUN_PATTERN.sub(_mask_number_words, text)
     text = _replace_long_runs(text, _reword_run)
     text = LOOSE_RUN_PATTERN.sub(_mask_loose_run, text)

@@ -91,6 +91,14 @@ def test_prices_lists_and_addresses_are_kept(text):
     assert mask_text(text) == text
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [(f"{'a' * 100}@example.com", "[email]"), (f"{'a' * 100},b@c.com", f"{'a' * 100},[email]")],
+)
+def test_long_word_is_masked_only_as_part_of_an_address(text, expected):
+    assert mask_text(text) == expected
+
+
 @given(number_like_texts)
 def test_no_run_of_seven_digits_remains(text):
     assert not LONG_RUN_PATTERN.search(mask_text(text))
