@@ -72,7 +72,8 @@ async def revise_draft(
     draft = await get_draft(db, draft_id=draft_id, user_id=user_id)
     if draft.plan_id:
         plan_version = await db.scalar(select(Plan.version).filter_by(id=draft.plan_id))
-        if draft.plan_version != plan_version:
+        # A proposal that was undone must not be the base of the next one.
+        if draft.plan_version != plan_version or draft.is_superseded:
             return await revise_plan(
                 db, runtime, user_id=user_id, plan_id=draft.plan_id, revision=revision
             )

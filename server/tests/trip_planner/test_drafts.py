@@ -170,6 +170,16 @@ async def test_undo_withdraws_a_proposal(client, draft, call_service):
     assert (await client.get(f"/v1/trip-drafts/{proposal.id}")).json()["status"] == "superseded"
 
 
+async def test_next_proposal_omits_a_withdrawn_change(client, draft, call_service):
+    await save_draft(client, draft)
+    proposal = (await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)).draft
+    await call_service(undo_revision, draft_id=proposal.id)
+
+    result = await call_service(revise_draft, draft_id=proposal.id, revision=AddDays())
+
+    assert result.draft.days[0].removed_stops == []
+
+
 async def test_first_draft_has_nothing_to_undo(draft, call_service):
     result = await call_service(undo_revision, draft_id=draft.id)
 
