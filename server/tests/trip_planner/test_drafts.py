@@ -2,7 +2,10 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from alembic import command
+from sqlalchemy import text
 
+from roamlark.core.migrations import create_alembic_config
 from roamlark.places.categories import Category
 from roamlark.trip_planner.requests import CityStay, TripRequest
 from roamlark.trip_planner.revisions import AddDays, RemoveDay, RemoveStop, StopSelector
@@ -151,6 +154,20 @@ async def test_stop_soon_after_the_landing_keeps_the_flight(
     )
 
     assert result.draft.days[0].transfer.is_overnight
+
+
+async def test_transfer_stored_by_revision_0012_still_loads(client, two_city_draft, db, settings):
+    config = create_alembic_config(settings.database_url)
+    command.downgrade(config, "0012")
+    await db.execute(
+        text("UPDATE trip_drafts SET itinerary = itinerary #- '{days,1,transfer,is_overnight}'")
+    )
+    await db.commit()
+
+    command.upgrade(config, "head")
+
+    response = await client.get(f"/v1/trip-drafts/{two_city_draft.id}")
+    assert response.json() == two_city_draft.model_dump(mode="json", by_alias=True)
 
 
 async def test_undo_restores_the_previous_version(draft, call_service):
