@@ -121,7 +121,9 @@ def _tag_chains(places: Sequence[TripPlace]) -> list[TripPlace]:
     """Venues that share a name are branches of a chain, even if their source does not say so."""
     counts = Counter(place.name_key for place in places if not place.is_sight)
     return [
-        replace(place, tags=(*place.tags, "chain")) if counts[place.name_key] > 1 else place
+        replace(place, tags=(*place.tags, "chain"))
+        if counts[place.name_key] > 1 and not place.is_sight
+        else place
         for place in places
     ]
 

@@ -182,6 +182,16 @@ async def test_restaurants_that_share_a_name_count_as_a_chain(db, create_place):
     assert [place.tags for place in candidates[LISBON_ID]] == [("chain",), ("chain",)]
 
 
+async def test_sight_that_restaurants_are_named_after_is_no_chain(db, create_place):
+    await create_place(name="Ribeira")
+    await create_place(name="Ribeira")
+    await create_place(name="Ribeira", category=Category.LANDMARK)
+
+    candidates = await load_candidates(db, day_city_ids=[LISBON_ID], labels=[])
+
+    assert [place.tags for place in candidates[LISBON_ID] if place.is_sight] == [()]
+
+
 async def test_outlying_sight_gets_a_restaurant_nearby(db, create_place, monkeypatch):
     monkeypatch.setattr("roamlark.trip_planner.catalogue.BASE_CANDIDATE_COUNT", 0)
     monkeypatch.setattr("roamlark.trip_planner.catalogue.CANDIDATE_COUNT_PER_DAY", 1)
