@@ -10,9 +10,10 @@ from roamlark.core.schemas import RequestModel
 
 MAX_TRIP_DAY_COUNT = 30
 MAX_LABEL_COUNT = 40
+MAX_PARTY_SIZE = 50
 
 DayCount = Annotated[int, Field(ge=1, le=MAX_TRIP_DAY_COUNT)]
-PartySize = Annotated[int, Field(ge=1, le=50)]
+PartySize = Annotated[int, Field(ge=1, le=MAX_PARTY_SIZE)]
 PlaceName = Annotated[str, Field(min_length=1, max_length=120)]
 Label = Annotated[str, Field(min_length=1, max_length=40)]
 """A `Category` value or a catalogue tag, such as "museum" or "seafood"."""

@@ -5,13 +5,13 @@ from collections import Counter
 from collections.abc import Sequence
 
 from roamlark.places.categories import Category
+from roamlark.places.grid import METERS_PER_DEGREE
 from roamlark.trip_planner.itinerary import TripPlace
 from roamlark.trip_planner.scheduling.eligibility import MINOR_QUALITY_SCORE, is_famous_sight
 
 SAME_BUILDING_METERS = 25
 SAME_GROUNDS_METERS = 200
 MINOR_PART_METERS = 400
-METERS_PER_LATITUDE_DEGREE = 111_000
 LARGE_SITE_CATEGORIES = (Category.BEACH, Category.THEME_PARK)
 MIN_DISTINCTIVE_WORD_LENGTH = 5
 MAX_DISTINCTIVE_WORD_COUNT = 5
@@ -21,7 +21,7 @@ MAX_DISTINCTIVE_WORD_SHARE = 0.05
 def remove_site_parts(places: Sequence[TripPlace]) -> list[TripPlace]:
     sights = sorted((place for place in places if place.is_sight), key=lambda place: place.lat)
     latitudes = [sight.lat for sight in sights]
-    radius_degrees = MINOR_PART_METERS / METERS_PER_LATITUDE_DEGREE
+    radius_degrees = MINOR_PART_METERS / METERS_PER_DEGREE
     distinctive_words = _list_distinctive_words(sights)
 
     def is_site_part(place: TripPlace) -> bool:
