@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import {
   RefreshControl,
   StyleSheet,
@@ -46,6 +46,7 @@ const FullBleedScreen = ({
   const hasSideCover = hasTwoPanes || isLandscapePhone;
   const coverHeight = useWindowDimensions().height * coverFraction;
   const refreshProps = usePullToRefresh(onRefresh);
+  const scrollOffsetRef = useRef(0);
   const [isCoverHidden, setIsCoverHidden] = useState(false);
 
   const hasButtons = Boolean(leading || trailing);
@@ -62,10 +63,16 @@ const FullBleedScreen = ({
   // Keeps both buttons over the cover, where they hide no content.
   const sideCoverTopBar = { right: insets.right, paddingRight: sidePaneWidth };
 
-  const handleScroll = ({ nativeEvent }) =>
-    setIsCoverHidden(
-      !hasSideCover && nativeEvent.contentOffset.y > coverHeight - topBarHeight,
-    );
+  const coverEndOffset = hasSideCover ? Infinity : coverHeight - topBarHeight;
+  const handleScroll = ({ nativeEvent }) => {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+    setIsCoverHidden(scrollOffsetRef.current > coverEndOffset);
+  };
+
+  // A rotation moves the cover without a scroll event.
+  useEffect(() => {
+    setIsCoverHidden(scrollOffsetRef.current > coverEndOffset);
+  }, [coverEndOffset]);
 
   const coverPane = (
     <View
