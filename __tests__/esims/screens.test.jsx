@@ -1,6 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 import TodayEsimCard from "@components/esims/TodayEsimCard";
 import EsimOrderScreen from "@screens/Main/EsimOrderScreen";
+import EsimPackagesScreen from "@screens/Main/EsimPackagesScreen";
 import EsimsScreen from "@screens/Main/EsimsScreen";
 import {
   ACTIVE_ORDER,
@@ -55,6 +57,20 @@ test("an offline search shows no results of the previous query", async () => {
   await advanceTime(1000);
 
   expect(screen.queryByText("Portugal")).toBeNull();
+});
+
+test("pull to refresh reloads a destination's packages", async () => {
+  const path = "/esim-destinations/pt";
+  httpMock.onGet(path).reply(404, { code: "not_found" });
+  await renderWithOrders(EsimPackagesScreen, [], {
+    params: { destinationId: "pt" },
+  });
+  httpMock.resetHistory();
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  await advanceTime(10);
+
+  expect(httpMock.history.get).toMatchObject([{ url: path }]);
 });
 
 test("an open order stays when the window narrows to one pane", async () => {

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { RefreshControl, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -7,6 +7,7 @@ import {
 import { contentColumn, spacing } from "@assets/tokens";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useFooterInset } from "@hooks/useFooterInset";
+import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { useTheme } from "@hooks/useTheme";
 
 /** Scrolls the focused field into view, and keeps `footer` above the keyboard and the home bar. */
@@ -14,11 +15,13 @@ const FormLayout = ({
   footer,
   footerStyle,
   contentStyle,
+  onRefresh,
   children,
   ...scrollProps
 }) => {
   const { colors } = useTheme();
   const bottomPadding = Math.max(useFooterInset(), spacing.lg);
+  const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   // Above the keyboard, a phone in landscape has room for the field only.
   const isFooterSticky = !useBreakpoint().isLandscapePhone;
@@ -28,6 +31,7 @@ const FormLayout = ({
       <KeyboardAwareScrollView
         bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.xl}
         keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         contentContainerStyle={[
           styles.content,
           { paddingBottom: footer ? spacing.sm : bottomPadding },

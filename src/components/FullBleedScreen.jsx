@@ -1,15 +1,9 @@
 import { useEffect, useRef, useState } from "react";
-import {
-  RefreshControl,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { contentColumn, radii, sizes, spacing } from "@assets/tokens";
 import { IsFullBleedContext } from "@context/IsFullBleedContext";
 import { useBreakpoint } from "@hooks/useBreakpoint";
-import { usePullToRefresh } from "@hooks/usePullToRefresh";
 import { useTheme, useThemedStyles } from "@hooks/useTheme";
 import FocusedStatusBar from "./FocusedStatusBar";
 import FormLayout from "./FormLayout";
@@ -45,7 +39,6 @@ const FullBleedScreen = ({
   const { hasTwoPanes, isLandscapePhone } = useBreakpoint();
   const hasSideCover = hasTwoPanes || isLandscapePhone;
   const coverHeight = useWindowDimensions().height * coverFraction;
-  const refreshProps = usePullToRefresh(onRefresh);
   const scrollOffsetRef = useRef(0);
   const [isCoverHidden, setIsCoverHidden] = useState(false);
 
@@ -116,7 +109,7 @@ const FullBleedScreen = ({
         <FormLayout
           ref={scrollRef}
           footer={footer}
-          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+          onRefresh={onRefresh}
           scrollEventThrottle={32}
           onScroll={handleScroll}
         >

@@ -19,7 +19,7 @@ const findSelectedPackage = (packages, selectedId) =>
   packages.find(({ dataGb }) => dataGb >= DEFAULT_MIN_DATA_GB) ??
   packages.at(-1);
 
-/** A destination's packages. `renderLayout` receives `{ cover, footer, children }`. */
+/** A destination's packages. `renderLayout` receives `{ cover, footer, onRefresh, children }`. */
 const DestinationPackages = ({ destinationId, renderLayout, onOpenOrder }) => {
   const { t } = useTranslation();
   const destinationQuery = useEsimDestination(destinationId);
@@ -37,6 +37,7 @@ const DestinationPackages = ({ destinationId, renderLayout, onOpenOrder }) => {
     footer: selectedPackage && (
       <BuyButton esimPackage={selectedPackage} onOpenOrder={onOpenOrder} />
     ),
+    onRefresh: destinationQuery.refetch,
     children: (
       <QueryBoundary
         query={destinationQuery}

@@ -8,8 +8,12 @@ import FormLayout from "@components/FormLayout";
 import DestinationPackages from "./DestinationPackages";
 import OrderDetails from "./OrderDetails";
 
-const renderPackagesLayout = ({ cover, footer, children }) => (
-  <FormLayout footer={footer} contentStyle={styles.content}>
+const renderPackagesLayout = ({ cover, footer, onRefresh, children }) => (
+  <FormLayout
+    footer={footer}
+    onRefresh={onRefresh}
+    contentStyle={styles.content}
+  >
     <View style={styles.cover}>{cover}</View>
     {children}
   </FormLayout>
