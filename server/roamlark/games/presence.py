@@ -11,11 +11,7 @@ from roamlark.games.lobby import transfer_host
 from roamlark.games.models import GameRoom, GameSeat, ReplacementReason, RoomStatus
 from roamlark.games.schemas import RoomSnapshot
 from roamlark.games.snapshots import build_snapshot
-from roamlark.games.store import (
-    RoomTransaction,
-    open_autocommit_connection,
-    open_room_transaction,
-)
+from roamlark.games.store import RoomTransaction, open_autocommit_connection, open_room_transaction
 from roamlark.games.timing import (
     PRESENCE_TIMEOUT,
     get_host_transfer_time,

@@ -11,11 +11,7 @@ from roamlark.core.concurrency import run_until_first_completes
 from roamlark.core.errors import AppError
 from roamlark.core.runtime import Runtime
 from roamlark.core.schemas import ResponseModel
-from roamlark.games.errors import (
-    ConnectionReplacedError,
-    RoomNotFoundError,
-    SeatRemovedError,
-)
+from roamlark.games.errors import ConnectionReplacedError, RoomNotFoundError, SeatRemovedError
 from roamlark.games.messages import (
     ClientMessage,
     DraftRequest,

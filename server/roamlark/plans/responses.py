@@ -8,12 +8,7 @@ from roamlark.core.runtime import Runtime
 from roamlark.places.schemas import CityRead
 from roamlark.plans.days import get_day_city
 from roamlark.plans.models import Guest, ItemKind, Plan, PlanDay, Rsvp
-from roamlark.plans.response_schemas import (
-    GuestRead,
-    PlanDayRead,
-    PlanDetail,
-    PlanSummary,
-)
+from roamlark.plans.response_schemas import GuestRead, PlanDayRead, PlanDetail, PlanSummary
 from roamlark.plans.schedule import get_day_end, get_day_start
 from roamlark.plans.timeline import Timeline
 from roamlark.plans.timeline_cache import load_timelines

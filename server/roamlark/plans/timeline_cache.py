@@ -47,6 +47,7 @@ class _CacheKey(NamedTuple):
     date: date
     time_zone: str
     is_owner: bool
+    """A ride shows its addresses only to its user, and every ride of a Plan is the owner's."""
 
 
 _cache: LRUCache[_CacheKey, Timeline] = LRUCache(

@@ -5,11 +5,7 @@ from collections import Counter
 from collections.abc import Sequence
 
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Role, TripPlace
-from roamlark.trip_planner.scheduling.quotas import (
-    Quota,
-    build_quota,
-    get_sight_effort,
-)
+from roamlark.trip_planner.scheduling.quotas import Quota, build_quota, get_sight_effort
 from roamlark.trip_planner.scheduling.windows import AFTERNOON_START
 
 

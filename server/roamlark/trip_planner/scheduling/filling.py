@@ -3,21 +3,11 @@
 from collections.abc import Sequence
 from itertools import islice
 
-from roamlark.trip_planner.itinerary import (
-    CandidatesByCity,
-    Day,
-    Itinerary,
-    Point,
-    Role,
-    TripPlace,
-)
+from roamlark.trip_planner.itinerary import CandidatesByCity, Day, Itinerary, Point, Role, TripPlace
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.allocation import allocate_quota, list_later_days
 from roamlark.trip_planner.scheduling.breaks import add_breaks
-from roamlark.trip_planner.scheduling.eligibility import (
-    is_famous_sight,
-    list_offered_places,
-)
+from roamlark.trip_planner.scheduling.eligibility import is_famous_sight, list_offered_places
 from roamlark.trip_planner.scheduling.highlights import HighlightsByDayId, assign_highlights
 from roamlark.trip_planner.scheduling.quotas import (
     ORDINARY_SIGHT_EFFORT,

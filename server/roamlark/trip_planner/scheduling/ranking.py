@@ -5,14 +5,8 @@ from collections.abc import Collection, Sequence
 
 from roamlark.trip_planner.itinerary import Itinerary, TripPlace
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.eligibility import (
-    MAJOR_QUALITY_SCORE,
-    is_of_interest,
-)
-from roamlark.trip_planner.scheduling.quotas import (
-    MAX_BRIEF_SIGHT_MINUTES,
-    SIGHT_LABEL_LIMITS,
-)
+from roamlark.trip_planner.scheduling.eligibility import MAJOR_QUALITY_SCORE, is_of_interest
+from roamlark.trip_planner.scheduling.quotas import MAX_BRIEF_SIGHT_MINUTES, SIGHT_LABEL_LIMITS
 from roamlark.trip_planner.scheduling.scoring import score_place
 
 MUST_SEE_SCORE = 5000

@@ -3,22 +3,12 @@
 from dataclasses import replace
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import (
-    MEAL_ROLES,
-    Day,
-    Role,
-    Stop,
-)
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Role, Stop
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.quotas import (
-    MEAL_QUOTA,
-)
+from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
 from roamlark.trip_planner.scheduling.routing import Option, route_day
 from roamlark.trip_planner.scheduling.scoring import score_place
-from roamlark.trip_planner.scheduling.windows import (
-    find_current_window,
-    list_windows,
-)
+from roamlark.trip_planner.scheduling.windows import find_current_window, list_windows
 
 # Keeping a stop outweighs any new place, and keeping a meal or a must-see outweighs any sight.
 KEPT_STOP_SCORE = 20_000

@@ -2,17 +2,10 @@
 
 from dataclasses import replace
 
-from roamlark.trip_planner.itinerary import (
-    MEAL_ROLES,
-    Day,
-    Role,
-)
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Role
 from roamlark.trip_planner.minutes import intersect_spans
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.quotas import (
-    count_usage,
-    get_daily_effort,
-)
+from roamlark.trip_planner.scheduling.quotas import count_usage, get_daily_effort
 from roamlark.trip_planner.scheduling.windows import (
     SIGHTSEEING_MINUTES,
     compute_sightseeing_share,

@@ -6,25 +6,13 @@ from dataclasses import dataclass, replace
 from itertools import cycle, islice
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import (
-    MEAL_ROLES,
-    Day,
-    Itinerary,
-    Point,
-    Role,
-    Stop,
-    TripPlace,
-)
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Point, Role, Stop, TripPlace
 from roamlark.trip_planner.scheduling.cuisines import (
     get_cuisine_key,
     list_adjacent_meals,
     score_cuisine,
 )
-from roamlark.trip_planner.scheduling.quotas import (
-    Quota,
-    get_sight_effort,
-    list_limited_labels,
-)
+from roamlark.trip_planner.scheduling.quotas import Quota, get_sight_effort, list_limited_labels
 from roamlark.trip_planner.scheduling.ranking import MUST_SEE_SCORE, score_sights
 from roamlark.trip_planner.scheduling.routing import Option
 from roamlark.trip_planner.scheduling.scoring import DETOUR_COST_PER_METER, score_place
