@@ -19,6 +19,7 @@ from roamlark.adapters.ai import (
 from roamlark.concierge.context import TurnContext, load_turn_context
 from roamlark.concierge.models import Message, MessageRole, MessageStatus
 from roamlark.concierge.schemas import MAX_MESSAGE_LENGTH, MessageCreate
+from roamlark.concierge.tools.base import MAX_ROUND_COUNT
 from roamlark.concierge.tools.locations import get_local_position
 from roamlark.concierge.tools.registry import list_tool_definitions, run_tool_call
 from roamlark.consents.service import require_ai_consent
@@ -26,7 +27,6 @@ from roamlark.core.runtime import Runtime
 from roamlark.core.schemas import UNSTORABLE_CHARACTER_PATTERN
 from roamlark.users.models import User
 
-MAX_ROUND_COUNT = 6
 MAX_CALLS_PER_ROUND = 6
 MAX_HISTORY_TURN_COUNT = 10
 MAX_HISTORY_AGE = timedelta(hours=12)

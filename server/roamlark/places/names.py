@@ -8,6 +8,7 @@ ACCENT_PATTERN = re.compile("[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f'’�
 UNSPACED_SCRIPT_PATTERN = re.compile("[\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff]+")
 # `\W` alone would also match the vowel signs of Indic scripts and Thai.
 SEPARATOR_PATTERN = re.compile(r"(?:[^\w\u0900-\u0eff]|_)+")
+ELISION_PATTERN = re.compile(r"\b(?:[dl]|(?:a|da|de|ne|su)ll|sant)['’ʼ](\w{3,})", re.IGNORECASE)
 LETTER_REPLACEMENTS = str.maketrans(
     {"ø": "o", "ł": "l", "đ": "d", "ð": "d", "ı": "i", "ə": "e", "æ": "ae", "œ": "oe"}
 )
@@ -32,5 +33,7 @@ def build_search_name(*names: str | None) -> str:
     """Join the distinct normalized `names`, with a space before every word.
 
     The leading space lets `LIKE '% ab%'` match a word prefix through the trigram index.
+    A word after an elision is repeated alone, so that both "dorsay" and "orsay" match "d'Orsay".
     """
-    return " " + " ".join(dict.fromkeys(normalize_name(name) for name in names if name))
+    texts = (text for name in names if name for text in [name, *ELISION_PATTERN.findall(name)])
+    return " " + " ".join(dict.fromkeys(map(normalize_name, texts)))

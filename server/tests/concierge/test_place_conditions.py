@@ -159,7 +159,7 @@ async def test_new_subject_drops_the_conditions_of_the_last_search(chat, create_
 async def test_first_kind_of_a_compound_is_a_condition(chat, create_place):
     await create_place(category=Category.BAR)
 
-    assert "I couldn’t search by “beach”." in (await chat.get_reply("beach bars"))["text"]
+    assert "nothing listed as “beach bars”" in (await chat.get_reply("beach bars"))["text"]
 
 
 async def test_thanks_does_not_hide_a_question(chat):

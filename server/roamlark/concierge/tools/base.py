@@ -5,6 +5,9 @@ from typing import Annotated
 
 from pydantic import BaseModel, Field
 
+MAX_ROUND_COUNT = 6
+"""The rounds of tool calls that a provider may use in one turn."""
+
 NameText = Annotated[str, Field(min_length=1, max_length=250)]
 
 

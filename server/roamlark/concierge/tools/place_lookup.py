@@ -37,6 +37,9 @@ class PlaceLookup(Visit):
         max_length=MAX_OTHER_NAME_COUNT,
         description="Places to compare with `name`",
     )
+    is_name_uncertain: bool = Field(
+        default=False, description="`name` may be no name at all, so accept only a close match"
+    )
 
 
 class PlaceLookupResult(BaseModel):
@@ -104,13 +107,14 @@ async def _find_places(
     if lookup.location != Location() or context.default_city:
         scope = await resolve_scope(db, context, lookup.location)
         center = scope.center or scope.city
-    is_local = lookup.location.area or lookup.is_table_request
+    is_local = lookup.location.area or lookup.is_table_request or lookup.is_name_uncertain
+    is_strict = lookup.other_names or lookup.is_name_uncertain
     max_meters = MAX_LOCAL_DISTANCE_METERS if is_local else math.inf
     places: list[Place] = []
     unknown_names = []
     for name in filter(None, [lookup.name, *lookup.other_names]):
         place = await find_named_place(db, name=name, center=center, max_meters=max_meters)
-        if place is None or (lookup.other_names and not _is_confident_match(place, name)):
+        if place is None or (is_strict and not _is_confident_match(place, name)):
             unknown_names.append(name)
         elif place not in places:
             places.append(place)

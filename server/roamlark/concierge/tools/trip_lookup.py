@@ -14,7 +14,7 @@ from roamlark.concierge.trips import get_local_time
 from roamlark.core.schemas import RequestModel
 from roamlark.places.cities import get_city
 from roamlark.places.models import Place
-from roamlark.places.names import build_name_key
+from roamlark.places.names import build_name_key, build_search_name
 from roamlark.places.travel import TravelMode, estimate_travel
 from roamlark.trip_planner.itinerary import Day, Role, Stop
 from roamlark.trip_planner.minutes import convert_to_time
@@ -114,7 +114,7 @@ def _select_stops(day: Day, lookup: TripLookup) -> list[Stop]:
         stop
         for stop in day.stops
         if (lookup.meal is None or lookup.meal.value == stop.role.value)
-        and f" {name_key}" in f" {stop.place.name_key}"
+        and f" {name_key}" in build_search_name(stop.place.name)
     ]
 
 

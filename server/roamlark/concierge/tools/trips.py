@@ -157,7 +157,7 @@ def _choose_cities(cities: list[City], day_count: int) -> list[City]:
 async def _revise_trip(
     db: AsyncSession, context: TurnContext, query: TripQuery
 ) -> list[TripResult]:
-    """Apply each revision to the outcome of the one before it, until one is refused."""
+    """Apply each revision to the outcome of the one before it, until one raises a question."""
     runtime, user_id, draft_id = context.runtime, context.user.id, context.draft_id
     prefers_plan = query.is_for_saved_plan or draft_id is None
     stay = await find_current_stay(db, runtime, user_id=user_id) if prefers_plan else None
@@ -174,9 +174,10 @@ async def _revise_trip(
         else:
             raise ToolProblemError(ProblemCode.NO_TRIP_TO_REVISE, options=["Plan a trip"])
         results.append(result)
-        if result.draft is None:
+        if result.draft:
+            stay, draft_id = None, result.draft.id
+        elif result.suggestions:
             break
-        stay, draft_id = None, result.draft.id
     return results
 
 

@@ -1,5 +1,7 @@
 """Finds the conditions that no other step understood, so that a reply can name them."""
 
+from itertools import takewhile
+
 from roamlark.concierge.understanding.terms import get_term_pattern
 from roamlark.concierge.understanding.utterance import Match, Utterance, is_common_word
 from roamlark.concierge.understanding.vocabulary import get_words
@@ -30,10 +32,10 @@ UNDERSTOOD_TRIP_PHRASES = (
 
 def extract_unknown_place_conditions(utterance: Utterance) -> list[str]:
     """Return "fireplace" for "a pub with a fireplace", and nothing for "I'm drunk, find a pub"."""
-    for phrase_name in (*COURTESY_PHRASES, "place_context"):
+    for phrase_name in (*COURTESY_PHRASES, "place_context", "quantifier"):
         utterance.consume_all(phrase_name)
     conditions = [
-        utterance.get_source(match.span("name"))
+        _get_modifier(utterance, match)
         for match in utterance.find_matches("modifier")
         if _is_condition(utterance, match)
         and get_term_pattern().match(utterance.normalized, match.end() + 1)
@@ -60,6 +62,13 @@ def extract_unsupported_trip_conditions(
     if has_destination and len(utterance.text.split()) <= MAX_LIST_MESSAGE_WORD_COUNT:
         conditions += _extract_conditions(utterance, "listed_interest")
     return conditions
+
+
+def _get_modifier(utterance: Utterance, match: Match) -> str:
+    """Return "haunted" for "good haunted"."""
+    start, end = match.span("name")
+    leading_words = takewhile(is_common_word, match["name"].split())
+    return utterance.get_source((start + sum(len(word) + 1 for word in leading_words), end))
 
 
 def _extract_conditions(utterance: Utterance, phrase_name: str) -> list[str]:

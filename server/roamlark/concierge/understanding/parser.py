@@ -10,6 +10,7 @@ from roamlark.concierge.understanding.conditions import extract_unknown_place_co
 from roamlark.concierge.understanding.dates import DateContext, DateMention, extract_date
 from roamlark.concierge.understanding.destinations import extract_known_destinations
 from roamlark.concierge.understanding.intents import Intent, classify_intent
+from roamlark.concierge.understanding.leftovers import read_leftovers
 from roamlark.concierge.understanding.locations import (
     extract_location,
     extract_name,
@@ -122,6 +123,7 @@ def _extract_place_details(utterance: Utterance) -> PlaceDetails:
     if not location.area and (destinations := extract_known_destinations(utterance)):
         location = replace(location, area=destinations[0].name)
     refinement = comparison or utterance.consume_member("refinement", Refinement)
+    unknown_conditions = extract_unknown_place_conditions(utterance.copy())
     return PlaceDetails(
         location=location,
         terms=terms,
@@ -132,8 +134,9 @@ def _extract_place_details(utterance: Utterance) -> PlaceDetails:
         refinement=refinement,
         is_indoor=is_indoor,
         unchecked_conditions=unchecked_conditions,
-        unknown_conditions=extract_unknown_place_conditions(utterance.copy()),
+        unknown_conditions=unknown_conditions,
         unparsed_words=[word[0] for word in utterance.list_unparsed_words()],
+        leftovers=read_leftovers(utterance, unknown_conditions),
         trailing_name=find_trailing_name(utterance),
     )
 

@@ -3,6 +3,7 @@ from enum import StrEnum
 
 from roamlark.concierge.tools.schedule import DayPart
 from roamlark.concierge.understanding.dates import DateMention
+from roamlark.concierge.understanding.leftovers import Leftovers
 from roamlark.concierge.understanding.locations import LocationMention
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
@@ -58,6 +59,7 @@ class PlaceDetails:
     unknown_conditions: list[str]
     """Unparsed words that are phrased as a condition, as in "with a fireplace"."""
     unparsed_words: list[str]
+    leftovers: Leftovers
     trailing_name: str | None
     """Unparsed words at the end that may name an area, as in "ramen east village"."""
 

@@ -43,10 +43,10 @@ def extract_revisions(utterance: Utterance, dates: DateContext) -> list[Revision
     labels = list(map(get_label, terms))
     # "Museums on day 2" sets the day's theme, but "dinner on day 2" is a search.
     is_theme = bool(terms) and not any(term.is_food_or_drink for term in terms)
-    if is_redo or (isinstance(day, int) and is_theme):
+    if is_redo or (isinstance(day, int) and is_theme and not utterance.contains("remark")):
         return [revisions.RedoDay(day=day, interests=[label for label in labels[:10] if label])]
     is_move = utterance.consume_all("revision_move_dates") and not labels
-    if isinstance(day, date) and is_move:
+    if isinstance(day, date) and is_move and not utterance.contains("late_start"):
         return [revisions.MoveDates(start_date=day)]
     return []
 

@@ -7,6 +7,8 @@ from roamlark.concierge.understanding.destinations import find_destination_span
 from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.utterance import Utterance
 
+ENDPOINT_NAMES = ("pickup", "dropoff")
+
 
 class EndpointKind(StrEnum):
     POSITION = "position"
@@ -34,8 +36,7 @@ class Route:
 
 def extract_route(utterance: Utterance) -> Route:
     departure_airport = _extract_departure_airport(utterance)
-    pickup = _extract_endpoint(utterance, "pickup")
-    dropoff = _extract_endpoint(utterance, "dropoff")
+    pickup, dropoff = _extract_endpoints(utterance)
     if departure_airport and (dropoff is None or dropoff.kind == EndpointKind.AIRPORT):
         dropoff = departure_airport
     city = _extract_city(utterance)
@@ -56,6 +57,13 @@ def _extract_departure_airport(utterance: Utterance) -> Endpoint | None:
         return None
     utterance.consume_span(match.span("phrase"))
     return None if utterance.contains("landing") else Endpoint(name, EndpointKind.AIRPORT)
+
+
+def _extract_endpoints(utterance: Utterance) -> list[Endpoint | None]:
+    utterance.consume_all("between_references")
+    if match := utterance.consume_phrase("between_names"):
+        return [build_endpoint(utterance.get_source(match.span(name))) for name in ENDPOINT_NAMES]
+    return [_extract_endpoint(utterance, name) for name in ENDPOINT_NAMES]
 
 
 def _extract_endpoint(utterance: Utterance, phrase_name: str) -> Endpoint | None:

@@ -16,7 +16,7 @@ MIN_LENGTH_FOR_TWO_EDITS = 9
 
 
 def correct_spelling(word: str) -> str:
-    if len(word) < MIN_WORD_LENGTH or not word.isalpha() or _is_known_word(word):
+    if len(word) < MIN_WORD_LENGTH or not word.isalpha() or is_known_word(word):
         return word
     candidates = process.extract(word, _list_targets(), scorer=OSA.distance, score_cutoff=2)
     for target, distance, _ in candidates:
@@ -41,7 +41,7 @@ def _collapse_repeats(word: str) -> str:
     return re.sub(r"(.)\1+", r"\1", word)
 
 
-def _is_known_word(word: str) -> bool:
+def is_known_word(word: str) -> bool:
     return not _get_known_words().isdisjoint({word, word.removesuffix("s")})
 
 

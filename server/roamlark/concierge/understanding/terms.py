@@ -8,6 +8,7 @@ from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.utterance import Match, Utterance, is_common_word
 from roamlark.concierge.understanding.vocabulary import compile_word_pattern, get_words
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind, get_terms_by_phrase
+from roamlark.places.categories import Category
 
 NEGATED_LIST_CONNECTORS = ("or", "nor", ", or")
 
@@ -30,6 +31,9 @@ def extract_terms(utterance: Utterance) -> list[TermMention]:
         term = get_terms_by_phrase()[match["phrase"]]
         if _modifies_next_venue(utterance, match):
             continue
+        # "She doesn't drink" rules out bars, but "she doesn't eat pork" rules out no restaurant.
+        if Category.RESTAURANT not in term.categories:
+            is_negated |= utterance.has_prefix(match.start(), "negated_verb_prefix")
         mentions.append(TermMention(term, utterance.get_source(match.span()), is_negated))
         utterance.consume_span(match.span())
         previous_end = match.end()

@@ -19,13 +19,15 @@ from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
-from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
 from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.trips import MAX_PARTY_SIZE
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
 
 Action = BaseModel | Reply
 
@@ -38,24 +40,78 @@ def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
     action = choose_action(request, state)
     guesses: list[Action | None] = []
     is_unknown = action is None and not fallback_replies.is_unsupported_topic(request)
-    if (is_unknown or isinstance(action, PlaceSearch)) and not state.problem:
+    if (is_unknown or isinstance(action, PlaceSearch)) and not state.is_awaiting_city:
         guesses.append(lookups.guess_lookup(request, state))
+    if is_unknown or isinstance(action, Visit):
+        guesses.append(lookups.guess_subject_lookup(request, state))
     if isinstance(action, PlaceSearch):
+        guesses.append(searches.guess_compound_search(request, action))
         guesses.append(searches.guess_search_area(request, action))
     if is_unknown:
-        action = searches.guess_keyword_search(request, state) or trip_questions.guess_stop_lookup(
-            request, state
+        action = (
+            searches.guess_keyword_search(request, state)
+            or trip_questions.guess_stop_lookup(request, state)
+            or lookups.guess_question_lookup(request, state)
         )
+    if isinstance(action, TripLookup):
+        return [action]
     action = action or fallback_replies.reply_to_unknown_request(request, state)
     return [*filter(None, guesses), action]
 
 
 def choose_action(request: ParsedRequest, state: DialogueState) -> Action | None:
     """Return None if `request` was not understood."""
-    intent = classify_intent(request)
-    # After a ride, "from the Ritz hotel" changes the pickup and is no search for hotels.
-    if isinstance(state.last_query, RideQuery) and request.utterance.contains("route_change"):
-        intent = None if intent == Intent.FIND_PLACES else intent
+    return _choose_topic_action(request, state) or _resume_earlier_topic(request, state)
+
+
+def _resume_earlier_topic(request: ParsedRequest, state: DialogueState) -> BaseModel | None:
+    """Apply "make it 4 days" to the draft, although a search came in between."""
+    if fallback_replies.is_unsupported_topic(request) or request.place.leftovers.phrases:
+        return None
+    # A number without a unit would fit every topic.
+    if request.party_size or request.bare_number:
+        return None
+    for topic in state.list_earlier_topics():
+        # The verbs of a revision count as unparsed, because only the trip steps read them.
+        if request.place.unparsed_words and not topic.is_trip_topic:
+            continue
+        action = _choose_topic_action(request, topic)
+        if isinstance(action, BaseModel) and action != topic.last_query:
+            return action
+    return None
+
+
+def _read_intent(request: ParsedRequest, state: DialogueState) -> Intent | None:
+    """Return None if the evidence for an intent is weak, and the last answer explains the words."""
+    intent, utterance, place = classify_intent(request), request.utterance, request.place
+    match intent, state.last_query:
+        case Intent.FIND_PLACES, RideQuery():
+            # "From the Ritz hotel" and "two child seats" are no searches for hotels or sights.
+            is_about_car = utterance.contains("ride_vehicle") and not place.list_terms(
+                TermKind.VENUE
+            )
+            is_follow_up = is_about_car or utterance.contains("route_change")
+        case Intent.FIND_PLACES, TripQuery() | TripLookup():
+            # "Day 2 is a bit museum heavy"
+            is_search = (
+                place.location.is_stated
+                or place.location.wants_nearest
+                or utterance.contains_any("place_context", "place_request")
+            )
+            is_follow_up = (
+                utterance.contains("remark") and bool(place.unparsed_words) and not is_search
+            )
+        case Intent.PLAN_TRIP, EsimQuery():
+            # "Then Thailand for two weeks"
+            is_linked = utterance.contains_any("continuation", "sequence_word", "addition")
+            is_follow_up = is_linked and not utterance.contains_any("trip_request", "trip_word")
+        case _:
+            is_follow_up = False
+    return None if is_follow_up else intent
+
+
+def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action | None:
+    intent = _read_intent(request, state)
     action = (
         _check_request(request, intent)
         or _explain_masked_value(request, intent, state)
@@ -85,8 +141,8 @@ def _is_unexplained_repeat(
     if action != state.last_query or not isinstance(action, PlaceSearch | RideQuery | EsimQuery):
         return False
     is_reported = isinstance(action, PlaceSearch) and place.unknown_conditions
-    is_restated = place.terms or request.utterance.contains_any(*RESTATEMENT_PHRASES)
-    return bool(place.unparsed_words) and not (is_reported or is_restated)
+    is_restated = place.list_terms() or request.utterance.contains_any(*RESTATEMENT_PHRASES)
+    return bool(place.unparsed_words or place.terms) and not (is_reported or is_restated)
 
 
 def _check_request(request: ParsedRequest, intent: Intent | None) -> Reply | None:
@@ -139,6 +195,8 @@ def _continue_conversation(request: ParsedRequest, state: DialogueState) -> Acti
             return ride
         case TripQuery() if trip := trips.refine_trip_query(request, state):
             return trip
+        case TripLookup() if request.trip.day_count and state.has_unsaved_draft:
+            return trips.refine_trip_query(request, state)
         case EsimQuery() if esim := esims.refine_esim_query(request, state):
             return esim
         case PlanItemQuery() if request.timing.date and not request.place.unparsed_words:

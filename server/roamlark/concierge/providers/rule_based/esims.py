@@ -48,7 +48,7 @@ def refine_esim_query(request: ParsedRequest, state: DialogueState) -> EsimQuery
         return query
     if _read_min_data_gb(request, state) and len(request.place.unparsed_words) <= 1:
         return query
-    is_understood = state.is_awaiting_city or not request.place.unparsed_words
+    is_understood = state.is_awaiting_city or not request.place.leftovers.phrases
     return query if is_understood and query != state.last_query else None
 
 

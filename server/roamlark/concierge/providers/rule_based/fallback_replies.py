@@ -1,5 +1,6 @@
 """Fixed replies to small talk, and to messages that no tool can answer."""
 
+from roamlark.concierge.providers.rule_based.readings import list_readings
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
@@ -29,6 +30,10 @@ HINTS_BY_QUERY_TYPE: dict[type, str] = {
     TripLookup: "trip_hint",
     TripQuery: "trip_hint",
 }
+UNKNOWN_ANSWERS_BY_QUERY_TYPE: dict[type, str] = {
+    EsimQuery: "esim_question",
+    RideQuery: "ride_question",
+}
 
 
 def is_unsupported_topic(request: ParsedRequest) -> bool:
@@ -44,7 +49,8 @@ def reply_to_small_talk(request: ParsedRequest, state: DialogueState) -> Reply |
     utterance = request.utterance.restore()
     names = [name for name in SMALL_TALK_PHRASES if utterance.consume_all(name)]
     has_question = utterance.consume_phrase("question_word") is not None
-    if not names or has_question or len(utterance.list_unparsed_words()) > 1:
+    has_exclusion = any(mention.is_negated for mention in request.place.terms)
+    if not names or has_question or has_exclusion or len(utterance.list_unparsed_words()) > 1:
         return None
     is_approval = names[0] in ("thanks", "agreement")
     return get_fixed_reply(
@@ -63,6 +69,11 @@ def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Re
     ]
     if names and not (state.follows_trip_answer and state.find_outline(request)):
         return _ask_about_destination(capitalize_name(names[0]))
+    if not state.problem and (readings := list_readings(request, state)):
+        return Reply(get_fixed_reply("unclear_request").text, readings)
+    answer_name = UNKNOWN_ANSWERS_BY_QUERY_TYPE.get(type(state.last_query))
+    if answer_name and not state.problem and utterance.contains("yes_no_question"):
+        return get_fixed_reply(answer_name)
     is_unrelated = len(request.place.unparsed_words) > MAX_HINT_UNPARSED_WORD_COUNT
     hint_name = None if is_unrelated else HINTS_BY_QUERY_TYPE.get(type(state.last_query))
     if hint_name and state.problem:

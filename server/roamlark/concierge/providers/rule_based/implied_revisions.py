@@ -17,6 +17,7 @@ from roamlark.concierge.trips import MAX_PARTY_SIZE
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.places.categories import Category
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddDays,
@@ -66,13 +67,23 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
     is_about_stop = request.revisions and request.utterance.contains_any(
         "revision_verb", "continuation"
     )
-    is_liking = request.utterance.contains("liking") and not request.revisions
+    is_liking = _states_interest(request, state) and not request.revisions
     is_statement = is_liking or request.revisions or request.utterance.contains("diet_statement")
     is_search = preferences.interests and not is_statement
     if conditions != AddPreferences() and not (is_search or is_about_stop):
         yield conditions
     if is_liking:
-        yield from (AddPlace(label=label) for label in preferences.interests if label != FOOD_LABEL)
+        day = request.timing.date.start if request.timing.date else None
+        labels = (label for label in preferences.interests if label != FOOD_LABEL)
+        yield from (AddPlace(label=label, day=day) for label in labels)
+
+
+def _states_interest(request: ParsedRequest, state: DialogueState) -> bool:
+    """Tell "we want a spa" from the searches "we want sushi" and "we want a bar at 9"."""
+    utterance = request.utterance
+    is_search = request.timing.times or Category.RESTAURANT in request.place.list_categories()
+    is_wish = utterance.contains("wish") and state.has_unsaved_draft and not is_search
+    return is_wish or utterance.contains("liking")
 
 
 def _read_meal_swap(request: ParsedRequest, state: DialogueState) -> SwapStop | None:

@@ -59,8 +59,7 @@ def _answer_question(request: ParsedRequest, result: PlaceLookupResult) -> str:
     terms = [term for term in request.place.list_terms() if term.tag]
     if terms and request.utterance.contains("feature_question"):
         return _describe_feature(terms[0], result)
-    has_unknown_feature = request.place.unchecked_conditions or request.place.unparsed_words
-    if has_unknown_feature and _asks_about_feature(request):
+    if asks_for_unlisted_fact(request):
         return f"The listing of {place.name} doesn’t say. {_describe_contact(place)}"
     match request.place.topic:
         case QuestionTopic.PRICE:
@@ -80,9 +79,12 @@ def _answer_question(request: ParsedRequest, result: PlaceLookupResult) -> str:
     return join_sentences(introduction, result.description, _describe_hours(result, subject="It"))
 
 
-def _asks_about_feature(request: ParsedRequest) -> bool:
-    has_listed_topic = request.place.topic not in (None, QuestionTopic.CONTACT)
-    return request.utterance.contains("place_question") and not has_listed_topic
+def asks_for_unlisted_fact(request: ParsedRequest) -> bool:
+    place, utterance = request.place, request.utterance
+    if place.topic in (QuestionTopic.HOURS, QuestionTopic.PRICE, QuestionTopic.ADDRESS):
+        return False
+    is_unknown = place.unparsed_words and utterance.contains("place_question")
+    return bool(is_unknown or place.unchecked_conditions or utterance.contains("offer_question"))
 
 
 def _describe_hours(result: PlaceLookupResult, *, subject: str | None = None) -> str:

@@ -8,6 +8,7 @@ from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.locations import extract_name
@@ -26,6 +27,8 @@ def build_lookup(
     if intent not in (None, Intent.FIND_PLACES, Intent.BOOK_TABLE) or utterance.contains_any(
         "off_topic", "travel_advice"
     ):
+        return None
+    if isinstance(state.last_query, RideQuery) and utterance.contains("route_change"):
         return None
     is_table = intent == Intent.BOOK_TABLE or utterance.contains("booking_verb")
     if place.reference.name and (intent or place.topic):
@@ -81,11 +84,35 @@ def guess_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | 
         first_name, *other_names = request.place.compared_names
         lookup = PlaceLookup(name=first_name, other_names=other_names)
         return lookup.model_copy(update=update_visit(lookup, request, state))
-    name = _guess_place_name(request)
+    whole_name = _guess_place_name(request)
+    # "Dive bar near me" asks for a list, even if one place is called Dive Bar.
+    is_list_request = request.place.location.anchor or request.place.location.wants_nearest
+    name = whole_name or (None if is_list_request else request.place.leftovers.name)
     if name is None:
         return None
-    schedule = update_visit(PlaceLookup(), request, state)["schedule"]
-    return PlaceLookup(name=name, schedule=schedule)
+    lookup = PlaceLookup(name=name, is_name_uncertain=whole_name is None)
+    if isinstance(state.last_query, PlaceLookup) and request.utterance.contains("continuation"):
+        lookup.schedule = state.last_query.schedule
+    visit = update_visit(lookup, request, state)
+    # The area in "Brooklyn Bridge" is a part of the name.
+    return lookup.model_copy(update={"schedule": visit["schedule"]} if whole_name else visit)
+
+
+def guess_subject_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
+    """In "the Louvre, is it open on Monday?", the pronoun is not the last place listed."""
+    place = request.place
+    name = extract_name(request.utterance.copy(), "leading_name")
+    if not (name and place.topic and place.reference.is_pronoun) or place.reference.position:
+        return None
+    lookup = PlaceLookup(name=name, is_name_uncertain=True)
+    return lookup.model_copy(update={"schedule": update_visit(lookup, request, state)["schedule"]})
+
+
+def guess_question_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
+    """Read an unknown question with "it", "they" or "there" as one about the last place."""
+    is_question = request.utterance.contains("place_question")
+    place_id = state.find_place_id(request) if isinstance(state.last_query, Visit) else None
+    return PlaceLookup(place_id=place_id) if place_id and is_question else None
 
 
 def _guess_place_name(request: ParsedRequest) -> str | None:
@@ -120,8 +147,11 @@ def _asks_about_focused_place(
     place = request.place
     if isinstance(state.last_query, EsimQuery | TripQuery):
         return False
-    is_question = place.topic or is_table or request.utterance.contains("feature_question")
-    return place.reference.is_pronoun and bool(is_question) and not place.list_kinds()
+    is_about_feature = request.utterance.contains("feature_question") and not place.refinement
+    is_question = place.topic or is_table or is_about_feature
+    # "Do they do breakfast?" names a kind of place, but asks for no list.
+    is_search = place.list_kinds() and not request.utterance.contains("offer_question")
+    return place.reference.is_pronoun and bool(is_question) and not is_search
 
 
 def _build_reference_lookup(

@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Iterator
 from itertools import chain
+from typing import Any
 
 from pydantic import BaseModel
 
@@ -13,7 +14,8 @@ from roamlark.concierge.providers.rule_based.requests import list_requests
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.settings import BUILT_IN_RECIPIENT
-from roamlark.concierge.tools.base import ProblemCode
+from roamlark.concierge.tools.base import MAX_ROUND_COUNT, ProblemCode
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.registry import TOOLS_BY_NAME
 from roamlark.concierge.understanding.request import ParsedRequest
 
@@ -46,8 +48,13 @@ def _complete_turn(conversation: Conversation) -> Completion:
 
     replies = []
     results = chain.from_iterable(tool_round.results for tool_round in conversation.rounds)
-    for request in list_requests(conversation.user_text, state):
-        outcome = _answer_request(request, state, results)
+    requests = list_requests(conversation.user_text, state)
+    for request in requests:
+        *guesses, last_action = list_actions(request, state)
+        max_guess_count = MAX_ROUND_COUNT // len(requests) - 1
+        outcome = _answer_request(
+            request, [*guesses[:max_guess_count], last_action], state, results
+        )
         if not isinstance(outcome, Reply):
             return Completion(tool_calls=[_build_tool_call(outcome, len(conversation.rounds))])
         replies.append(outcome)
@@ -60,17 +67,26 @@ def _complete_turn(conversation: Conversation) -> Completion:
 
 
 def _answer_request(
-    request: ParsedRequest, state: DialogueState, results: Iterator[ToolResult]
+    request: ParsedRequest,
+    actions: list[Action],
+    state: DialogueState,
+    results: Iterator[ToolResult],
 ) -> Action:
     """Return the reply, or the arguments of the first tool call that `results` does not cover."""
-    for action in list_actions(request, state):
+    for action in actions:
         if isinstance(action, Reply) or (result := next(results, None)) is None:
             return action
         reply = describe_result(request, action, result.content, state)
         state.record_result(result)
-        if result.content.get("problem") not in UNKNOWN_NAME_PROBLEMS:
+        if not _is_unknown_name(action, result.content):
             break
     return reply
+
+
+def _is_unknown_name(query: BaseModel, content: dict[str, Any]) -> bool:
+    if "problem" in content:
+        return content["problem"] in UNKNOWN_NAME_PROBLEMS
+    return isinstance(query, PlaceSearch) and bool(query.keyword) and not content.get("places")
 
 
 def _build_tool_call(arguments: BaseModel, index: int) -> ToolCall:

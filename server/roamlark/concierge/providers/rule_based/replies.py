@@ -6,6 +6,7 @@ from pydantic import BaseModel
 
 from roamlark.concierge.providers.rule_based.esim_replies import describe_offers
 from roamlark.concierge.providers.rule_based.lookup_replies import describe_place
+from roamlark.concierge.providers.rule_based.omissions import describe_omissions
 from roamlark.concierge.providers.rule_based.ride_replies import describe_ride
 from roamlark.concierge.providers.rule_based.search_replies import describe_search
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -34,13 +35,14 @@ def describe_result(
 ) -> Reply:
     if "error" in content:
         return get_fixed_reply("invalid_request")
+    omissions = None
     if "problem" in content:
         reply = _describe_problem(request, query, Problem.model_validate(content))
     else:
         reply = _describe_success(request, query, content, state)
-    return Reply(
-        join_sentences(reply.text, _ask_for_masked_value(request, query)), reply.suggestions
-    )
+        omissions = describe_omissions(request, query, reply.text)
+    text = join_sentences(reply.text, omissions, _ask_for_masked_value(request, query))
+    return Reply(text, reply.suggestions)
 
 
 def _ask_for_masked_value(request: ParsedRequest, query: BaseModel) -> str | None:

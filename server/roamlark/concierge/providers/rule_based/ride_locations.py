@@ -12,9 +12,10 @@ from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import RideQuery, StopInput
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.locations import extract_name
+from roamlark.concierge.understanding.questions import extract_position
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, build_endpoint
-from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH
+from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH, Utterance
 from roamlark.rides.airports import TERMINAL_PATTERN
 from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
 from roamlark.rides.schemas import MAX_LOCATION_TEXT_LENGTH
@@ -53,6 +54,9 @@ def correct_location(
     if location and (terminal := TERMINAL_PATTERN.search(request.utterance.text)):
         airport_name = TERMINAL_PATTERN.sub("", location.text or "")[:MAX_NAME_LENGTH]
         name = f"{airport_name} airport {terminal[0]}"
+    elif request.utterance.contains_any("personal_statement", "ride_vehicle"):
+        # "Actually we'll walk" and "make it 2 cars" name no place.
+        return None
     if name is None:
         return None
     location = build_location_input(build_endpoint(name.strip()), request, state)
@@ -87,13 +91,16 @@ def build_location_input(
             return None
         case EndpointKind.REFERENCE:
             is_stop = endpoint == request.route.dropoff and read_dropoff_stop(request, state)
-            return None if is_stop else build_place_input(request, state)
+            position = extract_position(Utterance(endpoint.text))
+            return None if is_stop else build_place_input(request, state, position)
         case None:
             return RideLocationInput(kind=RideLocationKind.TEXT, text=endpoint.text)
 
 
-def build_place_input(request: ParsedRequest, state: DialogueState) -> RideLocationInput | None:
-    place_id = state.find_place_id(request)
+def build_place_input(
+    request: ParsedRequest, state: DialogueState, position: int | None = None
+) -> RideLocationInput | None:
+    place_id = state.get_listed_place_id(position) if position else state.find_place_id(request)
     return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id) if place_id else None
 
 

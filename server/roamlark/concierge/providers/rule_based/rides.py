@@ -120,6 +120,9 @@ def _build_visit_ride(
     request: ParsedRequest, visit: Visit, state: DialogueState
 ) -> RideQuery | None:
     """Return the ride to or back from the place under discussion, if `request` asks for one."""
+    if request.utterance.contains("between_references") and (place_ids := state.list_place_pair()):
+        ends = [RideLocationInput(kind=RideLocationKind.PLACE, place_id=item) for item in place_ids]
+        return RideQuery(pickup=ends[0], dropoff=ends[1])
     dropoff, place = request.route.dropoff, build_place_input(request, state)
     has_time = bool(visit.schedule.time or visit.schedule.day_part)
     pickup = request.route.pickup

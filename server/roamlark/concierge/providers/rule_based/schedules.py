@@ -18,6 +18,7 @@ from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.times import TimeMention, TimeRole
 
 DEFAULT_SHIFT_MINUTES = 60
+VISIT_MINUTES = 90
 # How long before a closing time or a train the traveller must be there.
 LEAD_MINUTES_BY_ROLE: dict[TimeRole | None, int] = {TimeRole.CLOSING: 15, TimeRole.TRAIN: 15}
 MAX_CORRECTION_HOURS = 2
@@ -38,9 +39,10 @@ def changes_schedule(request: ParsedRequest) -> bool:
 
 
 def is_clear_correction(request: ParsedRequest) -> bool:
-    """Whether a new time or party is clear despite an unknown word: "8pm would be grand"."""
+    """Whether a new time, party or price is clear despite an unknown word: "8pm would be grand"."""
     place = request.place
-    has_change = request.timing.times or request.party_size or place.refinement in SHIFT_DIRECTIONS
+    is_comparison = place.refinement not in (None, Refinement.MORE)
+    has_change = request.timing.times or request.party_size or is_comparison
     is_question = request.utterance.contains("general_question")
     return bool(has_change) and len(place.unparsed_words) <= 1 and not is_question
 
@@ -76,6 +78,13 @@ def update_schedule(
             previous, direction * (timing.shift_minutes or DEFAULT_SHIFT_MINUTES)
         )
     return previous
+
+
+def build_following_schedule(previous: Schedule) -> Schedule:
+    """Return the time of "drinks after", given that of the dinner."""
+    if _get_clock_time(previous) is None:
+        return Schedule(date=previous.date)
+    return _shift_schedule(previous, VISIT_MINUTES)
 
 
 def _find_time_mention(request: ParsedRequest, state: DialogueState) -> TimeMention | None:

@@ -20,12 +20,12 @@ from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
-from roamlark.places.categories import SIGHT_CATEGORIES, Category
+from roamlark.places.categories import Category
 from roamlark.places.hours import OpenState
-from roamlark.places.names import normalize_name
 from roamlark.places.search import PlaceSort
 
 MAX_SUGGESTION_COUNT = 4
+LODGING_AND_MEAL_CATEGORIES = frozenset([Category.HOTEL, Category.RESTAURANT])
 
 
 def describe_search(
@@ -41,18 +41,30 @@ def describe_search(
     is_cheapest = is_repeat and request.place.refinement == Refinement.CHEAPER
     if is_cheapest and not any(place.price for place in result.places):
         return _describe_incomparable_prices(search)
+    shortfall = _describe_shortfall(search, result, when) if result.unmet_conditions else None
+    if not shortfall and (compound := _find_missing_compound(request, search)):
+        shortfall = f"I found nothing listed as “{compound}”."
+        result = result.model_copy(update={"unmet_conditions": [Condition.KEYWORD]})
     text = join_sentences(
         location_note,
-        _describe_shortfall(search, result, when) if result.unmet_conditions else None,
+        shortfall,
         "That’s as cheap as it gets." if is_cheapest else None,
         _describe_matches(search, result),
         _describe_unknown_prices(search, result),
         _describe_hours(search, result.places, when),
         _describe_unchecked_conditions(request),
-        _describe_unknown_conditions(request, search),
         _describe_reservation(search) if search.is_table_request else None,
     )
-    return Reply(text, _suggest_refinements(search, result)[:MAX_SUGGESTION_COUNT])
+    suggestions = _suggest_refinements(search, result)
+    if state.has_unsaved_draft and LODGING_AND_MEAL_CATEGORIES.isdisjoint(search.categories):
+        suggestions.insert(0, "Add the first one to the trip")
+    return Reply(text, suggestions[:MAX_SUGGESTION_COUNT])
+
+
+def _find_missing_compound(request: ParsedRequest, search: PlaceSearch) -> str | None:
+    """Return "tea ceremony" if `search` is for any tea house."""
+    is_area = bool(search.location.area) and search.location.area == request.place.trailing_name
+    return None if search.keyword or is_area else request.place.leftovers.compound
 
 
 def _describe_incomparable_prices(search: PlaceSearch) -> Reply:
@@ -159,25 +171,6 @@ def _describe_unchecked_conditions(request: ParsedRequest) -> str | None:
     return (
         f"Listings don’t let me check for {quote_conditions(conditions)}." if conditions else None
     )
-
-
-def _describe_unknown_conditions(request: ParsedRequest, search: PlaceSearch) -> str | None:
-    location = search.location
-    used_words = normalize_name(join_phrases(search.keyword, location.area, location.near)).split()
-    place = request.place
-    # With no kind of place named, the leftover words are what the user was asking for.
-    is_default_kind = not (place.terms or request.utterance.contains("place_request"))
-    leftover_words = (
-        place.unparsed_words
-        if is_default_kind and search.categories == list(SIGHT_CATEGORIES)
-        else []
-    )
-    conditions = [
-        condition
-        for condition in place.unknown_conditions or leftover_words
-        if set(used_words).isdisjoint(normalize_name(condition).split())
-    ]
-    return f"I couldn’t search by {quote_conditions(conditions)}." if conditions else None
 
 
 def _suggest_refinements(search: PlaceSearch, result: PlaceSearchResult) -> list[str]:

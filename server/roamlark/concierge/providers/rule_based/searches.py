@@ -1,6 +1,7 @@
 """Builds the arguments of `search_places` from a request and the search before it."""
 
 from roamlark.concierge.providers.rule_based.schedules import (
+    build_following_schedule,
     changes_schedule,
     is_clear_correction,
 )
@@ -16,6 +17,7 @@ from roamlark.concierge.tools.place_search_schemas import (
     Visit,
 )
 from roamlark.concierge.tools.schedule import Schedule
+from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
@@ -49,7 +51,7 @@ def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool
             base.categories, base.keyword = [], " ".join(request.place.unparsed_words)[:80] or None
             if request.utterance.contains("shopping_request"):
                 base.categories = [Category.SHOPPING, Category.MARKET]
-                base.keyword = next(iter(request.place.unparsed_words), None)
+                base.keyword = extract_name(request.utterance.copy(), "purchase")
     return _apply_request(base, request, state)
 
 
@@ -63,6 +65,8 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         return _apply_request(previous, request, state).model_copy(update={"location": location})
     if previous and (airport_name := _read_airport_answer(request, state)):
         return previous.model_copy(update={"location": Location(near=airport_name)})
+    if (request.trip.day_count or 0) > 1 and not request.utterance.contains("weekend"):
+        return None
     if place.unparsed_words and not is_clear_correction(request):
         return previous if _adds_unknown_condition(request) else None
     has_condition = (
@@ -94,6 +98,14 @@ def guess_search_area(request: ParsedRequest, search: PlaceSearch) -> PlaceSearc
     if name is None or not request.place.terms or request.place.location.is_stated:
         return None
     return search.model_copy(update={"location": Location(area=name)})
+
+
+def guess_compound_search(request: ParsedRequest, search: PlaceSearch) -> PlaceSearch | None:
+    """Look for "tea ceremony" in the names of all places before searching for tea."""
+    compound = request.place.leftovers.compound
+    if compound is None or search.keyword:
+        return None
+    return search.model_copy(update={"keyword": compound, "categories": [], "any_tags": []})
 
 
 def _adds_unknown_condition(request: ParsedRequest) -> bool:
@@ -142,13 +154,20 @@ def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: b
     return bool(place.terms) and (_serves_food(previous) or not is_food_feature)
 
 
+def _replaces_search(request: ParsedRequest, previous: PlaceSearch) -> bool:
+    """Whether the message is like "a bar instead" or "drinks, not sights"."""
+    rejected_terms = (mention.term for mention in request.place.terms if mention.is_negated)
+    return request.utterance.contains("continuation") or any(
+        set(term.categories).intersection(previous.categories) for term in rejected_terms
+    )
+
+
 def _inherit_location(
     request: ParsedRequest, previous: PlaceSearch | None, state: DialogueState
 ) -> Location:
     """A new search stays in the last one's area only if its words link the two."""
-    is_linked = state.is_mid_message or request.utterance.contains_any(
-        "continuation", "sequence_word"
-    )
+    is_sequel = state.is_mid_message or request.utterance.contains("sequence_word")
+    is_linked = is_sequel or (previous and _replaces_search(request, previous))
     is_around_last_area = request.place.location.wants_nearest and not state.is_user_in_city
     if previous and not state.problem and (is_linked or is_around_last_area):
         return previous.location
@@ -160,7 +179,9 @@ def _inherit_schedule(
 ) -> Schedule:
     if previous and state.is_mid_message:
         return Schedule(date=previous.schedule.date)
-    if previous and request.utterance.contains("continuation"):
+    if previous and request.utterance.contains("afterwards"):
+        return build_following_schedule(previous.schedule)
+    if previous and _replaces_search(request, previous):
         return previous.schedule
     return Schedule(minutes_from_now=0) if request.utterance.contains("implies_now") else Schedule()
 

@@ -1,6 +1,6 @@
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import date, datetime
-from typing import Any
+from typing import Any, Self
 
 from pydantic import BaseModel, ValidationError
 
@@ -37,10 +37,12 @@ class DialogueState:
     last_query: BaseModel | None = None
     problem: Problem | None = None
     """The question that `last_query` raised."""
+    answered_queries: list[BaseModel] = field(default_factory=list)
     search: PlaceSearch | None = None
     listed_place_ids: list[str] = field(default_factory=list)
     place_names_by_id: dict[str, str] = field(default_factory=dict)
     focused_place_id: str | None = None
+    looked_up_place_ids: list[str] = field(default_factory=list)
     pickup_at: datetime | None = None
     trip: TripQuery | None = None
     """The request of the last new trip, updated to match its latest draft."""
@@ -67,6 +69,25 @@ class DialogueState:
     @property
     def has_unsaved_draft(self) -> bool:
         return self.is_trip_topic and self.outline is not None and not self.outline.is_saved
+
+    def list_earlier_topics(self) -> list[Self]:
+        """Return the state as if the latest query of each other kind had been the last one."""
+        topics = []
+        query_types = {PlaceSearch, RideQuery, EsimQuery, TripQuery} - {type(self.last_query)}
+        if self.outline is None or self.outline.is_saved:
+            query_types.discard(TripQuery)
+        for query in reversed(self.answered_queries):
+            if type(query) in query_types:
+                query_types -= {type(query)}
+                is_trip = isinstance(query, TripQuery)
+                topics.append(replace(self, last_query=query, problem=None, is_trip_topic=is_trip))
+        return topics
+
+    def list_place_pair(self) -> list[str]:
+        """Return the two places that "them" means, or none."""
+        is_after_lookup = isinstance(self.last_query, PlaceLookup)
+        place_ids = self.looked_up_place_ids[-2:] if is_after_lookup else self.listed_place_ids
+        return place_ids if len(place_ids) == 2 else []
 
     def find_outline(self, request: ParsedRequest) -> TripOutline | None:
         """Return the outline of the user's trip if `request` is about that trip."""
@@ -122,6 +143,8 @@ class DialogueState:
             return
         self.last_query = arguments
         self.problem = Problem.model_validate(content) if "problem" in content else None
+        if self.problem is None:
+            self.answered_queries.append(arguments)
         if not isinstance(arguments, PlaceLookup):
             self.is_trip_topic = isinstance(arguments, TripQuery | TripLookup)
             self.discussed_date = None
@@ -139,8 +162,10 @@ class DialogueState:
             case PlanItemQuery() if not self.problem:
                 agenda = Agenda(**content)
                 self.discussed_date = agenda.date
+                # The reply names the first item that has a time, which the hotel does not.
+                items = sorted(agenda.items, key=lambda item: item.time is None)
                 self._set_listed_places(
-                    {item.place_id: str(item.place_name) for item in agenda.items if item.place_id}
+                    {item.place_id: str(item.place_name) for item in items if item.place_id}
                 )
             case EsimQuery() if content.get("offers"):
                 self.esim_result = EsimSearchResult(**content)
@@ -162,6 +187,9 @@ class DialogueState:
     def _record_lookup(self, result: PlaceLookupResult) -> None:
         self.focused_place_id = result.place.id
         self.place_names_by_id[result.place.id] = result.place.name
+        place_ids = [item.place.id for item in [result, *result.others]]
+        earlier_ids = [item for item in self.looked_up_place_ids if item not in place_ids]
+        self.looked_up_place_ids = earlier_ids + place_ids
         if result.others:
             self._set_listed_places(
                 {item.place.id: item.place.name for item in [result, *result.others]}
@@ -174,6 +202,7 @@ class DialogueState:
         self._set_listed_places({stop.place_id: stop.name for stop in facts.stops})
 
     def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
+        self.focused_place_id = None
         is_new_trip = not (query.revisions or query.is_undo)
         if is_new_trip:
             self.trip = query

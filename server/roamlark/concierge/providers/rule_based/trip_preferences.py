@@ -7,7 +7,7 @@ from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.request import GENERAL_SIGHTS_LABEL, ParsedRequest
 from roamlark.concierge.understanding.revisions import get_label
 from roamlark.concierge.understanding.times import TimeRole
-from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
+from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS, Term
 from roamlark.places.categories import Category
 from roamlark.trip_planner.requests import MAX_LABEL_COUNT, Budget, TripPreferences
 
@@ -29,15 +29,22 @@ def find_trip_time(request: ParsedRequest, *roles: TimeRole, first_hour: int = 7
     return next((mention.resolve(first_hour=first_hour) for mention in mentions), None)
 
 
+def get_interest_label(term: Term) -> str | None:
+    label = get_label(term)
+    if label in NON_INTEREST_LABELS or term.label == GENERAL_SIGHTS_LABEL:
+        return None
+    return FOOD_LABEL if label == Category.RESTAURANT else label
+
+
 def update_preferences(base: TripPreferences, request: ParsedRequest) -> TripPreferences:
     trip = request.trip
     interests, exclusions, diets = list(base.interests), list(base.exclusions), list(base.diets)
     for mention in trip.terms:
-        label = get_label(mention.term)
-        if not label or label in NON_INTEREST_LABELS or mention.term.label == GENERAL_SIGHTS_LABEL:
+        label = get_interest_label(mention.term)
+        # As an exclusion, `FOOD_LABEL` would mean food tours.
+        if label is None or (label == FOOD_LABEL and mention.is_negated and not mention.term.tag):
             continue
         labels = exclusions if mention.is_negated else diets if label in DIET_TAGS else interests
-        label = FOOD_LABEL if label == Category.RESTAURANT else label
         if label not in labels and len(labels) < MAX_LABEL_COUNT:
             labels.append(label)
     return TripPreferences(

@@ -9,6 +9,7 @@ from roamlark.concierge.providers.rule_based.wording import (
     spell_number,
 )
 from roamlark.concierge.tools.trip_lookup import DayFacts, StopFacts, TripFacts, TripLookup
+from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Role
 from roamlark.trip_planner.wording import describe_count, describe_date
@@ -24,7 +25,7 @@ def describe_trip_facts(request: ParsedRequest, lookup: TripLookup, facts: TripF
         return _describe_meals(lookup, facts)
     if topic == TripTopic.WALKING:
         return _describe_walking(facts)
-    if topic == TripTopic.COST:
+    if topic == TripTopic.COST or request.place.topic == QuestionTopic.PRICE:
         return _describe_cost(facts)
     if topic == TripTopic.TRANSFER:
         return _describe_transfer(request, facts)

@@ -7,8 +7,10 @@ from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trip_lookup import TripLookup
-from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.locations import extract_name
+from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.requests import Meal
 
@@ -62,6 +64,10 @@ def build_trip_lookup(
             return TripLookup(shows_card=True)
         case TripTopic.OVERVIEW if date is None and intent != Intent.SHOW_PLAN:
             return TripLookup()
+        case None if date is None and intent == Intent.SHOW_PLAN and not outline.is_saved:
+            return None if request.utterance.contains("saved_plan") else TripLookup(shows_card=True)
+        case None if _asks_for_trip_price(request, state):
+            return TripLookup(date=date)
     return _build_day_lookup(request, intent, outline, state)
 
 
@@ -69,6 +75,17 @@ def guess_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLooku
     """Read an unclear message about "the Louvre" as a question about that stop of the trip."""
     name = extract_name(request.utterance.copy(), "mentioned_stop") if state.is_trip_topic else None
     return TripLookup(stop_name=name) if name else None
+
+
+def _asks_for_trip_price(request: ParsedRequest, state: DialogueState) -> bool:
+    """After a draft, a question about prices that names no place is about the whole trip."""
+    place = request.place
+    is_about_place = place.reference.name or place.reference.position or place.terms
+    is_question = place.topic == QuestionTopic.PRICE and request.utterance.contains(
+        "general_question"
+    )
+    is_after_draft = isinstance(state.last_query, TripQuery) and classify_intent(request) is None
+    return is_question and is_after_draft and not (is_about_place or place.leftovers.phrases)
 
 
 def _build_day_lookup(

@@ -64,7 +64,7 @@ def describe_unmet_trip_conditions(request: ParsedRequest) -> str | None:
     conditions = request.trip.unsupported_conditions
     if not conditions:
         return None
-    return get_fixed_reply("unsupported_trip_condition", subject=quote_conditions(conditions)).text
+    return get_fixed_reply("unused_condition", subject=quote_conditions(conditions)).text
 
 
 def _list_preferences(preferences: TripPreferences) -> list[str]:

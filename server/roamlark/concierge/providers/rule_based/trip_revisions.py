@@ -125,7 +125,7 @@ def _allows_logistics(state: DialogueState) -> bool:
 
 def _asks_about_listed_place(request: ParsedRequest) -> bool:
     place, utterance = request.place, request.utterance
-    is_question = place.topic or utterance.contains("feature_question")
+    is_question = place.topic or (utterance.contains("feature_question") and not place.refinement)
     is_reference = place.reference.is_pronoun or place.reference.position
     return bool(is_question and is_reference) and not utterance.contains("revision_verb")
 
@@ -148,8 +148,9 @@ def _asks_about_places(request: ParsedRequest) -> bool:
 
 def _resumes_trip(request: ParsedRequest, state: DialogueState) -> bool:
     """After another topic, "add Lello" is about the trip, but "add outdoor seating" is not."""
-    is_refinement = request.party_size or request.place.list_terms(TermKind.FEATURE, TermKind.FOOD)
-    revision = request.revisions[0]
+    place, revision = request.place, request.revisions[0]
+    has_filter = place.list_terms(TermKind.FEATURE, TermKind.FOOD) and not place.list_kinds()
+    is_refinement = request.party_size or has_filter
     is_about_day = isinstance(revision, ChangePace | AddPlace) and revision.day is not None
     is_command = request.utterance.contains_any("stop_command", "revision_swap_days")
     return bool(state.outline) and (is_command or is_about_day) and not is_refinement

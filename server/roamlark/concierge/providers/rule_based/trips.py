@@ -25,7 +25,8 @@ from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT
 def build_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery | Reply:
     is_answer = state.problem is not None and state.last_query is state.trip
     # "5 days in Rome instead" keeps the dates and conditions of the Rome draft.
-    is_same_trip = state.has_unsaved_draft and _names_only_trip_cities(request, state)
+    is_draft = state.outline is not None and not state.outline.is_saved
+    is_same_trip = is_draft and _names_only_trip_cities(request, state)
     base = state.trip if is_answer or is_same_trip else None
     return _apply_request(base or TripQuery(), request, state)
 
@@ -41,7 +42,9 @@ def refine_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery
     has_change = (
         request.timing.date or request.place.location.area or read_day_count(request, state)
     )
-    if has_change and not request.place.unparsed_words:
+    is_new_length = request.trip.day_count and not request.place.leftovers.phrases
+    is_command = is_new_length and request.utterance.contains("stay_change")
+    if is_command or (has_change and not request.place.unparsed_words):
         return _apply_request(state.trip, request, state)
     return None
 

@@ -1,0 +1,84 @@
+"""Compares an answer with its message, so that no condition is dropped without notice."""
+
+import re
+from itertools import filterfalse
+
+from pydantic import BaseModel
+
+from roamlark.concierge.providers.rule_based.lookup_replies import asks_for_unlisted_fact
+from roamlark.concierge.providers.rule_based.trip_preferences import FOOD_LABEL, get_interest_label
+from roamlark.concierge.providers.rule_based.wording import (
+    get_fixed_reply,
+    join_phrases,
+    quote_conditions,
+)
+from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.utterance import is_common_word
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.places.categories import SIGHT_CATEGORIES
+from roamlark.places.names import normalize_name
+
+QUOTATION_PATTERN = re.compile("“(.+?)”")
+
+
+def describe_omissions(request: ParsedRequest, query: BaseModel, reply_text: str) -> str | None:
+    """Quote the phrases of `request` that occur neither in `query` nor in `reply_text`."""
+    if isinstance(query, PlaceLookup) and asks_for_unlisted_fact(request):
+        return None
+    arguments = query.model_dump_json(exclude_defaults=True)
+    phrases, reply_name = request.place.leftovers.phrases, "unused_condition"
+    used_texts: list[str | None] = [arguments, reply_text]
+    if isinstance(query, PlaceSearch):
+        phrases = [*_list_search_conditions(request, query), *phrases]
+        reply_name = "unused_search_condition"
+        # A result called "Fireplace Grill" does not meet the condition "fireplace".
+        quotations = QUOTATION_PATTERN.findall(reply_text)
+        used_texts = [query.keyword, query.location.area, query.location.near, *quotations]
+    elif isinstance(query, TripQuery):
+        phrases = [*_list_trip_conditions(request, query, arguments), *phrases]
+
+    used_words = set(normalize_name(join_phrases(*used_texts)).split())
+    omissions = []
+    for phrase in phrases:
+        words = set(filterfalse(is_common_word, normalize_name(phrase).split()))
+        if words and used_words.isdisjoint(words):
+            omissions.append(phrase)
+            used_words |= words
+    if not omissions:
+        return None
+    return get_fixed_reply(reply_name, subject=quote_conditions(omissions)).text
+
+
+def _list_search_conditions(request: ParsedRequest, search: PlaceSearch) -> list[str]:
+    place = request.place
+    # With no kind of place named, the leftover words are what the user was asking for.
+    is_default_kind = not (place.terms or request.utterance.contains("place_request"))
+    if is_default_kind and search.categories == list(SIGHT_CATEGORIES):
+        return place.unknown_conditions or place.unparsed_words
+    unused_kinds = [
+        mention.text
+        for mention in place.terms
+        if mention.term in place.list_terms(TermKind.VENUE, TermKind.ACTIVITY)
+        and get_interest_label(mention.term) not in (None, FOOD_LABEL, *search.any_tags)
+        and set(search.categories).isdisjoint(mention.term.categories)
+    ]
+    return [*place.unknown_conditions, *unused_kinds]
+
+
+def _list_trip_conditions(request: ParsedRequest, query: TripQuery, arguments: str) -> list[str]:
+    """Return the areas, the modifiers such as "Christmas", and the kinds that `arguments` lacks."""
+    place = request.place
+    is_new_trip = not (query.revisions or query.is_undo)
+    areas = place.location.area.split(", ") if place.location.area and is_new_trip else []
+    compound = place.leftovers.compound or ""
+    modifiers = [condition for condition in place.unknown_conditions if condition in compound]
+    labels_by_text = {mention.text: get_interest_label(mention.term) for mention in place.terms}
+    kinds = [
+        text
+        for text, label in labels_by_text.items()
+        if label and label != FOOD_LABEL and label not in arguments
+    ]
+    return [*areas, *modifiers, *kinds]
