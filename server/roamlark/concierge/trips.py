@@ -15,8 +15,8 @@ from roamlark.trip_planner.itinerary import Day, Itinerary
 from roamlark.trip_planner.models import TripDraft
 from roamlark.trip_planner.outcome import RefusalError
 from roamlark.trip_planner.plan_reading import read_plan_itinerary
+from roamlark.trip_planner.requests import MAX_PARTY_SIZE
 
-MAX_PARTY_SIZE = 50
 MAX_UNSAVED_DRAFT_AGE = dt.timedelta(days=7)
 
 
@@ -65,6 +65,8 @@ async def list_trips(
     db: AsyncSession, *, draft: TripDraft | None, plan: Plan | None, now: dt.datetime
 ) -> list[Trip]:
     """Return the trip of `draft`, then that of `plan`. A draft of `plan` is the same trip."""
+    if draft and draft.is_proposal and draft.is_superseded:
+        draft = None
     trips = []
     party_size = draft.itinerary.preferences.party_size if draft else None
     if draft and (plan is None or draft.plan_id != plan.id):

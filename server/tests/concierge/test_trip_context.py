@@ -183,3 +183,13 @@ async def test_party_can_grow_by_a_number(chat, draft):
 
 async def test_number_alone_does_not_change_the_length(chat, draft):
     assert (await chat.get_reply("11"))["cards"] == []
+
+
+async def test_withdrawn_proposal_does_not_set_the_party_size(chat, sights):
+    draft = (await chat.get_card("plan 2 days in Lisbon for 2 people"))["trip"]
+    await chat.client.post(f"/v1/trip-drafts/{draft['id']}/save")
+    assert (await chat.get_card("we are 6 now"))["trip"]["status"] == "proposed"
+
+    card = await chat.get_card("undo", "a table tomorrow at 8pm")
+
+    assert card["partySize"] != 6

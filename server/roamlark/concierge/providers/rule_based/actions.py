@@ -24,10 +24,10 @@ from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQu
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
-from roamlark.concierge.trips import MAX_PARTY_SIZE
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.trip_planner.requests import MAX_PARTY_SIZE
 
 Action = BaseModel | Reply
 

@@ -13,12 +13,11 @@ from roamlark.concierge.providers.rule_based.trips import (
 )
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
-from roamlark.concierge.trips import MAX_PARTY_SIZE
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
-from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
+from roamlark.trip_planner.requests import MAX_PARTY_SIZE, MAX_TRIP_DAY_COUNT, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddDays,
     AddPlace,

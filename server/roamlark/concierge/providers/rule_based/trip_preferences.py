@@ -2,14 +2,13 @@
 
 import datetime as dt
 
-from roamlark.concierge.trips import MAX_PARTY_SIZE
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.request import GENERAL_SIGHTS_LABEL, ParsedRequest
 from roamlark.concierge.understanding.revisions import get_label
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS, Term
 from roamlark.places.categories import Category
-from roamlark.trip_planner.requests import MAX_LABEL_COUNT, Budget, TripPreferences
+from roamlark.trip_planner.requests import MAX_LABEL_COUNT, MAX_PARTY_SIZE, Budget, TripPreferences
 
 BUDGETS: dict[Price | None, Budget] = {
     Price.FREE: Budget.CHEAP,
