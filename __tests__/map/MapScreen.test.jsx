@@ -81,6 +81,16 @@ test("the position marker follows the user", async () => {
   });
 });
 
+test("the list is not loaded again while the user walks", async () => {
+  const { device } = await renderMap();
+  httpMock.resetHistory();
+  device.setControl({ name: "position" }, "38.715, -9.14");
+
+  await advanceTime(16_000);
+
+  expect(httpMock.history.get.map(({ url }) => url)).not.toContain("/places");
+});
+
 test("sends the chosen filters with the pins request", async () => {
   const { user } = await renderMap();
 

@@ -7,22 +7,19 @@ import { usePosition } from "./useLocation";
 
 const listPageItems = ({ pages }) => pages.flatMap((page) => page.items);
 
-/** Queries pages of places around `center`. Distances are from the user's position. */
+/** Queries pages of places around `center`. Distances are from the position at the last fetch. */
 export const usePlaceSearch = (
   { center, ...filters },
   { enabled = true } = {},
 ) => {
   const isOnline = useIsOnline();
   const origin = roundCoordinates(usePosition().data);
-  const params = {
-    ...filters,
-    ...roundCoordinates(center),
-    originLat: origin?.lat,
-    originLng: origin?.lng,
-  };
+  const search = { ...filters, ...roundCoordinates(center) };
+  const params = { ...search, originLat: origin?.lat, originLng: origin?.lng };
 
   return useInfiniteQuery({
-    queryKey: QUERY_KEYS.placeSearch(params),
+    // With `origin` in the key, every step of a walking user would discard the loaded pages.
+    queryKey: QUERY_KEYS.placeSearch({ ...search, hasOrigin: Boolean(origin) }),
     queryFn: ({ pageParam }) => searchPlaces({ ...params, offset: pageParam }),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
