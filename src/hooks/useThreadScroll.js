@@ -20,14 +20,29 @@ export const useThreadScroll = (thread, { id, status }) => {
 
   // Scrolling to the question, not the end, lets a long reply be read from its first line.
   useEffect(() => {
-    if (turnKey !== shownTurnKeyRef.current) {
-      shownTurnKeyRef.current = turnKey;
-      listRef.current.scrollToIndex({
-        index: turnIndex,
-        animated: !isMotionReduced,
-      });
+    let isCancelled = false;
+    const isPending = () => !isCancelled && turnKey !== shownTurnKeyRef.current;
+    const showTurn = async () => {
+      const target = { index: turnIndex, animated: !isMotionReduced };
+      await listRef.current.scrollToIndex(target);
+      // The scroll ends short if rows are measured during it, as after a refetch at startup.
+      if (isPending()) {
+        shownTurnKeyRef.current = turnKey;
+        listRef.current.scrollToIndex(target);
+      }
+    };
+
+    if (isPending()) {
+      showTurn();
     }
+    return () => {
+      isCancelled = true;
+    };
   }, [isMotionReduced, turnIndex, turnKey]);
+
+  const cancelTurnScroll = () => {
+    shownTurnKeyRef.current = turnKey;
+  };
 
   const trackPosition = ({ nativeEvent }) => {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
@@ -61,6 +76,7 @@ export const useThreadScroll = (thread, { id, status }) => {
       ref: listRef,
       initialScrollIndex: Math.max(turnIndex, 0),
       onScroll: trackPosition,
+      onScrollBeginDrag: cancelTurnScroll,
       onLayout: keepPosition,
     },
   };
