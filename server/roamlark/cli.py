@@ -74,7 +74,7 @@ def create_cli(entry_point: EntryPoint) -> typer.Typer:
             arguments = ["--quiet", "worker", f"--concurrency={concurrency}", "--without-mingle"]
             if beat:
                 arguments += ["--beat", f"--schedule={Path(schedule_directory) / 'schedule'}"]
-            celery_app.worker_main(arguments)
+            raise typer.Exit(celery_app.start(arguments) or 0)
 
     cli.add_typer(place_commands)
     cli.add_typer(receipt_commands, name="receipts")

@@ -11,10 +11,11 @@ def create_task_queue(settings: Settings) -> Celery:
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             # A request must not wait for Redis to return; the task's next interval covers it.
             "max_retries": 0,
+            # The next interval also replaces a lost message, so none needs redelivery. With this
+            # emulation, Celery 5.7 exits if Redis stops while a message is unacknowledged.
+            "ack_emulation": False,
         },
         broker_connection_max_retries=None,
-        task_acks_late=True,
-        task_reject_on_worker_lost=True,
         task_ignore_result=True,
         worker_hijack_root_logger=False,
     )
