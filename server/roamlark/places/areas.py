@@ -17,7 +17,7 @@ PLACE_RADIUS_METERS = 1_200
 # A district is denser than a whole city of the same population.
 DISTRICT_RADIUS_FACTOR = 0.7
 LOCAL_RADIUS_METERS = 40_000
-# A city this large or famous is meant even where a local district or place shares its name.
+# A city this large or famous is meant even where a local place shares its name.
 MAJOR_CITY_POPULATION = 100_000
 MAJOR_CITY_NAME_COUNT = 30
 LOCATOR_CATEGORIES = (*SIGHT_CATEGORIES, Category.STATION, Category.MARKET)
@@ -46,14 +46,20 @@ async def resolve_area(
     """Resolve text such as "Porto", "Soho, London" or "the Louvre". `near` breaks ties."""
     entries = list_named_entries(text)
     if entries and _is_major_city(entries[0]):
-        return _build_entry_area(entries[0])
+        city_area = _build_entry_area(entries[0])
+        if near is None or _is_local(city_area, near):
+            return city_area
+        # In Lisbon, "Belém" is the district and not the city in Brazil.
+        areas = await _list_named_areas(db, text)
+        local_areas = (area for area in areas if _is_local(area, near) and _has_name(area, text))
+        return next((area for area in local_areas if area.kind == AreaKind.DISTRICT), city_area)
 
     name, _, qualifier = text.rpartition(",")
     if name and not entries and (city := find_city(qualifier)):
         area = await resolve_area(db, text=name, near=city)
         return area if area and _is_local(area, city) else None
 
-    areas = [*map(_build_entry_area, entries), *await _list_district_areas(db, text)]
+    areas = await _list_named_areas(db, text)
     areas.sort(key=lambda area: not _is_local(area, near))
     # An alternate name is weaker evidence: GeoNames lists "Belém Tower" as a name of Belém.
     if areas and _is_local(areas[0], near) and _has_name(areas[0], text):
@@ -84,6 +90,11 @@ def _build_entry_area(entry: City) -> Area:
     radius_meters = round(DISTRICT_RADIUS_FACTOR * entry.radius_meters)
     city = get_city(entry.parent_id)
     return Area(AreaKind.DISTRICT, entry.name, city, entry.lat, entry.lng, radius_meters)
+
+
+async def _list_named_areas(db: AsyncSession, text: str) -> list[Area]:
+    entry_areas = map(_build_entry_area, list_named_entries(text))
+    return [*entry_areas, *await _list_district_areas(db, text)]
 
 
 async def _list_district_areas(db: AsyncSession, text: str) -> list[Area]:

@@ -59,7 +59,9 @@ async def find_named_place(
     if not (short_text and category) or (categories and category not in categories):
         return place
     matches = filter(None, [place, await find_match(short_text, [category])])
-    return max(matches, key=lambda match: match.quality_score, default=None)
+    return max(
+        matches, key=lambda match: (match.category == category, match.quality_score), default=None
+    )
 
 
 def _select_match(ranked_places: Sequence[Place], text: str) -> Place | None:

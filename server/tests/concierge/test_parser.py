@@ -24,6 +24,7 @@ def parse_text(text):
         ("resturant near the louvre", [Intent.FIND_PLACES]),
         ("tabel for 2 tmrw", [Intent.BOOK_TABLE]),
         ("my flight is at 9", [Intent.BOOK_RIDE]),
+        ("how much is a grab to the marble mountains", [Intent.BOOK_RIDE]),
         ("rome in 3 days", [Intent.PLAN_TRIP]),
         ("data for my trip", [Intent.FIND_ESIM]),
         ("data running low", [Intent.FIND_ESIM]),

@@ -13,6 +13,14 @@ async def test_major_city_outranks_a_local_place_of_that_name(db, create_place):
     assert (area.kind, area.city.name) == (AreaKind.CITY, "Porto")
 
 
+async def test_local_district_outranks_a_distant_major_city(db, create_place):
+    place = await create_place(district="Belém")
+
+    area = await resolve_area(db, text="belem", near=place)
+
+    assert (area.kind, area.city.name) == (AreaKind.DISTRICT, "Lisbon")
+
+
 async def test_borough_is_a_district_of_its_city(db):
     area = await resolve_area(db, text="Manhattan")
 

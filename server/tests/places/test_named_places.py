@@ -27,3 +27,12 @@ async def test_name_resolves_to_the_intended_place(db, places, name, expected):
     place = await find_named_place(db, name=name, center=get_city(LISBON_ID))
 
     assert (place and place.name) == expected
+
+
+async def test_kind_in_the_name_outranks_a_higher_score(db, create_place):
+    station = await create_place(name="Rossio", category=Category.STATION, quality_score=0.3)
+    await create_place(name="Rossio Station Suites", category=Category.HOTEL, quality_score=0.5)
+
+    place = await find_named_place(db, name="rossio station", center=station)
+
+    assert place.id == station.id
