@@ -34,6 +34,13 @@ const SCREENSHOT_DEVICES = {
   },
 };
 
+// The headless shell is the fastest.
+const CHROMIUM_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 // This list replaces Playwright's own.
 const DISABLED_CHROMIUM_FEATURES = [
   // These contact Google's servers.
@@ -57,9 +64,7 @@ const findFreePort = async () => {
 const findChromium = () => {
   const executablePath = process.env.PATH.split(path.delimiter)
     .flatMap((directory) =>
-      ["chromium", "chromium-browser", "google-chrome"].map((name) =>
-        path.join(directory, name),
-      ),
+      CHROMIUM_NAMES.map((name) => path.join(directory, name)),
     )
     .find(existsSync);
   if (!executablePath) {
@@ -100,7 +105,13 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
+    {
+      name: "e2e",
+      testDir: "e2e",
+      testIgnore: "screenshots/**",
+      // Drawing animations without a GPU is slow. stars.spec.js and the screenshots keep them.
+      use: { contextOptions: { reducedMotion: "reduce" } },
+    },
     ...Object.entries(SCREENSHOT_DEVICES).map(([deviceName, options]) => ({
       name: `screenshots-${deviceName}`,
       testDir: "e2e/screenshots",

@@ -12,6 +12,7 @@ import {
 const getBalance = (app, points) =>
   app.page.getByRole("img", { name: `${points} Stars`, exact: true });
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
 test.beforeEach(({ server }) => server.setTime("2027-05-14T12:00:00Z"));
 
 test("checking in twice on one day, 100 m from a place, adds only 10 Stars", async ({
