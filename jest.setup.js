@@ -1,6 +1,8 @@
 import "@shopify/flash-list/jestSetup";
 import "react-native-gesture-handler/jestSetup";
+import { setUpTests } from "react-native-reanimated";
 
+setUpTests();
 jest.useFakeTimers();
 
 jest.mock("react-native-keyboard-controller", () =>

@@ -5,7 +5,6 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render, userEvent } from "@testing-library/react-native";
 import { View } from "react-native";
-import { setUpTests } from "react-native-reanimated";
 import SheetHost from "@components/SheetHost";
 import AppProviders from "@context/AppProviders";
 import WriteQueueProvider from "@context/WriteQueueProvider";
@@ -16,9 +15,6 @@ import { createFakeDevice } from "../../dev/fakes/device";
 import { createMemoryStorage } from "./createMemoryStorage";
 import "./FakeWebSocket";
 import { httpMock } from "./httpMock";
-
-// Not in jest.setup.js, so that tests without components do not load Reanimated.
-setUpTests();
 
 export const PROFILE = {
   id: "user-1",
