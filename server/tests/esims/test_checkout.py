@@ -4,7 +4,7 @@ from unittest.mock import DEFAULT, patch
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import event, select
 
 from dev.fakes.payment import PAYMENT_CONTROL
 from roamlark.esims.models import EsimOrder
@@ -111,11 +111,28 @@ async def test_payment_token_is_deleted_after_the_charge(submit_order, db):
     assert await db.scalar(select(EsimOrder.encrypted_payment_token)) is None
 
 
-async def test_no_connection_is_held_during_the_charge(submit_order, runtime, charge_spy):
+@pytest.fixture
+def tasks_by_connection(runtime):
+    """The task that holds each pooled connection. The game poller uses the same pool."""
+    tasks = {}
+    listeners = {
+        "checkout": lambda connection, *_: tasks.update({connection: asyncio.current_task()}),
+        "checkin": lambda connection, *_: tasks.pop(connection, None),
+    }
+    for name, listener in listeners.items():
+        event.listen(runtime.engine.pool, name, listener)
+    yield tasks
+    for name, listener in listeners.items():
+        event.remove(runtime.engine.pool, name, listener)
+
+
+async def test_no_connection_is_held_during_the_charge(
+    submit_order, tasks_by_connection, charge_spy
+):
     connection_counts = []
 
     def record_connection_count(**_):
-        connection_counts.append(runtime.engine.pool.checkedout())
+        connection_counts.append(list(tasks_by_connection.values()).count(asyncio.current_task()))
         return DEFAULT
 
     charge_spy.side_effect = record_connection_count
