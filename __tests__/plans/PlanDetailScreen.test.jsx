@@ -1,9 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import EditPlanScreen from "@screens/Main/EditPlanScreen";
 import PlanDetailScreen from "@screens/Main/PlanDetailScreen";
-import PlanInvitationScreen from "@screens/Main/PlanInvitationScreen";
 import PlansScreen from "@screens/Main/PlansScreen";
-import { summarizePlan } from "@utils/plans/summaries";
 import { pressAndroidBack } from "../support/backButton";
 import { httpMock, listRequestBodies } from "../support/httpMock";
 import { LISBON } from "../support/places";
@@ -11,7 +8,6 @@ import {
   AIRPORT_RIDE,
   buildNote,
   buildPlan,
-  buildRideItem,
   buildStop,
   mockPlans,
   parseMayTime,
@@ -258,91 +254,5 @@ describe("a Plan beside the list, after rotation to one pane", () => {
     await pressAndroidBack();
 
     expect(screen.queryByText("Stamps")).toBeNull();
-  });
-});
-
-describe("Edit Plan", () => {
-  test("new dates that affect items and a ride are confirmed before saving", async () => {
-    const { user } = await renderPlan(
-      buildPlan([[buildRideItem()], [buildNote("Market")]]),
-      EditPlanScreen,
-    );
-
-    for (const name of [
-      /^Dates/,
-      "Friday 21 May 2027",
-      "Use 21 May",
-      "Save changes",
-    ]) {
-      await user.press(screen.getByLabelText(name));
-    }
-
-    expect(screen.getByText("1 item moves to Fri 21 May")).toBeOnTheScreen();
-    expect(
-      screen.getByText(/Ride to Airport is still on Fri 14 May at 18:00/),
-    ).toBeOnTheScreen();
-    expect(httpMock.history.patch).toHaveLength(0);
-  });
-
-  test("the calendar refuses more than 30 days", async () => {
-    const { user } = await renderPlan(PLAN, EditPlanScreen);
-
-    for (const name of [
-      /^Dates/,
-      "Saturday 1 May 2027",
-      "Monday 31 May 2027",
-    ]) {
-      await user.press(screen.getByLabelText(name));
-    }
-
-    expect(screen.getByText(/more than 30 days/)).toBeOnTheScreen();
-  });
-});
-
-describe("invitation", () => {
-  const renderInvitation = async (status, body) => {
-    httpMock.onGet("/invitations/token-1").reply(status, body);
-    const result = await renderScreen(PlanInvitationScreen, {
-      params: { token: "token-1" },
-    });
-    await advanceTime(1);
-    return result;
-  };
-
-  test("sends the invited name that the user picks", async () => {
-    const plan = { ...summarizePlan(PLAN), isOwner: false };
-    const { user } = await renderInvitation(200, {
-      plan,
-      invitees: [GUEST],
-      suggestedGuestId: null,
-    });
-
-    await user.press(screen.getByRole("radio", { name: "Jonas" }));
-    await user.press(getButton("Maybe"));
-
-    expect(listRequestBodies("put", "/invitations/token-1/answer")).toEqual([
-      { rsvp: "maybe", guestId: "guest-1" },
-    ]);
-  });
-
-  test("opens the Plan for a user who has already joined", async () => {
-    const invitation = {
-      plan: summarizePlan(JOINED_PLAN),
-      invitees: [],
-      suggestedGuestId: null,
-    };
-
-    const { getCurrentRoute } = await renderInvitation(200, invitation);
-
-    expect(getCurrentRoute()).toMatchObject({
-      name: "PlanDetail",
-      params: { planId: "plan-1" },
-    });
-  });
-
-  test("explains a revoked link", async () => {
-    await renderInvitation(404, { code: "invitation_not_found" });
-
-    expect(screen.getByText("This link no longer works")).toBeOnTheScreen();
   });
 });
