@@ -5,9 +5,9 @@ from dataclasses import replace
 from datetime import date
 from itertools import islice
 
-from roamlark.concierge.understanding import quantities, questions, times
+from roamlark.concierge.understanding import quantities, questions
 from roamlark.concierge.understanding.conditions import extract_unknown_place_conditions
-from roamlark.concierge.understanding.dates import DateContext, DateMention, extract_date
+from roamlark.concierge.understanding.dates import DateContext
 from roamlark.concierge.understanding.destinations import extract_known_destinations
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.leftovers import read_leftovers
@@ -16,10 +16,11 @@ from roamlark.concierge.understanding.locations import (
     extract_name,
     find_trailing_name,
 )
-from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement, Timing
+from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement
 from roamlark.concierge.understanding.revisions import extract_revisions
 from roamlark.concierge.understanding.routes import extract_route
 from roamlark.concierge.understanding.terms import extract_terms, extract_unlisted_food
+from roamlark.concierge.understanding.timing import extract_timing
 from roamlark.concierge.understanding.trips import extract_elliptic_durations, extract_trip_details
 from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
 
@@ -45,12 +46,14 @@ def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> Pa
     data_amount = utterance.consume_phrase("data_amount")
     money_amount = quantities.extract_money_amount(utterance)
     durations = _extract_durations(utterance)
-    timing = _extract_timing(utterance, dates)
+    timing = extract_timing(utterance, dates)
+    party_change = quantities.extract_party_change(utterance)
     party_size = quantities.extract_party_size(utterance)
     return ParsedRequest(
         utterance=utterance,
         timing=timing,
         party_size=party_size,
+        party_change=party_change,
         bare_number=int(bare_number["count"]) if bare_number else None,
         money_amount=money_amount,
         data_gb=float(data_amount["amount"]) if data_amount else None,
@@ -86,24 +89,6 @@ def _extract_durations(utterance: Utterance) -> list[quantities.Duration]:
     if utterance.contains_any("meal", "booking_verb", "table_request", "ride_request"):
         return []
     return quantities.extract_durations(utterance, phrase_name="duration_within")
-
-
-def _extract_timing(utterance: Utterance, dates: DateContext) -> Timing:
-    shift = utterance.consume_phrase("shift_amount")
-    date_mention = extract_date(utterance, dates)
-    if date_mention is None and (match := utterance.restore().consume_phrase("implies_today")):
-        date_mention = DateMention(
-            utterance.get_source(match.span()), dates.today, is_relative=True
-        )
-    day_part = times.find_day_part(utterance)
-    return Timing(
-        date=date_mention,
-        offset=times.extract_time_offset(utterance),
-        times=times.extract_times(utterance, day_part),
-        day_part=day_part,
-        shift_minutes=quantities.parse_minutes(shift) if shift else None,
-        is_unrestricted=utterance.consume_phrase("any_time") is not None,
-    )
 
 
 def _extract_place_details(utterance: Utterance) -> PlaceDetails:

@@ -76,6 +76,13 @@ def extract_party_size(utterance: Utterance) -> int | None:
     return None
 
 
+def extract_party_change(utterance: Utterance) -> int:
+    for phrase_name, sign in (("party_increase", 1), ("party_decrease", -1)):
+        if match := utterance.consume_phrase(phrase_name):
+            return sign * parse_amount(match.groupdict().get("count"))
+    return 0
+
+
 def extract_money_amount(utterance: Utterance) -> int | None:
     matches = utterance.consume_all("money")
     return int(matches[-1]["amount"].replace(",", "")) if matches else None

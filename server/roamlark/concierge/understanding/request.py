@@ -1,15 +1,13 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from roamlark.concierge.tools.schedule import DayPart
-from roamlark.concierge.understanding.dates import DateMention
 from roamlark.concierge.understanding.leftovers import Leftovers
 from roamlark.concierge.understanding.locations import LocationMention
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
 from roamlark.concierge.understanding.routes import Route
 from roamlark.concierge.understanding.terms import TermMention
-from roamlark.concierge.understanding.times import TimeMention, TimeOffset
+from roamlark.concierge.understanding.timing import Timing
 from roamlark.concierge.understanding.trips import TripDetails
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
@@ -25,22 +23,6 @@ class Refinement(StrEnum):
     LATER = "later"
     EARLIER = "earlier"
     MORE = "more"
-
-
-@dataclass(frozen=True)
-class Timing:
-    date: DateMention | None
-    times: list[TimeMention]
-    offset: TimeOffset | None
-    day_part: DayPart | None
-    shift_minutes: int | None
-    """The amount in "half an hour later"."""
-    is_unrestricted: bool
-    """Whether the message says "any time"."""
-
-    @property
-    def is_stated(self) -> bool:
-        return bool(self.date or self.times or self.offset or self.day_part or self.is_unrestricted)
 
 
 @dataclass(frozen=True)
@@ -94,6 +76,8 @@ class ParsedRequest:
     utterance: Utterance
     timing: Timing
     party_size: int | None
+    party_change: int
+    """2 in "two more people", and -1 in "one of us dropped out"."""
     bare_number: int | None
     """The number in a message such as "make it 6", whose meaning depends on the conversation."""
     money_amount: int | None

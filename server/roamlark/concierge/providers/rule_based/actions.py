@@ -4,9 +4,11 @@ from pydantic import BaseModel
 
 from roamlark.concierge.providers.rule_based import (
     card_replies,
+    esim_follow_ups,
     esims,
     fallback_replies,
     lookups,
+    ride_follow_ups,
     ride_locations,
     rides,
     searches,
@@ -115,7 +117,8 @@ def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action
     action = (
         _check_request(request, intent)
         or _explain_masked_value(request, intent, state)
-        or ride_locations.answer_location_question(request, intent, state)
+        or ride_follow_ups.continue_ride(request, intent, state)
+        or esim_follow_ups.continue_esim(request, intent, state)
         or card_replies.explain_card(request, intent, state)
         or trip_questions.build_trip_lookup(request, intent, state)
         or trip_stays.build_date_shift(request, state)

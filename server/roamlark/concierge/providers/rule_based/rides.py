@@ -67,7 +67,8 @@ def refine_ride_query(
             "time_kind": "pickup_at",
         }
         return _apply_request(previous.model_copy(update=ends), request, state)
-    if request.place.refinement in SHIFT_DIRECTIONS and (pickup_at := state.pickup_at):
+    if request.place.refinement in SHIFT_DIRECTIONS and state.ride_quote and not state.problem:
+        pickup_at = state.ride_quote.pickup_at
         # "Earlier" moves the pickup, even if the time that was given is that of a flight.
         schedule = Schedule(date=pickup_at.date(), time=pickup_at.time())
         previous = previous.model_copy(update={"schedule": schedule, "time_kind": "pickup_at"})

@@ -43,7 +43,8 @@ class DialogueState:
     place_names_by_id: dict[str, str] = field(default_factory=dict)
     focused_place_id: str | None = None
     looked_up_place_ids: list[str] = field(default_factory=list)
-    pickup_at: datetime | None = None
+    ride_quote: RideQuote | None = None
+    """The result of the last ride in `answered_queries`."""
     trip: TripQuery | None = None
     """The request of the last new trip, updated to match its latest draft."""
     is_trip_topic: bool = False
@@ -157,8 +158,8 @@ class DialogueState:
                 self._record_search(search, content)
             case PlaceLookup() if not self.problem:
                 self._record_lookup(PlaceLookupResult(**content))
-            case RideQuery():
-                self.pickup_at = None if self.problem else RideQuote(**content).pickup_at
+            case RideQuery() if not self.problem:
+                self.ride_quote = RideQuote(**content)
             case PlanItemQuery() if not self.problem:
                 agenda = Agenda(**content)
                 self.discussed_date = agenda.date
