@@ -102,12 +102,13 @@ async def test_revoked_link_has_its_own_page(get_page, client, plan, suffix):
     assert plan.title not in response.text
 
 
-async def test_database_outage_has_its_own_page(get_page, plan, monkeypatch):
-    monkeypatch.setattr(page_router, "find_plan_by_token", AsyncMock(side_effect=PoolTimeoutError))
+@pytest.mark.parametrize(("error", "expected_status"), [(PoolTimeoutError, 503), (KeyError, 500)])
+async def test_server_error_has_its_own_page(get_page, plan, monkeypatch, error, expected_status):
+    monkeypatch.setattr(page_router, "find_plan_by_token", AsyncMock(side_effect=error))
 
     response = await get_page(plan)
 
-    assert response.status_code == 503
+    assert response.status_code == expected_status
     assert "Try again" in response.text
 
 
