@@ -1,7 +1,10 @@
 """What each link shows in a browser. Only catalogue data is public, so no code is looked up."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 
+from roamlark.app_links.hours_rows import HoursRow, list_hours_rows
 from roamlark.core.short_codes import normalize_short_code
 from roamlark.games.models import ROOM_CODE_LENGTH
 from roamlark.pages.artwork import get_category_scene
@@ -19,8 +22,10 @@ class LinkPage:
     description: str
     scene: str
     address: str | None = None
+    hours: Sequence[HoursRow] = ()
     code: str | None = None
     footnote: str | None = None
+    attribution: str | None = None
 
 
 def build_screen_page(app_path: str) -> LinkPage:
@@ -32,18 +37,20 @@ def build_screen_page(app_path: str) -> LinkPage:
     )
 
 
-def build_place_page(place: Place) -> LinkPage:
+def build_place_page(place: Place, now: datetime) -> LinkPage:
     sources = map(PlaceSource, [place.source, *place.merged_sources])
-    attribution = " · ".join(SOURCE_CREDITS[source].attribution for source in sources)
+    price = format_price(place) or "Price not listed"
     is_closed = place.state is PlaceState.CLOSED
-    facts = ["Permanently closed" if is_closed else format_price(place), place.kind, place.district]
+    facts = ["Permanently closed" if is_closed else price, place.kind, place.district]
     return LinkPage(
         app_path=f"places/{place.id}",
         title=place.name,
         description=" · ".join(filter(None, facts)),
         scene=get_category_scene(place.category),
         address=place.address,
-        footnote=f"Confirm hours and prices with the business. {attribution}",
+        hours=list_hours_rows(place, now),
+        footnote="Confirm hours and prices with the business.",
+        attribution=" · ".join(SOURCE_CREDITS[source].attribution for source in sources),
     )
 
 

@@ -8,17 +8,19 @@ from roamlark.app_links import link_pages
 from roamlark.app_links.association_router import router as association_router
 from roamlark.core.dependencies import AppRuntime, Database
 from roamlark.core.runtime import Runtime
+from roamlark.pages.page_route import PageRoute
 from roamlark.pages.rendering import render_page
 from roamlark.places.models import Place
 
-router = APIRouter(include_in_schema=False)
+router = APIRouter(include_in_schema=False, route_class=PageRoute)
 router.include_router(association_router)
 
 
 @router.get("/places/{place_id}")
 async def render_place_page(place_id: str, db: Database, runtime: AppRuntime) -> Response:
     place = await db.get(Place, place_id)
-    return _render_link_page(runtime, link_pages.build_place_page(place) if place else None)
+    page = link_pages.build_place_page(place, runtime.clock.now()) if place else None
+    return _render_link_page(runtime, page)
 
 
 @router.get("/rooms/{code}")

@@ -43,6 +43,23 @@ async def test_place_name_is_escaped(anonymous_client, create_place):
     assert '<h1 dir="auto">&lt;b&gt;Tasca&lt;/b&gt;</h1>' in response.text
 
 
+@pytest.mark.parametrize(
+    ("opening_hours", "expected_row"),
+    [
+        ("Fr 12:00-15:00,19:00-23:00", "<dt>Today</dt><dd>12:00–15:00, 19:00–23:00</dd>"),
+        ("Fr 12:00-15:00", "<dt>Saturday</dt><dd>Closed</dd>"),
+        ("24/7", "<dt>Today</dt><dd>24 hours</dd>"),
+        (None, "<dt>Hours</dt><dd>Not listed</dd>"),
+    ],
+)
+async def test_place_page_has_hours(anonymous_client, create_place, opening_hours, expected_row):
+    place = await create_place(opening_hours=opening_hours)
+
+    response = await anonymous_client.get(f"/places/{place.id}")
+
+    assert expected_row in response.text
+
+
 async def test_closed_place_says_so(anonymous_client, create_place):
     place = await create_place(state=PlaceState.CLOSED)
 

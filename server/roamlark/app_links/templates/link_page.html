@@ -10,8 +10,16 @@
   <h1 dir="auto">{{ page.title }}</h1>
   <p>{{ page.description }}</p>
   {% if page.address %}<p class="secondary" dir="auto">{{ page.address }}</p>{% endif %}
+  {% if page.hours %}
+  <dl class="hours" aria-label="Opening hours, in local time">
+    {% for row in page.hours %}
+    <dt>{{ row.label }}</dt><dd>{{ row.text }}</dd>
+    {% endfor %}
+  </dl>
+  {% endif %}
   {% if page.code %}<p class="short-code" translate="no">{{ page.code }}</p>{% endif %}
   {% if page.footnote %}<p class="secondary">{{ page.footnote }}</p>{% endif %}
+  {% if page.attribution %}<p class="caption">{{ page.attribution }}</p>{% endif %}
 </div>
 {% endblock %}
 

@@ -202,6 +202,22 @@ a:active {
   -webkit-user-select: all;
   user-select: all;
 }
+.hours {
+  display: grid;
+  grid-template-columns: max-content 1fr;
+  gap: 8px 12px;
+  margin: 12px 0 6px;
+  padding: 16px;
+  border-radius: 20px;
+  background: var(--surface-muted);
+  font-size: 0.875rem;
+}
+.hours dd {
+  text-align: right;
+}
+.hours :first-of-type {
+  font-weight: 600;
+}
 
 .day {
   display: grid;
