@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import Button from "@components/Button";
 import ErrorBanner from "@components/ErrorBanner";
-import FormScreen from "@components/FormScreen";
 import Heading from "@components/Heading";
 import ThemedText from "@components/ThemedText";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import SignInFormScreen from "./SignInFormScreen";
 
 /** Asks where to send a one-time code. `provider` is "email" or "phone". */
 const CodeRequestForm = ({
@@ -19,7 +19,7 @@ const CodeRequestForm = ({
   const title = t(`auth.${provider}.title`);
 
   return (
-    <FormScreen
+    <SignInFormScreen
       title={isLandscapePhone && title}
       footer={
         <Button
@@ -39,7 +39,7 @@ const CodeRequestForm = ({
       )}
       {children}
       <ErrorBanner error={error} onRetry={onSubmit} />
-    </FormScreen>
+    </SignInFormScreen>
   );
 };
 

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { radii, spacing } from "@assets/tokens";
+import SignInCover from "@components/auth/SignInCover";
 import SignInMethods from "@components/auth/SignInMethods";
 import Banner from "@components/Banner";
-import Cover from "@components/Cover";
 import FullBleedScreen from "@components/FullBleedScreen";
 import Heading from "@components/Heading";
 import Illustration from "@components/Illustration";
@@ -24,9 +24,7 @@ const SignInScreen = () => {
   return (
     <FullBleedScreen
       coverFraction={isShort || hasLargeText ? 0.22 : 0.38}
-      cover={
-        <Cover scene="destination-coast" palette="dawn" style={styles.cover} />
-      }
+      cover={<SignInCover />}
     >
       <View style={styles.brand}>
         <View style={styles.appIcon}>
@@ -56,7 +54,6 @@ const SignInScreen = () => {
 export default SignInScreen;
 
 const styles = StyleSheet.create({
-  cover: { flex: 1 },
   brand: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   appIcon: { borderRadius: radii.xs, overflow: "hidden" },
   actions: { gap: spacing.md, marginTop: "auto" },

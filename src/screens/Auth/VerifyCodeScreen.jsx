@@ -8,10 +8,10 @@ import {
   requestPhoneCode,
 } from "@api/services/sessionService";
 import ResendCodeLink from "@components/auth/ResendCodeLink";
+import SignInFormScreen from "@components/auth/SignInFormScreen";
 import Button from "@components/Button";
 import CodeInput from "@components/CodeInput";
 import ErrorBanner from "@components/ErrorBanner";
-import FormScreen from "@components/FormScreen";
 import Heading from "@components/Heading";
 import TextLink from "@components/TextLink";
 import ThemedText from "@components/ThemedText";
@@ -67,7 +67,7 @@ const VerifyCodeScreen = ({ navigation, route }) => {
   const isCodeRefused = isRefusal(verification.error);
 
   return (
-    <FormScreen
+    <SignInFormScreen
       footer={
         <Button
           label={t("common.continue")}
@@ -108,7 +108,7 @@ const VerifyCodeScreen = ({ navigation, route }) => {
         <ErrorBanner error={verification.error} onRetry={submitCode} />
       )}
       <ErrorBanner error={resend.error} />
-    </FormScreen>
+    </SignInFormScreen>
   );
 };
 
