@@ -48,8 +48,9 @@ describe("Games tab", () => {
   test("a saved room opens from the list", async () => {
     const room = {
       id: "room-1",
+      code: "K7PM4X",
       game: "tiles",
-      status: "playing",
+      progress: { isOwnTurn: true },
       otherPlayerNames: ["Jonas", "Amara"],
     };
     const { user, getCurrentRoute } = await renderTab({ rooms: [room] });

@@ -8,6 +8,7 @@ export const useBreakpoint = () => {
     // Half of an upright Android phone, in split screen, is as short but has no room for columns.
     isLandscapePhone: height < 500 && width >= 500,
     isTablet: width >= 700,
+    isPortraitTablet: width >= 700 && height > width,
     hasTwoPanes: width >= 1000,
     hasLargeText: fontScale > 1.3,
   };

@@ -10,8 +10,9 @@ from roamlark.games.messages import (
     RoomCommand,
     SeatCommand,
 )
-from roamlark.games.models import GameActionLog, GameSeat
+from roamlark.games.models import GameActionLog, GameSeat, RoomStatus
 from roamlark.games.presence import RoomConnection, renew_presence
+from roamlark.games.records import record_result
 from roamlark.games.store import RoomTransaction, open_room_transaction
 from roamlark.games.turns import play_turn, set_replacement_reason, skip_round_pause, start_match
 
@@ -55,7 +56,7 @@ async def _apply_command(
         case SeatCommand(type="reclaim_seat") if seat.replacement_reason:
             set_replacement_reason(transaction, seat, None)
         case SeatCommand(type="leave_room"):
-            lobby.vacate_seat(transaction, seat)
+            await _leave_room(transaction, seat)
         case SeatCommand(type="request_rematch"):
             lobby.accept_rematch(transaction, seat)
         case SeatCommand(type="skip_round_pause"):
@@ -72,3 +73,11 @@ async def _play_own_turn(
     seat.replacement_reason = None
     seat.consecutive_timeout_count = 0
     await play_turn(transaction, seat, command.action)
+
+
+async def _leave_room(transaction: RoomTransaction, seat: GameSeat) -> None:
+    """Vacate `seat`. Leaving a match is a loss, unless it is a rematch the user never joined."""
+    room = transaction.room
+    if room.status is RoomStatus.PLAYING and seat.user_id and seat.is_ready:
+        await record_result(transaction.db, user_id=seat.user_id, game=room.game, has_won=False)
+    lobby.vacate_seat(transaction, seat)

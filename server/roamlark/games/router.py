@@ -5,7 +5,7 @@ from fastapi import APIRouter, WebSocket
 from roamlark.auth.dependencies import AuthenticatedUser
 from roamlark.auth.sockets import serve_authenticated_socket
 from roamlark.core.dependencies import AppRuntime, Database
-from roamlark.games import service
+from roamlark.games import overview, service
 from roamlark.games.poller import manage_deadline_poller
 from roamlark.games.presence import RoomConnection
 from roamlark.games.room_socket import RoomSocket
@@ -16,7 +16,7 @@ router = APIRouter(tags=["games"], lifespan=manage_deadline_poller)
 
 @router.get("/games")
 async def get_games_overview(user: AuthenticatedUser, db: Database) -> GamesOverview:
-    return await service.get_overview(db, user_id=user.id)
+    return await overview.get_overview(db, user_id=user.id)
 
 
 @router.post("/games/rooms", status_code=201)

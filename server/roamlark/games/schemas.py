@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -60,13 +61,23 @@ class RoomSnapshot(ResponseModel):
     events: list[GameEvent]
 
 
+class MatchProgressRead(ResponseModel):
+    is_own_turn: bool
+    own_tile_count: int
+    scores: list[int]
+    """By side, the user's first. Empty in Tile Rummy."""
+
+
 class GameRoomSummary(ResponseModel):
     id: UUID
     code: str | None
     game: Game
-    status: RoomStatus
+    options: GameOptions
     other_player_names: list[str]
-    is_own_turn: bool
+    solo_bot_level: BotLevel | None
+    progress: MatchProgressRead | None
+    """None while the room is waiting."""
+    updated_at: datetime
 
 
 class GameRecordRead(ResponseModel):

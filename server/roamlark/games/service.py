@@ -1,4 +1,4 @@
-"""Creates, joins and lists rooms."""
+"""Creates and joins rooms."""
 
 from uuid import UUID
 
@@ -12,24 +12,20 @@ from roamlark.core.runtime import Runtime
 from roamlark.core.short_codes import generate_short_code, normalize_short_code
 from roamlark.games.errors import RoomNotFoundError, RoomStartedError
 from roamlark.games.lobby import add_seat
-from roamlark.games.models import ROOM_CODE_LENGTH, GameRecord, GameRoom, GameSeat, RoomStatus
+from roamlark.games.models import ROOM_CODE_LENGTH, GameRoom, RoomStatus
 from roamlark.games.presence import resume_if_paused
 from roamlark.games.schemas import (
-    GameRecordRead,
     GameRoomCreate,
-    GameRoomSummary,
-    GamesOverview,
     RoomSnapshot,
 )
 from roamlark.games.snapshots import build_snapshot
-from roamlark.games.store import ROOMS_WITH_NAMES_QUERY, load_room, lock_room
+from roamlark.games.store import load_room, lock_room
 from roamlark.games.turns import start_match
 from roamlark.users.models import User
 from roamlark.users.service import lock_user
 
 FAILED_JOIN_LIMIT = RateLimit("failed_room_join", "10/minute")
 ROOM_CREATION_LIMIT = RateLimit("room_creation", "60/hour")
-MAX_LISTED_ROOM_COUNT = 20
 
 
 async def create_room(
@@ -60,21 +56,6 @@ async def join_room(
         await runtime.rate_limiter.consume(FAILED_JOIN_LIMIT, str(user_id))
         raise
     return await _get_snapshot(db, runtime, room_id=room_id, user_id=user_id)
-
-
-async def get_overview(db: AsyncSession, *, user_id: UUID) -> GamesOverview:
-    rooms = await db.scalars(
-        ROOMS_WITH_NAMES_QUERY.where(
-            GameRoom.seats.any(GameSeat.user_id == user_id), GameRoom.status != RoomStatus.FINISHED
-        )
-        .order_by(GameRoom.updated_at.desc())
-        .limit(MAX_LISTED_ROOM_COUNT)
-    )
-    records = await db.scalars(select(GameRecord).where(GameRecord.user_id == user_id))
-    return GamesOverview(
-        rooms=[_build_summary(room, user_id) for room in rooms.unique()],
-        records=[GameRecordRead.model_validate(record) for record in records],
-    )
 
 
 async def _insert_room(db: AsyncSession, runtime: Runtime, body: GameRoomCreate) -> bool:
@@ -122,17 +103,3 @@ async def _get_snapshot(
     if seat is None:
         raise RoomNotFoundError(f"room_id={room_id} not found")
     return build_snapshot(runtime, room, seat)
-
-
-def _build_summary(room: GameRoom, user_id: UUID) -> GameRoomSummary:
-    current_seat = room.parse_state().current_seat if room.status is RoomStatus.PLAYING else None
-    return GameRoomSummary(
-        id=room.id,
-        code=room.code,
-        game=room.game,
-        status=room.status,
-        other_player_names=[
-            seat.user.display_name for seat in room.seats if seat.user and seat.user_id != user_id
-        ],
-        is_own_turn=current_seat is not None and room.seats[current_seat].user_id == user_id,
-    )

@@ -100,7 +100,16 @@ async def test_overview_lists_a_resumable_room(host, start_match, update_state):
 
     [room] = (await host.get_overview())["rooms"]
 
-    assert (room["otherPlayerNames"], room["isOwnTurn"]) == (["Jonas"], True)
+    assert (room["otherPlayerNames"], room["progress"]["isOwnTurn"]) == (["Jonas"], True)
+
+
+async def test_overview_lists_the_own_score_first(guest, start_match, update_state):
+    await start_match()
+    await update_state(scores=[12, 30])
+
+    [room] = (await guest.get_overview())["rooms"]
+
+    assert room["progress"]["scores"] == [30, 12]
 
 
 async def test_overview_omits_other_users_rooms(host, guest):
@@ -133,3 +142,20 @@ async def test_record_omits_a_rematch_that_the_user_did_not_accept(
 
     [record] = (await guest.get_overview())["records"]
     assert (record["playedCount"], record["currentStreak"]) == (1, 1)
+
+
+async def test_leaving_a_match_is_a_loss(host, start_match):
+    await start_match()
+
+    await host.send_command("leave_room")
+
+    [record] = (await host.get_overview())["records"]
+    assert (record["playedCount"], record["wonCount"]) == (1, 0)
+
+
+async def test_leaving_a_lobby_is_not_recorded(host, open_lobby):
+    await open_lobby()
+
+    await host.send_command("leave_room")
+
+    assert (await host.get_overview())["records"] == []

@@ -21,7 +21,8 @@ import { GAMES } from "@utils/games/rooms";
 
 const GamesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { isTablet } = useBreakpoint();
+  const { isTablet, isPortraitTablet } = useBreakpoint();
+  const hasCardRow = isTablet && !isPortraitTablet;
   const isOnline = useIsOnline();
   const overviewQuery = useGamesOverview();
   const { rooms = [], records = [] } = overviewQuery.data ?? {};
@@ -37,12 +38,12 @@ const GamesScreen = ({ navigation }) => {
           />
         )}
         {rooms.length > 0 && <ResumableRooms rooms={rooms} />}
-        <View style={[styles.cards, isTablet && styles.cardRow]}>
+        <View style={[styles.cards, hasCardRow && styles.cardRow]}>
           {GAMES.map((game) => (
             <GameCard
               key={game}
               game={game}
-              style={isTablet && styles.rowCard}
+              style={hasCardRow && styles.rowCard}
             />
           ))}
         </View>

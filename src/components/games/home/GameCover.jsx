@@ -6,7 +6,8 @@ import GameTile from "@components/games/GameTile";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 
 const COVER_HEIGHT = 136;
-const TABLET_COVER_HEIGHT = 208;
+const TABLET_COVER_HEIGHT = 264;
+const PORTRAIT_TABLET_TILE_SCALE = 1.9;
 const FANS_BY_GAME = {
   dominoes: {
     tiles: ["3-5", "6-6", "2-4"],
@@ -31,7 +32,8 @@ const SPARKLE_TRANSFORMS = [
 
 const GameCover = ({ game }) => {
   const { tiles, tileWidth, stepDegrees, gap } = FANS_BY_GAME[game];
-  const { isTablet, isShort } = useBreakpoint();
+  const { isTablet, isPortraitTablet, isShort } = useBreakpoint();
+  const scale = isPortraitTablet ? PORTRAIT_TABLET_TILE_SCALE : 1;
   const height = isTablet && !isShort ? TABLET_COVER_HEIGHT : COVER_HEIGHT;
 
   return (
@@ -39,7 +41,7 @@ const GameCover = ({ game }) => {
       aria-hidden
       style={[
         styles.cover,
-        { gap, height, backgroundColor: coverColorsByGame[game] },
+        { gap: gap * scale, height, backgroundColor: coverColorsByGame[game] },
       ]}
     >
       <Svg
@@ -63,12 +65,12 @@ const GameCover = ({ game }) => {
       {tiles.map((tile, index) => {
         const offset = index - (tiles.length - 1) / 2;
         const transform = [
-          { translateY: 4 + offset ** 2 * stepDegrees * 0.6 },
+          { translateY: (4 + offset ** 2 * stepDegrees * 0.6) * scale },
           { rotate: `${offset * stepDegrees}deg` },
         ];
         return (
           <View key={tile} style={{ transform }}>
-            <GameTile game={game} tile={tile} width={tileWidth} />
+            <GameTile game={game} tile={tile} width={tileWidth * scale} />
           </View>
         );
       })}
