@@ -7,6 +7,7 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.places.categories import Category
+from roamlark.places.names import build_name_key
 from roamlark.trip_planner.catalogue import (
     find_trip_place,
     get_trip_city,
@@ -23,7 +24,7 @@ from roamlark.trip_planner.itinerary import (
 )
 from roamlark.trip_planner.new_trip import Stay, allocate_days
 from roamlark.trip_planner.outcome import RefusalError
-from roamlark.trip_planner.requests import TripPreferences, TripRequest
+from roamlark.trip_planner.requests import MAX_PLACE_NAME_LENGTH, TripPreferences, TripRequest
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revisions import (
     AddDays,
@@ -32,6 +33,7 @@ from roamlark.trip_planner.revisions import (
     ChangeLogistics,
     RedoDay,
     Revision,
+    StopRevision,
     SwapStop,
 )
 from roamlark.trip_planner.wording import join_words
@@ -80,6 +82,23 @@ async def load_trip_inputs(db: AsyncSession, *, request: TripRequest) -> TripInp
         labels=_list_preferred_labels(request.preferences),
     )
     return TripInputs(stays, candidates, notes)
+
+
+async def find_stop_name(db: AsyncSession, *, itinerary: Itinerary, name: str) -> str | None:
+    """Return the name on the card of the stop that the catalogue also knows as `name`."""
+    place = await find_trip_place(db, name=name, cities=itinerary.cities)
+    return place.name[:MAX_PLACE_NAME_LENGTH] if place and itinerary.has_place(place) else None
+
+
+async def resolve_stop_name(
+    db: AsyncSession, *, itinerary: Itinerary, revision: Revision
+) -> Revision:
+    if not (isinstance(revision, StopRevision) and (name := revision.stop.name)):
+        return revision
+    if any(stop.place.name_key == build_name_key(name) for stop in itinerary.stops):
+        return revision
+    name = await find_stop_name(db, itinerary=itinerary, name=name) or name
+    return revision.model_copy(update={"stop": revision.stop.model_copy(update={"name": name})})
 
 
 async def load_revision_context(

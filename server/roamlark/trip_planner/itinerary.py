@@ -129,6 +129,7 @@ class Stop:
     span: Span | None = None
     """Null for a stop that has no time."""
     is_must_see: bool = False
+    has_requested_time: bool = False
     item_id: UUID | None = None
     """The PlanItem that the stop was read from."""
 
@@ -173,6 +174,8 @@ class Day:
     fixed_items: tuple[FixedItem, ...] = ()
     saved_item_ids: tuple[UUID, ...] = ()
     """The order of the stops and fixed items when the day was read from its Plan."""
+    cleared_spans: tuple[Span, ...] = ()
+    """The times that the traveller keeps free of stops."""
     transfer: Transfer | None = None
     arrival_minute: int | None = None
     """When a transfer that left on an earlier day reaches the city."""
@@ -241,6 +244,10 @@ class Itinerary:
 
     def has_place(self, place: TripPlace) -> bool:
         return any(stop.place.name_key == place.name_key for stop in self.stops)
+
+    def list_names_absent_from(self, other: "Itinerary") -> list[str]:
+        other_keys = {stop.key for stop in other.stops}
+        return [stop.place.name for stop in self.stops if stop.key not in other_keys]
 
     def get_day_number(self, day: Day) -> int:
         return [other.id for other in self.days].index(day.id) + 1

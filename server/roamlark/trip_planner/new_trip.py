@@ -4,7 +4,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 
-from roamlark.trip_planner.itinerary import CandidatesByCity, Day, Itinerary, TripCity, TripPlace
+from roamlark.trip_planner.itinerary import (
+    CandidatesByCity,
+    Day,
+    Itinerary,
+    Stop,
+    TripCity,
+    TripPlace,
+)
 from roamlark.trip_planner.notes import iterate_trip_notes
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripRequest
@@ -15,7 +22,7 @@ from roamlark.trip_planner.scheduling.day_bounds import (
 )
 from roamlark.trip_planner.scheduling.eligibility import is_unsuitable_for_children
 from roamlark.trip_planner.scheduling.filling import fill_trip
-from roamlark.trip_planner.scheduling.insertion import insert_place
+from roamlark.trip_planner.scheduling.insertion import insert_on_best_day
 from roamlark.trip_planner.scheduling.opening_times import list_known_spans
 from roamlark.trip_planner.titles import build_trip_title, retitle_day
 from roamlark.trip_planner.wording import describe_count, describe_date, join_words
@@ -76,7 +83,8 @@ def build_trip(
         if is_unsuitable_for_children(place, request.preferences):
             notes.append(f"I left out {place.name}, since children are coming.")
         elif not itinerary.has_place(place):
-            if changed_day := insert_place(place, days, request.preferences, is_must_see=True):
+            stop = Stop(place, place.roles[0], is_must_see=True)
+            if changed_day := insert_on_best_day(stop, days, request.preferences):
                 itinerary = itinerary.replace_day(changed_day)
             else:
                 notes.append(explain_misfit(place, days))

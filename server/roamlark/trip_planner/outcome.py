@@ -11,6 +11,8 @@ class Outcome:
     itinerary: Itinerary
     summary: str
     notes: Sequence[str] = ()
+    suggestions: Sequence[str] = ()
+    """The answers to a question in `notes`."""
 
 
 class RefusalError(Exception):

@@ -11,10 +11,11 @@ from roamlark.core.schemas import RequestModel
 MAX_TRIP_DAY_COUNT = 30
 MAX_LABEL_COUNT = 40
 MAX_PARTY_SIZE = 50
+MAX_PLACE_NAME_LENGTH = 120
 
 DayCount = Annotated[int, Field(ge=1, le=MAX_TRIP_DAY_COUNT)]
 PartySize = Annotated[int, Field(ge=1, le=MAX_PARTY_SIZE)]
-PlaceName = Annotated[str, Field(min_length=1, max_length=120)]
+PlaceName = Annotated[str, Field(min_length=1, max_length=MAX_PLACE_NAME_LENGTH)]
 Label = Annotated[str, Field(min_length=1, max_length=40)]
 """A `Category` value or a catalogue tag, such as "museum" or "seafood"."""
 Labels = Annotated[list[Label], Field(max_length=MAX_LABEL_COUNT)]

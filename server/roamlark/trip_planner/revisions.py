@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from roamlark.core.schemas import RequestModel
+from roamlark.trip_planner.minutes import Span, convert_to_minute, round_up
 from roamlark.trip_planner.requests import (
     Budget,
     DayCount,
@@ -18,6 +19,19 @@ from roamlark.trip_planner.requests import (
 
 DayReference = Annotated[int, Field(ge=-1, le=99)] | date
 """A day number from 1, -1 for the last day, or a calendar date."""
+
+MAX_ADDED_PLACE_COUNT = 5
+MAX_VISIT_MINUTES = 480
+
+
+class TimeRange(RequestModel):
+    start: time = time.min
+    end: time = time(23, 59)
+
+    @property
+    def span(self) -> Span:
+        start, end = (round_up(convert_to_minute(value)) for value in (self.start, self.end))
+        return Span(start, max(start, end))
 
 
 class StopSelector(RequestModel):
@@ -56,6 +70,42 @@ class AddPlace(RequestModel):
     name: PlaceName | None = None
     label: Label | None = None
     day: DayReference | None = None
+    start_range: TimeRange | None = None
+    """When the visit may start. It decides whether a restaurant is lunch or dinner."""
+    place_count: Annotated[int, Field(ge=1, le=MAX_ADDED_PLACE_COUNT)] = 1
+    """How many places with `label` to add."""
+
+
+class MoveStop(RequestModel):
+    """Moves a stop to another day or time. A meal without a day means that meal on every day."""
+
+    kind: Literal["move_stop"] = "move_stop"
+    stop: StopSelector
+    day: DayReference | None = None
+    start_range: TimeRange | None = None
+
+
+class ResizeStop(RequestModel):
+    kind: Literal["resize_stop"] = "resize_stop"
+    stop: StopSelector
+    visit_minutes: Annotated[int, Field(ge=10, le=MAX_VISIT_MINUTES)]
+
+
+class LimitStops(RequestModel):
+    """Replaces the weakest stops with `label`: those over `max_daily_count`, or else half."""
+
+    kind: Literal["limit_stops"] = "limit_stops"
+    label: Label
+    day: DayReference | None = None
+    max_daily_count: Annotated[int, Field(ge=0, le=9)] | None = None
+
+
+class ClearTime(RequestModel):
+    """Keeps `time_range` free of stops on `day`, or on every day."""
+
+    kind: Literal["clear_time"] = "clear_time"
+    day: DayReference | None = None
+    time_range: TimeRange
 
 
 class AddDays(RequestModel):
@@ -66,8 +116,11 @@ class AddDays(RequestModel):
 
 
 class RemoveDay(RequestModel):
+    """Removes `day_count` days, of which `day` is the last."""
+
     kind: Literal["remove_day"] = "remove_day"
     day: DayReference = -1
+    day_count: DayCount = 1
 
 
 class SwapDays(RequestModel):
@@ -80,6 +133,8 @@ class MakeCheaper(RequestModel):
     kind: Literal["make_cheaper"] = "make_cheaper"
     day: DayReference | None = None
     keeps_sights: bool = False
+    meal: Meal | None = None
+    """Changes only this meal."""
 
 
 class MoveIndoors(RequestModel):
@@ -106,6 +161,7 @@ class AddPreferences(RequestModel):
     diets: Labels = Field(default_factory=list)
     budget: Budget | None = None
     has_children: bool = False
+    has_limited_mobility: bool = False
     needs_wheelchair_access: bool = False
 
 
@@ -121,11 +177,16 @@ class ChangeLogistics(RequestModel):
     party_size: PartySize | None = None
 
 
+StopRevision = SwapStop | RemoveStop | MoveStop | ResizeStop
 Revision = Annotated[
     ChangePace
     | SwapStop
     | RemoveStop
     | AddPlace
+    | MoveStop
+    | ResizeStop
+    | LimitStops
+    | ClearTime
     | AddDays
     | RemoveDay
     | SwapDays

@@ -4,7 +4,7 @@ These functions commit `db` before the solver runs, so that they hold no connect
 """
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from uuid import UUID
 
 from sqlalchemy import select
@@ -16,7 +16,7 @@ from roamlark.plans.models import Plan
 from roamlark.plans.queries import get_visible_plan
 from roamlark.trip_planner.cards import get_draft_card, get_draft_cards
 from roamlark.trip_planner.drafts import get_draft
-from roamlark.trip_planner.inputs import load_revision_context, load_trip_inputs
+from roamlark.trip_planner.inputs import load_revision_context, load_trip_inputs, resolve_stop_name
 from roamlark.trip_planner.itinerary import Itinerary
 from roamlark.trip_planner.models import TripDraft
 from roamlark.trip_planner.new_trip import build_trip
@@ -62,11 +62,16 @@ async def plan_trip(
     except RefusalError as refusal:
         return _report_refusal(refusal)
     draft = TripDraft(user_id=user_id, itinerary=outcome.itinerary, created_at=now)
-    return await _store_draft(db, draft, outcome.summary, [*inputs.notes, *outcome.notes])
+    return await _store_draft(db, draft, replace(outcome, notes=[*inputs.notes, *outcome.notes]))
 
 
 async def revise_draft(
-    db: AsyncSession, runtime: Runtime, *, user_id: UUID, draft_id: UUID, revision: Revision
+    db: AsyncSession,
+    runtime: Runtime,
+    *,
+    user_id: UUID,
+    draft_id: UUID,
+    revisions: Sequence[Revision],
 ) -> TripResult:
     """Revise a draft or a pending proposal. Once it is saved, propose a change to its Plan."""
     draft = await get_draft(db, draft_id=draft_id, user_id=user_id)
@@ -75,13 +80,13 @@ async def revise_draft(
         # A proposal that was undone must not be the base of the next one.
         if draft.plan_version != plan_version or draft.is_superseded:
             return await revise_plan(
-                db, runtime, user_id=user_id, plan_id=draft.plan_id, revision=revision
+                db, runtime, user_id=user_id, plan_id=draft.plan_id, revisions=revisions
             )
     elif draft.is_proposal:
         return TripResult(None, "That Plan has been deleted. I can plan a new trip instead.")
 
     try:
-        outcome = await _run_revision(db, runtime, draft.itinerary, revision)
+        outcome = await _run_revisions(db, runtime, draft.itinerary, revisions)
     except RefusalError as refusal:
         return _report_refusal(refusal)
     return await _replace_draft(db, runtime, draft, outcome)
@@ -104,7 +109,12 @@ async def undo_revision(
 
 
 async def revise_plan(
-    db: AsyncSession, runtime: Runtime, *, user_id: UUID, plan_id: UUID, revision: Revision
+    db: AsyncSession,
+    runtime: Runtime,
+    *,
+    user_id: UUID,
+    plan_id: UUID,
+    revisions: Sequence[Revision],
 ) -> TripResult:
     """Propose a change to a saved Plan. The Plan changes only when its owner applies it."""
     now = runtime.clock.now()
@@ -113,7 +123,7 @@ async def revise_plan(
         return TripResult(None, "You’re a guest on that Plan, and only its owner can change it.")
     try:
         itinerary = await read_plan_itinerary(db, plan=plan, now=now)
-        outcome = await _run_revision(db, runtime, itinerary, revision)
+        outcome = await _run_revisions(db, runtime, itinerary, revisions)
     except RefusalError as refusal:
         return _report_refusal(refusal)
     proposal = TripDraft(
@@ -124,13 +134,37 @@ async def revise_plan(
         plan_version=plan.version,
         created_at=now,
     )
-    return await _store_draft(db, proposal, outcome.summary, outcome.notes)
+    return await _store_draft(db, proposal, outcome)
+
+
+async def _run_revisions(
+    db: AsyncSession, runtime: Runtime, itinerary: Itinerary, revisions: Sequence[Revision]
+) -> Outcome:
+    """Apply each revision to the outcome of the one before it. One refusal stops no other."""
+    summaries: list[str] = []
+    notes: list[str] = []
+    suggestions: list[str] = []
+    for revision in revisions:
+        try:
+            outcome = await _run_revision(db, runtime, itinerary, revision)
+        except RefusalError as refusal:
+            notes.append(refusal.reason)
+            suggestions = suggestions or refusal.suggestions
+        else:
+            itinerary = outcome.itinerary
+            summaries.append(outcome.summary)
+            notes += outcome.notes
+    notes = list(dict.fromkeys(notes))
+    if not summaries:
+        raise RefusalError(" ".join(notes), suggestions)
+    return Outcome(itinerary, " ".join(dict.fromkeys(summaries)), notes, suggestions)
 
 
 async def _run_revision(
     db: AsyncSession, runtime: Runtime, itinerary: Itinerary, revision: Revision
 ) -> Outcome:
     now = runtime.clock.now()
+    revision = await resolve_stop_name(db, itinerary=itinerary, revision=revision)
     context = await load_revision_context(db, itinerary=itinerary, revision=revision, now=now)
     await db.commit()
     current_itinerary = apply_day_bounds(itinerary, itinerary.days[0].date, now)
@@ -154,20 +188,19 @@ async def _replace_draft(
         plan_version=draft.plan_version,
         created_at=runtime.clock.now(),
     )
-    return await _store_draft(db, new_draft, outcome.summary, outcome.notes)
+    return await _store_draft(db, new_draft, outcome)
 
 
-async def _store_draft(
-    db: AsyncSession, draft: TripDraft, summary: str, notes: Sequence[str]
-) -> TripResult:
+async def _store_draft(db: AsyncSession, draft: TripDraft, outcome: Outcome) -> TripResult:
     db.add(draft)
     await db.flush()
     card = await get_draft_card(db, user_id=draft.user_id, draft_id=draft.id)
+    notes, suggestions = list(outcome.notes), list(outcome.suggestions)
     if draft.is_proposal:
-        notes = [*notes, "Tap Apply to update your Plan."]
-        return TripResult(card, summary, notes, preferences=draft.itinerary.preferences)
-    suggestions = _suggest_revisions(draft.itinerary)
-    return TripResult(card, summary, list(notes), suggestions, draft.itinerary.preferences)
+        notes.append("Tap Apply to update your Plan.")
+    else:
+        suggestions = suggestions or _suggest_revisions(draft.itinerary)
+    return TripResult(card, outcome.summary, notes, suggestions, draft.itinerary.preferences)
 
 
 def _report_refusal(refusal: RefusalError) -> TripResult:

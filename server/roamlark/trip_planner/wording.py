@@ -6,8 +6,8 @@ from datetime import date
 from babel.lists import format_list
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import Transfer
-from roamlark.trip_planner.minutes import format_minute
+from roamlark.trip_planner.itinerary import Stop, Transfer
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, format_minute
 
 MAX_NAMED_STOP_COUNT = 5
 LABEL_PLURALS: dict[str, str] = {
@@ -24,10 +24,23 @@ LABEL_PLURALS: dict[str, str] = {
     Category.THEME_PARK: "theme parks",
     Category.SPA: "spas",
     Category.TOUR: "tours",
+    Category.THEATRE: "theatres",
+    "boat": "boat tours",
     "church": "churches",
+    "family_friendly": "children",
     **{
         tag: f"{tag}s"
-        for tag in ("bridge", "castle", "garden", "palace", "pub", "temple", "view", "zoo")
+        for tag in (
+            "bridge",
+            "castle",
+            "garden",
+            "palace",
+            "pub",
+            "shrine",
+            "temple",
+            "view",
+            "zoo",
+        )
     },
 }
 
@@ -40,6 +53,10 @@ def summarize_names(stop_names: Sequence[str]) -> str:
     """Name a few stops, and count more."""
     is_short = len(stop_names) <= MAX_NAMED_STOP_COUNT
     return join_words(stop_names) if is_short else describe_count(len(stop_names), "stop")
+
+
+def describe_dropped_stops(stop_names: Sequence[str]) -> str:
+    return f"That leaves no time for {summarize_names(stop_names)}."
 
 
 def describe_label(label: str) -> str:
@@ -63,14 +80,31 @@ def describe_day_numbers(numbers: list[int]) -> str:
     return f"days {join_words(map(str, numbers))}"
 
 
+def describe_slot(day_number: int, stop: Stop) -> str:
+    at_time = f" at {format_minute(stop.span.start)}" if stop.span else ""
+    return f"day {day_number}{at_time}"
+
+
+def describe_span(span: Span) -> str:
+    """Return "until 12:00", "from 14:00 to 18:00", "from 18:00" or "all day"."""
+    start = f"from {format_minute(span.start)}" if 0 < span.start < MINUTES_PER_DAY else None
+    if span.end >= MINUTES_PER_DAY:
+        return start or "all day"
+    return f"{f'{start} to' if start else 'until'} {format_minute(span.end)}"
+
+
+def describe_duration(total_minutes: int) -> str:
+    hours, minutes = divmod(total_minutes, 60)
+    return " ".join(f"{count} {unit}" for count, unit in [(hours, "h"), (minutes, "min")] if count)
+
+
 def describe_transfer(transfer: Transfer) -> str:
-    hours, minutes = divmod(transfer.duration_minutes, 60)
-    parts = [f"{count} {unit}" for count, unit in [(hours, "h"), (minutes, "min")] if count]
     departure = format_minute(transfer.departure_minute)
     if transfer.departure_minute != transfer.span.start:
         departure += f" {transfer.origin_name} time"
     verb = "Fly overnight" if transfer.is_overnight else "Fly" if transfer.is_flight else "Travel"
     return (
         f"{verb} from {transfer.origin_name} to {transfer.destination_name}. "
-        f"Set off at {departure} and allow {' '.join(parts)} door to door."
+        f"Set off at {departure} and allow {describe_duration(transfer.duration_minutes)} "
+        "door to door."
     )

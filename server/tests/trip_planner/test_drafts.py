@@ -101,7 +101,9 @@ async def test_removing_the_transfer_day_leaves_one_transfer_note(
     client, two_city_draft, call_service, reload_plan
 ):
     plan_id = await save_draft(client, two_city_draft)
-    result = await call_service(revise_draft, draft_id=two_city_draft.id, revision=RemoveDay(day=2))
+    result = await call_service(
+        revise_draft, draft_id=two_city_draft.id, revisions=[RemoveDay(day=2)]
+    )
 
     await client.post(f"/v1/trip-drafts/{result.draft.id}/apply")
 
@@ -123,7 +125,7 @@ async def test_longer_first_stay_moves_the_saved_flight(
 ):
     plan_id = await save_draft(client, transatlantic_draft)
     result = await call_service(
-        revise_draft, draft_id=transatlantic_draft.id, revision=ADD_NEW_YORK_DAY
+        revise_draft, draft_id=transatlantic_draft.id, revisions=[ADD_NEW_YORK_DAY]
     )
 
     await client.post(f"/v1/trip-drafts/{result.draft.id}/apply")
@@ -135,7 +137,7 @@ async def test_evening_of_a_moved_flight_gets_a_dinner(client, transatlantic_dra
     await save_draft(client, transatlantic_draft)
 
     result = await call_service(
-        revise_draft, draft_id=transatlantic_draft.id, revision=ADD_NEW_YORK_DAY
+        revise_draft, draft_id=transatlantic_draft.id, revisions=[ADD_NEW_YORK_DAY]
     )
 
     assert [stop.place.name for stop in result.draft.days[0].stops] == ["Diner"]
@@ -150,7 +152,7 @@ async def test_stop_soon_after_the_landing_keeps_the_flight(
     (await client.post(f"/v1/plans/{plan_id}/items", json=item)).raise_for_status()
 
     result = await call_service(
-        revise_draft, draft_id=transatlantic_draft.id, revision=REMOVE_CASTLE
+        revise_draft, draft_id=transatlantic_draft.id, revisions=[REMOVE_CASTLE]
     )
 
     assert result.draft.days[0].transfer.is_overnight
@@ -171,7 +173,7 @@ async def test_transfer_stored_by_revision_0012_still_loads(client, two_city_dra
 
 
 async def test_undo_restores_the_previous_version(draft, call_service):
-    revised = await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)
+    revised = await call_service(revise_draft, draft_id=draft.id, revisions=[REMOVE_CASTLE])
 
     result = await call_service(undo_revision, draft_id=revised.draft.id)
 
@@ -180,7 +182,9 @@ async def test_undo_restores_the_previous_version(draft, call_service):
 
 async def test_undo_withdraws_a_proposal(client, draft, call_service):
     await save_draft(client, draft)
-    proposal = (await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)).draft
+    proposal = (
+        await call_service(revise_draft, draft_id=draft.id, revisions=[REMOVE_CASTLE])
+    ).draft
 
     await call_service(undo_revision, draft_id=proposal.id)
 
@@ -189,10 +193,12 @@ async def test_undo_withdraws_a_proposal(client, draft, call_service):
 
 async def test_next_proposal_omits_a_withdrawn_change(client, draft, call_service):
     await save_draft(client, draft)
-    proposal = (await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)).draft
+    proposal = (
+        await call_service(revise_draft, draft_id=draft.id, revisions=[REMOVE_CASTLE])
+    ).draft
     await call_service(undo_revision, draft_id=proposal.id)
 
-    result = await call_service(revise_draft, draft_id=proposal.id, revision=AddDays())
+    result = await call_service(revise_draft, draft_id=proposal.id, revisions=[AddDays()])
 
     assert result.draft.days[0].removed_stops == []
 
@@ -217,7 +223,7 @@ async def test_draft_can_be_saved_again_after_its_plan_is_deleted(client, draft)
 
 
 async def test_revision_supersedes_the_draft(db, user, draft, call_service):
-    await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)
+    await call_service(revise_draft, draft_id=draft.id, revisions=[REMOVE_CASTLE])
 
     cards = await get_draft_cards(db, user_id=user.id, draft_ids=[draft.id])
 
@@ -227,7 +233,7 @@ async def test_revision_supersedes_the_draft(db, user, draft, call_service):
 async def test_revision_of_a_saved_draft_is_a_proposal(client, draft, call_service):
     await save_draft(client, draft)
 
-    result = await call_service(revise_draft, draft_id=draft.id, revision=REMOVE_CASTLE)
+    result = await call_service(revise_draft, draft_id=draft.id, revisions=[REMOVE_CASTLE])
 
     assert result.draft.status == "proposed"
 

@@ -48,7 +48,7 @@ async def plan(user, create_place, create_plan, save_row):
 @pytest.fixture
 def propose_change(plan, call_service):
     async def propose(revision):
-        return (await call_service(revise_plan, plan_id=plan.id, revision=revision)).draft
+        return (await call_service(revise_plan, plan_id=plan.id, revisions=[revision])).draft
 
     return propose
 
@@ -103,7 +103,7 @@ async def test_proposal_is_refused_after_the_plan_changed(client, plan, proposal
 
 
 async def test_revised_proposal_holds_both_changes(proposal, call_service):
-    result = await call_service(revise_draft, draft_id=proposal.id, revision=REMOVE_TAVERN)
+    result = await call_service(revise_draft, draft_id=proposal.id, revisions=[REMOVE_TAVERN])
 
     assert [stop.place.name for stop in result.draft.days[0].removed_stops] == ["Park", "Tavern"]
 
@@ -143,7 +143,7 @@ async def test_guest_cannot_propose_a_change(plan, create_user, save_row, call_s
         Guest(plan_id=plan.id, user_id=guest.id, name="Ines", rsvp=Rsvp.GOING, created_at=NOW)
     )
 
-    result = await call_service(revise_plan, guest.id, plan_id=plan.id, revision=REMOVE_TAVERN)
+    result = await call_service(revise_plan, guest.id, plan_id=plan.id, revisions=[REMOVE_TAVERN])
 
     assert result.draft is None
     assert "only its owner" in result.summary

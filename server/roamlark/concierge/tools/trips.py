@@ -29,7 +29,7 @@ from roamlark.trip_planner.revisions import AddDays, Revision
 from roamlark.trip_planner.service import TripResult
 
 MAX_STAY_COUNT = 10
-MAX_REVISION_COUNT = 3
+MAX_REVISION_COUNT = 6
 MAX_MUST_SEE_COUNT = 20
 MAX_CITIES_PER_COUNTRY = 3
 MIN_DAYS_PER_CITY = 3
@@ -75,25 +75,24 @@ class TripOutcome(BaseModel):
 async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) -> TripOutcome:
     """Draft a day-by-day trip, or revise one. The user saves or applies it by tapping the card."""
     if query.is_undo:
-        results = [await _undo_revision(db, context)]
+        result = await _undo_revision(db, context)
     elif query.revisions:
-        results = await _revise_trip(db, context, query)
+        result = await _revise_trip(db, context, query)
     else:
-        results = [await _create_trip(db, context, query)]
+        result = await _create_trip(db, context, query)
     # The planner's sentences can quote a Plan's title or notes.
     outcome = TripOutcome(
-        summary=mask_text(" ".join(result.summary for result in results)),
-        notes=list(dict.fromkeys(mask_text(note) for result in results for note in result.notes)),
-        suggestions=list(map(mask_text, results[-1].suggestions)),
+        summary=mask_text(result.summary),
+        notes=list(map(mask_text, result.notes)),
+        suggestions=list(map(mask_text, result.suggestions)),
     )
-    latest = next((result for result in reversed(results) if result.draft), None)
-    if latest and (draft := latest.draft):
+    if draft := result.draft:
         # A second revision in one message supersedes the card of the first.
         context.cards = [card for card in context.cards if not isinstance(card, TripReference)]
         context.draft_id = draft.id
         context.cards.append(TripReference(draft_id=draft.id))
         outcome.day_count, outcome.start_date = len(draft.days), draft.start_date
-        outcome.preferences = latest.preferences
+        outcome.preferences = result.preferences
         outcome.stays = [
             Stay(destination=city_name, day_count=min(len(list(days)), MAX_TRIP_DAY_COUNT))
             for city_name, days in groupby(draft.days, key=lambda day: day.city_name)
@@ -154,31 +153,19 @@ def _choose_cities(cities: list[City], day_count: int) -> list[City]:
     return chosen_cities
 
 
-async def _revise_trip(
-    db: AsyncSession, context: TurnContext, query: TripQuery
-) -> list[TripResult]:
-    """Apply each revision to the outcome of the one before it, until one raises a question."""
+async def _revise_trip(db: AsyncSession, context: TurnContext, query: TripQuery) -> TripResult:
     runtime, user_id, draft_id = context.runtime, context.user.id, context.draft_id
+    revisions = await _resolve_added_cities(db, query)
     prefers_plan = query.is_for_saved_plan or draft_id is None
-    stay = await find_current_stay(db, runtime, user_id=user_id) if prefers_plan else None
-    results = []
-    for revision in await _resolve_added_cities(db, query):
-        if stay:
-            result = await planner.revise_plan(
-                db, runtime, user_id=user_id, plan_id=stay.plan.id, revision=revision
-            )
-        elif draft_id:
-            result = await planner.revise_draft(
-                db, runtime, user_id=user_id, draft_id=draft_id, revision=revision
-            )
-        else:
-            raise ToolProblemError(ProblemCode.NO_TRIP_TO_REVISE, options=["Plan a trip"])
-        results.append(result)
-        if result.draft:
-            stay, draft_id = None, result.draft.id
-        elif result.suggestions:
-            break
-    return results
+    if prefers_plan and (stay := await find_current_stay(db, runtime, user_id=user_id)):
+        return await planner.revise_plan(
+            db, runtime, user_id=user_id, plan_id=stay.plan.id, revisions=revisions
+        )
+    if draft_id is None:
+        raise ToolProblemError(ProblemCode.NO_TRIP_TO_REVISE, options=["Plan a trip"])
+    return await planner.revise_draft(
+        db, runtime, user_id=user_id, draft_id=draft_id, revisions=revisions
+    )
 
 
 async def _undo_revision(db: AsyncSession, context: TurnContext) -> TripResult:

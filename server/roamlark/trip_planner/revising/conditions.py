@@ -6,8 +6,14 @@ from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.requests import MAX_LABEL_COUNT, Budget
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.replacement import replace_stops
-from roamlark.trip_planner.revising.selection import select_days, select_one_day
-from roamlark.trip_planner.revisions import AddPreferences, MakeCheaper, MoveIndoors
+from roamlark.trip_planner.revising.selection import select_days, select_one_day, select_stops
+from roamlark.trip_planner.revisions import (
+    AddPreferences,
+    LimitStops,
+    MakeCheaper,
+    MoveIndoors,
+    StopSelector,
+)
 from roamlark.trip_planner.scheduling.eligibility import (
     is_acceptable,
     is_offered_by_default,
@@ -16,7 +22,12 @@ from roamlark.trip_planner.scheduling.eligibility import (
     list_unused_places,
     suits_diets,
 )
-from roamlark.trip_planner.wording import describe_count, join_words
+from roamlark.trip_planner.wording import (
+    describe_count,
+    describe_label,
+    join_words,
+    summarize_names,
+)
 
 RAINY_DAY_CATEGORIES = (Category.SHOPPING,)
 MIN_SHOP_QUALITY_SCORE = 0.4
@@ -29,7 +40,7 @@ def make_cheaper(itinerary: Itinerary, revision: MakeCheaper, context: RevisionC
     for day in select_days(itinerary, revision.day):
         new_day = replace_stops(
             day,
-            _list_costly_stops(day, keeps_sights=revision.keeps_sights),
+            _list_costly_stops(day, revision),
             list_offered_places(itinerary, day, context.candidates),
             itinerary.preferences,
             is_suitable=_is_cheaper,
@@ -92,37 +103,69 @@ def add_preferences(
     itinerary: Itinerary, revision: AddPreferences, context: RevisionContext
 ) -> Outcome:
     preferences = itinerary.preferences
-    itinerary = itinerary.replace_preferences(
+    revised = itinerary.replace_preferences(
         exclusions=_merge_labels(preferences.exclusions, revision.exclusions),
         diets=_merge_labels(preferences.diets, revision.diets),
         budget=revision.budget or preferences.budget,
         has_children=revision.has_children or preferences.has_children,
+        has_limited_mobility=revision.has_limited_mobility or preferences.has_limited_mobility,
         needs_wheelchair_access=(
             revision.needs_wheelchair_access or preferences.needs_wheelchair_access
         ),
     )
-    changed_count = 0
-    for day in select_days(itinerary, None):
-        new_day = _replace_unsuitable_meals(
-            itinerary, _replace_unacceptable_stops(itinerary, day, context), context
+    for day in select_days(revised, None):
+        new_day = _replace_unacceptable_stops(revised, day, context, revision.exclusions)
+        revised = revised.replace_day(_replace_unsuitable_meals(revised, new_day, context))
+    changes = _describe_replacements(itinerary, revised)
+    return Outcome(revised, f"Noted. {changes or 'No stop had to change.'}")
+
+
+def limit_stops(itinerary: Itinerary, revision: LimitStops, context: RevisionContext) -> Outcome:
+    matches = select_stops(itinerary, StopSelector(day=revision.day, label=revision.label))
+    matches.sort(key=lambda match: (not match[1].is_must_see, -match[1].place.quality_score))
+    weaker_half = [stop for _, stop in matches[len(matches) // 2 :]]
+    revised = itinerary
+    for day in select_days(itinerary, revision.day):
+        stops = [stop for match_day, stop in matches if match_day.id == day.id]
+        if revision.max_daily_count is None:
+            old_stops = [stop for stop in stops if stop in weaker_half]
+        else:
+            old_stops = stops[revision.max_daily_count :]
+        new_day = replace_stops(
+            day,
+            sorted(old_stops, key=day.stops.index),
+            list_offered_places(revised, day, context.candidates),
+            itinerary.preferences,
+            is_suitable=lambda _, place: revision.label not in place.labels,
+            drops_unreplaced=True,
         )
-        changed_count += len(day.list_stops_absent_from(new_day))
-        itinerary = itinerary.replace_day(new_day)
-    if not changed_count:
-        return Outcome(itinerary, "Noted. The stops stay as they are.")
-    return Outcome(itinerary, f"Noted. I changed {describe_count(changed_count, 'stop')} to suit.")
+        revised = revised.replace_day(new_day).reject_stops(old_stops)
+    if changes := _describe_replacements(itinerary, revised):
+        return Outcome(revised, changes)
+    raise RefusalError(f"No day has more {describe_label(revision.label)} than that.")
+
+
+def _describe_replacements(itinerary: Itinerary, revised: Itinerary) -> str | None:
+    old_names = itinerary.list_names_absent_from(revised)
+    new_names = revised.list_names_absent_from(itinerary)
+    additions = f", and put in {summarize_names(new_names)}" if new_names else ""
+    return f"I took out {summarize_names(old_names)}{additions}." if old_names else None
 
 
 def _merge_labels(labels: list[str], new_labels: list[str]) -> list[str]:
     return list(dict.fromkeys([*labels, *new_labels]))[-MAX_LABEL_COUNT:]
 
 
-def _replace_unacceptable_stops(itinerary: Itinerary, day: Day, context: RevisionContext) -> Day:
+def _replace_unacceptable_stops(
+    itinerary: Itinerary, day: Day, context: RevisionContext, new_exclusions: list[str]
+) -> Day:
+    """A must-see gives way only to `new_exclusions`, which the traveller stated after it."""
     preferences = itinerary.preferences
     old_stops = [
         stop
         for stop in day.upcoming_stops
         if is_unsuitable_for_children(stop.place, preferences)
+        or not stop.place.labels.isdisjoint(new_exclusions)
         or not (stop.is_must_see or is_acceptable(stop.place, preferences))
     ]
     places = list_offered_places(itinerary, day, context.candidates)
@@ -149,12 +192,14 @@ def _replace_unsuitable_meals(itinerary: Itinerary, day: Day, context: RevisionC
     )
 
 
-def _list_costly_stops(day: Day, *, keeps_sights: bool) -> list[Stop]:
+def _list_costly_stops(day: Day, revision: MakeCheaper) -> list[Stop]:
     """List food and drink, and the weakest paid sight unless it is the only one."""
+    if revision.meal:
+        return [stop for stop in day.upcoming_stops if stop.role.value == revision.meal.value]
     stops = [stop for stop in day.upcoming_stops if not stop.is_must_see]
     paid_sights = [stop for stop in stops if stop.role == Role.SIGHT and stop.place.has_entry_fee]
     paid_sights.sort(key=lambda stop: stop.place.quality_score)
-    weakest_sights = paid_sights[:1] if len(paid_sights) > 1 and not keeps_sights else []
+    weakest_sights = paid_sights[:1] if len(paid_sights) > 1 and not revision.keeps_sights else []
     return [stop for stop in stops if stop.role != Role.SIGHT or stop in weakest_sights]
 
 

@@ -1,5 +1,6 @@
 """Revisions of a trip's dates and length."""
 
+from collections import Counter
 from dataclasses import replace
 from datetime import date
 from uuid import UUID
@@ -19,6 +20,7 @@ from roamlark.trip_planner.wording import (
     describe_count,
     describe_date,
     describe_day_numbers,
+    join_words,
     summarize_names,
 )
 
@@ -44,20 +46,24 @@ def add_days(itinerary: Itinerary, revision: AddDays, context: RevisionContext) 
 
 def remove_day(itinerary: Itinerary, revision: RemoveDay, context: RevisionContext) -> Outcome:
     removed_day = select_day(itinerary, revision.day)
-    if len(itinerary.days) == 1:
-        raise RefusalError("That’s the only day of this trip.", ["Redo day 1"])
-    day_number = itinerary.get_day_number(removed_day)
-    days = [day for day in itinerary.days if day.id != removed_day.id]
+    last_number = itinerary.get_day_number(removed_day)
+    numbers = list(range(max(last_number - revision.day_count, 0) + 1, last_number + 1))
+    removed_days = [select_day(itinerary, number) for number in numbers]
+    days = [day for day in itinerary.days if day not in removed_days]
+    if not days:
+        raise RefusalError("That would leave the trip with no days.", ["Redo day 1"])
 
     # Notes, rides and the hotel move to the nearest day, in the same city if there is one.
     target_day = min(
         days, key=lambda day: (day.city.id != removed_day.city.id, abs(day.date - removed_day.date))
     )
-    moved_items = (replace(item, busy_span=None) for item in removed_day.fixed_items)
+    moved_items = (
+        replace(item, busy_span=None) for day in removed_days for item in day.fixed_items
+    )
     days[days.index(target_day)] = replace(
         target_day, fixed_items=(*target_day.fixed_items, *moved_items)
     )
-    summary = f"I removed day {day_number}, which leaves {describe_count(len(days), 'day')}."
+    summary = f"I removed {describe_day_numbers(numbers)}, which leaves {_describe_stays(days)}."
     return _reschedule(itinerary, days, days[0].date, context, summary)
 
 
@@ -82,6 +88,13 @@ def move_dates(itinerary: Itinerary, revision: MoveDates, context: RevisionConte
     require_start_date(start_date, itinerary.days[0].city, context.now)
     summary = f"Here’s the trip from {describe_date(start_date)}."
     return _reschedule(itinerary, list(itinerary.days), start_date, context, summary)
+
+
+def _describe_stays(days: list[Day]) -> str:
+    day_counts = Counter(day.city.name for day in days)
+    return join_words(
+        f"{describe_count(count, 'day')} in {name}" for name, count in day_counts.items()
+    )
 
 
 def _require_swappable(itinerary: Itinerary, first_day: Day, second_day: Day) -> None:

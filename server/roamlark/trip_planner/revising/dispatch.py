@@ -8,7 +8,15 @@ from roamlark.trip_planner import revisions
 from roamlark.trip_planner.itinerary import Itinerary
 from roamlark.trip_planner.notes import iterate_day_notes, iterate_timing_notes
 from roamlark.trip_planner.outcome import Outcome
-from roamlark.trip_planner.revising import conditions, dates, logistics, pace, stops
+from roamlark.trip_planner.revising import (
+    additions,
+    conditions,
+    dates,
+    logistics,
+    moves,
+    pace,
+    stops,
+)
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.titles import build_trip_title, retitle_day
 from roamlark.trip_planner.wording import join_words
@@ -18,7 +26,11 @@ HANDLERS: dict[type, Callable[[Itinerary, Any, RevisionContext], Outcome]] = {
     revisions.RedoDay: pace.redo_day,
     revisions.SwapStop: stops.swap_stop,
     revisions.RemoveStop: stops.remove_stop,
-    revisions.AddPlace: stops.add_place,
+    revisions.AddPlace: additions.add_place,
+    revisions.MoveStop: moves.move_stop,
+    revisions.ResizeStop: moves.resize_stop,
+    revisions.LimitStops: conditions.limit_stops,
+    revisions.ClearTime: logistics.clear_time,
     revisions.AddDays: dates.add_days,
     revisions.RemoveDay: dates.remove_day,
     revisions.SwapDays: dates.swap_days,

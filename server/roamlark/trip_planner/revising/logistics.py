@@ -1,4 +1,4 @@
-"""Revisions of the arrival, the departure, the daily start and end, and the hotel."""
+"""Revisions of the arrival, the departure, the daily start and end, free time and the hotel."""
 
 from dataclasses import replace
 
@@ -10,12 +10,14 @@ from roamlark.trip_planner.itinerary import (
     TripPlace,
     find_nearest_trip_city,
 )
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span
 from roamlark.trip_planner.notes import find_end_before_dinner
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.dates import has_more_time
-from roamlark.trip_planner.revisions import ChangeLogistics
+from roamlark.trip_planner.revising.selection import select_days, select_one_day
+from roamlark.trip_planner.revisions import ChangeLogistics, ClearTime
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_daily_hours
 from roamlark.trip_planner.scheduling.filling import fill_day
 from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
@@ -23,7 +25,12 @@ from roamlark.trip_planner.scheduling.rearranging import MODERATE_TIME_SCORE, li
 from roamlark.trip_planner.scheduling.routing import find_departure, route_day
 from roamlark.trip_planner.scheduling.scoring import measure_leg
 from roamlark.trip_planner.scheduling.windows import find_current_window
-from roamlark.trip_planner.wording import join_words, summarize_names
+from roamlark.trip_planner.wording import (
+    describe_day_numbers,
+    describe_dropped_stops,
+    describe_span,
+    join_words,
+)
 
 
 def change_logistics(
@@ -47,19 +54,42 @@ def change_logistics(
     for old_day, day in zip(itinerary.days, revised.days, strict=True):
         if has_more_time(day, old_day):
             new_day = fill_day(revised, day, context.candidates)
-        elif _is_feasible(day, preferences):
-            continue
         else:
-            options = list_kept_options(day, preferences, MODERATE_TIME_SCORE)
-            new_day = route_day(day, options, MEAL_QUOTA, preferences)
+            new_day = _refit_day(day, preferences)
         dropped_stops += day.list_stops_absent_from(new_day)
         revised = revised.replace_day(new_day)
     if find_end_before_dinner(revised):
         # Another note explains the dinners.
         dropped_stops = [stop for stop in dropped_stops if stop.role != Role.DINNER]
     names = [stop.place.name for stop in dropped_stops]
-    notes = [f"That leaves no time for {summarize_names(names)}."] if names else []
+    notes = [describe_dropped_stops(names)] if names else []
     return Outcome(revised, _summarize_change(revision, hotel), notes)
+
+
+def clear_time(itinerary: Itinerary, revision: ClearTime, context: RevisionContext) -> Outcome:
+    span = revision.time_range.span
+    days = select_days(itinerary, revision.day)
+    if span == Span(0, MINUTES_PER_DAY):
+        days = [select_one_day(itinerary, revision.day, "Keep day {} free")]
+    revised = itinerary
+    for day in days:
+        cleared_day = replace(day, cleared_spans=(*day.cleared_spans, span))
+        revised = revised.replace_day(_refit_day(cleared_day, itinerary.preferences))
+    day_numbers = describe_day_numbers(list(map(itinerary.get_day_number, days)))
+    names = itinerary.list_names_absent_from(revised)
+    return Outcome(
+        revised,
+        f"I’m keeping {day_numbers} free {describe_span(span)}.",
+        [describe_dropped_stops(names)] if names else [],
+    )
+
+
+def _refit_day(day: Day, preferences: TripPreferences) -> Day:
+    """Retime or drop the stops that no longer fit `day`."""
+    if _is_feasible(day, preferences):
+        return day
+    options = list_kept_options(day, preferences, MODERATE_TIME_SCORE)
+    return route_day(day, options, MEAL_QUOTA, preferences)
 
 
 def _set_hotel(itinerary: Itinerary, hotel: TripPlace) -> Itinerary:

@@ -21,7 +21,7 @@ from roamlark.trip_planner.scheduling.quotas import (
 from roamlark.trip_planner.scheduling.rearranging import LOOSE_TIME_SCORE, list_kept_options
 from roamlark.trip_planner.scheduling.routing import route_day
 from roamlark.trip_planner.scheduling.scoring import score_place
-from roamlark.trip_planner.wording import describe_count
+from roamlark.trip_planner.wording import summarize_names
 
 SLOWER_PACES = {Pace.PACKED: Pace.BALANCED, Pace.BALANCED: Pace.RELAXED, Pace.RELAXED: Pace.RELAXED}
 FASTER_PACES = {Pace.RELAXED: Pace.BALANCED, Pace.BALANCED: Pace.PACKED, Pace.PACKED: Pace.PACKED}
@@ -31,17 +31,19 @@ def change_pace(itinerary: Itinerary, revision: ChangePace, context: RevisionCon
     is_slower = revision.direction == "slower"
     paces = SLOWER_PACES if is_slower else FASTER_PACES
     revised = itinerary.replace_preferences(pace=paces[itinerary.preferences.pace])
-    for day in select_days(itinerary, revision.day):
+    days = select_days(itinerary, revision.day)
+    for day in days:
         new_day = _remove_sights(revised, day) if is_slower else _add_sights(revised, day, context)
         revised = revised.replace_day(new_day)
     if revision.day is not None:
         revised = replace(revised, preferences=itinerary.preferences)
 
-    stops = describe_count(abs(len(revised.stops) - len(itinerary.stops)), "stop")
-    if len(revised.stops) < len(itinerary.stops):
-        return Outcome(revised, f"I took out {stops} and gave the rest more time.")
-    if len(revised.stops) > len(itinerary.stops):
-        return Outcome(revised, f"I kept everything and added {stops}.")
+    scope = f" on day {itinerary.get_day_number(days[0])}" if revision.day else ""
+    if names := itinerary.list_names_absent_from(revised):
+        summary = f"I took out {summarize_names(names)}{scope}, and gave the rest more time."
+        return Outcome(revised, summary)
+    if names := revised.list_names_absent_from(itinerary):
+        return Outcome(revised, f"I kept everything and added {summarize_names(names)}{scope}.")
     if is_slower:
         raise RefusalError("That’s already as slow as I can make it. You can still remove a stop.")
     raise RefusalError("Nothing more that I know of fits in.", ["Add a day"])

@@ -9,7 +9,7 @@ from roamlark.places.names import build_name_key
 from roamlark.trip_planner.itinerary import Day, Itinerary, Stop
 from roamlark.trip_planner.outcome import RefusalError
 from roamlark.trip_planner.revisions import DayReference, StopSelector
-from roamlark.trip_planner.wording import describe_count, describe_date
+from roamlark.trip_planner.wording import describe_count, describe_date, describe_label
 
 LAST = -1
 MIN_NAME_SIMILARITY = 85
@@ -50,8 +50,8 @@ def select_one_day(itinerary: Itinerary, reference: DayReference | None, templat
     return days[0]
 
 
-def select_stop(itinerary: Itinerary, selector: StopSelector, verb: str) -> tuple[Day, Stop]:
-    """Return the only matching stop, or ask. `verb` starts each suggestion."""
+def select_stops(itinerary: Itinerary, selector: StopSelector) -> list[tuple[Day, Stop]]:
+    """Return the matching stops, of which there is at least one."""
     matches = [
         (day, stop)
         for day in select_days(itinerary, selector.day)
@@ -61,17 +61,36 @@ def select_stop(itinerary: Itinerary, selector: StopSelector, verb: str) -> tupl
     if selector.name:
         matches = _filter_by_name(matches, selector.name)
     if not matches:
-        scope = "in this trip" if selector.day is None else "on that day"
-        raise RefusalError(f"I can’t find that stop {scope}. Try its name as the card shows it.")
+        raise RefusalError(_explain_absence(itinerary, selector))
+    return matches
+
+
+def select_stop(itinerary: Itinerary, selector: StopSelector, template: str) -> tuple[Day, Stop]:
+    """Return the only matching stop, or ask. `template` turns a stop's name into a suggestion."""
+    matches = select_stops(itinerary, selector)
     if len(matches) > 1:
         names = [stop.place.name for _, stop in matches]
         suggestions = [
-            f"{verb} {name}"
-            + (f" on day {itinerary.get_day_number(day)}" if names.count(name) > 1 else "")
+            template.format(
+                f"{name} on day {itinerary.get_day_number(day)}" if names.count(name) > 1 else name
+            )
             for (day, _), name in zip(matches, names, strict=True)
         ]
         raise RefusalError("Which one?", suggestions[:MAX_SUGGESTION_COUNT])
     return matches[0]
+
+
+def _explain_absence(itinerary: Itinerary, selector: StopSelector) -> str:
+    days = select_days(itinerary, selector.day)
+    scope = (
+        "in this trip" if selector.day is None else f"on day {itinerary.get_day_number(days[0])}"
+    )
+    if any(day.past_stops for day in itinerary.days):
+        scope = f"still to come {scope}"
+    if selector.name:
+        return f"I don’t see “{selector.name}” {scope}."
+    subject = selector.meal or (describe_label(selector.label) if selector.label else "such stop")
+    return f"I see no {subject} {scope}."
 
 
 def _matches_selector(day: Day, stop: Stop, selector: StopSelector) -> bool:
@@ -88,6 +107,9 @@ def _filter_by_name(matches: Sequence[tuple[Day, Stop]], name: str) -> list[tupl
     name_key = build_name_key(name)
     if exact_matches := [match for match in matches if match[1].place.name_key == name_key]:
         return exact_matches
-    scores = [fuzz.partial_ratio(name_key, stop.place.name_key) for _, stop in matches]
+    scores = [
+        fuzz.partial_ratio(f" {name_key}", f" {stop.place.name_key}".ljust(len(name_key) + 1))
+        for _, stop in matches
+    ]
     threshold = max([MIN_NAME_SIMILARITY, *scores])
     return [match for match, score in zip(matches, scores, strict=True) if score >= threshold]

@@ -1,8 +1,7 @@
-"""Revisions of a single stop."""
+"""Revisions that remove or replace a single stop."""
 
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import islice
 
 from roamlark.trip_planner.itinerary import (
     MEAL_ROLES,
@@ -10,38 +9,28 @@ from roamlark.trip_planner.itinerary import (
     Itinerary,
     Stop,
     TripPlace,
-    find_nearest_trip_city,
 )
-from roamlark.trip_planner.minutes import format_minute
 from roamlark.trip_planner.new_trip import explain_misfit
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.requests import TripPreferences
+from roamlark.trip_planner.revising.additions import list_addable_places, require_addable
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.replacement import (
     find_gap,
     find_replacement,
     get_replacement_role,
 )
-from roamlark.trip_planner.revising.selection import select_days, select_stop
-from roamlark.trip_planner.revisions import AddPlace, RemoveStop, SwapStop
-from roamlark.trip_planner.scheduling.eligibility import (
-    is_unsuitable_for_children,
-    list_offered_places,
-    list_unused_places,
-)
+from roamlark.trip_planner.revising.selection import select_stop
+from roamlark.trip_planner.revisions import RemoveStop, SwapStop
 from roamlark.trip_planner.scheduling.insertion import (
     MAX_ATTEMPT_COUNT,
-    insert_place,
-    measure_day_distance,
 )
 from roamlark.trip_planner.scheduling.rearranging import insert_stop
-from roamlark.trip_planner.scheduling.scoring import DETOUR_COST_PER_METER, score_place
 from roamlark.trip_planner.scheduling.windows import is_visitable
-from roamlark.trip_planner.wording import join_words
 
 
 def remove_stop(itinerary: Itinerary, revision: RemoveStop, context: RevisionContext) -> Outcome:
-    day, stop = select_stop(itinerary, revision.stop, "Remove")
+    day, stop = select_stop(itinerary, revision.stop, "Remove {}")
     return Outcome(
         itinerary.replace_day(day.remove_stops([stop])).reject_stops([stop]),
         f"I took {stop.place.name} off day {itinerary.get_day_number(day)}.",
@@ -49,12 +38,14 @@ def remove_stop(itinerary: Itinerary, revision: RemoveStop, context: RevisionCon
 
 
 def swap_stop(itinerary: Itinerary, revision: SwapStop, context: RevisionContext) -> Outcome:
-    day, stop = select_stop(itinerary, revision.stop, "Swap")
+    day, stop = select_stop(itinerary, revision.stop, "Swap {}")
     if context.named_place:
-        _require_addable(itinerary, context.named_place, itinerary.days)
+        require_addable(
+            itinerary, context.named_place, [f"Remove {stop.place.name}", f"Swap {stop.place.name}"]
+        )
         places = [context.named_place]
     else:
-        places = _list_places(itinerary, day, context, revision.replacement_label)
+        places = list_addable_places(itinerary, day, context, revision.replacement_label)
         same_role_places = [place for place in places if stop.role in place.roles]
         places = same_role_places or (places if revision.replacement_label else [])
 
@@ -76,45 +67,6 @@ def swap_stop(itinerary: Itinerary, revision: SwapStop, context: RevisionContext
     )
 
 
-def add_place(itinerary: Itinerary, revision: AddPlace, context: RevisionContext) -> Outcome:
-    days = select_days(itinerary, revision.day)
-    if place := context.named_place:
-        _require_addable(itinerary, place, days)
-        new_day = _add_named_place(itinerary, place, days)
-        # Adding a place to another day moves it.
-        for day in itinerary.days:
-            old_stops = [stop for stop in day.upcoming_stops if stop.place.id == place.id]
-            itinerary = itinerary.replace_day(day.remove_stops(old_stops))
-    else:
-        new_day = _add_best_place(itinerary, days, context, revision.label)
-
-    day_number = itinerary.get_day_number(new_day)
-    old_day = itinerary.days[day_number - 1]
-    [new_stop] = new_day.list_stops_absent_from(old_day)
-    at_time = f" at {format_minute(new_stop.span.start)}" if new_stop.span else ""
-    summary = f"I added {new_stop.place.name} on day {day_number}{at_time}"
-    if displaced_stops := old_day.list_stops_absent_from(new_day):
-        summary += f", in place of {join_words(stop.place.name for stop in displaced_stops)}"
-    return Outcome(itinerary.replace_day(new_day), f"{summary}.")
-
-
-def _require_addable(itinerary: Itinerary, place: TripPlace, days: Sequence[Day]) -> None:
-    if is_unsuitable_for_children(place, itinerary.preferences):
-        raise RefusalError(f"{place.name} isn’t a place for children, so I’ve left it out.")
-    for day in days:
-        if any(stop.place.name_key == place.name_key for stop in day.stops):
-            raise RefusalError(f"{place.name} is already on day {itinerary.get_day_number(day)}.")
-
-
-def _list_places(
-    itinerary: Itinerary, day: Day, context: RevisionContext, label: str | None
-) -> list[TripPlace]:
-    if label is None:
-        return list_offered_places(itinerary, day, context.candidates)
-    places = list_unused_places(itinerary, day, context.candidates)
-    return [place for place in places if label in place.labels]
-
-
 def _exchange_stop(
     day: Day, stop: Stop, places: Sequence[TripPlace], preferences: TripPreferences
 ) -> Day | None:
@@ -130,39 +82,3 @@ def _exchange_stop(
         if new_day and len(new_day.stops) == len(day.stops):
             return new_day
     return None
-
-
-def _add_named_place(itinerary: Itinerary, place: TripPlace, days: Sequence[Day]) -> Day:
-    city = find_nearest_trip_city(place, itinerary.cities)
-    city_days = [day for day in days if day.city.id == city.id]
-    if not city_days:
-        raise RefusalError(f"{place.name} is in {city.name}, and you aren’t there then.")
-    if new_day := insert_place(place, city_days, itinerary.preferences, is_must_see=True):
-        return new_day
-    raise RefusalError(explain_misfit(place, city_days))
-
-
-def _add_best_place(
-    itinerary: Itinerary, days: Sequence[Day], context: RevisionContext, label: str | None
-) -> Day:
-    preferences = itinerary.preferences
-
-    def compute_net_score(choice: tuple[TripPlace, Day]) -> float:
-        detour_cost = DETOUR_COST_PER_METER * measure_day_distance(*choice)
-        return score_place(choice[0], preferences) - detour_cost
-
-    choices = [
-        (place, day)
-        for day in days
-        for place in _list_places(itinerary, day, context, label)
-        if label or place.roles != MEAL_ROLES
-    ]
-    open_choices = (
-        (place, day)
-        for place, day in sorted(choices, key=compute_net_score, reverse=True)
-        if is_visitable(place, day, preferences)
-    )
-    for place, day in islice(open_choices, MAX_ATTEMPT_COUNT):
-        if new_day := insert_place(place, [day], preferences, is_must_see=False):
-            return new_day
-    raise RefusalError("I know nothing else like that which is open and suits this trip.")

@@ -1,11 +1,18 @@
 """Finds the day on which one more place fits best."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
-from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Stop, TripPlace
+from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Role, Stop, TripPlace
+from roamlark.trip_planner.minutes import Span
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.rearranging import insert_stop
-from roamlark.trip_planner.scheduling.windows import list_windows
+from roamlark.trip_planner.scheduling.rearranging import insert_stop, insert_timed_stop
+from roamlark.trip_planner.scheduling.windows import (
+    get_role_start,
+    get_visit_minutes,
+    list_requested_windows,
+    list_windows,
+)
 
 MAX_ATTEMPT_COUNT = 4
 
@@ -15,29 +22,47 @@ def measure_day_distance(place: TripPlace, day: Day) -> float:
     return place.measure_distance([stop.place for stop in day.stops] or [day.city])
 
 
-def insert_place(
-    place: TripPlace, days: Sequence[Day], preferences: TripPreferences, *, is_must_see: bool
+def insert_on_best_day(
+    new_stop: Stop,
+    days: Sequence[Day],
+    preferences: TripPreferences,
+    start_span: Span | None = None,
 ) -> Day | None:
-    """Return the nearest of `days` with `place` added, preferring one that loses no stop.
+    """Return the nearest of `days` with `new_stop` added, preferring one that loses no stop.
 
-    A restaurant takes over a meal. A must-see is never displaced.
+    A restaurant takes over a meal. A must-see is displaced only as the one meal in question.
     """
+    place = new_stop.place
     attempts = [
         (day, role)
         for day in sorted(days, key=lambda day: measure_day_distance(place, day))
-        # Dinner is tried before lunch, and a bar after dinner before one ahead of it.
-        for role in reversed(place.roles)
-        if list_windows(place, role, day, preferences)
+        for role in list_open_roles(place, day, preferences, start_span)
     ]
     fallback_day = None
     for day, role in attempts[:MAX_ATTEMPT_COUNT]:
-        new_day = insert_stop(day, Stop(place, role, is_must_see=is_must_see), preferences)
+        new_stop = replace(new_stop, role=role)
+        if start_span:
+            new_day = insert_timed_stop(day, new_stop, preferences, start_span)
+        else:
+            new_day = insert_stop(day, new_stop, preferences)
         if new_day is None:
             continue
         displaced_stops = day.list_stops_absent_from(new_day)
-        if any(stop.is_must_see for stop in displaced_stops):
-            continue
         if all(stop.role == role and role in MEAL_ROLES for stop in displaced_stops):
-            return new_day
-        fallback_day = fallback_day or new_day
+            if not any(stop.is_must_see for stop in displaced_stops) or len(attempts) == 1:
+                return new_day
+        elif not any(stop.is_must_see for stop in displaced_stops):
+            fallback_day = fallback_day or new_day
     return fallback_day
+
+
+def list_open_roles(
+    place: TripPlace, day: Day, preferences: TripPreferences, start_span: Span | None
+) -> list[Role]:
+    """Dinner comes before lunch, and a bar after dinner before one ahead of it."""
+    if start_span is None:
+        return [role for role in place.roles[::-1] if list_windows(place, role, day, preferences)]
+    middle = sum(start_span) / 2
+    role = min(place.roles, key=lambda role: abs(get_role_start(role, preferences) - middle))
+    duration = get_visit_minutes(place, role)
+    return [role] if list_requested_windows(Stop(place, role), day, start_span, duration) else []

@@ -1,14 +1,23 @@
 """Rearranges the stops that a day has."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Role, Stop
+from roamlark.trip_planner.minutes import Span, convert_to_time
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
 from roamlark.trip_planner.scheduling.routing import Option, route_day
-from roamlark.trip_planner.scheduling.scoring import score_place
-from roamlark.trip_planner.scheduling.windows import find_current_window, list_windows
+from roamlark.trip_planner.scheduling.scoring import measure_leg, score_place
+from roamlark.trip_planner.scheduling.windows import (
+    Window,
+    find_current_window,
+    get_day_start,
+    get_visit_minutes,
+    list_requested_windows,
+    list_windows,
+)
 
 # Keeping a stop outweighs any new place, and keeping a meal or a must-see outweighs any sight.
 KEPT_STOP_SCORE = 20_000
@@ -30,10 +39,31 @@ BOOKABLE_CATEGORIES = (
 
 def insert_stop(day: Day, new_stop: Stop, preferences: TripPreferences) -> Day | None:
     """Fit `new_stop` into `day`, moving or dropping as little as possible. None if it cannot."""
-    new_options = [
-        Option(new_stop, window, 2 * ESSENTIAL_STOP_SCORE)
-        for window in list_windows(new_stop.place, new_stop.role, day, preferences)
-    ]
+    windows = list_windows(new_stop.place, new_stop.role, day, preferences)
+    return _insert_in_windows(day, new_stop, windows, preferences)
+
+
+def insert_timed_stop(
+    day: Day,
+    new_stop: Stop,
+    preferences: TripPreferences,
+    start_span: Span,
+    visit_minutes: int | None = None,
+) -> Day | None:
+    """Like `insert_stop`, with a start within `start_span`, which may precede the usual start."""
+    latest_departure = start_span.end - measure_leg(day.hotel, new_stop.place, preferences).minutes
+    if 0 <= latest_departure < get_day_start(preferences):
+        changes = {"earliest_start_time": convert_to_time(latest_departure)}
+        preferences = preferences.model_copy(update=changes)
+    duration = visit_minutes or get_visit_minutes(new_stop.place, new_stop.role)
+    windows = list_requested_windows(new_stop, day, start_span, duration)
+    return _insert_in_windows(day, replace(new_stop, has_requested_time=True), windows, preferences)
+
+
+def _insert_in_windows(
+    day: Day, new_stop: Stop, windows: Sequence[Window], preferences: TripPreferences
+) -> Day | None:
+    new_options = [Option(new_stop, window, 2 * ESSENTIAL_STOP_SCORE) for window in windows]
     if not new_options:
         return None
     options = list_kept_options(day, preferences, MODERATE_TIME_SCORE) + new_options
@@ -67,6 +97,6 @@ def list_kept_options(day: Day, preferences: TripPreferences, time_score: int) -
             options += [Option(stop, window, score + bonus) for window in windows]
         if window := find_current_window(stop, day):
             may_be_booked = stop.item_id and place.category in BOOKABLE_CATEGORIES
-            bonus = FIRM_TIME_SCORE if may_be_booked else time_score
+            bonus = FIRM_TIME_SCORE if may_be_booked or stop.has_requested_time else time_score
             options.append(Option(stop, window, score + KEPT_ROLE_SCORE + bonus))
     return options

@@ -58,9 +58,9 @@ class Window:
 
 def list_free_spans(day: Day) -> list[Span]:
     spans = [Span(max(day.earliest_minute, day.elapsed_minute), day.latest_minute)]
-    for item in day.fixed_items:
-        if item.busy_span:
-            spans = subtract_span(spans, item.busy_span)
+    busy_spans = filter(None, (item.busy_span for item in day.fixed_items))
+    for span in [*busy_spans, *day.cleared_spans]:
+        spans = subtract_span(spans, span)
     return spans
 
 
@@ -124,6 +124,22 @@ def list_windows(
         )
         for open_span in list_visitable_spans(place, day)
         for start_span in start_spans
+    )
+    return [window for window in windows if window.earliest_start <= window.latest_start]
+
+
+def list_requested_windows(stop: Stop, day: Day, start_span: Span, duration: int) -> list[Window]:
+    """List the windows that start within `start_span`, even outside the usual times of the role."""
+    windows = (
+        Window(
+            role=stop.role,
+            earliest_start=max(open_span.start, start_span.start),
+            latest_start=min(open_span.end - duration, start_span.end),
+            duration=duration,
+            max_duration=duration,
+            latest_end=open_span.end,
+        )
+        for open_span in list_visitable_spans(stop.place, day)
     )
     return [window for window in windows if window.earliest_start <= window.latest_start]
 

@@ -1,0 +1,89 @@
+from datetime import time
+
+import pytest
+
+from roamlark.places.categories import Category
+from roamlark.trip_planner import revisions
+from roamlark.trip_planner.itinerary import Role
+from roamlark.trip_planner.outcome import RefusalError
+from roamlark.trip_planner.revisions import StopSelector, TimeRange
+from tests.trip_planner.builders import build_place, get_end, get_start, plan_days, revise_trip
+
+TOWER = build_place("Tower", opening_hours="10:00-17:00")
+TOWER_SELECTOR = StopSelector(name="Tower")
+FREE_AFTERNOON = revisions.ClearTime(day=1, time_range=TimeRange(start=time(14), end=time(18)))
+
+
+@pytest.fixture(scope="module")
+def itinerary():
+    return plan_days(day_count=2, must_sees=[TOWER]).itinerary
+
+
+def build_exact_range(hour):
+    return TimeRange(start=time(hour), end=time(hour))
+
+
+def find_stop(stops, place):
+    return next((stop for stop in stops if stop.place == place), None)
+
+
+def list_afternoon_stops(day):
+    return [stop for stop in day.stops if get_end(stop) > "14:00" and get_start(stop) < "18:00"]
+
+
+def test_stop_moves_to_a_day_and_time(itinerary):
+    move = revisions.MoveStop(stop=TOWER_SELECTOR, day=2, start_range=build_exact_range(15))
+
+    first_day, second_day = revise_trip(itinerary, move).itinerary.days
+
+    assert find_stop(first_day.stops, TOWER) is None
+    assert get_start(find_stop(second_day.stops, TOWER)) == "15:00"
+
+
+def test_move_outside_the_opening_hours_is_refused_with_the_hours(itinerary):
+    move = revisions.MoveStop(stop=TOWER_SELECTOR, start_range=build_exact_range(20))
+
+    with pytest.raises(RefusalError, match="open from 10:00 to 17:00"):
+        revise_trip(itinerary, move)
+
+
+def test_meal_without_a_day_moves_on_every_day(itinerary):
+    move = revisions.MoveStop(stop=StopSelector(meal="dinner"), start_range=build_exact_range(18))
+
+    stops = revise_trip(itinerary, move).itinerary.stops
+
+    assert [get_start(stop) for stop in stops if stop.role == Role.DINNER] == ["18:00", "18:00"]
+
+
+def test_start_range_makes_a_restaurant_the_lunch(itinerary):
+    tavern = build_place("Tavern", Category.RESTAURANT)
+    addition = revisions.AddPlace(name="Tavern", start_range=build_exact_range(13))
+
+    stops = revise_trip(itinerary, addition, named_place=tavern).itinerary.stops
+
+    assert find_stop(stops, tavern).role == Role.LUNCH
+
+
+def test_visit_gets_the_requested_length(itinerary):
+    resize = revisions.ResizeStop(stop=TOWER_SELECTOR, visit_minutes=150)
+
+    span = find_stop(revise_trip(itinerary, resize).itinerary.stops, TOWER).span
+
+    assert span.end - span.start == 150
+
+
+def test_cleared_time_stays_free_after_a_later_revision(itinerary):
+    cleared = revise_trip(itinerary, FREE_AFTERNOON).itinerary
+
+    day = revise_trip(cleared, revisions.RedoDay(day=1)).itinerary.days[0]
+
+    assert list_afternoon_stops(cleared.days[0]) == list_afternoon_stops(day) == []
+
+
+def test_fewer_stops_of_a_kind_keeps_half(itinerary):
+    def count_landmarks(stops):
+        return sum(stop.place.category == Category.LANDMARK for stop in stops)
+
+    stops = revise_trip(itinerary, revisions.LimitStops(label="landmark")).itinerary.stops
+
+    assert count_landmarks(stops) == count_landmarks(itinerary.stops) // 2 > 0
