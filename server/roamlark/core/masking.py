@@ -78,7 +78,10 @@ CLOCK_TIME_PATTERN = re.compile(r"(?<![\d:.])(?:[01]?\d|2[0-4])[:.][0-5]\d(?!\d|
 THOUSANDS_PATTERN = re.compile(
     r"(?<![\d+＋])(?<!\d,)[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?:\.\d\d)?(?!,?\d)"
 )
-HOUSE_NUMBER_AND_POSTCODE_PATTERN = re.compile(r"[^,]+, [^,]+")
+# "Via Roma 12, 00184": a house number and a postcode.
+HOUSE_NUMBER_AND_POSTCODE_PATTERN = re.compile(r"[1-9]\d{0,2}, \d{5}")
+AGE_PREFIX_PATTERN = re.compile(r"\b(?:aged?|ages|kids|children|boys|girls)(?: are)?[ :(]+$", re.I)
+AGE_LIST_PATTERN = re.compile(r"[1-9]\d?(?:, ?[1-9]\d?)+")
 MIN_NUMBER_WORD_COUNT = 4
 MAX_AGE = 100
 
@@ -162,7 +165,8 @@ def _mask_punctuated_run(match: re.Match[str]) -> str:
     remainder = THOUSANDS_PATTERN.sub(
         lambda amount: "" if is_money or amount[0].endswith("00") else amount[0], remainder
     )
-    if HOUSE_NUMBER_AND_POSTCODE_PATTERN.fullmatch(run) and ":" not in remainder:
+    is_age_list = AGE_PREFIX_PATTERN.search(prefix[-20:]) and AGE_LIST_PATTERN.fullmatch(run)
+    if is_age_list or HOUSE_NUMBER_AND_POSTCODE_PATTERN.fullmatch(run):
         return run
     # Colons never separate the items of a list.
     return _mask_run(run) if _is_private_sequence(re.sub("[:：]", "", remainder)) else run
