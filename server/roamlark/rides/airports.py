@@ -15,6 +15,7 @@ from importlib.resources import files
 import airportsdata
 
 from roamlark.core.geometry import HasCoordinates, compute_distance_meters
+from roamlark.places.cities import City
 from roamlark.places.names import normalize_name
 
 CITY_RADIUS_METERS = 85_000
@@ -88,6 +89,18 @@ def search_airports(text: str, center: HasCoordinates, country_code: str) -> lis
         if matches := [item for item in airports if words <= split_words(item.search_text)]:
             return matches
     return []
+
+
+def is_local_airport_name(text: str, city: City) -> bool:
+    """Accept "the airport", "Orly" and "JFK", but not the city's own name or a district."""
+    words = split_words(text)
+    matches = search_airports(text, city, city.country_code)
+    if "airport" in words:
+        return bool(matches) or words <= GENERIC_WORDS
+    name_words = split_words(TERMINAL_PATTERN.sub("", text)) - GENERIC_WORDS
+    is_distinctive = bool(name_words - split_words(city.name) - {"city"})
+    labels = [f"{item.label} {join_first_words(item.name)}" for item in matches]
+    return is_distinctive and any(name_words <= split_words(label) for label in labels)
 
 
 def find_large_airport(code: str) -> Airport | None:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
 from roamlark.places.areas import MAJOR_CITY_POPULATION, AreaKind, resolve_area
+from roamlark.places.categories import Category
 from roamlark.places.cities import City
 from roamlark.places.models import Place
 from roamlark.places.search import PlaceQuery, PlaceSort, search_places
@@ -25,12 +26,16 @@ from roamlark.rides.schemas import MAX_LOCATION_TEXT_LENGTH, RideLocation
 MAX_PLACE_DISTANCE_METERS = 60_000
 MAX_CITY_DISTANCE_METERS = 400_000
 LANDMARK_RADIUS_METERS = 200
+STATION_PATTERN = re.compile(r"sta[tcçz]|gare|termin|bahnhof", re.IGNORECASE)
 CITY_CENTER_PATTERN = re.compile(r"\b(the )?((city |town )?cent(re|er)|downtown)\b", re.IGNORECASE)
 
 
 def build_place_location(place: Place) -> RideLocation:
+    # Open data names a station after its city or district: "Kyoto".
+    is_bare_station = place.category == Category.STATION and not STATION_PATTERN.search(place.name)
+    name = f"{place.name} station" if is_bare_station else place.name
     return RideLocation(
-        name=place.name[:MAX_LOCATION_TEXT_LENGTH],
+        name=name[:MAX_LOCATION_TEXT_LENGTH],
         address=place.address[:MAX_LOCATION_TEXT_LENGTH] if place.address else None,
         lat=place.lat,
         lng=place.lng,
@@ -67,7 +72,7 @@ async def resolve_location(
         if context.position is None:
             return await _ask_for_location(field, context)
         return await _describe_position(db, context.position)
-    if source.kind == RideLocationKind.HOTEL:
+    if source.kind == RideLocationKind.HOTEL and source.text is None:
         if context.hotel is None:
             return await _ask_for_location(field, context)
         return build_place_location(context.hotel)
@@ -106,7 +111,7 @@ async def _resolve_airport(
 async def _resolve_text(
     db: AsyncSession, field: LocationField, text: str, city: City
 ) -> RideLocation | RideQuestion:
-    if await _is_airport_name(text, city):
+    if await asyncio.to_thread(airports.is_local_airport_name, text, city):
         return await _resolve_airport(field, text, city)
     if CITY_CENTER_PATTERN.search(text) and (
         split_words(CITY_CENTER_PATTERN.sub("", text)) <= split_words(city.name)
@@ -114,18 +119,6 @@ async def _resolve_text(
         return RideLocation(name=_get_center_name(city), lat=city.lat, lng=city.lng)
 
     return await _locate_in_catalogue(db, field, text, city) or RideLocation(name=text)
-
-
-async def _is_airport_name(text: str, city: City) -> bool:
-    """Accept "the airport", "Orly" and "JFK", but not the city's own name or a district."""
-    words = split_words(text)
-    matches = await find_airports(text, city)
-    if "airport" in words:
-        return bool(matches) or words <= airports.GENERIC_WORDS
-    name_words = split_words(airports.TERMINAL_PATTERN.sub("", text)) - airports.GENERIC_WORDS
-    is_distinctive = bool(name_words - split_words(city.name) - {"city"})
-    labels = [f"{item.label} {airports.join_first_words(item.name)}" for item in matches]
-    return is_distinctive and any(name_words <= split_words(label) for label in labels)
 
 
 async def _locate_in_catalogue(

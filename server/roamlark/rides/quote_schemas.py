@@ -40,6 +40,8 @@ class RideQuoteInput(RequestModel):
     pickup_at: LocalTime | None = Field(default=None, description="Local time, without an offset")
     arrive_by: LocalTime | None = None
     flight_at: LocalTime | None = None
+    margin_minutes: int | None = None
+    """The time to spare before `arrive_by` or a departure, or after a landing."""
     passenger_count: PassengerCount = 1
 
 

@@ -39,10 +39,12 @@ def compute_pickup_time(
     drive_time = timedelta(minutes=drive.duration_minutes if drive else UNKNOWN_DRIVE_MINUTES)
     if request.pickup_at:
         return convert_to_utc(request.pickup_at, time_zone)
+    margin = timedelta(minutes=request.margin_minutes or 0)
     if request.arrive_by:
-        return _round_down(convert_to_utc(request.arrive_by, time_zone) - drive_time)
+        return _round_down(convert_to_utc(request.arrive_by, time_zone) - margin - drive_time)
     if request.flight_at:
-        offset = DISEMBARKING_TIME if is_from_airport else -CHECK_IN_TIME - drive_time
+        margin = margin or (DISEMBARKING_TIME if is_from_airport else CHECK_IN_TIME)
+        offset = margin if is_from_airport else -margin - drive_time
         return _round_down(convert_to_utc(request.flight_at, time_zone) + offset)
     return _round_down(now + DEFAULT_LEAD_TIME)
 

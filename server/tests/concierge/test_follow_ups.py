@@ -55,7 +55,7 @@ def test_draft_can_be_changed_after_a_search():
 
 
 def test_number_does_not_return_to_an_earlier_topic():
-    assert read_action("go for 10", after=[TRIP, ESIM]) == get_fixed_reply("esim_hint")
+    assert read_action("go for 10", after=[TRIP, ESIM]).text == "Do you mean 10 days, or 10 GB?"
 
 
 @pytest.mark.parametrize(
@@ -99,8 +99,9 @@ def test_country_and_length_after_an_esim_plan_no_trip():
 @pytest.mark.parametrize(
     ("text", "reply_name"),
     [
-        ("need 2 child seats", "ride_vehicle"),
-        ("can i pay by card", "ride_question"),
+        ("need 2 child seats", "ride_topic_child_seat"),
+        ("can i pay by card", "ride_topic_payment"),
+        ("can i smoke", "ride_question"),
         ("actually we'll walk", "ride_hint"),
     ],
 )

@@ -1,5 +1,5 @@
 import datetime as dt
-from typing import Literal
+from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field
@@ -13,7 +13,7 @@ from roamlark.concierge.tools.locations import (
     resolve_scope,
 )
 from roamlark.concierge.tools.plan_defaults import find_plan_hotel, select_trip_day
-from roamlark.concierge.tools.schedule import Schedule, resolve_schedule
+from roamlark.concierge.tools.schedule import DayPart, Schedule, resolve_schedule
 from roamlark.concierge.tools.trip_lookup import find_next_stop, get_stop_start
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.core.geometry import compute_distance_meters
@@ -40,7 +40,17 @@ from roamlark.trip_planner.requests import Meal
 TimeKind = Literal["pickup_at", "arrive_by", "flight_at"]
 StopInput = Literal["next"] | Meal
 
-PICKUP_TIME_OPTIONS = ["At 06:00", "At 09:00", "At 13:00", "At 18:00"]
+HOTEL_ALIAS = "your hotel"
+MAX_MARGIN_MINUTES = 360
+DEFAULT_OPTION_HOURS = (6, 9, 13, 18)
+OPTION_HOURS_BY_DAY_PART: dict[DayPart | None, tuple[int, ...]] = {
+    DayPart.BREAKFAST: (5, 6, 7, 8),
+    DayPart.MORNING: (6, 7, 8, 9, 10),
+    DayPart.LUNCH: (12, 13, 14),
+    DayPart.AFTERNOON: (13, 14, 15, 16, 17),
+    DayPart.EVENING: (18, 19, 20, 21, 22),
+    DayPart.LATE: (21, 22, 23),
+}
 # A ride to a stop that starts sooner than this leaves at once.
 MIN_STOP_LEAD_TIME = dt.timedelta(hours=1)
 
@@ -56,6 +66,9 @@ class RideQuery(RequestModel):
     )
     schedule: Schedule = Field(default_factory=Schedule)
     time_kind: TimeKind = Field(default="pickup_at", description="What `schedule` is the time of")
+    margin_minutes: Annotated[int, Field(ge=0, le=MAX_MARGIN_MINUTES)] | None = Field(
+        default=None, description="Time to spare before an arrival or a flight, or after a landing"
+    )
     passenger_count: PassengerCount = 1
 
 
@@ -66,6 +79,7 @@ class RideQuote(BaseModel):
     local_now: dt.datetime
     unlocated_address: str | None = None
     has_estimate: bool
+    vehicle_count: int | None = None
     estimate: str | None = None
     arrival_at: dt.datetime | None = None
     """Like `estimate`, left out for a ride from or to the user's position or hotel."""
@@ -78,13 +92,18 @@ async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -
     city = context.discussed_city = await _resolve_city(db, context, query)
     local_now = context.now.astimezone(ZoneInfo(city.time_zone))
     moment = resolve_schedule(query.schedule, local_now)
-    if moment.date and not moment.start:
-        raise ToolProblemError(ProblemCode.TIME_REQUIRED, options=PICKUP_TIME_OPTIONS)
+    if _lacks_time(query):
+        hours = OPTION_HOURS_BY_DAY_PART.get(query.schedule.day_part, DEFAULT_OPTION_HOURS)
+        options = [f"At {hour:02}:00" for hour in hours]
+        raise ToolProblemError(ProblemCode.TIME_REQUIRED, options=options)
 
     request = RideQuoteInput(
-        pickup=query.pickup, dropoff=query.dropoff, passenger_count=query.passenger_count
+        pickup=query.pickup,
+        dropoff=query.dropoff,
+        margin_minutes=query.margin_minutes,
+        passenger_count=query.passenger_count,
     )
-    if moment.start and moment.start > local_now:
+    if moment.start and (moment.start > local_now or query.time_kind != "pickup_at"):
         request = request.model_copy(update={query.time_kind: moment.start.replace(tzinfo=None)})
     hotel = await find_plan_hotel(db, context)
     local_hotel = hotel if hotel and is_near_city(hotel, city) else None
@@ -104,6 +123,16 @@ async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -
         raise _convert_question(ride, hotel)
     context.cards.append(RideReference(ride_id=ride.id))
     return _build_quote(build_ride_read(ride, context.runtime), context, hotel, local_now)
+
+
+def _lacks_time(query: RideQuery) -> bool:
+    """A car needs a clock time. Only the arrival at a meal can use the meal's usual time."""
+    schedule = query.schedule
+    if schedule.time or schedule.minutes_from_now is not None:
+        return False
+    if schedule.day_part:
+        return query.time_kind != "arrive_by"
+    return schedule.date is not None or query.time_kind == "flight_at"
 
 
 def _resolve_dropoff_stop(context: TurnContext, query: RideQuery) -> RideQuery:
@@ -136,7 +165,8 @@ async def _resolve_city(db: AsyncSession, context: TurnContext, query: RideQuery
 
 async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQuery) -> City | None:
     """Return Paris for "from the Louvre to the Eiffel Tower", wherever the user is."""
-    names = [end.text for end in (query.pickup, query.dropoff) if end and end.text]
+    ends = [end for end in (query.pickup, query.dropoff) if end]
+    names = [end.text for end in ends if end.text]
     airport_cities = list(filter(None, map(_find_airport_city, names)))
     if airport_cities:
         default_city = context.default_city
@@ -144,13 +174,14 @@ async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQu
             compute_distance_meters(default_city, airport_cities[0]) <= airports.CITY_RADIUS_METERS
         )
         return default_city if is_reachable else airport_cities[0]
-    # A bare "airport" is also a district of Honolulu.
-    names = [name for name in names if not airports.split_words(name) <= airports.GENERIC_WORDS]
+    # "Newark" is also a city, and a bare "airport" is a district of Honolulu.
+    names = [end.text for end in ends if end.text and end.kind != RideLocationKind.AIRPORT]
     if len(names) < (2 if context.default_city else 1):
         return None
     areas = [await resolve_area(db, text=name, near=context.default_city) for name in names]
     cities = [area.city for area in areas if area]
-    is_certain = len(cities) == len(names) or context.default_city is None
+    are_together = len(cities) == len(names) and is_near_city(cities[0], cities[-1])
+    is_certain = are_together or context.default_city is None
     return cities[0] if cities and is_certain else None
 
 
@@ -193,6 +224,7 @@ def _build_quote(
         local_now=local_now,
         unlocated_address=mask_text(unlocated_names[0]) if unlocated_names else None,
         has_estimate=ride.estimate is not None,
+        vehicle_count=ride.estimate.vehicle_count if ride.estimate else None,
     )
     if not (pickup_alias or dropoff_alias):
         quote.estimate = ride.estimate.text if ride.estimate else None
@@ -204,4 +236,4 @@ def _get_private_alias(end: RideLocation, context: TurnContext, hotel: Place | N
     """Return the words that stand in for an end of the ride that would locate the user."""
     if context.position and end.coordinates == context.position:
         return "where you are"
-    return "your hotel" if hotel and (end.lat, end.lng) == (hotel.lat, hotel.lng) else None
+    return HOTEL_ALIAS if hotel and (end.lat, end.lng) == (hotel.lat, hotel.lng) else None

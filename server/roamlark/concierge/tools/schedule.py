@@ -30,17 +30,18 @@ class DayPart(StrEnum):
 
 
 class DayPartTimes(NamedTuple):
+    earliest: dt.time
     usual: dt.time
     latest: dt.time
 
 
 TIMES_BY_DAY_PART = {
-    DayPart.BREAKFAST: DayPartTimes(dt.time(8, 30), dt.time(11, 30)),
-    DayPart.MORNING: DayPartTimes(dt.time(10), dt.time(13)),
-    DayPart.LUNCH: DayPartTimes(dt.time(13), dt.time(15, 30)),
-    DayPart.AFTERNOON: DayPartTimes(dt.time(15), dt.time(18)),
-    DayPart.EVENING: DayPartTimes(dt.time(20), dt.time.max),
-    DayPart.LATE: DayPartTimes(dt.time(23), dt.time.max),
+    DayPart.BREAKFAST: DayPartTimes(dt.time(4), dt.time(8, 30), dt.time(11, 30)),
+    DayPart.MORNING: DayPartTimes(dt.time(3), dt.time(10), dt.time(13)),
+    DayPart.LUNCH: DayPartTimes(dt.time(11, 30), dt.time(13), dt.time(15, 30)),
+    DayPart.AFTERNOON: DayPartTimes(dt.time(13, 30), dt.time(15), dt.time(18)),
+    DayPart.EVENING: DayPartTimes(dt.time(17), dt.time(20), dt.time.max),
+    DayPart.LATE: DayPartTimes(dt.time(22), dt.time(23), dt.time.max),
 }
 
 
@@ -53,6 +54,11 @@ class Schedule(RequestModel):
     minutes_from_now: Annotated[int, Field(ge=0, le=MAX_MINUTES_FROM_NOW)] | None = Field(
         default=None, description="0 means now"
     )
+
+    def get_clock_time(self) -> dt.time | None:
+        if self.time is None and self.day_part:
+            return TIMES_BY_DAY_PART[self.day_part].usual
+        return self.time
 
 
 @dataclass(frozen=True)

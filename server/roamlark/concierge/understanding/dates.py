@@ -10,6 +10,7 @@ from roamlark.concierge.understanding.vocabulary import compile_word_pattern, lo
 
 MONTH_PREFIXES = [name.lower() for name in calendar.month_abbr]
 WEEKDAY_PREFIXES = [name.lower() for name in calendar.day_abbr]
+CORRECTION_PHRASES = ("correction", "replacement_prefix")
 MAX_RANGE = timedelta(days=90)
 
 DateRange = tuple[date, date | None]
@@ -23,6 +24,8 @@ class DateMention:
     end: date | None = None
     is_relative: bool = False
     """Whether the words are "today" or "tomorrow", whose date depends on the destination's zone."""
+    is_bare_weekday: bool = False
+    """Whether the words are like "Friday", which does not say in which week."""
 
 
 @dataclass(frozen=True)
@@ -38,7 +41,7 @@ def extract_date(utterance: Utterance, context: DateContext) -> DateMention | No
     if not entries:
         return None
     (first_match, first), (last_match, last) = entries[0], entries[-1]
-    if utterance.has_prefix(last_match.start(), "correction"):
+    if any(utterance.has_prefix(last_match.start(), name) for name in CORRECTION_PHRASES):
         return last
     if first.start is None or last.start is None or first.start == last.start:
         return first
@@ -63,8 +66,10 @@ def _consume_dates(
             except ValueError:
                 yield match, DateMention(text, start=None)
             else:
-                start = _find_trip_date(match, start, context) or start
-                yield match, DateMention(text, start, end, phrase_name == "relative_day")
+                trip_date = _find_trip_date(match, start, context)
+                is_relative = phrase_name == "relative_day"
+                is_bare = not trip_date and match[0] == match.groupdict().get("weekday")
+                yield match, DateMention(text, trip_date or start, end, is_relative, is_bare)
 
     holidays = load_vocabulary("holidays")
     names = "|".join(sorted(holidays, key=len, reverse=True))

@@ -42,7 +42,6 @@ def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> Pa
     utterance = Utterance(text)
     utterance.discard_phrase("aside")
     revisions = extract_revisions(utterance.copy(), dates)
-    bare_number = next(utterance.find_matches("bare_number"), None)
     data_amount = utterance.consume_phrase("data_amount")
     money_amount = quantities.extract_money_amount(utterance)
     durations = _extract_durations(utterance)
@@ -54,7 +53,7 @@ def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> Pa
         timing=timing,
         party_size=party_size,
         party_change=party_change,
-        bare_number=int(bare_number["count"]) if bare_number else None,
+        bare_number=quantities.extract_bare_number(utterance),
         money_amount=money_amount,
         data_gb=float(data_amount["amount"]) if data_amount else None,
         place=_extract_place_details(utterance.copy()),

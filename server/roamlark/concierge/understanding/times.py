@@ -4,7 +4,13 @@ from enum import StrEnum
 
 from roamlark.concierge.tools.schedule import DayPart
 from roamlark.concierge.understanding.quantities import parse_minutes
-from roamlark.concierge.understanding.utterance import Match, Utterance
+from roamlark.concierge.understanding.utterance import (
+    MAX_PREFIX_LENGTH,
+    Match,
+    Utterance,
+    contains_phrase,
+)
+from roamlark.concierge.understanding.vocabulary import get_patterns
 
 MINUTES_BY_FRACTION = {"half": 30, "quarter": 15}
 MORNING_PARTS = (DayPart.BREAKFAST, DayPart.MORNING)
@@ -20,9 +26,21 @@ class TimeRole(StrEnum):
     DEPARTURE = "departure"
     ARRIVAL = "arrival"
     DEADLINE = "deadline"
+    PICKUP = "pickup"
+    RETURN = "return"
+    APPOINTMENT = "appointment"
+    ENDING = "ending"
+    MEAL = "meal"
 
 
-ROLES_BY_NEXT_WORD = {"flight": TimeRole.FLIGHT, "plane": TimeRole.FLIGHT, "train": TimeRole.TRAIN}
+PREFIX_ROLES = (TimeRole.CLOSING, TimeRole.EARLIEST, TimeRole.LATEST)
+ROLES_BY_NEXT_PHRASE = {
+    "flight_time_cue": TimeRole.FLIGHT,
+    "scheduled_vehicle": TimeRole.TRAIN,
+    "event": TimeRole.APPOINTMENT,
+    "meal_time_cue": TimeRole.MEAL,
+    "ride_noun": TimeRole.PICKUP,
+}
 
 
 @dataclass(frozen=True)
@@ -46,9 +64,34 @@ class TimeOffset:
     minutes: int
 
 
+@dataclass(frozen=True)
+class PartialTime:
+    """One part of a clock time, as in "pm, sorry" or "no, quarter to"."""
+
+    is_afternoon: bool | None
+    minutes_from_hour: int | None
+
+
+def extract_partial_time(utterance: Utterance) -> PartialTime | None:
+    match = utterance.consume_phrase("partial_time")
+    if match is None:
+        return None
+    if period := match.groupdict().get("period"):
+        return PartialTime(not _is_morning_period(period), minutes_from_hour=None)
+    return PartialTime(None, _read_minutes_from_hour(match))
+
+
+def build_hour_mention(hour: int, day_part: DayPart | None) -> TimeMention:
+    is_afternoon = _is_afternoon(hour, None, day_part) if hour <= 12 else True
+    value = time(hour % 12 + 12 * bool(is_afternoon))
+    return TimeMention(str(hour), value, is_ambiguous=is_afternoon is None, role=None)
+
+
 def extract_time_offset(utterance: Utterance) -> TimeOffset | None:
     if match := utterance.consume_phrase("time_offset"):
-        return TimeOffset(utterance.get_source(match.span()), parse_minutes(match))
+        return TimeOffset(utterance.get_source(match.span()), parse_minutes(match["span"]))
+    for match in utterance.find_matches("discourse_now"):
+        utterance.consume_span(match.span("word"))
     if matches := utterance.consume_all("now"):
         return TimeOffset(utterance.get_source(matches[0].span()), minutes=0)
     return None
@@ -61,12 +104,19 @@ def find_day_part(utterance: Utterance) -> DayPart | None:
 
 
 def extract_times(utterance: Utterance, day_part: DayPart | None) -> list[TimeMention]:
-    mentions = []
-    for match in [*utterance.consume_all("clock_time"), *utterance.consume_all("named_time")]:
+    """Return the times in the order of the message, except that "make it 8" comes first."""
+    mentions: list[TimeMention] = []
+    matches = [*utterance.consume_all("clock_time"), *utterance.consume_all("named_time")]
+    if not matches and utterance.contains("ride_noun"):
+        matches = utterance.consume_all("ride_hour")
+    previous_end = 0
+    for match in sorted(matches, key=lambda match: match.start()):
         value, is_ambiguous = _read_time(match, day_part)
         text = utterance.get_source(match.span())
-        mentions.append(TimeMention(text, value, is_ambiguous, _find_role(utterance, match)))
-    utterance.consume_all("day_part_phrase")
+        mention = TimeMention(text, value, is_ambiguous, _find_role(utterance, match, previous_end))
+        is_replacement = utterance.has_prefix(match.start(), "replacement_prefix")
+        mentions.insert(0 if is_replacement else len(mentions), mention)
+        previous_end = match.end()
     return mentions
 
 
@@ -82,14 +132,23 @@ def _read_time(match: Match, day_part: DayPart | None) -> tuple[time, bool]:
         is_afternoon = _is_afternoon(hour, period, day_part)
         is_ambiguous = is_afternoon is None
         hour = hour % 12 + 12 * bool(is_afternoon)
-    minutes = MINUTES_BY_FRACTION.get(groups.get("fraction", "")) or int(groups.get("minute") or 0)
-    minute_of_day = (hour * 60 + (-minutes if groups.get("before") else minutes)) % (24 * 60)
+    minute_of_day = (hour * 60 + _read_minutes_from_hour(match)) % (24 * 60)
     return time(*divmod(minute_of_day, 60)), is_ambiguous and minute_of_day < 12 * 60
+
+
+def _read_minutes_from_hour(match: Match) -> int:
+    groups = match.groupdict()
+    minutes = MINUTES_BY_FRACTION.get(groups.get("fraction", "")) or int(groups.get("minute") or 0)
+    return -minutes if groups.get("before") else minutes
+
+
+def _is_morning_period(period: str) -> bool:
+    return period == "am" or "morning" in period
 
 
 def _is_afternoon(hour: int, period: str | None, day_part: DayPart | None) -> bool | None:
     if period and "night" not in period:
-        return period != "am" and "morning" not in period
+        return not _is_morning_period(period)
     if period or day_part in (DayPart.EVENING, DayPart.LATE):
         return hour % 12 >= LAST_NIGHT_HOUR
     if day_part is None:
@@ -97,11 +156,23 @@ def _is_afternoon(hour: int, period: str | None, day_part: DayPart | None) -> bo
     return hour % 12 < (3 if day_part in MORNING_PARTS else 10)
 
 
-def _find_role(utterance: Utterance, match: Match) -> TimeRole | None:
+def _find_role(utterance: Utterance, match: Match, previous_end: int) -> TimeRole | None:
+    """`previous_end` is the offset after the preceding time, whose cues do not apply."""
     next_word = utterance.normalized[match.end() :].strip().partition(" ")[0]
-    if next_word in ROLES_BY_NEXT_WORD:
-        return ROLES_BY_NEXT_WORD[next_word]
-    roles = (
-        role for role in TimeRole if utterance.has_prefix(match.start(), f"{role}_time_prefix")
-    )
-    return next(roles, None)
+    for phrase_name, role in ROLES_BY_NEXT_PHRASE.items():
+        if contains_phrase(next_word, phrase_name):
+            return role
+    for role in PREFIX_ROLES:
+        if utterance.has_prefix(match.start(), f"{role}_time_prefix"):
+            return role
+    start = max(previous_end, match.start() - MAX_PREFIX_LENGTH)
+    prefix = utterance.normalized[start : match.start()].rpartition(" . ")[2]
+    # "Flight leaves" and "leaves" end together, and the longer cue applies.
+    cues = [
+        (cue.end(), len(cue[0]), role)
+        for role in TimeRole
+        if role not in PREFIX_ROLES
+        for pattern in get_patterns(f"{role}_time_cue")
+        for cue in pattern.finditer(prefix)
+    ]
+    return max(cues)[-1] if cues else None

@@ -3,6 +3,7 @@
 from pydantic import BaseModel
 
 from roamlark.concierge.providers.rule_based import (
+    bare_numbers,
     card_replies,
     esim_follow_ups,
     esims,
@@ -28,7 +29,6 @@ from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.trip_planner.requests import MAX_PARTY_SIZE
 
 Action = BaseModel | Reply
@@ -87,12 +87,6 @@ def _read_intent(request: ParsedRequest, state: DialogueState) -> Intent | None:
     """Return None if the evidence for an intent is weak, and the last answer explains the words."""
     intent, utterance, place = classify_intent(request), request.utterance, request.place
     match intent, state.last_query:
-        case Intent.FIND_PLACES, RideQuery():
-            # "From the Ritz hotel" and "two child seats" are no searches for hotels or sights.
-            is_about_car = utterance.contains("ride_vehicle") and not place.list_terms(
-                TermKind.VENUE
-            )
-            is_follow_up = is_about_car or utterance.contains("route_change")
         case Intent.FIND_PLACES, TripQuery() | TripLookup():
             # "Day 2 is a bit museum heavy"
             is_search = (
@@ -103,10 +97,6 @@ def _read_intent(request: ParsedRequest, state: DialogueState) -> Intent | None:
             is_follow_up = (
                 utterance.contains("remark") and bool(place.unparsed_words) and not is_search
             )
-        case Intent.PLAN_TRIP, EsimQuery():
-            # "Then Thailand for two weeks"
-            is_linked = utterance.contains_any("continuation", "sequence_word", "addition")
-            is_follow_up = is_linked and not utterance.contains_any("trip_request", "trip_word")
         case _:
             is_follow_up = False
     return None if is_follow_up else intent
@@ -117,6 +107,7 @@ def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action
     action = (
         _check_request(request, intent)
         or _explain_masked_value(request, intent, state)
+        or bare_numbers.ask_about_bare_number(request, state)
         or ride_follow_ups.continue_ride(request, intent, state)
         or esim_follow_ups.continue_esim(request, intent, state)
         or card_replies.explain_card(request, intent, state)
@@ -194,14 +185,10 @@ def _continue_conversation(request: ParsedRequest, state: DialogueState) -> Acti
     if request.utterance.contains("off_topic"):
         return None
     match state.last_query:
-        case RideQuery() as query if ride := rides.refine_ride_query(request, query, state):
-            return ride
         case TripQuery() if trip := trips.refine_trip_query(request, state):
             return trip
         case TripLookup() if request.trip.day_count and state.has_unsaved_draft:
             return trips.refine_trip_query(request, state)
-        case EsimQuery() if esim := esims.refine_esim_query(request, state):
-            return esim
         case PlanItemQuery() if request.timing.date and not request.place.unparsed_words:
             return _build_plan_item_query(request, state)
     return lookups.refine_lookup(request, state) or searches.refine_search(request, state)

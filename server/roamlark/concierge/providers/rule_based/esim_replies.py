@@ -2,6 +2,12 @@
 
 import re
 
+from roamlark.concierge.providers.rule_based.esim_questions import (
+    OFFER_TOPICS,
+    EsimTopic,
+    answer_esim_topic,
+    extract_esim_topics,
+)
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, join_list, join_sentences
 from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
@@ -30,13 +36,20 @@ def describe_offers(
     if offer.data_gb < (query.min_data_gb or 0):
         rank = "the most data I have"
     party_size = request.party_size or state.find_party_size(request) or 1
+    topics = extract_esim_topics(request.utterance.restore())
+    is_coverage_question = request.utterance.contains("esim_coverage") and len(names) > 1
     text = join_sentences(
-        f"These cover {join_list(names)}." if request.utterance.contains("esim_coverage") else None,
+        f"These cover {join_list(names)}." if is_coverage_question else None,
         f"{offer.price} gets you {offer.data_gb:g} GB{coverage}, valid for "
         f"{describe_count(offer.day_count, 'day')}.",
         f"That’s {rank} for {trip}.",
         "None of the packages is unlimited." if request.utterance.contains("unlimited") else None,
-        "Each phone needs its own." if party_size > 1 else None,
+        "Each phone needs its own." if party_size > 1 and EsimTopic.SHARING not in topics else None,
+        *(
+            answer_esim_topic(topic, request, result)
+            for topic in topics
+            if topic not in OFFER_TOPICS
+        ),
     )
     larger_amounts = [
         f"At least {other.data_gb:g} GB" for other in result.offers if other.data_gb > offer.data_gb

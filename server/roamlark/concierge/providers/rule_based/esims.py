@@ -7,10 +7,16 @@ from roamlark.concierge.tools.esims import (
     MAX_DAY_COUNT,
     MAX_DESTINATION_COUNT,
     EsimQuery,
+    EsimSearchResult,
 )
-from roamlark.concierge.understanding.gazetteer import find_country_code, is_destination
+from roamlark.concierge.understanding.gazetteer import (
+    find_country_code,
+    is_country_or_region,
+    is_destination,
+)
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
+from roamlark.places.cities import find_city
 
 # Less than any package, and than the difference between two packages.
 DATA_INCREMENT_GB = 0.1
@@ -18,55 +24,104 @@ HEAVY_USE_DATA_GB = 10
 
 
 def build_esim_query(request: ParsedRequest, state: DialogueState) -> EsimQuery:
-    utterance = request.utterance
+    names, utterance = _read_names(request, state), request.utterance
+    is_linked = utterance.contains_any("name_correction", "esim_coverage", "both_destinations")
+    is_new_request = names and utterance.contains("esim_request") and not is_linked
+    base, result = EsimQuery(), None
+    if isinstance(state.last_query, EsimQuery) and (state.problem or not is_new_request):
+        base, result = state.last_query, None if state.problem else state.esim_result
+    if isinstance(state.last_query, EsimQuery) and not state.problem:
+        names = _update_destinations(names, request, state)
+    day_count = _read_day_count(request, result, state)
+    return EsimQuery(
+        destinations=names[:MAX_DESTINATION_COUNT] or base.destinations,
+        day_count=min(max(day_count, 1), MAX_DAY_COUNT) if day_count else base.day_count,
+        min_data_gb=_read_min_data_gb(request, result) or base.min_data_gb,
+    )
+
+
+def _read_names(request: ParsedRequest, state: DialogueState) -> list[str]:
     names = [destination.name for destination in request.trip.destinations]
-    if state.esim_result or state.outline:
+    if state.esim_result or state.outline or state.city_name:
         # In "data for maps and e-mail", an unknown name is a purpose and not a misspelt country.
         names = [
             name
             for name in names
             if is_destination(name) or find_country_code(name, allow_typo=True)
         ]
-    is_complete = utterance.contains("esim_request")
-    if not (names or is_complete) and state.is_awaiting_city:
-        names = list(filter(None, [read_city_answer(request)]))
-    if state.esim_result and isinstance(state.last_query, EsimQuery) and _adds_country(request):
-        names = [*state.esim_result.destinations, *names]
-    base = EsimQuery()
-    if isinstance(state.last_query, EsimQuery) and (state.problem or not (names and is_complete)):
-        base = state.last_query
-    return EsimQuery(
-        destinations=names[:MAX_DESTINATION_COUNT] or base.destinations,
-        day_count=min(request.day_count, MAX_DAY_COUNT) if request.day_count else base.day_count,
-        min_data_gb=_read_min_data_gb(request, state) or base.min_data_gb,
-    )
+    if not (names or request.utterance.contains("esim_request")) and state.is_awaiting_city:
+        return list(filter(None, [read_city_answer(request)]))
+    return names
 
 
-def refine_esim_query(request: ParsedRequest, state: DialogueState) -> EsimQuery | None:
-    query = build_esim_query(request, state)
-    if request.utterance.contains("esim_coverage"):
-        return query
-    if _read_min_data_gb(request, state) and len(request.place.unparsed_words) <= 1:
-        return query
-    is_understood = state.is_awaiting_city or not request.place.leftovers.phrases
-    return query if is_understood and query != state.last_query else None
+def _update_destinations(
+    names: list[str], request: ParsedRequest, state: DialogueState
+) -> list[str]:
+    """Add `names` to the last offer's destinations, or remove some, or else replace them."""
+    utterance = request.utterance.copy()
+    queries = [query for query in state.answered_queries if isinstance(query, EsimQuery)]
+    last_names = queries[-1].destinations if queries else []
+    last_names = last_names or (state.esim_result.destinations if state.esim_result else [])
+    removed_keys = {
+        _get_country_key(utterance.get_source(match.span("name")))
+        for match in utterance.consume_all("removed_destination")
+    }
+    is_removal = not removed_keys.isdisjoint(map(_get_country_key, last_names))
+    if is_removal or (names and _adds_destination(request)):
+        names = [*last_names, *names]
+    elif len(names) < 2 and utterance.contains("both_destinations"):
+        lists = (query.destinations for query in reversed(queries))
+        other_names = next((items for items in lists if items != last_names), [])
+        names = [*last_names, *(names or other_names)]
+    names_by_key = {_get_country_key(name): name for name in names}
+    return [name for key, name in names_by_key.items() if key not in removed_keys]
 
 
-def _adds_country(request: ParsedRequest) -> bool:
-    return request.utterance.contains_any("esim_coverage", "addition")
+def _adds_destination(request: ParsedRequest) -> bool:
+    """A next leg with its own length, as in "then Thailand for two weeks", gets its own eSIM."""
+    is_next_leg = request.day_count and request.utterance.contains("sequel")
+    return request.utterance.contains("added_destination") and not is_next_leg
 
 
-def _read_min_data_gb(request: ParsedRequest, state: DialogueState) -> float | None:
-    place = request.place
+def _get_country_key(name: str) -> str:
+    city = None if is_country_or_region(name) else find_city(name)
+    return city.country_code if city else find_country_code(name) or name.lower()
+
+
+def _read_day_count(
+    request: ParsedRequest, result: EsimSearchResult | None, state: DialogueState
+) -> int | None:
+    utterance, mention = request.utterance.copy(), request.timing.date
+    if result and request.day_count:
+        is_extension = utterance.consume_phrase("added_days") or utterance.contains("extra_days")
+        if is_extension or (len(request.trip.destinations) == 1 and _adds_destination(request)):
+            return result.day_count + request.day_count
+        if utterance.consume_phrase("removed_days"):
+            return result.day_count - request.day_count
+    if request.day_count:
+        return request.day_count
+    if mention and mention.start and utterance.consume_phrase("end_date"):
+        return (mention.start - state.local_time.date()).days + 1
+    if result and utterance.contains("longer_period"):
+        return result.offers[0].day_count + 1
+    return None
+
+
+def _read_min_data_gb(request: ParsedRequest, result: EsimSearchResult | None) -> float | None:
+    place, utterance = request.place, request.utterance
+    amounts = [offer.data_gb for offer in result.offers] if result else []
     if request.data_gb:
-        return request.data_gb
-    if request.utterance.contains("unlimited"):
+        is_too_little = utterance.contains("insufficient_data")
+        return request.data_gb + DATA_INCREMENT_GB * is_too_little
+    if utterance.contains("most_data") and not request.money_amount:
         return MAX_DATA_GB
-    if request.utterance.contains("heavy_data_use"):
-        return HEAVY_USE_DATA_GB
-    if place.refinement == Refinement.CHEAPER or place.price == Price.CHEAP:
+    if amounts and utterance.contains("less_data"):
+        return min(amounts)
+    if utterance.contains("heavy_data_use"):
+        return max([HEAVY_USE_DATA_GB, *amounts[:1]])
+    is_cheap = place.refinement == Refinement.CHEAPER or place.price == Price.CHEAP
+    if is_cheap or request.money_amount or utterance.contains("least_data"):
         return DATA_INCREMENT_GB
-    result = state.esim_result if isinstance(state.last_query, EsimQuery) else None
-    if result and request.utterance.contains("more_data"):
-        return min(result.offers[0].data_gb + DATA_INCREMENT_GB, MAX_DATA_GB)
+    if amounts and utterance.contains("more_data") and not request.day_count:
+        return min(amounts[0] + DATA_INCREMENT_GB, MAX_DATA_GB)
     return None

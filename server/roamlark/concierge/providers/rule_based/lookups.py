@@ -8,7 +8,6 @@ from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
-from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.locations import extract_name
@@ -27,8 +26,6 @@ def build_lookup(
     if intent not in (None, Intent.FIND_PLACES, Intent.BOOK_TABLE) or utterance.contains_any(
         "off_topic", "travel_advice"
     ):
-        return None
-    if isinstance(state.last_query, RideQuery) and utterance.contains("route_change"):
         return None
     is_table = intent == Intent.BOOK_TABLE or utterance.contains("booking_verb")
     if place.reference.name and (intent or place.topic):

@@ -7,6 +7,7 @@ from pydantic import BaseModel
 from roamlark.concierge.providers.rule_based.esim_replies import describe_offers
 from roamlark.concierge.providers.rule_based.lookup_replies import describe_place
 from roamlark.concierge.providers.rule_based.omissions import describe_omissions
+from roamlark.concierge.providers.rule_based.ride_questions import ask_for_missing_value
 from roamlark.concierge.providers.rule_based.ride_replies import describe_ride
 from roamlark.concierge.providers.rule_based.search_replies import describe_search
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -27,7 +28,6 @@ from roamlark.concierge.tools.rides import RideQuery, RideQuote
 from roamlark.concierge.tools.trip_lookup import TripFacts, TripLookup
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.rides.quote_schemas import RideLocationKind
 
 
 def describe_result(
@@ -76,19 +76,13 @@ def _describe_success(
 
 
 def _describe_problem(request: ParsedRequest, query: BaseModel, problem: Problem) -> Reply:
+    if isinstance(query, RideQuery):
+        return ask_for_missing_value(query, problem)
     text = get_fixed_reply(problem.problem, subject=problem.subject).text
     if problem.problem == ProblemCode.TIME_REQUIRED and isinstance(query, PlaceSearch):
         party = f" for {spell_number(query.party_size)}" if query.party_size else ""
         text = f"When would you like the table{party}?"
-    if isinstance(query, RideQuery) and _lacks_hotel(query, problem):
-        text = f"There’s no hotel on your Plan yet. {text}"
     if problem.problem != ProblemCode.PLACE_NOT_FOUND:
         return Reply(text, problem.options)
     is_table = isinstance(query, PlaceLookup) and query.is_table_request
     return Reply(text, ["Find another table" if is_table else "Things to see"])
-
-
-def _lacks_hotel(query: RideQuery, problem: Problem) -> bool:
-    ends = {ProblemCode.PICKUP_REQUIRED: query.pickup, ProblemCode.DROPOFF_REQUIRED: query.dropoff}
-    missing_end = ends.get(problem.problem)
-    return missing_end is not None and missing_end.kind == RideLocationKind.HOTEL

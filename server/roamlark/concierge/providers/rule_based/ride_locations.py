@@ -2,23 +2,31 @@
 
 import re
 
-from roamlark.concierge.providers.rule_based.schedules import (
-    changes_schedule,
+from roamlark.concierge.providers.rule_based.ride_history import (
+    find_last_ride,
+    find_named_location,
+    is_airport,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_questions import find_meal
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
-from roamlark.concierge.tools.rides import RideQuery, StopInput
-from roamlark.concierge.understanding.intents import Intent
-from roamlark.concierge.understanding.locations import extract_name
+from roamlark.concierge.tools.rides import (
+    RideQuery,
+    StopInput,
+)
 from roamlark.concierge.understanding.questions import extract_position
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, build_endpoint
+from roamlark.concierge.understanding.routes import (
+    Endpoint,
+    EndpointKind,
+    build_endpoint,
+)
+from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH, Utterance
-from roamlark.rides.airports import TERMINAL_PATTERN
-from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
-from roamlark.rides.schemas import MAX_LOCATION_TEXT_LENGTH
+from roamlark.places.cities import find_city
+from roamlark.rides.airports import TERMINAL_PATTERN, is_local_airport_name
+from roamlark.rides.quote_schemas import LocationField, RideLocationInput, RideLocationKind
 
 PICKUP_PROBLEMS = (
     ProblemCode.PICKUP_REQUIRED,
@@ -26,41 +34,54 @@ PICKUP_PROBLEMS = (
     ProblemCode.PICKUP_EQUALS_DROPOFF,
 )
 DROPOFF_PROBLEMS = (ProblemCode.DROPOFF_REQUIRED, ProblemCode.DROPOFF_AIRPORT_REQUIRED)
+AIRPORT = RideLocationInput(kind=RideLocationKind.AIRPORT)
+HOTEL = RideLocationInput(kind=RideLocationKind.HOTEL)
+POSITION = RideLocationInput(kind=RideLocationKind.CURRENT_POSITION)
 
 
-def answer_location_question(
-    request: ParsedRequest, intent: Intent | None, state: DialogueState
+def update_route(base: RideQuery, request: ParsedRequest, state: DialogueState) -> RideQuery:
+    route, ride = request.route, base.model_copy()
+    pickup = build_location_input(route.pickup, request, state)
+    dropoff = build_location_input(route.dropoff, request, state)
+    if pickup and is_airport(base.dropoff) and request.utterance.contains("flight_correction"):
+        dropoff, pickup = AIRPORT.model_copy(update={"text": pickup.text}), None
+    ride.pickup, ride.dropoff = pickup or base.pickup, dropoff or base.dropoff
+    ride.dropoff_stop = read_dropoff_stop(request, state) or base.dropoff_stop
+    ride.city = route.city or (None if state.is_awaiting_city else base.city)
+    if request.utterance.contains("landing") and not is_airport(ride.pickup):
+        ride.pickup = AIRPORT.model_copy(update={"text": _name_city_airport(pickup)})
+    if route.hotel_name:
+        setattr(
+            ride,
+            _select_hotel_field(ride, state),
+            HOTEL.model_copy(update={"text": route.hotel_name}),
+        )
+    if terminal := TERMINAL_PATTERN.search(request.utterance.text):
+        _set_terminal(ride, terminal[0])
+    return ride
+
+
+def find_awaited_field(state: DialogueState) -> LocationField | None:
+    if state.is_awaiting(*PICKUP_PROBLEMS):
+        return "pickup"
+    return "dropoff" if state.is_awaiting(*DROPOFF_PROBLEMS) else None
+
+
+def apply_lone_name(
+    ride: RideQuery, name: str, request: ParsedRequest, state: DialogueState
 ) -> RideQuery | None:
-    """Take the whole message as the pickup or drop-off that the last reply asked for."""
-    previous, text = state.last_query, request.utterance.text
-    is_asked = state.is_awaiting(*PICKUP_PROBLEMS, *DROPOFF_PROBLEMS)
-    if not (is_asked and state.problem and isinstance(previous, RideQuery)):
+    """Put a name with no "from" or "to" at the end that it answers or corrects, if there is one."""
+    location = build_location_input(build_endpoint(name), request, state)
+    field = find_awaited_field(state)
+    if is_airport(location) and (is_airport(ride.pickup) or is_airport(ride.dropoff)):
+        field = field or ("pickup" if is_airport(ride.pickup) else "dropoff")
+    elif field is None and request.utterance.contains("name_correction"):
+        field = None if is_generic_name(Utterance(name).normalized) else "dropoff"
+    if field is None or location is None:
         return None
-    if text not in state.problem.options and not _is_location_answer(request, intent):
-        return None
-    endpoint = build_endpoint(text[:MAX_LOCATION_TEXT_LENGTH].rstrip(".!"))
-    location = build_location_input(endpoint, request, state)
-    field_name = "pickup" if state.is_awaiting(*PICKUP_PROBLEMS) else "dropoff"
-    return previous.model_copy(update={field_name: location})
-
-
-def correct_location(
-    ride: RideQuery, request: ParsedRequest, state: DialogueState
-) -> RideQuery | None:
-    """Apply "wait, it's Stansted" or "terminal 2" to the airport, or else to the drop-off."""
-    is_from_airport = ride.pickup is not None and ride.pickup.kind == RideLocationKind.AIRPORT
-    field_name, location = ("pickup", ride.pickup) if is_from_airport else ("dropoff", ride.dropoff)
-    name = extract_name(request.utterance.copy(), "corrected_name")
-    if location and (terminal := TERMINAL_PATTERN.search(request.utterance.text)):
-        airport_name = TERMINAL_PATTERN.sub("", location.text or "")[:MAX_NAME_LENGTH]
-        name = f"{airport_name} airport {terminal[0]}"
-    elif request.utterance.contains_any("personal_statement", "ride_vehicle"):
-        # "Actually we'll walk" and "make it 2 cars" name no place.
-        return None
-    if name is None:
-        return None
-    location = build_location_input(build_endpoint(name.strip()), request, state)
-    return ride.model_copy(update={field_name: location})
+    if getattr(ride, field) == HOTEL and location.kind == RideLocationKind.TEXT:
+        location = HOTEL.model_copy(update={"text": name})
+    return ride.model_copy(update={field: location})
 
 
 def read_dropoff_stop(request: ParsedRequest, state: DialogueState) -> StopInput | None:
@@ -81,9 +102,9 @@ def build_location_input(
         return None
     match endpoint.kind:
         case EndpointKind.POSITION:
-            return RideLocationInput(kind=RideLocationKind.CURRENT_POSITION)
+            return POSITION
         case EndpointKind.HOTEL:
-            return RideLocationInput(kind=RideLocationKind.HOTEL)
+            return find_named_location(state, RideLocationKind.HOTEL) or HOTEL
         case EndpointKind.AIRPORT:
             name = re.sub(r"(my|our|the) (flight|plane)", "", endpoint.text, flags=re.IGNORECASE)
             return RideLocationInput(kind=RideLocationKind.AIRPORT, text=name.strip() or None)
@@ -91,10 +112,9 @@ def build_location_input(
             return None
         case EndpointKind.REFERENCE:
             is_stop = endpoint == request.route.dropoff and read_dropoff_stop(request, state)
-            position = extract_position(Utterance(endpoint.text))
-            return None if is_stop else build_place_input(request, state, position)
+            return None if is_stop else _resolve_reference(endpoint, request, state)
         case None:
-            return RideLocationInput(kind=RideLocationKind.TEXT, text=endpoint.text)
+            return RideLocationInput(kind=_classify_name(endpoint.text, state), text=endpoint.text)
 
 
 def build_place_input(
@@ -104,12 +124,40 @@ def build_place_input(
     return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id) if place_id else None
 
 
-def _is_location_answer(request: ParsedRequest, intent: Intent | None) -> bool:
-    utterance, place = request.utterance, request.place
-    if build_endpoint(utterance.text).kind in (EndpointKind.POSITION, EndpointKind.HOTEL):
-        return True
-    if not utterance.contains("bare_name") or utterance.contains("small_talk"):
-        return False
-    # "Hotel Miradouro" is a name, but "museums" is a new request.
-    is_name = intent is None or bool(place.unparsed_words) or len(place.terms) > 1
-    return intent in (None, Intent.FIND_PLACES) and is_name and not changes_schedule(request)
+def _resolve_reference(
+    endpoint: Endpoint, request: ParsedRequest, state: DialogueState
+) -> RideLocationInput | None:
+    """Read "there" as the place under discussion, which after a ride is its drop-off."""
+    position, ride = extract_position(Utterance(endpoint.text)), find_last_ride(state)
+    place = build_place_input(request, state, position)
+    is_after_ride = isinstance(state.last_query, RideQuery) and endpoint.text.lower() == "there"
+    if ride and ride.dropoff and not position and (is_after_ride or place is None):
+        return ride.dropoff
+    return place
+
+
+def _classify_name(name: str, state: DialogueState) -> RideLocationKind:
+    city = find_city(state.city_name) if state.city_name else None
+    if city and is_local_airport_name(name, city):
+        return RideLocationKind.AIRPORT
+    return RideLocationKind.HOTEL if "hotel" in name.lower().split() else RideLocationKind.TEXT
+
+
+def _name_city_airport(location: RideLocationInput | None) -> str | None:
+    """Return "Rome airport" for the pickup of "we land in Rome"."""
+    return f"{location.text} airport" if location and location.text else None
+
+
+def _select_hotel_field(ride: RideQuery, state: DialogueState) -> LocationField:
+    is_to_hotel = ride.dropoff is not None and ride.dropoff.kind == RideLocationKind.HOTEL
+    if is_to_hotel or is_airport(ride.pickup):
+        return "dropoff"
+    return "dropoff" if state.is_awaiting(ProblemCode.DROPOFF_REQUIRED) else "pickup"
+
+
+def _set_terminal(ride: RideQuery, terminal: str) -> None:
+    for field in ("pickup", "dropoff"):
+        if is_airport(location := getattr(ride, field)):
+            name = TERMINAL_PATTERN.sub("", location.text or "")[:MAX_NAME_LENGTH].strip()
+            setattr(ride, field, AIRPORT.model_copy(update={"text": f"{name} {terminal}".strip()}))
+            return

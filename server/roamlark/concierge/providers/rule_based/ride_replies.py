@@ -1,41 +1,47 @@
 """Words the result of `quote_ride`."""
 
+from roamlark.concierge.providers.rule_based.ride_questions import describe_margin, list_ride_notes
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
     describe_time,
+    get_fixed_reply,
     join_sentences,
     spell_number,
 )
 from roamlark.concierge.tools.rides import RideQuery, RideQuote
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.times import TimeRole
 
 
 def describe_ride(request: ParsedRequest, query: RideQuery, quote: RideQuote) -> Reply:
     party = f" for {spell_number(query.passenger_count)}" if query.passenger_count > 1 else ""
     route = f"from {quote.pickup} to {quote.dropoff}"
-    arrival = f" and you’ll be there by {quote.arrival_at:%H:%M}" if quote.arrival_at else ""
-    has_vehicle_wish = request.utterance.contains("ride_vehicle")
+    ride_back = _find_ride_back(request)
     text = join_sentences(
         f"About {quote.estimate}{party} {route}." if quote.estimate else f"A car{party} {route}.",
-        f"Leave {describe_time(quote.pickup_at, quote.local_now)}{arrival}"
-        f"{_describe_deadline(query, quote)}.",
-        "For a large car or a child seat, ask when you book." if has_vehicle_wish else None,
+        _describe_pickup(query, quote),
         quote.unlocated_address
-        and f"I can’t place “{quote.unlocated_address}” on the map, so there’s no estimate.",
+        and get_fixed_reply("ride_unlocated", subject=quote.unlocated_address).text,
+        *list_ride_notes(request, query, quote),
+        ride_back and get_fixed_reply("ride_back_separately").text,
     )
-    return Reply(text, _suggest_ride_changes(request, query))
+    return Reply(text, [*filter(None, [ride_back]), *_suggest_ride_changes(request, query)])
 
 
-def _describe_deadline(query: RideQuery, quote: RideQuote) -> str:
-    time = query.schedule.time
-    if time and query.time_kind == "flight_at":
-        is_landing = (quote.pickup_at.hour - time.hour) % 24 <= 1
-        if is_landing:
-            return f", allowing for bags after your {time:%H:%M} landing"
-        return f", with two hours to spare before your {time:%H:%M} flight"
-    if time and query.time_kind == "arrive_by" and not quote.arrival_at:
-        return f" to be there by {time:%H:%M}"
-    return ""
+def _describe_pickup(query: RideQuery, quote: RideQuote) -> str:
+    text = f"Leave {describe_time(quote.pickup_at, quote.local_now)}"
+    margin = describe_margin(query)
+    if margin and query.time_kind == "arrive_by":
+        return f"{text} {margin}."
+    if quote.arrival_at:
+        text += f" and you’ll be there by {quote.arrival_at:%H:%M}"
+    return f"{text}, {margin}." if margin else f"{text}."
+
+
+def _find_ride_back(request: ParsedRequest) -> str | None:
+    """Return the request for the second ride of "there at 7 and back at 11"."""
+    mentions = (item for item in request.timing.times[1:] if item.role == TimeRole.RETURN)
+    return next((f"And back at {mention.text}" for mention in mentions), None)
 
 
 def _suggest_ride_changes(request: ParsedRequest, query: RideQuery) -> list[str]:

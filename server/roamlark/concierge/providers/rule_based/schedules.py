@@ -1,29 +1,51 @@
 """Converts the parsed words about time into a tool's `Schedule`."""
 
 import datetime as dt
+from collections.abc import Iterable, Mapping
 
+from roamlark.concierge.providers.rule_based.bare_numbers import (
+    NumberMeaning,
+    classify_bare_number,
+    get_last_party_size,
+)
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.tools.base import ProblemCode
-from roamlark.concierge.tools.place_search_schemas import Visit
-from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.schedule import (
     END_OF_NIGHT,
     MAX_MINUTES_FROM_NOW,
     TIMES_BY_DAY_PART,
     DayInput,
+    DayPart,
     Schedule,
+    resolve_day,
 )
 from roamlark.concierge.understanding.dates import DateMention
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
-from roamlark.concierge.understanding.times import TimeMention, TimeRole
+from roamlark.concierge.understanding.times import (
+    PartialTime,
+    TimeMention,
+    TimeRole,
+    build_hour_mention,
+)
 
-DEFAULT_SHIFT_MINUTES = 60
 VISIT_MINUTES = 90
-# How long before a closing time or a train the traveller must be there.
-LEAD_MINUTES_BY_ROLE: dict[TimeRole | None, int] = {TimeRole.CLOSING: 15, TimeRole.TRAIN: 15}
-MAX_CORRECTION_HOURS = 2
+# The minutes from a time in each role to the visit. The first role that a message has applies.
+VISIT_OFFSETS_BY_ROLE: dict[TimeRole | None, int] = {
+    TimeRole.MEAL: 0,
+    None: 0,
+    TimeRole.CLOSING: -15,
+    TimeRole.EARLIEST: 0,
+    TimeRole.DEADLINE: 0,
+    TimeRole.ENDING: 30,
+    TimeRole.ARRIVAL: 0,
+    TimeRole.RETURN: 0,
+    TimeRole.PICKUP: 0,
+    TimeRole.LATEST: -VISIT_MINUTES,
+    TimeRole.APPOINTMENT: -120,
+    TimeRole.DEPARTURE: -VISIT_MINUTES,
+    TimeRole.TRAIN: -120,
+    TimeRole.FLIGHT: -270,
+}
 NIGHT_FIRST_HOUR = 19
-SHIFT_DIRECTIONS: dict[Refinement | None, int] = {Refinement.LATER: 1, Refinement.EARLIER: -1}
 RELATIVE_DAYS: dict[int, DayInput] = {0: "today", 1: "tomorrow"}
 
 
@@ -35,88 +57,113 @@ def build_day_input(mention: DateMention | None, state: DialogueState) -> DayInp
 
 
 def changes_schedule(request: ParsedRequest) -> bool:
-    return request.timing.is_stated or request.place.refinement in SHIFT_DIRECTIONS
+    return request.timing.is_stated or request.timing.is_relative
 
 
 def is_clear_correction(request: ParsedRequest) -> bool:
     """Whether a new time, party or price is clear despite an unknown word: "8pm would be grand"."""
-    place = request.place
+    place, timing = request.place, request.timing
     is_comparison = place.refinement not in (None, Refinement.MORE)
-    has_change = request.timing.times or request.party_size or is_comparison
+    changes_party = request.party_size or request.party_change
+    has_change = timing.times or timing.is_relative or changes_party or is_comparison
     is_question = request.utterance.contains("general_question")
     return bool(has_change) and len(place.unparsed_words) <= 1 and not is_question
 
 
 def read_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
-    return request.party_size or (None if _is_bare_hour(request, state) else request.bare_number)
+    if request.party_size:
+        return request.party_size
+    if classify_bare_number(request, state) == NumberMeaning.PARTY_SIZE:
+        return request.bare_number
+    last_size = get_last_party_size(state)
+    return max(last_size + request.party_change, 1) if last_size and request.party_change else None
 
 
 def update_schedule(
-    previous: Schedule, request: ParsedRequest, state: DialogueState, *, first_hour: int
+    previous: Schedule,
+    request: ParsedRequest,
+    state: DialogueState,
+    *,
+    first_hour: int,
+    offsets_by_role: Mapping[TimeRole | None, int] = VISIT_OFFSETS_BY_ROLE,
 ) -> Schedule:
     """Apply the message to `previous`. A time such as "at 7" is read as `first_hour` or later."""
     timing = request.timing
-    date = build_day_input(timing.date, state)
+    new_date = read_date(previous, request, state)
+    date = new_date or previous.date
     if timing.is_unrestricted:
         return Schedule()
-    if mention := _find_time_mention(request, state):
-        lead_minutes = LEAD_MINUTES_BY_ROLE.get(mention.role, 0)
+    if mention := find_time_mention(request, state, offsets_by_role):
         # "At 8 instead" stays in the same half of the day.
-        if not lead_minutes and (previous_time := _get_clock_time(previous)):
+        if mention.role != TimeRole.CLOSING and (previous_time := previous.get_clock_time()):
             is_night = previous_time < END_OF_NIGHT
             first_hour = NIGHT_FIRST_HOUR if is_night else min(max(previous_time.hour - 6, 0), 12)
-        schedule = Schedule(date=date or previous.date, time=mention.resolve(first_hour=first_hour))
-        return _shift_schedule(schedule, -lead_minutes)
-    if timing.offset and (timing.offset.minutes or not date):
+        schedule = Schedule(date=date, time=mention.resolve(first_hour=first_hour))
+        return _shift_schedule(schedule, offsets_by_role[mention.role])
+    if timing.offset and (timing.offset.minutes or not new_date):
         return Schedule(minutes_from_now=min(timing.offset.minutes, MAX_MINUTES_FROM_NOW))
-    if timing.day_part:
-        return Schedule(date=date or previous.date, day_part=timing.day_part)
-    if date:
-        return Schedule(date=date, time=previous.time, day_part=previous.day_part)
-    if direction := SHIFT_DIRECTIONS.get(request.place.refinement):
-        return _shift_schedule(
-            previous, direction * (timing.shift_minutes or DEFAULT_SHIFT_MINUTES)
-        )
-    return previous
+    if timing.partial_time and previous.time:
+        return Schedule(date=date, time=_correct_time(previous.time, timing.partial_time))
+    schedule = previous
+    if timing.day_part and not _is_in_day_part(previous, timing.day_part):
+        return Schedule(date=date, day_part=timing.day_part)
+    if new_date:
+        schedule = Schedule(date=date, time=previous.time, day_part=previous.day_part)
+    return _shift_schedule(schedule, timing.shift_minutes) if timing.shift_minutes else schedule
+
+
+def read_date(previous: Schedule, request: ParsedRequest, state: DialogueState) -> DayInput | None:
+    """Return the date that the message moves `previous` to, if any."""
+    mention, today = request.timing.date, state.local_time.date()
+    previous_date = resolve_day(previous.date or "today", state.local_time)
+    if mention is None:
+        shift = dt.timedelta(days=request.timing.shift_days)
+        return previous_date + shift if shift else None
+    if mention.start and mention.is_bare_weekday and (previous_date - today).days >= 7:
+        # After "Thursday 20 May", "Friday" is the nearest one to that date.
+        return previous_date + dt.timedelta(days=((mention.start - previous_date).days + 3) % 7 - 3)
+    return build_day_input(mention, state)
+
+
+def find_time_mention(
+    request: ParsedRequest, state: DialogueState, roles: Iterable[TimeRole | None]
+) -> TimeMention | None:
+    """Return the time of the message whose role comes first in `roles`."""
+    timing, hour = request.timing, request.bare_number
+    if hour and classify_bare_number(request, state) == NumberMeaning.HOUR:
+        return build_hour_mention(hour, timing.day_part)
+    return next((item for role in roles for item in timing.times if item.role == role), None)
 
 
 def build_following_schedule(previous: Schedule) -> Schedule:
     """Return the time of "drinks after", given that of the dinner."""
-    if _get_clock_time(previous) is None:
+    if previous.get_clock_time() is None:
         return Schedule(date=previous.date)
     return _shift_schedule(previous, VISIT_MINUTES)
 
 
-def _find_time_mention(request: ParsedRequest, state: DialogueState) -> TimeMention | None:
-    if request.timing.times:
-        return request.timing.times[0]
-    hour = request.bare_number
-    if hour and _is_bare_hour(request, state):
-        return TimeMention(str(hour), dt.time(hour), is_ambiguous=hour < 12, role=None)
-    return None
+def _is_in_day_part(schedule: Schedule, day_part: DayPart) -> bool:
+    times = TIMES_BY_DAY_PART[day_part]
+    if schedule.time is None:
+        return schedule.day_part == day_part
+    return times.earliest <= schedule.time <= times.latest
 
 
-def _is_bare_hour(request: ParsedRequest, state: DialogueState) -> bool:
-    """Whether "make it 7" answers a question about the time, or corrects the only number given."""
-    number = request.bare_number
-    if number is None or number >= 24:
-        return False
-    match state.last_query:
-        case RideQuery(passenger_count=1) | Visit(party_size=None) as query if query.schedule.time:
-            hour_difference = (number - query.schedule.time.hour) % 12
-            return min(hour_difference, 12 - hour_difference) <= MAX_CORRECTION_HOURS
-    return state.is_awaiting(ProblemCode.TIME_REQUIRED)
-
-
-def _get_clock_time(schedule: Schedule) -> dt.time | None:
-    if schedule.time is None and schedule.day_part:
-        return TIMES_BY_DAY_PART[schedule.day_part].usual
-    return schedule.time
+def _correct_time(time: dt.time, correction: PartialTime) -> dt.time:
+    if correction.minutes_from_hour is None:
+        return time.replace(hour=time.hour % 12 + 12 * bool(correction.is_afternoon))
+    named_hour = time.hour + (time.minute > 30)
+    return dt.time(*divmod((named_hour * 60 + correction.minutes_from_hour) % (24 * 60), 60))
 
 
 def _shift_schedule(schedule: Schedule, minutes: int) -> Schedule:
-    if time := _get_clock_time(schedule):
-        minute_of_day = (time.hour * 60 + time.minute + minutes) % (24 * 60)
-        return Schedule(date=schedule.date, time=dt.time(*divmod(minute_of_day, 60)))
+    if time := schedule.get_clock_time():
+        day_offset, minute_of_day = divmod(time.hour * 60 + time.minute + minutes, 24 * 60)
+        date = schedule.date
+        if isinstance(date, dt.date):
+            date += dt.timedelta(days=day_offset)
+        return Schedule(date=date, time=dt.time(*divmod(minute_of_day, 60)))
+    if schedule.date not in (None, "today"):
+        return schedule
     minutes_from_now = (schedule.minutes_from_now or 0) + minutes
     return Schedule(minutes_from_now=min(max(minutes_from_now, 0), MAX_MINUTES_FROM_NOW))

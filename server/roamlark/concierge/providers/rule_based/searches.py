@@ -75,6 +75,7 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         or any([place.location.wants_nearest, place.terms, place.price, place.refinement])
         or any([place.is_indoor, request.money_amount, request.party_size, request.bare_number])
         or place.unchecked_conditions
+        or request.party_change
     )
     is_new_subject = request.utterance.contains("new_subject") and not place.refinement
     if previous and has_condition and not is_new_subject:

@@ -1,0 +1,39 @@
+"""Finds the earlier rides of a conversation."""
+
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.rides import (
+    RideQuery,
+)
+from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
+
+HOME_KINDS = (RideLocationKind.CURRENT_POSITION, RideLocationKind.HOTEL)
+
+
+def list_rides(state: DialogueState) -> list[RideQuery]:
+    """Return the quoted rides, oldest first, and then the one that awaits an answer."""
+    queries = [*state.answered_queries, state.last_query if state.problem else None]
+    return [query for query in queries if isinstance(query, RideQuery)]
+
+
+def find_last_ride(state: DialogueState) -> RideQuery | None:
+    query = state.last_query
+    return query if isinstance(query, RideQuery) else next(reversed(list_rides(state)), None)
+
+
+def find_named_location(state: DialogueState, kind: RideLocationKind) -> RideLocationInput | None:
+    """Return the hotel or airport whose name the user last gave."""
+    ends = (end for ride in reversed(list_rides(state)) for end in (ride.dropoff, ride.pickup))
+    return next((end for end in ends if end and end.kind == kind and end.text), None)
+
+
+def is_return_ride(ride: RideQuery, state: DialogueState) -> bool:
+    """Whether `ride` goes back from the drop-off of an earlier ride."""
+    is_homeward = ride.dropoff is not None and ride.dropoff.kind in HOME_KINDS
+    return ride.pickup is not None and any(
+        earlier.dropoff == ride.pickup and (is_homeward or earlier.pickup == ride.dropoff)
+        for earlier in list_rides(state)
+    )
+
+
+def is_airport(location: RideLocationInput | None) -> bool:
+    return location is not None and location.kind == RideLocationKind.AIRPORT
