@@ -12,13 +12,11 @@ import {
 } from "../support/chat";
 import { listRequestBodies } from "../support/httpMock";
 import { advanceTime } from "../support/render";
-import { resizeWindow } from "../support/window";
 
 const listSentMessages = () => listRequestBodies("post", "/chat/messages");
 const timeOut = (config) => Promise.reject({ code: "ETIMEDOUT", config });
 
 test("shows the reply and the new remaining count", async () => {
-  await resizeWindow({ fontScale: 1 });
   await renderChat();
 
   await sendText("Dinner tonight");

@@ -1,13 +1,10 @@
 import { act } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-const INITIAL_WINDOW = Dimensions.get("window");
+const PHONE_WINDOW = Dimensions.get("window");
 
-/**
- * Sets the window's `{ width, height, fontScale }` until the end of the test. The preset's default
- * is 750 × 1334 with `fontScale` 2: a tablet with large text.
- */
+/** Sets the window's `{ width, height, fontScale }` until the end of the test. */
 export const resizeWindow = (size) =>
-  act(async () => Dimensions.set({ window: { ...INITIAL_WINDOW, ...size } }));
+  act(async () => Dimensions.set({ window: { ...PHONE_WINDOW, ...size } }));
 
-afterEach(() => resizeWindow(INITIAL_WINDOW));
+afterEach(() => resizeWindow(PHONE_WINDOW));
