@@ -45,14 +45,9 @@ async def resolve_area(
 ) -> Area | None:
     """Resolve text such as "Porto", "Soho, London" or "the Louvre". `near` breaks ties."""
     entries = list_named_entries(text)
-    if entries and _is_major_city(entries[0]):
-        city_area = _build_entry_area(entries[0])
-        if near is None or _is_local(city_area, near):
-            return city_area
-        # In Lisbon, "Belém" is the district and not the city in Brazil.
-        areas = await _list_named_areas(db, text)
-        local_areas = (area for area in areas if _is_local(area, near) and _has_name(area, text))
-        return next((area for area in local_areas if area.kind == AreaKind.DISTRICT), city_area)
+    major_city = _build_entry_area(entries[0]) if entries and _is_major_city(entries[0]) else None
+    if major_city and (near is None or _is_local(major_city, near)):
+        return major_city
 
     name, _, qualifier = text.rpartition(",")
     if name and not entries and (city := find_city(qualifier)):
@@ -60,10 +55,14 @@ async def resolve_area(
         return area if area and _is_local(area, city) else None
 
     areas = await _list_named_areas(db, text)
+    if major_city:
+        areas = [area for area in areas if area.kind == AreaKind.DISTRICT]
     areas.sort(key=lambda area: not _is_local(area, near))
-    # An alternate name is weaker evidence: GeoNames lists "Belém Tower" as a name of Belém.
-    if areas and _is_local(areas[0], near) and _has_name(areas[0], text):
-        return areas[0]
+    # In Lisbon, "Belém" is the district and not the city in Brazil. An alternate name is too weak
+    # for this rule: GeoNames lists "Belém Tower" as a name of Belém.
+    local_areas = (area for area in areas if _is_local(area, near) and _has_name(area, text))
+    if area := next(local_areas, major_city):
+        return area
     place = await find_named_place(db, name=text, center=near)
     # Hyde Park in London outranks a town of that name, but a restaurant called Amalfi does not.
     if place and (not areas or _is_local_sight(place, near)):

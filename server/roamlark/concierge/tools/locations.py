@@ -13,8 +13,9 @@ from roamlark.concierge.tools.airports import (
     is_airport_name,
     list_named_airports,
 )
-from roamlark.concierge.tools.base import NameText, ProblemCode
+from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
 from roamlark.concierge.tools.destinations import ask_for_city, resolve_city
+from roamlark.concierge.tools.place_kinds import find_kind_term, find_place_of_kind
 from roamlark.concierge.tools.plan_defaults import find_plan_hotel
 from roamlark.concierge.understanding.gazetteer import (
     find_misspelt_city,
@@ -53,6 +54,9 @@ class Location(RequestModel):
     """Leave every field out to use the default city."""
 
     area: NameText | None = Field(default=None, description="A city, district or country")
+    is_area_uncertain: bool = Field(
+        default=False, description="`area` may be no name at all, so fail if it is not found"
+    )
     near: NameText | None = Field(default=None, description="A landmark or another named place")
     near_place_id: PlaceId | None = None
     anchor: Anchor | None = Field(
@@ -84,7 +88,7 @@ def get_local_position(context: TurnContext, city: HasCoordinates) -> Coordinate
 
 
 async def resolve_scope(db: AsyncSession, context: TurnContext, location: Location) -> Scope:
-    area_scope = await _resolve_area_scope(db, context, location.area) if location.area else None
+    area_scope = await _find_area_scope(db, context, location)
     city = area_scope.city if area_scope else context.default_city
     point_scope = await _find_point_scope(db, context, location, city)
     if point_scope and (area_scope is None or _are_close(point_scope.city, area_scope.city)):
@@ -97,9 +101,24 @@ async def resolve_scope(db: AsyncSession, context: TurnContext, location: Locati
         raise await ask_for_city(db, code)
 
     unresolved_name = "your hotel" if location.anchor == Anchor.HOTEL else location.near
-    return replace(
-        area_scope or _build_default_scope(context, city), unresolved_name=unresolved_name
-    )
+    scope = area_scope or _build_default_scope(context, city)
+    unresolved_area = scope.unresolved_name if area_scope else location.area
+    return replace(scope, unresolved_name=unresolved_name or unresolved_area)
+
+
+async def _find_area_scope(
+    db: AsyncSession, context: TurnContext, location: Location
+) -> Scope | None:
+    """Return None for a name that is no city, since it is likely a district of the default one."""
+    if location.area is None:
+        return None
+    try:
+        return await _resolve_area_scope(db, context, location.area)
+    except ToolProblemError as error:
+        is_unknown = error.problem.problem == ProblemCode.LOCATION_NOT_FOUND
+        if is_unknown and context.default_city and not location.is_area_uncertain:
+            return None
+        raise
 
 
 def _build_default_scope(context: TurnContext, city: City) -> Scope:
@@ -136,6 +155,10 @@ async def _find_point_scope(
         return Scope(find_nearest_city(context.position), "near you", context.position)
     if location.near and is_airport_name(location.near, city):
         return _find_airport_scope(context, location.near, city)
+    if location.near and (term := find_kind_term(location.near)):
+        center = city and (get_local_position(context, city) or city)
+        place = await find_place_of_kind(db, term, center) if center else None
+        return _build_place_scope(place) if place else None
     if location.near:
         scope = await _find_named_scope(db, location.near, city)
         return scope or _find_airport_scope(context, location.near, city)

@@ -4,13 +4,14 @@ import datetime as dt
 from collections.abc import Sequence
 from zoneinfo import ZoneInfo
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from roamlark.concierge.card_references import PlacesReference
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.locations import get_local_position
 from roamlark.concierge.tools.schedule import Moment
 from roamlark.core.geometry import compute_distance_meters
+from roamlark.places.categories import Category
 from roamlark.places.hours import OpenState, get_open_state, list_open_intervals
 from roamlark.places.hours_schemas import HoursIntervalRead, build_hours_status
 from roamlark.places.models import Place
@@ -24,6 +25,8 @@ class PlaceFacts(BaseModel):
     id: str
     name: str
     kind: str
+    category: Category | None = None
+    tags: list[str] = Field(default_factory=list)
     price: str | None = None
     price_level: int | None = None
     open_state: OpenState
@@ -59,6 +62,8 @@ def build_place_facts(
         id=place.id,
         name=place.name,
         kind=place.kind,
+        category=place.category,
+        tags=place.tags,
         price=format_price(place),
         price_level=place.effective_price_level,
         open_state=get_visit_state(place, moment, duration) or status.state,

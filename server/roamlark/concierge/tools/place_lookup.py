@@ -7,7 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
-from roamlark.concierge.tools.locations import MAX_LOCAL_DISTANCE_METERS, Location, resolve_scope
+from roamlark.concierge.tools.locations import (
+    MAX_LOCAL_DISTANCE_METERS,
+    Location,
+    Scope,
+    get_local_position,
+    resolve_scope,
+)
 from roamlark.concierge.tools.place_facts import (
     PlaceFacts,
     add_places_card,
@@ -15,22 +21,32 @@ from roamlark.concierge.tools.place_facts import (
     get_card_time,
     get_visit_duration,
 )
+from roamlark.concierge.tools.place_kinds import find_kind_term, find_place_of_kind
+from roamlark.concierge.tools.place_matches import RESULT_COUNT
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
-from roamlark.core.geometry import HasCoordinates
+from roamlark.concierge.understanding.terms import is_generic_name
+from roamlark.core.geometry import HasCoordinates, compute_distance_meters
+from roamlark.places.areas import AreaKind, resolve_area
 from roamlark.places.categories import SIGHT_CATEGORIES
 from roamlark.places.cities import find_nearest_city
-from roamlark.places.hours_schemas import build_hours_status
+from roamlark.places.hours_schemas import build_hours_status, build_week_hours
 from roamlark.places.models import Place
 from roamlark.places.named_places import find_named_place
 from roamlark.places.names import build_name_key
 from roamlark.places.schemas import PlaceId
+from roamlark.places.travel import TravelMode, estimate_travel
 
 MAX_OTHER_NAME_COUNT = 2
 
 
 class PlaceLookup(Visit):
     place_id: PlaceId | None = Field(default=None, description="An id from an earlier result")
+    other_place_ids: list[PlaceId] = Field(
+        default_factory=list,
+        max_length=RESULT_COUNT - 1,
+        description="Places to compare with `place_id`",
+    )
     name: NameText | None = None
     other_names: list[NameText] = Field(
         default_factory=list,
@@ -42,13 +58,25 @@ class PlaceLookup(Visit):
     )
 
 
+class Approach(BaseModel):
+    """The way from the place in `location`. There is none from the user or their hotel."""
+
+    origin: str
+    walking_minutes: int
+    driving_minutes: int
+
+
 class PlaceLookupResult(BaseModel):
     place: PlaceFacts
     city: str
     district: str | None = None
     address: str | None = None
     description: str | None = None
-    tags: list[str] = Field(default_factory=list)
+    admission: str | None = None
+    visit_minutes: int | None = None
+    closed_weekdays: list[str] = Field(default_factory=list)
+    approach: Approach | None = None
+    is_distance_on_card: bool = False
     local_now: dt.datetime
     visit_date: dt.date | None = None
     visit_at: dt.datetime | None = None
@@ -60,8 +88,11 @@ class PlaceLookupResult(BaseModel):
 async def get_place(
     db: AsyncSession, context: TurnContext, lookup: PlaceLookup
 ) -> PlaceLookupResult:
-    """Get a place by id or by name: its hours, price and address, or a table there."""
-    places, unknown_names = await _find_places(db, context, lookup)
+    """Get places by id or by name: hours, price, address, the way from `location`, or a table."""
+    needs_scope = lookup.location != Location() or (lookup.name and context.default_city)
+    scope = await resolve_scope(db, context, lookup.location) if needs_scope else None
+    center = (scope.center or scope.city) if scope else None
+    places, unknown_names = await _find_places(db, lookup, center)
     if not places:
         raise ToolProblemError(ProblemCode.PLACE_NOT_FOUND, subject=lookup.name or "that place")
 
@@ -74,20 +105,37 @@ async def get_place(
     )
     duration = get_visit_duration(is_table)
     result, *others = (_build_result(place, moment, duration, context.now) for place in places)
-    return result.model_copy(update={"others": others, "unknown_names": unknown_names})
+    result.others, result.unknown_names = others, unknown_names
+    result.approach = _build_approach(places[0], lookup.location, scope) if scope else None
+    result.is_distance_on_card = get_local_position(context, places[0]) is not None
+    return result
+
+
+def _build_approach(place: Place, location: Location, scope: Scope) -> Approach | None:
+    is_from_place = (location.near or location.near_place_id) and not location.anchor
+    if not is_from_place or scope.center is None or scope.unresolved_name:
+        return None
+    return Approach(
+        origin=scope.label.partition(" ")[2],
+        walking_minutes=estimate_travel(scope.center, place, TravelMode.WALK).duration_minutes,
+        driving_minutes=estimate_travel(scope.center, place, TravelMode.DRIVE).duration_minutes,
+    )
 
 
 def _build_result(
     place: Place, moment: Moment, duration: dt.timedelta, now: dt.datetime
 ) -> PlaceLookupResult:
     status = build_hours_status(place, get_card_time([place], moment, now) or now)
+    week_hours = build_week_hours(place, status.date) or []
     return PlaceLookupResult(
         place=build_place_facts(place, moment, duration, now),
         city=find_nearest_city(place).name,
         district=place.district,
         address=place.address,
         description=place.description,
-        tags=place.tags,
+        admission=place.admission,
+        visit_minutes=place.visit_minutes,
+        closed_weekdays=[f"{day.date:%A}" for day in week_hours if day.intervals == []],
         local_now=now.astimezone(ZoneInfo(place.time_zone)),
         visit_date=moment.date,
         visit_at=moment.start,
@@ -96,25 +144,18 @@ def _build_result(
 
 
 async def _find_places(
-    db: AsyncSession, context: TurnContext, lookup: PlaceLookup
+    db: AsyncSession, lookup: PlaceLookup, center: HasCoordinates | None
 ) -> tuple[list[Place], list[str]]:
     """Return the places that `lookup` identifies, and its names that match no place."""
     if lookup.place_id:
-        place = await db.get(Place, lookup.place_id)
-        return [place] if place else [], []
+        place_ids = dict.fromkeys([lookup.place_id, *lookup.other_place_ids])
+        return list(filter(None, [await db.get(Place, place_id) for place_id in place_ids])), []
 
-    center: HasCoordinates | None = None
-    if lookup.location != Location() or context.default_city:
-        scope = await resolve_scope(db, context, lookup.location)
-        center = scope.center or scope.city
-    is_local = lookup.location.area or lookup.is_table_request or lookup.is_name_uncertain
-    is_strict = lookup.other_names or lookup.is_name_uncertain
-    max_meters = MAX_LOCAL_DISTANCE_METERS if is_local else math.inf
     places: list[Place] = []
     unknown_names = []
     for name in filter(None, [lookup.name, *lookup.other_names]):
-        place = await find_named_place(db, name=name, center=center, max_meters=max_meters)
-        if place is None or (is_strict and not _is_confident_match(place, name)):
+        place = await _find_place(db, lookup, name, center)
+        if place is None:
             unknown_names.append(name)
         elif place not in places:
             places.append(place)
@@ -122,7 +163,27 @@ async def _find_places(
     return places, unknown_names
 
 
-def _is_confident_match(place: Place, name: str) -> bool:
-    """Almost any word occurs in the name of some bar, so "heads or tails" would find two."""
-    is_prefix = build_name_key(place.name).startswith(build_name_key(name))
-    return is_prefix or place.category in SIGHT_CATEGORIES
+async def _find_place(
+    db: AsyncSession, lookup: PlaceLookup, name: str, center: HasCoordinates | None
+) -> Place | None:
+    if term := find_kind_term(name):
+        return await find_place_of_kind(db, term, center) if center else None
+    is_local = lookup.location.area or lookup.is_table_request or lookup.is_name_uncertain
+    max_meters = MAX_LOCAL_DISTANCE_METERS if is_local else math.inf
+    place = await find_named_place(db, name=name, center=center, max_meters=max_meters)
+    is_strict = lookup.other_names or lookup.is_name_uncertain
+    return None if place and is_strict and not await _is_confident_match(db, place, name) else place
+
+
+async def _is_confident_match(db: AsyncSession, place: Place, name: str) -> bool:
+    """Almost any word occurs in the name of some bar, and a district's in that of some sight."""
+    place_key, key = build_name_key(place.name), build_name_key(name)
+    if place_key == key:
+        return True
+    is_full_name = " " in key or is_generic_name(place_key.removeprefix(key))
+    if place.category not in SIGHT_CATEGORIES and not (place_key.startswith(key) and is_full_name):
+        return False
+    area = await resolve_area(db, text=name, near=place)
+    if area is None or area.kind == AreaKind.PLACE or build_name_key(area.name) != key:
+        return True
+    return compute_distance_meters(area, place) > MAX_LOCAL_DISTANCE_METERS

@@ -27,6 +27,8 @@ FAMILY_TAGS = ["aquarium", "family_friendly", "science", "zoo"]
 COUNTER_SERVICE_TAGS = ["fast_food", "street_food"]
 CASUAL_TAGS = [*COUNTER_SERVICE_TAGS, "burger", "chain", "diner", "kebab", "pizza", "sandwich"]
 NEED_TAGS = DIET_TAGS | {"wheelchair"}
+# Most places that suit these are not tagged so, which makes a distant match no better.
+AMBIENCE_TAGS = frozenset(["family_friendly", "romantic"])
 
 
 async def find_best_matches(
@@ -49,14 +51,16 @@ async def find_best_matches(
 
 def _iterate_relaxations(search: PlaceSearch, scope: Scope) -> Iterator[list[Condition]]:
     """Yield each condition alone, then ever more of them. The time is never dropped."""
+    tag_conditions = set(map(get_tag_condition, search.tags))
     is_active = {
         Condition.KEYWORD: search.keyword and search.categories,
+        Condition.AMBIENCE: Condition.AMBIENCE in tag_conditions,
         Condition.LOCATION: scope.center,
         Condition.INDOOR: search.is_indoor is not None,
-        Condition.FEATURES: set(search.tags) - NEED_TAGS,
+        Condition.FEATURES: Condition.FEATURES in tag_conditions,
         Condition.PRICE: (search.min_price_level, search.max_price_level) != (None, None),
         Condition.ANY_TAGS: search.any_tags and search.categories,
-        Condition.NEEDS: NEED_TAGS.intersection(search.tags),
+        Condition.NEEDS: Condition.NEEDS in tag_conditions and not search.excluded_place_ids,
     }
     conditions = [condition for condition in Condition if is_active[condition]]
     # A diet or an access need goes only after everything else.
@@ -131,6 +135,8 @@ def _list_unsuitable_tags(search: PlaceSearch) -> list[str]:
 
 
 def get_tag_condition(tag: str) -> Condition:
+    if tag in AMBIENCE_TAGS:
+        return Condition.AMBIENCE
     return Condition.NEEDS if tag in NEED_TAGS else Condition.FEATURES
 
 

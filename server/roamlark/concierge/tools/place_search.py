@@ -9,6 +9,7 @@ from roamlark.concierge.tools.destinations import require_coverage
 from roamlark.concierge.tools.locations import (
     Scope,
     build_city_scope,
+    get_local_position,
     resolve_scope,
 )
 from roamlark.concierge.tools.place_facts import (
@@ -21,6 +22,7 @@ from roamlark.concierge.tools.place_matches import RESULT_COUNT, find_best_match
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
 from roamlark.concierge.tools.plan_defaults import select_trip_day
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
+from roamlark.core.geometry import compute_distance_meters
 from roamlark.places import search as catalogue
 from roamlark.places.categories import Category
 from roamlark.places.hours import OpenState
@@ -76,9 +78,17 @@ async def search_places(
         visit_at=moment.start,
         unmet_conditions=dropped_conditions,
         unresolved_location=scope.unresolved_name,
+        nearest_place_id=_find_nearest_place_id(shown_places, scope, context),
         has_more=len(places) > RESULT_COUNT,
         is_position_known=context.position is not None,
     )
+
+
+def _find_nearest_place_id(places: list[Place], scope: Scope, context: TurnContext) -> str | None:
+    center = scope.center or get_local_position(context, scope.city)
+    if center is None or not places:
+        return None
+    return min(places, key=lambda place: compute_distance_meters(center, place)).id
 
 
 def _is_immediate_need(search: PlaceSearch, scope: Scope, context: TurnContext) -> bool:

@@ -58,6 +58,7 @@ class Condition(StrEnum):
     """A part of a search that can be dropped, in the order of preference for dropping it."""
 
     KEYWORD = "keyword"
+    AMBIENCE = "ambience"
     LOCATION = "location"
     INDOOR = "indoor"
     FEATURES = "features"
@@ -75,5 +76,7 @@ class PlaceSearchResult(BaseModel):
     visit_at: dt.datetime | None = None
     unmet_conditions: list[Condition] = Field(default_factory=list)
     unresolved_location: str | None = None
+    nearest_place_id: str | None = None
+    """Of `places`, the nearest to the centre of the search, or else to the user."""
     has_more: bool = False
     is_position_known: bool = False

@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from enum import StrEnum
 
+from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -130,7 +131,7 @@ def _is_place_request(request: ParsedRequest) -> bool:
         return utterance.contains("place_request")
     if utterance.contains("shopping_request") and not utterance.contains("topic_price"):
         return True
-    if place.reference.name and place.topic == QuestionTopic.HOURS:
+    if place.reference.name and QuestionTopic.HOURS in place.topics:
         return True
     location = place.location
     is_nearby = bool(location.anchor or location.wants_nearest)
@@ -151,7 +152,9 @@ def _is_place_request(request: ParsedRequest) -> bool:
         )
     # A brand or an unlisted kind of place, as in "nearest Zara" or "launderette in Porto".
     is_in_city = is_destination(location.area or "") and utterance.contains("name_in_area")
-    is_near = is_nearby or utterance.contains("name_near_place")
+    is_near = (is_nearby and location.anchor != Anchor.CENTRE) or utterance.contains(
+        "name_near_place"
+    )
     return (is_in_city or is_near) and unparsed_count in (1, 2)
 
 

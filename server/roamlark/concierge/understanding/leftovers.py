@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass
-from itertools import groupby, pairwise
+from itertools import groupby
 
 from roamlark.concierge.understanding.spelling import is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern
@@ -12,7 +12,6 @@ from roamlark.concierge.understanding.vocabulary.terms import TermKind, get_term
 
 CLAUSE_PATTERN = re.compile(r"[^,. ].*?(?= [,.](?!\S)| (?:so|but|because) |$)")
 WORD_PATTERN = re.compile(r"\S+")
-NAME_CONNECTORS = ("", "of", "of the")
 MIN_WORD_LENGTH = 3
 
 
@@ -22,8 +21,6 @@ class Leftovers:
     """Runs of words that are in no vocabulary file, outside clauses that only give background."""
     compound: str | None
     """A kind of place with an unparsed word beside it, such as "tea ceremony"."""
-    name: str | None
-    """The words that may name one place, such as "dragon bridge" in "when's the dragon bridge"."""
 
 
 def read_leftovers(utterance: Utterance, conditions: list[str]) -> Leftovers:
@@ -39,7 +36,6 @@ def read_leftovers(utterance: Utterance, conditions: list[str]) -> Leftovers:
             and not any(span[0] in clause for clause in side_clauses)
         ],
         compound=_find_compound(utterance, kind_spans, conditions),
-        name=_find_name(utterance, sorted(unknown_spans + kind_spans)) if unknown_spans else None,
     )
 
 
@@ -82,15 +78,3 @@ def _find_compound(
         if text in utterance.text and not contains_phrase(text.lower(), "non_compound_word")
     )
     return next(candidates, None)
-
-
-def _find_name(utterance: Utterance, spans: list[Span]) -> str | None:
-    """Return the text of `spans` if they are adjacent, and nothing marks them as a common noun."""
-    gaps = (utterance.normalized[end:start].strip() for (_, end), (start, _) in pairwise(spans))
-    is_contiguous = all(gap in NAME_CONNECTORS for gap in gaps)
-    is_common_noun = any(
-        utterance.has_prefix(spans[0][0], name) for name in ("indefinite_prefix", "negation_prefix")
-    )
-    if not is_contiguous or is_common_noun or utterance.contains("personal_statement"):
-        return None
-    return utterance.get_source((spans[0][0], spans[-1][1]))

@@ -6,10 +6,15 @@ from dataclasses import dataclass
 from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.understanding.destinations import find_destination_span
 from roamlark.concierge.understanding.gazetteer import is_country_or_region, is_destination
+from roamlark.concierge.understanding.names import extract_place_name
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
 from roamlark.concierge.understanding.utterance import Span, Utterance
 from roamlark.concierge.understanding.vocabulary import get_patterns
+from roamlark.concierge.understanding.vocabulary.terms import get_terms_by_phrase
 
+CENTRE_PATTERN = re.compile(
+    r"(the )?(((city|town) )?cent(re|er)( of town)?|old town)", re.IGNORECASE
+)
 STATE_CODE_SEPARATOR_PATTERN = re.compile(r"(?<=[a-z]) (?=[A-Z]{2}$)")
 
 
@@ -29,11 +34,20 @@ class LocationMention:
 
 
 def extract_location(utterance: Utterance) -> LocationMention:
-    is_near_reference = utterance.consume_phrase("near_reference") is not None
+    # In "how far is it from the Louvre?", "from" has the sense of "near".
+    is_distance = utterance.contains("topic_distance")
+    is_near_reference = utterance.contains("near_reference") or (
+        is_distance and utterance.contains("from_reference")
+    )
+    utterance.consume_all("near_reference")
     anchor = utterance.consume_member("anchor", [Anchor.USER, Anchor.HOTEL])
+    if is_distance and utterance.consume_phrase("from_hotel"):
+        anchor = Anchor.HOTEL
     utterance.consume_all("vague_area")
-    near = extract_name(utterance, "near_place") or extract_name(utterance, "current_place")
-    if near and re.fullmatch(r"(the )?((city|town) )?cent(re|er)( of town)?", near, re.IGNORECASE):
+    near = extract_place_name(utterance, "near_place") or extract_name(utterance, "current_place")
+    near = near or (extract_place_name(utterance, "from_place") if is_distance else None)
+    near = near or _extract_near_kind(utterance)
+    if near and CENTRE_PATTERN.fullmatch(near):
         near, anchor = None, Anchor.CENTRE
     anchor = anchor or utterance.consume_member("anchor", [Anchor.CENTRE])
     return LocationMention(
@@ -59,6 +73,16 @@ def find_trailing_name(utterance: Utterance) -> str | None:
     if match is None or utterance.has_prefix(match.start(), "negation_prefix"):
         return None
     return None if is_generic_name(match["name"]) else utterance.get_source(match.span("name"))
+
+
+def _extract_near_kind(utterance: Utterance) -> str | None:
+    """Return "the beach" for "lunch by the beach", which is no search for beaches."""
+    for match in utterance.find_matches("near_kind_prefix"):
+        kind = get_term_pattern().match(utterance.remaining, match.end() + 1)
+        if kind and get_terms_by_phrase()[kind["phrase"]].is_kind:
+            utterance.consume_span((match.start(), kind.end()))
+            return f"the {kind['phrase']}"
+    return None
 
 
 def _extract_area(utterance: Utterance) -> str | None:

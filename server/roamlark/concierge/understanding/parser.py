@@ -1,25 +1,17 @@
 """Runs the parsing steps in order, and splits a message that holds several requests."""
 
-from collections.abc import Sequence
-from dataclasses import replace
+from collections.abc import Iterator, Sequence
 from datetime import date
 from itertools import islice
+from typing import NamedTuple
 
-from roamlark.concierge.understanding import quantities, questions
-from roamlark.concierge.understanding.conditions import extract_unknown_place_conditions
+from roamlark.concierge.understanding import quantities
 from roamlark.concierge.understanding.dates import DateContext
-from roamlark.concierge.understanding.destinations import extract_known_destinations
 from roamlark.concierge.understanding.intents import Intent, classify_intent
-from roamlark.concierge.understanding.leftovers import read_leftovers
-from roamlark.concierge.understanding.locations import (
-    extract_location,
-    extract_name,
-    find_trailing_name,
-)
-from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement
+from roamlark.concierge.understanding.place_details import extract_place_details
+from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.revisions import extract_revisions
 from roamlark.concierge.understanding.routes import extract_route
-from roamlark.concierge.understanding.terms import extract_terms, extract_unlisted_food
 from roamlark.concierge.understanding.timing import extract_timing
 from roamlark.concierge.understanding.trips import extract_elliptic_durations, extract_trip_details
 from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
@@ -28,6 +20,12 @@ MAX_REQUEST_COUNT = 3
 MAX_SEPARATOR_COUNT = 6
 MAX_SPLIT_TEXT_LENGTH = 400
 PLACE_INTENTS = {Intent.FIND_PLACES, Intent.BOOK_TABLE}
+
+
+class Split(NamedTuple):
+    first_text: str
+    separator: str
+    second_text: str
 
 
 def parse_message(text: str, today: date) -> list[ParsedRequest]:
@@ -56,7 +54,7 @@ def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> Pa
         bare_number=quantities.extract_bare_number(utterance),
         money_amount=money_amount,
         data_gb=float(data_amount["amount"]) if data_amount else None,
-        place=_extract_place_details(utterance.copy()),
+        place=extract_place_details(utterance.copy()),
         route=extract_route(utterance.copy()),
         trip=extract_trip_details(utterance.copy(), durations),
         revisions=revisions,
@@ -90,53 +88,23 @@ def _extract_durations(utterance: Utterance) -> list[quantities.Duration]:
     return quantities.extract_durations(utterance, phrase_name="duration_within")
 
 
-def _extract_place_details(utterance: Utterance) -> PlaceDetails:
-    position = questions.extract_position(utterance.copy())
-    comparison = utterance.consume_member("refinement", [Refinement.CHEAPER, Refinement.FANCIER])
-    price = utterance.consume_member("price", quantities.Price)
-    name = questions.extract_questioned_name(utterance)
-    location = extract_location(utterance)
-    utterance.consume_all("ordinal_reference")
-    compared_names = questions.extract_compared_names(utterance.copy())
-    utterance.consume_all("table_word")
-    name = name or extract_name(utterance, "venue")
-    unchecked_conditions = [match[0] for match in utterance.consume_all("unchecked_condition")]
-    utterance.consume_all("meal_as_time")
-    is_indoor = bool(utterance.consume_all("indoors"))
-    terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
-    if not location.area and (destinations := extract_known_destinations(utterance)):
-        location = replace(location, area=destinations[0].name)
-    refinement = comparison or utterance.consume_member("refinement", Refinement)
-    unknown_conditions = extract_unknown_place_conditions(utterance.copy())
-    return PlaceDetails(
-        location=location,
-        terms=terms,
-        price=price,
-        reference=questions.PlaceReference(name, position, utterance.contains("pronoun_reference")),
-        compared_names=compared_names,
-        topic=questions.find_question_topic(utterance),
-        refinement=refinement,
-        is_indoor=is_indoor,
-        unchecked_conditions=unchecked_conditions,
-        unknown_conditions=unknown_conditions,
-        unparsed_words=[word[0] for word in utterance.list_unparsed_words()],
-        leftovers=read_leftovers(utterance, unknown_conditions),
-        trailing_name=find_trailing_name(utterance),
-    )
+def iterate_splits(utterance: Utterance) -> Iterator[Split]:
+    """Yield each way to cut a message in two at a word or mark that can separate requests."""
+    if len(utterance.text) > MAX_SPLIT_TEXT_LENGTH:
+        return
+    for separator in islice(utterance.find_matches("request_separator"), MAX_SEPARATOR_COUNT):
+        start, end = utterance.get_source_span(separator.span())
+        yield Split(utterance.text[:start], separator[0], utterance.text[end:])
 
 
 def _split_request(request: ParsedRequest, today: date) -> list[ParsedRequest]:
     """Return two requests if a separator in `request` has a complete one on each side."""
-    utterance = request.utterance
-    if len(utterance.text) > MAX_SPLIT_TEXT_LENGTH:
-        return []
-    for separator in islice(utterance.find_matches("request_separator"), MAX_SEPARATOR_COUNT):
-        start, end = utterance.get_source_span(separator.span())
-        first = parse_request(utterance.text[:start], today)
+    for split in iterate_splits(request.utterance):
+        first = parse_request(split.first_text, today)
         if classify_intent(first) is None or first.utterance.contains("narrative"):
             continue
-        second = parse_request(utterance.text[end:], today)
-        if _are_separate_requests(first, second, separator[0]):
+        second = parse_request(split.second_text, today)
+        if _are_separate_requests(first, second, split.separator):
             return [first, second]
     return []
 

@@ -1,16 +1,20 @@
-"""Finds a question about one place, such as "is the second one open on Sunday?"."""
+"""Finds what a message asks about a place, and how it points at that place."""
 
 from dataclasses import dataclass
 from enum import StrEnum
 
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
-from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.quantities import parse_amount
-from roamlark.concierge.understanding.terms import is_generic_name
+from roamlark.concierge.understanding.terms import TermMention, get_term_pattern, is_generic_name
 from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.concierge.understanding.vocabulary import get_words
+from roamlark.concierge.understanding.vocabulary.terms import get_terms_by_phrase
 
 
 class QuestionTopic(StrEnum):
+    DURATION = "duration"
+    DISTANCE = "distance"
+    BOOKING = "booking"
     HOURS = "hours"
     PRICE = "price"
     CONTACT = "contact"
@@ -18,24 +22,51 @@ class QuestionTopic(StrEnum):
     OVERVIEW = "overview"
 
 
+class Ranking(StrEnum):
+    CHEAPEST = "cheapest"
+    NEAREST = "nearest"
+    LATEST = "latest"
+    EARLIEST = "earliest"
+    BEST = "best"
+
+
 @dataclass(frozen=True)
 class PlaceReference:
-    """How the message points at one place."""
+    """How the message points at a place."""
 
     name: str | None = None
     position: int | None = None
     """The place's number in the last answer, from 1, or -1 for the last."""
     is_pronoun: bool = False
+    ranking: Ranking | None = None
+    description: TermMention | None = None
+    """The kind in "the museum" or "that sushi place"."""
+    place_id: str | None = None
+    """Set from the conversation, if the message names a place that an answer showed."""
+
+    @property
+    def is_specific(self) -> bool:
+        return bool(self.name or self.position or self.ranking or self.place_id)
 
 
 def extract_position(utterance: Utterance) -> int | None:
-    match = utterance.consume_phrase("ordinal_reference")
-    return parse_amount(match["ordinal"]) if match else None
+    """Return 2 for "the second one", also in "not the first one, the second one"."""
+    for match in utterance.consume_all("ordinal_reference"):
+        if not utterance.has_prefix(match.start(), "negation_prefix"):
+            return parse_amount(match["ordinal"])
+    return None
 
 
-def extract_questioned_name(utterance: Utterance) -> str | None:
-    names = (extract_name(utterance, f"{topic}_question") for topic in QuestionTopic)
-    return next(filter(None, names), None)
+def find_description(utterance: Utterance) -> TermMention | None:
+    for match in get_term_pattern().finditer(utterance.normalized):
+        term = get_terms_by_phrase()[match["phrase"]]
+        is_singular = match[0] == match["phrase"] and not match[0].endswith("ies")
+        is_definite = utterance.has_prefix(match.start(), "definite_prefix")
+        is_place = term.is_kind and match[0] not in get_words("mass_nouns")
+        has_place_noun = utterance.has_suffix(match.end(), "description_suffix")
+        if is_definite and (has_place_noun or (is_singular and is_place)):
+            return TermMention(term, utterance.get_source(match.span()))
+    return None
 
 
 def extract_compared_names(utterance: Utterance) -> list[str]:
@@ -52,5 +83,11 @@ def extract_compared_names(utterance: Utterance) -> list[str]:
     return [] if has_generic_name or all(map(is_well_known_destination, names)) else names
 
 
-def find_question_topic(utterance: Utterance) -> QuestionTopic | None:
-    return next((topic for topic in QuestionTopic if utterance.contains(f"topic_{topic}")), None)
+def extract_topics(utterance: Utterance) -> list[QuestionTopic]:
+    """Each topic hides its words from the later ones, so "how many hours" is not about opening."""
+    whole_utterance, topics = utterance.restore(), []
+    for topic in QuestionTopic:
+        for match in whole_utterance.consume_all(f"topic_{topic}"):
+            utterance.consume_span(match.span())
+            topics.append(topic)
+    return list(dict.fromkeys(topics))

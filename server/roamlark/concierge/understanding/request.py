@@ -31,9 +31,11 @@ class PlaceDetails:
     terms: list[TermMention]
     price: Price | None
     reference: PlaceReference
+    possible_name: str | None
+    """Words that may name a place, although no phrase marks them as a name."""
     compared_names: list[str]
     """The names in "MoMA or the Guggenheim?"."""
-    topic: QuestionTopic | None
+    topics: list[QuestionTopic]
     refinement: Refinement | None
     is_indoor: bool
     unchecked_conditions: list[str]
@@ -44,6 +46,15 @@ class PlaceDetails:
     leftovers: Leftovers
     trailing_name: str | None
     """Unparsed words at the end that may name an area, as in "ramen east village"."""
+
+    @property
+    def topic(self) -> QuestionTopic | None:
+        return next(iter(self.topics), None)
+
+    def list_terms_outside(self, text: str | None) -> list[Term]:
+        """Return the requested terms whose words are no part of `text`, such as a place's name."""
+        mentions = (mention for mention in self.terms if mention.text not in (text or ""))
+        return [mention.term for mention in mentions if not mention.is_negated]
 
     def list_terms(self, *kinds: TermKind) -> list[Term]:
         """Return the requested terms of `kinds`, or of every kind if none is given."""

@@ -28,6 +28,7 @@ def extract_terms(utterance: Utterance) -> list[TermMention]:
         is_negated = utterance.has_prefix(match.start(), "negation_prefix") or (
             bool(mentions) and mentions[-1].is_negated and connector in NEGATED_LIST_CONNECTORS
         )
+        is_negated |= utterance.has_suffix(match.end(), "negation_suffix")
         term = get_terms_by_phrase()[match["phrase"]]
         if _modifies_next_venue(utterance, match):
             continue
@@ -67,9 +68,19 @@ def extract_unlisted_food(utterance: Utterance) -> list[TermMention]:
 
 
 def is_generic_name(normalized_name: str) -> bool:
-    """Whether the words describe a kind of place ("the best pub") and name none."""
-    other_words = get_term_pattern().sub("", normalized_name, count=1).split()
+    """Whether the words describe a kind of place ("the best Thai restaurant") and name none."""
+    pattern = get_term_pattern()
+    other_words = pattern.sub("", normalized_name).split()
+    matches = list(pattern.finditer(normalized_name))
+    if len(matches) > 1 and other_words in ([], ["the"]) and _is_one_sight(matches[-1]):
+        return False
     return all(is_common_word(word) or word[0].isdigit() for word in other_words)
+
+
+def _is_one_sight(match: Match) -> bool:
+    """Whether the term can end a name, as in "the British Museum"."""
+    term = get_terms_by_phrase()[match["phrase"]]
+    return match[0] == match["phrase"] and term.is_kind and not term.is_food_or_drink
 
 
 @cache

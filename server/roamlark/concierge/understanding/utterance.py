@@ -86,6 +86,11 @@ class Utterance:
         prefix = self.normalized[max(0, offset - MAX_PREFIX_LENGTH) : offset]
         return contains_phrase(prefix.rpartition(" . ")[2], phrase_name)
 
+    def has_suffix(self, offset: int, phrase_name: str) -> bool:
+        """Whether the phrase directly follows the word that ends at `offset`."""
+        patterns = get_patterns(phrase_name)
+        return any(pattern.match(self.normalized, offset + 1) for pattern in patterns)
+
     def get_source_span(self, span: Span) -> Span:
         first_token = self._tokens[bisect_right(self._offsets, span[0]) - 1]
         last_token = self._tokens[bisect_right(self._offsets, span[1] - 1) - 1]

@@ -1,5 +1,7 @@
 """Decides how to answer one request: with a tool call, or with a fixed reply."""
 
+from collections.abc import Iterator
+
 from pydantic import BaseModel
 
 from roamlark.concierge.providers.rule_based import (
@@ -8,6 +10,7 @@ from roamlark.concierge.providers.rule_based import (
     esim_follow_ups,
     esims,
     fallback_replies,
+    lookup_guesses,
     lookups,
     ride_follow_ups,
     ride_locations,
@@ -18,10 +21,12 @@ from roamlark.concierge.providers.rule_based import (
     trip_stays,
     trips,
 )
+from roamlark.concierge.providers.rule_based.coverage import list_unmet_demands
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
+from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
 from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
@@ -40,25 +45,35 @@ RESTATEMENT_PHRASES = ("esim_request", "esim_coverage", "ride_request")
 def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
     """Return the ways to answer, in order. The next applies if a guessed name is not found."""
     action = choose_action(request, state)
-    guesses: list[Action | None] = []
+    if isinstance(action, PlaceLookup) and request.place.reference.name:
+        return list(filter(None, [action, lookup_guesses.split_joined_names(action)]))
     is_unknown = action is None and not fallback_replies.is_unsupported_topic(request)
-    if (is_unknown or isinstance(action, PlaceSearch)) and not state.is_awaiting_city:
-        guesses.append(lookups.guess_lookup(request, state))
-    if is_unknown or isinstance(action, Visit):
-        guesses.append(lookups.guess_subject_lookup(request, state))
-    if isinstance(action, PlaceSearch):
-        guesses.append(searches.guess_compound_search(request, action))
-        guesses.append(searches.guess_search_area(request, action))
+    guesses = (
+        _list_guesses(request, action, state) if is_unknown or isinstance(action, Visit) else []
+    )
     if is_unknown:
         action = (
             searches.guess_keyword_search(request, state)
             or trip_questions.guess_stop_lookup(request, state)
-            or lookups.guess_question_lookup(request, state)
+            or lookup_guesses.guess_question_lookup(request, state)
         )
     if isinstance(action, TripLookup):
         return [action]
-    action = action or fallback_replies.reply_to_unknown_request(request, state)
-    return [*filter(None, guesses), action]
+    return [*guesses, action or fallback_replies.reply_to_unknown_request(request, state)]
+
+
+def _list_guesses(
+    request: ParsedRequest, action: Action | None, state: DialogueState
+) -> list[Action]:
+    """Return the readings that explain more words than `action`, if the catalogue confirms them."""
+    if state.is_awaiting_city and action:
+        return []
+    guesses: list[Action | None] = [lookup_guesses.guess_lookup(request, state)]
+    if isinstance(action, PlaceSearch):
+        guesses.append(searches.guess_compound_search(request, action))
+    if isinstance(action, PlaceSearch | None):
+        guesses.append(searches.guess_search_area(request, action, state))
+    return list(filter(None, guesses))
 
 
 def choose_action(request: ParsedRequest, state: DialogueState) -> Action | None:
@@ -103,28 +118,42 @@ def _read_intent(request: ParsedRequest, state: DialogueState) -> Intent | None:
 
 
 def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action | None:
+    """Return the reading that leaves the fewest demands unmet, and of those the first."""
+    readings = []
+    for action in filter(None, _iterate_readings(request, state)):
+        readings.append((len(list_unmet_demands(request, action)), action))
+        if readings[-1][0] == 0:
+            break
+    if not readings:
+        return None
+    _, action = min(readings, key=lambda reading: reading[0])
+    return None if _is_unexplained_repeat(action, request, state) else action
+
+
+def _iterate_readings(request: ParsedRequest, state: DialogueState) -> Iterator[Action | None]:
     intent = _read_intent(request, state)
-    action = (
-        _check_request(request, intent)
-        or _explain_masked_value(request, intent, state)
-        or bare_numbers.ask_about_bare_number(request, state)
-        or ride_follow_ups.continue_ride(request, intent, state)
-        or esim_follow_ups.continue_esim(request, intent, state)
-        or card_replies.explain_card(request, intent, state)
-        or trip_questions.build_trip_lookup(request, intent, state)
+    yield _check_request(request, intent)
+    yield _explain_masked_value(request, intent, state)
+    yield bare_numbers.ask_about_bare_number(request, state)
+    yield ride_follow_ups.continue_ride(request, intent, state)
+    yield esim_follow_ups.continue_esim(request, intent, state)
+    yield card_replies.explain_card(request, intent, state)
+    yield (
+        trip_questions.build_trip_lookup(request, intent, state)
         or trip_stays.build_date_shift(request, state)
         or trip_stays.build_stay_change(request, intent, state)
         or trip_revisions.ask_for_party_size(request, intent, state)
         or trip_revisions.build_revision(request, intent, state)
         or trip_revisions.refuse_unsupported_revision(request, intent, state)
-        or lookups.build_directions_lookup(request, state)
-        or lookups.build_lookup(request, intent, state)
-        or _act_on_intent(request, intent, state)
+    )
+    yield lookups.build_directions_lookup(request, state)
+    yield lookups.build_lookup(request, intent, state)
+    yield (
+        _act_on_intent(request, intent, state)
         or fallback_replies.reply_to_special_topic(request)
         or _continue_conversation(request, state)
         or fallback_replies.reply_to_small_talk(request, state)
     )
-    return None if _is_unexplained_repeat(action, request, state) else action
 
 
 def _is_unexplained_repeat(

@@ -28,7 +28,6 @@ def _find_general_reply_name(
     # Each name is that of a phrase and of its reply.
     conditions_by_name = {
         "share_request": state.outline and not (is_about_esim or is_about_place),
-        "booking_question": is_about_place,
         "day_reordering": not request.trip.day_count,
         "stop_time_change": state.outline and not is_about_place,
     }

@@ -1,63 +1,57 @@
-"""Builds the arguments of `get_place` for a request about one place."""
+"""Builds the arguments of `get_place` for a request about particular places."""
 
 from roamlark.concierge.providers.rule_based.schedules import changes_schedule, read_party_size
+from roamlark.concierge.providers.rule_based.shown_places import has_term
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.visits import read_city_answer, update_visit
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_matches import RESULT_COUNT
 from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.schedule import DayPart, Schedule
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent
-from roamlark.concierge.understanding.locations import extract_name
-from roamlark.concierge.understanding.questions import QuestionTopic
-from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.questions import QuestionTopic, Ranking
+from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.routes import EndpointKind
-from roamlark.places.categories import SIGHT_CATEGORIES
+from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
+from roamlark.places.categories import Category
 
-MAX_GUESSED_NAME_WORD_COUNT = 6
+OTHER_PLACE_REFINEMENTS = (Refinement.CHEAPER, Refinement.FANCIER, Refinement.MORE)
 
 
 def build_lookup(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> PlaceLookup | Reply | None:
     place, utterance = request.place, request.utterance
-    if intent not in (None, Intent.FIND_PLACES, Intent.BOOK_TABLE) or utterance.contains_any(
-        "off_topic", "travel_advice"
-    ):
+    if intent not in (None, Intent.FIND_PLACES, Intent.BOOK_TABLE):
         return None
-    is_table = intent == Intent.BOOK_TABLE or utterance.contains("booking_verb")
-    if place.reference.name and (intent or place.topic):
+    if utterance.contains_any("off_topic", "travel_advice"):
+        return None
+    is_booking = intent == Intent.BOOK_TABLE or utterance.contains("booking_verb")
+    is_table = is_booking and QuestionTopic.BOOKING not in place.topics
+    is_question = bool(place.topics) or is_table or utterance.contains("any_question")
+    if place.reference.name and (intent or is_question):
         lookup = PlaceLookup(name=place.reference.name, is_table_request=is_table)
-        return lookup.model_copy(update=update_visit(lookup, request, state))
-    # "Do they take credit cards?" is about the place, although its listing cannot answer.
-    max_unparsed_count = 3 if utterance.contains("place_question") else 1
-    is_about_list = utterance.contains("listed_places_reference")
-    if place.location.is_stated or is_about_list or len(place.unparsed_words) > max_unparsed_count:
+        return apply_request(lookup, request, state)
+    if utterance.contains_any("weather", "crowds") or _asks_for_other_places(request, state):
         return None
-
-    if position := place.reference.position:
-        place_id = state.get_listed_place_id(position)
-        if place_id is None:
-            return get_fixed_reply(
-                "unknown_position" if state.listed_place_ids else "nothing_listed"
-            )
-    elif _asks_about_focused_place(request, state, is_table=is_table):
-        place_id = state.focused_place_id
-    else:
-        return None
-    return (
-        _build_reference_lookup(place_id, request, state, is_table=is_table) if place_id else None
-    )
+    subject = _find_chosen_place(request, state)
+    subject = subject or (_find_implied_place(request, state) if is_question else None)
+    if not isinstance(subject, PlaceLookup):
+        return subject
+    subject.is_table_request = is_table
+    return apply_request(subject, request, state)
 
 
 def build_directions_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
     """Answer "how do I get there?" with the place's card. It is often within walking distance."""
-    dropoff = request.route.dropoff
+    dropoff, utterance = request.route.dropoff, request.utterance
     is_to_last_place = dropoff is not None and dropoff.kind == EndpointKind.REFERENCE
     place_id = state.find_place_id(request) if is_to_last_place else None
-    is_question = request.utterance.contains("directions_question")
+    is_question = utterance.contains("directions_question") and not utterance.contains("ride_noun")
     return PlaceLookup(place_id=place_id) if place_id and is_question else None
 
 
@@ -69,97 +63,123 @@ def refine_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup |
     if state.is_awaiting_city and (area := read_city_answer(request)):
         return previous.model_copy(update={"location": Location(area=area)})
     has_change = changes_schedule(request) or read_party_size(request, state) or request.place.topic
-    if request.place.unparsed_words or not has_change:
+    if len(request.place.unparsed_words) > 1 or _asks_for_other_places(request, state):
         return None
-    return previous.model_copy(update=update_visit(previous, request, state))
+    return (
+        previous.model_copy(update=update_visit(previous, request, state)) if has_change else None
+    )
 
 
-def guess_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
-    """Read a message such as "British Museum" or "guggenheim tomorrow" as a place's name."""
-    # "Thai restaurant or sushi bar" has only known words, so it names kinds of places.
-    if request.place.compared_names and request.place.unparsed_words:
-        first_name, *other_names = request.place.compared_names
-        lookup = PlaceLookup(name=first_name, other_names=other_names)
-        return lookup.model_copy(update=update_visit(lookup, request, state))
-    whole_name = _guess_place_name(request)
-    # "Dive bar near me" asks for a list, even if one place is called Dive Bar.
-    is_list_request = request.place.location.anchor or request.place.location.wants_nearest
-    name = whole_name or (None if is_list_request else request.place.leftovers.name)
-    if name is None:
+def build_focused_lookup(state: DialogueState) -> PlaceLookup | None:
+    has_focus = state.focused_place_id or state.focused_name
+    return (
+        PlaceLookup(place_id=state.focused_place_id, name=state.focused_name) if has_focus else None
+    )
+
+
+def apply_request(lookup: PlaceLookup, request: ParsedRequest, state: DialogueState) -> PlaceLookup:
+    """Add the time and party of `request`, or those of the visit that it continues."""
+    previous, utterance, timing = state.last_query, request.utterance, request.timing
+    is_about_hours = QuestionTopic.HOURS in request.place.topics
+    is_same_visit = lookup.place_id or lookup.is_table_request or utterance.contains("continuation")
+    # "Is it open on Sunday?" is about the whole day, not about the time of the last search.
+    if isinstance(previous, Visit) and is_same_visit and not (is_about_hours and timing.date):
+        is_question = request.place.topics or utterance.contains("feature_question")
+        lookup.party_size = previous.party_size
+        lookup.schedule = Schedule() if state.problem else previous.schedule
+        lookup.is_table_request |= previous.is_table_request and not is_question
+    lookup = lookup.model_copy(update=update_visit(lookup, request, state))
+    if is_about_hours and timing.day_part == DayPart.LATE and not timing.times:
+        # The closing time answers "is it open late?".
+        lookup.schedule = Schedule(date=lookup.schedule.date or "today")
+    return lookup
+
+
+def list_asked_terms(request: ParsedRequest, name: str | None = None) -> list[Term]:
+    """Return the terms of `request` that do not identify the place."""
+    description = request.place.reference.description
+    terms = request.place.list_terms_outside(name)
+    return [term for term in terms if description is None or term != description.term]
+
+
+def _asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool:
+    """Tell "is there a bar near it?" from "does it have a bar?"."""
+    place, utterance = request.place, request.utterance
+    if QuestionTopic.DISTANCE in place.topics and not utterance.contains("existence_question"):
+        return False
+    if place.location.is_stated or place.location.wants_nearest:
+        return True
+    if place.refinement in OTHER_PLACE_REFINEMENTS and not place.reference.is_specific:
+        return True
+    if utterance.contains_any("offer_question", "listed_places_reference"):
+        return False
+    if utterance.contains("existence_question") and not place.reference.is_specific:
+        return not (place.topics and place.reference.is_pronoun)
+    subject = state.shown_places.places_by_id.get(state.find_place_id(request) or "")
+    kinds = [term for term in list_asked_terms(request) if term.kind != TermKind.FEATURE]
+    has_subject = place.reference.is_pronoun or place.reference.description
+    is_same_kind = subject and has_subject and all(has_term(subject, term) for term in kinds)
+    is_about_subject = place.reference.is_specific or (has_subject and place.topics)
+    return bool(kinds) and not (is_same_kind or is_about_subject)
+
+
+def _find_chosen_place(request: ParsedRequest, state: DialogueState) -> PlaceLookup | Reply | None:
+    """Resolve "the second one", "the cheapest", "the museum" or a name from an earlier answer."""
+    reference, topics = request.place.reference, request.place.topics
+    if reference.ranking and (
+        request.place.compared_names or not isinstance(state.last_query, Visit)
+    ):
         return None
-    lookup = PlaceLookup(name=name, is_name_uncertain=whole_name is None)
-    if isinstance(state.last_query, PlaceLookup) and request.utterance.contains("continuation"):
-        lookup.schedule = state.last_query.schedule
-    visit = update_visit(lookup, request, state)
-    # The area in "Brooklyn Bridge" is a part of the name.
-    return lookup.model_copy(update={"schedule": visit["schedule"]} if whole_name else visit)
-
-
-def guess_subject_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
-    """In "the Louvre, is it open on Monday?", the pronoun is not the last place listed."""
-    place = request.place
-    name = extract_name(request.utterance.copy(), "leading_name")
-    if not (name and place.topic and place.reference.is_pronoun) or place.reference.position:
-        return None
-    lookup = PlaceLookup(name=name, is_name_uncertain=True)
-    return lookup.model_copy(update={"schedule": update_visit(lookup, request, state)["schedule"]})
-
-
-def guess_question_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
-    """Read an unknown question with "it", "they" or "there" as one about the last place."""
-    is_question = request.utterance.contains("place_question")
-    place_id = state.find_place_id(request) if isinstance(state.last_query, Visit) else None
-    return PlaceLookup(place_id=place_id) if place_id and is_question else None
-
-
-def _guess_place_name(request: ParsedRequest) -> str | None:
-    utterance, place = request.utterance, request.place
-    if len(request.trip.must_see_names) == 1:
-        return request.trip.must_see_names[0]
-    if request.timing.is_stated:
-        is_name = place.unparsed_words and not place.terms
-        return extract_name(utterance.copy(), "dated_name") if is_name else None
-    if name := extract_name(utterance.copy(), "name_question"):
-        return name
-    is_short = len(utterance.normalized.split()) <= MAX_GUESSED_NAME_WORD_COUNT
-    if not (is_short and utterance.contains("bare_name")):
-        return None
-    is_sight = not set(SIGHT_CATEGORIES).isdisjoint(place.list_categories())
-    if place.unparsed_words or (is_sight and (len(place.terms) > 1 or _is_city_sight(request))):
-        return utterance.get_source((0, len(utterance.normalized)))
+    if place_id := state.shown_places.find_place_id(reference, state.looked_up_place_ids):
+        return PlaceLookup(place_id=place_id)
+    if reference.position:
+        if place_id := state.get_listed_place_id(reference.position):
+            return PlaceLookup(place_id=place_id)
+        names = [state.place_names_by_id[place_id] for place_id in state.listed_place_ids]
+        reply = get_fixed_reply("unknown_position" if names else "nothing_listed")
+        return Reply(reply.text, names or reply.suggestions)
+    if reference.ranking and reference.ranking != Ranking.NEAREST:
+        return _build_list_lookup(state)
+    term = reference.description and reference.description.term
+    if term and topics and not (term.is_food_or_drink or Category.HOTEL in term.categories):
+        return PlaceLookup(name=reference.description and f"the {reference.description.text}")
     return None
 
 
-def _is_city_sight(request: ParsedRequest) -> bool:
-    """Tell "Brooklyn Bridge" from "Brooklyn bridges"."""
-    place = request.place
-    return bool(place.location.area) and not place.terms[-1].text.endswith("s")
-
-
-def _asks_about_focused_place(
-    request: ParsedRequest, state: DialogueState, *, is_table: bool
-) -> bool:
-    if request.utterance.contains("bare_question"):
-        return isinstance(state.last_query, Visit)
-    place = request.place
+def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
+    """Resolve "it", "they" or "there", or a question such as "how much?" that has no subject."""
+    place, utterance = request.place, request.utterance
     if isinstance(state.last_query, EsimQuery | TripQuery):
-        return False
-    is_about_feature = request.utterance.contains("feature_question") and not place.refinement
-    is_question = place.topic or is_table or is_about_feature
-    # "Do they do breakfast?" names a kind of place, but asks for no list.
-    is_search = place.list_kinds() and not request.utterance.contains("offer_question")
-    return place.reference.is_pronoun and bool(is_question) and not is_search
+        return None
+    if utterance.contains("listed_places_reference"):
+        return None if _needs_new_search(request, state) else _build_list_lookup(state)
+    if place.reference.is_pronoun:
+        is_about_all = utterance.contains("plural_pronoun") and not state.is_place_selected
+        return _build_list_lookup(state) if is_about_all else build_focused_lookup(state)
+    if not isinstance(state.last_query, Visit) or utterance.contains("proposal"):
+        return None
+    if state.is_place_selected:
+        is_about_place = bool(place.topics or place.terms or place.unchecked_conditions)
+        if utterance.contains_any("booking_verb", "table_request") and not place.topics:
+            is_about_place = _can_seat(state) and not place.terms
+        return build_focused_lookup(state) if is_about_place else None
+    # After a list, "open on Sunday?" and "with a terrace?" narrow the search.
+    is_filter = place.terms or place.price or request.timing.is_stated or request.money_amount
+    return _build_list_lookup(state) if place.topics and not is_filter else None
 
 
-def _build_reference_lookup(
-    place_id: str, request: ParsedRequest, state: DialogueState, *, is_table: bool
-) -> PlaceLookup:
-    lookup = PlaceLookup(place_id=place_id, is_table_request=is_table)
-    previous = state.last_query
-    # "Is it open on Sunday?" is about the whole day, not about the time of the last search.
-    has_own_day = request.place.topic == QuestionTopic.HOURS and request.timing.is_stated
-    if isinstance(previous, Visit) and not has_own_day and not state.problem:
-        lookup.schedule, lookup.party_size = previous.schedule, previous.party_size
-        is_question = request.place.topic or request.utterance.contains("feature_question")
-        lookup.is_table_request |= previous.is_table_request and not is_question
-    return lookup.model_copy(update=update_visit(lookup, request, state))
+def _can_seat(state: DialogueState) -> bool:
+    place = state.shown_places.places_by_id.get(state.focused_place_id or "")
+    return place is not None and place.category == Category.RESTAURANT
+
+
+def _needs_new_search(request: ParsedRequest, state: DialogueState) -> bool:
+    """Whether the answer to "are any of them vegan?" is no."""
+    places = filter(None, map(state.shown_places.places_by_id.get, state.listed_place_ids))
+    terms = [term for term in request.place.list_terms() if term.tag]
+    return bool(terms) and not any(has_term(place, terms[0]) for place in places)
+
+
+def _build_list_lookup(state: DialogueState) -> PlaceLookup | None:
+    place_ids = state.listed_place_ids[:RESULT_COUNT]
+    return PlaceLookup(place_id=place_ids[0], other_place_ids=place_ids[1:]) if place_ids else None

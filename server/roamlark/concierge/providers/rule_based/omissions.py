@@ -5,13 +5,13 @@ from itertools import filterfalse
 
 from pydantic import BaseModel
 
-from roamlark.concierge.providers.rule_based.lookup_replies import asks_for_unlisted_fact
 from roamlark.concierge.providers.rule_based.trip_preferences import FOOD_LABEL, get_interest_label
 from roamlark.concierge.providers.rule_based.wording import (
     get_fixed_reply,
     join_phrases,
     quote_conditions,
 )
+from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.trips import TripQuery
@@ -26,7 +26,7 @@ QUOTATION_PATTERN = re.compile("“(.+?)”")
 
 def describe_omissions(request: ParsedRequest, query: BaseModel, reply_text: str) -> str | None:
     """Quote the phrases of `request` that occur neither in `query` nor in `reply_text`."""
-    if isinstance(query, PlaceLookup) and asks_for_unlisted_fact(request):
+    if isinstance(query, PlaceLookup | EsimQuery):
         return None
     arguments = query.model_dump_json(exclude_defaults=True)
     phrases, reply_name = request.place.leftovers.phrases, "unused_condition"

@@ -43,8 +43,8 @@ def _complete_turn(conversation: Conversation) -> Completion:
         city_name=conversation.city_name,
         is_user_in_city=conversation.is_user_in_city,
     )
-    for result in chain.from_iterable(turn.tool_results for turn in conversation.history):
-        state.record_result(result)
+    for turn in conversation.history:
+        state.record_turn(turn)
 
     replies = []
     results = chain.from_iterable(tool_round.results for tool_round in conversation.rounds)

@@ -61,7 +61,7 @@ def _describe_success(
             result = PlaceSearchResult.model_validate(content)
             return describe_search(request, query, result, state)
         case PlaceLookup():
-            return describe_place(request, query, PlaceLookupResult.model_validate(content))
+            return describe_place(request, query, PlaceLookupResult.model_validate(content), state)
         case RideQuery():
             return describe_ride(request, query, RideQuote.model_validate(content))
         case EsimQuery():

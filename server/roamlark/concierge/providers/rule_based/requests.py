@@ -2,28 +2,104 @@
 
 import re
 from collections.abc import Iterator
+from functools import partial, reduce
 
-from roamlark.concierge.providers.rule_based.actions import choose_action
+from roamlark.concierge.providers.rule_based.actions import Action, choose_action
+from roamlark.concierge.providers.rule_based.background import add_background
+from roamlark.concierge.providers.rule_based.coverage import list_unmet_demands
 from roamlark.concierge.providers.rule_based.fallback_replies import is_unsupported_topic
+from roamlark.concierge.providers.rule_based.shown_names import resolve_shown_name
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply
+from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.intents import Intent, classify_intent
-from roamlark.concierge.understanding.parser import parse_message, parse_request, split_clauses
+from roamlark.concierge.understanding.parser import (
+    iterate_splits,
+    parse_message,
+    parse_request,
+    split_clauses,
+)
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.statements import split_statements
 
 MAX_CLAUSE_COUNT = 2
 
 
 def list_requests(text: str, state: DialogueState) -> list[ParsedRequest]:
     requests = [
-        _apply_trip_dates(_name_discussed_stop(request, state), state)
+        _separate_background(_apply_context(request, state), state)
         for request in parse_message(text, state.local_time.date())
     ]
-    if len(requests) > 1 or is_unsupported_topic(requests[0]) or choose_action(requests[0], state):
+    if len(requests) > 1:
         return requests
-    return list(_iterate_understood_clauses(requests[0], state))[:MAX_CLAUSE_COUNT] or requests
+    [request] = requests
+    action = choose_action(request, state)
+    if action:
+        is_complete = not list_unmet_demands(request, action)
+        return requests if is_complete else _split_in_two(request, state) or requests
+    if is_unsupported_topic(request):
+        return requests
+    return list(_iterate_understood_clauses(request, state))[:MAX_CLAUSE_COUNT] or requests
+
+
+def _read_request(text: str, state: DialogueState) -> ParsedRequest:
+    return _apply_context(parse_request(text, state.local_time.date()), state)
+
+
+def _parse_with_trip_dates(text: str, state: DialogueState) -> ParsedRequest:
+    return _apply_trip_dates(parse_request(text, state.local_time.date()), state)
+
+
+def _apply_context(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
+    request = _apply_trip_dates(_name_discussed_stop(request, state), state)
+    return resolve_shown_name(request, state, partial(_parse_with_trip_dates, state=state))
+
+
+def _separate_background(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
+    """Read "we just left the museum, where can we eat?" as a search for restaurants only."""
+    message = split_statements(request.utterance)
+    if not message.statement_texts or not (
+        message.request_text or request.utterance.contains("past_event")
+    ):
+        return request
+    whole_action = choose_action(request, state)
+    if not _may_be_about_places(request, whole_action, state):
+        return request
+    statements = (_read_request(text, state) for text in message.statement_texts)
+    merged = reduce(add_background, statements, _read_request(message.request_text, state))
+    action = choose_action(merged, state)
+    return merged if isinstance(action, Visit) or (action and not whole_action) else request
+
+
+def _may_be_about_places(
+    request: ParsedRequest, action: Action | None, state: DialogueState
+) -> bool:
+    if isinstance(action, RideQuery):
+        # "My flight is at 9" asks for a ride only if the message asks for nothing else.
+        return not (
+            request.utterance.contains("ride_request") or isinstance(state.last_query, RideQuery)
+        )
+    return isinstance(action, Visit | None)
+
+
+def _split_in_two(request: ParsedRequest, state: DialogueState) -> list[ParsedRequest]:
+    """Return two requests that together meet more demands than `request` does, or none."""
+    for split in iterate_splits(request.utterance):
+        halves = [_read_request(text, state) for text in (split.first_text, split.second_text)]
+        if all(_is_complete_request(half, state) for half in halves):
+            return halves
+    return []
+
+
+def _is_complete_request(request: ParsedRequest, state: DialogueState) -> bool:
+    action = choose_action(request, state)
+    is_own_request = classify_intent(request) or isinstance(action, PlaceLookup)
+    if action is None or not is_own_request or request.utterance.contains("narrative"):
+        return False
+    return not list_unmet_demands(request, action)
 
 
 def _iterate_understood_clauses(
@@ -31,7 +107,7 @@ def _iterate_understood_clauses(
 ) -> Iterator[ParsedRequest]:
     """Yield "make it earlier" from "make it earlier, the traffic is awful"."""
     for text in split_clauses(request.utterance):
-        clause = _apply_trip_dates(parse_request(text, state.local_time.date()), state)
+        clause = _read_request(text, state)
         action = choose_action(clause, state)
         if action and not isinstance(action, Reply):
             yield clause

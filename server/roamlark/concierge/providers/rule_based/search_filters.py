@@ -7,7 +7,10 @@ from roamlark.concierge.understanding.quantities import Price, convert_amount_to
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES
+from roamlark.places.tags import CUISINE_TAGS, FOOD_AND_DRINK_CATEGORIES
 
+# Negating any other feature only waives it, as in "it doesn't have to be vegan".
+AVOIDABLE_FEATURE_TAGS = {"chain", "fine_dining", "live_music"}
 PRICE_LEVELS: dict[Price, tuple[int | None, int | None]] = {
     Price.ANY: (None, None),
     Price.FREE: (None, 0),
@@ -17,35 +20,52 @@ PRICE_LEVELS: dict[Price, tuple[int | None, int | None]] = {
 }
 
 
+def serves_food(search: PlaceSearch) -> bool:
+    return not set(FOOD_AND_DRINK_CATEGORIES).isdisjoint(search.categories)
+
+
 def read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
     place = request.place
-    negated_tags = {item.term.tag for item in place.terms if item.is_negated and item.term.tag}
+    negated_terms = [mention.term for mention in place.terms if mention.is_negated]
+    negated_tags = {term.tag for term in negated_terms if term.tag}
+    waived_tags = {term.tag for term in negated_terms if term.kind == TermKind.FEATURE}
     requested_tags = {term.tag for term in place.list_terms() if term.tag}
     feature_tags = {term.tag for term in place.list_terms(TermKind.FEATURE) if term.tag}
     foods, kinds = place.list_terms(TermKind.FOOD, TermKind.DISH), place.list_kinds()
     if (foods or kinds) and request.utterance.contains("child_subject"):
         feature_tags.discard("family_friendly")
+    excluded_tags = {*base.excluded_tags, *negated_tags} - (waived_tags - AVOIDABLE_FEATURE_TAGS)
     subject: dict[str, Any] = {
         "tags": sorted({*base.tags, *feature_tags} - negated_tags),
         "any_tags": [tag for tag in base.any_tags if tag not in negated_tags],
-        "excluded_tags": sorted({*base.excluded_tags, *negated_tags} - requested_tags),
+        # Asking for one cuisine already rules out the others.
+        "excluded_tags": sorted(excluded_tags - (CUISINE_TAGS if foods else requested_tags)),
     }
-    if foods or kinds:
+    if request.utterance.contains("any_cuisine") or negated_tags.intersection(base.any_tags):
+        subject |= {"any_tags": [], "keyword": None}
+    if (foods or kinds) and not _repeats_kind(base, request):
         tags = [term.tag for term in foods or kinds]
         subject["any_tags"] = list(dict.fromkeys(tags)) if all(tags) else []
         subject["keyword"] = next((term.label for term in place.list_terms(TermKind.DISH)), None)
-    is_general = base.categories == list(SIGHT_CATEGORIES)
-    is_feature_only = (
-        is_general and feature_tags and not request.utterance.contains("place_request")
-    )
-    if foods or kinds or (is_feature_only and place.list_categories()):
         subject["categories"] = place.list_categories()
 
-    negated_kinds = [item.term for item in place.terms if item.is_negated and not item.term.tag]
+    negated_kinds = [term for term in negated_terms if not term.tag]
     negated_categories = {category for term in negated_kinds for category in term.categories}
     categories = subject.get("categories", base.categories)
     remaining_categories = [item for item in categories if item not in negated_categories]
+    if not remaining_categories and set(SIGHT_CATEGORIES).issuperset(categories) and categories:
+        remaining_categories = [item for item in SIGHT_CATEGORIES if item not in negated_categories]
     return subject | {"categories": remaining_categories or categories}
+
+
+def _repeats_kind(base: PlaceSearch, request: ParsedRequest) -> bool:
+    """In "cheaper restaurants" after a search for sushi, the kind does not replace the cuisine."""
+    place, utterance = request.place, request.utterance
+    if any(term.tag for term in place.list_terms() if term.kind != TermKind.FEATURE):
+        return False
+    is_reference = place.refinement or utterance.contains_any("earlier_search", "meal")
+    is_same_kind = set(base.categories).issuperset(place.list_categories())
+    return bool(is_reference and base.any_tags and is_same_kind and place.list_kinds())
 
 
 def read_price_levels(base: PlaceSearch, request: ParsedRequest) -> tuple[int | None, int | None]:

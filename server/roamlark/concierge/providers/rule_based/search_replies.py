@@ -63,7 +63,7 @@ def describe_search(
 
 def _find_missing_compound(request: ParsedRequest, search: PlaceSearch) -> str | None:
     """Return "tea ceremony" if `search` is for any tea house."""
-    is_area = bool(search.location.area) and search.location.area == request.place.trailing_name
+    is_area = bool(search.location.area) and not request.place.location.area
     return None if search.keyword or is_area else request.place.leftovers.compound
 
 

@@ -10,6 +10,7 @@ from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch
 from roamlark.concierge.understanding.request import GENERAL_SIGHTS_LABEL
 from roamlark.concierge.understanding.vocabulary.terms import (
     FOOD_CATEGORIES,
+    Term,
     TermKind,
     get_terms_by_phrase,
 )
@@ -37,7 +38,7 @@ def describe_subject(
         None if Condition.PRICE in dropped else describe_price(search),
         {True: "indoor", False: "outdoor", None: None}[is_indoor],
         noun,
-        _describe_features(tags) if tags else None,
+        describe_features(tags) if tags else None,
     )
 
 
@@ -59,7 +60,16 @@ def describe_venues(label: str) -> str:
     return _get_labels(TermKind.VENUE).get(label) or describe_tag(label)
 
 
-def _describe_features(tags: list[str]) -> str:
+def describe_term(term: Term) -> str:
+    """Return the plural words for the places that have `term`, such as "places with Wi-Fi"."""
+    if term.is_kind:
+        return term.label
+    if term.kind == TermKind.FEATURE:
+        return f"places {term.label}"
+    return f"places for {term.label if term.kind == TermKind.DISH else describe_tag(str(term.tag))}"
+
+
+def describe_features(tags: list[str]) -> str:
     labels = sorted((_get_labels(TermKind.FEATURE).get(tag, tag) for tag in tags), reverse=True)
     return join_list([labels[0], *(label.removeprefix("with ") for label in labels[1:])])
 

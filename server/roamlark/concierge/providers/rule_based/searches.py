@@ -1,64 +1,79 @@
 """Builds the arguments of `search_places` from a request and the search before it."""
 
 from roamlark.concierge.providers.rule_based.schedules import (
-    build_following_schedule,
     changes_schedule,
     is_clear_correction,
 )
-from roamlark.concierge.providers.rule_based.search_filters import read_price_levels, read_subject
+from roamlark.concierge.providers.rule_based.search_context import (
+    FOOD_ONLY_TAGS,
+    find_search_to_refine,
+    get_previous_search,
+    inherit_occasion,
+)
+from roamlark.concierge.providers.rule_based.search_filters import (
+    read_price_levels,
+    read_subject,
+    serves_food,
+)
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.visits import read_city_answer, update_visit
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.locations import Location
-from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import (
     MAX_EXCLUDED_PLACE_COUNT,
     PlaceSearch,
-    Visit,
 )
 from roamlark.concierge.tools.schedule import Schedule
 from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
-from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS, TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.search import PlaceSort
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
 MAX_KEYWORD_WORD_COUNT = 2
+MAX_KEYWORD_LENGTH = 80
 
 
 def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool) -> PlaceSearch:
-    previous = _get_previous_search(state)
-    if (
-        previous
-        and not state.is_mid_message
-        and _is_refinement(request, previous, is_table=is_table)
-    ):
-        base = previous.model_copy(
-            update={"is_table_request": is_table or previous.is_table_request}
-        )
+    base = _build_default_search(request, is_table=is_table)
+    new = base.model_copy(update=read_subject(base, request))
+    if not base.keyword and (previous := find_search_to_refine(new, request, state)):
+        is_table = is_table or previous.is_table_request
+        base = previous.model_copy(update={"is_table_request": is_table})
     else:
-        base = PlaceSearch(
-            categories=_list_default_categories(request, is_table=is_table),
-            location=_inherit_location(request, previous, state),
-            schedule=_inherit_schedule(request, previous, state),
-            is_table_request=is_table,
-        )
-        if is_table and isinstance(lookup := state.last_query, PlaceLookup):
-            base.schedule, base.party_size = lookup.schedule, lookup.party_size
-        if not (is_table or request.place.terms or request.utterance.contains("place_request")):
-            # "Nearest Zara" names no kind of place.
-            base.categories, base.keyword = [], " ".join(request.place.unparsed_words)[:80] or None
-            if request.utterance.contains("shopping_request"):
-                base.categories = [Category.SHOPPING, Category.MARKET]
-                base.keyword = extract_name(request.utterance.copy(), "purchase")
+        base = inherit_occasion(base, request, state)
+        if base.schedule == Schedule() and request.utterance.contains("implies_now"):
+            base.schedule = Schedule(minutes_from_now=0)
+        is_meal = new.categories[:1] == [Category.RESTAURANT]
+        base.tags = sorted(state.need_tags if is_meal else state.need_tags - DIET_TAGS)
     return _apply_request(base, request, state)
+
+
+def _build_default_search(request: ParsedRequest, *, is_table: bool) -> PlaceSearch:
+    place, utterance = request.place, request.utterance
+    if is_table:
+        return PlaceSearch(categories=[Category.RESTAURANT], is_table_request=True)
+    is_about_sights = utterance.contains("place_request") and not FOOD_ONLY_TAGS.intersection(
+        term.tag for term in place.list_terms()
+    )
+    if place.list_categories() and not is_about_sights:
+        return PlaceSearch(categories=place.list_categories())
+    if place.terms or is_about_sights:
+        is_about_food = utterance.contains("anything_open")
+        categories = FOOD_AND_DRINK_CATEGORIES if is_about_food else SIGHT_CATEGORIES
+        return PlaceSearch(categories=list(categories))
+    if utterance.contains("shopping_request"):
+        keyword = extract_name(utterance.copy(), "purchase")
+        return PlaceSearch(categories=[Category.SHOPPING, Category.MARKET], keyword=keyword)
+    # "Nearest Zara" names no kind of place.
+    return PlaceSearch(keyword=" ".join(place.unparsed_words)[:MAX_KEYWORD_LENGTH] or None)
 
 
 def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch | None:
     """Continue the last search with a message that has no intent of its own."""
     place = request.place
-    previous = _get_previous_search(state)
+    previous = get_previous_search(state)
     if previous and state.search and state.is_awaiting_city and (area := read_city_answer(request)):
         is_other_city = state.is_awaiting(ProblemCode.LOCATION_NOT_COVERED)
         location = Location(area=area, near=None if is_other_city else state.search.location.near)
@@ -74,10 +89,14 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         or place.location.is_stated
         or any([place.location.wants_nearest, place.terms, place.price, place.refinement])
         or any([place.is_indoor, request.money_amount, request.party_size, request.bare_number])
+        or request.party_change
+        or request.utterance.contains("any_cuisine")
         or place.unchecked_conditions
         or request.party_change
     )
-    is_new_subject = request.utterance.contains("new_subject") and not place.refinement
+    is_new_subject = request.utterance.contains("new_subject") and not (
+        place.refinement or request.timing.is_relative
+    )
     if previous and has_condition and not is_new_subject:
         return _apply_request(previous, request, state)
     if place.location.is_stated or place.is_indoor:
@@ -94,11 +113,21 @@ def guess_keyword_search(request: ParsedRequest, state: DialogueState) -> PlaceS
     return build_search(request, state, is_table=False) if is_search and has_keyword else None
 
 
-def guess_search_area(request: ParsedRequest, search: PlaceSearch) -> PlaceSearch | None:
-    name = request.place.trailing_name
-    if name is None or not request.place.terms or request.place.location.is_stated:
+def guess_search_area(
+    request: ParsedRequest, search: PlaceSearch | None, state: DialogueState
+) -> PlaceSearch | None:
+    """Read the unknown words of "ramen east village" or "what about Tribeca?" as an area."""
+    place, utterance = request.place, request.utterance
+    name = place.possible_name
+    if name is None or len(place.list_terms_outside(name)) < len(place.list_terms()[:1]):
+        name = place.trailing_name if place.terms else None
+    if name is None or place.location.area or place.location.near or place.topics:
         return None
-    return search.model_copy(update={"location": Location(area=name)})
+    previous = get_previous_search(state)
+    if search is None and previous and not utterance.contains("feature_question"):
+        search = _apply_request(previous, request, state)
+    location = Location(area=name, is_area_uncertain=True)
+    return search and search.model_copy(update={"location": location})
 
 
 def guess_compound_search(request: ParsedRequest, search: PlaceSearch) -> PlaceSearch | None:
@@ -121,72 +150,6 @@ def _read_airport_answer(request: ParsedRequest, state: DialogueState) -> str | 
     return f"{name} airport" if name else None
 
 
-def _get_previous_search(state: DialogueState) -> PlaceSearch | None:
-    """Return the search that a follow-up changes, without a location that could not be used."""
-    search = state.search if isinstance(state.last_query, Visit) else None
-    if search and state.is_awaiting(
-        ProblemCode.LOCATION_NOT_FOUND,
-        ProblemCode.LOCATION_NOT_COVERED,
-        ProblemCode.AIRPORT_REQUIRED,
-    ):
-        return search.model_copy(update={"location": Location()})
-    return search
-
-
-def _list_default_categories(request: ParsedRequest, *, is_table: bool) -> list[Category]:
-    if is_table:
-        return [Category.RESTAURANT]
-    is_about_food = request.utterance.contains("anything_open")
-    return list(FOOD_AND_DRINK_CATEGORIES if is_about_food else SIGHT_CATEGORIES)
-
-
-def _is_refinement(request: ParsedRequest, previous: PlaceSearch, *, is_table: bool) -> bool:
-    place, utterance = request.place, request.utterance
-    if place.location.area and not utterance.contains("continuation"):
-        return False
-    if place.list_kinds():
-        is_same_kind = place.list_categories() == previous.categories
-        return is_same_kind and bool(place.refinement or utterance.contains("continuation"))
-    if is_table or place.list_terms(TermKind.FOOD, TermKind.DISH):
-        return Category.RESTAURANT in previous.categories
-    if utterance.contains_any("place_request", "new_subject"):
-        return place.refinement is not None
-    is_food_feature = not set(FOOD_AND_DRINK_CATEGORIES).isdisjoint(place.list_categories())
-    return bool(place.terms) and (_serves_food(previous) or not is_food_feature)
-
-
-def _replaces_search(request: ParsedRequest, previous: PlaceSearch) -> bool:
-    """Whether the message is like "a bar instead" or "drinks, not sights"."""
-    rejected_terms = (mention.term for mention in request.place.terms if mention.is_negated)
-    return request.utterance.contains("continuation") or any(
-        set(term.categories).intersection(previous.categories) for term in rejected_terms
-    )
-
-
-def _inherit_location(
-    request: ParsedRequest, previous: PlaceSearch | None, state: DialogueState
-) -> Location:
-    """A new search stays in the last one's area only if its words link the two."""
-    is_sequel = state.is_mid_message or request.utterance.contains("sequence_word")
-    is_linked = is_sequel or (previous and _replaces_search(request, previous))
-    is_around_last_area = request.place.location.wants_nearest and not state.is_user_in_city
-    if previous and not state.problem and (is_linked or is_around_last_area):
-        return previous.location
-    return Location()
-
-
-def _inherit_schedule(
-    request: ParsedRequest, previous: PlaceSearch | None, state: DialogueState
-) -> Schedule:
-    if previous and state.is_mid_message:
-        return Schedule(date=previous.schedule.date)
-    if previous and request.utterance.contains("afterwards"):
-        return build_following_schedule(previous.schedule)
-    if previous and _replaces_search(request, previous):
-        return previous.schedule
-    return Schedule(minutes_from_now=0) if request.utterance.contains("implies_now") else Schedule()
-
-
 def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueState) -> PlaceSearch:
     place = request.place
     search = base.model_copy(update=read_subject(base, request))
@@ -195,9 +158,9 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     if place.location.wants_nearest or place.location.is_stated:
         is_nearest = request.utterance.contains("nearest")
         search.sort = PlaceSort.DISTANCE if is_nearest else PlaceSort.BEST
-    if place.is_indoor and not _serves_food(search):
+    if place.is_indoor and not serves_food(search):
         search.is_indoor = True
-    if "outdoor_seating" in search.tags and not _serves_food(search):
+    if "outdoor_seating" in search.tags and not serves_food(search):
         search.tags.remove("outdoor_seating")
         search.is_indoor = False
 
@@ -213,7 +176,3 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     shown_ids = [*base.excluded_place_ids, *state.listed_place_ids] if is_next_page else []
     search.excluded_place_ids = shown_ids[-MAX_EXCLUDED_PLACE_COUNT:]
     return search
-
-
-def _serves_food(search: PlaceSearch) -> bool:
-    return not set(FOOD_AND_DRINK_CATEGORIES).isdisjoint(search.categories)

@@ -4,19 +4,23 @@ from typing import Any, Self
 
 from pydantic import BaseModel, ValidationError
 
-from roamlark.adapters.ai import ToolResult, TripOutline
+from roamlark.adapters.ai import PastTurn, ToolResult, TripOutline
+from roamlark.concierge.providers.rule_based.shown_places import ShownPlaces
 from roamlark.concierge.tools.base import Problem, ProblemCode
 from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
 from roamlark.concierge.tools.locations import Anchor
+from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
-from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.place_matches import NEED_TAGS
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
 from roamlark.concierge.tools.plan_items import Agenda, PlanItemQuery
 from roamlark.concierge.tools.registry import TOOLS_BY_NAME
 from roamlark.concierge.tools.rides import RideQuery, RideQuote
 from roamlark.concierge.tools.trip_lookup import TripFacts, TripLookup
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH
+from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH, Utterance
+from roamlark.rides.quote_schemas import RideLocationKind
 
 CITY_PROBLEMS = {
     ProblemCode.CITY_REQUIRED,
@@ -42,6 +46,15 @@ class DialogueState:
     listed_place_ids: list[str] = field(default_factory=list)
     place_names_by_id: dict[str, str] = field(default_factory=dict)
     focused_place_id: str | None = None
+    is_place_selected: bool = False
+    """Whether the user chose the focused place. Otherwise it is only the first of a list."""
+    focused_name: str | None = None
+    """Replaces `focused_place_id` for a place known only by name, such as a ride's drop-off."""
+    shown_places: ShownPlaces = field(default_factory=ShownPlaces)
+    question_texts: list[str] = field(default_factory=list)
+    """The messages about single places since the last answer of another kind."""
+    need_tags: set[str] = field(default_factory=set)
+    """The diets and access needs that the user stated of their party."""
     looked_up_place_ids: list[str] = field(default_factory=list)
     ride_quote: RideQuote | None = None
     """The result of the last ride in `answered_queries`."""
@@ -113,6 +126,10 @@ class DialogueState:
         outline = self.find_outline(request)
         return outline.party_size if outline else None
 
+    def find_last_visit(self) -> Visit | None:
+        queries = reversed([*self.answered_queries, self.last_query])
+        return next((query for query in queries if isinstance(query, Visit)), None)
+
     def is_awaiting(self, *codes: ProblemCode) -> bool:
         return self.problem is not None and self.problem.problem in codes
 
@@ -123,13 +140,30 @@ class DialogueState:
         return place_ids[index] if 0 <= index < len(place_ids) else None
 
     def find_place_id(self, request: ParsedRequest) -> str | None:
-        """Return the place that "the second one" or "it" means."""
-        position = request.place.reference.position
+        """Return the place that "the second one", "the museum" or "it" means."""
+        reference = request.place.reference
+        if place_id := self.shown_places.find_place_id(reference, self.looked_up_place_ids):
+            return place_id
+        position = reference.position
         return self.get_listed_place_id(position) if position else self.focused_place_id
 
     def find_place_name(self, request: ParsedRequest) -> str | None:
         place_id = self.find_place_id(request)
         return self.place_names_by_id[place_id][:MAX_NAME_LENGTH] if place_id else None
+
+    def record_turn(self, turn: PastTurn) -> None:
+        for result in turn.tool_results:
+            self.record_result(result)
+        if not turn.tool_results:
+            return
+        query = self.last_query
+        is_lookup = isinstance(query, PlaceLookup)
+        self.question_texts = [*self.question_texts, turn.user_text] if is_lookup else []
+        if isinstance(query, PlaceSearch):
+            new_tags = NEED_TAGS.intersection(query.tags) - self.need_tags
+            if new_tags and Utterance(turn.user_text).contains("personal_need"):
+                self.need_tags |= new_tags
+            self.need_tags -= set(query.excluded_tags)
 
     def record_result(self, result: ToolResult) -> None:
         content = result.content
@@ -139,9 +173,18 @@ class DialogueState:
         except (KeyError, ValidationError):
             # The call was invalid, or was stored by a release with other tools.
             return
-        is_table = isinstance(arguments, PlaceLookup) and arguments.is_table_request
-        if content.get("problem") == ProblemCode.PLACE_NOT_FOUND and not is_table:
-            return
+        if (
+            isinstance(arguments, PlaceLookup)
+            and content.get("problem") == ProblemCode.PLACE_NOT_FOUND
+        ):
+            if not arguments.is_name_uncertain:
+                self._select_place(name=arguments.name)
+            if arguments.is_name_uncertain or not arguments.is_table_request:
+                return
+        if isinstance(arguments, PlaceSearch) and arguments.location.is_area_uncertain:
+            if content.get("problem") in CITY_PROBLEMS:
+                return
+            arguments.location.is_area_uncertain = False
         self.last_query = arguments
         self.problem = Problem.model_validate(content) if "problem" in content else None
         if self.problem is None:
@@ -158,8 +201,8 @@ class DialogueState:
                 self._record_search(search, content)
             case PlaceLookup() if not self.problem:
                 self._record_lookup(PlaceLookupResult(**content))
-            case RideQuery() if not self.problem:
-                self.ride_quote = RideQuote(**content)
+            case RideQuery() as ride if not self.problem:
+                self._record_ride(ride, RideQuote(**content))
             case PlanItemQuery() if not self.problem:
                 agenda = Agenda(**content)
                 self.discussed_date = agenda.date
@@ -176,25 +219,42 @@ class DialogueState:
                 self._record_trip(query, None if self.problem else TripOutcome(**content))
 
     def _record_search(self, search: PlaceSearch, content: dict[str, Any]) -> None:
-        if content.get("unresolved_location") == search.location.near:
-            search.location.near = None
-        if content.get("unresolved_location") and search.location.anchor == Anchor.HOTEL:
-            search.location.anchor = None
-        places = content.get("places", [])
-        if not (places or search.excluded_place_ids or self.problem):
+        location, unresolved_name = search.location, content.get("unresolved_location")
+        if unresolved_name == location.near:
+            location.near = None
+        if unresolved_name == location.area:
+            location.area = None
+        if unresolved_name and location.anchor == Anchor.HOTEL:
+            location.anchor = None
+        places = list(map(PlaceFacts.model_validate, content.get("places", [])))
+        if not (places or search.excluded_place_ids or search.keyword or self.problem):
             self.focused_place_id = None
-        self._set_listed_places({place["id"]: place["name"] for place in places})
+        self._set_listed_places({place.id: place.name for place in places})
+        self.shown_places.add_list(places, nearest_place_id=content.get("nearest_place_id"))
 
     def _record_lookup(self, result: PlaceLookupResult) -> None:
-        self.focused_place_id = result.place.id
-        self.place_names_by_id[result.place.id] = result.place.name
-        place_ids = [item.place.id for item in [result, *result.others]]
-        earlier_ids = [item for item in self.looked_up_place_ids if item not in place_ids]
-        self.looked_up_place_ids = earlier_ids + place_ids
+        places = [item.place for item in [result, *result.others]]
+        names_by_id = {place.id: place.name for place in places}
+        self.place_names_by_id |= names_by_id
+        self.shown_places.add_places(places)
+        if result.others and list(names_by_id) == self.listed_place_ids:
+            return
+        earlier_ids = [item for item in self.looked_up_place_ids if item not in names_by_id]
+        self.looked_up_place_ids = [*earlier_ids, *names_by_id]
+        self._select_place(place_id=result.place.id)
         if result.others:
-            self._set_listed_places(
-                {item.place.id: item.place.name for item in [result, *result.others]}
-            )
+            self._set_listed_places(names_by_id)
+            self.shown_places.add_list(places, nearest_place_id=None)
+
+    def _record_ride(self, ride: RideQuery, quote: RideQuote) -> None:
+        self.ride_quote = quote
+        if ride.dropoff and ride.dropoff.place_id in self.place_names_by_id:
+            self._select_place(place_id=ride.dropoff.place_id)
+        elif ride.dropoff and ride.dropoff.kind == RideLocationKind.TEXT:
+            self._select_place(name=quote.dropoff[:MAX_NAME_LENGTH])
+
+    def _select_place(self, *, place_id: str | None = None, name: str | None = None) -> None:
+        self.focused_place_id, self.focused_name, self.is_place_selected = place_id, name, True
 
     def _record_trip_facts(self, lookup: TripLookup, facts: TripFacts) -> None:
         dates = [day.date for day in facts.days if lookup.date or day.stops]
@@ -219,4 +279,5 @@ class DialogueState:
         if names_by_id:
             self.place_names_by_id |= names_by_id
             self.listed_place_ids = list(names_by_id)
-            self.focused_place_id = self.listed_place_ids[0]
+            self.focused_place_id, self.focused_name = self.listed_place_ids[0], None
+            self.is_place_selected = len(names_by_id) == 1

@@ -9,12 +9,14 @@ from roamlark.concierge.providers.rule_based.schedules import (
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.locations import Anchor, Location
-from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_kinds import find_kind_term
 from roamlark.concierge.tools.place_search_schemas import (
     PlaceSearch,
     Visit,
 )
+from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.terms import TermMention
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.places.categories import Category
 
@@ -40,11 +42,11 @@ def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) 
     """Return the new values of the fields that searches and lookups share."""
     first_hour = _get_first_hour(previous, request)
     is_for_party = previous.is_table_request or request.utterance.contains("whole_party")
-    trip_party_size = state.find_party_size(request) if is_for_party else None
+    known_party_size = _find_known_party_size(request, state) if is_for_party else None
     return {
         "location": _update_location(previous.location, request, state),
         "schedule": update_schedule(previous.schedule, request, state, first_hour=first_hour),
-        "party_size": read_party_size(request, state) or previous.party_size or trip_party_size,
+        "party_size": read_party_size(request, state) or previous.party_size or known_party_size,
     }
 
 
@@ -57,24 +59,52 @@ def _get_first_hour(visit: Visit, request: ParsedRequest) -> int:
     return FIRST_HOURS.get(category, DEFAULT_FIRST_HOUR)
 
 
+def _find_known_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
+    sizes = [query.party_size for query in state.answered_queries if isinstance(query, Visit)]
+    return state.find_party_size(request) or next(filter(None, reversed(sizes)), None)
+
+
 def _update_location(previous: Location, request: ParsedRequest, state: DialogueState) -> Location:
     place, mention = request.place, request.place.location
-    has_last_place = isinstance(state.last_query, PlaceLookup) or (
-        state.is_mid_message and isinstance(state.last_query, PlaceSearch)
-    )
-    is_about_here = state.is_user_in_city and request.utterance.contains("nearest")
-    is_near_last_place = has_last_place and not (mention.is_stated or is_about_here)
-    if mention.is_near_reference or (mention.wants_nearest and is_near_last_place):
-        place_id = state.find_place_id(request)
-        return Location(near_place_id=place_id) if place_id else previous
+    if _is_near_last_place(request, state):
+        return _locate_last_place(request, state) or previous
+    if mention.near and (term := find_kind_term(mention.near)):
+        reference = PlaceReference(description=TermMention(term, mention.near))
+        if place_id := state.shown_places.find_place_id(reference, state.looked_up_place_ids):
+            return Location(near_place_id=place_id)
+        if request.utterance.contains("kind_as_time"):
+            # "After the theatre" says when, not which theatre.
+            return previous
     if mention.is_stated:
         return Location(area=mention.area, near=mention.near, anchor=mention.anchor)
     if mention.wants_nearest and not (previous.near or previous.near_place_id or previous.anchor):
         # "Closer" stays in the area under discussion, but "nearest pharmacy" is about here.
-        return Location(area=None if place.terms else previous.area, anchor=Anchor.USER)
+        is_about_here = place.terms and request.utterance.contains("nearest")
+        if previous.area and place.terms and not is_about_here:
+            return previous
+        return Location(area=None if is_about_here else previous.area, anchor=Anchor.USER)
     if mention.wants_nearest and place.terms and request.utterance.contains("nearest"):
         # The previous place applies only if the user's position is unknown.
         return Location(
             near=previous.near, near_place_id=previous.near_place_id, anchor=Anchor.USER
         )
     return previous
+
+
+def _is_near_last_place(request: ParsedRequest, state: DialogueState) -> bool:
+    mention, utterance = request.place.location, request.utterance
+    if mention.is_stated or (state.is_user_in_city and utterance.contains("nearest")):
+        return mention.is_near_reference
+    has_last_place = state.is_place_selected or (
+        state.is_mid_message and isinstance(state.last_query, PlaceSearch)
+    )
+    is_near = mention.wants_nearest or (utterance.contains("locative") and not request.place.topics)
+    return has_last_place and is_near and QuestionTopic.DISTANCE not in request.place.topics
+
+
+def _locate_last_place(request: ParsedRequest, state: DialogueState) -> Location | None:
+    # In "how far is the second one from there?", the reference is the subject.
+    is_origin = QuestionTopic.DISTANCE in request.place.topics
+    if place_id := state.focused_place_id if is_origin else state.find_place_id(request):
+        return Location(near_place_id=place_id)
+    return Location(near=state.focused_name) if state.focused_name else None

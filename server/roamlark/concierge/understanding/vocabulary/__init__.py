@@ -28,7 +28,10 @@ def get_words(list_name: str) -> frozenset[str]:
 def load_phrases() -> dict[str, list[str]]:
     phrases = {"boundary": sorted(get_words("boundaries"))}
     for path in sorted((DIRECTORY / "phrases").glob("*.toml")):
-        phrases |= load_vocabulary(f"phrases/{path.stem}")
+        file_phrases = load_vocabulary(f"phrases/{path.stem}")
+        if duplicate_names := phrases.keys() & file_phrases.keys():
+            raise ValueError(f"{path.name} redefines the phrases {sorted(duplicate_names)}")
+        phrases |= file_phrases
     return phrases
 
 

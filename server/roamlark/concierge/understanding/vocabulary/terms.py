@@ -30,6 +30,10 @@ class Term:
     tag: str | None = None
 
     @property
+    def is_kind(self) -> bool:
+        return self.kind in (TermKind.VENUE, TermKind.ACTIVITY)
+
+    @property
     def is_food_or_drink(self) -> bool:
         return any(category in FOOD_AND_DRINK_CATEGORIES for category in self.categories)
 

@@ -1,0 +1,176 @@
+"""Decides what a search keeps from the conversation.
+
+A search has a subject (kind, cuisine, features, price) and an occasion (where, when, who).
+"""
+
+from roamlark.concierge.providers.rule_based.schedules import (
+    build_day_input,
+    build_following_schedule,
+)
+from roamlark.concierge.providers.rule_based.search_filters import read_subject, serves_food
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.base import ProblemCode
+from roamlark.concierge.tools.locations import Location
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
+from roamlark.concierge.tools.schedule import TIMES_BY_DAY_PART, Schedule
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS, TermKind
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
+
+SNACK_TAGS = frozenset(
+    ["bagel", "bakery", "breakfast", "bubble_tea", "dessert", "donut", "ice_cream", "juice", "tea"]
+)
+FOOD_ONLY_TAGS = DIET_TAGS | {"delivery", "fine_dining", "live_music", "takeaway"}
+MAX_SAME_MEAL_HOURS = 3
+UNUSABLE_LOCATION_PROBLEMS = (
+    ProblemCode.LOCATION_NOT_FOUND,
+    ProblemCode.LOCATION_NOT_COVERED,
+    ProblemCode.AIRPORT_REQUIRED,
+)
+
+
+def get_previous_search(state: DialogueState) -> PlaceSearch | None:
+    """Return the search that a follow-up changes, without a location that could not be used."""
+    visit = state.last_query
+    if state.search is None or not isinstance(visit, Visit):
+        return None
+    search = state.search.model_copy()
+    if state.is_awaiting(*UNUSABLE_LOCATION_PROBLEMS):
+        search.location = Location()
+    if visit.is_table_request and serves_food(search):
+        search.schedule, search.party_size = visit.schedule, visit.party_size
+    return search
+
+
+def find_search_to_refine(
+    new: PlaceSearch, request: ParsedRequest, state: DialogueState
+) -> PlaceSearch | None:
+    """Return the search whose subject and occasion `request` keeps. `new` has only its own."""
+    if earlier := _find_earlier_search(new, request, state):
+        return earlier
+    previous = get_previous_search(state)
+    if previous is None or state.is_mid_message:
+        return None
+    return previous if _keeps_subject(new, previous, request, state) else None
+
+
+def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueState) -> PlaceSearch:
+    """Give a search with a new subject as much of the last occasion as its words link it to."""
+    visit, utterance, mention = state.find_last_visit(), request.utterance, request.place.location
+    if visit is None or state.is_awaiting(*UNUSABLE_LOCATION_PROBLEMS):
+        return new
+    previous = get_previous_search(state)
+    subject = new.model_copy(update=read_subject(new, request))
+    if (
+        previous
+        and not state.is_mid_message
+        and _is_same_occasion(subject, previous, request, state)
+    ):
+        fields = ("location", "schedule", "party_size")
+        return new.model_copy(update={name: getattr(previous, name) for name in fields})
+    if new.is_table_request and visit.is_table_request and _is_same_time(visit, request, state):
+        return new.model_copy(update={"schedule": visit.schedule, "party_size": visit.party_size})
+
+    is_sequel = state.is_mid_message or utterance.contains_any("sequence_word", "beforehand")
+    is_about_here = state.is_user_in_city and utterance.contains("nearest")
+    is_near = mention.is_near_reference or (mention.wants_nearest and not is_about_here)
+    is_linked = previous and utterance.contains_any("continuation", "replacement")
+    if not (is_sequel or is_near or is_linked or utterance.contains("locative")):
+        return new
+    is_other_day = request.timing.date and not (is_near or is_sequel) and state.is_user_in_city
+    location = Location() if is_other_day or not isinstance(visit, PlaceSearch) else visit.location
+    schedule = _build_linked_schedule(visit.schedule, request)
+    return new.model_copy(update={"location": location, "schedule": schedule})
+
+
+def _build_linked_schedule(previous: Schedule, request: ParsedRequest) -> Schedule:
+    if request.utterance.contains("afterwards") and not request.timing.is_stated:
+        return build_following_schedule(previous)
+    # Without "today", a time that has passed means tomorrow.
+    return Schedule(date=None if previous.date == "today" else previous.date)
+
+
+def _find_earlier_search(
+    new: PlaceSearch, request: ParsedRequest, state: DialogueState
+) -> PlaceSearch | None:
+    """Return the search that "back to the bars" or "move the table to 9" is about."""
+    if not request.utterance.contains("earlier_search"):
+        return None
+    searches = (
+        query for query in reversed(state.answered_queries) if isinstance(query, PlaceSearch)
+    )
+    return next(
+        (
+            search
+            for search in searches
+            if _get_family(search) == _get_family(new)
+            and set(search.categories) & set(new.categories)
+            and _is_same_day_part(search.schedule, request)
+        ),
+        None,
+    )
+
+
+def _keeps_subject(
+    new: PlaceSearch, previous: PlaceSearch, request: ParsedRequest, state: DialogueState
+) -> bool:
+    place, utterance = request.place, request.utterance
+    is_linked = bool(place.refinement) or utterance.contains_any("continuation", "replacement")
+    is_same_family = _get_family(new) == _get_family(previous)
+    is_same_time = _is_same_time(previous, request, state)
+    if place.list_kinds():
+        is_correction = utterance.contains_any("replacement", "change_command")
+        is_same_kind = is_same_family and bool(set(new.categories) & set(previous.categories))
+        return is_same_kind and is_linked and (is_same_time or is_correction)
+    if new.is_table_request or place.list_terms(TermKind.FOOD, TermKind.DISH):
+        return is_same_family and (is_linked or (is_same_time and not place.location.area))
+    if utterance.contains("new_subject") or (
+        utterance.contains("place_request") and not utterance.contains("vague_request")
+    ):
+        return is_same_family and place.refinement is not None
+    if place.is_indoor and not place.terms:
+        return is_same_family or not utterance.contains("place_request")
+    return serves_food(previous) or FOOD_ONLY_TAGS.isdisjoint(new.tags)
+
+
+def _is_same_occasion(
+    new: PlaceSearch, previous: PlaceSearch, request: ParsedRequest, state: DialogueState
+) -> bool:
+    """Whether `new` takes the place of `previous`, as in "a bar instead" or "drinks, not food"."""
+    utterance = request.utterance
+    rejected_terms = (mention.term for mention in request.place.terms if mention.is_negated)
+    is_replacement = utterance.contains("replacement") or any(
+        set(term.categories).intersection(previous.categories) for term in rejected_terms
+    )
+    if is_replacement and serves_food(new) == serves_food(previous):
+        return True
+    is_separate = request.place.location.area or utterance.contains("sequence_word")
+    is_same_family = _get_family(new) == _get_family(previous)
+    return is_same_family and _is_same_time(previous, request, state) and not is_separate
+
+
+def _is_same_time(previous: Visit, request: ParsedRequest, state: DialogueState) -> bool:
+    schedule, date = previous.schedule, build_day_input(request.timing.date, state)
+    is_same_day = date is None or schedule == Schedule() or date == (schedule.date or "today")
+    is_now = request.utterance.contains("hunger") and schedule != Schedule()
+    return is_same_day and _is_same_day_part(schedule, request) and not is_now
+
+
+def _is_same_day_part(schedule: Schedule, request: ParsedRequest) -> bool:
+    day_part = request.timing.day_part
+    time = schedule.time or (
+        TIMES_BY_DAY_PART[schedule.day_part].usual if schedule.day_part else None
+    )
+    if day_part is None or time is None:
+        return True
+    return abs(time.hour - TIMES_BY_DAY_PART[day_part].usual.hour) <= MAX_SAME_MEAL_HOURS
+
+
+def _get_family(search: PlaceSearch) -> Category | None:
+    """Return one category for all the searches that can stand in for each other."""
+    category = next(iter(search.categories), None)
+    if search.any_tags and SNACK_TAGS.issuperset(search.any_tags):
+        return Category.CAFE
+    if category in SIGHT_CATEGORIES:
+        return Category.LANDMARK
+    return Category.BAR if category == Category.NIGHTLIFE else category

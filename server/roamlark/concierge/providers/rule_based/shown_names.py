@@ -1,0 +1,58 @@
+"""Recognises the name of a place that an earlier answer showed."""
+
+import re
+from collections.abc import Callable
+from dataclasses import replace
+
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.terms import is_generic_name
+from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.places.names import build_name_key
+
+
+def resolve_shown_name(
+    request: ParsedRequest, state: DialogueState, parse: Callable[[str], ParsedRequest]
+) -> ParsedRequest:
+    """Parse the place part again without the name, in which "Sushi" or "Park" is no condition."""
+    match = _find_full_name(request, state) or _find_partial_name(request, state)
+    if match is None:
+        return request
+    place_id, name = match
+    other = parse(request.utterance.text.replace(name, "that place", 1))
+    if other.place.reference.name or other.place.possible_name or request.place.compared_names:
+        return request
+    reference = replace(other.place.reference, place_id=place_id)
+    return replace(request, timing=other.timing, place=replace(other.place, reference=reference))
+
+
+def _find_full_name(request: ParsedRequest, state: DialogueState) -> tuple[str, str] | None:
+    utterance = request.utterance
+    text_key = f" {build_name_key(utterance.text)} "
+    for place_id, name in reversed(state.place_names_by_id.items()):
+        key = build_name_key(name)
+        if " " not in key or f" {key} " not in text_key or _is_area(key, request):
+            continue
+        if is_generic_name(key) and name not in utterance.text:
+            continue
+        words = re.escape(Utterance(name).normalized.removeprefix("the ").removesuffix(" ."))
+        if match := re.search(rf"(?<!\S)(the )?{words}(?!\S)", utterance.normalized):
+            return place_id, utterance.get_source(match.span())
+    return None
+
+
+def _find_partial_name(request: ParsedRequest, state: DialogueState) -> tuple[str, str] | None:
+    """Match "Majestic" with Café Majestic, but not "Soho" with Soho Grand Hotel."""
+    name = request.place.reference.name or request.place.possible_name
+    words = set(build_name_key(name or "").split())
+    for place_id in state.listed_place_ids if name else []:
+        place_words = build_name_key(state.place_names_by_id[place_id]).split()
+        other_words = " ".join(word for word in place_words if word not in words)
+        is_clear = request.place.reference.name or is_generic_name(other_words)
+        if name and words.issubset(place_words) and is_clear:
+            return place_id, name
+    return None
+
+
+def _is_area(key: str, request: ParsedRequest) -> bool:
+    return key == build_name_key(request.place.location.area or "")

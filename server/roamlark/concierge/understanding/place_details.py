@@ -1,0 +1,62 @@
+"""Runs the parsing steps that read a message as a search for places or a question about one."""
+
+from dataclasses import replace
+
+from roamlark.concierge.understanding import questions
+from roamlark.concierge.understanding.conditions import (
+    COURTESY_PHRASES,
+    extract_unknown_place_conditions,
+)
+from roamlark.concierge.understanding.destinations import extract_known_destinations
+from roamlark.concierge.understanding.leftovers import read_leftovers
+from roamlark.concierge.understanding.locations import extract_location, find_trailing_name
+from roamlark.concierge.understanding.names import extract_place_name, find_possible_name
+from roamlark.concierge.understanding.quantities import Price
+from roamlark.concierge.understanding.request import PlaceDetails, Refinement
+from roamlark.concierge.understanding.terms import extract_terms, extract_unlisted_food
+from roamlark.concierge.understanding.utterance import Utterance
+
+
+def extract_place_details(utterance: Utterance) -> PlaceDetails:
+    utterance.consume_all("rejected_area")
+    ranking = utterance.consume_member("ranking", questions.Ranking)
+    position = questions.extract_position(utterance)
+    comparison = utterance.consume_member("refinement", [Refinement.CHEAPER, Refinement.FANCIER])
+    price = utterance.consume_member("price", Price)
+    unchecked_matches = utterance.consume_all("waterside")
+    name = extract_place_name(utterance, "questioned_name")
+    location = extract_location(utterance)
+    compared_names = questions.extract_compared_names(utterance.copy())
+    utterance.consume_all("table_word")
+    name = name or extract_place_name(utterance, "venue")
+    for phrase_name in ("meal_as_time", "impersonal_pronoun"):
+        utterance.consume_all(phrase_name)
+    is_indoor = bool(utterance.consume_all("indoors"))
+    possible_name = find_possible_name(utterance)
+    unchecked_matches += utterance.consume_all("unchecked_condition")
+    terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
+    if not location.area and (destinations := extract_known_destinations(utterance)):
+        location = replace(location, area=destinations[0].name)
+    is_pronoun = any(utterance.find_matches("pronoun_reference"))
+    topics = questions.extract_topics(utterance)
+    refinement = comparison or utterance.consume_member("refinement", Refinement)
+    for phrase_name in COURTESY_PHRASES:
+        utterance.consume_all(phrase_name)
+    unknown_conditions = extract_unknown_place_conditions(utterance.copy())
+    description = None if name else questions.find_description(utterance)
+    return PlaceDetails(
+        location=location,
+        terms=terms,
+        price=price,
+        reference=questions.PlaceReference(name, position, is_pronoun, ranking, description),
+        possible_name=possible_name,
+        compared_names=compared_names,
+        topics=topics,
+        refinement=refinement,
+        is_indoor=is_indoor,
+        unchecked_conditions=[match[0] for match in unchecked_matches],
+        unknown_conditions=unknown_conditions,
+        unparsed_words=[word[0] for word in utterance.list_unparsed_words()],
+        leftovers=read_leftovers(utterance, unknown_conditions),
+        trailing_name=find_trailing_name(utterance),
+    )
