@@ -25,7 +25,7 @@ async def find_plan_by_token(db: AsyncSession, *, token: str) -> Plan | None:
 async def get_invitation(db: AsyncSession, *, token: str, user: User) -> InvitationRead:
     plan = _require_valid_link(await find_plan_by_token(db, token=token), token, user)
     invitees = _list_invitees(plan, token, user)
-    suggested_guest = _find_personal_guest(plan, token) or _match_name(invitees, user)
+    suggested_guest = _select_invitee(plan, token, user, guest_id=None)
     counts = await db.scalars(select(STOP_COUNT).where(Plan.id == plan.id))
     return InvitationRead(
         plan=build_plan_summary(plan, viewer_id=user.id, stop_count=counts.one()),

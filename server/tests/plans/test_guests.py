@@ -90,6 +90,15 @@ async def test_personal_link_after_shared_link_leaves_one_row(client, guest_clie
     assert await list_answers(client, plan) == [("Jonas", "maybe")]
 
 
+async def test_answered_personal_link_suggests_no_guest(client, other_client, plan):
+    _, token = await invite_guest(client, plan)
+    await answer_invitation(other_client, token)
+
+    response = await other_client.get(f"/v1/invitations/{token}")
+
+    assert response.json()["suggestedGuestId"] is None
+
+
 async def test_personal_link_admits_one_user(
     client, other_client, plan, create_user, create_client
 ):

@@ -8,9 +8,10 @@ import { PLAN_LIMITS } from "@config/planLimits";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 import { usePlanWrite } from "@hooks/usePlanWrite";
 import { createId } from "@utils/createId";
+import GuestRow from "./GuestRow";
 import PersonalLinkCard from "./PersonalLinkCard";
 
-/** Asks for a guest's name, then shows their personal link. */
+/** Asks for a guest's name, then shows their personal link until they reply. */
 const InviteSheet = ({ plan, onClose }) => {
   const { t } = useTranslation();
   const [guestId] = useState(createId);
@@ -20,6 +21,7 @@ const InviteSheet = ({ plan, onClose }) => {
   const name = nameText.trim();
   const guest =
     invitation.isSuccess && plan.guests.find(({ id }) => id === guestId);
+  const hasJoined = guest && guest.rsvp !== "invited";
 
   useAnnouncement(guest && t("plans.guests.personalLinkTitle", { name }));
 
@@ -51,9 +53,9 @@ const InviteSheet = ({ plan, onClose }) => {
       isDirty={Boolean(name) && !guest}
       onClose={onClose}
     >
-      {guest ? (
-        <PersonalLinkCard plan={plan} guest={guest} />
-      ) : (
+      {hasJoined && <GuestRow guest={guest} />}
+      {guest && !hasJoined && <PersonalLinkCard plan={plan} guest={guest} />}
+      {!guest && (
         <TextField
           label={t("plans.guests.name")}
           hint={t("plans.guests.nameHint")}

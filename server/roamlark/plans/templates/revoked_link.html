@@ -2,7 +2,7 @@
 {% from "pages/templates/artwork.html" import render_artwork %}
 
 {% block title %}This link no longer works{% endblock %}
-{% block description %}The owner replaced the link or deleted the Plan. Ask them for a new one.{% endblock %}
+{% block description %}The link has been withdrawn, or the Plan deleted. Ask the owner for a new one.{% endblock %}
 
 {% block content %}
 <div class="message">
