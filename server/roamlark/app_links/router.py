@@ -39,6 +39,7 @@ async def render_chat_page(runtime: AppRuntime, text: str = "") -> Response:
     return _render_link_page(runtime, link_pages.build_screen_page(app_path))
 
 
+@router.get("/")
 @router.get("/esims")
 @router.get("/games")
 @router.get("/map")
@@ -50,6 +51,14 @@ async def render_chat_page(runtime: AppRuntime, text: str = "") -> Response:
 async def render_screen_page(request: Request, runtime: AppRuntime) -> Response:
     app_path = quote(request.url.path.removeprefix("/"))
     return _render_link_page(runtime, link_pages.build_screen_page(app_path))
+
+
+@router.get("/invitations/")
+@router.get("/places/")
+@router.get("/referrals/")
+@router.get("/rooms/")
+async def render_truncated_link_page(runtime: AppRuntime) -> Response:
+    return _render_link_page(runtime, None)
 
 
 def _render_link_page(runtime: Runtime, page: link_pages.LinkPage | None) -> Response:

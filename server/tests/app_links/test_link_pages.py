@@ -74,7 +74,9 @@ async def test_room_code_is_shown_in_upper_case(anonymous_client):
     assert ">ABC234<" in response.text
 
 
-@pytest.mark.parametrize("path", ["/places/missing", "/rooms/AB", "/referrals/%3Cscript%3E"])
+@pytest.mark.parametrize(
+    "path", ["/invitations/", "/places/missing", "/rooms/AB", "/referrals/%3Cscript%3E"]
+)
 async def test_malformed_link_gets_a_not_found_page(anonymous_client, path):
     response = await anonymous_client.get(path)
 
