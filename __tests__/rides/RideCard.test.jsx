@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import Button from "@components/Button";
 import RideCard from "@components/rides/RideCard";
+import RideDetails from "@components/rides/RideDetails";
 import { listAnnouncements } from "../support/announcements";
 import { httpMock, listRequestBodies } from "../support/httpMock";
 import { advanceTime, renderWithProviders } from "../support/render";
@@ -50,6 +51,12 @@ test.each([
   await renderRide(fields);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a ride that is in a Plan does not offer Add to Plan", async () => {
+  await renderWithProviders(<RideDetails isInPlan ride={RIDE} />);
+
+  expect(screen.queryByText("Add to Plan")).not.toBeOnTheScreen();
 });
 
 test("a refused booking shows the reason and opens no link", async () => {

@@ -56,7 +56,7 @@ const ItemSheetActions = ({ item, isDirty, onDelete, onClose }) => {
         />
       </ButtonRow>
       {openSheet === "ride" && (
-        <RideSheet rideId={item.ride.id} onClose={closeSheet} />
+        <RideSheet isInPlan rideId={item.ride.id} onClose={closeSheet} />
       )}
       {openSheet === "discard" && (
         <DiscardSheet onDiscard={showPlace} onClose={closeSheet} />

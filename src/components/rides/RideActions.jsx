@@ -64,13 +64,17 @@ const listActionRows = (ride, state) => {
   ];
 };
 
-const RideActions = ({ ride, state }) => {
+const RideActions = ({ ride, state, isInPlan }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const booking = useBookRide(ride.id);
   const openHandoff = useOpenHandoff();
   const [sheetAction, setSheetAction] = useState(null);
   const Sheet = SHEETS_BY_ACTION[sheetAction];
+  const isOffered = ([action]) => !isInPlan || action !== "addToPlan";
+  const rows = listActionRows(ride, state)
+    .map((row) => Object.entries(row).filter(isOffered))
+    .filter((row) => row.length > 0);
 
   const runAction = (action) => {
     booking.reset();
@@ -100,10 +104,8 @@ const RideActions = ({ ride, state }) => {
     <>
       <ErrorBanner error={booking.error} />
       <View style={styles.rows}>
-        {listActionRows(ride, state).map((row, index) => (
-          <ButtonRow key={index}>
-            {Object.entries(row).map(renderButton)}
-          </ButtonRow>
+        {rows.map((row, index) => (
+          <ButtonRow key={index}>{row.map(renderButton)}</ButtonRow>
         ))}
       </View>
       {Sheet && <Sheet ride={ride} onClose={() => setSheetAction(null)} />}

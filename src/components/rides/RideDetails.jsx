@@ -11,7 +11,7 @@ import RideStateBanner from "./RideStateBanner";
 import RideStatusBadge from "./RideStatusBadge";
 
 /** The content that `RideCard` and `RideSheet` share. */
-const RideDetails = ({ ride, hasBadge }) => {
+const RideDetails = ({ ride, hasBadge, isInPlan }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const state = useRideState(ride);
@@ -22,7 +22,7 @@ const RideDetails = ({ ride, hasBadge }) => {
       <RideHeadline ride={ride} />
       <RideRoute ride={ride} />
       <RideStateBanner ride={ride} state={state} />
-      <RideActions ride={ride} state={state} />
+      <RideActions ride={ride} state={state} isInPlan={isInPlan} />
       {!isOnline && <Note icon={WifiOff} text={t("rides.offline")} />}
       {isOnline && state === "draft" && ride.providerName && (
         <Note text={t("rides.draftNote", { provider: ride.providerName })} />

@@ -5,7 +5,7 @@ import QueryBoundary from "@components/QueryBoundary";
 import { useRide } from "@hooks/useRide";
 import RideDetails from "./RideDetails";
 
-const RideSheet = ({ rideId, onClose }) => {
+const RideSheet = ({ rideId, isInPlan, onClose }) => {
   const { t } = useTranslation();
   const rideQuery = useRide(rideId);
 
@@ -16,7 +16,7 @@ const RideSheet = ({ rideId, onClose }) => {
       onClose={onClose}
     >
       <QueryBoundary query={rideQuery}>
-        {(ride) => <RideDetails hasBadge ride={ride} />}
+        {(ride) => <RideDetails hasBadge isInPlan={isInPlan} ride={ride} />}
       </QueryBoundary>
     </BottomSheet>
   );

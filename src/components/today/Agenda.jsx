@@ -21,7 +21,7 @@ const Agenda = ({
   const openPlace = useOpenPlace();
   const openPlan = useOpenPlan();
   const { data: stars } = useStars();
-  const [openRideId, setOpenRideId] = useState(null);
+  const [openRide, setOpenRide] = useState(null);
   const featuredPlan = mainEntry ? undefined : plans[0];
   const timedEntry = [mainEntry, ...nextEntries].find(
     (entry) => entry?.plan && entry.item.time,
@@ -31,7 +31,7 @@ const Agenda = ({
     if (item.place) {
       openPlace(item.place, palette);
     } else if (item.ride && (!plan || plan.isOwner)) {
-      setOpenRideId(item.ride.id);
+      setOpenRide({ rideId: item.ride.id, isInPlan: Boolean(plan) });
     } else {
       openPlan(plan.id, day);
     }
@@ -68,8 +68,8 @@ const Agenda = ({
         plans={plans.filter((plan) => plan !== featuredPlan)}
         nowMs={nowMs}
       />
-      {openRideId && (
-        <RideSheet rideId={openRideId} onClose={() => setOpenRideId(null)} />
+      {openRide && (
+        <RideSheet {...openRide} onClose={() => setOpenRide(null)} />
       )}
     </TodayColumns>
   );
