@@ -32,8 +32,8 @@ export const createPersistOptions = (storage) => ({
   maxAge: Infinity,
   dehydrateOptions: {
     // The default would drop cached data whose latest refetch failed.
-    shouldDehydrateQuery: (query) =>
-      query.meta?.isPersisted && query.state.data !== undefined,
+    shouldDehydrateQuery: ({ meta, state: { data } }) =>
+      data !== undefined && (meta?.isPersisted || meta?.shouldPersist?.(data)),
     shouldDehydrateMutation: () => false,
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },

@@ -13,6 +13,8 @@ export const usePlaceRewards = (placeId) => {
   const { data: rewards = {} } = useQuery({
     queryKey: QUERY_KEYS.placeRewards(placeId),
     queryFn: () => getPlaceRewards(placeId),
+    // Without this, an offline start would offer a check-in that is already done.
+    meta: { shouldPersist: ({ nextCheckInAt }) => Boolean(nextCheckInAt) },
   });
 
   const findQueuedPayload = (kind) =>
