@@ -26,7 +26,9 @@ const AiConsentSheet = ({ text, onGranted, onClose }) => {
   return (
     <ConsentSheet
       icon={ShieldCheck}
-      title={t("chat.consent.ai.title", { recipient })}
+      title={t(`chat.consent.ai.${text ? "title" : "resumeTitle"}`, {
+        recipient,
+      })}
       message={t(`chat.consent.ai.${isBuiltIn ? "builtIn" : "external"}`, {
         recipient,
       })}
