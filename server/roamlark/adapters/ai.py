@@ -62,6 +62,18 @@ class PastTurn:
 
 
 @dataclass(frozen=True)
+class OutlineStop:
+    name: str
+    date: date
+    labels: frozenset[str] = frozenset()
+    """The place's category and tags, and "lunch" or "dinner" for a meal."""
+    start_minute: int | None = None
+    visit_minutes: int = 0
+    is_new: bool = False
+    """Whether the last revision added the stop."""
+
+
+@dataclass(frozen=True)
 class TripOutline:
     """The draft under discussion, or else the user's current or next Plan."""
 
@@ -70,6 +82,7 @@ class TripOutline:
     party_size: int | None = None
     arrival_time: time | None = None
     departure_time: time | None = None
+    stops: tuple[OutlineStop, ...] = ()
 
     def list_dates(self, city_name: str | None = None) -> list[date]:
         return [day for day, name in self.city_names_by_date.items() if city_name in (None, name)]

@@ -1,6 +1,7 @@
 """The trips that a message can refer to: the draft under discussion and the current Plan."""
 
 import datetime as dt
+from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
@@ -9,13 +10,14 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roamlark.adapters.ai import TripOutline
+from roamlark.adapters.ai import OutlineStop, TripOutline
 from roamlark.plans.models import Plan, Rsvp
 from roamlark.trip_planner.itinerary import Day, Itinerary
+from roamlark.trip_planner.minutes import sum_minutes
 from roamlark.trip_planner.models import TripDraft
 from roamlark.trip_planner.outcome import RefusalError
 from roamlark.trip_planner.plan_reading import read_plan_itinerary
-from roamlark.trip_planner.requests import MAX_PARTY_SIZE
+from roamlark.trip_planner.requests import MAX_PARTY_SIZE, MAX_PLACE_NAME_LENGTH
 
 MAX_UNSAVED_DRAFT_AGE = dt.timedelta(days=7)
 
@@ -25,6 +27,7 @@ class Trip:
     itinerary: Itinerary
     is_saved: bool
     party_size: int | None
+    previous_itinerary: Itinerary | None = None
 
     def find_day(self, date: dt.date) -> Day | None:
         return next((day for day in self.itinerary.days if day.date == date), None)
@@ -40,7 +43,23 @@ class Trip:
             party_size=self.party_size,
             arrival_time=self.itinerary.arrival_time,
             departure_time=self.itinerary.departure_time,
+            stops=tuple(self._iterate_outline_stops()),
         )
+
+    def _iterate_outline_stops(self) -> Iterator[OutlineStop]:
+        new_names = self.itinerary.list_names_absent_from(self.previous_itinerary or self.itinerary)
+        for day in self.itinerary.days:
+            for stop in day.stops:
+                yield OutlineStop(
+                    name=stop.place.name[:MAX_PLACE_NAME_LENGTH],
+                    date=day.date,
+                    labels=stop.place.labels | {stop.role},
+                    start_minute=stop.span.start if stop.span else None,
+                    visit_minutes=sum_minutes([stop.span])
+                    if stop.span
+                    else stop.place.visit_minutes,
+                    is_new=stop.place.name in new_names,
+                )
 
 
 def get_local_time(day: Day, now: dt.datetime) -> dt.datetime:
@@ -70,7 +89,9 @@ async def list_trips(
     trips = []
     party_size = draft.itinerary.preferences.party_size if draft else None
     if draft and (plan is None or draft.plan_id != plan.id):
-        trips.append(Trip(draft.itinerary, draft.plan_id is not None, party_size))
+        trips.append(
+            Trip(draft.itinerary, draft.plan_id is not None, party_size, draft.base_itinerary)
+        )
         party_size = None
     if plan:
         # A Plan without a city has no itinerary.

@@ -7,6 +7,7 @@ from typing import Annotated
 from pydantic import Field
 
 from roamlark.core.schemas import RequestModel
+from roamlark.trip_planner.minutes import Span, convert_to_minute, round_up
 
 MAX_TRIP_DAY_COUNT = 30
 MAX_LABEL_COUNT = 40
@@ -38,6 +39,16 @@ class Meal(StrEnum):
     DINNER = "dinner"
 
 
+class TimeRange(RequestModel):
+    start: time = time.min
+    end: time = time(23, 59)
+
+    @property
+    def span(self) -> Span:
+        start, end = (round_up(convert_to_minute(value)) for value in (self.start, self.end))
+        return Span(start, max(start, end))
+
+
 class TripPreferences(RequestModel):
     interests: Labels = Field(default_factory=list)
     exclusions: Labels = Field(default_factory=list)
@@ -53,6 +64,8 @@ class TripPreferences(RequestModel):
     """The start of every day, as in "nothing before 10"."""
     latest_end_time: time | None = None
     """The end of every day, as in "back by 6". It includes the way to the hotel."""
+    free_time: TimeRange | None = None
+    """The hours of every day that stay free of stops."""
 
 
 class CityStay(RequestModel):

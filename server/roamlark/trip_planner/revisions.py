@@ -6,7 +6,6 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from roamlark.core.schemas import RequestModel
-from roamlark.trip_planner.minutes import Span, convert_to_minute, round_up
 from roamlark.trip_planner.requests import (
     Budget,
     DayCount,
@@ -15,6 +14,7 @@ from roamlark.trip_planner.requests import (
     Meal,
     PartySize,
     PlaceName,
+    TimeRange,
 )
 
 DayReference = Annotated[int, Field(ge=-1, le=99)] | date
@@ -22,16 +22,6 @@ DayReference = Annotated[int, Field(ge=-1, le=99)] | date
 
 MAX_ADDED_PLACE_COUNT = 5
 MAX_VISIT_MINUTES = 480
-
-
-class TimeRange(RequestModel):
-    start: time = time.min
-    end: time = time(23, 59)
-
-    @property
-    def span(self) -> Span:
-        start, end = (round_up(convert_to_minute(value)) for value in (self.start, self.end))
-        return Span(start, max(start, end))
 
 
 class StopSelector(RequestModel):

@@ -64,7 +64,9 @@ async def test_arrival_time_keeps_earlier_revisions(chat, sights):
 async def test_shorter_trip_keeps_conditions_added_by_revision(chat, sights):
     texts = ["2 days in lisbon", "i dont want to go to any museums", "make it 1 day"]
 
-    assert "no museums" in (await chat.get_reply(*texts))["text"]
+    [day] = (await chat.get_card(*texts))["trip"]["days"]
+
+    assert Category.MUSEUM not in [stop["place"]["category"] for stop in day["stops"]]
 
 
 async def test_must_see_is_added_to_the_draft(chat, sights, create_place):
@@ -106,9 +108,9 @@ async def test_days_end_by_the_finishing_time(chat, sights, texts):
 
 
 async def test_new_trip_names_an_unsupported_condition(chat, sights):
-    reply = await chat.get_reply("a day in lisbon, afternoons free")
+    reply = await chat.get_reply("a day in lisbon, by bike")
 
-    assert "I couldn’t take “afternoons free” into account." in reply["text"]
+    assert "I couldn’t take “by bike” into account." in reply["text"]
 
 
 async def test_revision_names_the_condition_that_it_left_out(chat, sights):
@@ -119,13 +121,13 @@ async def test_revision_names_the_condition_that_it_left_out(chat, sights):
 
 
 async def test_unsupported_revision_says_that_the_trip_is_unchanged(chat, sights):
-    reply = await chat.get_reply("a day in lisbon", "we need an afternoon nap")
+    reply = await chat.get_reply("a day in lisbon", "we get around by bike")
 
-    assert reply["text"] == "I couldn’t take “afternoon nap” into account. The trip is unchanged."
+    assert reply["text"] == "I couldn’t take “around by bike” into account. The trip is unchanged."
 
 
 async def test_wheelchair_access_reaches_the_planner(chat, sights):
-    reply = await chat.get_reply("a day in lisbon", "step free please", "make it 1 day")
+    reply = await chat.get_reply("a day in lisbon", "step free please", "plan 2 days in lisbon")
 
     assert "I kept in mind wheelchair access" in reply["text"]
 

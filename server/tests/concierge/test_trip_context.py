@@ -172,7 +172,7 @@ async def test_question_about_the_next_city_describes_the_transfer(chat, sights,
 async def test_unclear_message_about_a_stop_says_when_it_is(chat, current_plan):
     reply = await chat.get_reply("what time is dinner", "has the azul made it in")
 
-    assert reply["text"] == "Museu Azul is today at 15:00."
+    assert reply["text"] == "Museu Azul is today from 15:00 to 16:00."
 
 
 async def test_party_can_grow_by_a_number(chat, draft):

@@ -6,7 +6,8 @@ from roamlark.places.categories import Category
 from roamlark.trip_planner import revisions
 from roamlark.trip_planner.itinerary import Role
 from roamlark.trip_planner.outcome import RefusalError
-from roamlark.trip_planner.revisions import StopSelector, TimeRange
+from roamlark.trip_planner.requests import TimeRange
+from roamlark.trip_planner.revisions import StopSelector
 from tests.trip_planner.builders import build_place, get_end, get_start, plan_days, revise_trip
 
 TOWER = build_place("Tower", opening_hours="10:00-17:00")

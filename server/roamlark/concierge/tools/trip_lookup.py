@@ -16,9 +16,10 @@ from roamlark.places.cities import get_city
 from roamlark.places.models import Place
 from roamlark.places.names import build_name_key, build_search_name
 from roamlark.places.travel import TravelMode, estimate_travel
+from roamlark.trip_planner.inputs import find_stop_name
 from roamlark.trip_planner.itinerary import Day, Role, Stop
-from roamlark.trip_planner.minutes import convert_to_time
-from roamlark.trip_planner.requests import Meal
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY, convert_to_time
+from roamlark.trip_planner.requests import Label, Meal
 from roamlark.trip_planner.wording import describe_transfer
 
 
@@ -28,7 +29,12 @@ class TripLookup(RequestModel):
     date: DayInput | None = None
     meal: Meal | None = None
     stop_name: NameText | None = None
+    label: Label | None = Field(default=None, description="A category or tag, such as museum")
     shows_card: bool = Field(default=False, description="Show the draft's card again")
+
+    @property
+    def is_about_stops(self) -> bool:
+        return bool(self.meal or self.stop_name or self.label)
 
 
 class StopFacts(BaseModel):
@@ -36,6 +42,7 @@ class StopFacts(BaseModel):
     name: str
     role: Role
     time: dt.time | None = None
+    end_time: dt.time | None = None
     has_entry_fee: bool = False
     is_free: bool = False
 
@@ -67,6 +74,9 @@ async def get_trip(db: AsyncSession, context: TurnContext, lookup: TripLookup) -
     if lookup.date:
         context.discussed_city = get_city(days[0].city.id)
 
+    if lookup.stop_name and not any(_select_stops(day, lookup) for day in days):
+        name = await find_stop_name(db, itinerary=context.trips[0].itinerary, name=lookup.stop_name)
+        lookup = lookup.model_copy(update={"stop_name": name or lookup.stop_name})
     matches = [(day, stop) for day in days for stop in _select_stops(day, lookup)]
     if lookup.shows_card and context.draft_id:
         context.cards.append(TripReference(draft_id=context.draft_id))
@@ -114,6 +124,7 @@ def _select_stops(day: Day, lookup: TripLookup) -> list[Stop]:
         stop
         for stop in day.stops
         if (lookup.meal is None or lookup.meal.value == stop.role.value)
+        and (lookup.label is None or lookup.label in stop.place.labels)
         and f" {name_key}" in build_search_name(stop.place.name)
     ]
 
@@ -136,6 +147,7 @@ def _build_stop_facts(stop: Stop) -> StopFacts:
         name=stop.place.name,
         role=stop.role,
         time=convert_to_time(stop.span.start) if stop.span else None,
+        end_time=convert_to_time(stop.span.end % MINUTES_PER_DAY) if stop.span else None,
         has_entry_fee=stop.place.has_entry_fee,
         is_free=stop.place.price_level == 0,
     )

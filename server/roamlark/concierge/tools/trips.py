@@ -58,7 +58,13 @@ class TripQuery(RequestModel):
     is_for_saved_plan: bool = Field(
         default=False, description="Apply `revisions` to the user's current Plan, not to a draft"
     )
-    is_undo: bool = Field(default=False, description="Take back the last revision")
+    is_undo: bool = Field(
+        default=False, description="Take back the last revision, before any `revisions`"
+    )
+
+    @property
+    def is_new_trip(self) -> bool:
+        return not (self.revisions or self.is_undo)
 
 
 class TripOutcome(BaseModel):
@@ -76,9 +82,10 @@ async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) ->
     """Draft a day-by-day trip, or revise one. The user saves or applies it by tapping the card."""
     if query.is_undo:
         result = await _undo_revision(db, context)
-    elif query.revisions:
+        context.draft_id = result.draft.id if result.draft else context.draft_id
+    if query.revisions:
         result = await _revise_trip(db, context, query)
-    else:
+    elif not query.is_undo:
         result = await _create_trip(db, context, query)
     # The planner's sentences can quote a Plan's title or notes.
     outcome = TripOutcome(
@@ -177,11 +184,12 @@ async def _undo_revision(db: AsyncSession, context: TurnContext) -> TripResult:
 
 
 async def _resolve_added_cities(db: AsyncSession, query: TripQuery) -> list[Revision]:
-    if not query.stays:
-        return query.revisions
-    city = await destinations.resolve_city(db, query.stays[0].destination)
-    await destinations.require_coverage(db, city)
-    return [
-        AddDays(day_count=item.day_count, city_id=city.id) if isinstance(item, AddDays) else item
-        for item in query.revisions
-    ]
+    """Give each `AddDays` the city of the next of `query.stays`."""
+    stays = iter(query.stays)
+    revisions = []
+    for revision in query.revisions:
+        if isinstance(revision, AddDays) and (stay := next(stays, None)):
+            city = await destinations.resolve_city(db, stay.destination)
+            revision = AddDays(day_count=revision.day_count, city_id=city.id)
+        revisions.append(revision)
+    return revisions

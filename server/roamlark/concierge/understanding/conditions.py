@@ -11,11 +11,13 @@ MAX_LIST_MESSAGE_WORD_COUNT = 20
 COURTESY_PHRASES = ("greeting", "thanks", "farewell")
 # The trip steps test for these phrases without consuming them.
 UNDERSTOOD_TRIP_PHRASES = (
-    "revision_swap",
+    "verb_swap",
     "revision_slower",
     "revision_faster",
     "refinement_cheaper",
     "late_start",
+    "daily_free_time",
+    "day_start_word",
     "early_finish",
     "children",
     "limited_mobility",

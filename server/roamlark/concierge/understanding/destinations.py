@@ -31,7 +31,7 @@ class Destination:
 def extract_known_destinations(utterance: Utterance) -> list[Destination]:
     destinations: list[Destination] = []
     for word in WORD_PATTERN.finditer(utterance.remaining):
-        span = None if word[0] in get_words("boundaries") else _match_destination(utterance, word)
+        span = _match_destination(utterance, word)
         if span is None:
             continue
         if utterance.has_prefix(span[0], "correction"):
@@ -40,6 +40,18 @@ def extract_known_destinations(utterance: Utterance) -> list[Destination]:
         if not (is_qualifier or utterance.has_prefix(span[0], "negation_prefix")):
             destinations.append(Destination(utterance.get_source(span), span))
         utterance.consume_span(span)
+    return destinations
+
+
+def list_mentioned_destinations(utterance: Utterance) -> list[Destination]:
+    """Return every destination among the unconsumed words, also one that is negated."""
+    utterance = utterance.copy()
+    destinations: list[Destination] = []
+    for word in WORD_PATTERN.finditer(utterance.remaining):
+        if span := _match_destination(utterance, word):
+            if not (destinations and _is_qualifier(utterance, span, destinations[-1])):
+                destinations.append(Destination(utterance.get_source(span), span))
+            utterance.consume_span(span)
     return destinations
 
 
@@ -90,6 +102,8 @@ def _is_qualifier(utterance: Utterance, span: Span, previous: Destination) -> bo
 
 
 def _match_destination(utterance: Utterance, first_word: Match) -> Span | None:
+    if first_word[0] in get_words("boundaries"):
+        return None
     is_introduced = utterance.has_prefix(first_word.start(), "destination_prefix")
     is_known = is_destination if is_introduced else is_well_known_destination
     span = find_destination_span(utterance, first_word.start(), is_known)

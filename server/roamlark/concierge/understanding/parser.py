@@ -10,7 +10,6 @@ from roamlark.concierge.understanding.dates import DateContext
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.place_details import extract_place_details
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.revisions import extract_revisions
 from roamlark.concierge.understanding.routes import extract_route
 from roamlark.concierge.understanding.timing import extract_timing
 from roamlark.concierge.understanding.trips import extract_elliptic_durations, extract_trip_details
@@ -39,7 +38,6 @@ def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> Pa
     dates = DateContext(today, trip_dates)
     utterance = Utterance(text)
     utterance.discard_phrase("aside")
-    revisions = extract_revisions(utterance.copy(), dates)
     data_amount = utterance.consume_phrase("data_amount")
     money_amount = quantities.extract_money_amount(utterance)
     durations = _extract_durations(utterance)
@@ -57,7 +55,6 @@ def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> Pa
         place=extract_place_details(utterance.copy()),
         route=extract_route(utterance.copy()),
         trip=extract_trip_details(utterance.copy(), durations),
-        revisions=revisions,
     )
 
 

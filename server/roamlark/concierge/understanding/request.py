@@ -12,7 +12,6 @@ from roamlark.concierge.understanding.trips import TripDetails
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
 from roamlark.places.categories import Category
-from roamlark.trip_planner.revisions import Revision
 
 GENERAL_SIGHTS_LABEL = "sights"
 
@@ -96,7 +95,6 @@ class ParsedRequest:
     place: PlaceDetails
     route: Route
     trip: TripDetails
-    revisions: list[Revision]
 
     @property
     def day_count(self) -> int | None:

@@ -16,7 +16,7 @@ from roamlark.concierge.understanding.gazetteer import (
 from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.quantities import Duration
 from roamlark.concierge.understanding.terms import TermMention, extract_terms, is_generic_name
-from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
 from roamlark.trip_planner.requests import Pace
 
 LIST_ITEM_PATTERN = re.compile(r"(?!and |, )\S.*?(?= , | and |$)")
@@ -70,7 +70,8 @@ def _extract_must_see_names(utterance: Utterance) -> list[str]:
         while item := LIST_ITEM_PATTERN.match(utterance.remaining, position, end):
             name = utterance.get_source(item.span())
             is_count = item[0][0].isdigit()
-            if not (is_count or is_generic_name(item[0]) or is_well_known_destination(name)):
+            is_kind = is_generic_name(item[0]) or contains_phrase(item[0], "unnamed_sights")
+            if not (is_count or is_kind or is_well_known_destination(name)):
                 names.append(name)
                 utterance.consume_span(item.span())
             separator = re.match(r" (, and|,|and) |", utterance.remaining[item.end() : end])

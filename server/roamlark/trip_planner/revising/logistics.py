@@ -71,7 +71,9 @@ def clear_time(itinerary: Itinerary, revision: ClearTime, context: RevisionConte
     days = select_days(itinerary, revision.day)
     if span == Span(0, MINUTES_PER_DAY):
         days = [select_one_day(itinerary, revision.day, "Keep day {} free")]
-    revised = itinerary
+    revised = (
+        itinerary.replace_preferences(free_time=revision.time_range) if len(days) > 1 else itinerary
+    )
     for day in days:
         cleared_day = replace(day, cleared_spans=(*day.cleared_spans, span))
         revised = revised.replace_day(_refit_day(cleared_day, itinerary.preferences))

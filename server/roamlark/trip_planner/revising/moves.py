@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from roamlark.trip_planner.itinerary import Day, Itinerary, Stop, find_nearest_trip_city
-from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, format_minute, round_up
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, format_minute, round_down, round_up
 from roamlark.trip_planner.new_trip import explain_misfit
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.revising.context import RevisionContext
@@ -35,22 +35,16 @@ def move_stop(itinerary: Itinerary, revision: MoveStop, context: RevisionContext
     if start_span and selector.meal and not (selector.day or selector.name or revision.day):
         return _move_daily_meals(itinerary, revision, start_span)
     target_day = select_day(itinerary, revision.day) if revision.day else None
-    destination = [
-        f"day {itinerary.get_day_number(target_day)}" if target_day else None,
-        format_minute(start_span.start)
-        if start_span and start_span.start == start_span.end
-        else None,
-    ]
-    template = (
-        f"Move {{}} to {' at '.join(filter(None, destination))}" if any(destination) else "{}"
-    )
-    day, stop = select_stop(itinerary, selector, template)
+    suffix = f"to day {itinerary.get_day_number(target_day)}" if target_day else ""
+    if start_span:
+        suffix = f"{suffix} at {format_minute(round_down(sum(start_span) / 2))}".strip()
+    day, stop = select_stop(itinerary, selector, "Move", suffix)
     return _move_to_day(itinerary, day, stop, target_day or day, start_span)
 
 
 def resize_stop(itinerary: Itinerary, revision: ResizeStop, context: RevisionContext) -> Outcome:
     minutes = round_up(revision.visit_minutes)
-    day, stop = select_stop(itinerary, revision.stop, f"{minutes} minutes at {{}}")
+    day, stop = select_stop(itinerary, revision.stop, f"{minutes} minutes at")
     itinerary = itinerary.replace_day(other_stops_day := day.remove_stops([stop]))
     current_starts = [Span(stop.span.start, stop.span.start)] if stop.span else []
     new_days = [

@@ -65,19 +65,20 @@ def select_stops(itinerary: Itinerary, selector: StopSelector) -> list[tuple[Day
     return matches
 
 
-def select_stop(itinerary: Itinerary, selector: StopSelector, template: str) -> tuple[Day, Stop]:
-    """Return the only matching stop, or ask. `template` turns a stop's name into a suggestion."""
+def select_stop(
+    itinerary: Itinerary, selector: StopSelector, prefix: str, suffix: str = ""
+) -> tuple[Day, Stop]:
+    """Return the only matching stop, or ask. A suggestion is `prefix`, a name and `suffix`."""
     matches = select_stops(itinerary, selector)
-    if len(matches) > 1:
-        names = [stop.place.name for _, stop in matches]
-        suggestions = [
-            template.format(
-                f"{name} on day {itinerary.get_day_number(day)}" if names.count(name) > 1 else name
-            )
-            for (day, _), name in zip(matches, names, strict=True)
-        ]
-        raise RefusalError("Which one?", suggestions[:MAX_SUGGESTION_COUNT])
-    return matches[0]
+    if len(matches) == 1:
+        return matches[0]
+    names = [stop.place.name for _, stop in matches]
+    choices = [
+        f"{name} on day {itinerary.get_day_number(day)}" if names.count(name) > 1 else name
+        for (day, _), name in zip(matches, names, strict=True)
+    ]
+    suggestions = [f"{prefix} {choice} {suffix}".strip() for choice in choices]
+    raise RefusalError("Which one?", suggestions[:MAX_SUGGESTION_COUNT])
 
 
 def _explain_absence(itinerary: Itinerary, selector: StopSelector) -> str:

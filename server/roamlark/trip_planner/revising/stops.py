@@ -27,10 +27,11 @@ from roamlark.trip_planner.scheduling.insertion import (
 )
 from roamlark.trip_planner.scheduling.rearranging import insert_stop
 from roamlark.trip_planner.scheduling.windows import is_visitable
+from roamlark.trip_planner.wording import describe_label
 
 
 def remove_stop(itinerary: Itinerary, revision: RemoveStop, context: RevisionContext) -> Outcome:
-    day, stop = select_stop(itinerary, revision.stop, "Remove {}")
+    day, stop = select_stop(itinerary, revision.stop, "Remove")
     return Outcome(
         itinerary.replace_day(day.remove_stops([stop])).reject_stops([stop]),
         f"I took {stop.place.name} off day {itinerary.get_day_number(day)}.",
@@ -38,7 +39,11 @@ def remove_stop(itinerary: Itinerary, revision: RemoveStop, context: RevisionCon
 
 
 def swap_stop(itinerary: Itinerary, revision: SwapStop, context: RevisionContext) -> Outcome:
-    day, stop = select_stop(itinerary, revision.stop, "Swap {}")
+    label = revision.replacement_label
+    replacement = describe_label(label) if label else revision.replacement_name
+    day, stop = select_stop(
+        itinerary, revision.stop, "Swap", f"for {replacement}" if replacement else ""
+    )
     if context.named_place:
         require_addable(
             itinerary, context.named_place, [f"Remove {stop.place.name}", f"Swap {stop.place.name}"]

@@ -55,6 +55,8 @@ def apply_day_bounds(itinerary: Itinerary, start_date: date, now: datetime) -> I
         )
         free_until = departure - DEPARTURE_BUFFER
 
+    free_time = itinerary.preferences.free_time
+    daily_spans = [free_time.span] if free_time else []
     days = []
     for index, undated_day in enumerate(itinerary.days):
         day = replace(undated_day, date=start_date + timedelta(days=index))
@@ -63,6 +65,7 @@ def apply_day_bounds(itinerary: Itinerary, start_date: date, now: datetime) -> I
         days.append(
             replace(
                 day,
+                cleared_spans=tuple(dict.fromkeys([*day.cleared_spans, *daily_spans])),
                 transfer=None,
                 arrival_minute=None,
                 earliest_minute=round_up(earliest_minute),

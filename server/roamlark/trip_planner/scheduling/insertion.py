@@ -7,6 +7,7 @@ from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Role, Stop, TripPla
 from roamlark.trip_planner.minutes import Span
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.rearranging import insert_stop, insert_timed_stop
+from roamlark.trip_planner.scheduling.scoring import score_place
 from roamlark.trip_planner.scheduling.windows import (
     get_role_start,
     get_visit_minutes,
@@ -38,7 +39,7 @@ def insert_on_best_day(
         for day in sorted(days, key=lambda day: measure_day_distance(place, day))
         for role in list_open_roles(place, day, preferences, start_span)
     ]
-    fallback_day = None
+    losses: list[tuple[int, Day]] = []
     for day, role in attempts[:MAX_ATTEMPT_COUNT]:
         new_stop = replace(new_stop, role=role)
         if start_span:
@@ -52,8 +53,10 @@ def insert_on_best_day(
             if not any(stop.is_must_see for stop in displaced_stops) or len(attempts) == 1:
                 return new_day
         elif not any(stop.is_must_see for stop in displaced_stops):
-            fallback_day = fallback_day or new_day
-    return fallback_day
+            losses.append(
+                (sum(score_place(stop.place, preferences) for stop in displaced_stops), new_day)
+            )
+    return min(losses, key=lambda loss: loss[0])[1] if losses else None
 
 
 def list_open_roles(

@@ -21,7 +21,7 @@ from roamlark.trip_planner.scheduling.windows import (
 
 # Keeping a stop outweighs any new place, and keeping a meal or a must-see outweighs any sight.
 KEPT_STOP_SCORE = 20_000
-ESSENTIAL_STOP_SCORE = 200_000
+ESSENTIAL_STOP_SCORE = 500_000
 KEPT_PLACE_SCORE_FACTOR = 50
 KEPT_ROLE_SCORE = 5000
 # Rewards for leaving a stop's time unchanged.

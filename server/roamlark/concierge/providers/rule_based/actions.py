@@ -16,9 +16,8 @@ from roamlark.concierge.providers.rule_based import (
     ride_locations,
     rides,
     searches,
+    trip_actions,
     trip_questions,
-    trip_revisions,
-    trip_stays,
     trips,
 )
 from roamlark.concierge.providers.rule_based.coverage import list_unmet_demands
@@ -137,15 +136,8 @@ def _iterate_readings(request: ParsedRequest, state: DialogueState) -> Iterator[
     yield bare_numbers.ask_about_bare_number(request, state)
     yield ride_follow_ups.continue_ride(request, intent, state)
     yield esim_follow_ups.continue_esim(request, intent, state)
+    yield trip_actions.choose_trip_action(request, intent, state)
     yield card_replies.explain_card(request, intent, state)
-    yield (
-        trip_questions.build_trip_lookup(request, intent, state)
-        or trip_stays.build_date_shift(request, state)
-        or trip_stays.build_stay_change(request, intent, state)
-        or trip_revisions.ask_for_party_size(request, intent, state)
-        or trip_revisions.build_revision(request, intent, state)
-        or trip_revisions.refuse_unsupported_revision(request, intent, state)
-    )
     yield lookups.build_directions_lookup(request, state)
     yield lookups.build_lookup(request, intent, state)
     yield (
@@ -216,8 +208,6 @@ def _continue_conversation(request: ParsedRequest, state: DialogueState) -> Acti
     match state.last_query:
         case TripQuery() if trip := trips.refine_trip_query(request, state):
             return trip
-        case TripLookup() if request.trip.day_count and state.has_unsaved_draft:
-            return trips.refine_trip_query(request, state)
         case PlanItemQuery() if request.timing.date and not request.place.unparsed_words:
             return _build_plan_item_query(request, state)
     return lookups.refine_lookup(request, state) or searches.refine_search(request, state)

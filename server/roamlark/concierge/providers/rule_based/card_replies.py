@@ -29,7 +29,6 @@ def _find_general_reply_name(
     conditions_by_name = {
         "share_request": state.outline and not (is_about_esim or is_about_place),
         "day_reordering": not request.trip.day_count,
-        "stop_time_change": state.outline and not is_about_place,
     }
     names = (name for name, applies in conditions_by_name.items() if applies)
     return next(filter(request.utterance.contains, names), None)

@@ -8,18 +8,17 @@ from roamlark.concierge.providers.rule_based.trip_preferences import (
     find_trip_time,
     update_preferences,
 )
-from roamlark.concierge.providers.rule_based.trips import (
-    read_day_count,
-)
+from roamlark.concierge.providers.rule_based.trip_references import list_last_revisions
+from roamlark.concierge.providers.rule_based.wording import get_fixed_reply
+from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
-from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
-from roamlark.trip_planner.requests import MAX_PARTY_SIZE, MAX_TRIP_DAY_COUNT, TripPreferences
+from roamlark.trip_planner.requests import MAX_PARTY_SIZE, TripPreferences
 from roamlark.trip_planner.revisions import (
-    AddDays,
     AddPlace,
     AddPreferences,
     ChangeLogistics,
@@ -33,56 +32,56 @@ MAX_UNPARSED_WORD_COUNT = 2
 
 
 def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> Iterator[Revision]:
-    """Read "we land at 3", "no churches" or "make it five days" as changes to the draft."""
-    preferences = update_preferences(TripPreferences(), request)
-    logistics = read_logistics(request, state)
-    if logistics != ChangeLogistics():
+    """Read "we land at 3", "we're vegan" or "she loves gardens" as changes to the trip."""
+    logistics = _read_logistics(request, state)
+    if logistics != ChangeLogistics() and _allows_logistics(request, state):
         yield logistics
-    if not request.revisions:
-        yield from (AddPlace(name=name) for name in request.trip.must_see_names)
-    if _needs_less_walking(request):
-        yield ChangePace(direction="slower")
-    place = request.place
-    if len(place.unparsed_words) > MAX_UNPARSED_WORD_COUNT or place.location.is_stated:
+    place, utterance = request.place, request.utterance
+    if not state.is_trip_topic or utterance.contains("factual_question"):
         return
-
+    if request.trip.has_limited_mobility and not request.trip.needs_wheelchair_access:
+        yield AddPreferences(has_limited_mobility=True)
+        yield ChangePace(direction="slower")
+    is_statement = utterance.contains("traveller_statement")
+    if not is_statement and (
+        len(place.unparsed_words) > MAX_UNPARSED_WORD_COUNT or place.location.is_stated
+    ):
+        return
     if swap := _read_meal_swap(request, state):
         yield swap
         return
-    day_count = (
-        0 if request.revisions or logistics.party_size else read_day_count(request, state) or 0
-    )
-    current_count = state.trip.day_count if state.trip else None
-    if current_count and current_count < day_count <= MAX_TRIP_DAY_COUNT:
-        yield AddDays(day_count=day_count - current_count)
+
+    preferences = update_preferences(TripPreferences(), request)
+    known = state.trip.preferences if state.trip else TripPreferences()
     conditions = AddPreferences(
         exclusions=preferences.exclusions,
         diets=preferences.diets,
         budget=preferences.budget,
-        has_children=preferences.has_children,
+        has_children=preferences.has_children and not known.has_children,
         needs_wheelchair_access=preferences.needs_wheelchair_access,
     )
-    # In "swap lunch for something vegan", the condition is that of one stop.
-    is_about_stop = request.revisions and request.utterance.contains_any(
-        "revision_verb", "continuation"
-    )
-    is_liking = _states_interest(request, state) and not request.revisions
-    is_statement = is_liking or request.revisions or request.utterance.contains("diet_statement")
-    is_search = preferences.interests and not is_statement
-    if conditions != AddPreferences() and not (is_search or is_about_stop):
+    is_search = (
+        preferences.interests
+        or utterance.contains_any("place_request", "place_noun", "children_activity")
+    ) and not is_statement
+    if conditions != AddPreferences() and not is_search:
         yield conditions
-    if is_liking:
+    if utterance.contains("liking"):
         day = request.timing.date.start if request.timing.date else None
         labels = (label for label in preferences.interests if label != FOOD_LABEL)
         yield from (AddPlace(label=label, day=day) for label in labels)
 
 
-def _states_interest(request: ParsedRequest, state: DialogueState) -> bool:
-    """Tell "we want a spa" from the searches "we want sushi" and "we want a bar at 9"."""
-    utterance = request.utterance
-    is_search = request.timing.times or Category.RESTAURANT in request.place.list_categories()
-    is_wish = utterance.contains("wish") and state.has_unsaved_draft and not is_search
-    return is_wish or utterance.contains("liking")
+def _allows_logistics(request: ParsedRequest, state: DialogueState) -> bool:
+    """After a ride or a table, "we land at 6" or "we're 4 now" changes that and not the trip."""
+    query, place = state.last_query, request.place
+    is_table = isinstance(query, Visit) and query.is_table_request
+    # "We're staying at the Ritz hotel" is no search for hotels.
+    kinds = [term for term in place.list_kinds() if Category.HOTEL not in term.categories]
+    is_search = (kinds and not request.trip.hotel_name) or place.list_terms(
+        TermKind.FOOD, TermKind.DISH
+    )
+    return not (is_table or isinstance(query, RideQuery) or state.problem or is_search)
 
 
 def _read_meal_swap(request: ParsedRequest, state: DialogueState) -> SwapStop | None:
@@ -91,17 +90,13 @@ def _read_meal_swap(request: ParsedRequest, state: DialogueState) -> SwapStop | 
     is_replacement = request.place.refinement or request.utterance.contains("continuation")
     if not (isinstance(lookup, TripLookup) and lookup.meal and foods and is_replacement):
         return None
-    return SwapStop(stop=StopSelector(meal=lookup.meal), replacement_label=foods[0].tag)
+    return SwapStop(
+        stop=StopSelector(meal=lookup.meal, day=state.discussed_date),
+        replacement_label=foods[0].tag,
+    )
 
 
-def _needs_less_walking(request: ParsedRequest) -> bool:
-    has_pace_change = any(isinstance(revision, ChangePace) for revision in request.revisions)
-    is_about_access = request.utterance.contains("wheelchair_access")
-    return request.trip.has_limited_mobility and not (has_pace_change or is_about_access)
-
-
-def read_logistics(request: ParsedRequest, state: DialogueState) -> ChangeLogistics:
-    preferences = update_preferences(TripPreferences(), request)
+def _read_logistics(request: ParsedRequest, state: DialogueState) -> ChangeLogistics:
     # "My flight is at 9" asks for a ride, so `TimeRole.FLIGHT` counts only for a flight home.
     departure_roles = [TimeRole.FLIGHT] if request.utterance.contains("homeward") else []
     if state.has_unsaved_draft and request.utterance.contains("departure_verb"):
@@ -110,20 +105,23 @@ def read_logistics(request: ParsedRequest, state: DialogueState) -> ChangeLogist
     return ChangeLogistics(
         arrival_time=find_trip_time(request, TimeRole.ARRIVAL),
         departure_time=find_trip_time(request, TimeRole.DEPARTURE, *departure_roles),
-        earliest_start_time=preferences.earliest_start_time,
-        latest_end_time=preferences.latest_end_time,
         hotel_name=state.find_place_name(request) if is_hotel_chosen else request.trip.hotel_name,
         party_size=min(_read_new_party_size(request, state) or 0, MAX_PARTY_SIZE) or None,
     )
 
 
+def is_party_topic(state: DialogueState) -> bool:
+    """Whether the last answer asked for the party size or changed it."""
+    return state.last_reply_text == get_fixed_reply("party_size_required").text or any(
+        isinstance(item, ChangeLogistics) and item.party_size for item in list_last_revisions(state)
+    )
+
+
 def _read_new_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
     known_size = state.outline and state.outline.party_size
-    if known_size and (match := request.utterance.restore().consume_phrase("party_increase")):
-        return known_size + int(match["count"])
-    query = state.last_query
-    last_revisions = query.revisions if isinstance(query, TripQuery) else []
-    if any(isinstance(item, ChangeLogistics) and item.party_size for item in last_revisions):
+    if known_size and request.party_change and not request.party_size:
+        return max(known_size + request.party_change, 1)
+    if is_party_topic(state):
         return request.party_size or request.bare_number
     is_about_party = state.is_trip_topic or request.utterance.contains("party_change")
     return request.party_size if is_about_party else None

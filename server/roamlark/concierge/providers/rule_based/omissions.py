@@ -14,6 +14,7 @@ from roamlark.concierge.providers.rule_based.wording import (
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.utterance import is_common_word
@@ -28,6 +29,9 @@ def describe_omissions(request: ParsedRequest, query: BaseModel, reply_text: str
     """Quote the phrases of `request` that occur neither in `query` nor in `reply_text`."""
     if isinstance(query, PlaceLookup | EsimQuery):
         return None
+    # `describe_trip` reports what a revision left out.
+    if isinstance(query, TripLookup) or (isinstance(query, TripQuery) and not query.is_new_trip):
+        return None
     arguments = query.model_dump_json(exclude_defaults=True)
     phrases, reply_name = request.place.leftovers.phrases, "unused_condition"
     used_texts: list[str | None] = [arguments, reply_text]
@@ -38,7 +42,7 @@ def describe_omissions(request: ParsedRequest, query: BaseModel, reply_text: str
         quotations = QUOTATION_PATTERN.findall(reply_text)
         used_texts = [query.keyword, query.location.area, query.location.near, *quotations]
     elif isinstance(query, TripQuery):
-        phrases = [*_list_trip_conditions(request, query, arguments), *phrases]
+        phrases = [*_list_trip_conditions(request, arguments), *phrases]
 
     used_words = set(normalize_name(join_phrases(*used_texts)).split())
     omissions = []
@@ -68,11 +72,10 @@ def _list_search_conditions(request: ParsedRequest, search: PlaceSearch) -> list
     return [*place.unknown_conditions, *unused_kinds]
 
 
-def _list_trip_conditions(request: ParsedRequest, query: TripQuery, arguments: str) -> list[str]:
+def _list_trip_conditions(request: ParsedRequest, arguments: str) -> list[str]:
     """Return the areas, the modifiers such as "Christmas", and the kinds that `arguments` lacks."""
     place = request.place
-    is_new_trip = not (query.revisions or query.is_undo)
-    areas = place.location.area.split(", ") if place.location.area and is_new_trip else []
+    areas = place.location.area.split(", ") if place.location.area else []
     compound = place.leftovers.compound or ""
     modifiers = [condition for condition in place.unknown_conditions if condition in compound]
     labels_by_text = {mention.text: get_interest_label(mention.term) for mention in place.terms}

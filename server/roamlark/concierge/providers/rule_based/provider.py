@@ -42,6 +42,7 @@ def _complete_turn(conversation: Conversation) -> Completion:
         outline=conversation.trip,
         city_name=conversation.city_name,
         is_user_in_city=conversation.is_user_in_city,
+        last_reply_text=conversation.history[-1].reply_text if conversation.history else None,
     )
     for turn in conversation.history:
         state.record_turn(turn)

@@ -67,7 +67,7 @@ def _describe_success(
         case EsimQuery():
             return describe_offers(request, query, EsimSearchResult.model_validate(content), state)
         case TripQuery():
-            return describe_trip(request, query, TripOutcome.model_validate(content))
+            return describe_trip(request, query, TripOutcome.model_validate(content), state)
         case TripLookup():
             return describe_trip_facts(request, query, TripFacts.model_validate(content))
         case PlanItemQuery():

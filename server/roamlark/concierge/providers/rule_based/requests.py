@@ -1,6 +1,5 @@
 """Reads the requests of a message in the context of the conversation."""
 
-import re
 from collections.abc import Iterator
 from functools import partial, reduce
 
@@ -14,7 +13,6 @@ from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import RideQuery
-from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.parser import (
     iterate_splits,
@@ -54,7 +52,7 @@ def _parse_with_trip_dates(text: str, state: DialogueState) -> ParsedRequest:
 
 
 def _apply_context(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
-    request = _apply_trip_dates(_name_discussed_stop(request, state), state)
+    request = _apply_trip_dates(request, state)
     return resolve_shown_name(request, state, partial(_parse_with_trip_dates, state=state))
 
 
@@ -113,22 +111,6 @@ def _iterate_understood_clauses(
             yield clause
 
 
-def _name_discussed_stop(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
-    """Parse "move it to Friday" again with the name of the place that the last answer was about."""
-    utterance, query = request.utterance, state.last_query
-    match = next(utterance.restore().find_matches("stop_pronoun"), None)
-    is_one_stop = isinstance(query, TripLookup) and bool(query.meal or query.stop_name)
-    is_about_place = is_one_stop or isinstance(query, Visit)
-    name = state.find_place_name(request) if is_about_place else None
-    name = name or (query.stop_name if isinstance(query, TripLookup) else None)
-    if not (match and name and state.find_outline(request)):
-        return request
-    start, end = utterance.get_source_span(match.span("name"))
-    # Punctuation would end the name.
-    text = utterance.text[:start] + re.sub(r"[^\w\s'’]+", " ", name) + utterance.text[end:]
-    return parse_request(text, state.local_time.date())
-
-
 def _apply_trip_dates(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
     """Parse `request` again so that "Sunday" or "day 2" is a day of the trip that it is about."""
     utterance = request.utterance
@@ -138,6 +120,6 @@ def _apply_trip_dates(request: ParsedRequest, state: DialogueState) -> ParsedReq
     if outline is None or is_new_trip:
         return request
     # "Our first day in Porto" counts from the arrival there.
-    city_name = None if request.revisions else next(iter(request.trip.list_city_names()), None)
+    city_name = next(iter(request.trip.list_city_names()), None)
     trip_dates = outline.list_dates(city_name)
     return parse_request(utterance.text, state.local_time.date(), trip_dates)

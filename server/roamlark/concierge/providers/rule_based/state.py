@@ -62,6 +62,9 @@ class DialogueState:
     """The request of the last new trip, updated to match its latest draft."""
     is_trip_topic: bool = False
     """Whether the last answer, not counting those about a single place, was about a trip."""
+    is_revision_refused: bool = False
+    """Whether the last `TripQuery` left the trip as it was."""
+    last_reply_text: str | None = None
     discussed_date: date | None = None
     """The day of a trip that the last answer described."""
     esim_result: EsimSearchResult | None = None
@@ -106,8 +109,8 @@ class DialogueState:
     def find_outline(self, request: ParsedRequest) -> TripOutline | None:
         """Return the outline of the user's trip if `request` is about that trip."""
         outline, mention = self.outline, request.timing.date
-        if outline is None or (request.revisions and self.is_trip_topic):
-            return outline
+        if outline is None:
+            return None
         day = mention.start if mention else self.local_time.date()
         if day in outline.city_names_by_date and (mention or self.is_user_in_city):
             return outline
@@ -116,7 +119,7 @@ class DialogueState:
             return outline if trip_city_names.issuperset(city_names) else None
         if request.utterance.contains("anchor_user") and not self.is_user_in_city:
             return None
-        has_reference = request.utterance.contains_any("trip_reference", "explicit_revision")
+        has_reference = request.utterance.contains("trip_reference")
         return outline if has_reference or self.city_name in trip_city_names else None
 
     def find_party_size(self, request: ParsedRequest) -> int | None:
@@ -264,13 +267,13 @@ class DialogueState:
 
     def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
         self.focused_place_id = None
-        is_new_trip = not (query.revisions or query.is_undo)
-        if is_new_trip:
+        if query.is_new_trip:
             self.trip = query
-        if outcome is None or outcome.day_count is None:
+        self.is_revision_refused = outcome is None or outcome.day_count is None
+        if outcome is None or self.is_revision_refused:
             return
         field_names = ["day_count", "start_date"]
-        if not is_new_trip:
+        if not query.is_new_trip:
             field_names += ["stays", "preferences"]
         changes = {name: getattr(outcome, name) for name in field_names}
         self.trip = (self.trip or TripQuery()).model_copy(update=changes)

@@ -4,8 +4,8 @@ import datetime as dt
 
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.request import GENERAL_SIGHTS_LABEL, ParsedRequest
-from roamlark.concierge.understanding.revisions import get_label
 from roamlark.concierge.understanding.times import TimeRole
+from roamlark.concierge.understanding.trip_subjects import get_label
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS, Term
 from roamlark.places.categories import Category
 from roamlark.trip_planner.requests import MAX_LABEL_COUNT, MAX_PARTY_SIZE, Budget, TripPreferences
@@ -19,13 +19,12 @@ BUDGETS: dict[Price | None, Budget] = {
 # These words describe the travellers or their logistics, not what they want to visit.
 NON_INTEREST_LABELS = {"family_friendly", "wheelchair", "outdoor_seating", "hotel", "station"}
 FOOD_LABEL = "food"
-LATE_START_TIME = dt.time(11)
-EARLY_END_TIME = dt.time(21)
+FIRST_JOURNEY_HOUR = 7
 
 
-def find_trip_time(request: ParsedRequest, *roles: TimeRole, first_hour: int = 7) -> dt.time | None:
+def find_trip_time(request: ParsedRequest, *roles: TimeRole) -> dt.time | None:
     mentions = (mention for mention in request.timing.times if mention.role in roles)
-    return next((mention.resolve(first_hour=first_hour) for mention in mentions), None)
+    return next((mention.resolve(first_hour=FIRST_JOURNEY_HOUR) for mention in mentions), None)
 
 
 def get_interest_label(term: Term) -> str | None:
@@ -54,18 +53,9 @@ def update_preferences(base: TripPreferences, request: ParsedRequest) -> TripPre
         pace=trip.pace or base.pace,
         has_children=trip.has_children or base.has_children,
         has_limited_mobility=trip.has_limited_mobility or base.has_limited_mobility,
-        earliest_start_time=_read_start_time(request) or base.earliest_start_time,
-        latest_end_time=_read_end_time(request) or base.latest_end_time,
+        earliest_start_time=base.earliest_start_time,
+        latest_end_time=base.latest_end_time,
+        free_time=base.free_time,
         needs_wheelchair_access=trip.needs_wheelchair_access or base.needs_wheelchair_access,
         party_size=min(request.party_size or 0, MAX_PARTY_SIZE) or base.party_size,
     )
-
-
-def _read_start_time(request: ParsedRequest) -> dt.time | None:
-    default_time = LATE_START_TIME if request.utterance.contains("late_start") else None
-    return find_trip_time(request, TimeRole.EARLIEST) or default_time
-
-
-def _read_end_time(request: ParsedRequest) -> dt.time | None:
-    default_time = EARLY_END_TIME if request.utterance.contains("early_finish") else None
-    return find_trip_time(request, TimeRole.LATEST, first_hour=13) or default_time

@@ -1,5 +1,7 @@
 """Words the result of `get_trip` as the answer to the question that was asked."""
 
+from collections import Counter
+
 from roamlark.concierge.providers.rule_based.trip_questions import TripTopic, find_trip_topic
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
@@ -12,15 +14,19 @@ from roamlark.concierge.tools.trip_lookup import DayFacts, StopFacts, TripFacts,
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Role
-from roamlark.trip_planner.wording import describe_count, describe_date
+from roamlark.trip_planner.wording import describe_count, describe_date, describe_label
 
 MAX_DESCRIBED_DAY_COUNT = 4
 
 
 def describe_trip_facts(request: ParsedRequest, lookup: TripLookup, facts: TripFacts) -> Reply:
     topic = find_trip_topic(request)
-    if lookup.stop_name:
-        return _describe_named_stop(lookup.stop_name, facts)
+    if lookup.stop_name or lookup.label:
+        return _describe_matching_stops(lookup, facts)
+    if topic == TripTopic.HOURS:
+        return _describe_hours(facts)
+    if topic == TripTopic.LOAD:
+        return _describe_load(facts, is_lightest=request.utterance.contains("lightest"))
     if lookup.meal or topic == TripTopic.MEAL:
         return _describe_meals(lookup, facts)
     if topic == TripTopic.WALKING:
@@ -32,16 +38,51 @@ def describe_trip_facts(request: ParsedRequest, lookup: TripLookup, facts: TripF
     return _describe_stops(facts.days[0], facts) if lookup.date else _describe_overview(facts)
 
 
-def _describe_named_stop(name: str, facts: TripFacts) -> Reply:
+def _describe_matching_stops(lookup: TripLookup, facts: TripFacts) -> Reply:
     sentences = [
-        f"{stop.name} is {describe_day(day.date, facts.today)}{_describe_start(stop)}."
+        f"{stop.name} is {describe_day(day.date, facts.today)}{_describe_times(stop, stop)}."
         for day in facts.days
         for stop in day.stops
     ]
+    if not sentences and lookup.label:
+        kind = describe_label(lookup.label)
+        scope = describe_day(facts.days[0].date, facts.today) if lookup.date else "in the trip"
+        return Reply(f"There’s nothing for {kind} {scope} yet.", [f"Add {kind} {scope}"])
     if not sentences:
+        name = lookup.stop_name
         return Reply(f"I don’t see “{name}” in the trip.", [f"Add {name} to the trip"])
     suggestions = ["Swap it", "Remove it"] if len(sentences) == 1 else []
-    return Reply(join_sentences(*sentences[:MAX_DESCRIBED_DAY_COUNT]), suggestions)
+    if (other_count := len(sentences) - MAX_DESCRIBED_DAY_COUNT) > 0:
+        sentences[MAX_DESCRIBED_DAY_COUNT:] = [f"The card has {spell_number(other_count)} more."]
+    return Reply(join_sentences(*sentences), suggestions)
+
+
+def _describe_hours(facts: TripFacts) -> Reply:
+    sentences = [
+        f"{describe_day(day.date, facts.today)} you’re out"
+        f"{_describe_times(day.stops[0], day.stops[-1])}, "
+        f"starting at {day.stops[0].name} and ending at {day.stops[-1].name}."
+        for day in facts.days[:MAX_DESCRIBED_DAY_COUNT]
+        if day.stops
+    ]
+    return Reply(join_sentences(*sentences) or "There are no stops then.")
+
+
+def _describe_load(facts: TripFacts, *, is_lightest: bool) -> Reply:
+    days = sorted(facts.days, key=lambda day: (len(day.stops), day.walking_meters))
+    day = days[0 if is_lightest else -1]
+    day_name = describe_day(day.date, facts.today).removeprefix("on ")
+    return Reply(
+        f"The {'lightest' if is_lightest else 'fullest'} day is {day_name}, with "
+        f"{describe_count(len(day.stops), 'stop')} and about "
+        f"{_format_kilometers(day.walking_meters)} on foot.",
+        [f"What’s on {day_name}?"],
+    )
+
+
+def _describe_times(first_stop: StopFacts, last_stop: StopFacts) -> str:
+    start, end = first_stop.time, last_stop.end_time
+    return f" from {start:%H:%M} to {end:%H:%M}" if start and end else ""
 
 
 def _describe_meals(lookup: TripLookup, facts: TripFacts) -> Reply:
@@ -111,10 +152,13 @@ def _describe_stops(day: DayFacts, facts: TripFacts) -> Reply:
 
 
 def _describe_overview(facts: TripFacts) -> Reply:
-    cities = join_list(day.city for day in facts.days)
+    day_counts = Counter(day.city for day in facts.days)
+    stays = join_list(
+        f"{describe_count(count, 'day')} in {city}" for city, count in day_counts.items()
+    )
+    dates = join_list((describe_date(facts.days[index].date) for index in (0, -1)), "to")
     return Reply(
-        f"You have {describe_count(len(facts.days), 'day')} in {cities} from "
-        f"{describe_date(facts.days[0].date)}, with {describe_count(len(facts.stops), 'stop')}.",
+        f"You have {stays}, {dates}, with {describe_count(len(facts.stops), 'stop')}.",
         [f"What’s on {describe_date(facts.days[0].date)}?"],
     )
 

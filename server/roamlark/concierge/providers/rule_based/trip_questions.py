@@ -5,13 +5,16 @@ from enum import StrEnum
 from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.trip_references import list_clauses
+from roamlark.concierge.providers.rule_based.trip_stop_revisions import NON_STOP_LABELS
+from roamlark.concierge.providers.rule_based.trip_times import find_anchor_stop
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent, classify_intent
-from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.trip_clauses import TripClause
 from roamlark.trip_planner.requests import Meal
 
 
@@ -20,7 +23,8 @@ class TripTopic(StrEnum):
     COST = "cost"
     MEAL = "meal"
     TRANSFER = "transfer"
-    STOP = "stop"
+    HOURS = "hours"
+    LOAD = "load"
     OVERVIEW = "overview"
 
 
@@ -44,37 +48,96 @@ def build_trip_lookup(
     outline = state.outline
     if outline is None or (intent == Intent.PLAN_TRIP and request.trip.day_count):
         return None
+    topic = find_trip_topic(request)
+    lookup = (
+        _build_topic_lookup(request, topic, outline, state)
+        if topic
+        else _build_stop_lookup(request, state)
+    )
+    if lookup or topic in (TripTopic.MEAL, TripTopic.TRANSFER):
+        return lookup
     date = build_day_input(request.timing.date, state)
-    match find_trip_topic(request):
-        case TripTopic.WALKING | TripTopic.COST:
-            return TripLookup(date=date)
-        case TripTopic.MEAL:
-            meal = find_meal(request.utterance.normalized)
-            meal = meal or (Meal.DINNER if request.utterance.contains("day_part_evening") else None)
-            date = date or _get_default_date(outline, state)
-            is_about_trip = state.is_trip_topic or state.find_outline(request)
-            return TripLookup(date=date, meal=meal) if is_about_trip else None
-        case TripTopic.TRANSFER:
-            return _build_transfer_lookup(request, outline)
-        case TripTopic.STOP:
-            utterance = request.utterance.restore()
-            match = next(utterance.find_matches("trip_question_stop"))
-            return TripLookup(stop_name=utterance.get_source(match.span("name")))
-        case TripTopic.OVERVIEW if date is None and not outline.is_saved:
-            return TripLookup(shows_card=True)
-        case TripTopic.OVERVIEW if date is None and intent != Intent.SHOW_PLAN:
-            return TripLookup()
-        case None if date is None and intent == Intent.SHOW_PLAN and not outline.is_saved:
-            return None if request.utterance.contains("saved_plan") else TripLookup(shows_card=True)
-        case None if _asks_for_trip_price(request, state):
-            return TripLookup(date=date)
+    if date is None and (topic == TripTopic.OVERVIEW or intent == Intent.SHOW_PLAN):
+        is_about_plan = outline.is_saved or (
+            topic is None and request.utterance.contains("saved_plan")
+        )
+        if not (is_about_plan and intent == Intent.SHOW_PLAN):
+            return TripLookup(shows_card=not outline.is_saved)
+    if _asks_for_trip_price(request, state):
+        return TripLookup(date=date)
     return _build_day_lookup(request, intent, outline, state)
 
 
+def _build_topic_lookup(
+    request: ParsedRequest, topic: TripTopic, outline: TripOutline, state: DialogueState
+) -> TripLookup | None:
+    utterance, date = request.utterance, build_day_input(request.timing.date, state)
+    match topic:
+        case TripTopic.WALKING | TripTopic.COST:
+            return TripLookup(date=date)
+        case TripTopic.LOAD if "day" in utterance.normalized.split():
+            return TripLookup()
+        case TripTopic.HOURS if (date or state.is_trip_topic) and not request.place.terms:
+            return _build_stop_lookup(request, state) or TripLookup(
+                date=date or state.discussed_date
+            )
+        case TripTopic.MEAL if state.is_trip_topic or state.find_outline(request):
+            meal = find_meal(utterance.normalized)
+            meal = meal or (Meal.DINNER if utterance.contains("day_part_evening") else None)
+            return TripLookup(date=date or _get_default_date(outline, state), meal=meal)
+        case TripTopic.TRANSFER:
+            return _build_transfer_lookup(request, outline)
+    return None
+
+
 def guess_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLookup | None:
-    """Read an unclear message about "the Louvre" as a question about that stop of the trip."""
-    name = extract_name(request.utterance.copy(), "mentioned_stop") if state.is_trip_topic else None
-    return TripLookup(stop_name=name) if name else None
+    """Read an unclear message that names a stop of the trip as a question about that stop."""
+    subjects = (item for clause in list_clauses(request, state) for item in clause.subjects)
+    name = next((item.name for item in subjects if item.stops and not item.is_pronoun), None)
+    return TripLookup(stop_name=name) if name and state.is_trip_topic else None
+
+
+def _build_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLookup | None:
+    """Read "is the Louvre in there?", "which museums do we see?" and "what's after lunch?"."""
+    clauses = list_clauses(request, state)
+    if any(
+        clause.is_command and not clause.is_question for clause in clauses
+    ) or request.utterance.contains_any("topic_hours", "ride_request"):
+        return None
+    for clause in clauses:
+        utterance = clause.utterance
+        if lookup := _build_neighbor_lookup(clause, state):
+            return lookup
+        subjects = [item for item in clause.subjects if item.label not in NON_STOP_LABELS]
+        subject = max(subjects, key=lambda item: (bool(item.stops), bool(item.term)), default=None)
+        if subject is None or not (subject.name or subject.label):
+            continue
+        is_asked = clause.is_question and utterance.contains("trip_question_stop")
+        is_definite = subject.name or utterance.has_prefix(subject.span[0], "known_stop_prefix")
+        is_queried = utterance.contains("stop_query") and is_definite and not clause.dates
+        if is_asked or (
+            is_queried and (state.follows_trip_answer or (subject.stops and clause.is_question))
+        ):
+            date = None if subject.name else next(iter(clause.dates), None)
+            return TripLookup(stop_name=subject.name, label=subject.label, date=date)
+    return None
+
+
+def _build_neighbor_lookup(clause: TripClause, state: DialogueState) -> TripLookup | None:
+    anchor = find_anchor_stop(clause, state)
+    if not (
+        anchor
+        and clause.anchor
+        and state.outline
+        and clause.utterance.contains("neighbor_question")
+    ):
+        return None
+    stops = [stop for stop in state.outline.stops if stop.date == anchor.date]
+    is_after = clause.utterance.has_prefix(clause.anchor.span[0], "following_prefix")
+    index = stops.index(anchor) + (1 if is_after else -1)
+    return TripLookup(
+        date=anchor.date, stop_name=stops[index].name if 0 <= index < len(stops) else None
+    )
 
 
 def _asks_for_trip_price(request: ParsedRequest, state: DialogueState) -> bool:
@@ -92,12 +155,19 @@ def _build_day_lookup(
     request: ParsedRequest, intent: Intent | None, outline: TripOutline, state: DialogueState
 ) -> TripLookup | None:
     mention, previous = request.timing.date, state.last_query
-    if mention is None or mention.start not in outline.city_names_by_date:
+    if mention is None:
         return None
+    if mention.start not in outline.city_names_by_date:
+        is_about_draft = (
+            intent == Intent.SHOW_PLAN and state.has_unsaved_draft and not mention.is_relative
+        )
+        return TripLookup() if is_about_draft else None
     is_bare_date = request.utterance.copy().consume_phrase("bare_date") is not None
     if is_bare_date and isinstance(previous, TripLookup) and previous.date:
         return previous.model_copy(update={"date": mention.start})
-    is_question = request.utterance.contains("what_question") and not request.revisions
+    is_question = request.utterance.contains("what_question") and not request.utterance.contains(
+        "verb_wish"
+    )
     if intent is None and state.follows_trip_answer and (is_bare_date or is_question):
         return TripLookup(date=mention.start)
     # `list_plan_items` answers for a saved Plan, because it also has the notes and rides.

@@ -1,6 +1,8 @@
 """Words the results of `plan_trip` and `list_plan_items`."""
 
 from roamlark.concierge.providers.rule_based.search_subjects import describe_venues
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.trip_omissions import list_unread_clauses
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
     describe_day,
@@ -14,8 +16,8 @@ from roamlark.concierge.tools.plan_items import Agenda, AgendaItem, PlanItemQuer
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.requests import Budget, Pace, TripPreferences
-from roamlark.trip_planner.revisions import AddPreferences, SwapStop
-from roamlark.trip_planner.wording import describe_label
+from roamlark.trip_planner.revisions import AddPreferences
+from roamlark.trip_planner.wording import describe_label, describe_span
 
 PREFERENCE_PHRASES: dict[Pace | Budget | None, str] = {
     Pace.RELAXED: "a slow pace",
@@ -26,11 +28,21 @@ PREFERENCE_PHRASES: dict[Pace | Budget | None, str] = {
 }
 
 
-def describe_trip(request: ParsedRequest, query: TripQuery, outcome: TripOutcome) -> Reply:
-    unmet_note = describe_unmet_trip_conditions(request)
+def describe_trip(
+    request: ParsedRequest, query: TripQuery, outcome: TripOutcome, state: DialogueState
+) -> Reply:
+    unmet_conditions = (
+        request.trip.unsupported_conditions
+        if query.is_new_trip
+        else list_unread_clauses(request, state)
+    )
+    unmet_note = describe_unmet_conditions(unmet_conditions)
     if not outcome.day_count:
-        return Reply(join_sentences(outcome.summary, unmet_note), _list_answers(query, outcome))
-    conditions = [*query.must_see_names, *_list_preferences(query.preferences)]
+        return Reply(join_sentences(outcome.summary, unmet_note), outcome.suggestions)
+    found_names = [
+        name for name in query.must_see_names if f"“{name}”" not in "".join(outcome.notes)
+    ]
+    conditions = [*found_names, *_list_preferences(query.preferences)]
     budget_note = "I plan by price level, so I haven’t checked the total against your budget."
     text = join_sentences(
         outcome.summary,
@@ -49,19 +61,7 @@ def _describe_new_exclusions(query: TripQuery) -> str | None:
     return f"I’m leaving out {join_list(kinds)}." if kinds else None
 
 
-def _list_answers(query: TripQuery, outcome: TripOutcome) -> list[str]:
-    """The answers to "Which one?" must keep the replacement that the user asked for."""
-    swap = next((item for item in query.revisions if isinstance(item, SwapStop)), None)
-    label = swap and swap.replacement_label and describe_label(swap.replacement_label)
-    replacement = label or (swap and swap.replacement_name)
-    return [
-        f"{text} for {replacement}" if replacement and text.startswith("Swap ") else text
-        for text in outcome.suggestions
-    ]
-
-
-def describe_unmet_trip_conditions(request: ParsedRequest) -> str | None:
-    conditions = request.trip.unsupported_conditions
+def describe_unmet_conditions(conditions: list[str]) -> str | None:
     if not conditions:
         return None
     return get_fixed_reply("unused_condition", subject=quote_conditions(conditions)).text
@@ -81,6 +81,7 @@ def _list_preferences(preferences: TripPreferences) -> list[str]:
         "little walking" if preferences.has_limited_mobility else None,
         f"nothing before {start_time:%H:%M}" if start_time else None,
         f"days that end by {end_time:%H:%M}" if end_time else None,
+        f"free time {describe_span(preferences.free_time.span)}" if preferences.free_time else None,
         "wheelchair access" if preferences.needs_wheelchair_access else None,
     ]
     return [phrase for phrase in phrases if phrase]

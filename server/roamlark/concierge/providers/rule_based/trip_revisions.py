@@ -1,176 +1,233 @@
 """Builds the arguments of `plan_trip` for a change to a draft or a saved Plan."""
 
+from dataclasses import replace
+
 from roamlark.concierge.providers.rule_based.implied_revisions import (
+    is_party_topic,
     iterate_implied_revisions,
-    read_logistics,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.trip_replies import describe_unmet_trip_conditions
-from roamlark.concierge.providers.rule_based.trips import (
-    list_stays,
-    refine_trip_query,
+from roamlark.concierge.providers.rule_based.trip_dates import (
+    read_date_revisions,
+    read_length_difference,
 )
-from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, join_sentences
+from roamlark.concierge.providers.rule_based.trip_day_revisions import read_day_revisions
+from roamlark.concierge.providers.rule_based.trip_references import list_clauses
+from roamlark.concierge.providers.rule_based.trip_stop_revisions import (
+    list_stop_subjects,
+    read_stop_revisions,
+)
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.plan_items import PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trips import MAX_REVISION_COUNT, TripQuery
-from roamlark.concierge.understanding.gazetteer import is_destination
-from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
-from roamlark.places.categories import Category
 from roamlark.trip_planner.revisions import (
     AddDays,
     AddPlace,
+    AddPreferences,
     ChangeLogistics,
     ChangePace,
-    MakeCheaper,
+    ClearTime,
+    LimitStops,
     MoveDates,
     MoveIndoors,
+    MoveStop,
     RedoDay,
+    RemoveDay,
     RemoveStop,
     Revision,
+    StopRevision,
+    SwapDays,
     SwapStop,
 )
 
-NON_TRIP_INTENTS = (Intent.BOOK_TABLE, Intent.FIND_ESIM, Intent.SHOW_PLAN)
 
-
-def build_revision(
-    request: ParsedRequest, intent: Intent | None, state: DialogueState
-) -> TripQuery | None:
-    if state.is_trip_topic and request.utterance.contains("undo_request"):
-        return TripQuery(is_undo=True)
-    revisions = _list_revisions(request, state)
-    if not revisions or _is_other_request(request, intent, revisions[0]):
+def build_revision(request: ParsedRequest, state: DialogueState) -> TripQuery | None:
+    """Read each clause as a change to stops or days, and the others as facts about the trip."""
+    revisions: list[Revision] = []
+    other_texts = []
+    for clause in _carry_days_forward(list_clauses(request, state)):
+        if changes := read_clause(clause, state):
+            revisions = _merge_changes(revisions, changes, clause)
+        elif not any(subject.stops and not subject.is_pronoun for subject in clause.subjects):
+            other_texts.append(clause.utterance.text)
+    facts = read_trip_facts("".join(other_texts), state)
+    revisions += [item for item in facts if not _is_covered(item, revisions)]
+    if not revisions:
         return None
-    added_stays = list_stays(request) if isinstance(revisions[0], AddDays) else []
     return TripQuery(
-        revisions=[_set_default_day(item, state) for item in revisions[:MAX_REVISION_COUNT]],
-        stays=[stay for stay in added_stays if is_destination(stay.destination)],
+        revisions=_order_revisions(revisions)[:MAX_REVISION_COUNT],
         is_for_saved_plan=_is_for_saved_plan(request, state),
     )
 
 
-def ask_for_party_size(
-    request: ParsedRequest, intent: Intent | None, state: DialogueState
-) -> Reply | None:
-    """Answer "my sister is joining us", which changes the party without giving its size."""
-    has_number = any(map(str.isdigit, request.utterance.normalized))
-    if intent or has_number or not (state.outline and request.utterance.contains("party_change")):
-        return None
-    size = state.outline.party_size or 1
-    suggestions = [f"We’re {other} now" for other in (size - 1, size + 1, size + 2) if other > 1]
-    return Reply(get_fixed_reply("party_size_required").text, suggestions)
+def read_clause(clause: TripClause, state: DialogueState) -> list[Revision]:
+    utterance = clause.utterance
+    if (
+        clause.is_question
+        or utterance.contains("search_command")
+        or read_length_difference(utterance)
+    ):
+        return []
+    changes = read_day_revisions(clause, state)
+    is_theme = any(isinstance(item, RedoDay) and item.interests for item in changes)
+    stop_changes = [] if is_theme else read_stop_revisions(clause, state)
+    # "Swap dinner for something cheaper" needs the prices that only `MakeCheaper` compares.
+    if stop_changes and not (clause.verb == Verb.SWAP and utterance.contains("revision_cheaper")):
+        changes = stop_changes
+    return [item for item in changes if _is_about_trip(clause, item, state)]
 
 
-def refuse_unsupported_revision(
-    request: ParsedRequest, intent: Intent | None, state: DialogueState
-) -> Reply | None:
-    """Answer a message about the draft whose only conditions are ones that the planner lacks."""
-    note = describe_unmet_trip_conditions(request)
-    if not (note and state.follows_trip_answer) or intent not in (None, Intent.FIND_PLACES):
-        return None
-    is_search = _asks_about_places(request) and not request.utterance.contains("meal_deadline")
-    if is_search or refine_trip_query(request, state):
-        return None
-    return Reply(join_sentences(note, get_fixed_reply("trip_unchanged").text))
+def read_trip_facts(text: str, state: DialogueState) -> list[Revision]:
+    """Read the dates, the length, the logistics and the travellers' conditions in `text`."""
+    if state.outline is None or not text:
+        return []
+    request = parse_request(text, state.local_time.date(), state.outline.list_dates())
+    is_party_size = request.bare_number and is_party_topic(state)
+    date_revisions = [] if is_party_size else read_date_revisions(request, state.outline, state)
+    return [*date_revisions, *iterate_implied_revisions(request, state)]
 
 
-def _list_revisions(request: ParsedRequest, state: DialogueState) -> list[Revision]:
+def _is_about_trip(clause: TripClause, revision: Revision, state: DialogueState) -> bool:
     """The further the conversation has moved from the trip, the more explicit a change must be."""
-    if isinstance(state.last_query, TripQuery) and state.follows_trip_answer:
-        return [*request.revisions, *iterate_implied_revisions(request, state)]
-    is_explicit = request.utterance.contains("explicit_revision")
-    # After "what's on tomorrow?", "what about Friday?" is another question and moves no dates.
-    revisions = [
-        item for item in request.revisions if is_explicit or not isinstance(item, MoveDates)
-    ]
-    if state.is_trip_topic and not _asks_about_listed_place(request):
-        return [*revisions, *iterate_implied_revisions(request, state)]
-    is_follow_up = isinstance(state.last_query, PlanItemQuery)
-    if revisions and (is_explicit or is_follow_up or _resumes_trip(request, state)):
-        return revisions
-    logistics = read_logistics(request, state)
-    return [logistics] if logistics != ChangeLogistics() and _allows_logistics(state) else []
-
-
-def _set_default_day(revision: Revision, state: DialogueState) -> Revision:
-    """After "what's on Sunday?", "slower" and "swap lunch" are about Sunday."""
-    day = {"day": state.discussed_date}
+    query, subjects = state.last_query, list_stop_subjects(clause)
+    if state.is_trip_topic or isinstance(query, PlanItemQuery):
+        # On a trip in progress, "I want a spa" is a search.
+        is_idle_wish = (
+            isinstance(revision, AddPlace)
+            and clause.verb == Verb.WISH
+            and not (clause.dates or revision.name)
+        )
+        return state.outline is not None and (state.has_unsaved_draft or not is_idle_wish)
+    names_trip = clause.utterance.contains("own_trip") or any(
+        day.is_trip_relative for day in clause.days
+    )
+    if state.outline is None:
+        return names_trip and clause.is_command and not any(item.is_pronoun for item in subjects)
+    is_on_trip = bool(clause.dates) and set(clause.dates) <= set(state.outline.list_dates())
+    is_booking = isinstance(query, RideQuery) or (
+        isinstance(query, Visit) and query.is_table_request
+    )
     match revision:
-        case SwapStop(stop=stop) | RemoveStop(stop=stop) if not (stop.day or stop.name):
-            return revision.model_copy(update={"stop": stop.model_copy(update=day)})
-        case AddPlace() | ChangePace() | MakeCheaper() | MoveIndoors() | RedoDay():
-            return revision if revision.day else revision.model_copy(update=day)
-    return revision
+        case ChangeLogistics():
+            return not (is_booking or state.problem)
+        case LimitStops() | SwapDays():
+            return True
+        case ChangePace() | ClearTime() | RedoDay() | RemoveDay():
+            return names_trip or is_on_trip
+        case AddPreferences():
+            return names_trip or clause.is_command
+    if any(item.stops and not item.is_pronoun for item in subjects) and not isinstance(
+        query, RideQuery
+    ):
+        return clause.verb is not None or clause.utterance.contains_any(
+            "longer_visit", "shorter_visit"
+        )
+    if names_trip or is_on_trip:
+        is_wish_for_place = (
+            clause.verb == Verb.WISH and any(item.name for item in subjects) and not is_booking
+        )
+        is_about_day = (
+            not subjects and not clause.utterance.contains("place_noun") and clause.verb is not None
+        )
+        is_about_booking = (
+            is_booking
+            and clause.verb in (Verb.MOVE, Verb.SWAP)
+            and not any(item.stops for item in subjects)
+        )
+        return (clause.is_command and not is_about_booking) or is_wish_for_place or is_about_day
+    # After a search, "add Lello" is about the trip, but "add outdoor seating" is not.
+    is_filter = any(
+        item.term and item.term.kind in (TermKind.FEATURE, TermKind.FOOD) for item in subjects
+    )
+    is_about_booking = (
+        is_booking
+        and clause.verb != Verb.REMOVE
+        and not (clause.verb == Verb.ADD and isinstance(query, Visit))
+    )
+    return clause.is_command and not (is_filter or is_about_booking)
 
 
-def _is_for_saved_plan(request: ParsedRequest, state: DialogueState) -> bool:
-    if request.utterance.contains("saved_plan") or isinstance(state.last_query, PlanItemQuery):
-        return True
-    outline, mention = state.outline, request.timing.date
-    if state.follows_trip_answer or mention is None:
-        return False
-    return outline is None or outline.is_saved or mention.start not in outline.city_names_by_date
+def _carry_days_forward(clauses: list[TripClause]) -> list[TripClause]:
+    """In "day 2 is too busy, drop the museum", the museum is that of day 2."""
+    carried = clauses[:1]
+    for clause in clauses[1:]:
+        previous = carried[-1]
+        inherits_day = not (
+            clause.days or previous.is_command or clause.utterance.contains("every_day")
+        )
+        carried.append(
+            replace(clause, days=previous.days[:1])
+            if inherits_day and (clause.verb or not previous.subjects)
+            else clause
+        )
+    return carried
 
 
-def _allows_logistics(state: DialogueState) -> bool:
-    """After a ride or a table, "we land at 6" or "not before 8" changes that and not the trip."""
-    query = state.last_query
-    is_table = isinstance(query, Visit) and query.is_table_request
-    return bool(state.outline) and not (is_table or isinstance(query, RideQuery) or state.problem)
+def _merge_changes(
+    revisions: list[Revision], changes: list[Revision], clause: TripClause
+) -> list[Revision]:
+    """A later clause can say what the one before it asks for: "we've seen it, so leave it out"."""
+    match revisions[-1:], changes:
+        case [RemoveStop(stop=stop) | SwapStop(stop=stop)], [AddPlace(name=name, label=label)] if (
+            clause.utterance.contains("replacement_marker")
+        ):
+            changes = [SwapStop(stop=stop, replacement_name=name, replacement_label=label)]
+        case [MoveIndoors() | ChangePace() as remark], [RedoDay(day=day, interests=[])]:
+            changes = [remark.model_copy(update={"day": day or remark.day})]
+        case [RedoDay(day=day)], [AddPlace(label=str(label))]:
+            changes = [RedoDay(day=day, interests=[label])]
+        case [ChangePace(direction="slower")], [RemoveStop() | LimitStops() | MoveStop(), *_] if (
+            not clause.utterance.contains("addition")
+        ):
+            pass
+        case [ChangePace(direction="faster")], [AddPlace(), *_] if not clause.utterance.contains(
+            "addition"
+        ):
+            pass
+        case [last], [first, *_] if (
+            isinstance(last, SwapStop | RemoveStop)
+            and isinstance(first, StopRevision)
+            and last.stop == first.stop
+        ):
+            changes = changes if clause.is_command else [last]
+        case _:
+            return revisions + [item for item in changes if item not in revisions]
+    return revisions[:-1] + changes
 
 
-def _asks_about_listed_place(request: ParsedRequest) -> bool:
-    place, utterance = request.place, request.utterance
-    is_question = place.topic or (utterance.contains("feature_question") and not place.refinement)
-    is_reference = place.reference.is_pronoun or place.reference.position
-    return bool(is_question and is_reference) and not utterance.contains("revision_verb")
-
-
-def _names_kind_of_place(request: ParsedRequest) -> bool:
-    place = request.place
-    # "Back at the hotel by 6" is no search for hotels.
-    kinds = [term for term in place.list_kinds() if Category.HOTEL not in term.categories]
-    return bool(kinds or place.list_terms(TermKind.FOOD, TermKind.DISH))
-
-
-def _asks_about_places(request: ParsedRequest) -> bool:
-    place = request.place
-    return (
-        any([_names_kind_of_place(request), place.topic, place.compared_names])
-        or any([place.location.is_stated, place.location.wants_nearest])
-        or request.utterance.contains_any("place_request", "place_noun", "off_topic")
+def _is_covered(revision: Revision, revisions: list[Revision]) -> bool:
+    """Whether the message already asks outright for what `revision` infers from a statement."""
+    return isinstance(revision, ChangePace | AddPlace) and any(
+        isinstance(item, type(revision) | SwapStop) for item in revisions
     )
 
 
-def _resumes_trip(request: ParsedRequest, state: DialogueState) -> bool:
-    """After another topic, "add Lello" is about the trip, but "add outdoor seating" is not."""
-    place, revision = request.place, request.revisions[0]
-    has_filter = place.list_terms(TermKind.FEATURE, TermKind.FOOD) and not place.list_kinds()
-    is_refinement = request.party_size or has_filter
-    is_about_day = isinstance(revision, ChangePace | AddPlace) and revision.day is not None
-    is_command = request.utterance.contains_any("stop_command", "revision_swap_days")
-    return bool(state.outline) and (is_command or is_about_day) and not is_refinement
+def _order_revisions(revisions: list[Revision]) -> list[Revision]:
+    """Days are added first, and removed or moved last, so that other dates keep their meaning."""
+    additions = [item for item in revisions if isinstance(item, AddDays)]
+    removals = [item for item in revisions if isinstance(item, RemoveDay)]
+    moves = [item for item in revisions if isinstance(item, MoveDates)]
+    others = [item for item in revisions if not isinstance(item, AddDays | RemoveDay | MoveDates)]
+    return [
+        *additions,
+        *others,
+        *sorted(removals, key=lambda item: str(item.day), reverse=True),
+        *moves,
+    ]
 
 
-def _is_other_request(request: ParsedRequest, intent: Intent | None, revision: Revision) -> bool:
-    utterance = request.utterance
-    if utterance.contains("off_topic"):
+def _is_for_saved_plan(request: ParsedRequest, state: DialogueState) -> bool:
+    outline, mention = state.outline, request.timing.date
+    if outline and outline.is_saved:
+        # A pending proposal is the base of the next change.
+        return not state.is_trip_topic
+    if request.utterance.contains("saved_plan") or isinstance(state.last_query, PlanItemQuery):
         return True
-    has_verb = utterance.contains("revision_verb")
-    if intent == Intent.PLAN_TRIP:
-        is_new_trip = bool(request.trip.day_count) or not has_verb
-        return is_new_trip and not isinstance(revision, AddDays)
-    if isinstance(revision, ChangeLogistics):
-        is_search = intent == Intent.FIND_PLACES and _names_kind_of_place(request)
-        is_other_intent = is_search or intent in NON_TRIP_INTENTS
-        return is_other_intent or utterance.contains_any("ride_request", "table_request", "meal")
-    if intent == Intent.FIND_PLACES:
-        location = request.place.location
-        return (location.is_stated or location.wants_nearest) and not (
-            has_verb or request.trip.must_see_names
-        )
-    return intent is not None
+    if state.follows_trip_answer or mention is None:
+        return False
+    return outline is None or mention.start not in outline.city_names_by_date

@@ -1,0 +1,55 @@
+"""Questions and refusals for a change to a trip that cannot be made as it stands."""
+
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.trip_references import list_clauses
+from roamlark.concierge.providers.rule_based.trip_replies import describe_unmet_conditions
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, join_sentences
+from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.trip_clauses import Verb
+
+MAX_SUGGESTED_DAY_COUNT = 4
+
+
+def ask_for_party_size(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> Reply | None:
+    """Answer "my sister is joining us", which changes the party without giving its size."""
+    has_number = any(map(str.isdigit, request.utterance.normalized))
+    if intent or has_number or not (state.outline and request.utterance.contains("party_change")):
+        return None
+    size = state.outline.party_size or 1
+    suggestions = [f"We’re {other} now" for other in (size - 1, size + 1, size + 2) if other > 1]
+    return Reply(get_fixed_reply("party_size_required").text, suggestions)
+
+
+def ask_for_missing_detail(request: ParsedRequest, state: DialogueState) -> Reply | None:
+    """Answer "move the Louvre", which has no day, and "keep the Louvre", which changes nothing."""
+    outline = state.outline
+    for clause in list_clauses(request, state):
+        stop = next((stop for subject in clause.subjects for stop in subject.stops), None)
+        if outline is None or stop is None or clause.is_question:
+            continue
+        if clause.verb == Verb.KEEP:
+            return Reply(f"{stop.name} stays in the trip.")
+        if clause.verb == Verb.MOVE or clause.utterance.contains("other_day"):
+            trip_dates = outline.list_dates()
+            dates = outline.list_dates(outline.city_names_by_date[stop.date])
+            targets = [f"day {trip_dates.index(date) + 1}" for date in dates if date != stop.date]
+            targets = targets[:MAX_SUGGESTED_DAY_COUNT] or ["the morning", "the afternoon"]
+            return Reply(
+                f"When would you like {stop.name}?",
+                [f"Move {stop.name} to {target}" for target in targets],
+            )
+    return None
+
+
+def refuse_unsupported_revision(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> Reply | None:
+    """Answer a message about the draft whose only conditions are ones that the planner lacks."""
+    note, place = describe_unmet_conditions(request.trip.unsupported_conditions), request.place
+    is_search = intent or place.topic or place.compared_names or place.location.is_stated
+    if note and state.follows_trip_answer and not is_search:
+        return Reply(join_sentences(note, get_fixed_reply("trip_unchanged").text))
+    return None

@@ -1,0 +1,122 @@
+"""Resolves what a clause leaves to the conversation: "it", "that day", "dinner"."""
+
+import datetime as dt
+from dataclasses import replace
+
+from roamlark.adapters.ai import OutlineStop
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.plan_items import PlanItemQuery
+from roamlark.concierge.tools.trip_lookup import TripLookup
+from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.trip_clauses import TripClause, Verb, parse_trip_clauses
+from roamlark.concierge.understanding.trip_subjects import Subject
+from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
+from roamlark.trip_planner.revisions import AddPlace, Revision, StopRevision, StopSelector
+
+
+def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClause]:
+    """Return the clauses of `request`. A pronoun becomes its subject, or is left out."""
+    today, outline = state.local_time.date(), state.outline
+    dates, stops = (outline.list_dates(), outline.stops) if outline else ([today], ())
+    referent = _find_discussed_subject(request, state)
+    clauses = []
+    for clause in parse_trip_clauses(request.utterance.text, today, tuple(dates), stops):
+        # "It" in "make it slower" or "it looks busy" is the trip or the day.
+        has_referent = clause.verb not in (None, Verb.WISH) or not clause.utterance.contains(
+            "trip_pronoun"
+        )
+        subject = referent if has_referent or clause.times else None
+        anchors = _resolve_pronouns([clause.anchor] if clause.anchor else [], referent)
+        clauses.append(
+            replace(
+                clause,
+                subjects=_resolve_pronouns(clause.subjects, subject),
+                replacements=_resolve_pronouns(clause.replacements, subject),
+                anchor=next(iter(anchors), None),
+            )
+        )
+        known_subjects = (item for item in clauses[-1].subjects if item.stops or not item.name)
+        referent = next(known_subjects, referent)
+    return clauses
+
+
+def list_last_revisions(state: DialogueState) -> list[Revision]:
+    return state.last_query.revisions if isinstance(state.last_query, TripQuery) else []
+
+
+def find_discussed_date(state: DialogueState) -> dt.date | None:
+    """Return the day that the last answer described or changed."""
+    days = {
+        getattr(item, "day", None) or (item.stop.day if isinstance(item, StopRevision) else None)
+        for item in list_last_revisions(state)
+    }
+    day = days.pop() if len(days) == 1 else state.discussed_date
+    return day if isinstance(day, dt.date) else None
+
+
+def list_matching_stops(selector: StopSelector, state: DialogueState) -> list[OutlineStop]:
+    stops = [
+        stop
+        for stop in (state.outline.stops if state.outline else ())
+        if selector.day in (None, stop.date)
+        and selector.name in (None, stop.name)
+        and stop.labels.issuperset(filter(None, [selector.label, selector.meal]))
+    ]
+    index = selector.position and max(selector.position - 1, -1)
+    return stops if index is None else stops[index:][:1]
+
+
+def build_selector(subject: Subject, day: dt.date | None, state: DialogueState) -> StopSelector:
+    """Without `day`, "lunch" or "the museum" is that of the day under discussion, or of today."""
+    if subject.name:
+        is_repeated = len(subject.stops) > 1
+        return StopSelector(name=subject.name, day=day if is_repeated else None)
+    selector = StopSelector(label=subject.label, meal=subject.meal, position=subject.position)
+    default_days = [find_discussed_date(state), state.local_time.date()]
+    for default_day in filter(None, [] if day else default_days):
+        if list_matching_stops(dated := selector.model_copy(update={"day": default_day}), state):
+            return dated
+    return selector.model_copy(update={"day": day})
+
+
+def _resolve_pronouns(subjects: list[Subject], referent: Subject | None) -> list[Subject]:
+    return [
+        replace(referent, span=subject.span, is_pronoun=True)
+        if subject.is_pronoun and referent
+        else subject
+        for subject in subjects
+        if referent or not subject.is_pronoun
+    ]
+
+
+def _find_discussed_subject(request: ParsedRequest, state: DialogueState) -> Subject | None:
+    match state.last_query:
+        case Visit() | PlanItemQuery():
+            selector = StopSelector(name=state.find_place_name(request))
+        case TripLookup() as lookup if lookup.is_about_stops or request.place.reference.position:
+            name = state.find_place_name(request) or lookup.stop_name
+            selector = StopSelector(name=name, label=None if name else lookup.label)
+        case _:
+            selector = _find_revised_stop(state)
+    if not (selector.name or selector.label or selector.meal):
+        return None
+    return Subject(
+        name=selector.name,
+        stops=tuple(list_matching_stops(selector, state)) if selector.name else (),
+        term=Term(TermKind.VENUE, selector.label, tag=selector.label) if selector.label else None,
+        meal=selector.meal,
+    )
+
+
+def _find_revised_stop(state: DialogueState) -> StopSelector:
+    revision = next(reversed(list_last_revisions(state)), None)
+    if not isinstance(revision, AddPlace | StopRevision):
+        return StopSelector()
+    new_stops = [stop for stop in list_matching_stops(StopSelector(), state) if stop.is_new]
+    if len(new_stops) == 1 and not state.is_revision_refused:
+        return StopSelector(name=new_stops[0].name)
+    if isinstance(revision, AddPlace):
+        return StopSelector(name=revision.name, label=revision.label)
+    return revision.stop
