@@ -81,7 +81,12 @@ test("Games tab and joining", async ({ app, page, server, captureScreen }) => {
   await app.getButton("Leave the table").click();
   await captureScreen("games-leave");
   await app.getButton("Save for later").click();
-  await expect(app.getText("Carry on playing")).toBeVisible();
+  await startSoloGame(app, TILE_RUMMY, ["Hard", "Classic"]);
+  await app.getButton("Leave the table").click();
+  await app.getButton("Save for later").click();
+  await expect(app.getText("Tile Rummy · Classic")).toBeVisible();
+  await app.getText("Carry on playing").scrollIntoViewIfNeeded();
+  await captureScreen("games-saved");
   await app.goOffline();
   await captureScreen("games-offline");
   await app.goOnline();
@@ -93,7 +98,7 @@ test("Games tab and joining", async ({ app, page, server, captureScreen }) => {
   await server.advanceTime(31 * 60);
   await expect
     .poll(async () => (await app.callApi("GET", "/games")).rooms)
-    .toHaveLength(1);
+    .toHaveLength(2);
   await app.goOnline();
   await expect(app.getText("This room has closed")).toBeVisible();
   await captureScreen("games-expired");

@@ -1,8 +1,8 @@
 import { test } from "../support/fixtures";
-import { NEARBY_PLACE } from "../support/stars";
 
 const PATHS_BY_NAME = {
-  place: `places/${NEARBY_PLACE.id}`,
+  place: "places/sample-lisbon-sushi-andorinha",
+  "place-not-listed": "places/sample-tokyo-shokudo-fumi",
   room: "rooms/ABC234",
   referral: "referrals/MAYA7Q22",
   screen: "today",

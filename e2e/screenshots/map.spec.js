@@ -14,6 +14,9 @@ test("Map", async ({ app, page, captureScreen }) => {
   await app.openTab("Map");
   await expect(getPins(page).first()).toBeVisible();
   await captureScreen("map");
+  await app.getButton(/^Sample map/).click();
+  await captureScreen("map-sources");
+  await app.getButton("Close").click();
 
   await page.getByRole("searchbox").click();
   await captureScreen("map-search-cities");

@@ -77,6 +77,9 @@ test("Plan detail and guests", async ({ app, page, captureScreen }) => {
   await app.getButton("Create invitation").click();
   await expect(app.getButton("Send link")).toBeEnabled();
   await captureScreen("plan-invite");
+  await joinPlan(app.server, plan, { displayName: "Inês", rsvp: "going" });
+  await expect(app.getButton("Send link")).toBeHidden();
+  await captureScreen("plan-invite-answered");
   await app.getButton("Done").click();
   await page.getByRole("button", { name: "Tomás" }).click();
   await app.getButton("Remove from Plan").click();
@@ -182,6 +185,42 @@ test("a guest's screens and pages", async ({
   await otherApp.callApi("POST", `/plans/${plan.id}/links`);
   await page.reload();
   await captureScreen("plan-guest-page-revoked");
+});
+
+test("a personal invitation, and leaving the Plan", async ({
+  app,
+  otherApp,
+  captureScreen,
+}) => {
+  await otherApp.launchSignedIn();
+  const plan = await createLisbonPlan(otherApp);
+  const { guests } = await otherApp.callApi(
+    "POST",
+    `/plans/${plan.id}/guests`,
+    { id: randomUUID(), name: "Inês" },
+  );
+  const [{ invitationUrl }] = guests;
+  await app.launchSignedIn({
+    login: { displayName: "Inês" },
+    link: invitationUrl,
+  });
+  await expect(app.getText("Maya invited you")).toBeVisible();
+  await captureScreen("plan-invitation-personal");
+
+  await app.getButton("I’m going").click();
+  await app.getButton("Plan options").click();
+  await app.getButton("Leave Plan").click();
+  await captureScreen("plan-leave");
+  await app.getButton("Leave").click();
+  await expect
+    .poll(
+      async () => (await otherApp.callApi("GET", `/plans/${plan.id}`)).guests,
+    )
+    .toEqual([]);
+
+  await app.openLink(invitationUrl);
+  await expect(app.getText("This link no longer works")).toBeVisible();
+  await captureScreen("plan-invitation-revoked");
 });
 
 test("Today, Plans and a Plan while they load", async ({

@@ -9,6 +9,9 @@ test("e-mail sign-in and Onboarding", async ({ app, page, captureScreen }) => {
   await app.launch();
   await expect(app.getButton("Continue with e-mail")).toBeVisible();
   await captureScreen("sign-in");
+  await app.getButton("Continue with e-mail").click();
+  await captureScreen("sign-in-email");
+  await app.getButton("Back").click();
 
   await requestEmailCode(app, `maya.${Date.now() % 1000}@example.com`);
   await page.getByLabel("6-digit code").fill("4827");
