@@ -18,11 +18,14 @@ from roamlark.concierge.tools.destinations import ask_for_city, resolve_city
 from roamlark.concierge.tools.place_kinds import find_kind_term, find_place_of_kind
 from roamlark.concierge.tools.plan_defaults import find_plan_hotel
 from roamlark.concierge.understanding.gazetteer import (
+    capitalize_name,
     find_misspelt_city,
     is_country_or_region,
     is_holiday_area,
     separate_trailing_city,
 )
+from roamlark.concierge.understanding.spelling import is_everyday_word
+from roamlark.concierge.understanding.vocabulary import get_words
 from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
 from roamlark.core.schemas import RequestModel
 from roamlark.places.areas import (
@@ -37,6 +40,7 @@ from roamlark.places.cities import City, find_nearest_city
 from roamlark.places.coverage import is_city_covered
 from roamlark.places.models import Place
 from roamlark.places.named_places import find_named_place
+from roamlark.places.names import build_name_key
 from roamlark.places.schemas import PlaceId
 
 NEARBY_RADIUS_METERS = 2_000
@@ -138,14 +142,25 @@ async def _resolve_area_scope(db: AsyncSession, context: TurnContext, text: str)
     if qualified_text := separate_trailing_city(text):
         scope = await _resolve_area_scope(db, context, qualified_text)
         return _build_area_scope(area) if area and scope.unresolved_name else scope
-    if area:
+    if area and not _is_chance_match(area, text):
         city = find_misspelt_city(text)
-        return build_city_scope(city) if city else _build_area_scope(area)
+        # A district that the catalogue lacks is often in the name of a business there.
+        label = f"around {capitalize_name(text)}"
+        return build_city_scope(city) if city else replace(_build_area_scope(area), label=label)
     name, _, qualifier = text.rpartition(",")
     if name and not is_country_or_region(qualifier):
         scope = await _resolve_area_scope(db, context, qualifier.strip())
         return replace(scope, unresolved_name=name)
     return build_city_scope(await resolve_city(db, name or text))
+
+
+def _is_chance_match(area: Area, text: str) -> bool:
+    """Everyday words such as "blue tiles" occur in the name of some business in any city."""
+    key = build_name_key(text)
+    words = key.split()
+    is_whole_name = len(words) > 1 and build_name_key(area.name).startswith(key)
+    is_street = not get_words("name_parts").isdisjoint(words[-1:])
+    return all(map(is_everyday_word, words)) and not (is_whole_name or is_street)
 
 
 async def _find_point_scope(

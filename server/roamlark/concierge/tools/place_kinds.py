@@ -5,13 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.concierge.understanding.vocabulary.terms import Term, get_terms_by_phrase
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places import search as catalogue
-from roamlark.places.categories import Category
 from roamlark.places.models import Place
 from roamlark.places.names import build_name_key
 
 RADIUS_METERS = 15_000
 # "The metro" is the nearest station, but "the cathedral" is the best-known church.
-NEAREST_CATEGORIES = frozenset([Category.STATION, Category.PHARMACY])
+NEAREST_KINDS = ("metro stations", "pharmacies")
 
 
 def find_kind_term(text: str) -> Term | None:
@@ -20,7 +19,7 @@ def find_kind_term(text: str) -> Term | None:
 
 
 async def find_place_of_kind(db: AsyncSession, term: Term, center: HasCoordinates) -> Place | None:
-    is_nearest = not NEAREST_CATEGORIES.isdisjoint(term.categories)
+    is_nearest = term.label in NEAREST_KINDS
     query = catalogue.PlaceQuery(
         center=center,
         radius_meters=RADIUS_METERS,

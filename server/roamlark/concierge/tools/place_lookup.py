@@ -23,15 +23,16 @@ from roamlark.concierge.tools.place_facts import (
 )
 from roamlark.concierge.tools.place_kinds import find_kind_term, find_place_of_kind
 from roamlark.concierge.tools.place_matches import RESULT_COUNT
-from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.place_search_schemas import Categories, Visit
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
+from roamlark.concierge.understanding.spelling import is_everyday_word
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.core.geometry import HasCoordinates, compute_distance_meters
 from roamlark.places.areas import AreaKind, resolve_area
 from roamlark.places.categories import SIGHT_CATEGORIES
 from roamlark.places.cities import find_nearest_city
 from roamlark.places.hours_schemas import build_hours_status, build_week_hours
-from roamlark.places.models import Place
+from roamlark.places.models import NOTABLE_SCORE, Place
 from roamlark.places.named_places import find_named_place
 from roamlark.places.names import build_name_key
 from roamlark.places.schemas import PlaceId
@@ -53,6 +54,7 @@ class PlaceLookup(Visit):
         max_length=MAX_OTHER_NAME_COUNT,
         description="Places to compare with `name`",
     )
+    categories: Categories = Field(default_factory=list, description="Limits what `name` can be")
     is_name_uncertain: bool = Field(
         default=False, description="`name` may be no name at all, so accept only a close match"
     )
@@ -170,7 +172,9 @@ async def _find_place(
         return await find_place_of_kind(db, term, center) if center else None
     is_local = lookup.location.area or lookup.is_table_request or lookup.is_name_uncertain
     max_meters = MAX_LOCAL_DISTANCE_METERS if is_local else math.inf
-    place = await find_named_place(db, name=name, center=center, max_meters=max_meters)
+    place = await find_named_place(
+        db, name=name, center=center, categories=lookup.categories, max_meters=max_meters
+    )
     is_strict = lookup.other_names or lookup.is_name_uncertain
     return None if place and is_strict and not await _is_confident_match(db, place, name) else place
 
@@ -180,6 +184,8 @@ async def _is_confident_match(db: AsyncSession, place: Place, name: str) -> bool
     place_key, key = build_name_key(place.name), build_name_key(name)
     if place_key == key:
         return True
+    if is_everyday_word(key) and place.quality_score < NOTABLE_SCORE:
+        return False
     is_full_name = " " in key or is_generic_name(place_key.removeprefix(key))
     if place.category not in SIGHT_CATEGORIES and not (place_key.startswith(key) and is_full_name):
         return False

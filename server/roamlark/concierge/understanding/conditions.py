@@ -3,7 +3,12 @@
 from itertools import takewhile
 
 from roamlark.concierge.understanding.terms import get_term_pattern
-from roamlark.concierge.understanding.utterance import Match, Utterance, is_common_word
+from roamlark.concierge.understanding.utterance import (
+    Match,
+    Utterance,
+    is_common_word,
+    is_content_word,
+)
 from roamlark.concierge.understanding.vocabulary import get_words
 
 MAX_SHORT_MESSAGE_WORD_COUNT = 8
@@ -89,4 +94,4 @@ def _is_condition(utterance: Utterance, match: Match) -> bool:
     words = match["name"].split()
     if not get_words("background").isdisjoint(words):
         return False
-    return any(word.isalpha() and not is_common_word(word) for word in words)
+    return any(map(is_content_word, words))

@@ -7,7 +7,6 @@ from itertools import groupby
 from roamlark.concierge.understanding.spelling import is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern
 from roamlark.concierge.understanding.utterance import Span, Utterance, contains_phrase
-from roamlark.concierge.understanding.vocabulary import get_words
 from roamlark.concierge.understanding.vocabulary.terms import TermKind, get_terms_by_phrase
 
 CLAUSE_PATTERN = re.compile(r"[^,. ].*?(?= [,.](?!\S)| (?:so|but|because) |$)")
@@ -48,7 +47,7 @@ def _list_unknown_spans(utterance: Utterance) -> list[Span]:
 
 def _is_unknown_word(word: str) -> bool:
     is_content_word = word.isalpha() and len(word) >= MIN_WORD_LENGTH
-    return is_content_word and not (is_known_word(word) or word in get_words("background"))
+    return is_content_word and not is_known_word(word)
 
 
 def _list_kind_spans(utterance: Utterance) -> list[Span]:

@@ -8,7 +8,7 @@ from roamlark.concierge.understanding.destinations import find_destination_span
 from roamlark.concierge.understanding.gazetteer import is_country_or_region, is_destination
 from roamlark.concierge.understanding.names import extract_place_name
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
-from roamlark.concierge.understanding.utterance import Span, Utterance
+from roamlark.concierge.understanding.utterance import Span, Utterance, is_content_word
 from roamlark.concierge.understanding.vocabulary import get_patterns
 from roamlark.concierge.understanding.vocabulary.terms import get_terms_by_phrase
 
@@ -91,7 +91,9 @@ def _extract_area(utterance: Utterance) -> str | None:
         span = _trim_trailing_terms(utterance, match.span("name"))
         name = utterance.get_source(span)
         # "Nice" and "Bath" are cities as well as common words.
-        if is_generic_name(utterance.remaining[slice(*span)]) and not is_destination(name):
+        words = utterance.remaining[slice(*span)]
+        is_everyday = name.islower() and not any(map(is_content_word, words.split()))
+        if (is_everyday or is_generic_name(words)) and not is_destination(name):
             continue
         names += [name, *_extract_qualifier(utterance, offset=span[1] + 1)]
         utterance.consume_span((match.start(), span[1]))

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from itertools import dropwhile
 
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
-from roamlark.concierge.understanding.spelling import is_known_word
+from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
 from roamlark.concierge.understanding.utterance import Span, Utterance, is_common_word
 from roamlark.concierge.understanding.vocabulary import get_words
@@ -32,11 +32,17 @@ class Word:
         return is_common_word(self.text) and not (self.is_capitalized or self.text == "side")
 
 
-def extract_place_name(utterance: Utterance, phrase_name: str) -> str | None:
-    """Consume the phrase up to the end of the proper name in its `name` group."""
+def extract_place_name(
+    utterance: Utterance, phrase_name: str, *, is_strict: bool = False
+) -> str | None:
+    """Consume the phrase up to the end of the proper name in its `name` group.
+
+    With `is_strict`, one everyday word such as "the cover" is left to `find_possible_name`.
+    """
     for match in utterance.find_matches(phrase_name):
         words = _trim_end(utterance, _list_words(utterance, match.span("name")))
-        if words and not is_generic_name(" ".join(word.text for word in words)):
+        is_name = words and not is_generic_name(" ".join(word.text for word in words))
+        if is_name and not (is_strict and _is_everyday_noun(words)):
             utterance.consume_span((match.start(), words[-1].span[1]))
             return utterance.get_source(_get_span(words))
     return None
@@ -104,6 +110,12 @@ def _starts_predicate(utterance: Utterance, name: list[Word], rest: list[Word]) 
     return is_complete and not (word.is_kind or word.text in get_words("name_parts"))
 
 
+def _is_everyday_noun(words: list[Word]) -> bool:
+    *others, noun = words
+    is_alone = all(word.text == "the" for word in others)
+    return is_alone and is_everyday_word(noun.text) and not noun.is_capitalized
+
+
 def _may_be_name(utterance: Utterance, words: list[Word]) -> bool:
     text, span = " ".join(word.text for word in words), _get_span(words)
     if is_generic_name(text) or is_well_known_destination(utterance.get_source(span)):
@@ -120,5 +132,5 @@ def _may_be_name(utterance: Utterance, words: list[Word]) -> bool:
 def _count_name_evidence(words: list[Word]) -> int:
     is_capitalized = any(word.is_capitalized and not word.term for word in words)
     has_unknown_word = any(word.text.isalpha() and not is_known_word(word.text) for word in words)
-    has_article = words[0].text == "the"
-    return 2 * (is_capitalized or words[-1].is_capitalized) + has_unknown_word + has_article
+    is_unusual = has_unknown_word and not _is_everyday_noun(words)
+    return 2 * (is_capitalized or words[-1].is_capitalized) + is_unusual + (words[0].text == "the")

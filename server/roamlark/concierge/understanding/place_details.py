@@ -19,19 +19,21 @@ from roamlark.concierge.understanding.utterance import Utterance
 
 def extract_place_details(utterance: Utterance) -> PlaceDetails:
     utterance.consume_all("rejected_area")
+    is_rejection = bool(utterance.consume_all("rejected_place"))
     ranking = utterance.consume_member("ranking", questions.Ranking)
     position = questions.extract_position(utterance)
     comparison = utterance.consume_member("refinement", [Refinement.CHEAPER, Refinement.FANCIER])
     price = utterance.consume_member("price", Price)
     unchecked_matches = utterance.consume_all("waterside")
-    name = extract_place_name(utterance, "questioned_name")
+    name = extract_place_name(utterance, "questioned_name", is_strict=True)
     location = extract_location(utterance)
     compared_names = questions.extract_compared_names(utterance.copy())
     utterance.consume_all("table_word")
-    name = name or extract_place_name(utterance, "venue")
+    name = name or extract_place_name(utterance, "venue", is_strict=True)
     for phrase_name in ("meal_as_time", "impersonal_pronoun"):
         utterance.consume_all(phrase_name)
     is_indoor = bool(utterance.consume_all("indoors"))
+    description = None if name else questions.find_description(utterance)
     possible_name = find_possible_name(utterance)
     unchecked_matches += utterance.consume_all("unchecked_condition")
     terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
@@ -40,10 +42,11 @@ def extract_place_details(utterance: Utterance) -> PlaceDetails:
     is_pronoun = any(utterance.find_matches("pronoun_reference"))
     topics = questions.extract_topics(utterance)
     refinement = comparison or utterance.consume_member("refinement", Refinement)
+    if is_rejection and not (refinement or position):
+        refinement = Refinement.MORE
     for phrase_name in COURTESY_PHRASES:
         utterance.consume_all(phrase_name)
     unknown_conditions = extract_unknown_place_conditions(utterance.copy())
-    description = None if name else questions.find_description(utterance)
     return PlaceDetails(
         location=location,
         terms=terms,

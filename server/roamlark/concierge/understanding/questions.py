@@ -50,22 +50,22 @@ class PlaceReference:
 
 
 def extract_position(utterance: Utterance) -> int | None:
-    """Return 2 for "the second one", also in "not the first one, the second one"."""
-    for match in utterance.consume_all("ordinal_reference"):
-        if not utterance.has_prefix(match.start(), "negation_prefix"):
-            return parse_amount(match["ordinal"])
-    return None
+    matches = utterance.consume_all("ordinal_reference")
+    return parse_amount(matches[0]["ordinal"]) if matches else None
 
 
 def find_description(utterance: Utterance) -> TermMention | None:
     for match in get_term_pattern().finditer(utterance.normalized):
-        term = get_terms_by_phrase()[match["phrase"]]
-        is_singular = match[0] == match["phrase"] and not match[0].endswith("ies")
-        is_definite = utterance.has_prefix(match.start(), "definite_prefix")
-        is_place = term.is_kind and match[0] not in get_words("mass_nouns")
+        term, text = get_terms_by_phrase()[match["phrase"]], utterance.get_source(match.span())
+        # An earlier step has consumed "the second bar".
+        is_ordinal = utterance.has_prefix(match.start(), "ordinal_prefix")
+        if utterance.remaining[match.start()] == "#" and not is_ordinal:
+            continue
+        is_plural = text.endswith("s") and text[-2] not in "'’"
+        is_place = term.is_kind and not is_plural and match[0] not in get_words("mass_nouns")
         has_place_noun = utterance.has_suffix(match.end(), "description_suffix")
-        if is_definite and (has_place_noun or (is_singular and is_place)):
-            return TermMention(term, utterance.get_source(match.span()))
+        if utterance.has_prefix(match.start(), "definite_prefix") and (is_place or has_place_noun):
+            return TermMention(term, text)
     return None
 
 

@@ -63,6 +63,7 @@ class PlaceDetails:
     def list_kinds(self) -> list[Term]:
         """Return the terms that say what kind of place is meant. "Pub" outranks "lunch"."""
         venues = self.list_terms(TermKind.VENUE)
+        venues += [mention.term for mention in self.terms if mention.is_alternative and venues]
         terms = self.list_terms(TermKind.VENUE, TermKind.ACTIVITY)
         specific_terms = [term for term in terms if term.label != GENERAL_SIGHTS_LABEL]
         specific_venues = [term for term in specific_terms if term in venues]

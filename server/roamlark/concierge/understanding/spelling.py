@@ -1,10 +1,11 @@
-"""Corrects misspelt keywords. Without a dictionary, short words allow only the safest edits."""
+"""Corrects misspelt keywords, and tells everyday English words from possible names."""
 
 import re
 from functools import cache
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
+from spellchecker import SpellChecker
 
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.vocabulary import get_words, load_phrases
@@ -13,10 +14,14 @@ from roamlark.concierge.understanding.vocabulary.terms import get_terms_by_phras
 MIN_WORD_LENGTH = 4
 MIN_LENGTH_FOR_ONE_EDIT = 6
 MIN_LENGTH_FOR_TWO_EDITS = 9
+# In pyspellchecker's corpus, "tiles" has 2,499 occurrences and "Chelsea" has 878.
+MIN_EVERYDAY_WORD_FREQUENCY = 1_200
 
 
 def correct_spelling(word: str) -> str:
     if len(word) < MIN_WORD_LENGTH or not word.isalpha() or is_known_word(word):
+        return word
+    if is_everyday_word(word):
         return word
     candidates = process.extract(word, _list_targets(), scorer=OSA.distance, score_cutoff=2)
     for target, distance, _ in candidates:
@@ -45,6 +50,16 @@ def is_known_word(word: str) -> bool:
     return not _get_known_words().isdisjoint({word, word.removesuffix("s")})
 
 
+def is_everyday_word(word: str) -> bool:
+    return word in load_everyday_words()
+
+
+@cache
+def load_everyday_words() -> frozenset[str]:
+    frequencies = SpellChecker(language="en").word_frequency.items()
+    return frozenset(word for word, count in frequencies if count >= MIN_EVERYDAY_WORD_FREQUENCY)
+
+
 @cache
 def _list_targets() -> list[str]:
     term_words = {word for phrase in get_terms_by_phrase() for word in phrase.split()}
@@ -55,5 +70,8 @@ def _list_targets() -> list[str]:
 @cache
 def _get_known_words() -> frozenset[str]:
     sources = [*get_terms_by_phrase(), *(" ".join(phrases) for phrases in load_phrases().values())]
-    word_lists = map(get_words, ("boundaries", "fillers", "protected", "spelling_targets"))
+    word_lists = map(
+        get_words,
+        ("boundaries", "fillers", "general", "background", "protected", "spelling_targets"),
+    )
     return frozenset(re.findall("[a-z]+", " ".join(sources))).union(*word_lists)

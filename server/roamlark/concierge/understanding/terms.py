@@ -5,10 +5,16 @@ from dataclasses import dataclass
 from functools import cache
 
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
-from roamlark.concierge.understanding.utterance import Match, Utterance, is_common_word
+from roamlark.concierge.understanding.utterance import (
+    Match,
+    Utterance,
+    contains_phrase,
+    is_common_word,
+)
 from roamlark.concierge.understanding.vocabulary import compile_word_pattern, get_words
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind, get_terms_by_phrase
 from roamlark.places.categories import Category
+from roamlark.places.tags import REGIONAL_CUISINE_TAGS
 
 NEGATED_LIST_CONNECTORS = ("or", "nor", ", or")
 
@@ -18,6 +24,8 @@ class TermMention:
     term: Term
     text: str
     is_negated: bool = False
+    is_alternative: bool = False
+    """Whether "or" joins it to another term."""
 
 
 def extract_terms(utterance: Utterance) -> list[TermMention]:
@@ -33,22 +41,28 @@ def extract_terms(utterance: Utterance) -> list[TermMention]:
         if _modifies_next_venue(utterance, match):
             continue
         # "She doesn't drink" rules out bars, but "she doesn't eat pork" rules out no restaurant.
-        if Category.RESTAURANT not in term.categories:
-            is_negated |= utterance.has_prefix(match.start(), "negated_verb_prefix")
-        mentions.append(TermMention(term, utterance.get_source(match.span()), is_negated))
+        is_negated_verb = utterance.has_prefix(match.start(), "negated_verb_prefix")
+        if not (is_negated_verb and Category.RESTAURANT in term.categories):
+            text = utterance.get_source(match.span())
+            is_alternative = utterance.has_suffix(match.end(), "alternative") or (
+                bool(mentions) and contains_phrase(connector, "alternative")
+            )
+            mentions.append(TermMention(term, text, is_negated or is_negated_verb, is_alternative))
         utterance.consume_span(match.span())
         previous_end = match.end()
     return mentions
 
 
 def _modifies_next_venue(utterance: Utterance, match: Match) -> bool:
-    """In "beach bar", the first word is a condition and not a second kind of place."""
+    """In "beach bar" or "Thai massage", the first word is a condition and no kind of place."""
     next_match = get_term_pattern().match(utterance.remaining, match.end() + 1)
     if next_match is None or match[0].endswith("s"):
         return False
     term, next_term = (get_terms_by_phrase()[item["phrase"]] for item in (match, next_match))
     are_venues = term.kind == next_term.kind == TermKind.VENUE
-    return are_venues and next_term.is_food_or_drink and not term.is_food_or_drink
+    if next_term.is_kind and not next_term.is_food_or_drink:
+        return term.tag in REGIONAL_CUISINE_TAGS
+    return are_venues and not term.is_food_or_drink
 
 
 def extract_unlisted_food(utterance: Utterance) -> list[TermMention]:

@@ -111,3 +111,7 @@ def contains_phrase(normalized_text: str, phrase_name: str) -> bool:
 
 def is_common_word(word: str) -> bool:
     return word in get_words("boundaries") or word in get_words("fillers")
+
+
+def is_content_word(word: str) -> bool:
+    return word.isalpha() and not (is_common_word(word) or word in get_words("general"))

@@ -33,10 +33,12 @@ from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 from roamlark.trip_planner.requests import MAX_PARTY_SIZE
 
 Action = BaseModel | Reply
 
+VENUE_CATEGORIES = list(FOOD_AND_DRINK_CATEGORIES)
 URGENT_PHRASES = ("emergency", "lost_property")
 RESTATEMENT_PHRASES = ("esim_request", "esim_coverage", "ride_request")
 
@@ -45,6 +47,8 @@ def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
     """Return the ways to answer, in order. The next applies if a guessed name is not found."""
     action = choose_action(request, state)
     if isinstance(action, PlaceLookup) and request.place.reference.name:
+        if search := searches.guess_search_at_venue(request, action, state):
+            return [action.model_copy(update={"categories": VENUE_CATEGORIES}), search]
         return list(filter(None, [action, lookup_guesses.split_joined_names(action)]))
     is_unknown = action is None and not fallback_replies.is_unsupported_topic(request)
     guesses = (
@@ -126,13 +130,17 @@ def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action
     if not readings:
         return None
     _, action = min(readings, key=lambda reading: reading[0])
-    return None if _is_unexplained_repeat(action, request, state) else action
+    if _is_unexplained_repeat(action, request, state):
+        return None
+    is_repeat = isinstance(action, PlaceSearch) and action == state.last_query and not state.problem
+    return (fallback_replies.refuse_conditions(request) if is_repeat else None) or action
 
 
 def _iterate_readings(request: ParsedRequest, state: DialogueState) -> Iterator[Action | None]:
     intent = _read_intent(request, state)
     yield _check_request(request, intent)
     yield _explain_masked_value(request, intent, state)
+    yield fallback_replies.reply_to_closing(request)
     yield bare_numbers.ask_about_bare_number(request, state)
     yield ride_follow_ups.continue_ride(request, intent, state)
     yield esim_follow_ups.continue_esim(request, intent, state)
@@ -155,7 +163,9 @@ def _is_unexplained_repeat(
     place = request.place
     if action != state.last_query or not isinstance(action, PlaceSearch | RideQuery | EsimQuery):
         return False
-    is_reported = isinstance(action, PlaceSearch) and place.unknown_conditions
+    is_reported = isinstance(action, PlaceSearch) and (
+        place.unknown_conditions or place.unchecked_conditions
+    )
     is_restated = place.list_terms() or request.utterance.contains_any(*RESTATEMENT_PHRASES)
     return bool(place.unparsed_words or place.terms) and not (is_reported or is_restated)
 

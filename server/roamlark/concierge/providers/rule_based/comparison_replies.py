@@ -18,7 +18,7 @@ from roamlark.concierge.understanding.questions import QuestionTopic, Ranking
 from roamlark.concierge.understanding.vocabulary.terms import Term
 from roamlark.places.hours import OpenState
 
-MAX_DETAILED_PLACE_COUNT = 3
+MAX_DETAILED_PLACE_COUNT = 2
 RANKING_LABELS = {
     Ranking.CHEAPEST: "the cheapest with a listed price",
     Ranking.NEAREST: "the nearest of these",

@@ -2,15 +2,16 @@
 
 from roamlark.concierge.providers.rule_based.readings import list_readings
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, quote_conditions
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
-from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.gazetteer import capitalize_name, is_well_known_destination
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.utterance import is_content_word
 
 SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
 SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "travel_advice", "stars_help")
@@ -45,17 +46,41 @@ def reply_to_special_topic(request: ParsedRequest) -> Reply | None:
     return next(map(get_fixed_reply, names), None)
 
 
+def refuse_conditions(request: ParsedRequest) -> Reply | None:
+    """Answer a follow-up whose only conditions are ones that listings lack."""
+    conditions = [*request.place.unchecked_conditions, *request.place.unknown_conditions]
+    if not conditions:
+        return None
+    text = get_fixed_reply("unlisted_condition", subject=quote_conditions(conditions)).text
+    return Reply(text, ["More"])
+
+
+def reply_to_closing(request: ParsedRequest) -> Reply | None:
+    """The "now" and "else" of "nothing else for now" change no search."""
+    utterance = request.utterance.restore()
+    if not utterance.consume_all("closing") or utterance.contains("any_question"):
+        return None
+    utterance.consume_all("small_talk")
+    has_content = any(is_content_word(word[0]) for word in utterance.list_unparsed_words())
+    has_number = any(map(str.isdigit, utterance.remaining))
+    return None if has_content or has_number else get_fixed_reply("farewell")
+
+
 def reply_to_small_talk(request: ParsedRequest, state: DialogueState) -> Reply | None:
     utterance = request.utterance.restore()
     names = [name for name in SMALL_TALK_PHRASES if utterance.consume_all(name)]
-    has_question = utterance.consume_phrase("question_word") is not None
     has_exclusion = any(mention.is_negated for mention in request.place.terms)
-    if not names or has_question or has_exclusion or len(utterance.list_unparsed_words()) > 1:
+    content_count = sum(is_content_word(word[0]) for word in utterance.list_unparsed_words())
+    if not names or has_exclusion or utterance.contains_any("any_question", "polite_request"):
         return None
-    is_approval = names[0] in ("thanks", "agreement")
-    return get_fixed_reply(
-        "draft_approved" if state.has_unsaved_draft and is_approval else names[0]
-    )
+    if content_count > ("thanks" in names or "farewell" in names):
+        return None
+    if names[0] not in ("thanks", "agreement"):
+        return get_fixed_reply(names[0])
+    if state.has_unsaved_draft:
+        return get_fixed_reply("draft_approved")
+    is_about_place = names[0] == "agreement" and isinstance(state.last_query, Visit)
+    return get_fixed_reply("place_approved" if is_about_place and not state.problem else names[0])
 
 
 def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Reply:

@@ -26,7 +26,7 @@ def guess_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | 
         return lookup.model_copy(update={"location": Location()})
     if place.possible_name is None or place.reference.is_specific or _is_list_request(request):
         return None
-    is_table = utterance.contains_any("table_request", "booking_command")
+    is_table = utterance.contains_any("table_request", "booking_command", "availability")
     lookup = PlaceLookup(
         name=place.possible_name, is_name_uncertain=True, is_table_request=is_table
     )
@@ -43,7 +43,11 @@ def split_joined_names(lookup: PlaceLookup) -> PlaceLookup | None:
 
 def guess_question_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
     """Read an unknown question such as "can I bring my ferret?" as one about the last place."""
-    is_question = request.utterance.contains("house_rule_question")
+    utterance = request.utterance
+    is_about_detail = utterance.contains("any_question") and (
+        request.place.topics or utterance.contains("detail_question")
+    )
+    is_question = is_about_detail or utterance.contains("house_rule_question")
     is_after_visit = isinstance(state.last_query, Visit)
     return build_focused_lookup(state) if is_question and is_after_visit else None
 

@@ -19,7 +19,7 @@ from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
 from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.questions import QuestionTopic, Ranking
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.places.categories import Category
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.hours import OpenState
 from roamlark.places.names import normalize_name
 
@@ -65,10 +65,13 @@ def _read_question(request: ParsedRequest, *names: str | None) -> sentences.Ques
     has_unlisted_term = utterance.contains("offer_question") and not any(item.tag for item in terms)
     is_unlisted = is_question and (has_other_words or has_unlisted_term) and not place.topics
     is_about_price = place.price or request.money_amount
+    topics = place.topics or ([QuestionTopic.PRICE] if is_about_price else [])
+    # The price of the place does not answer "how much is the audio guide?".
+    unknown_subjects = [place.possible_name] if place.possible_name and not name else []
     return sentences.Question(
-        topics=place.topics or ([QuestionTopic.PRICE] if is_about_price else []),
+        topics=topics,
         terms=[term for term in terms if term.tag],
-        unchecked_conditions=place.unchecked_conditions,
+        unchecked_conditions=[*place.unchecked_conditions, *(unknown_subjects if topics else [])],
         is_unlisted=is_unlisted and not (place.reference.ranking or utterance.contains("proposal")),
         is_about_week=utterance.contains("week_question") or bool(request.day_count),
     )
@@ -78,7 +81,7 @@ def _find_repeated_question(
     request: ParsedRequest, state: DialogueState
 ) -> sentences.Question | None:
     """Return what "and the second one?" asks."""
-    texts = state.question_texts if request.utterance.contains("continuation") else []
+    texts = state.question_texts if request.utterance.contains("same_question") else []
     for text in reversed(texts[-MAX_REPEATED_QUESTION_AGE:]):
         earlier = parse_request(text, state.local_time.date())
         question = _read_question(earlier, earlier.place.possible_name)
@@ -93,9 +96,12 @@ def _describe_table(lookup: PlaceLookup, result: PlaceLookupResult) -> Reply:
     if place.open_state == OpenState.CLOSED and result.visit_date:
         return Reply(sentences.describe_hours(result), alternatives)
     party = f" for {spell_number(lookup.party_size)}" if lookup.party_size else ""
+    is_sight = place.category in SIGHT_CATEGORIES
     text = join_sentences(
         sentences.describe_hours(result),
-        f"I can’t make the reservation{party} myself.",
+        "I can’t buy tickets myself."
+        if is_sight
+        else f"I can’t make the reservation{party} myself.",
         sentences.describe_contact(place),
     )
     return Reply(text, ["A car there", *alternatives])

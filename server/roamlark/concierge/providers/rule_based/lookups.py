@@ -13,9 +13,11 @@ from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.schedule import DayPart, Schedule
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent
+from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.questions import QuestionTopic, Ranking
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.routes import EndpointKind
+from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
 from roamlark.places.categories import Category
 
@@ -30,16 +32,17 @@ def build_lookup(
         return None
     if utterance.contains_any("off_topic", "travel_advice"):
         return None
-    is_booking = intent == Intent.BOOK_TABLE or utterance.contains("booking_verb")
+    is_booking = intent == Intent.BOOK_TABLE or utterance.contains_any(
+        "booking_verb", "availability", "ticket_request"
+    )
     is_table = is_booking and QuestionTopic.BOOKING not in place.topics
-    is_question = bool(place.topics) or is_table or utterance.contains("any_question")
+    is_question = (
+        bool(place.topics) or is_table or utterance.contains_any("any_question", "selection")
+    )
     if place.reference.name and (intent or is_question):
         lookup = PlaceLookup(name=place.reference.name, is_table_request=is_table)
         return apply_request(lookup, request, state)
-    if utterance.contains_any("weather", "crowds") or _asks_for_other_places(request, state):
-        return None
-    subject = _find_chosen_place(request, state)
-    subject = subject or (_find_implied_place(request, state) if is_question else None)
+    subject = _find_subject(request, state, is_question=is_question)
     if not isinstance(subject, PlaceLookup):
         return subject
     subject.is_table_request = is_table
@@ -89,8 +92,9 @@ def apply_request(lookup: PlaceLookup, request: ParsedRequest, state: DialogueSt
         lookup.schedule = Schedule() if state.problem else previous.schedule
         lookup.is_table_request |= previous.is_table_request and not is_question
     lookup = lookup.model_copy(update=update_visit(lookup, request, state))
-    if is_about_hours and timing.day_part == DayPart.LATE and not timing.times:
-        # The closing time answers "is it open late?".
+    is_late = timing.day_part == DayPart.LATE and not timing.times
+    if is_about_hours and (is_late or any(time.role == TimeRole.CLOSING for time in timing.times)):
+        # The day's hours answer "is it open late?" and "is it open until 2?".
         lookup.schedule = Schedule(date=lookup.schedule.date or "today")
     return lookup
 
@@ -100,6 +104,22 @@ def list_asked_terms(request: ParsedRequest, name: str | None = None) -> list[Te
     description = request.place.reference.description
     terms = request.place.list_terms_outside(name)
     return [term for term in terms if description is None or term != description.term]
+
+
+def _find_subject(
+    request: ParsedRequest, state: DialogueState, *, is_question: bool
+) -> PlaceLookup | Reply | None:
+    utterance = request.utterance
+    other_ids = [item for item in state.list_place_pair() if item != state.focused_place_id]
+    if utterance.contains("other_place") and len(other_ids) == 1:
+        return PlaceLookup(place_id=other_ids[0])
+    if is_question and state.is_place_selected and utterance.contains("on_site"):
+        is_search = utterance.contains("existence_question")
+        return None if is_search else build_focused_lookup(state)
+    if utterance.contains_any("weather", "crowds") or _asks_for_other_places(request, state):
+        return None
+    subject = _find_chosen_place(request, state)
+    return subject or (_find_implied_place(request, state) if is_question else None)
 
 
 def _asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool:
@@ -119,7 +139,8 @@ def _asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool
     kinds = [term for term in list_asked_terms(request) if term.kind != TermKind.FEATURE]
     has_subject = place.reference.is_pronoun or place.reference.description
     is_same_kind = subject and has_subject and all(has_term(subject, term) for term in kinds)
-    is_about_subject = place.reference.is_specific or (has_subject and place.topics)
+    is_question = place.topics and utterance.contains("any_question")
+    is_about_subject = place.reference.is_specific or (has_subject and is_question)
     return bool(kinds) and not (is_same_kind or is_about_subject)
 
 
@@ -141,7 +162,8 @@ def _find_chosen_place(request: ParsedRequest, state: DialogueState) -> PlaceLoo
     if reference.ranking and reference.ranking != Ranking.NEAREST:
         return _build_list_lookup(state)
     term = reference.description and reference.description.term
-    if term and topics and not (term.is_food_or_drink or Category.HOTEL in term.categories):
+    is_question = topics or (state.question_texts and request.utterance.contains("continuation"))
+    if term and is_question and not (term.is_food_or_drink or Category.HOTEL in term.categories):
         return PlaceLookup(name=reference.description and f"the {reference.description.text}")
     return None
 
@@ -156,7 +178,9 @@ def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLo
     if place.reference.is_pronoun:
         is_about_all = utterance.contains("plural_pronoun") and not state.is_place_selected
         return _build_list_lookup(state) if is_about_all else build_focused_lookup(state)
-    if not isinstance(state.last_query, Visit) or utterance.contains("proposal"):
+    is_proposal = utterance.contains("proposal") and not place.topics
+    has_own_subject = place.possible_name or utterance.contains("shopping_request")
+    if is_proposal or has_own_subject or not isinstance(state.last_query, Visit):
         return None
     if state.is_place_selected:
         is_about_place = bool(place.topics or place.terms or place.unchecked_conditions)
@@ -174,12 +198,15 @@ def _can_seat(state: DialogueState) -> bool:
 
 
 def _needs_new_search(request: ParsedRequest, state: DialogueState) -> bool:
-    """Whether the answer to "are any of them vegan?" is no."""
+    """Whether a search answers better, as it does if none of the listed places is vegan."""
+    if request.place.price == Price.FREE or request.place.is_indoor:
+        return True
     places = filter(None, map(state.shown_places.places_by_id.get, state.listed_place_ids))
     terms = [term for term in request.place.list_terms() if term.tag]
     return bool(terms) and not any(has_term(place, terms[0]) for place in places)
 
 
 def _build_list_lookup(state: DialogueState) -> PlaceLookup | None:
-    place_ids = state.listed_place_ids[:RESULT_COUNT]
+    named_ids = state.shown_places.named_ids
+    place_ids = (named_ids if len(named_ids) > 1 else state.listed_place_ids)[:RESULT_COUNT]
     return PlaceLookup(place_id=place_ids[0], other_place_ids=place_ids[1:]) if place_ids else None

@@ -17,7 +17,7 @@ from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.utterance import is_common_word
+from roamlark.concierge.understanding.utterance import is_common_word, is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES
 from roamlark.places.names import normalize_name
@@ -61,7 +61,7 @@ def _list_search_conditions(request: ParsedRequest, search: PlaceSearch) -> list
     # With no kind of place named, the leftover words are what the user was asking for.
     is_default_kind = not (place.terms or request.utterance.contains("place_request"))
     if is_default_kind and search.categories == list(SIGHT_CATEGORIES):
-        return place.unknown_conditions or place.unparsed_words
+        return place.unknown_conditions or list(filter(is_content_word, place.unparsed_words))
     unused_kinds = [
         mention.text
         for mention in place.terms

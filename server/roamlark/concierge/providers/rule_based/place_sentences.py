@@ -17,6 +17,7 @@ from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.tools.place_lookup import PlaceLookupResult
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.vocabulary.terms import Term
+from roamlark.places.categories import Category
 from roamlark.places.hours import OpenState
 from roamlark.places.prices import FREE_ENTRY_TEXT, PAID_ENTRY_TEXT
 
@@ -46,6 +47,8 @@ def describe_topic(topic: QuestionTopic, result: PlaceLookupResult, origin: Loca
     match topic:
         case QuestionTopic.HOURS:
             return join_sentences(describe_hours(result), _describe_open_day(result))
+        case QuestionTopic.PRICE if place.category == Category.HOTEL:
+            return f"{_describe_price(result)} I have no room rates. {describe_contact(place)}"
         case QuestionTopic.PRICE:
             return _describe_price(result)
         case QuestionTopic.CONTACT:

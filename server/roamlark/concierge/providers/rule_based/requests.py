@@ -38,7 +38,7 @@ def list_requests(text: str, state: DialogueState) -> list[ParsedRequest]:
     if action:
         is_complete = not list_unmet_demands(request, action)
         return requests if is_complete else _split_in_two(request, state) or requests
-    if is_unsupported_topic(request):
+    if is_unsupported_topic(request) or request.place.compared_names:
         return requests
     return list(_iterate_understood_clauses(request, state))[:MAX_CLAUSE_COUNT] or requests
 

@@ -21,6 +21,7 @@ SNACK_TAGS = frozenset(
     ["bagel", "bakery", "breakfast", "bubble_tea", "dessert", "donut", "ice_cream", "juice", "tea"]
 )
 FOOD_ONLY_TAGS = DIET_TAGS | {"delivery", "fine_dining", "live_music", "takeaway"}
+STANDALONE_TAGS = frozenset(["live_music", "rooftop", "view", "wifi"])
 MAX_SAME_MEAL_HOURS = 3
 UNUSABLE_LOCATION_PROBLEMS = (
     ProblemCode.LOCATION_NOT_FOUND,
@@ -79,6 +80,8 @@ def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueSt
         return new
     is_other_day = request.timing.date and not (is_near or is_sequel) and state.is_user_in_city
     location = Location() if is_other_day or not isinstance(visit, PlaceSearch) else visit.location
+    if state.is_place_selected and utterance.contains_any("afterwards", "beforehand"):
+        location = Location(near_place_id=state.focused_place_id, near=state.focused_name)
     schedule = _build_linked_schedule(visit.schedule, request)
     return new.model_copy(update={"location": location, "schedule": schedule})
 
@@ -130,6 +133,9 @@ def _keeps_subject(
         return is_same_family and place.refinement is not None
     if place.is_indoor and not place.terms:
         return is_same_family or not utterance.contains("place_request")
+    # "With a view" narrows a search for restaurants, but "we want to see the view" is a new one.
+    if not is_same_family and STANDALONE_TAGS.intersection(new.tags):
+        return serves_food(previous) and not utterance.contains("own_activity")
     return serves_food(previous) or FOOD_ONLY_TAGS.isdisjoint(new.tags)
 
 
@@ -142,7 +148,7 @@ def _is_same_occasion(
     is_replacement = utterance.contains("replacement") or any(
         set(term.categories).intersection(previous.categories) for term in rejected_terms
     )
-    if is_replacement and serves_food(new) == serves_food(previous):
+    if is_replacement and serves_food(new) and serves_food(previous):
         return True
     is_separate = request.place.location.area or utterance.contains("sequence_word")
     is_same_family = _get_family(new) == _get_family(previous)

@@ -32,21 +32,27 @@ def read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
     requested_tags = {term.tag for term in place.list_terms() if term.tag}
     feature_tags = {term.tag for term in place.list_terms(TermKind.FEATURE) if term.tag}
     foods, kinds = place.list_terms(TermKind.FOOD, TermKind.DISH), place.list_kinds()
-    if (foods or kinds) and request.utterance.contains("child_subject"):
+    if (foods or kinds) and (request.utterance.contains("child_subject") or request.party_size):
         feature_tags.discard("family_friendly")
     excluded_tags = {*base.excluded_tags, *negated_tags} - (waived_tags - AVOIDABLE_FEATURE_TAGS)
     subject: dict[str, Any] = {
         "tags": sorted({*base.tags, *feature_tags} - negated_tags),
         "any_tags": [tag for tag in base.any_tags if tag not in negated_tags],
         # Asking for one cuisine already rules out the others.
-        "excluded_tags": sorted(excluded_tags - (CUISINE_TAGS if foods else requested_tags)),
+        "excluded_tags": sorted(
+            excluded_tags - (CUISINE_TAGS if foods else set()) - requested_tags
+        ),
     }
     if request.utterance.contains("any_cuisine") or negated_tags.intersection(base.any_tags):
         subject |= {"any_tags": [], "keyword": None}
     if (foods or kinds) and not _repeats_kind(base, request):
         tags = [term.tag for term in foods or kinds]
         subject["any_tags"] = list(dict.fromkeys(tags)) if all(tags) else []
-        subject["keyword"] = next((term.label for term in place.list_terms(TermKind.DISH)), None)
+        # A name search for one dish would hide the alternative in "tonkatsu or curry".
+        dishes = [] if any(item.is_alternative for item in place.terms) else foods
+        subject["keyword"] = next(
+            (term.label for term in dishes if term.kind == TermKind.DISH), None
+        )
         subject["categories"] = place.list_categories()
 
     negated_kinds = [term for term in negated_terms if not term.tag]

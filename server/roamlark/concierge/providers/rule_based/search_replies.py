@@ -1,5 +1,6 @@
 """Words the result of `search_places`: what was found, its prices, then its hours."""
 
+from roamlark.concierge.providers.rule_based.search_filters import serves_food
 from roamlark.concierge.providers.rule_based.search_subjects import (
     describe_price,
     describe_subject,
@@ -53,7 +54,7 @@ def describe_search(
         _describe_unknown_prices(search, result),
         _describe_hours(search, result.places, when),
         _describe_unchecked_conditions(request),
-        _describe_reservation(search) if search.is_table_request else None,
+        _describe_reservation(search),
     )
     suggestions = _suggest_refinements(search, result)
     if state.has_unsaved_draft and LODGING_AND_MEAL_CATEGORIES.isdisjoint(search.categories):
@@ -161,9 +162,10 @@ def _describe_all(place_count: int) -> str:
     return {1: "It’s", 2: "Both are"}.get(place_count, "All are")
 
 
-def _describe_reservation(search: PlaceSearch) -> str:
+def _describe_reservation(search: PlaceSearch) -> str | None:
     party = f" for {spell_number(search.party_size)}" if search.party_size else ""
-    return f"Contact them to reserve{party}."
+    is_reservable = search.is_table_request or (party and serves_food(search))
+    return f"Contact them to reserve{party}." if is_reservable else None
 
 
 def _describe_unchecked_conditions(request: ParsedRequest) -> str | None:

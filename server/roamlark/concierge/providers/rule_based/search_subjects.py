@@ -77,7 +77,7 @@ def describe_features(tags: list[str]) -> str:
 def _describe_kind(search: PlaceSearch, dropped: Collection[Condition]) -> str:
     if search.keyword and Condition.KEYWORD not in dropped:
         keyword = search.keyword
-        return f"places for {keyword}" if search.categories else f"places called {keyword.title()}"
+        return f"places for {keyword}" if search.categories else f"places for “{keyword}”"
     tags = [] if Condition.ANY_TAGS in dropped else search.any_tags
     kind_labels = _get_labels(TermKind.ACTIVITY) | _get_labels(TermKind.VENUE)
     if tags and REGIONAL_CUISINE_TAGS.issuperset(tags):

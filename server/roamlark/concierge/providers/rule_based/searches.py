@@ -19,6 +19,7 @@ from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.visits import read_city_answer, update_visit
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.locations import Location
+from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import (
     MAX_EXCLUDED_PLACE_COUNT,
     PlaceSearch,
@@ -26,6 +27,7 @@ from roamlark.concierge.tools.place_search_schemas import (
 from roamlark.concierge.tools.schedule import Schedule
 from roamlark.concierge.understanding.locations import extract_name
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
+from roamlark.concierge.understanding.utterance import is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS, TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.search import PlaceSort
@@ -67,7 +69,13 @@ def _build_default_search(request: ParsedRequest, *, is_table: bool) -> PlaceSea
         keyword = extract_name(utterance.copy(), "purchase")
         return PlaceSearch(categories=[Category.SHOPPING, Category.MARKET], keyword=keyword)
     # "Nearest Zara" names no kind of place.
-    return PlaceSearch(keyword=" ".join(place.unparsed_words)[:MAX_KEYWORD_LENGTH] or None)
+    return PlaceSearch(keyword=" ".join(_list_keywords(request))[:MAX_KEYWORD_LENGTH] or None)
+
+
+def _list_keywords(request: ParsedRequest) -> list[str]:
+    verbs = request.utterance.restore().consume_phrase("search_request")
+    words = filter(is_content_word, request.place.unparsed_words)
+    return [word for word in words if not (verbs and word in verbs[0].split())]
 
 
 def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch | None:
@@ -82,8 +90,9 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         return previous.model_copy(update={"location": Location(near=airport_name)})
     if (request.trip.day_count or 0) > 1 and not request.utterance.contains("weekend"):
         return None
-    if place.unparsed_words and not is_clear_correction(request):
-        return previous if _adds_unknown_condition(request) else None
+    if _has_other_subject(request) and not is_clear_correction(request):
+        adds_condition = _adds_unknown_condition(request)
+        return _apply_request(previous, request, state) if previous and adds_condition else None
     has_condition = (
         changes_schedule(request)
         or place.location.is_stated
@@ -109,7 +118,7 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
 def guess_keyword_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch | None:
     """Look for the unknown words of "where can I get arancini" in the names of places."""
     is_search = request.utterance.contains("search_request") and not request.place.terms
-    has_keyword = 1 <= len(request.place.unparsed_words) <= MAX_KEYWORD_WORD_COUNT
+    has_keyword = 1 <= len(_list_keywords(request)) <= MAX_KEYWORD_WORD_COUNT
     return build_search(request, state, is_table=False) if is_search and has_keyword else None
 
 
@@ -130,6 +139,19 @@ def guess_search_area(
     return search and search.model_copy(update={"location": location})
 
 
+def guess_search_at_venue(
+    request: ParsedRequest, lookup: PlaceLookup, state: DialogueState
+) -> PlaceSearch | None:
+    """Return the search for "lunch at the Met", in case no restaurant has that name."""
+    terms = request.place.list_terms_outside(lookup.name)
+    if request.place.topics or not any(term.is_kind and term.is_food_or_drink for term in terms):
+        return None
+    search = build_search(request, state, is_table=lookup.is_table_request)
+    return search.model_copy(
+        update={"location": Location(area=lookup.location.area, near=lookup.name)}
+    )
+
+
 def guess_compound_search(request: ParsedRequest, search: PlaceSearch) -> PlaceSearch | None:
     """Look for "tea ceremony" in the names of all places before searching for tea."""
     compound = request.place.leftovers.compound
@@ -138,9 +160,17 @@ def guess_compound_search(request: ParsedRequest, search: PlaceSearch) -> PlaceS
     return search.model_copy(update={"keyword": compound, "categories": [], "any_tags": []})
 
 
+def _has_other_subject(request: ParsedRequest) -> bool:
+    """Whether the words beside the conditions matter, as in "where do people go at night"."""
+    words = request.place.unparsed_words
+    is_question = request.utterance.contains("open_question")
+    return any(map(is_content_word, words)) or (is_question and bool(words))
+
+
 def _adds_unknown_condition(request: ParsedRequest) -> bool:
     """Whether the message is like "somewhere with a fireplace", which the reply must refuse."""
-    is_about_list = request.utterance.contains_any("place_noun", "listed_places_reference")
+    utterance = request.utterance
+    is_about_list = utterance.contains_any("place_noun", "listed_places_reference", "requirement")
     return is_about_list and bool(request.place.unknown_conditions)
 
 
@@ -172,7 +202,10 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     if search.party_size and has_time and Category.RESTAURANT in search.categories:
         search.is_table_request = True
 
-    is_next_page = place.refinement == Refinement.MORE and search == base
+    # "Any others nearby?" changes the location only in name.
+    is_same_search = search.model_copy(update={"location": base.location}) == base
+    is_same_kind = state.search and state.search.categories == search.categories
+    is_next_page = place.refinement == Refinement.MORE and is_same_search and is_same_kind
     shown_ids = [*base.excluded_place_ids, *state.listed_place_ids] if is_next_page else []
     search.excluded_place_ids = shown_ids[-MAX_EXCLUDED_PLACE_COUNT:]
     return search

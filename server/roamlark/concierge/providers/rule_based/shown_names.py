@@ -5,9 +5,11 @@ from collections.abc import Callable
 from dataclasses import replace
 
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.concierge.understanding.vocabulary import compile_word_pattern
 from roamlark.places.names import build_name_key
 
 
@@ -27,17 +29,20 @@ def resolve_shown_name(
 
 
 def _find_full_name(request: ParsedRequest, state: DialogueState) -> tuple[str, str] | None:
+    """Match a name of several words, or at least its first two."""
     utterance = request.utterance
     text_key = f" {build_name_key(utterance.text)} "
     for place_id, name in reversed(state.place_names_by_id.items()):
-        key = build_name_key(name)
-        if " " not in key or f" {key} " not in text_key or _is_area(key, request):
+        opening = " ".join(build_name_key(name).split()[:2])
+        if " " not in opening or f" {opening} " not in text_key:
             continue
-        if is_generic_name(key) and name not in utterance.text:
-            continue
-        words = re.escape(Utterance(name).normalized.removeprefix("the ").removesuffix(" ."))
-        if match := re.search(rf"(?<!\S)(the )?{words}(?!\S)", utterance.normalized):
-            return place_id, utterance.get_source(match.span())
+        first_word, *words = Utterance(name).normalized.removeprefix("the ").split()
+        pattern = re.escape(first_word) + "".join(f"( {re.escape(word)})?" for word in words)
+        matches = compile_word_pattern(f"(the )?{pattern}").finditer(utterance.normalized)
+        match = max(matches, key=lambda item: len(item[0]), default=None)
+        text = utterance.get_source(match.span()) if match else ""
+        if match and (text == name or not is_generic_name(match[0])) and _is_alone(text, request):
+            return place_id, text
     return None
 
 
@@ -54,5 +59,8 @@ def _find_partial_name(request: ParsedRequest, state: DialogueState) -> tuple[st
     return None
 
 
-def _is_area(key: str, request: ParsedRequest) -> bool:
-    return key == build_name_key(request.place.location.area or "")
+def _is_alone(text: str, request: ParsedRequest) -> bool:
+    """Whether `text` is no part of a location, as "Times Square" is of "near Times Square"."""
+    location, key = request.place.location, build_name_key(text)
+    names = filter(None, [location.area, location.near])
+    return not is_destination(text) and all(key not in build_name_key(name) for name in names)

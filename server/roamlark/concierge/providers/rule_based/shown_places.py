@@ -21,6 +21,13 @@ class ShownPlaces:
     nearest_place_id: str | None = None
     """Of the last list."""
 
+    named_ids: list[str] = field(default_factory=list)
+    """The places that the user has asked about by name since the last list."""
+
+    def add_named_place(self, place: PlaceFacts) -> None:
+        if place.id not in self.named_ids:
+            self.named_ids.append(place.id)
+
     def add_places(self, places: Sequence[PlaceFacts]) -> None:
         self.places_by_id |= {place.id: place for place in places}
 
@@ -28,7 +35,7 @@ class ShownPlaces:
         if places:
             self.add_places(places)
             self.lists.append([place.id for place in places])
-            self.nearest_place_id = nearest_place_id
+            self.nearest_place_id, self.named_ids = nearest_place_id, []
 
     def find_place_id(self, reference: PlaceReference, selected_ids: list[str]) -> str | None:
         """Resolve a name, a ranking or a description. `selected_ids` are oldest first."""
@@ -51,7 +58,10 @@ class ShownPlaces:
         return None
 
     def list_last(self) -> list[PlaceFacts]:
-        return self._list_places(self.lists[-1]) if self.lists else []
+        """Return the places that "which is cheaper?" compares."""
+        if len(self.named_ids) > 1 or not self.lists:
+            return self._list_places(self.named_ids)
+        return self._list_places(self.lists[-1])
 
     def _list_places(self, place_ids: list[str]) -> list[PlaceFacts]:
         return [self.places_by_id[place_id] for place_id in place_ids]

@@ -53,6 +53,7 @@ class DialogueState:
     shown_places: ShownPlaces = field(default_factory=ShownPlaces)
     question_texts: list[str] = field(default_factory=list)
     """The messages about single places since the last answer of another kind."""
+    past_texts: list[str] = field(default_factory=list)
     need_tags: set[str] = field(default_factory=set)
     """The diets and access needs that the user stated of their party."""
     looked_up_place_ids: list[str] = field(default_factory=list)
@@ -155,6 +156,7 @@ class DialogueState:
         return self.place_names_by_id[place_id][:MAX_NAME_LENGTH] if place_id else None
 
     def record_turn(self, turn: PastTurn) -> None:
+        self.past_texts.append(turn.user_text)
         for result in turn.tool_results:
             self.record_result(result)
         if not turn.tool_results:
@@ -245,6 +247,8 @@ class DialogueState:
         earlier_ids = [item for item in self.looked_up_place_ids if item not in names_by_id]
         self.looked_up_place_ids = [*earlier_ids, *names_by_id]
         self._select_place(place_id=result.place.id)
+        if result.place.id not in self.listed_place_ids:
+            self.shown_places.add_named_place(result.place)
         if result.others:
             self._set_listed_places(names_by_id)
             self.shown_places.add_list(places, nearest_place_id=None)

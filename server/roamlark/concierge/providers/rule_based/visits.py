@@ -10,15 +10,19 @@ from roamlark.concierge.providers.rule_based.schedules import (
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.locations import Anchor, Location
 from roamlark.concierge.tools.place_kinds import find_kind_term
+from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import (
     PlaceSearch,
     Visit,
 )
+from roamlark.concierge.understanding.names import extract_place_name
 from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.terms import TermMention
 from roamlark.concierge.understanding.times import TimeRole
+from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.places.categories import Category
+from roamlark.places.names import build_name_key
 
 # The earliest hour that a time without "am" or "pm" can mean.
 FIRST_HOURS = {Category.RESTAURANT: 11, Category.BAR: 12, Category.NIGHTLIFE: 17, Category.CAFE: 6}
@@ -40,7 +44,7 @@ def read_city_answer(request: ParsedRequest) -> str | None:
 
 def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) -> dict[str, Any]:
     """Return the new values of the fields that searches and lookups share."""
-    first_hour = _get_first_hour(previous, request)
+    first_hour = _get_first_hour(previous, request, state)
     is_for_party = previous.is_table_request or request.utterance.contains("whole_party")
     known_party_size = _find_known_party_size(request, state) if is_for_party else None
     return {
@@ -50,10 +54,13 @@ def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) 
     }
 
 
-def _get_first_hour(visit: Visit, request: ParsedRequest) -> int:
+def _get_first_hour(visit: Visit, request: ParsedRequest, state: DialogueState) -> int:
     default_category = Category.RESTAURANT if visit.is_table_request else Category.LANDMARK
     categories = visit.categories if isinstance(visit, PlaceSearch) else []
-    category = next(iter(categories), default_category)
+    place = isinstance(visit, PlaceLookup) and state.shown_places.places_by_id.get(
+        visit.place_id or ""
+    )
+    category = (place.category if place else None) or next(iter(categories), default_category)
     if any(mention.role == TimeRole.CLOSING for mention in request.timing.times):
         return FIRST_CLOSING_HOURS.get(category, DEFAULT_FIRST_CLOSING_HOUR)
     return FIRST_HOURS.get(category, DEFAULT_FIRST_HOUR)
@@ -68,15 +75,8 @@ def _update_location(previous: Location, request: ParsedRequest, state: Dialogue
     place, mention = request.place, request.place.location
     if _is_near_last_place(request, state):
         return _locate_last_place(request, state) or previous
-    if mention.near and (term := find_kind_term(mention.near)):
-        reference = PlaceReference(description=TermMention(term, mention.near))
-        if place_id := state.shown_places.find_place_id(reference, state.looked_up_place_ids):
-            return Location(near_place_id=place_id)
-        if request.utterance.contains("kind_as_time"):
-            # "After the theatre" says when, not which theatre.
-            return previous
     if mention.is_stated:
-        return Location(area=mention.area, near=mention.near, anchor=mention.anchor)
+        return _read_stated_location(request, state) or previous
     if mention.wants_nearest and not (previous.near or previous.near_place_id or previous.anchor):
         # "Closer" stays in the area under discussion, but "nearest pharmacy" is about here.
         is_about_here = place.terms and request.utterance.contains("nearest")
@@ -91,6 +91,23 @@ def _update_location(previous: Location, request: ParsedRequest, state: Dialogue
     return previous
 
 
+def _read_stated_location(request: ParsedRequest, state: DialogueState) -> Location | None:
+    mention = request.place.location
+    if mention.near and (term := find_kind_term(mention.near)):
+        reference = PlaceReference(description=TermMention(term, mention.near))
+        if place_id := state.shown_places.find_place_id(reference, state.looked_up_place_ids):
+            return Location(near_place_id=place_id)
+        if request.utterance.contains("kind_as_time"):
+            # "After the theatre" says when, not which theatre.
+            return None
+    shown_ids = {build_name_key(name): item for item, name in state.place_names_by_id.items()}
+    if place_id := shown_ids.get(build_name_key(mention.near or "")):
+        return Location(near_place_id=place_id)
+    if mention.anchor == Anchor.HOTEL and (name := mention.near or _find_stated_hotel(state)):
+        return Location(area=mention.area, near=name)
+    return Location(area=mention.area, near=mention.near, anchor=mention.anchor)
+
+
 def _is_near_last_place(request: ParsedRequest, state: DialogueState) -> bool:
     mention, utterance = request.place.location, request.utterance
     if mention.is_stated or (state.is_user_in_city and utterance.contains("nearest")):
@@ -98,7 +115,10 @@ def _is_near_last_place(request: ParsedRequest, state: DialogueState) -> bool:
     has_last_place = state.is_place_selected or (
         state.is_mid_message and isinstance(state.last_query, PlaceSearch)
     )
-    is_near = mention.wants_nearest or (utterance.contains("locative") and not request.place.topics)
+    # After a search in Asakusa, "there" is Asakusa.
+    is_area = isinstance(state.last_query, PlaceSearch) and state.last_query.location.area
+    is_there = utterance.contains("locative") and not (request.place.topics or is_area)
+    is_near = mention.wants_nearest or is_there
     return has_last_place and is_near and QuestionTopic.DISTANCE not in request.place.topics
 
 
@@ -108,3 +128,10 @@ def _locate_last_place(request: ParsedRequest, state: DialogueState) -> Location
     if place_id := state.focused_place_id if is_origin else state.find_place_id(request):
         return Location(near_place_id=place_id)
     return Location(near=state.focused_name) if state.focused_name else None
+
+
+def _find_stated_hotel(state: DialogueState) -> str | None:
+    utterances = map(Utterance, reversed(state.past_texts))
+    return next(
+        filter(None, (extract_place_name(item, "stated_stay") for item in utterances)), None
+    )
