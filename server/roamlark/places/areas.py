@@ -65,7 +65,7 @@ async def resolve_area(
         return area
     place = await find_named_place(db, name=text, center=near)
     # Hyde Park in London outranks a town of that name, but a restaurant called Amalfi does not.
-    if place and (not areas or _is_local_sight(place, near)):
+    if place and (not areas or _is_local_landmark(place, text, near)):
         return _build_place_area(place)
     return areas[0] if areas else None
 
@@ -79,7 +79,7 @@ def _is_local(area: HasCoordinates, near: HasCoordinates | None) -> bool:
     return near is not None and compute_distance_meters(area, near) <= LOCAL_RADIUS_METERS
 
 
-def _has_name(area: Area, text: str) -> bool:
+def _has_name(area: Area | Place, text: str) -> bool:
     return build_name_key(area.name) == build_name_key(text)
 
 
@@ -110,8 +110,9 @@ async def _list_district_areas(db: AsyncSession, text: str) -> list[Area]:
     ]
 
 
-def _is_local_sight(place: Place, near: HasCoordinates | None) -> bool:
-    return place.category in LOCATOR_CATEGORIES and _is_local(place, near)
+def _is_local_landmark(place: Place, text: str, near: HasCoordinates | None) -> bool:
+    is_named_hotel = place.category == Category.HOTEL and _has_name(place, text)
+    return (place.category in LOCATOR_CATEGORIES or is_named_hotel) and _is_local(place, near)
 
 
 def _build_place_area(place: Place) -> Area:

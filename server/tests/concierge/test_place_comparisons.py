@@ -36,3 +36,15 @@ async def test_word_inside_a_bars_name_is_not_compared(chat, create_place):
     await create_place(name="Two Tails", category=Category.BAR)
 
     assert (await chat.get_reply("heads or tails"))["cards"] == []
+
+
+async def test_next_name_repeats_the_question(chat):
+    reply = await chat.get_reply("where is MAAT", "and the Gulbenkian?")
+
+    assert reply["text"].endswith("Open in Map shows the way.")
+
+
+async def test_walk_between_two_places_is_estimated(chat):
+    reply = await chat.get_reply("how far is MAAT from the Gulbenkian")
+
+    assert reply["text"] == "MAAT is about 1 min on foot from Museu Gulbenkian."

@@ -144,14 +144,19 @@ async def _resolve_area_scope(db: AsyncSession, context: TurnContext, text: str)
         return _build_area_scope(area) if area and scope.unresolved_name else scope
     if area and not _is_chance_match(area, text):
         city = find_misspelt_city(text)
-        # A district that the catalogue lacks is often in the name of a business there.
-        label = f"around {capitalize_name(text)}"
-        return build_city_scope(city) if city else replace(_build_area_scope(area), label=label)
+        return build_city_scope(city) if city else _build_approximate_scope(area, text)
     name, _, qualifier = text.rpartition(",")
     if name and not is_country_or_region(qualifier):
         scope = await _resolve_area_scope(db, context, qualifier.strip())
         return replace(scope, unresolved_name=name)
     return build_city_scope(await resolve_city(db, name or text))
+
+
+def _build_approximate_scope(area: Area, text: str) -> Scope:
+    """A district that the catalogue lacks is often in the name of a business there."""
+    scope = _build_area_scope(area)
+    is_exact = build_name_key(area.name) == build_name_key(text)
+    return scope if is_exact else replace(scope, label=f"around {capitalize_name(text)}")
 
 
 def _is_chance_match(area: Area, text: str) -> bool:

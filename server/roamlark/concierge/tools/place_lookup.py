@@ -29,13 +29,14 @@ from roamlark.concierge.understanding.spelling import is_everyday_word
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.core.geometry import HasCoordinates, compute_distance_meters
 from roamlark.places.areas import AreaKind, resolve_area
-from roamlark.places.categories import SIGHT_CATEGORIES
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.cities import find_nearest_city
 from roamlark.places.hours_schemas import build_hours_status, build_week_hours
 from roamlark.places.models import NOTABLE_SCORE, Place
 from roamlark.places.named_places import find_named_place
 from roamlark.places.names import build_name_key
 from roamlark.places.schemas import PlaceId
+from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 from roamlark.places.travel import TravelMode, estimate_travel
 
 MAX_OTHER_NAME_COUNT = 2
@@ -175,8 +176,19 @@ async def _find_place(
     place = await find_named_place(
         db, name=name, center=center, categories=lookup.categories, max_meters=max_meters
     )
+    if place is None or _is_named_after_sight(place, name):
+        return None
     is_strict = lookup.other_names or lookup.is_name_uncertain
-    return None if place and is_strict and not await _is_confident_match(db, place, name) else place
+    return None if is_strict and not await _is_confident_match(db, place, name) else place
+
+
+def _is_named_after_sight(place: Place, name: str) -> bool:
+    """ "Nijo Castle" does not mean the hotel Rinn Nijo Castle North."""
+    key = build_name_key(name)
+    term = find_kind_term(key.rpartition(" ")[2])
+    is_sight = term is not None and not set(SIGHT_CATEGORIES).isdisjoint(term.categories)
+    is_business = place.category in (*FOOD_AND_DRINK_CATEGORIES, Category.HOTEL)
+    return is_sight and is_business and build_name_key(place.name) != key
 
 
 async def _is_confident_match(db: AsyncSession, place: Place, name: str) -> bool:

@@ -23,6 +23,8 @@ MIN_NEARBY_RESULT_COUNT = 3
 # Searches that are filtered after the query read this many rows.
 CANDIDATE_COUNT = 30
 WIDENED_RADIUS_METERS = 20_000
+# The catalogue files these under drivers.
+SELF_DRIVE_KIND = "Car hire"
 FAMILY_TAGS = ["aquarium", "family_friendly", "science", "zoo"]
 COUNTER_SERVICE_TAGS = ["fast_food", "street_food"]
 CASUAL_TAGS = [*COUNTER_SERVICE_TAGS, "burger", "chain", "diner", "kebab", "pizza", "sandwich"]
@@ -83,6 +85,7 @@ async def _find_places(
         places = await _find_by_keyword(db, search.keyword, query, scope)
     else:
         places = await catalogue.search_places(db, query)
+    places = [place for place in places if place.kind != SELF_DRIVE_KIND]
     states = {place.id: get_visit_state(place, moment, duration) for place in places}
     places = [place for place in places if states[place.id] != OpenState.CLOSED]
     return sorted(places, key=lambda place: states[place.id] == OpenState.UNKNOWN)

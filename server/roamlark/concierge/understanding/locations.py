@@ -5,7 +5,11 @@ from dataclasses import dataclass
 
 from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.understanding.destinations import find_destination_span
-from roamlark.concierge.understanding.gazetteer import is_country_or_region, is_destination
+from roamlark.concierge.understanding.gazetteer import (
+    is_country_or_region,
+    is_destination,
+    is_well_known_destination,
+)
 from roamlark.concierge.understanding.names import extract_place_name
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
 from roamlark.concierge.understanding.utterance import Span, Utterance, is_content_word
@@ -93,7 +97,8 @@ def _extract_area(utterance: Utterance) -> str | None:
         # "Nice" and "Bath" are cities as well as common words.
         words = utterance.remaining[slice(*span)]
         is_everyday = name.islower() and not any(map(is_content_word, words.split()))
-        if (is_everyday or is_generic_name(words)) and not is_destination(name):
+        is_city = is_well_known_destination(name) if name.islower() else is_destination(name)
+        if (is_everyday or is_generic_name(words)) and not is_city:
             continue
         names += [name, *_extract_qualifier(utterance, offset=span[1] + 1)]
         utterance.consume_span((match.start(), span[1]))

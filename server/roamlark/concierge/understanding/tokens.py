@@ -40,6 +40,8 @@ def tokenize_text(text: str) -> list[Token]:
         previous_source = text[tokens[-1].start : tokens[-1].end].lower() if tokens else ""
         if match[0] == "." and previous_source in get_words("abbreviations"):
             continue
+        if word == "do" and tokens and tokens[-1].word in get_words("portuguese_nouns"):
+            word = "de"
         if previous_source in TENS and match["word"] and UNIT_PATTERN.fullmatch(word):
             tens = tokens.pop()
             tokens.append(Token(tens.word[0] + word, tens.start, match.end()))

@@ -46,23 +46,27 @@ RESTATEMENT_PHRASES = ("esim_request", "esim_coverage", "ride_request")
 def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
     """Return the ways to answer, in order. The next applies if a guessed name is not found."""
     action = choose_action(request, state)
+    if action is None:
+        return _list_fallbacks(request, state)
     if isinstance(action, PlaceLookup) and request.place.reference.name:
         if search := searches.guess_search_at_venue(request, action, state):
             return [action.model_copy(update={"categories": VENUE_CATEGORIES}), search]
         return list(filter(None, [action, lookup_guesses.split_joined_names(action)]))
-    is_unknown = action is None and not fallback_replies.is_unsupported_topic(request)
-    guesses = (
-        _list_guesses(request, action, state) if is_unknown or isinstance(action, Visit) else []
+    return (
+        [*_list_guesses(request, action, state), action] if isinstance(action, Visit) else [action]
     )
-    if is_unknown:
-        action = (
-            searches.guess_keyword_search(request, state)
-            or trip_questions.guess_stop_lookup(request, state)
-            or lookup_guesses.guess_question_lookup(request, state)
-        )
-    if isinstance(action, TripLookup):
-        return [action]
-    return [*guesses, action or fallback_replies.reply_to_unknown_request(request, state)]
+
+
+def _list_fallbacks(request: ParsedRequest, state: DialogueState) -> list[Action]:
+    reply = fallback_replies.reply_to_unknown_request(request, state)
+    if fallback_replies.is_unsupported_topic(request):
+        return [reply]
+    search = searches.guess_keyword_search(request, state)
+    if not search and (stop_lookup := trip_questions.guess_stop_lookup(request, state)):
+        return [stop_lookup]
+    question = lookup_guesses.guess_question_lookup(request, state)
+    last_actions: list[Action] = list(filter(None, [search, question])) or [reply]
+    return [*_list_guesses(request, None, state), *last_actions]
 
 
 def _list_guesses(

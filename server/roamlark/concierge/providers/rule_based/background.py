@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from roamlark.concierge.understanding.locations import LocationMention
-from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails
+from roamlark.concierge.understanding.request import ParsedRequest, PlaceDetails, Refinement
 from roamlark.concierge.understanding.terms import TermMention
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.timing import Timing
@@ -47,12 +47,17 @@ def _merge_timing(request: ParsedRequest, statement: ParsedRequest) -> Timing:
 
 def _merge_place_details(request: ParsedRequest, statement: ParsedRequest) -> PlaceDetails:
     place, stated = request.place, statement.place
+    terms = [*place.terms, *_list_lasting_terms(request, statement)]
+    if statement.utterance.contains("earlier_visit"):
+        # "We've already seen the cathedral" asks for other places, and not for those around it.
+        refinement = place.refinement or (None if terms else Refinement.MORE)
+        return replace(place, terms=terms, refinement=refinement)
     location = _merge_location(request, statement)
     is_question = not (place.reference.is_specific or place.list_kinds() or location.is_stated)
     return replace(
         place,
         location=location,
-        terms=[*place.terms, *_list_lasting_terms(request, statement)],
+        terms=terms,
         price=place.price or stated.price,
         reference=stated.reference
         if is_question and stated.reference.is_specific

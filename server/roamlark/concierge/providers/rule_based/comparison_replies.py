@@ -59,6 +59,8 @@ def _describe_topic(topic: QuestionTopic, results: list[PlaceLookupResult]) -> s
     if topic in CARD_HINTS:
         return CARD_HINTS[topic]
     places = [result.place for result in results]
+    if topic == QuestionTopic.ADDRESS:
+        return join_sentences(*map(sentences.describe_address, results))
     if topic == QuestionTopic.PRICE:
         return _describe_prices(places)
     if len(results) > MAX_DETAILED_PLACE_COUNT and topic == QuestionTopic.HOURS:

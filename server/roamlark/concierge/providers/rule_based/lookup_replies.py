@@ -66,14 +66,19 @@ def _read_question(request: ParsedRequest, *names: str | None) -> sentences.Ques
     is_unlisted = is_question and (has_other_words or has_unlisted_term) and not place.topics
     is_about_price = place.price or request.money_amount
     topics = place.topics or ([QuestionTopic.PRICE] if is_about_price else [])
-    # The price of the place does not answer "how much is the audio guide?".
-    unknown_subjects = [place.possible_name] if place.possible_name and not name else []
+    conditions = list(place.unchecked_conditions)
+    if QuestionTopic.PRICE in topics:
+        # The listed price answers neither "is it free for children?" nor "how much is the cover?".
+        terms = [term for term in terms if term.tag != "family_friendly"]
+        has_subject = name or place.reference.is_pronoun or place.terms
+        conditions += [place.possible_name] if place.possible_name and not has_subject else []
     return sentences.Question(
         topics=topics,
         terms=[term for term in terms if term.tag],
-        unchecked_conditions=[*place.unchecked_conditions, *(unknown_subjects if topics else [])],
+        unchecked_conditions=conditions,
         is_unlisted=is_unlisted and not (place.reference.ranking or utterance.contains("proposal")),
         is_about_week=utterance.contains("week_question") or bool(request.day_count),
+        is_about_concessions=QuestionTopic.PRICE in topics and utterance.contains("concession"),
     )
 
 
@@ -114,6 +119,7 @@ def _answer_question(
     answers = [
         *(sentences.describe_feature(term, place) for term in question.terms),
         *(sentences.describe_topic(topic, result, lookup.location) for topic in question.topics),
+        sentences.describe_concessions(result) if question.is_about_concessions else None,
         sentences.describe_week(result) if question.is_about_week else None,
     ]
     if question.unchecked_conditions and any(answers):

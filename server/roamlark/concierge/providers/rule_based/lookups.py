@@ -92,7 +92,7 @@ def apply_request(lookup: PlaceLookup, request: ParsedRequest, state: DialogueSt
         lookup.schedule = Schedule() if state.problem else previous.schedule
         lookup.is_table_request |= previous.is_table_request and not is_question
     lookup = lookup.model_copy(update=update_visit(lookup, request, state))
-    is_late = timing.day_part == DayPart.LATE and not timing.times
+    is_late = (timing.day_part == DayPart.LATE or timing.shift_minutes) and not timing.times
     if is_about_hours and (is_late or any(time.role == TimeRole.CLOSING for time in timing.times)):
         # The day's hours answer "is it open late?" and "is it open until 2?".
         lookup.schedule = Schedule(date=lookup.schedule.date or "today")

@@ -36,6 +36,7 @@ class Question:
     is_unlisted: bool
     """Whether it has words that no field of a listing answers."""
     is_about_week: bool
+    is_about_concessions: bool
 
     @property
     def is_empty(self) -> bool:
@@ -54,7 +55,7 @@ def describe_topic(topic: QuestionTopic, result: PlaceLookupResult, origin: Loca
         case QuestionTopic.CONTACT:
             return _describe_channels(place)
         case QuestionTopic.ADDRESS:
-            return f"{_describe_address(result)} Open in Map shows the way."
+            return f"{describe_address(result)} Open in Map shows the way."
         case QuestionTopic.DISTANCE:
             return _describe_distance(result, origin)
         case QuestionTopic.DURATION:
@@ -105,6 +106,11 @@ def describe_visit_time(result: PlaceLookupResult) -> str:
     return describe_visit(result.visit_date, result.visit_at, result.local_now) or "now"
 
 
+def describe_concessions(result: PlaceLookupResult) -> str | None:
+    is_complete = ";" in (result.admission or "") or result.place.price == FREE_ENTRY_TEXT
+    return None if is_complete else "It lists no reduced prices, so ask about those."
+
+
 def describe_week(result: PlaceLookupResult) -> str | None:
     if result.closed_weekdays:
         return f"It’s closed on {join_list(f'{day}s' for day in result.closed_weekdays)}."
@@ -153,13 +159,14 @@ def _describe_price(result: PlaceLookupResult) -> str:
 
 
 def _describe_channels(place: PlaceFacts) -> str:
-    if place.has_phone == place.has_website:
+    if place.has_phone:
         return f"Here’s {place.name}. {describe_contact(place)}"
-    missing_channel = "website" if place.has_phone else "phone number"
-    return f"{place.name} lists no {missing_channel}. {describe_contact(place)}"
+    if place.has_website:
+        return f"{place.name} lists no phone number. {describe_contact(place)}"
+    return f"{place.name} lists no phone number or website, so ask in person."
 
 
-def _describe_address(result: PlaceLookupResult) -> str:
+def describe_address(result: PlaceLookupResult) -> str:
     area = ", ".join(filter(None, [result.district, result.city]))
     address = f"at {result.address}, " if result.address else ""
     return f"{result.place.name} is {address}in {area}."
@@ -181,4 +188,4 @@ def _describe_distance(result: PlaceLookupResult, origin: Location) -> str:
         hint = "To see how far that is from your hotel, ask me with the hotel’s name."
     elif result.is_distance_on_card:
         hint = "The card shows how far that is from you."
-    return f"{_describe_address(result)} {hint}"
+    return f"{describe_address(result)} {hint}"

@@ -11,6 +11,7 @@ from roamlark.concierge.providers.rule_based.search_filters import read_subject,
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.locations import Location
+from roamlark.concierge.tools.place_matches import NEED_TAGS
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
 from roamlark.concierge.tools.schedule import TIMES_BY_DAY_PART, Schedule
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -67,8 +68,18 @@ def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueSt
         and not state.is_mid_message
         and _is_same_occasion(subject, previous, request, state)
     ):
-        fields = ("location", "schedule", "party_size")
-        return new.model_copy(update={name: getattr(previous, name) for name in fields})
+        # Another restaurant is for the same meal, but another sight can be for any hour.
+        schedule = (
+            previous.schedule if serves_food(previous) else Schedule(date=previous.schedule.date)
+        )
+        return new.model_copy(
+            update={
+                "location": previous.location,
+                "schedule": schedule,
+                "party_size": previous.party_size,
+                "tags": sorted(NEED_TAGS.intersection(previous.tags)),
+            }
+        )
     if new.is_table_request and visit.is_table_request and _is_same_time(visit, request, state):
         return new.model_copy(update={"schedule": visit.schedule, "party_size": visit.party_size})
 
@@ -124,7 +135,7 @@ def _keeps_subject(
     if place.list_kinds():
         is_correction = utterance.contains_any("replacement", "change_command")
         is_same_kind = is_same_family and bool(set(new.categories) & set(previous.categories))
-        return is_same_kind and is_linked and (is_same_time or is_correction)
+        return is_same_kind and (is_correction or (is_linked and is_same_time))
     if new.is_table_request or place.list_terms(TermKind.FOOD, TermKind.DISH):
         return is_same_family and (is_linked or (is_same_time and not place.location.area))
     if utterance.contains("new_subject") or (
@@ -150,7 +161,9 @@ def _is_same_occasion(
     )
     if is_replacement and serves_food(new) and serves_food(previous):
         return True
-    is_separate = request.place.location.area or utterance.contains("sequence_word")
+    mention = request.place.location
+    has_moved_on = state.shown_places.named_ids or utterance.contains("sequence_word")
+    is_separate = mention.area or mention.is_near_reference or has_moved_on
     is_same_family = _get_family(new) == _get_family(previous)
     return is_same_family and _is_same_time(previous, request, state) and not is_separate
 

@@ -48,7 +48,7 @@ def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool
         if base.schedule == Schedule() and request.utterance.contains("implies_now"):
             base.schedule = Schedule(minutes_from_now=0)
         is_meal = new.categories[:1] == [Category.RESTAURANT]
-        base.tags = sorted(state.need_tags if is_meal else state.need_tags - DIET_TAGS)
+        base.tags = sorted({*base.tags, *state.need_tags} - (set() if is_meal else DIET_TAGS))
     return _apply_request(base, request, state)
 
 
@@ -130,7 +130,8 @@ def guess_search_area(
     name = place.possible_name
     if name is None or len(place.list_terms_outside(name)) < len(place.list_terms()[:1]):
         name = place.trailing_name if place.terms else None
-    if name is None or place.location.area or place.location.near or place.topics:
+    is_brand = search and search.keyword and not search.categories
+    if name is None or is_brand or place.location.area or place.location.near or place.topics:
         return None
     previous = get_previous_search(state)
     if search is None and previous and not utterance.contains("feature_question"):

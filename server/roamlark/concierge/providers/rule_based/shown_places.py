@@ -6,8 +6,11 @@ from dataclasses import dataclass, field
 
 from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.understanding.questions import PlaceReference, Ranking
+from roamlark.concierge.understanding.terms import TermMention
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
+from roamlark.places.categories import SIGHT_CATEGORIES
 from roamlark.places.hours_schemas import HoursIntervalRead
+from roamlark.places.names import normalize_name
 from roamlark.places.time_spans import MINUTES_PER_DAY
 
 AMOUNT_PATTERN = re.compile(r"\d[\d,]*(\.\d+)?")
@@ -52,7 +55,7 @@ class ShownPlaces:
         id_lists = self.lists if reference.position else [*self.lists, selected_ids[::-1]]
         for place_ids in reversed(id_lists):
             places = self._list_places(place_ids)
-            places = [place for place in places if has_term(place, reference.description.term)]
+            places = [place for place in places if _fits_description(place, reference.description)]
             if places:
                 return places[max(position - 1, -1)].id if position <= len(places) else None
         return None
@@ -71,6 +74,11 @@ def has_term(place: PlaceFacts, term: Term) -> bool:
     if term.kind == TermKind.DISH:
         return term.label in place.name.lower()
     return term.tag in place.tags if term.tag else place.category in term.categories
+
+
+def _fits_description(place: PlaceFacts, description: TermMention) -> bool:
+    is_in_name = normalize_name(description.text) in normalize_name(place.name).split()
+    return has_term(place, description.term) or (is_in_name and place.category in SIGHT_CATEGORIES)
 
 
 def list_top_places(places: Sequence[PlaceFacts], ranking: Ranking) -> list[PlaceFacts]:

@@ -94,7 +94,7 @@ def _update_location(previous: Location, request: ParsedRequest, state: Dialogue
 def _read_stated_location(request: ParsedRequest, state: DialogueState) -> Location | None:
     mention = request.place.location
     if mention.near and (term := find_kind_term(mention.near)):
-        reference = PlaceReference(description=TermMention(term, mention.near))
+        reference = PlaceReference(description=TermMention(term, build_name_key(mention.near)))
         if place_id := state.shown_places.find_place_id(reference, state.looked_up_place_ids):
             return Location(near_place_id=place_id)
         if request.utterance.contains("kind_as_time"):
@@ -112,8 +112,10 @@ def _is_near_last_place(request: ParsedRequest, state: DialogueState) -> bool:
     mention, utterance = request.place.location, request.utterance
     if mention.is_stated or (state.is_user_in_city and utterance.contains("nearest")):
         return mention.is_near_reference
-    has_last_place = state.is_place_selected or (
-        state.is_mid_message and isinstance(state.last_query, PlaceSearch)
+    has_last_place = (
+        state.is_place_selected
+        or request.place.reference.is_specific
+        or (state.is_mid_message and isinstance(state.last_query, PlaceSearch))
     )
     # After a search in Asakusa, "there" is Asakusa.
     is_area = isinstance(state.last_query, PlaceSearch) and state.last_query.location.area
