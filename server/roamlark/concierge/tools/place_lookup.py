@@ -1,5 +1,6 @@
 import datetime as dt
 import math
+from functools import partial
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field
@@ -79,7 +80,8 @@ class PlaceLookupResult(BaseModel):
     visit_minutes: int | None = None
     closed_weekdays: list[str] = Field(default_factory=list)
     approach: Approach | None = None
-    is_distance_on_card: bool = False
+    nearest_name: str | None = None
+    """Of `place` and `others`, the nearest to the user. None if their position is unknown."""
     local_now: dt.datetime
     visit_date: dt.date | None = None
     visit_at: dt.datetime | None = None
@@ -110,7 +112,8 @@ async def get_place(
     result, *others = (_build_result(place, moment, duration, context.now) for place in places)
     result.others, result.unknown_names = others, unknown_names
     result.approach = _build_approach(places[0], lookup.location, scope) if scope else None
-    result.is_distance_on_card = get_local_position(context, places[0]) is not None
+    if position := get_local_position(context, places[0]):
+        result.nearest_name = min(places, key=partial(compute_distance_meters, position)).name
     return result
 
 

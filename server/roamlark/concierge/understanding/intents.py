@@ -123,7 +123,7 @@ def _is_implicit_trip_request(request: ParsedRequest) -> bool:
 
 def _is_place_request(request: ParsedRequest) -> bool:
     utterance, place = request.utterance, request.place
-    if utterance.contains("off_topic") or utterance.contains("emergency"):
+    if utterance.contains_any("off_topic", "emergency", "custom_question"):
         return False
     if not place.terms and utterance.contains_any(
         "weather", "transport_booking", "unlisted_service", "travel_advice"

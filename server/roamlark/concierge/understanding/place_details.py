@@ -8,12 +8,17 @@ from roamlark.concierge.understanding.conditions import (
     extract_unknown_place_conditions,
 )
 from roamlark.concierge.understanding.destinations import extract_known_destinations
+from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.leftovers import read_leftovers
 from roamlark.concierge.understanding.locations import extract_location, find_trailing_name
 from roamlark.concierge.understanding.names import extract_place_name, find_possible_name
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.request import PlaceDetails, Refinement
-from roamlark.concierge.understanding.terms import extract_terms, extract_unlisted_food
+from roamlark.concierge.understanding.terms import (
+    extract_terms,
+    extract_unlisted_food,
+    get_term_pattern,
+)
 from roamlark.concierge.understanding.utterance import Utterance
 
 
@@ -37,8 +42,8 @@ def extract_place_details(utterance: Utterance) -> PlaceDetails:
     possible_name = find_possible_name(utterance)
     unchecked_matches += utterance.consume_all("unchecked_condition")
     terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
-    if not location.area and (destinations := extract_known_destinations(utterance)):
-        location = replace(location, area=destinations[0].name)
+    if not location.area:
+        location = replace(location, area=_extract_unmarked_area(utterance, possible_name))
     is_pronoun = any(utterance.find_matches("pronoun_reference"))
     topics = questions.extract_topics(utterance)
     refinement = comparison or utterance.consume_member("refinement", Refinement)
@@ -63,3 +68,16 @@ def extract_place_details(utterance: Utterance) -> PlaceDetails:
         leftovers=read_leftovers(utterance, unknown_conditions),
         trailing_name=find_trailing_name(utterance),
     )
+
+
+def _extract_unmarked_area(utterance: Utterance, possible_name: str | None) -> str | None:
+    """Return the city of "tapas bcn", but not that of "Galeries Lafayette" or "to hire bikes"."""
+    for destination in extract_known_destinations(utterance.copy()):
+        name = destination.name
+        ends_name = (possible_name or "").endswith(f" {name}") and not any(
+            get_term_pattern().finditer(utterance.normalized)
+        )
+        if not ends_name and (is_well_known_destination(name) or not name.islower()):
+            extract_known_destinations(utterance)
+            return name
+    return None

@@ -69,6 +69,14 @@ class PlaceDetails:
         specific_venues = [term for term in specific_terms if term in venues]
         # "Sunset drinks" asks for a bar, not for a viewpoint.
         refreshments = [term for term in terms if term.is_food_or_drink]
+        # In "a museum for modern art", the activity is the narrower kind.
+        categories = {
+            category for term in specific_venues if not term.tag for category in term.categories
+        }
+        narrower_terms = [term for term in terms if term.tag and categories == {*term.categories}]
+        has_alternatives = any(mention.is_alternative for mention in self.terms)
+        if categories and narrower_terms and not has_alternatives:
+            return narrower_terms
         return specific_venues or refreshments or specific_terms or terms
 
     def list_categories(self) -> list[Category]:

@@ -6,16 +6,19 @@ from functools import cache
 
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.utterance import (
+    MAX_PREFIX_LENGTH,
     Match,
     Utterance,
     contains_phrase,
     is_common_word,
+    is_content_word,
 )
 from roamlark.concierge.understanding.vocabulary import compile_word_pattern, get_words
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind, get_terms_by_phrase
 from roamlark.places.categories import Category
 from roamlark.places.tags import REGIONAL_CUISINE_TAGS
 
+MAX_NEGATION_DISTANCE = 6
 NEGATED_LIST_CONNECTORS = ("or", "nor", ", or")
 
 
@@ -33,7 +36,7 @@ def extract_terms(utterance: Utterance) -> list[TermMention]:
     previous_end = 0
     for match in get_term_pattern().finditer(utterance.remaining):
         connector = utterance.normalized[previous_end : match.start()].strip()
-        is_negated = utterance.has_prefix(match.start(), "negation_prefix") or (
+        is_negated = is_in_negation(utterance, match.start()) or (
             bool(mentions) and mentions[-1].is_negated and connector in NEGATED_LIST_CONNECTORS
         )
         is_negated |= utterance.has_suffix(match.end(), "negation_suffix")
@@ -51,6 +54,19 @@ def extract_terms(utterance: Utterance) -> list[TermMention]:
         utterance.consume_span(match.span())
         previous_end = match.end()
     return mentions
+
+
+def is_in_negation(utterance: Utterance, offset: int) -> bool:
+    """A negation reaches across everyday words, as in "we'd rather not sit outside"."""
+    if utterance.has_prefix(offset, "negation_prefix"):
+        return True
+    words = utterance.normalized[max(0, offset - MAX_PREFIX_LENGTH) : offset].split()
+    for word in words[: -MAX_NEGATION_DISTANCE - 1 : -1]:
+        if word in get_words("negators"):
+            return True
+        if not word.isalpha() or is_content_word(word) or word in get_words("negation_limits"):
+            break
+    return False
 
 
 def _modifies_next_venue(utterance: Utterance, match: Match) -> bool:

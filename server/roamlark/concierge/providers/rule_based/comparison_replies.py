@@ -25,6 +25,10 @@ RANKING_LABELS = {
     Ranking.LATEST: "open latest",
     Ranking.EARLIEST: "open earliest",
 }
+TOPICS_BY_RANKING: dict[Ranking | None, QuestionTopic] = {
+    Ranking.CHEAPEST: QuestionTopic.PRICE,
+    Ranking.NEAREST: QuestionTopic.DISTANCE,
+}
 CARD_HINTS = {
     QuestionTopic.BOOKING: "Listings don’t say whether you need to book. Use a card to ask them.",
     QuestionTopic.CONTACT: "Each card has the place’s phone number and website, if it lists them.",
@@ -40,7 +44,7 @@ def describe_comparison(
     if not (topics or question.terms):
         if not question.is_empty:
             return "Their listings don’t say. Use a card to call the place or open its website."
-        topics = [QuestionTopic.PRICE if ranking == Ranking.CHEAPEST else QuestionTopic.HOURS]
+        topics = [TOPICS_BY_RANKING.get(ranking, QuestionTopic.HOURS)]
     return join_sentences(
         "I have no ratings to choose by." if ranking == Ranking.BEST else None,
         *(_describe_feature(term, places) for term in question.terms),
@@ -56,6 +60,8 @@ def describe_top_place(ranking: Ranking, place: PlaceFacts, listed: list[PlaceFa
 
 
 def _describe_topic(topic: QuestionTopic, results: list[PlaceLookupResult]) -> str:
+    if topic == QuestionTopic.DISTANCE and (name := results[0].nearest_name):
+        return f"{name} is the nearest to you. Each card shows the distance."
     if topic in CARD_HINTS:
         return CARD_HINTS[topic]
     places = [result.place for result in results]

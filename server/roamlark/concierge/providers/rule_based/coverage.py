@@ -8,6 +8,7 @@ from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.plan_items import PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -77,6 +78,8 @@ def _list_met_demands(
                 Demand.VENUE: not request.utterance.contains("existence_question"),
                 Demand.PLACE_QUESTION: is_about_ride and RIDE_TOPICS.issuperset(place.topics),
             }
+        case PlanItemQuery() if request.utterance.contains("existence_question"):
+            return demands - {Demand.VENUE}
         case EsimQuery():
             is_met = {Demand.ESIM: True, Demand.PLACE_QUESTION: True}
         case Reply() if is_about_other_place and demands.isdisjoint([Demand.RIDE, Demand.ESIM]):

@@ -73,7 +73,7 @@ def reply_to_small_talk(request: ParsedRequest, state: DialogueState) -> Reply |
     content_count = sum(is_content_word(word[0]) for word in utterance.list_unparsed_words())
     if not names or has_exclusion or utterance.contains_any("any_question", "polite_request"):
         return None
-    if content_count > ("thanks" in names or "farewell" in names):
+    if content_count > utterance.contains_any("gratitude", "farewell"):
         return None
     if names[0] not in ("thanks", "agreement"):
         return get_fixed_reply(names[0])

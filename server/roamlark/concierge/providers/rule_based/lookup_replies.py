@@ -33,8 +33,10 @@ def describe_place(
     question = _read_question(request, lookup.name, *lookup.other_names)
     if question.is_empty and request.timing.is_stated:
         question = replace(question, topics=[QuestionTopic.HOURS])
-    elif question.is_empty:
-        question = _find_repeated_question(request, state) or question
+    elif not question.topics and (earlier := _find_repeated_question(request, state)):
+        if QuestionTopic.PRICE in earlier.topics and request.utterance.contains("concession"):
+            question = replace(earlier, is_about_concessions=True)
+        question = earlier if question.is_empty else question
     ranking = request.place.reference.ranking
     if result.others or result.unknown_names:
         text = join_sentences(

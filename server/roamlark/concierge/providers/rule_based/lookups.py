@@ -14,13 +14,15 @@ from roamlark.concierge.tools.schedule import DayPart, Schedule
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.quantities import Price
-from roamlark.concierge.understanding.questions import QuestionTopic, Ranking
+from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.routes import EndpointKind
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
 from roamlark.places.categories import Category
+from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
+TICKETED_CATEGORIES = sorted({*Category} - {*FOOD_AND_DRINK_CATEGORIES, Category.HOTEL})
 OTHER_PLACE_REFINEMENTS = (Refinement.CHEAPER, Refinement.FANCIER, Refinement.MORE)
 
 
@@ -41,6 +43,7 @@ def build_lookup(
     )
     if place.reference.name and (intent or is_question):
         lookup = PlaceLookup(name=place.reference.name, is_table_request=is_table)
+        lookup.categories = TICKETED_CATEGORIES if utterance.contains("ticket_request") else []
         return apply_request(lookup, request, state)
     subject = _find_subject(request, state, is_question=is_question)
     if not isinstance(subject, PlaceLookup):
@@ -113,13 +116,24 @@ def _find_subject(
     other_ids = [item for item in state.list_place_pair() if item != state.focused_place_id]
     if utterance.contains("other_place") and len(other_ids) == 1:
         return PlaceLookup(place_id=other_ids[0])
-    if is_question and state.is_place_selected and utterance.contains("on_site"):
-        is_search = utterance.contains("existence_question")
-        return None if is_search else build_focused_lookup(state)
+    is_about_focus = _varies_last_question(request, state) or (
+        is_question and utterance.contains("on_site")
+    )
+    if is_about_focus and state.is_place_selected and not utterance.contains("existence_question"):
+        return build_focused_lookup(state)
     if utterance.contains_any("weather", "crowds") or _asks_for_other_places(request, state):
         return None
     subject = _find_chosen_place(request, state)
     return subject or (_find_implied_place(request, state) if is_question else None)
+
+
+def _varies_last_question(request: ParsedRequest, state: DialogueState) -> bool:
+    """Whether the message is like "and for children?" after "how much is it?"."""
+    place = request.place
+    has_only_features = place.terms and place.list_terms(TermKind.FEATURE) == place.list_terms()
+    is_plain = not (place.reference.is_specific or place.location.is_stated or place.unparsed_words)
+    is_linked = state.question_texts and request.utterance.contains("addition")
+    return bool(has_only_features and is_plain and is_linked)
 
 
 def _asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool:
@@ -159,7 +173,7 @@ def _find_chosen_place(request: ParsedRequest, state: DialogueState) -> PlaceLoo
         names = [state.place_names_by_id[place_id] for place_id in state.listed_place_ids]
         reply = get_fixed_reply("unknown_position" if names else "nothing_listed")
         return Reply(reply.text, names or reply.suggestions)
-    if reference.ranking and reference.ranking != Ranking.NEAREST:
+    if reference.ranking:
         return _build_list_lookup(state)
     term = reference.description and reference.description.term
     is_question = topics or (state.question_texts and request.utterance.contains("continuation"))
@@ -189,7 +203,8 @@ def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLo
         return build_focused_lookup(state) if is_about_place else None
     # After a list, "open on Sunday?" and "with a terrace?" narrow the search.
     is_filter = place.terms or place.price or request.timing.is_stated or request.money_amount
-    return _build_list_lookup(state) if place.topics and not is_filter else None
+    is_question = utterance.contains("any_question") or not place.unparsed_words
+    return _build_list_lookup(state) if place.topics and is_question and not is_filter else None
 
 
 def _can_seat(state: DialogueState) -> bool:

@@ -17,6 +17,7 @@ from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.spelling import is_everyday_word
 from roamlark.concierge.understanding.utterance import is_common_word, is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES
@@ -36,7 +37,8 @@ def describe_omissions(request: ParsedRequest, query: BaseModel, reply_text: str
     phrases, reply_name = request.place.leftovers.phrases, "unused_condition"
     used_texts: list[str | None] = [arguments, reply_text]
     if isinstance(query, PlaceSearch):
-        phrases = [*_list_search_conditions(request, query), *phrases]
+        rare_phrases = [text for text in phrases if not all(map(is_everyday_word, text.split()))]
+        phrases = [*_list_search_conditions(request, query), *rare_phrases]
         reply_name = "unused_search_condition"
         # A result called "Fireplace Grill" does not meet the condition "fireplace".
         quotations = QUOTATION_PATTERN.findall(reply_text)
@@ -69,7 +71,9 @@ def _list_search_conditions(request: ParsedRequest, search: PlaceSearch) -> list
         and get_interest_label(mention.term) not in (None, FOOD_LABEL, *search.any_tags)
         and set(search.categories).isdisjoint(mention.term.categories)
     ]
-    return [*place.unknown_conditions, *unused_kinds]
+    name = place.possible_name
+    names = [name] if name and name.removeprefix("the ").istitle() else []
+    return [*place.unknown_conditions, *unused_kinds, *names]
 
 
 def _list_trip_conditions(request: ParsedRequest, arguments: str) -> list[str]:

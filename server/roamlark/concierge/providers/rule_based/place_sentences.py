@@ -186,6 +186,6 @@ def _describe_distance(result: PlaceLookupResult, origin: Location) -> str:
         hint = f"I couldn’t find “{origin.near}” to measure from."
     elif origin.anchor == Anchor.HOTEL:
         hint = "To see how far that is from your hotel, ask me with the hotel’s name."
-    elif result.is_distance_on_card:
+    elif result.nearest_name:
         hint = "The card shows how far that is from you."
     return f"{describe_address(result)} {hint}"

@@ -33,15 +33,28 @@ UNUSABLE_LOCATION_PROBLEMS = (
 
 def get_previous_search(state: DialogueState) -> PlaceSearch | None:
     """Return the search that a follow-up changes, without a location that could not be used."""
-    visit = state.last_query
-    if state.search is None or not isinstance(visit, Visit):
+    visit, search = state.last_query, _build_search_like_named_place(state) or state.search
+    if search is None or not isinstance(visit, Visit):
         return None
-    search = state.search.model_copy()
+    search = search.model_copy()
     if state.is_awaiting(*UNUSABLE_LOCATION_PROBLEMS):
         search.location = Location()
     if visit.is_table_request and serves_food(search):
         search.schedule, search.party_size = visit.schedule, visit.party_size
     return search
+
+
+def _build_search_like_named_place(state: DialogueState) -> PlaceSearch | None:
+    """After "a table at Carbone", "anywhere cheaper?" is about restaurants whatever came before."""
+    shown_places, place_id = state.shown_places, state.focused_place_id
+    place = shown_places.places_by_id[place_id] if place_id in shown_places.named_ids else None
+    if (
+        place is None
+        or place.category is None
+        or (state.search and place.category in state.search.categories)
+    ):
+        return None
+    return PlaceSearch(categories=[place.category], excluded_place_ids=[place.id])
 
 
 def find_search_to_refine(

@@ -7,10 +7,15 @@ from roamlark.concierge.understanding.quantities import Price, convert_amount_to
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES
-from roamlark.places.tags import CUISINE_TAGS, FOOD_AND_DRINK_CATEGORIES
+from roamlark.places.tags import (
+    CUISINE_TAGS,
+    DISH_TAGS,
+    FOOD_AND_DRINK_CATEGORIES,
+    REGIONAL_CUISINE_TAGS,
+)
 
 # Negating any other feature only waives it, as in "it doesn't have to be vegan".
-AVOIDABLE_FEATURE_TAGS = {"chain", "fine_dining", "live_music"}
+AVOIDABLE_FEATURE_TAGS = {"chain", "fine_dining", "live_music", "rooftop"}
 PRICE_LEVELS: dict[Price, tuple[int | None, int | None]] = {
     Price.ANY: (None, None),
     Price.FREE: (None, 0),
@@ -54,6 +59,9 @@ def read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
             (term.label for term in dishes if term.kind == TermKind.DISH), None
         )
         subject["categories"] = place.list_categories()
+        subject["tags"] = [tag for tag in subject["tags"] if tag not in DISH_TAGS]
+        if dish_tag := _find_dish_of_cuisine(request):
+            subject |= {"any_tags": tags[:1], "tags": [*subject["tags"], dish_tag]}
 
     negated_kinds = [term for term in negated_terms if not term.tag]
     negated_categories = {category for term in negated_kinds for category in term.categories}
@@ -62,6 +70,15 @@ def read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
     if not remaining_categories and set(SIGHT_CATEGORIES).issuperset(categories) and categories:
         remaining_categories = [item for item in SIGHT_CATEGORIES if item not in negated_categories]
     return subject | {"categories": remaining_categories or categories}
+
+
+def _find_dish_of_cuisine(request: ParsedRequest) -> str | None:
+    """ "Korean barbecue" needs both tags, unlike "Korean or barbecue"."""
+    foods = [item for item in request.place.terms if item.term.kind == TermKind.FOOD]
+    if len(foods) != 2 or f"{foods[0].text} {foods[1].text}" not in request.utterance.text:
+        return None
+    cuisine_tag, dish_tag = (item.term.tag for item in foods)
+    return dish_tag if cuisine_tag in REGIONAL_CUISINE_TAGS and dish_tag in DISH_TAGS else None
 
 
 def _repeats_kind(base: PlaceSearch, request: ParsedRequest) -> bool:

@@ -70,7 +70,10 @@ def describe_term(term: Term) -> str:
 
 
 def describe_features(tags: list[str]) -> str:
-    labels = sorted((_get_labels(TermKind.FEATURE).get(tag, tag) for tag in tags), reverse=True)
+    labels = sorted(
+        (_get_labels(TermKind.FEATURE).get(tag, f"with {describe_tag(tag)}") for tag in tags),
+        reverse=True,
+    )
     return join_list([labels[0], *(label.removeprefix("with ") for label in labels[1:])])
 
 

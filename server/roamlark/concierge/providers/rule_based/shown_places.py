@@ -45,7 +45,7 @@ class ShownPlaces:
         if reference.place_id:
             return reference.place_id
         if reference.ranking == Ranking.NEAREST:
-            return self.nearest_place_id
+            return None if len(self.named_ids) > 1 else self.nearest_place_id
         if reference.ranking:
             places = list_top_places(self.list_last(), reference.ranking)
             return places[0].id if places else None
