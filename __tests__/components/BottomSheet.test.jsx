@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import BottomSheet from "@components/BottomSheet";
 import Touchable from "@components/Touchable";
+import { displayToast } from "@utils/displayToast";
 import { pressAndroidBack } from "../support/backButton";
 import { renderWithProviders } from "../support/render";
 
@@ -35,6 +36,16 @@ test("an opened sheet takes the screen reader's focus", async () => {
   await openSheet();
 
   expect(listFocusedLabels()).toEqual(["Options"]);
+});
+
+test("an opened sheet dismisses the toast", async () => {
+  await renderWithProviders(<SheetOpener />);
+  act(() => displayToast("Saved"));
+  const toast = screen.getByText("Saved");
+
+  fireEvent.press(screen.getByRole("button", { name: "Open" }));
+
+  expect(toast).not.toBeOnTheScreen();
 });
 
 test("closing a sheet returns the focus to the control that opened it", async () => {

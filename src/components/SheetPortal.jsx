@@ -4,6 +4,7 @@ import {
 } from "@react-navigation/native";
 import { use, useId, useLayoutEffect } from "react";
 import { Keyboard } from "react-native";
+import Toast from "react-native-toast-message";
 import { RoomContext } from "@context/RoomContext";
 import { SetSheetsContext } from "@context/SheetContext";
 import { WriteQueueContext } from "@context/WriteQueueProvider";
@@ -36,6 +37,8 @@ const SheetPortal = ({ children }) => {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    // A toast from an earlier action would cover the sheet's buttons.
+    Toast.hide();
     return () =>
       setSheets((sheets) =>
         Object.fromEntries(
