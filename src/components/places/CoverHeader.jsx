@@ -8,7 +8,7 @@ import PlaceCover from "./PlaceCover";
 import PlaceOverview from "./PlaceOverview";
 
 /** The top of a carousel `PlaceCard`. */
-const CoverHeader = ({ place, palette, onPress }) => {
+const CoverHeader = ({ place, palette, hasShortCover, onPress }) => {
   const { t } = useTranslation();
   const { isShort } = useBreakpoint();
 
@@ -17,7 +17,7 @@ const CoverHeader = ({ place, palette, onPress }) => {
       <PlaceCover
         place={place}
         palette={palette}
-        style={isShort ? styles.shortCover : styles.cover}
+        style={isShort || hasShortCover ? styles.shortCover : styles.cover}
       >
         {place.isSample && (
           <Badge

@@ -39,6 +39,7 @@ const PlaceCard = ({
   const openPlace = useOpenPlace();
   const { isLandscapePhone } = useBreakpoint();
   const isCompact = variant === "compact";
+  const hasReservationPanel = isTableRequest || place.category === "driver";
   const CardHeader =
     isCompact || isLandscapePhone ? CompactHeader : CoverHeader;
 
@@ -56,11 +57,12 @@ const PlaceCard = ({
       <CardHeader
         place={place}
         palette={palette}
+        hasShortCover={hasReservationPanel}
         onPress={openDetails}
         onClose={onClose}
       />
       <View style={styles.footer}>
-        {(isTableRequest || place.category === "driver") && (
+        {hasReservationPanel && (
           <ReservationPanel
             place={place}
             partySize={isTableRequest ? partySize : null}

@@ -3,8 +3,10 @@ import { spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import Cover from "@components/Cover";
 import { useBreakpoint } from "@hooks/useBreakpoint";
+import { useRideState } from "@hooks/useRideState";
 import { formatClockTime } from "@utils/dates";
 import RideDetails from "./RideDetails";
+import { hasStateBanner } from "./RideStateBanner";
 import RideStatusBadge from "./RideStatusBadge";
 
 const PALETTE_START_TIMES = [
@@ -22,10 +24,13 @@ const selectPaletteForTime = (isoDateTime) =>
 
 const RideCard = ({ ride }) => {
   const { isLandscapePhone } = useBreakpoint();
+  const state = useRideState(ride);
+  // With both a cover and a banner, the buttons would be off a phone's screen.
+  const hasCover = !isLandscapePhone && !hasStateBanner(state);
 
   return (
     <Card elevation="raised">
-      {!isLandscapePhone && (
+      {hasCover && (
         <Cover
           scene="ride"
           palette={selectPaletteForTime(ride.pickupAt)}
@@ -35,7 +40,7 @@ const RideCard = ({ ride }) => {
         </Cover>
       )}
       <View style={styles.details}>
-        <RideDetails ride={ride} hasBadge={isLandscapePhone} />
+        <RideDetails ride={ride} hasBadge={!hasCover} />
       </View>
     </Card>
   );

@@ -13,6 +13,8 @@ const TONES_BY_STATE = {
   declined: "danger",
 };
 
+export const hasStateBanner = (state) => state in TONES_BY_STATE;
+
 /** Says what `state` means for the traveller. A draft or a cancelled ride needs no banner. */
 const RideStateBanner = ({ ride, state }) => {
   const { t } = useTranslation();
