@@ -276,6 +276,10 @@ h3 ~ .note {
 }
 
 @media (max-width: 380px) {
+  .hours {
+    padding: 12px;
+    font-size: 0.8125rem;
+  }
   .button {
     padding: 0 8px;
     font-size: 0.875rem;
