@@ -7,6 +7,7 @@ from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.utterance import is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
 
@@ -138,7 +139,7 @@ def _is_place_request(request: ParsedRequest) -> bool:
     is_located = is_nearby or bool(location.near) or is_destination(location.area or "")
     has_context = is_located or utterance.contains_any("place_context", "whole_party")
     # The weaker the evidence, the fewer unknown words the message may have.
-    unparsed_count = len(place.unparsed_words)
+    unparsed_count = sum(map(is_content_word, place.unparsed_words))
     if place.list_terms(TermKind.VENUE) or utterance.contains("place_request"):
         return has_context or unparsed_count <= 2 or utterance.contains("unmistakable_venue")
     if place.list_terms():

@@ -16,6 +16,7 @@ from roamlark.concierge.understanding.utterance import Span, Utterance, is_conte
 from roamlark.concierge.understanding.vocabulary import get_patterns
 from roamlark.concierge.understanding.vocabulary.terms import get_terms_by_phrase
 
+AREA_SUFFIX_PATTERN = re.compile(r" (area|neighbou?rhood)$")
 CENTRE_PATTERN = re.compile(
     r"(the )?(((city|town) )?cent(re|er)( of town)?|old town)", re.IGNORECASE
 )
@@ -47,6 +48,7 @@ def extract_location(utterance: Utterance) -> LocationMention:
     anchor = utterance.consume_member("anchor", [Anchor.USER, Anchor.HOTEL])
     if is_distance and utterance.consume_phrase("from_hotel"):
         anchor = Anchor.HOTEL
+    is_in_vicinity = bool(utterance.consume_all("vicinity"))
     utterance.consume_all("vague_area")
     near = extract_place_name(utterance, "near_place") or extract_name(utterance, "current_place")
     near = near or (extract_place_name(utterance, "from_place") if is_distance else None)
@@ -59,7 +61,7 @@ def extract_location(utterance: Utterance) -> LocationMention:
         near=near,
         anchor=anchor,
         is_near_reference=is_near_reference,
-        wants_nearest=bool(utterance.consume_all("nearby")),
+        wants_nearest=bool(utterance.consume_all("nearby")) or is_in_vicinity,
     )
 
 
@@ -109,6 +111,8 @@ def _extract_area(utterance: Utterance) -> str | None:
 
 def _trim_trailing_terms(utterance: Utterance, span: Span) -> Span:
     """Cut "lisbon sushi" after the city, but keep "London Bridge" and "Mexico City" whole."""
+    if suffix := AREA_SUFFIX_PATTERN.search(utterance.remaining, *span):
+        span = span[0], suffix.start()
     city_span = find_destination_span(utterance, span[0], is_destination)
     if city_span is None or city_span[1] >= span[1]:
         return span

@@ -41,7 +41,7 @@ def extract_place_name(
     """
     for match in utterance.find_matches(phrase_name):
         words = _trim_end(utterance, _list_words(utterance, match.span("name")))
-        is_name = words and not is_generic_name(" ".join(word.text for word in words))
+        is_name = words and not _is_description(words)
         if is_name and not (is_strict and _is_everyday_noun(words)):
             utterance.consume_span((match.start(), words[-1].span[1]))
             return utterance.get_source(_get_span(words))
@@ -65,10 +65,11 @@ def _list_words(utterance: Utterance, span: Span) -> list[Word]:
         for match in get_term_pattern().finditer(utterance.remaining, *span)
         for offset in range(*match.span())
     }
+    has_mixed_case = not utterance.text.isupper()
     words = []
     for match in WORD_PATTERN.finditer(utterance.remaining, *span):
         is_first = match.start() == 0 or utterance.normalized.endswith(". ", 0, match.start())
-        is_upper = utterance.get_source(match.span())[0].isupper() and not utterance.text.isupper()
+        is_upper = utterance.get_source(match.span())[0].isupper() and has_mixed_case
         term = terms_by_offset.get(match.start())
         words.append(Word(match[0], match.span(), is_upper and not is_first, term))
     return words
@@ -110,6 +111,12 @@ def _starts_predicate(utterance: Utterance, name: list[Word], rest: list[Word]) 
     return is_complete and not (word.is_kind or word.text in get_words("name_parts"))
 
 
+def _is_description(words: list[Word]) -> bool:
+    """Tell "the new museum" from "the New Museum"."""
+    is_title = sum(word.is_capitalized for word in words) > 1
+    return not is_title and is_generic_name(" ".join(word.text for word in words))
+
+
 def _is_everyday_noun(words: list[Word]) -> bool:
     *others, noun = words
     is_alone = all(word.text == "the" for word in others)
@@ -118,7 +125,7 @@ def _is_everyday_noun(words: list[Word]) -> bool:
 
 def _may_be_name(utterance: Utterance, words: list[Word]) -> bool:
     text, span = " ".join(word.text for word in words), _get_span(words)
-    if is_generic_name(text) or is_well_known_destination(utterance.get_source(span)):
+    if _is_description(words) or is_well_known_destination(utterance.get_source(span)):
         return False
     is_definite = words[0].text == "the" or words[-1].is_capitalized
     if words[-1].term and text.endswith("s") and not is_definite:

@@ -117,7 +117,7 @@ def _are_separate_requests(first: ParsedRequest, second: ParsedRequest, separato
         are_both_timed = first.timing.is_stated and second.timing.is_stated
         is_later = is_sequence or are_both_timed or second.utterance.contains("sequence_word")
         is_other_kind = first.place.list_categories()[:1] != second.place.list_categories()[:1]
-        return is_later and is_other_kind and not is_punctuation
+        return is_later and is_other_kind and (are_both_timed or not is_punctuation)
     if Intent.FIND_PLACES in intents:
         # Places are usually the interests of a trip, or the destination of a ride.
         return Intent.PLAN_TRIP not in intents and not is_punctuation

@@ -18,6 +18,7 @@ from roamlark.concierge.understanding.terms import (
     extract_terms,
     extract_unlisted_food,
     get_term_pattern,
+    is_in_negation,
 )
 from roamlark.concierge.understanding.utterance import Utterance
 
@@ -28,7 +29,7 @@ def extract_place_details(utterance: Utterance) -> PlaceDetails:
     ranking = utterance.consume_member("ranking", questions.Ranking)
     position = questions.extract_position(utterance)
     comparison = utterance.consume_member("refinement", [Refinement.CHEAPER, Refinement.FANCIER])
-    price = utterance.consume_member("price", Price)
+    price = _extract_price(utterance)
     unchecked_matches = utterance.consume_all("waterside")
     name = extract_place_name(utterance, "questioned_name", is_strict=True)
     location = extract_location(utterance)
@@ -81,3 +82,10 @@ def _extract_unmarked_area(utterance: Utterance, possible_name: str | None) -> s
             extract_known_destinations(utterance)
             return name
     return None
+
+
+def _extract_price(utterance: Utterance) -> Price | None:
+    matches = utterance.find_matches("price_expensive")
+    is_negated = any(is_in_negation(utterance, match.start()) for match in matches)
+    price = utterance.consume_member("price", Price)
+    return Price.CHEAP if price == Price.EXPENSIVE and is_negated else price

@@ -50,6 +50,11 @@ class PlaceDetails:
     def topic(self) -> QuestionTopic | None:
         return next(iter(self.topics), None)
 
+    @property
+    def has_proper_name(self) -> bool:
+        """Whether `possible_name` is written as a name, so that it is one even if not found."""
+        return (self.possible_name or "").removeprefix("the ")[:1].isupper()
+
     def list_terms_outside(self, text: str | None) -> list[Term]:
         """Return the requested terms whose words are no part of `text`, such as a place's name."""
         mentions = (mention for mention in self.terms if mention.text not in (text or ""))

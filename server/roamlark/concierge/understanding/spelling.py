@@ -51,7 +51,7 @@ def is_known_word(word: str) -> bool:
 
 
 def is_everyday_word(word: str) -> bool:
-    return word in load_everyday_words()
+    return not load_everyday_words().isdisjoint({word, word.removesuffix("s")})
 
 
 @cache

@@ -33,6 +33,7 @@ from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 from roamlark.trip_planner.requests import MAX_PARTY_SIZE
 
@@ -40,7 +41,7 @@ Action = BaseModel | Reply
 
 VENUE_CATEGORIES = list(FOOD_AND_DRINK_CATEGORIES)
 URGENT_PHRASES = ("emergency", "lost_property")
-RESTATEMENT_PHRASES = ("esim_request", "esim_coverage", "ride_request")
+RESTATEMENT_PHRASES = ("list_again", "esim_request", "esim_coverage", "ride_request")
 
 
 def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
@@ -170,7 +171,10 @@ def _is_unexplained_repeat(
     is_reported = isinstance(action, PlaceSearch) and (
         place.unknown_conditions or place.unchecked_conditions
     )
-    is_restated = place.list_terms() or request.utterance.contains_any(*RESTATEMENT_PHRASES)
+    is_waived = any(mention.term.kind == TermKind.FEATURE for mention in place.terms)
+    is_restated = (
+        is_waived or place.list_terms() or request.utterance.contains_any(*RESTATEMENT_PHRASES)
+    )
     return bool(place.unparsed_words or place.terms) and not (is_reported or is_restated)
 
 

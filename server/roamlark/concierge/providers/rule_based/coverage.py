@@ -67,7 +67,9 @@ def _list_met_demands(
                 term.tag in action.any_tags or set(term.categories) & set(action.categories)
                 for term in place.list_terms(TermKind.VENUE, TermKind.ACTIVITY)
             )
-            is_met = {Demand.VENUE: has_every_venue, Demand.TABLE: True}
+            # One list of five cannot serve "a café and a pharmacy".
+            has_one_purpose = len({term.is_food_or_drink for term in place.list_kinds()}) <= 1
+            is_met = {Demand.VENUE: has_every_venue and has_one_purpose, Demand.TABLE: True}
         case PlaceLookup():
             is_search = request.utterance.contains("existence_question")
             is_met = {Demand.PLACE_QUESTION: True, Demand.TABLE: True, Demand.VENUE: not is_search}

@@ -14,6 +14,12 @@ from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.utterance import is_content_word
 
 SMALL_TALK_PHRASES = ("farewell", "dismissal", "thanks", "greeting", "agreement")
+CLOSING_REPLIES = {
+    "closing": "farewell",
+    "deferral": "dismissal",
+    "praise": "praise",
+    "letdown": "letdown",
+}
 SPECIAL_TOPIC_PHRASES = ("help", "identity", "complaint", "weather", "travel_advice", "stars_help")
 UNSUPPORTED_TOPIC_PHRASES = (
     "transit_timetable",
@@ -58,12 +64,13 @@ def refuse_conditions(request: ParsedRequest) -> Reply | None:
 def reply_to_closing(request: ParsedRequest) -> Reply | None:
     """The "now" and "else" of "nothing else for now" change no search."""
     utterance = request.utterance.restore()
-    if not utterance.consume_all("closing") or utterance.contains("any_question"):
+    name = next(filter(utterance.consume_all, CLOSING_REPLIES), None)
+    if name is None or utterance.contains("any_question"):
         return None
     utterance.consume_all("small_talk")
     has_content = any(is_content_word(word[0]) for word in utterance.list_unparsed_words())
     has_number = any(map(str.isdigit, utterance.remaining))
-    return None if has_content or has_number else get_fixed_reply("farewell")
+    return None if has_content or has_number else get_fixed_reply(CLOSING_REPLIES[name])
 
 
 def reply_to_small_talk(request: ParsedRequest, state: DialogueState) -> Reply | None:

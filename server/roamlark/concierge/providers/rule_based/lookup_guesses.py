@@ -5,6 +5,7 @@ from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import MAX_OTHER_NAME_COUNT, PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES
@@ -18,7 +19,8 @@ def guess_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | 
     # "Thai restaurant or sushi bar" has only known words, so it names kinds of places.
     if place.compared_names and place.unparsed_words:
         first_name, *other_names = place.compared_names
-        return apply_request(PlaceLookup(name=first_name, other_names=other_names), request, state)
+        lookup = PlaceLookup(name=first_name, other_names=other_names, is_name_uncertain=True)
+        return apply_request(lookup, request, state)
     if _is_bare_sight_name(request):
         name = utterance.get_source((0, len(utterance.normalized.removesuffix(" ."))))
         lookup = apply_request(PlaceLookup(name=name, is_name_uncertain=True), request, state)
@@ -43,13 +45,15 @@ def split_joined_names(lookup: PlaceLookup) -> PlaceLookup | None:
 
 def guess_question_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
     """Read an unknown question such as "can I bring my ferret?" as one about the last place."""
-    utterance = request.utterance
-    is_about_detail = utterance.contains("any_question") and (
-        request.place.topics or utterance.contains("detail_question")
-    )
-    is_question = is_about_detail or utterance.contains("house_rule_question")
-    is_after_visit = isinstance(state.last_query, Visit)
-    return build_focused_lookup(state) if is_question and is_after_visit else None
+    place, utterance = request.place, request.utterance
+    is_about_detail = place.topics and utterance.contains("any_question")
+    if not (is_about_detail or utterance.contains_any("house_rule_question", "detail_question")):
+        return None
+    # "Is there a lift in the Clérigos Tower?" has its own subject.
+    name = place.location.area or (place.possible_name if place.has_proper_name else None)
+    if name:
+        return None if is_destination(name) else PlaceLookup(name=name)
+    return build_focused_lookup(state) if isinstance(state.last_query, Visit) else None
 
 
 def _is_list_request(request: ParsedRequest) -> bool:

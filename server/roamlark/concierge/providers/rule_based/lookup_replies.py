@@ -33,7 +33,9 @@ def describe_place(
     question = _read_question(request, lookup.name, *lookup.other_names)
     if question.is_empty and request.timing.is_stated:
         question = replace(question, topics=[QuestionTopic.HOURS])
-    elif not question.topics and (earlier := _find_repeated_question(request, state)):
+    elif not (question.topics or lookup.other_names) and (
+        earlier := _find_repeated_question(request, state)
+    ):
         if QuestionTopic.PRICE in earlier.topics and request.utterance.contains("concession"):
             question = replace(earlier, is_about_concessions=True)
         question = earlier if question.is_empty else question

@@ -86,6 +86,10 @@ def build_focused_lookup(state: DialogueState) -> PlaceLookup | None:
 def apply_request(lookup: PlaceLookup, request: ParsedRequest, state: DialogueState) -> PlaceLookup:
     """Add the time and party of `request`, or those of the visit that it continues."""
     previous, utterance, timing = state.last_query, request.utterance, request.timing
+    if lookup.place_id and not (
+        isinstance(previous, Visit) and _is_current(lookup.place_id, state)
+    ):
+        previous = state.find_visit_to(lookup.place_id)
     is_about_hours = QuestionTopic.HOURS in request.place.topics
     is_same_visit = lookup.place_id or lookup.is_table_request or utterance.contains("continuation")
     # "Is it open on Sunday?" is about the whole day, not about the time of the last search.
@@ -95,11 +99,18 @@ def apply_request(lookup: PlaceLookup, request: ParsedRequest, state: DialogueSt
         lookup.schedule = Schedule() if state.problem else previous.schedule
         lookup.is_table_request |= previous.is_table_request and not is_question
     lookup = lookup.model_copy(update=update_visit(lookup, request, state))
+    place = state.shown_places.places_by_id.get(lookup.place_id or "")
+    if place and place.category == Category.RESTAURANT and request.party_size and timing.times:
+        lookup.is_table_request = True
     is_late = (timing.day_part == DayPart.LATE or timing.shift_minutes) and not timing.times
     if is_about_hours and (is_late or any(time.role == TimeRole.CLOSING for time in timing.times)):
         # The day's hours answer "is it open late?" and "is it open until 2?".
         lookup.schedule = Schedule(date=lookup.schedule.date or "today")
     return lookup
+
+
+def _is_current(place_id: str, state: DialogueState) -> bool:
+    return place_id == state.focused_place_id or place_id in state.listed_place_ids
 
 
 def list_asked_terms(request: ParsedRequest, name: str | None = None) -> list[Term]:
@@ -130,10 +141,14 @@ def _find_subject(
 def _varies_last_question(request: ParsedRequest, state: DialogueState) -> bool:
     """Whether the message is like "and for children?" after "how much is it?"."""
     place = request.place
-    has_only_features = place.terms and place.list_terms(TermKind.FEATURE) == place.list_terms()
     is_plain = not (place.reference.is_specific or place.location.is_stated or place.unparsed_words)
     is_linked = state.question_texts and request.utterance.contains("addition")
-    return bool(has_only_features and is_plain and is_linked)
+    return bool(is_plain and is_linked) and _has_only_features(request)
+
+
+def _has_only_features(request: ParsedRequest) -> bool:
+    terms = request.place.list_terms()
+    return bool(terms) and all(term.kind == TermKind.FEATURE for term in terms)
 
 
 def _asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool:
@@ -142,13 +157,15 @@ def _asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool
     if QuestionTopic.DISTANCE in place.topics and not utterance.contains("existence_question"):
         return False
     if place.location.is_stated or place.location.wants_nearest:
-        return True
+        return bool(place.terms) or not place.unchecked_conditions
     if place.refinement in OTHER_PLACE_REFINEMENTS and not place.reference.is_specific:
         return True
     if utterance.contains_any("offer_question", "listed_places_reference"):
         return False
     if utterance.contains("existence_question") and not place.reference.is_specific:
-        return not (place.topics and place.reference.is_pronoun)
+        # "Any vegan dishes there?" is about the chosen place.
+        is_about_place = place.topics or (state.is_place_selected and _has_only_features(request))
+        return not (is_about_place and place.reference.is_pronoun)
     subject = state.shown_places.places_by_id.get(state.find_place_id(request) or "")
     kinds = [term for term in list_asked_terms(request) if term.kind != TermKind.FEATURE]
     has_subject = place.reference.is_pronoun or place.reference.description
@@ -194,9 +211,12 @@ def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLo
         return _build_list_lookup(state) if is_about_all else build_focused_lookup(state)
     is_proposal = utterance.contains("proposal") and not place.topics
     has_own_subject = place.possible_name or utterance.contains("shopping_request")
-    if is_proposal or has_own_subject or not isinstance(state.last_query, Visit):
+    is_wish = utterance.contains("desire") and not utterance.contains_any(
+        "any_question", "definite_detail", "booking_verb", "table_request"
+    )
+    if is_proposal or has_own_subject or is_wish or not isinstance(state.last_query, Visit):
         return None
-    if state.is_place_selected:
+    if state.is_place_selected or place.location.is_stated:
         is_about_place = bool(place.topics or place.terms or place.unchecked_conditions)
         if utterance.contains_any("booking_verb", "table_request") and not place.topics:
             is_about_place = _can_seat(state) and not place.terms

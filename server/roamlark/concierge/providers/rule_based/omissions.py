@@ -72,7 +72,7 @@ def _list_search_conditions(request: ParsedRequest, search: PlaceSearch) -> list
         and set(search.categories).isdisjoint(mention.term.categories)
     ]
     name = place.possible_name
-    names = [name] if name and name.removeprefix("the ").istitle() else []
+    names = [name] if name and place.has_proper_name else []
     return [*place.unknown_conditions, *unused_kinds, *names]
 
 

@@ -13,6 +13,7 @@ from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.parser import (
     iterate_splits,
@@ -80,6 +81,8 @@ def _may_be_about_places(
         return not (
             request.utterance.contains("ride_request") or isinstance(state.last_query, RideQuery)
         )
+    if isinstance(action, TripQuery):
+        return bool(action.revisions) and state.outline is None
     return isinstance(action, Visit | None)
 
 

@@ -111,7 +111,9 @@ def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueSt
 
 
 def _build_linked_schedule(previous: Schedule, request: ParsedRequest) -> Schedule:
-    if request.utterance.contains("afterwards") and not request.timing.is_stated:
+    if request.utterance.contains("afterwards") and not (
+        request.timing.date or request.timing.times
+    ):
         return build_following_schedule(previous)
     # Without "today", a time that has passed means tomorrow.
     return Schedule(date=None if previous.date == "today" else previous.date)

@@ -2,6 +2,7 @@
 
 from roamlark.concierge.providers.rule_based.search_filters import serves_food
 from roamlark.concierge.providers.rule_based.search_subjects import (
+    describe_features,
     describe_price,
     describe_subject,
     describe_venues,
@@ -19,7 +20,9 @@ from roamlark.concierge.providers.rule_based.wording import (
 )
 from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.tools.place_facts import PlaceFacts
+from roamlark.concierge.tools.place_matches import AMBIENCE_TAGS
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
+from roamlark.concierge.understanding.quantities import convert_amount_to_price
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.places.categories import Category
 from roamlark.places.hours import OpenState
@@ -42,6 +45,12 @@ def describe_search(
     is_cheapest = is_repeat and request.place.refinement == Refinement.CHEAPER
     if is_cheapest and not any(place.price for place in result.places):
         return _describe_incomparable_prices(search)
+    ambience_note = None
+    if result.unmet_conditions == [Condition.AMBIENCE]:
+        tags = sorted(AMBIENCE_TAGS.intersection(search.tags))
+        ambience_note = f"Their listings don’t say which are good {describe_features(tags)}."
+        search = search.model_copy(update={"tags": sorted({*search.tags} - AMBIENCE_TAGS)})
+        result = result.model_copy(update={"unmet_conditions": []})
     shortfall = _describe_shortfall(search, result, when) if result.unmet_conditions else None
     if not shortfall and (compound := _find_missing_compound(request, search)):
         shortfall = f"I found nothing listed as “{compound}”."
@@ -53,6 +62,8 @@ def describe_search(
         _describe_matches(search, result),
         _describe_unknown_prices(search, result),
         _describe_hours(search, result.places, when),
+        ambience_note,
+        _describe_unused_budget(request),
         _describe_unchecked_conditions(request),
         _describe_reservation(search),
     )
@@ -166,6 +177,11 @@ def _describe_reservation(search: PlaceSearch) -> str | None:
     party = f" for {spell_number(search.party_size)}" if search.party_size else ""
     is_reservable = search.is_table_request or (party and serves_food(search))
     return f"Contact them to reserve{party}." if is_reservable else None
+
+
+def _describe_unused_budget(request: ParsedRequest) -> str | None:
+    is_unused = request.money_amount and not convert_amount_to_price(request.money_amount)
+    return "Listings have no exact prices, so I can’t check your budget." if is_unused else None
 
 
 def _describe_unchecked_conditions(request: ParsedRequest) -> str | None:

@@ -1,5 +1,7 @@
 """Builds the arguments of `search_places` from a request and the search before it."""
 
+from datetime import time
+
 from roamlark.concierge.providers.rule_based.schedules import (
     changes_schedule,
     is_clear_correction,
@@ -35,6 +37,7 @@ from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
 MAX_KEYWORD_WORD_COUNT = 2
 MAX_KEYWORD_LENGTH = 80
+MIDDLE_OF_NIGHT = time(3, 30)
 
 
 def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool) -> PlaceSearch:
@@ -88,6 +91,8 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         return _apply_request(previous, request, state).model_copy(update={"location": location})
     if previous and (airport_name := _read_airport_answer(request, state)):
         return previous.model_copy(update={"location": Location(near=airport_name)})
+    if previous and request.utterance.contains("list_again") and not place.terms:
+        return previous
     if (request.trip.day_count or 0) > 1 and not request.utterance.contains("weekend"):
         return None
     if _has_other_subject(request) and not is_clear_correction(request):
@@ -99,7 +104,7 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         or any([place.location.wants_nearest, place.terms, place.price, place.refinement])
         or any([place.is_indoor, request.money_amount, request.party_size, request.bare_number])
         or request.party_change
-        or request.utterance.contains("any_cuisine")
+        or request.utterance.contains_any("any_cuisine", "all_night")
         or place.unchecked_conditions
         or request.party_change
     )
@@ -130,8 +135,8 @@ def guess_search_area(
     name = place.possible_name
     if name is None or len(place.list_terms_outside(name)) < len(place.list_terms()[:1]):
         name = place.trailing_name if place.terms else None
-    is_brand = search and search.keyword and not search.categories
-    if name is None or is_brand or place.location.area or place.location.near or place.topics:
+    is_keyword = search and name and search.keyword and search.keyword.lower() in name.lower()
+    if name is None or is_keyword or place.location.area or place.location.near or place.topics:
         return None
     previous = get_previous_search(state)
     if search is None and previous and not utterance.contains("feature_question"):
@@ -185,6 +190,8 @@ def _apply_request(base: PlaceSearch, request: ParsedRequest, state: DialogueSta
     place = request.place
     search = base.model_copy(update=read_subject(base, request))
     search = search.model_copy(update=update_visit(search, request, state))
+    if request.utterance.contains("all_night"):
+        search.schedule = Schedule(time=MIDDLE_OF_NIGHT)
     search.min_price_level, search.max_price_level = read_price_levels(search, request)
     if place.location.wants_nearest or place.location.is_stated:
         is_nearest = request.utterance.contains("nearest")

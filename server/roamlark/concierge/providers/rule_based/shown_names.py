@@ -24,7 +24,8 @@ def resolve_shown_name(
     other = parse(request.utterance.text.replace(name, "that place", 1))
     if other.place.reference.name or other.place.possible_name or request.place.compared_names:
         return request
-    reference = replace(other.place.reference, place_id=place_id)
+    is_rejected = other.utterance.contains("rejected_place")
+    reference = replace(other.place.reference, place_id=None if is_rejected else place_id)
     return replace(request, timing=other.timing, place=replace(other.place, reference=reference))
 
 
@@ -41,7 +42,11 @@ def _find_full_name(request: ParsedRequest, state: DialogueState) -> tuple[str, 
         matches = compile_word_pattern(f"(the )?{pattern}").finditer(utterance.normalized)
         match = max(matches, key=lambda item: len(item[0]), default=None)
         text = utterance.get_source(match.span()) if match else ""
-        if match and (text == name or not is_generic_name(match[0])) and _is_alone(text, request):
+        if (
+            match
+            and (text.endswith(name) or not is_generic_name(match[0]))
+            and _is_alone(text, request)
+        ):
             return place_id, text
     return None
 
@@ -53,7 +58,8 @@ def _find_partial_name(request: ParsedRequest, state: DialogueState) -> tuple[st
     for place_id in state.listed_place_ids if name else []:
         place_words = build_name_key(state.place_names_by_id[place_id]).split()
         other_words = " ".join(word for word in place_words if word not in words)
-        is_clear = request.place.reference.name or is_generic_name(other_words)
+        has_article = (name or "").lower().startswith("the ")
+        is_clear = request.place.reference.name or has_article or is_generic_name(other_words)
         if name and words.issubset(place_words) and is_clear:
             return place_id, name
     return None

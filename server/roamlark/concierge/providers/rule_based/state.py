@@ -134,6 +134,16 @@ class DialogueState:
         queries = reversed([*self.answered_queries, self.last_query])
         return next((query for query in queries if isinstance(query, Visit)), None)
 
+    def find_visit_to(self, place_id: str) -> Visit | None:
+        """Return the last query about the place, or else the last search for its kind."""
+        place = self.shown_places.places_by_id.get(place_id)
+        for query in reversed(self.answered_queries):
+            if isinstance(query, PlaceLookup) and query.place_id == place_id:
+                return query
+            if isinstance(query, PlaceSearch) and place and place.category in query.categories:
+                return query
+        return None
+
     def is_awaiting(self, *codes: ProblemCode) -> bool:
         return self.problem is not None and self.problem.problem in codes
 
