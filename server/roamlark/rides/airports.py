@@ -15,7 +15,7 @@ from importlib.resources import files
 import airportsdata
 
 from roamlark.core.geometry import HasCoordinates, compute_distance_meters
-from roamlark.places.cities import City
+from roamlark.places.cities import City, find_city
 from roamlark.places.names import normalize_name
 
 CITY_RADIUS_METERS = 85_000
@@ -99,6 +99,16 @@ def is_local_airport_name(text: str, city: City) -> bool:
         return bool(matches) or words <= GENERIC_WORDS
     name_words = split_words(TERMINAL_PATTERN.sub("", text)) - GENERIC_WORDS
     is_distinctive = bool(name_words - split_words(city.name) - {"city"})
+    city_airports = list_city_airports(city, city.country_code)
+    # "Cascais" is the town, although its airfield has that name too.
+    matches = [
+        item
+        for item in matches
+        if item.is_large
+        or item in city_airports
+        or item.code == text.upper()
+        or not find_city(text)
+    ]
     labels = [f"{item.label} {join_first_words(item.name)}" for item in matches]
     return is_distinctive and any(name_words <= split_words(label) for label in labels)
 

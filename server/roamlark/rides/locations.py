@@ -6,10 +6,12 @@ import re
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.core.geometry import Coordinates, HasCoordinates, compute_distance_meters
-from roamlark.places.areas import MAJOR_CITY_POPULATION, AreaKind, resolve_area
+from roamlark.places.areas import LOCATOR_CATEGORIES, MAJOR_CITY_POPULATION, AreaKind, resolve_area
 from roamlark.places.categories import Category
 from roamlark.places.cities import City
 from roamlark.places.models import Place
+from roamlark.places.named_places import find_named_place
+from roamlark.places.names import build_name_key
 from roamlark.places.search import PlaceQuery, PlaceSort, search_places
 from roamlark.rides import airports
 from roamlark.rides.airports import Airport, split_words
@@ -74,7 +76,9 @@ async def resolve_location(
         return await _describe_position(db, context.position)
     if source.kind == RideLocationKind.HOTEL and source.text is None:
         if context.hotel is None:
-            return await _ask_for_location(field, context)
+            return RideQuestion(
+                RideProblem.MISSING_LOCATION, field, [_get_center_name(context.city)]
+            )
         return build_place_location(context.hotel)
     if source.place_id and (place := await db.get(Place, source.place_id)):
         return build_place_location(place)
@@ -135,8 +139,38 @@ async def _locate_in_catalogue(
         is_major_city = area.kind == AreaKind.CITY and area.city.population >= MAJOR_CITY_POPULATION
         return RideQuestion(RideProblem.TOO_FAR_TO_DRIVE, field, []) if is_major_city else None
     if area.place_id:
-        return build_place_location(await db.get_one(Place, area.place_id))
+        place = await db.get_one(Place, area.place_id)
+        return _describe_matched_place(await _prefer_hotel(db, place, text, city), text)
     return RideLocation(name=area.name, lat=area.lat, lng=area.lng)
+
+
+async def _prefer_hotel(db: AsyncSession, place: Place, text: str, city: City) -> Place:
+    """For a ride, "the Plaza" is the hotel of that name and not the better-known Irving Plaza."""
+    key = build_name_key(text)
+    if build_name_key(place.name).startswith(key):
+        return place
+    hotel = await find_named_place(
+        db,
+        name=text,
+        center=city,
+        categories=[Category.HOTEL],
+        max_meters=MAX_PLACE_DISTANCE_METERS,
+    )
+    return hotel if hotel and build_name_key(hotel.name) == key else place
+
+
+def _describe_matched_place(place: Place, text: str) -> RideLocation:
+    """The hotel "Rinn Premium Nijo Castle North" locates Nijo Castle, but is not the castle."""
+    location = build_place_location(place)
+    if place.category in LOCATOR_CATEGORIES or len(split_words(place.name)) <= 2 * len(
+        split_words(text)
+    ):
+        return location
+    return location.model_copy(update={"name": text, "address": _describe_vicinity(place)})
+
+
+def _describe_vicinity(place: Place) -> str:
+    return f"Near {place.name}"[:MAX_LOCATION_TEXT_LENGTH]
 
 
 async def _describe_position(db: AsyncSession, position: Coordinates) -> RideLocation:
@@ -144,5 +178,5 @@ async def _describe_position(db: AsyncSession, position: Coordinates) -> RideLoc
         center=position, radius_meters=LANDMARK_RADIUS_METERS, sort=PlaceSort.DISTANCE, limit=1
     )
     places = await search_places(db, query)
-    address = f"Near {places[0].name}"[:MAX_LOCATION_TEXT_LENGTH] if places else None
+    address = _describe_vicinity(places[0]) if places else None
     return RideLocation(name="Your location", address=address, lat=position.lat, lng=position.lng)

@@ -31,7 +31,8 @@ async def quote_ride(
     pickup_source = request.pickup or _select_default_pickup(context)
     dropoff = await resolve_location(db, field="dropoff", source=request.dropoff, context=context)
     if isinstance(dropoff, RideQuestion):
-        return dropoff
+        is_from_airport = pickup_source and pickup_source.kind == RideLocationKind.AIRPORT
+        return await _omit_airports(dropoff, context) if is_from_airport else dropoff
     pickup = await resolve_location(db, field="pickup", source=pickup_source, context=context)
     if isinstance(pickup, RideQuestion):
         return replace(pickup, options=[name for name in pickup.options if name != dropoff.name])
@@ -67,6 +68,12 @@ async def quote_ride(
     db.add(ride)
     await db.flush()
     return ride
+
+
+async def _omit_airports(question: RideQuestion, context: RideContext) -> RideQuestion:
+    labels = {airport.label for airport in await find_airports("", context.city)}
+    options = [name for name in question.options if name not in labels]
+    return replace(question, options=options or question.options)
 
 
 def _select_default_pickup(context: RideContext) -> RideLocationInput | None:

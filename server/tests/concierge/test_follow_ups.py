@@ -107,7 +107,7 @@ def test_country_and_length_after_an_esim_plan_no_trip():
         ("need 2 child seats", "ride_topic_child_seat"),
         ("can i pay by card", "ride_topic_payment"),
         ("can i smoke", "ride_question"),
-        ("actually we'll walk", "ride_hint"),
+        ("actually we'll walk", "ride_topic_cancellation"),
     ],
 )
 def test_message_about_a_ride_starts_no_other_request(text, reply_name):

@@ -110,6 +110,9 @@ async def _resolve_destination(db: AsyncSession, name: str) -> tuple[str, list[s
         return name.title(), region_codes[:CORE_COUNTRY_COUNT]
     code = gazetteer.find_country_code(name, allow_typo=find_city(name) is None)
     code = gazetteer.find_holiday_area_country_code(name) or code
+    if gazetteer.is_us_state(name):
+        # "Florida" is also a town in Uruguay, but "Georgia" is the country.
+        code = gazetteer.find_country_code(name) or "US"
     if code is None and (city := find_city(name) or gazetteer.find_misspelt_city(name)):
         code = city.country_code
     if code is None:

@@ -77,6 +77,8 @@ class RideQuote(BaseModel):
     dropoff: str
     pickup_at: dt.datetime
     local_now: dt.datetime
+    stop_place_id: str | None = None
+    """The place that `dropoff_stop` meant."""
     unlocated_address: str | None = None
     has_estimate: bool
     vehicle_count: int | None = None
@@ -122,7 +124,9 @@ async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -
     if isinstance(ride, RideQuestion):
         raise _convert_question(ride, hotel)
     context.cards.append(RideReference(ride_id=ride.id))
-    return _build_quote(build_ride_read(ride, context.runtime), context, hotel, local_now)
+    quote = _build_quote(build_ride_read(ride, context.runtime), context, hotel, local_now)
+    quote.stop_place_id = query.dropoff.place_id if query.dropoff and query.dropoff_stop else None
+    return quote
 
 
 def _lacks_time(query: RideQuery) -> bool:

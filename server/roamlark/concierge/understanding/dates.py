@@ -4,6 +4,8 @@ from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
+from dateutil.easter import easter
+
 from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amount
 from roamlark.concierge.understanding.utterance import Match, Utterance
 from roamlark.concierge.understanding.vocabulary import compile_word_pattern, load_vocabulary
@@ -11,6 +13,7 @@ from roamlark.concierge.understanding.vocabulary import compile_word_pattern, lo
 MONTH_PREFIXES = [name.lower() for name in calendar.month_abbr]
 WEEKDAY_PREFIXES = [name.lower() for name in calendar.day_abbr]
 CORRECTION_PHRASES = ("correction", "replacement_prefix")
+DAYS_BY_MONTH_PART: dict[str | None, int] = {"mid": 15, "middle": 15, "late": 22, "end": 25}
 MAX_RANGE = timedelta(days=90)
 
 DateRange = tuple[date, date | None]
@@ -45,6 +48,10 @@ def extract_date(utterance: Utterance, context: DateContext) -> DateMention | No
         return last
     if first.start is None or last.start is None or first.start == last.start:
         return first
+    if first.is_bare_weekday and last_match.groupdict().get("next_week"):
+        # "Next week" also applies to the first day of "Tuesday to Thursday next week".
+        start = last.start - timedelta(days=(last.start - first.start).days % 7)
+        return DateMention(first.text, start, last.start)
     # In "Friday to Monday", said on a Sunday, the next Monday comes before the next Friday.
     end = last.start if last.start > first.start else last.start + timedelta(weeks=1)
     if not first.start < end <= first.start + MAX_RANGE:
@@ -123,7 +130,7 @@ def _resolve_date_range(match: Match, today: date) -> DateRange:
     end_day = parse_amount(match["end_day"])
     if end_day >= start.day:
         return start, start.replace(day=end_day)
-    if match.start("month") < match.start("day"):
+    if "month" not in match.groupdict() or match.start("month") < match.start("day"):
         return start, _get_next_month_start(start).replace(day=end_day)
     previous_month_end = start.replace(day=1) - timedelta(days=1)
     return previous_month_end.replace(day=start.day), start.replace(day=end_day)
@@ -138,7 +145,8 @@ def _resolve_weekday(match: Match, today: date) -> DateRange:
     groups = match.groupdict()
     day_offset = WEEKDAY_PREFIXES.index(match["weekday"][:3]) - today.weekday()
     is_next_week = groups.get("next_week") or (groups.get("next") and day_offset in (0, 1))
-    return today + timedelta(days=day_offset + 7 if is_next_week else day_offset % 7), None
+    day_offset = day_offset + 7 if is_next_week else day_offset % 7
+    return today + timedelta(days=day_offset, weeks=bool(groups.get("extra_week"))), None
 
 
 def _resolve_offset(match: Match, today: date) -> DateRange:
@@ -156,7 +164,20 @@ def _resolve_period(match: Match, today: date) -> DateRange:
         case "month":
             return _get_next_month_start(today) if is_next else today, None
     month = _parse_month(match["period"])
-    return today if month == today.month else _find_next_date(today, month, 1), None
+    day = DAYS_BY_MONTH_PART.get(match.groupdict().get("part"), 1)
+    if match.groupdict().get("next_year"):
+        return date(today.year + 1, month, day), None
+    is_this_month = month == today.month
+    return max(today, today.replace(day=day)) if is_this_month else _find_next_date(
+        today, month, day
+    ), None
+
+
+def _resolve_easter(match: Match, today: date) -> DateRange:
+    """Return Easter Sunday if the message names it, and otherwise Good Friday."""
+    offset = timedelta(days=0 if "sunday" in match[0] else -2)
+    dates = (easter(year) + offset for year in (today.year, today.year + 1))
+    return next(day for day in dates if day >= today), None
 
 
 def _parse_month(word: str) -> int:
@@ -173,6 +194,7 @@ def _get_next_month_start(day: date) -> date:
 
 
 RESOLVERS: dict[str, Callable[[Match, date], DateRange]] = {
+    "easter": _resolve_easter,
     "date_range": _resolve_date_range,
     "calendar_date": _resolve_calendar_date,
     "date_offset": _resolve_offset,

@@ -7,6 +7,7 @@ from roamlark.concierge.tools.locations import Anchor
 from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.ride_evidence import is_ride_request
 from roamlark.concierge.understanding.utterance import is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
@@ -69,12 +70,6 @@ def _is_explicit_trip_request(request: ParsedRequest) -> bool:
     utterance = request.utterance
     is_about_booking = utterance.contains_any("table_request", "ride_request")
     return utterance.contains("trip_request") and (bool(request.day_count) or not is_about_booking)
-
-
-def _is_ride_request(request: ParsedRequest) -> bool:
-    utterance = request.utterance
-    has_flight_time = utterance.contains("flight_mention") and bool(request.timing.times)
-    return utterance.contains("ride_request") or (has_flight_time and not request.day_count)
 
 
 def _is_table_request(request: ParsedRequest) -> bool:
@@ -174,7 +169,7 @@ RULES: list[tuple[Intent, Callable[[ParsedRequest], bool]]] = [
     (Intent.PLAN_TRIP, _is_described_stay),
     (Intent.SHOW_PLAN, _is_agenda_request),
     (Intent.PLAN_TRIP, _is_explicit_trip_request),
-    (Intent.BOOK_RIDE, _is_ride_request),
+    (Intent.BOOK_RIDE, is_ride_request),
     (Intent.BOOK_TABLE, _is_table_request),
     (Intent.PLAN_TRIP, _is_implicit_trip_request),
     (Intent.FIND_PLACES, _is_place_request),

@@ -44,12 +44,14 @@ def parse_request(text: str, today: date, trip_dates: Sequence[date] = ()) -> Pa
     timing = extract_timing(utterance, dates)
     party_change = quantities.extract_party_change(utterance)
     party_size = quantities.extract_party_size(utterance)
+    bare_number = quantities.extract_bare_number(utterance)
+    utterance.consume_all("applied_change")
     return ParsedRequest(
         utterance=utterance,
         timing=timing,
         party_size=party_size,
         party_change=party_change,
-        bare_number=quantities.extract_bare_number(utterance),
+        bare_number=bare_number,
         money_amount=money_amount,
         data_gb=float(data_amount["amount"]) if data_amount else None,
         place=extract_place_details(utterance.copy()),
@@ -121,4 +123,7 @@ def _are_separate_requests(first: ParsedRequest, second: ParsedRequest, separato
     if Intent.FIND_PLACES in intents:
         # Places are usually the interests of a trip, or the destination of a ride.
         return Intent.PLAN_TRIP not in intents and not is_punctuation
+    if first_intent == Intent.PLAN_TRIP and not first.utterance.contains("trip_request"):
+        # "I'm flying to Brazil for two weeks" only says where the eSIM or the ride is needed.
+        return not first.utterance.contains("personal_statement") and first_intent != second_intent
     return first_intent != second_intent and not second.utterance.contains("existing_booking")

@@ -5,7 +5,12 @@ import re
 from dataclasses import dataclass
 from enum import StrEnum
 
-from roamlark.concierge.understanding.utterance import Span, Utterance, contains_phrase
+from roamlark.concierge.understanding.utterance import (
+    Span,
+    Utterance,
+    contains_phrase,
+    is_common_word,
+)
 from roamlark.concierge.understanding.vocabulary import get_patterns
 
 DAYS_BY_UNIT = {
@@ -96,6 +101,7 @@ def extract_party_change(utterance: Utterance) -> int:
             change += sign * sum(
                 _count_people(item, is_singular=is_contraction)
                 for item in match["item"].split(" and ")
+                if not is_common_word(item)
             )
     return change
 

@@ -6,8 +6,15 @@ from enum import StrEnum
 from itertools import compress
 
 from roamlark.concierge.understanding.destinations import find_destination_span
-from roamlark.concierge.understanding.gazetteer import is_destination
-from roamlark.concierge.understanding.utterance import Utterance, is_common_word
+from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
+from roamlark.concierge.understanding.terms import get_term_pattern
+from roamlark.concierge.understanding.utterance import (
+    Span,
+    Utterance,
+    contains_phrase,
+    is_common_word,
+)
+from roamlark.rides.airports import find_large_airport
 
 ENDPOINT_NAMES = ("pickup", "dropoff")
 CLAUSE_PATTERN = re.compile(r"[^,.]+")
@@ -25,7 +32,9 @@ class RideTopic(StrEnum):
     """What a message asks about a ride. An earlier topic hides its words from the later ones."""
 
     OTHER_TRANSPORT = "other_transport"
+    CANCELLATION = "cancellation"
     STATUS = "status"
+    ROUND_TRIP = "round_trip"
     PER_PERSON = "per_person"
     FIXED_FARE = "fixed_fare"
     PAYMENT = "payment"
@@ -38,6 +47,7 @@ class RideTopic(StrEnum):
     LUGGAGE = "luggage"
     SPECIAL_NEED = "special_need"
     SIZE = "size"
+    TIP = "tip"
     MEETING = "meeting"
     VEHICLE = "vehicle"
     BOOKING = "booking"
@@ -66,15 +76,20 @@ class Route:
     """The words that say nothing about a ride."""
     has_unexplained_clause: bool
     """Whether one of those words shares its clause with a value or a topic."""
+    has_place_term: bool
+    """Whether those words include a kind of place or of food."""
 
 
 def extract_route(utterance: Utterance) -> Route:
     utterance.consume_all("rejected_location")
+    utterance.consume_all("name_terminator")
     stop_name, hotel_name = (_extract_name(utterance, name) for name in ("via_stop", "own_hotel"))
-    departure_airport = _extract_departure_airport(utterance)
+    departure_point = _extract_departure_point(utterance)
     pickup, dropoff = _extract_endpoints(utterance)
-    if departure_airport and (dropoff is None or dropoff.kind == EndpointKind.AIRPORT):
-        dropoff = departure_airport
+    if departure_point and (dropoff is None or dropoff.kind == EndpointKind.AIRPORT):
+        dropoff = departure_point
+    if dropoff and dropoff.text.lower() == "airport" and utterance.contains("airport_pickup"):
+        pickup, dropoff = pickup or dropoff, None
     if any(end and end.kind == EndpointKind.HOTEL for end in (pickup, dropoff)):
         hotel_name = hotel_name or _extract_name(utterance, "hotel_apposition")
     city = _extract_city(utterance)
@@ -94,31 +109,40 @@ def extract_route(utterance: Utterance) -> Route:
         stop_name=stop_name,
         topics=topics,
         unexplained_words=words,
+        has_place_term=get_term_pattern().search(utterance.remaining) is not None,
         has_unexplained_clause=not set(words).isdisjoint(" ".join(clauses).split()),
     )
 
 
 def build_endpoint(text: str) -> Endpoint:
+    if text.isupper() and find_large_airport(text):
+        return Endpoint(text, EndpointKind.AIRPORT)
     return Endpoint(text, Utterance(text).consume_member("ride_location", EndpointKind))
 
 
-def _extract_departure_airport(utterance: Utterance) -> Endpoint | None:
+def _extract_departure_point(utterance: Utterance) -> Endpoint | None:
     """Read "my flight is from JFK", in which "from" does not introduce the pickup."""
-    match = next(utterance.find_matches("flight_airport"), None)
+    match = next(utterance.find_matches("departure_point"), None)
     if match is None:
         return None
     name = utterance.get_source(match.span("name"))
     if build_endpoint(name).kind not in (None, EndpointKind.AIRPORT):
         return None
     utterance.consume_span(match.span("phrase"))
-    return None if utterance.contains("landing") else Endpoint(name, EndpointKind.AIRPORT)
+    is_station = contains_phrase(match["vehicle"], "scheduled_vehicle")
+    endpoint = Endpoint(name, None if is_station else EndpointKind.AIRPORT)
+    return None if utterance.contains("inbound") else endpoint
 
 
 def _extract_endpoints(utterance: Utterance) -> list[Endpoint | None]:
     utterance.consume_all("between_references")
     if match := utterance.consume_phrase("between_names"):
         return [build_endpoint(utterance.get_source(match.span(name))) for name in ENDPOINT_NAMES]
-    names = [_extract_name(utterance, name) for name in ENDPOINT_NAMES]
+    pickup_span = _consume_name(utterance, "pickup")
+    # The "to" after the pickup outranks others: "when I get to Lisbon, from Rossio to Belém".
+    dropoff_span = pickup_span and _consume_name(utterance, "adjacent_dropoff", pickup_span[1] + 1)
+    spans = (pickup_span, dropoff_span or _consume_name(utterance, "dropoff"))
+    names = [utterance.get_source(span) if span else None for span in spans]
     if names[1] is None and utterance.contains("ride_request"):
         names[1] = _extract_name(utterance, "implied_dropoff")
     elif names[1] is None:
@@ -127,14 +151,21 @@ def _extract_endpoints(utterance: Utterance) -> list[Endpoint | None]:
 
 
 def _extract_name(utterance: Utterance, phrase_name: str) -> str | None:
-    """Consume the first match whose `name` group can be a location, and return that group."""
+    span = _consume_name(utterance, phrase_name)
+    return utterance.get_source(span) if span else None
+
+
+def _consume_name(utterance: Utterance, phrase_name: str, offset: int | None = None) -> Span | None:
+    """Consume the first match, or the one at `offset`, whose `name` group can be a location."""
     for match in utterance.find_matches(phrase_name):
-        name = utterance.get_source(match.span("name"))
-        words = match["name"].split()
-        is_noise = all(is_common_word(word) or word.isdigit() for word in words)
-        if not is_noise or build_endpoint(name).kind:
-            utterance.consume_span(match.span())
-            return name
+        span = match.span("name")
+        is_noise = all(is_common_word(word) or word.isdigit() for word in match["name"].split())
+        is_location = not is_noise or build_endpoint(utterance.get_source(span)).kind
+        if is_location and offset in (None, match.start()):
+            # A name ends before "an", except that of Hoi An.
+            span = max(span, find_destination_span(utterance, span[0], is_destination) or span)
+            utterance.consume_span((match.start(), max(match.end(), span[1])))
+            return span
     return None
 
 
@@ -145,8 +176,10 @@ def _split_clauses(utterance: Utterance) -> list[str]:
 
 
 def _extract_city(utterance: Utterance) -> str | None:
-    for match in utterance.find_matches("area_qualifier"):
-        if span := find_destination_span(utterance, match.start("name"), is_destination):
+    for match in utterance.find_matches("ride_city"):
+        is_known = is_destination if match[0].startswith("in") else is_well_known_destination
+        span = find_destination_span(utterance, match.start("name"), is_known)
+        if span and not is_common_word(utterance.remaining[slice(*span)]):
             utterance.consume_span(span)
             return utterance.get_source(span)
     return None

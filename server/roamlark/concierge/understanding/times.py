@@ -57,6 +57,11 @@ class TimeMention:
             return self.value.replace(hour=self.value.hour + 12)
         return self.value
 
+    def get_minutes_from(self, other: time) -> int:
+        """Return the signed distance from `other` on a 12-hour clock."""
+        minutes = (self.value.hour - other.hour) * 60 + self.value.minute - other.minute
+        return (minutes + 360) % 720 - 360
+
 
 @dataclass(frozen=True)
 class TimeOffset:
@@ -107,10 +112,8 @@ def extract_times(utterance: Utterance, day_part: DayPart | None) -> list[TimeMe
     """Return the times in the order of the message, except that "make it 8" comes first."""
     mentions: list[TimeMention] = []
     matches = [*utterance.consume_all("clock_time"), *utterance.consume_all("named_time")]
-    if not matches and utterance.contains("ride_noun"):
-        matches = utterance.consume_all("ride_hour")
     previous_end = 0
-    for match in sorted(matches, key=lambda match: match.start()):
+    for match in sorted(matches or _consume_ride_hours(utterance), key=lambda match: match.start()):
         value, is_ambiguous = _read_time(match, day_part)
         text = utterance.get_source(match.span())
         mention = TimeMention(text, value, is_ambiguous, _find_role(utterance, match, previous_end))
@@ -120,20 +123,29 @@ def extract_times(utterance: Utterance, day_part: DayPart | None) -> list[TimeMe
     return mentions
 
 
+def _consume_ride_hours(utterance: Utterance) -> list[Match]:
+    """Read "for 9" as a time where a message about getting somewhere has no other."""
+    if not utterance.contains_any("ride_noun", "arrival_time_cue"):
+        return []
+    [hour_pattern] = get_patterns("bare_hour")
+    for match in utterance.find_matches("appointed_hour"):
+        if hour := hour_pattern.match(utterance.remaining, match.start("hour")):
+            utterance.consume_span(hour.span())
+            return [hour]
+    return utterance.consume_all("ride_hour") if utterance.contains("ride_noun") else []
+
+
 def _read_time(match: Match, day_part: DayPart | None) -> tuple[time, bool]:
     groups = match.groupdict()
     if "hour" not in groups:
         return time(0 if match[0] == "midnight" else 12), False
 
-    hour = int(match["hour"])
-    is_ambiguous = False
+    hour, minute = divmod(int(match["hour"]) * 60 + _read_minutes_from_hour(match), 60)
     period = groups.get("period")
-    if 1 <= hour <= 12 and (period or not match["hour"].startswith("0")):
-        is_afternoon = _is_afternoon(hour, period, day_part)
-        is_ambiguous = is_afternoon is None
-        hour = hour % 12 + 12 * bool(is_afternoon)
-    minute_of_day = (hour * 60 + _read_minutes_from_hour(match)) % (24 * 60)
-    return time(*divmod(minute_of_day, 60)), is_ambiguous and minute_of_day < 12 * 60
+    if not 1 <= int(match["hour"]) <= 12 or (match["hour"].startswith("0") and not period):
+        return time(hour % 24, minute), False
+    is_afternoon = _is_afternoon(hour, period, day_part)
+    return time(hour % 12 + 12 * bool(is_afternoon), minute), is_afternoon is None
 
 
 def _read_minutes_from_hour(match: Match) -> int:
@@ -169,10 +181,14 @@ def _find_role(utterance: Utterance, match: Match, previous_end: int) -> TimeRol
     prefix = utterance.normalized[start : match.start()].rpartition(" . ")[2]
     # "Flight leaves" and "leaves" end together, and the longer cue applies.
     cues = [
-        (cue.end(), len(cue[0]), role)
+        (cue.end(), -cue.start(), cue[0], role)
         for role in TimeRole
-        if role not in PREFIX_ROLES
+        if role not in (*PREFIX_ROLES, TimeRole.DEADLINE)
         for pattern in get_patterns(f"{role}_time_cue")
         for cue in pattern.finditer(prefix)
     ]
-    return max(cues)[-1] if cues else None
+    *_, cue_text, cue_role = max(cues, default=("", None))
+    # "A taxi to the airport by 6" gives the arrival, but "leave by 6" gives the departure.
+    is_weak_cue = cue_role is None or contains_phrase(cue_text, "ride_noun")
+    is_deadline = is_weak_cue and contains_phrase(prefix, "deadline_time_prefix")
+    return TimeRole.DEADLINE if is_deadline else cue_role

@@ -52,6 +52,7 @@ def extract_timing(utterance: Utterance, dates: DateContext) -> Timing:
     mentions = times.extract_times(utterance, day_part)
     partial_time = None if mentions or date_mention else times.extract_partial_time(utterance)
     utterance.consume_all("day_part_phrase")
+    utterance.consume_all("event_as_time")
     return Timing(
         date=date_mention,
         offset=offset,
@@ -80,5 +81,5 @@ def _extract_shift_days(utterance: Utterance) -> int:
         return 0
     utterance.consume_span(match.span())
     groups = match.groupdict()
-    day_count = quantities.parse_amount(groups.get("amount")) * DAYS_BY_UNIT[match["unit"]]
+    day_count = quantities.parse_amount(groups.get("amount")) * DAYS_BY_UNIT.get(match["unit"], 7)
     return -day_count if groups.get("backward") else day_count

@@ -22,6 +22,8 @@ TOKEN_PATTERN = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 UNIT_PATTERN = re.compile(r"[1-9](st|nd|rd|th)?")
+# In "200 W 57th St", the letter is not short for "with".
+COMPASS_POINTS = {"N": "north", "W": "west"}
 TENS = ("twenty", "thirty", "forty", "fifty")
 
 
@@ -42,6 +44,8 @@ def tokenize_text(text: str) -> list[Token]:
             continue
         if word == "do" and tokens and tokens[-1].word in get_words("portuguese_nouns"):
             word = "de"
+        if match[0] in COMPASS_POINTS and previous_source.isdigit():
+            word = COMPASS_POINTS[match[0]]
         if previous_source in TENS and match["word"] and UNIT_PATTERN.fullmatch(word):
             tens = tokens.pop()
             tokens.append(Token(tens.word[0] + word, tens.start, match.end()))

@@ -13,7 +13,6 @@ from roamlark.concierge.providers.rule_based import (
     lookup_guesses,
     lookups,
     ride_follow_ups,
-    ride_locations,
     rides,
     searches,
     trip_actions,
@@ -21,9 +20,11 @@ from roamlark.concierge.providers.rule_based import (
     trips,
 )
 from roamlark.concierge.providers.rule_based.coverage import list_unmet_demands
+from roamlark.concierge.providers.rule_based.digressions import is_unfounded_digression
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
@@ -81,7 +82,7 @@ def _list_guesses(
         guesses.append(searches.guess_compound_search(request, action))
     if isinstance(action, PlaceSearch | None):
         guesses.append(searches.guess_search_area(request, action, state))
-    return list(filter(None, guesses))
+    return [item for item in guesses if item and not is_unfounded_digression(item, request, state)]
 
 
 def choose_action(request: ParsedRequest, state: DialogueState) -> Action | None:
@@ -135,7 +136,9 @@ def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action
     if not readings:
         return None
     _, action = min(readings, key=lambda reading: reading[0])
-    if _is_unexplained_repeat(action, request, state):
+    if _is_unexplained_repeat(action, request, state) or is_unfounded_digression(
+        action, request, state
+    ):
         return None
     is_repeat = isinstance(action, PlaceSearch) and action == state.last_query and not state.problem
     return (fallback_replies.refuse_conditions(request) if is_repeat else None) or action
@@ -196,7 +199,7 @@ def _explain_masked_value(
 ) -> Reply | None:
     if intent or not request.utterance.contains("masked_value"):
         return None
-    if state.is_awaiting(*ride_locations.PICKUP_PROBLEMS, *ride_locations.DROPOFF_PROBLEMS):
+    if state.is_awaiting(ProblemCode.PICKUP_REQUIRED, ProblemCode.DROPOFF_REQUIRED):
         return get_fixed_reply("masked_address")
     is_date = request.utterance.contains("masked_date")
     return get_fixed_reply("masked_date" if is_date else "masked_value")

@@ -9,6 +9,7 @@ from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.times import build_hour_mention
 from roamlark.concierge.understanding.utterance import Utterance
 
 MAX_CORRECTION_MINUTES = 120
@@ -29,7 +30,7 @@ def classify_bare_number(request: ParsedRequest, state: DialogueState) -> Number
     if number >= 24 or timing.times or timing.offset or request.party_change:
         return NumberMeaning.PARTY_SIZE
     is_about_time = timing.is_stated or timing.shift_minutes or state.is_awaiting(*TIME_PROBLEMS)
-    if is_about_time or request.party_size:
+    if is_about_time or request.party_size or request.utterance.contains("hour_cue"):
         return NumberMeaning.HOUR
 
     time, party_size = _get_last_time(state), get_last_party_size(state)
@@ -71,5 +72,4 @@ def _get_last_time(state: DialogueState) -> dt.time | None:
 
 
 def _get_minutes_to_hour(time: dt.time, hour: int) -> int:
-    """Return the signed distance from `time` to the nearest `hour` on a 12-hour clock."""
-    return ((hour - time.hour + 6) % 12 - 6) * 60 - time.minute
+    return build_hour_mention(hour, day_part=None).get_minutes_from(time)

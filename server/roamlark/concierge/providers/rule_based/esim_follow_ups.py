@@ -7,7 +7,12 @@ from roamlark.concierge.providers.rule_based.esim_questions import (
     answer_esim_topic,
     extract_esim_topics,
 )
-from roamlark.concierge.providers.rule_based.esims import build_esim_query
+from roamlark.concierge.providers.rule_based.esim_replies import describe_esim_problem
+from roamlark.concierge.providers.rule_based.esims import (
+    build_esim_query,
+    is_likely_destination,
+    read_destination_names,
+)
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
@@ -18,14 +23,19 @@ from roamlark.concierge.tools.esims import (
     EsimSearchResult,
 )
 from roamlark.concierge.understanding.gazetteer import (
-    is_destination,
+    find_well_known_city_name,
+    is_country_or_region,
 )
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.terms import get_term_pattern
+from roamlark.trip_planner.wording import describe_count
 
 OTHER_SUBJECT_PHRASES = (
     "emergency",
     "masked_value",
+    "off_topic",
+    "opening_word",
     "place_noun",
     "place_request",
     "trip_request",
@@ -35,7 +45,9 @@ OTHER_SUBJECT_PHRASES = (
 )
 # Many other things have a price or a number, so these need every word to fit.
 GENERAL_TOPICS = {EsimTopic.PRICE, EsimTopic.COMPARISON, EsimTopic.PURCHASE}
-MAX_UNEXPLAINED_WORD_COUNT = 3
+# These return to the eSIM after an answer about something else.
+UNMISTAKABLE_TOPICS = {EsimTopic.HOTSPOT, EsimTopic.INSTALL, EsimTopic.OWN_SIM, EsimTopic.TOP_UP}
+MAX_UNEXPLAINED_WORD_COUNT = 2
 MAX_ANSWER_COUNT = 2
 
 
@@ -45,53 +57,61 @@ def continue_esim(
     """Return None unless `request` is certainly about an eSIM."""
     is_named = intent == Intent.FIND_ESIM
     queries = (query for query in reversed(state.answered_queries) if isinstance(query, EsimQuery))
-    if not isinstance(state.last_query, EsimQuery):
-        if not is_named:
-            return None
-        state = replace(state, last_query=next(queries, None), problem=None)
     topics = extract_esim_topics(request.utterance.restore())
+    if not isinstance(state.last_query, EsimQuery):
+        last_query = next(queries, None)
+        if not (is_named or (last_query and UNMISTAKABLE_TOPICS.intersection(topics))):
+            return None
+        state = replace(state, last_query=last_query, problem=None)
     if state.last_query is None:
-        is_question = request.utterance.contains("esim_general_question")
-        topics = [topic for topic in topics if topic not in GENERAL_TOPICS]
-        has_country = any(is_destination(item.name) for item in request.trip.destinations)
-        return _answer_topics(topics, request, None) if is_question and not has_country else None
-    if not (is_named or _can_be_about_esim(request, intent)):
-        return None
-
-    query, word_count = build_esim_query(request, state), _count_unexplained_words(request)
+        is_own_esim = request.utterance.contains("own_esim") or EsimTopic.BALANCE in topics
+        return _answer_topics(topics, request, None) if is_own_esim else None
+    query = build_esim_query(request, state)
     is_changed = _is_changed(query, topics, state)
-    is_specific = is_changed or not GENERAL_TOPICS.issuperset(topics)
-    is_strict = (
-        intent is not None
-        or not is_specific
-        or (
-            is_changed
-            and not topics
-            and request.utterance.contains("question_word")
-            and not request.utterance.contains("esim_coverage")
-        )
-    )
-    if not is_named and word_count > (0 if is_strict else MAX_UNEXPLAINED_WORD_COUNT):
+    if not is_named and (
+        _has_other_subject(request, intent, state) or not _are_words_explained(request, topics)
+    ):
         return None
     if is_changed:
         return query
-    is_party = request.party_size and request.utterance.contains_any("people_word", "party_list")
+    is_party = request.party_size and request.utterance.contains_any(
+        "people_word", "party_list", "personal_statement"
+    )
     if number := None if topics or is_party else request.bare_number or request.party_size:
-        options = [f"For {number} days", f"At least {number} GB"]
-        return Reply(f"Do you mean {number} days, or {number} GB?", options)
-    is_restated = is_party or request.day_count or request.utterance.contains("esim_restatement")
+        days = describe_count(number, "day")
+        return Reply(
+            f"Do you mean {days}, or {number} GB?", [f"For {days}", f"At least {number} GB"]
+        )
+    is_restated = (
+        is_named or is_party or request.day_count or request.utterance.contains("esim_restatement")
+    )
+    if state.problem and topics:
+        return describe_esim_problem(request, state.problem)
     return _answer_topics(topics, request, state.esim_result) or (query if is_restated else None)
 
 
-def _can_be_about_esim(request: ParsedRequest, intent: Intent | None) -> bool:
-    utterance = request.utterance
-    if utterance.contains_any(*OTHER_SUBJECT_PHRASES) and not utterance.contains("esim_coverage"):
-        return False
-    if intent == Intent.PLAN_TRIP:
-        # "Then Thailand for two weeks" extends the eSIM, but "five days in Rome" is a trip.
-        is_linked = utterance.contains_any("added_destination", "name_correction")
-        return is_linked or not request.trip.list_city_names()
-    return intent is None or (intent == Intent.FIND_PLACES and not request.place.list_kinds())
+def _has_other_subject(request: ParsedRequest, intent: Intent | None, state: DialogueState) -> bool:
+    utterance, place = request.utterance, request.place
+    is_listed_place = place.reference.position and state.listed_place_ids
+    is_visit = (
+        request.timing.times or request.party_change or place.location.near or is_listed_place
+    )
+    is_other_request = intent not in (None, Intent.FIND_PLACES, Intent.PLAN_TRIP)
+    if is_visit or is_other_request or utterance.contains_any(*OTHER_SUBJECT_PHRASES):
+        return True
+    names = read_destination_names(request, state)
+    has_city = any(
+        not is_country_or_region(name) and find_well_known_city_name(name) for name in names
+    )
+    if has_city and not (state.problem or utterance.contains("esim_coverage")):
+        # "Also Tokyo" extends the eSIM, but "five days in Rome" is a trip or changes one.
+        is_linked = utterance.contains_any(
+            "added_destination", "name_correction", "proposal_opening", "travel_statement"
+        )
+        return state.outline is not None or not (
+            is_linked or utterance.normalized == names[0].lower()
+        )
+    return False
 
 
 def _is_changed(query: EsimQuery, topics: list[EsimTopic], state: DialogueState) -> bool:
@@ -99,20 +119,29 @@ def _is_changed(query: EsimQuery, topics: list[EsimTopic], state: DialogueState)
     previous = state.last_query
     if isinstance(previous, EsimQuery) and not GENERAL_TOPICS.issuperset(topics):
         query = query.model_copy(update={"min_data_gb": previous.min_data_gb})
-        if EsimTopic.VALIDITY in topics or EsimTopic.START in topics:
+        if {EsimTopic.VALIDITY, EsimTopic.START, EsimTopic.TOP_UP}.intersection(topics):
             query.day_count = previous.day_count
     return query != previous
 
 
-def _count_unexplained_words(request: ParsedRequest) -> int:
+def _are_words_explained(request: ParsedRequest, topics: list[EsimTopic]) -> bool:
+    """The more specific a message is to eSIMs, the more other words it may have."""
     utterance = request.utterance.copy()
-    utterance.consume_all("removed_destination")
     for destination in request.trip.destinations:
-        if is_destination(destination.name):
+        if is_likely_destination(destination.name):
             utterance.consume_span(destination.span)
     extract_esim_topics(utterance)
     utterance.consume_all("esim_wording")
-    return len(utterance.list_unparsed_words())
+    if get_term_pattern().search(utterance.remaining) and (
+        GENERAL_TOPICS.issuperset(topics) or request.place.list_kinds()
+    ):
+        return False
+    words = [word for word in utterance.list_unparsed_words() if not is_likely_destination(word[0])]
+    if not GENERAL_TOPICS.issuperset(topics) or utterance.contains_any(
+        "esim_coverage", "personal_statement"
+    ):
+        return len(words) <= MAX_UNEXPLAINED_WORD_COUNT
+    return len(words) <= (0 if topics or utterance.contains("general_question") else 1)
 
 
 def _answer_topics(

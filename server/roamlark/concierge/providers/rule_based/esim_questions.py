@@ -32,6 +32,7 @@ class EsimTopic(StrEnum):
     TOP_UP = "top_up"
     HOTSPOT = "hotspot"
     AMOUNT = "amount"
+    SEPARATE = "separate"
     SHARING = "sharing"
     OWN_SIM = "own_sim"
     ROAMING = "roaming"
@@ -75,10 +76,10 @@ def answer_esim_topic(
             return join_sentences(f"I have {join_list(map(_describe_offer, offers))}.", text)
         case EsimTopic.PRICE | EsimTopic.VALIDITY:
             return join_sentences(f"It’s {_describe_offer(offer)}.", text)
-        case EsimTopic.COUNTRIES if find_country_code(offer.destination):
-            return (
-                f"That package covers only {offer.destination}. Name any other country to add it."
-            )
+        case EsimTopic.COUNTRIES if find_country_code(
+            offer.destination
+        ) and request.utterance.contains("esim_coverage"):
+            return "That package covers one country. Name any other to add it."
     return text
 
 

@@ -13,6 +13,8 @@ from roamlark.concierge.understanding.gazetteer import (
     find_country_code,
     is_country_or_region,
     is_destination,
+    is_us_state,
+    is_well_known_destination,
 )
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
@@ -24,7 +26,7 @@ HEAVY_USE_DATA_GB = 10
 
 
 def build_esim_query(request: ParsedRequest, state: DialogueState) -> EsimQuery:
-    names, utterance = _read_names(request, state), request.utterance
+    names, utterance = read_destination_names(request, state), request.utterance
     is_linked = utterance.contains_any("name_correction", "esim_coverage", "both_destinations")
     is_new_request = names and utterance.contains("esim_request") and not is_linked
     base, result = EsimQuery(), None
@@ -40,18 +42,28 @@ def build_esim_query(request: ParsedRequest, state: DialogueState) -> EsimQuery:
     )
 
 
-def _read_names(request: ParsedRequest, state: DialogueState) -> list[str]:
-    names = [destination.name for destination in request.trip.destinations]
+def read_destination_names(request: ParsedRequest, state: DialogueState) -> list[str]:
+    destinations, utterance = request.trip.destinations, request.utterance
+    names = [
+        item.name for item in destinations if not utterance.has_prefix(item.span[0], "home_prefix")
+    ]
     if state.esim_result or state.outline or state.city_name:
         # In "data for maps and e-mail", an unknown name is a purpose and not a misspelt country.
+        is_named = utterance.contains_any("esim_request", "esim_coverage")
         names = [
             name
             for name in names
-            if is_destination(name) or find_country_code(name, allow_typo=True)
+            if is_likely_destination(name) or (is_named and is_destination(name))
         ]
     if not (names or request.utterance.contains("esim_request")) and state.is_awaiting_city:
         return list(filter(None, [read_city_answer(request)]))
     return names
+
+
+def is_likely_destination(name: str) -> bool:
+    """Reject the small towns and districts that are also words or sights, such as "bank"."""
+    is_known = is_well_known_destination(name) or is_us_state(name)
+    return is_known or find_country_code(name, allow_typo=True) is not None
 
 
 def _update_destinations(
@@ -80,7 +92,10 @@ def _update_destinations(
 def _adds_destination(request: ParsedRequest) -> bool:
     """A next leg with its own length, as in "then Thailand for two weeks", gets its own eSIM."""
     is_next_leg = request.day_count and request.utterance.contains("sequel")
-    return request.utterance.contains("added_destination") and not is_next_leg
+    is_news = request.utterance.contains("side_trip") and not request.utterance.contains(
+        "name_correction"
+    )
+    return (is_news or request.utterance.contains("added_destination")) and not is_next_leg
 
 
 def _get_country_key(name: str) -> str:

@@ -4,10 +4,13 @@ from typing import Any
 
 from pydantic import BaseModel
 
-from roamlark.concierge.providers.rule_based.esim_replies import describe_offers
+from roamlark.concierge.providers.rule_based.esim_replies import (
+    describe_esim_problem,
+    describe_offers,
+)
 from roamlark.concierge.providers.rule_based.lookup_replies import describe_place
 from roamlark.concierge.providers.rule_based.omissions import describe_omissions
-from roamlark.concierge.providers.rule_based.ride_questions import ask_for_missing_value
+from roamlark.concierge.providers.rule_based.ride_questions import describe_ride_problem
 from roamlark.concierge.providers.rule_based.ride_replies import describe_ride
 from roamlark.concierge.providers.rule_based.search_replies import describe_search
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -76,8 +79,10 @@ def _describe_success(
 
 
 def _describe_problem(request: ParsedRequest, query: BaseModel, problem: Problem) -> Reply:
+    if isinstance(query, EsimQuery):
+        return describe_esim_problem(request, problem)
     if isinstance(query, RideQuery):
-        return ask_for_missing_value(query, problem)
+        return describe_ride_problem(request, query, problem)
     text = get_fixed_reply(problem.problem, subject=problem.subject).text
     if problem.problem == ProblemCode.TIME_REQUIRED and isinstance(query, PlaceSearch):
         party = f" for {spell_number(query.party_size)}" if query.party_size else ""

@@ -26,11 +26,20 @@ def find_named_location(state: DialogueState, kind: RideLocationKind) -> RideLoc
     return next((end for end in ends if end and end.kind == kind and end.text), None)
 
 
+def get_dropoff(ride: RideQuery, state: DialogueState) -> RideLocationInput | None:
+    """Return the drop-off of the last ride, also if the tool chose it among a trip's stops."""
+    place_id = state.ride_quote.stop_place_id if ride.dropoff_stop and state.ride_quote else None
+    if ride.dropoff or place_id is None:
+        return ride.dropoff
+    return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id)
+
+
 def is_return_ride(ride: RideQuery, state: DialogueState) -> bool:
     """Whether `ride` goes back from the drop-off of an earlier ride."""
     is_homeward = ride.dropoff is not None and ride.dropoff.kind in HOME_KINDS
     return ride.pickup is not None and any(
-        earlier.dropoff == ride.pickup and (is_homeward or earlier.pickup == ride.dropoff)
+        get_dropoff(earlier, state) == ride.pickup
+        and (is_homeward or earlier.pickup == ride.dropoff)
         for earlier in list_rides(state)
     )
 

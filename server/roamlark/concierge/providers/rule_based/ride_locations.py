@@ -5,6 +5,7 @@ import re
 from roamlark.concierge.providers.rule_based.ride_history import (
     find_last_ride,
     find_named_location,
+    get_dropoff,
     is_airport,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -15,6 +16,8 @@ from roamlark.concierge.tools.rides import (
     RideQuery,
     StopInput,
 )
+from roamlark.concierge.tools.trip_lookup import TripLookup
+from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.questions import extract_position
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import (
@@ -22,10 +25,16 @@ from roamlark.concierge.understanding.routes import (
     EndpointKind,
     build_endpoint,
 )
+from roamlark.concierge.understanding.spelling import is_known_word
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH, Utterance
-from roamlark.places.cities import find_city
-from roamlark.rides.airports import TERMINAL_PATTERN, is_local_airport_name
+from roamlark.places.cities import City, find_city
+from roamlark.rides.airports import (
+    TERMINAL_PATTERN,
+    is_local_airport_name,
+    list_city_airports,
+    split_words,
+)
 from roamlark.rides.quote_schemas import LocationField, RideLocationInput, RideLocationKind
 
 PICKUP_PROBLEMS = (
@@ -43,8 +52,12 @@ def update_route(base: RideQuery, request: ParsedRequest, state: DialogueState) 
     route, ride = request.route, base.model_copy()
     pickup = build_location_input(route.pickup, request, state)
     dropoff = build_location_input(route.dropoff, request, state)
-    if pickup and is_airport(base.dropoff) and request.utterance.contains("flight_correction"):
-        dropoff, pickup = AIRPORT.model_copy(update={"text": pickup.text}), None
+    if is_airport(pickup) and is_airport(base.dropoff) and dropoff is None:
+        # "It's from Newark" is said of the flight.
+        pickup, dropoff = None, pickup
+    elif base.dropoff == HOTEL and state.problem and pickup and pickup.text and dropoff is None:
+        # "We're at the Savoy" answers the question about the hotel.
+        dropoff, pickup = HOTEL.model_copy(update={"text": pickup.text}), None
     ride.pickup, ride.dropoff = pickup or base.pickup, dropoff or base.dropoff
     ride.dropoff_stop = read_dropoff_stop(request, state) or base.dropoff_stop
     ride.city = route.city or (None if state.is_awaiting_city else base.city)
@@ -74,8 +87,14 @@ def apply_lone_name(
     location = build_location_input(build_endpoint(name), request, state)
     field = find_awaited_field(state)
     if is_airport(location) and (is_airport(ride.pickup) or is_airport(ride.dropoff)):
-        field = field or ("pickup" if is_airport(ride.pickup) else "dropoff")
-    elif field is None and request.utterance.contains("name_correction"):
+        field = (
+            "pickup"
+            if is_airport(ride.pickup) and not is_airport(ride.dropoff)
+            else field or "dropoff"
+        )
+    elif field is None and Utterance(name).contains("street_address"):
+        field = "dropoff"
+    elif field is None and request.utterance.contains_any("name_correction", "proposal_opening"):
         field = None if is_generic_name(Utterance(name).normalized) else "dropoff"
     if field is None or location is None:
         return None
@@ -84,14 +103,28 @@ def apply_lone_name(
     return ride.model_copy(update={field: location})
 
 
+def find_airport_word(request: ParsedRequest, state: DialogueState) -> str | None:
+    """Return "Itami airport" for "stick with Itami", if one nearby airport has that word."""
+    city = _find_city(state)
+    if city is None:
+        return None
+    airports = list_city_airports(city, city.country_code)
+    for word in request.route.unexplained_words:
+        match_count = sum(word in split_words(airport.search_text) for airport in airports)
+        if match_count == 1 and not (is_known_word(word) or word in split_words(city.name)):
+            return f"{word} airport"
+    return None
+
+
 def read_dropoff_stop(request: ParsedRequest, state: DialogueState) -> StopInput | None:
     """Read "to the next stop", and "to dinner" unless places for it were just listed."""
     dropoff = request.route.dropoff
     if dropoff and dropoff.kind == EndpointKind.NEXT_STOP:
         return "next"
     is_reference = dropoff and dropoff.kind == EndpointKind.REFERENCE
-    if dropoff and is_reference and not isinstance(state.last_query, Visit):
-        return find_meal(dropoff.text)
+    query = state.last_query
+    if dropoff and is_reference and not isinstance(query, Visit):
+        return find_meal(dropoff.text) or (query.meal if isinstance(query, TripLookup) else None)
     return None
 
 
@@ -113,6 +146,8 @@ def build_location_input(
         case EndpointKind.REFERENCE:
             is_stop = endpoint == request.route.dropoff and read_dropoff_stop(request, state)
             return None if is_stop else _resolve_reference(endpoint, request, state)
+        case None if place_id := _find_shown_place_id(endpoint, request, state):
+            return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id)
         case None:
             return RideLocationInput(kind=_classify_name(endpoint.text, state), text=endpoint.text)
 
@@ -130,14 +165,38 @@ def _resolve_reference(
     """Read "there" as the place under discussion, which after a ride is its drop-off."""
     position, ride = extract_position(Utterance(endpoint.text)), find_last_ride(state)
     place = build_place_input(request, state, position)
-    is_after_ride = isinstance(state.last_query, RideQuery) and endpoint.text.lower() == "there"
-    if ride and ride.dropoff and not position and (is_after_ride or place is None):
-        return ride.dropoff
+    is_after_ride = endpoint.text.lower() == "there" and not any(
+        isinstance(query, Visit) for query in state.answered_queries[-1:]
+    )
+    if ride and not position and (is_after_ride or place is None):
+        return get_dropoff(ride, state) or place
     return place
 
 
+def _find_shown_place_id(
+    endpoint: Endpoint, request: ParsedRequest, state: DialogueState
+) -> str | None:
+    """Return the listed place that "the sushi place", "the cheaper one" or its name means."""
+    reference = parse_request(endpoint.text, state.local_time.date()).place.reference
+    named_id = request.place.reference.place_id
+    if named_id and split_words(endpoint.text) - {"the"} <= split_words(
+        state.place_names_by_id[named_id]
+    ):
+        return named_id
+    is_description = reference.ranking or is_generic_name(Utterance(endpoint.text).normalized)
+    return (
+        state.shown_places.find_place_id(reference, state.looked_up_place_ids)
+        if is_description
+        else None
+    )
+
+
+def _find_city(state: DialogueState) -> City | None:
+    return find_city(state.city_name) if state.city_name else None
+
+
 def _classify_name(name: str, state: DialogueState) -> RideLocationKind:
-    city = find_city(state.city_name) if state.city_name else None
+    city = _find_city(state)
     if city and is_local_airport_name(name, city):
         return RideLocationKind.AIRPORT
     return RideLocationKind.HOTEL if "hotel" in name.lower().split() else RideLocationKind.TEXT

@@ -29,20 +29,17 @@ QUOTED_TOPICS = {RideTopic.FARE, RideTopic.WAIT, RideTopic.DURATION, RideTopic.B
 def answer_ride_questions(
     request: ParsedRequest, ride: RideQuery, state: DialogueState
 ) -> Reply | None:
-    """While the ride lacks something, the reply ends by asking for it again."""
-    problem, topics = state.problem, request.route.topics
-    if RideTopic.OTHER_TRANSPORT in topics:
-        topics = [RideTopic.OTHER_TRANSPORT]
+    topics, quote = request.route.topics, state.ride_quote
     if not (topics or request.route.stop_name):
         return None
-    if problem is None and state.ride_quote:
-        answers = [_answer_topic(topic, ride, state.ride_quote) for topic in topics]
-        return Reply(join_sentences(*dict.fromkeys(answers), _describe_stop(request)))
-    question = ask_for_missing_value(ride, problem) if problem else Reply("")
-    topics = [topic for topic in topics if not (problem and topic in QUOTED_TOPICS)]
-    return Reply(
-        join_sentences(*map(_get_fixed_answer, topics), question.text), question.suggestions
+    if state.problem:
+        return describe_ride_problem(request, ride, state.problem)
+    if RideTopic.OTHER_TRANSPORT in topics:
+        topics = [RideTopic.OTHER_TRANSPORT]
+    answers = (
+        _answer_topic(topic, ride, quote) if quote else _get_fixed_answer(topic) for topic in topics
     )
+    return Reply(join_sentences(*dict.fromkeys(answers), _describe_stop(request)))
 
 
 def list_ride_notes(request: ParsedRequest, ride: RideQuery, quote: RideQuote) -> list[str | None]:
@@ -61,7 +58,8 @@ def list_ride_notes(request: ParsedRequest, ride: RideQuery, quote: RideQuote) -
     return [cars, *answers, _describe_stop(request)]
 
 
-def ask_for_missing_value(ride: RideQuery, problem: Problem) -> Reply:
+def describe_ride_problem(request: ParsedRequest, ride: RideQuery, problem: Problem) -> Reply:
+    """Answer what needs no quote, and then ask for what the ride lacks."""
     text = get_fixed_reply(problem.problem, subject=problem.subject).text
     ends = {ProblemCode.PICKUP_REQUIRED: ride.pickup, ProblemCode.DROPOFF_REQUIRED: ride.dropoff}
     missing_end = ends.get(problem.problem)
@@ -72,7 +70,10 @@ def ask_for_missing_value(ride: RideQuery, problem: Problem) -> Reply:
         text = get_fixed_reply(
             f"ride_{'landing_at' if is_landing else ride.time_kind}_required"
         ).text
-    return Reply(text, problem.options)
+    deferral = get_fixed_reply("ride_not_quoted").text
+    topics = (topic for topic in request.route.topics if topic != RideTopic.BOOKING)
+    answers = (deferral if topic in QUOTED_TOPICS else _get_fixed_answer(topic) for topic in topics)
+    return Reply(join_sentences(*dict.fromkeys(answers), text), problem.options)
 
 
 def describe_margin(ride: RideQuery) -> str | None:

@@ -31,6 +31,8 @@ def describe_ride(request: ParsedRequest, query: RideQuery, quote: RideQuote) ->
 def _describe_pickup(query: RideQuery, quote: RideQuote) -> str:
     text = f"Leave {describe_time(quote.pickup_at, quote.local_now)}"
     margin = describe_margin(query)
+    if query.schedule.minutes_from_now == 0:
+        text += " (the earliest pickup)"
     if margin and query.time_kind == "arrive_by":
         return f"{text} {margin}."
     if quote.arrival_at:

@@ -1,6 +1,6 @@
 """Reads when a ride is, and what that time is the time of."""
 
-from roamlark.concierge.providers.rule_based.ride_history import is_airport, list_rides
+from roamlark.concierge.providers.rule_based.ride_history import get_dropoff, is_airport, list_rides
 from roamlark.concierge.providers.rule_based.ride_locations import AIRPORT
 from roamlark.concierge.providers.rule_based.schedules import (
     find_time_mention,
@@ -54,7 +54,12 @@ def update_ride_time(base: RideQuery, request: ParsedRequest, state: DialogueSta
         ride.time_kind = "flight_at"
     if ride.time_kind == "flight_at" and not is_airport(ride.pickup):
         ride.dropoff = ride.dropoff or AIRPORT
-    if timing.margin_minutes and ride.time_kind != "pickup_at":
+    if timing.margin_minutes and ride.schedule.time is None and not (mention or ride.schedule.date):
+        # After "in half an hour", the message "make it 45 minutes" is no margin.
+        minutes = min(timing.margin_minutes, MAX_MARGIN_MINUTES)
+        return ride.model_copy(update={"schedule": Schedule(minutes_from_now=minutes)})
+    if timing.margin_minutes:
+        ride.time_kind = "arrive_by" if ride.time_kind == "pickup_at" else ride.time_kind
         ride.margin_minutes = min(timing.margin_minutes, MAX_MARGIN_MINUTES)
     elif ride.time_kind == base.time_kind == "flight_at":
         ride.margin_minutes = base.margin_minutes
@@ -103,8 +108,19 @@ def _read_time_kind(
         return None
     if mention.role is None and utterance.contains("landing"):
         return "flight_at"
-    is_correction = state.problem is not None or utterance.contains("time_correction")
+    is_correction = state.problem is not None or _is_nearer_to_deadline(ride, mention, state)
     return TIME_KINDS_BY_ROLE[mention.role] or (None if is_correction else "pickup_at")
+
+
+def _is_nearer_to_deadline(ride: RideQuery, mention: TimeMention, state: DialogueState) -> bool:
+    """Whether "make it 9:30" is nearer to the time of the flight or arrival than to the pickup."""
+    if ride.schedule.time is None or state.ride_quote is None:
+        return False
+    deadline_minutes, pickup_minutes = (
+        abs(mention.get_minutes_from(time))
+        for time in (ride.schedule.time, state.ride_quote.pickup_at.time())
+    )
+    return deadline_minutes <= pickup_minutes
 
 
 def _get_first_hour(
@@ -114,7 +130,9 @@ def _get_first_hour(
     now, quote = state.local_time, state.ride_quote
     day = read_date(ride.schedule, request, state) or ride.schedule.date
     date = resolve_day(day or "today", now)
-    is_next_leg = ride.pickup and any(item.dropoff == ride.pickup for item in list_rides(state))
+    is_next_leg = ride.pickup and any(
+        get_dropoff(item, state) == ride.pickup for item in list_rides(state)
+    )
     if quote and is_next_leg and quote.pickup_at.date() == date:
         return quote.pickup_at.hour
     if mention is None or date != now.date():

@@ -4,6 +4,7 @@ from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.ride_history import (
     find_last_ride,
     find_named_location,
+    get_dropoff,
     is_airport,
     is_return_ride,
 )
@@ -12,6 +13,7 @@ from roamlark.concierge.providers.rule_based.ride_locations import (
     POSITION,
     build_location_input,
     build_place_input,
+    read_dropoff_stop,
     update_route,
 )
 from roamlark.concierge.providers.rule_based.ride_times import update_ride_time
@@ -29,10 +31,12 @@ from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import HOTEL_ALIAS, RideQuery
 from roamlark.concierge.tools.schedule import DayPart, Schedule
+from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import (
     EndpointKind,
 )
+from roamlark.concierge.understanding.times import TimeRole
 from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
 from roamlark.rides.schemas import MAX_PASSENGER_COUNT
 
@@ -60,6 +64,11 @@ def _select_base_ride(request: ParsedRequest, state: DialogueState) -> RideQuery
     new_ride = _build_trip_ride(request, state)
     if previous and not request.route.city:
         new_ride.passenger_count = previous.passenger_count
+    if read_dropoff_stop(request, state) and state.discussed_date not in (
+        None,
+        state.local_time.date(),
+    ):
+        new_ride.schedule = Schedule(date=state.discussed_date)
     is_about_last_ride = previous and request.utterance.contains("ride_reference")
     if isinstance(visit, Visit) and not is_about_last_ride:
         new_ride.passenger_count = min(
@@ -67,11 +76,17 @@ def _select_base_ride(request: ParsedRequest, state: DialogueState) -> RideQuery
         )
         if ride := _build_visit_ride(request, visit, state):
             return ride.model_copy(update={"passenger_count": new_ride.passenger_count})
+    dropoff = request.route.dropoff
+    is_to_last_stop = dropoff is None or dropoff.kind == EndpointKind.REFERENCE
+    if isinstance(visit, TripLookup) and visit.meal and is_to_last_stop:
+        changes = {"dropoff_stop": visit.meal, "schedule": Schedule(date=visit.date)}
+        return new_ride.model_copy(update=changes)
     if previous is None:
         return new_ride
     if _is_way_back(request, previous, state):
-        home = find_named_location(state, RideLocationKind.HOTEL)
-        return _build_next_leg(previous, previous.pickup or home or _get_origin(state), state)
+        ride = _build_next_leg(previous, _find_origin(previous, state), state)
+        is_correction = request.utterance.contains("reversed_route")
+        return ride.model_copy(update={"schedule": previous.schedule}) if is_correction else ride
     if _is_onward_ride(request, previous, state):
         return _build_next_leg(previous, None, state)
     return previous if _is_same_ride(request, previous, state) else new_ride
@@ -79,20 +94,24 @@ def _select_base_ride(request: ParsedRequest, state: DialogueState) -> RideQuery
 
 def _is_way_back(request: ParsedRequest, previous: RideQuery, state: DialogueState) -> bool:
     utterance = request.utterance
-    if previous.dropoff is None or state.problem or is_return_ride(previous, state):
+    if get_dropoff(previous, state) is None or state.problem or is_return_ride(previous, state):
         return False
     is_landing_again = is_airport(previous.dropoff) and utterance.contains("landing")
     is_flying_home = is_airport(previous.pickup) and utterance.contains("homeward")
     is_return = utterance.contains("return_ride") and not utterance.contains("homeward")
-    return is_landing_again or is_flying_home or is_return
+    pickup = build_location_input(request.route.pickup, request, state)
+    is_collection = pickup == get_dropoff(previous, state) and not (
+        request.route.dropoff or is_airport(pickup)
+    )
+    return is_landing_again or is_flying_home or is_return or is_collection
 
 
 def _is_onward_ride(request: ParsedRequest, previous: RideQuery, state: DialogueState) -> bool:
-    route = request.route
-    if route.dropoff is None or previous.dropoff is None or state.problem:
+    route, last_dropoff = request.route, get_dropoff(previous, state)
+    if route.dropoff is None or last_dropoff is None or state.problem:
         return False
     if route.pickup:
-        return build_location_input(route.pickup, request, state) == previous.dropoff
+        return build_location_input(route.pickup, request, state) == last_dropoff
     return request.utterance.contains("sequel") and previous is state.last_query
 
 
@@ -104,7 +123,10 @@ def _is_same_ride(request: ParsedRequest, previous: RideQuery, state: DialogueSt
         return False
     if utterance.contains("ride_reference"):
         return True
-    if utterance.contains("flight_mention") and not (dropoff or state.problem):
+    has_flight = any(mention.role == TimeRole.FLIGHT for mention in request.timing.times)
+    if (has_flight or utterance.contains_any("flight_mention", "landing")) and not (
+        dropoff or state.problem
+    ):
         return is_airport(previous.pickup) or is_airport(previous.dropoff)
     if previous is not state.last_query:
         return False
@@ -112,7 +134,8 @@ def _is_same_ride(request: ParsedRequest, previous: RideQuery, state: DialogueSt
         return True
     if state.is_awaiting(ProblemCode.DROPOFF_AIRPORT_REQUIRED):
         return is_airport(dropoff)
-    return utterance.contains("same_ride") or not utterance.contains("ride_request")
+    is_complete = utterance.contains("ride_request") or (request.timing.date)
+    return utterance.contains("same_ride") or not is_complete
 
 
 def _build_next_leg(
@@ -127,16 +150,19 @@ def _build_next_leg(
         schedule = Schedule(date=quote.pickup_at.date(), day_part=day_part)
     return RideQuery(
         city=previous.city,
-        pickup=previous.dropoff,
+        pickup=get_dropoff(previous, state),
         dropoff=dropoff,
         schedule=schedule,
         passenger_count=previous.passenger_count,
     )
 
 
-def _get_origin(state: DialogueState) -> RideLocationInput:
-    """Return the default pickup that the tool chose for the last ride."""
-    return HOTEL if state.ride_quote and state.ride_quote.pickup == HOTEL_ALIAS else POSITION
+def _find_origin(previous: RideQuery | None, state: DialogueState) -> RideLocationInput:
+    """Return where "back" leads: the last ride's pickup, or the default that the tool chose."""
+    hotel = find_named_location(state, RideLocationKind.HOTEL)
+    is_from_hotel = state.ride_quote.pickup == HOTEL_ALIAS if state.ride_quote else state.outline
+    default = HOTEL if is_from_hotel or not state.is_user_in_city else POSITION
+    return (previous.pickup if previous else None) or hotel or default
 
 
 def _build_trip_ride(request: ParsedRequest, state: DialogueState) -> RideQuery:
@@ -154,13 +180,15 @@ def _find_trip_flight(
     request: ParsedRequest, outline: TripOutline, state: DialogueState
 ) -> Schedule | None:
     utterance, dates, today = request.utterance, outline.list_dates(), state.local_time.date()
-    if utterance.contains("landing"):
+    is_from_airport = is_airport(build_location_input(request.route.pickup, request, state))
+    if utterance.contains("landing") or (is_from_airport and today < dates[0]):
         return Schedule(date=dates[0], time=outline.arrival_time) if today <= dates[0] else None
     dropoff, timing = request.route.dropoff, request.timing
-    is_to_airport = dropoff is not None and dropoff.kind == EndpointKind.AIRPORT
+    is_to_airport = is_airport(build_location_input(dropoff, request, state))
     is_for_later = timing.date is not None or utterance.contains("departure_question")
     lacks_time = is_for_later and not timing.times and outline.departure_time is not None
-    if utterance.contains("homeward") or (is_to_airport and lacks_time):
+    is_before_trip = today < dates[0] and not state.is_user_in_city
+    if utterance.contains("homeward") or (is_to_airport and (lacks_time or is_before_trip)):
         return Schedule(date=dates[-1], time=outline.departure_time)
     return None
 
@@ -178,7 +206,12 @@ def _build_visit_ride(
     is_later = bool(request.timing.times) or utterance.contains("afterwards")
     is_back = utterance.contains_any("return_ride", "afterwards") and is_planned and is_later
     if pickup.kind == EndpointKind.REFERENCE if pickup else is_back:
-        return RideQuery(pickup=place, schedule=build_following_schedule(schedule))
+        home = (
+            _find_origin(find_last_ride(state), state)
+            if utterance.contains("return_ride")
+            else None
+        )
+        return RideQuery(pickup=place, dropoff=home, schedule=build_following_schedule(schedule))
     is_about_flight = utterance.contains_any("flight_cue", "landing", "homeward")
     if not (dropoff.kind == EndpointKind.REFERENCE if dropoff else place and not is_about_flight):
         return None

@@ -9,6 +9,8 @@ from roamlark.concierge.providers.rule_based.bare_numbers import (
     get_last_party_size,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.schedule import (
     END_OF_NIGHT,
     MAX_MINUTES_FROM_NOW,
@@ -65,8 +67,11 @@ def is_clear_correction(request: ParsedRequest) -> bool:
     place, timing = request.place, request.timing
     is_comparison = place.refinement not in (None, Refinement.MORE)
     changes_party = request.party_size or request.party_change
-    has_change = timing.times or timing.is_relative or changes_party or is_comparison
-    is_question = request.utterance.contains("general_question")
+    is_new_date = timing.date and request.utterance.contains("change_cue")
+    has_change = is_new_date or timing.times or timing.is_relative or changes_party or is_comparison
+    is_question = request.utterance.contains("general_question") and not (
+        changes_party and timing.times
+    )
     return bool(has_change) and len(place.unparsed_words) <= 1 and not is_question
 
 
@@ -97,9 +102,14 @@ def update_schedule(
         # "At 8 instead" stays in the same half of the day.
         if mention.role != TimeRole.CLOSING and (previous_time := previous.get_clock_time()):
             is_night = previous_time < END_OF_NIGHT
-            first_hour = NIGHT_FIRST_HOUR if is_night else min(max(previous_time.hour - 6, 0), 12)
+            hour = previous_time.hour
+            first_hour = min(max(hour - 6, min(first_hour, hour - 3), 0), 12)
+            first_hour = NIGHT_FIRST_HOUR if is_night else first_hour
         schedule = Schedule(date=date, time=mention.resolve(first_hour=first_hour))
-        return _shift_schedule(schedule, offsets_by_role[mention.role])
+        # "We have tickets for 9:15" is the visit itself, unless the visit is to come before it.
+        utterance = request.utterance
+        is_visit = utterance.contains("entry_word") and not utterance.contains("visit_before_event")
+        return _shift_schedule(schedule, 0 if is_visit else offsets_by_role[mention.role])
     if timing.offset and (timing.offset.minutes or not new_date):
         return Schedule(minutes_from_now=min(timing.offset.minutes, MAX_MINUTES_FROM_NOW))
     if timing.partial_time and previous.time:
@@ -116,9 +126,15 @@ def read_date(previous: Schedule, request: ParsedRequest, state: DialogueState) 
     """Return the date that the message moves `previous` to, if any."""
     mention, today = request.timing.date, state.local_time.date()
     previous_date = resolve_day(previous.date or "today", state.local_time)
+    if mention is None and request.utterance.contains("same_day") and not request.timing.shift_days:
+        query = state.last_query
+        return query.schedule.date if isinstance(query, RideQuery | Visit) else None
     if mention is None:
         shift = dt.timedelta(days=request.timing.shift_days)
         return previous_date + shift if shift else None
+    if mention.start == previous.date and mention.text.lower().startswith("next"):
+        is_correction = request.utterance.contains("time_correction")
+        return previous_date + dt.timedelta(weeks=is_correction)
     if mention.start and mention.is_bare_weekday and (previous_date - today).days >= 7:
         # After "Thursday 20 May", "Friday" is the nearest one to that date.
         return previous_date + dt.timedelta(days=((mention.start - previous_date).days + 3) % 7 - 3)

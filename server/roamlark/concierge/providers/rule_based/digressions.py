@@ -1,0 +1,40 @@
+"""Keeps a ride or an eSIM in focus unless a message clearly turns to places."""
+
+from pydantic import BaseModel
+
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.wording import Reply
+from roamlark.concierge.tools.esims import EsimQuery
+from roamlark.concierge.tools.place_lookup import PlaceLookup
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
+
+SEARCH_PHRASES = (
+    "place_request",
+    "place_noun",
+    "place_context",
+    "search_request",
+    "shopping_request",
+)
+
+
+def is_unfounded_digression(
+    action: BaseModel | Reply | None, request: ParsedRequest, state: DialogueState
+) -> bool:
+    """Whether `action` rests on a stray word, such as "kids" in "the kids watch videos"."""
+    place, utterance = request.place, request.utterance
+    if not isinstance(state.last_query, RideQuery | EsimQuery) or state.is_mid_message:
+        return False
+    match action:
+        case PlaceSearch(is_table_request=False):
+            has_subject = place.list_kinds() or place.list_terms(TermKind.FOOD, TermKind.DISH)
+            location = place.location
+            is_nearby = location.wants_nearest or location.anchor or location.is_near_reference
+            return not (
+                has_subject or is_nearby or location.near or utterance.contains_any(*SEARCH_PHRASES)
+            )
+        case PlaceLookup(is_name_uncertain=True, name=str(name)):
+            return name.islower() and not place.topics
+    return False
