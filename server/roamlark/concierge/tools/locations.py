@@ -175,9 +175,9 @@ async def _find_point_scope(
         return Scope(find_nearest_city(context.position), "near you", context.position)
     if location.near and is_airport_name(location.near, city):
         return _find_airport_scope(context, location.near, city)
-    if location.near and (term := find_kind_term(location.near)):
+    if location.near and find_kind_term(location.near):
         center = city and (get_local_position(context, city) or city)
-        place = await find_place_of_kind(db, term, center) if center else None
+        place = await find_place_of_kind(db, location.near, center) if center else None
         return _build_place_scope(place) if place else None
     if location.near:
         scope = await _find_named_scope(db, location.near, city)

@@ -1,12 +1,14 @@
 """Resolves a description such as "the cathedral" or "the beach" to one place."""
 
+from rapidfuzz import fuzz
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.understanding.vocabulary.terms import Term, get_terms_by_phrase
 from roamlark.core.geometry import HasCoordinates
 from roamlark.places import search as catalogue
 from roamlark.places.models import Place
-from roamlark.places.names import build_name_key
+from roamlark.places.named_places import CANDIDATE_COUNT, MIN_WORD_SIMILARITY
+from roamlark.places.names import build_name_key, normalize_name
 
 RADIUS_METERS = 15_000
 # "The metro" is the nearest station, but "the cathedral" is the best-known church.
@@ -18,7 +20,16 @@ def find_kind_term(text: str) -> Term | None:
     return term if term and term.is_kind else None
 
 
-async def find_place_of_kind(db: AsyncSession, term: Term, center: HasCoordinates) -> Place | None:
+def is_named_for_kind(place_name: str, text: str) -> bool:
+    """Whether the name has the last word of `text` or its cognate, as "Catedral" is."""
+    word = build_name_key(text).rpartition(" ")[2]
+    return any(
+        fuzz.ratio(word, item) >= MIN_WORD_SIMILARITY for item in normalize_name(place_name).split()
+    )
+
+
+async def find_place_of_kind(db: AsyncSession, text: str, center: HasCoordinates) -> Place | None:
+    term = get_terms_by_phrase()[build_name_key(text)]
     is_nearest = term.label in NEAREST_KINDS
     query = catalogue.PlaceQuery(
         center=center,
@@ -26,6 +37,7 @@ async def find_place_of_kind(db: AsyncSession, term: Term, center: HasCoordinate
         categories=term.categories,
         any_tags=[term.tag] if term.tag else [],
         sort=catalogue.PlaceSort.DISTANCE if is_nearest else catalogue.PlaceSort.TOP,
-        limit=1,
+        limit=1 if is_nearest else CANDIDATE_COUNT,
     )
-    return next(iter(await catalogue.search_places(db, query)), None)
+    places = await catalogue.search_places(db, query)
+    return max(places, key=lambda place: is_named_for_kind(place.search_name, text), default=None)

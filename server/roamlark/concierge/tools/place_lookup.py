@@ -172,8 +172,8 @@ async def _find_places(
 async def _find_place(
     db: AsyncSession, lookup: PlaceLookup, name: str, center: HasCoordinates | None
 ) -> Place | None:
-    if term := find_kind_term(name):
-        return await find_place_of_kind(db, term, center) if center else None
+    if find_kind_term(name):
+        return await find_place_of_kind(db, name, center) if center else None
     is_local = lookup.location.area or lookup.is_table_request or lookup.is_name_uncertain
     max_meters = MAX_LOCAL_DISTANCE_METERS if is_local else math.inf
     place = await find_named_place(

@@ -119,7 +119,7 @@ def _is_implicit_trip_request(request: ParsedRequest) -> bool:
 
 def _is_place_request(request: ParsedRequest) -> bool:
     utterance, place = request.utterance, request.place
-    if utterance.contains_any("off_topic", "emergency", "custom_question"):
+    if utterance.contains_any("off_topic", "emergency", "custom_question", "item_left_behind"):
         return False
     if not place.terms and utterance.contains_any(
         "weather", "transport_booking", "unlisted_service", "travel_advice"

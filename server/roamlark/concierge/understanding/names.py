@@ -7,7 +7,13 @@ from itertools import dropwhile
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
-from roamlark.concierge.understanding.utterance import Span, Utterance, is_common_word
+from roamlark.concierge.understanding.utterance import (
+    Span,
+    Utterance,
+    contains_phrase,
+    is_common_word,
+    is_content_word,
+)
 from roamlark.concierge.understanding.vocabulary import get_words
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind, get_terms_by_phrase
 
@@ -32,17 +38,11 @@ class Word:
         return is_common_word(self.text) and not (self.is_capitalized or self.text == "side")
 
 
-def extract_place_name(
-    utterance: Utterance, phrase_name: str, *, is_strict: bool = False
-) -> str | None:
-    """Consume the phrase up to the end of the proper name in its `name` group.
-
-    With `is_strict`, one everyday word such as "the cover" is left to `find_possible_name`.
-    """
+def extract_place_name(utterance: Utterance, phrase_name: str) -> str | None:
+    """Consume the phrase up to the end of the proper name in its `name` group."""
     for match in utterance.find_matches(phrase_name):
         words = _trim_end(utterance, _list_words(utterance, match.span("name")))
-        is_name = words and not _is_description(words)
-        if is_name and not (is_strict and _is_everyday_noun(words)):
+        if words and not (_is_description(words) or _is_detail(words, match[0])):
             utterance.consume_span((match.start(), words[-1].span[1]))
             return utterance.get_source(_get_span(words))
     return None
@@ -97,7 +97,9 @@ def _trim_end(utterance: Utterance, words: list[Word]) -> list[Word]:
         if _starts_predicate(utterance, words[first_index:index], words[index:]):
             words = words[:index]
             break
-    return list(dropwhile(lambda word: word.is_filler, words[::-1]))[::-1]
+    # "The Picasso one" ends in "1".
+    has_pronoun = bool(words) and utterance.get_source(words[-1].span) == "one"
+    return list(dropwhile(lambda word: word.is_filler, words[::-1][has_pronoun:]))[::-1]
 
 
 def _starts_predicate(utterance: Utterance, name: list[Word], rest: list[Word]) -> bool:
@@ -113,8 +115,17 @@ def _starts_predicate(utterance: Utterance, name: list[Word], rest: list[Word]) 
 
 def _is_description(words: list[Word]) -> bool:
     """Tell "the new museum" from "the New Museum"."""
-    is_title = sum(word.is_capitalized for word in words) > 1
-    return not is_title and is_generic_name(" ".join(word.text for word in words))
+    capital_count = sum(word.is_capitalized for word in words)
+    if not (capital_count or any(is_content_word(word.text) for word in words)):
+        return True
+    return capital_count <= 1 and is_generic_name(" ".join(word.text for word in words))
+
+
+def _is_detail(words: list[Word], phrase: str) -> bool:
+    """Neither "how much are mains?" nor "is the kitchen open?" names a place."""
+    if len(words) == 1 and _is_everyday_noun(words) and contains_phrase(phrase, "topic_price"):
+        return True
+    return all(word.is_filler or word.text in get_words("place_parts") for word in words)
 
 
 def _is_everyday_noun(words: list[Word]) -> bool:

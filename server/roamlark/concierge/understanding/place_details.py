@@ -21,33 +21,37 @@ from roamlark.concierge.understanding.terms import (
     is_in_negation,
 )
 from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.places.names import build_name_key
 
 
 def extract_place_details(utterance: Utterance) -> PlaceDetails:
-    utterance.consume_all("rejected_area")
+    for phrase_name in ("rejected_area", "any_area", "other_city"):
+        utterance.consume_all(phrase_name)
     is_rejection = bool(utterance.consume_all("rejected_place"))
     ranking = utterance.consume_member("ranking", questions.Ranking)
     position = questions.extract_position(utterance)
     comparison = utterance.consume_member("refinement", [Refinement.CHEAPER, Refinement.FANCIER])
     price = _extract_price(utterance)
     unchecked_matches = utterance.consume_all("waterside")
-    name = extract_place_name(utterance, "questioned_name", is_strict=True)
+    name = extract_place_name(utterance, "questioned_name")
     location = extract_location(utterance)
     compared_names = questions.extract_compared_names(utterance.copy())
     utterance.consume_all("table_word")
-    name = name or extract_place_name(utterance, "venue", is_strict=True)
+    name = name or extract_place_name(utterance, "venue")
     for phrase_name in ("meal_as_time", "impersonal_pronoun"):
         utterance.consume_all(phrase_name)
     is_indoor = bool(utterance.consume_all("indoors"))
     description = None if name else questions.find_description(utterance)
     possible_name = find_possible_name(utterance)
     unchecked_matches += utterance.consume_all("unchecked_condition")
+    utterance.consume_all("topic_duration")
     terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
     if not location.area:
         location = replace(location, area=_extract_unmarked_area(utterance, possible_name))
     is_pronoun = any(utterance.find_matches("pronoun_reference"))
     topics = questions.extract_topics(utterance)
-    refinement = comparison or utterance.consume_member("refinement", Refinement)
+    other_refinement = utterance.consume_member("refinement", Refinement)
+    refinement = comparison or other_refinement
     if is_rejection and not (refinement or position):
         refinement = Refinement.MORE
     for phrase_name in COURTESY_PHRASES:
@@ -73,12 +77,15 @@ def extract_place_details(utterance: Utterance) -> PlaceDetails:
 
 def _extract_unmarked_area(utterance: Utterance, possible_name: str | None) -> str | None:
     """Return the city of "tapas bcn", but not that of "Galeries Lafayette" or "to hire bikes"."""
+    longer_name = possible_name or ""
+    has_terms = any(get_term_pattern().finditer(utterance.normalized))
     for destination in extract_known_destinations(utterance.copy()):
         name = destination.name
-        ends_name = (possible_name or "").endswith(f" {name}") and not any(
-            get_term_pattern().finditer(utterance.normalized)
-        )
-        if not ends_name and (is_well_known_destination(name) or not name.islower()):
+        is_well_known = is_well_known_destination(name)
+        is_area = is_well_known or not name.islower()
+        if name in longer_name and build_name_key(name) != build_name_key(longer_name):
+            is_area = is_well_known and has_terms and not longer_name.lower().startswith("the ")
+        if is_area:
             extract_known_destinations(utterance)
             return name
     return None

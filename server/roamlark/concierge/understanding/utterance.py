@@ -114,4 +114,5 @@ def is_common_word(word: str) -> bool:
 
 
 def is_content_word(word: str) -> bool:
-    return word.isalpha() and not (is_common_word(word) or word in get_words("general"))
+    is_general = word in get_words("general") or word in get_words("background")
+    return word.isalpha() and not (is_general or is_common_word(word))

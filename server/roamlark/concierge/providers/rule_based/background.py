@@ -29,7 +29,7 @@ def _merge_timing(request: ParsedRequest, statement: ParsedRequest) -> Timing:
         return timing
     timing = replace(timing, date=timing.date or stated.date)
     is_appointment = statement.utterance.contains("appointment") or statement.place.list_kinds()
-    if not is_appointment:
+    if not (is_appointment or statement.utterance.contains("time_limit")):
         day_part = timing.day_part or stated.day_part
         return replace(timing, times=timing.times or stated.times, day_part=day_part)
     if timing.times or not stated.times:

@@ -21,6 +21,8 @@ def explain_card(
 def _find_general_reply_name(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> str | None:
+    if isinstance(state.last_query, Visit) and request.utterance.contains("reservation_status"):
+        return "reservation_status"
     if request.utterance.contains("cancel_request"):
         return "cancel_table" if intent == Intent.BOOK_TABLE else "cancel_ride"
     is_about_esim = isinstance(state.last_query, EsimQuery)

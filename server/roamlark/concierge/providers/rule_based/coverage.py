@@ -59,7 +59,7 @@ def _list_demands(request: ParsedRequest) -> set[Demand]:
 def _list_met_demands(
     request: ParsedRequest, action: BaseModel | Reply, demands: set[Demand]
 ) -> set[Demand]:
-    place = request.place
+    place, utterance = request.place, request.utterance
     is_about_other_place = bool(place.reference.name or place.reference.place_id)
     match action:
         case PlaceSearch():
@@ -71,16 +71,17 @@ def _list_met_demands(
             has_one_purpose = len({term.is_food_or_drink for term in place.list_kinds()}) <= 1
             is_met = {Demand.VENUE: has_every_venue and has_one_purpose, Demand.TABLE: True}
         case PlaceLookup():
-            is_search = request.utterance.contains("existence_question")
+            is_about_shown = utterance.contains_any("listed_places_reference", "offer_question")
+            is_search = utterance.contains("existence_question") and not is_about_shown
             is_met = {Demand.PLACE_QUESTION: True, Demand.TABLE: True, Demand.VENUE: not is_search}
         case RideQuery():
             is_about_ride = Demand.RIDE in demands or not is_about_other_place
             is_met = {
                 Demand.RIDE: True,
-                Demand.VENUE: not request.utterance.contains("existence_question"),
+                Demand.VENUE: not utterance.contains("existence_question"),
                 Demand.PLACE_QUESTION: is_about_ride and RIDE_TOPICS.issuperset(place.topics),
             }
-        case PlanItemQuery() if request.utterance.contains("existence_question"):
+        case PlanItemQuery() if utterance.contains("existence_question"):
             return demands - {Demand.VENUE}
         case EsimQuery():
             is_met = {Demand.ESIM: True, Demand.PLACE_QUESTION: True}

@@ -66,7 +66,9 @@ def _read_question(request: ParsedRequest, *names: str | None) -> sentences.Ques
     terms = list_asked_terms(request, name) if is_question else []
     name_words = normalize_name(name).split()
     has_other_words = any(word not in name_words for word in place.unparsed_words)
-    has_unlisted_term = utterance.contains("offer_question") and not any(item.tag for item in terms)
+    has_unlisted_term = (terms or utterance.contains("offer_question")) and not any(
+        item.tag for item in terms
+    )
     is_unlisted = is_question and (has_other_words or has_unlisted_term) and not place.topics
     is_about_price = place.price or request.money_amount
     topics = place.topics or ([QuestionTopic.PRICE] if is_about_price else [])

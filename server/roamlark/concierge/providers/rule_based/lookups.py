@@ -3,6 +3,10 @@
 from roamlark.concierge.providers.rule_based.schedules import changes_schedule, read_party_size
 from roamlark.concierge.providers.rule_based.shown_places import has_term
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.stop_references import (
+    find_numbered_stop_name,
+    find_stop_name_of_kind,
+)
 from roamlark.concierge.providers.rule_based.visits import read_city_answer, update_visit
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
@@ -64,7 +68,9 @@ def build_directions_lookup(request: ParsedRequest, state: DialogueState) -> Pla
 def refine_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
     """Repeat the last question about a place for another day, party or city."""
     previous = state.last_query
-    if not isinstance(previous, PlaceLookup):
+    if not isinstance(previous, PlaceLookup) or request.place.is_indoor:
+        return None
+    if previous.other_place_ids and (request.party_size or request.timing.times):
         return None
     if state.is_awaiting_city and (area := read_city_answer(request)):
         return previous.model_copy(update={"location": Location(area=area)})
@@ -170,20 +176,24 @@ def _asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool
     kinds = [term for term in list_asked_terms(request) if term.kind != TermKind.FEATURE]
     has_subject = place.reference.is_pronoun or place.reference.description
     is_same_kind = subject and has_subject and all(has_term(subject, term) for term in kinds)
-    is_question = place.topics and utterance.contains("any_question")
+    # "Is it open for lunch?" is about the last place, but "a casino, is it open?" is not.
+    is_about_menu = all(term.is_food_or_drink and term.kind != TermKind.VENUE for term in kinds)
+    is_question = place.topics and is_about_menu and utterance.contains("any_question")
     is_about_subject = place.reference.is_specific or (has_subject and is_question)
     return bool(kinds) and not (is_same_kind or is_about_subject)
 
 
 def _find_chosen_place(request: ParsedRequest, state: DialogueState) -> PlaceLookup | Reply | None:
     """Resolve "the second one", "the cheapest", "the museum" or a name from an earlier answer."""
-    reference, topics = request.place.reference, request.place.topics
+    reference = request.place.reference
     if reference.ranking and (
         request.place.compared_names or not isinstance(state.last_query, Visit)
     ):
         return None
     if place_id := state.shown_places.find_place_id(reference, state.looked_up_place_ids):
         return PlaceLookup(place_id=place_id)
+    if name := find_numbered_stop_name(request, state):
+        return PlaceLookup(name=name)
     if reference.position:
         if place_id := state.get_listed_place_id(reference.position):
             return PlaceLookup(place_id=place_id)
@@ -192,11 +202,21 @@ def _find_chosen_place(request: ParsedRequest, state: DialogueState) -> PlaceLoo
         return Reply(reply.text, names or reply.suggestions)
     if reference.ranking:
         return _build_list_lookup(state)
-    term = reference.description and reference.description.term
-    is_question = topics or (state.question_texts and request.utterance.contains("continuation"))
-    if term and is_question and not (term.is_food_or_drink or Category.HOTEL in term.categories):
-        return PlaceLookup(name=reference.description and f"the {reference.description.text}")
-    return None
+    return _find_described_place(request, state)
+
+
+def _find_described_place(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
+    """Resolve "the zoo" if no answer has shown one."""
+    description = request.place.reference.description
+    is_repeated = state.question_texts and request.utterance.contains("continuation")
+    is_question = request.place.topics or request.utterance.contains("subject_question")
+    if description is None or not description.term.is_kind or not (is_question or is_repeated):
+        return None
+    term = description.term
+    if name := find_stop_name_of_kind(term, request, state):
+        return PlaceLookup(name=name)
+    is_unique = not (term.is_food_or_drink or Category.HOTEL in term.categories)
+    return PlaceLookup(name=f"the {description.text}") if is_unique else None
 
 
 def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
@@ -205,7 +225,7 @@ def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLo
     if isinstance(state.last_query, EsimQuery | TripQuery):
         return None
     if utterance.contains("listed_places_reference"):
-        return None if _needs_new_search(request, state) else _build_list_lookup(state)
+        return _ask_about_list(request, state)
     if place.reference.is_pronoun:
         is_about_all = utterance.contains("plural_pronoun") and not state.is_place_selected
         return _build_list_lookup(state) if is_about_all else build_focused_lookup(state)
@@ -232,13 +252,15 @@ def _can_seat(state: DialogueState) -> bool:
     return place is not None and place.category == Category.RESTAURANT
 
 
-def _needs_new_search(request: ParsedRequest, state: DialogueState) -> bool:
-    """Whether a search answers better, as it does if none of the listed places is vegan."""
+def _ask_about_list(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
+    """Return None if a search answers better, as it does if none of the listed places is vegan."""
     if request.place.price == Price.FREE or request.place.is_indoor:
-        return True
-    places = filter(None, map(state.shown_places.places_by_id.get, state.listed_place_ids))
-    terms = [term for term in request.place.list_terms() if term.tag]
-    return bool(terms) and not any(has_term(place, terms[0]) for place in places)
+        return None
+    term = next((term for term in request.place.list_terms() if term.tag), None)
+    matches = [place for place in state.shown_places.list_last() if term and has_term(place, term)]
+    if term is None or len(matches) > 1:
+        return _build_list_lookup(state)
+    return PlaceLookup(place_id=matches[0].id) if matches else None
 
 
 def _build_list_lookup(state: DialogueState) -> PlaceLookup | None:

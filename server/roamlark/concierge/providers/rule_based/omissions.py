@@ -69,6 +69,7 @@ def _list_search_conditions(request: ParsedRequest, search: PlaceSearch) -> list
         for mention in place.terms
         if mention.term in place.list_terms(TermKind.VENUE, TermKind.ACTIVITY)
         and get_interest_label(mention.term) not in (None, FOOD_LABEL, *search.any_tags)
+        and search.categories
         and set(search.categories).isdisjoint(mention.term.categories)
     ]
     name = place.possible_name

@@ -64,7 +64,7 @@ def find_search_to_refine(
     if earlier := _find_earlier_search(new, request, state):
         return earlier
     previous = get_previous_search(state)
-    if previous is None or state.is_mid_message:
+    if previous is None or state.is_mid_message or request.utterance.contains("afterwards"):
         return None
     return previous if _keeps_subject(new, previous, request, state) else None
 
@@ -103,11 +103,22 @@ def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueSt
     if not (is_sequel or is_near or is_linked or utterance.contains("locative")):
         return new
     is_other_day = request.timing.date and not (is_near or is_sequel) and state.is_user_in_city
-    location = Location() if is_other_day or not isinstance(visit, PlaceSearch) else visit.location
+    search = visit if isinstance(visit, PlaceSearch) else previous
+    location = (
+        search.location
+        if search and not (is_other_day or state.shown_places.named_ids)
+        else Location()
+    )
     if state.is_place_selected and utterance.contains_any("afterwards", "beforehand"):
         location = Location(near_place_id=state.focused_place_id, near=state.focused_name)
     schedule = _build_linked_schedule(visit.schedule, request)
-    return new.model_copy(update={"location": location, "schedule": schedule})
+    is_same_outing = utterance.contains_any("afterwards", "beforehand") and _get_family(
+        subject
+    ) in (Category.RESTAURANT, Category.BAR)
+    party_size = visit.party_size if is_same_outing else None
+    return new.model_copy(
+        update={"location": location, "schedule": schedule, "party_size": party_size}
+    )
 
 
 def _build_linked_schedule(previous: Schedule, request: ParsedRequest) -> Schedule:
@@ -145,10 +156,17 @@ def _keeps_subject(
 ) -> bool:
     place, utterance = request.place, request.utterance
     is_linked = bool(place.refinement) or utterance.contains_any("continuation", "replacement")
-    is_same_family = _get_family(new) == _get_family(previous)
+    is_table_at_pub = new.is_table_request and not place.terms and "pub" in previous.any_tags
+    is_same_family = is_table_at_pub or _get_family(new) == _get_family(previous)
     is_same_time = _is_same_time(previous, request, state)
     if place.list_kinds():
         is_correction = utterance.contains_any("replacement", "change_command")
+        # "Dinner should be at 9" only restates the meal.
+        is_linked |= (
+            utterance.contains("meal")
+            and bool(request.timing.times or request.party_size)
+            and not place.location.is_stated
+        )
         is_same_kind = is_same_family and bool(set(new.categories) & set(previous.categories))
         return is_same_kind and (is_correction or (is_linked and is_same_time))
     if new.is_table_request or place.list_terms(TermKind.FOOD, TermKind.DISH):

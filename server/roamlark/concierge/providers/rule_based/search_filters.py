@@ -37,6 +37,9 @@ def read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
     requested_tags = {term.tag for term in place.list_terms() if term.tag}
     feature_tags = {term.tag for term in place.list_terms(TermKind.FEATURE) if term.tag}
     foods, kinds = place.list_terms(TermKind.FOOD, TermKind.DISH), place.list_kinds()
+    if any(term.tag not in (None, "local") for term in [*foods, *kinds]):
+        # In "a traditional pub", the first word is no cuisine.
+        foods = [term for term in foods if term.tag != "local"]
     if (foods or kinds) and (request.utterance.contains("child_subject") or request.party_size):
         feature_tags.discard("family_friendly")
     excluded_tags = {*base.excluded_tags, *negated_tags} - (waived_tags - AVOIDABLE_FEATURE_TAGS)
@@ -78,7 +81,11 @@ def _find_dish_of_cuisine(request: ParsedRequest) -> str | None:
     if len(foods) != 2 or f"{foods[0].text} {foods[1].text}" not in request.utterance.text:
         return None
     cuisine_tag, dish_tag = (item.term.tag for item in foods)
-    return dish_tag if cuisine_tag in REGIONAL_CUISINE_TAGS and dish_tag in DISH_TAGS else None
+    return (
+        dish_tag
+        if cuisine_tag in REGIONAL_CUISINE_TAGS - {"local"} and dish_tag in DISH_TAGS
+        else None
+    )
 
 
 def _repeats_kind(base: PlaceSearch, request: ParsedRequest) -> bool:

@@ -104,7 +104,7 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         or any([place.location.wants_nearest, place.terms, place.price, place.refinement])
         or any([place.is_indoor, request.money_amount, request.party_size, request.bare_number])
         or request.party_change
-        or request.utterance.contains_any("any_cuisine", "all_night")
+        or request.utterance.contains_any("any_cuisine", "any_area", "all_night")
         or place.unchecked_conditions
         or request.party_change
     )

@@ -5,14 +5,16 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from roamlark.concierge.tools.place_facts import PlaceFacts
+from roamlark.concierge.tools.place_kinds import is_named_for_kind
 from roamlark.concierge.understanding.questions import PlaceReference, Ranking
 from roamlark.concierge.understanding.terms import TermMention
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES
 from roamlark.places.hours_schemas import HoursIntervalRead
-from roamlark.places.names import normalize_name
 from roamlark.places.time_spans import MINUTES_PER_DAY
 
+# These share the tag of every church, so only a name shows them.
+TITLED_KINDS = ("basilica", "cathedral", "monastery")
 AMOUNT_PATTERN = re.compile(r"\d[\d,]*(\.\d+)?")
 
 
@@ -77,8 +79,9 @@ def has_term(place: PlaceFacts, term: Term) -> bool:
 
 
 def _fits_description(place: PlaceFacts, description: TermMention) -> bool:
-    is_in_name = normalize_name(description.text) in normalize_name(place.name).split()
-    return has_term(place, description.term) or (is_in_name and place.category in SIGHT_CATEGORIES)
+    if place.category in SIGHT_CATEGORIES and is_named_for_kind(place.name, description.text):
+        return True
+    return has_term(place, description.term) and description.text.lower() not in TITLED_KINDS
 
 
 def list_top_places(places: Sequence[PlaceFacts], ranking: Ranking) -> list[PlaceFacts]:

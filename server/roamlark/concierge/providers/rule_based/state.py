@@ -243,7 +243,7 @@ class DialogueState:
             location.anchor = None
         places = list(map(PlaceFacts.model_validate, content.get("places", [])))
         if not (places or search.excluded_place_ids or search.keyword or self.problem):
-            self.focused_place_id = None
+            self._select_place()
         self._set_listed_places({place.id: place.name for place in places})
         self.shown_places.add_list(places, nearest_place_id=content.get("nearest_place_id"))
 
@@ -271,16 +271,17 @@ class DialogueState:
             self._select_place(name=quote.dropoff[:MAX_NAME_LENGTH])
 
     def _select_place(self, *, place_id: str | None = None, name: str | None = None) -> None:
-        self.focused_place_id, self.focused_name, self.is_place_selected = place_id, name, True
+        self.focused_place_id, self.focused_name = place_id, name
+        self.is_place_selected = bool(place_id or name)
 
     def _record_trip_facts(self, lookup: TripLookup, facts: TripFacts) -> None:
         dates = [day.date for day in facts.days if lookup.date or day.stops]
         self.discussed_date = dates[0] if len(dates) == 1 else None
-        self.focused_place_id = None
+        self._select_place()
         self._set_listed_places({stop.place_id: stop.name for stop in facts.stops})
 
     def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
-        self.focused_place_id = None
+        self._select_place()
         if query.is_new_trip:
             self.trip = query
         self.is_revision_refused = outcome is None or outcome.day_count is None

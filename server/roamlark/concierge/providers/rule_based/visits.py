@@ -8,6 +8,10 @@ from roamlark.concierge.providers.rule_based.schedules import (
     update_schedule,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.stop_references import (
+    find_numbered_stop_name,
+    find_stop_name_of_kind,
+)
 from roamlark.concierge.tools.locations import Anchor, Location
 from roamlark.concierge.tools.place_kinds import find_kind_term
 from roamlark.concierge.tools.place_lookup import PlaceLookup
@@ -27,6 +31,7 @@ from roamlark.places.names import build_name_key
 # The earliest hour that a time without "am" or "pm" can mean.
 FIRST_HOURS = {Category.RESTAURANT: 11, Category.BAR: 12, Category.NIGHTLIFE: 17, Category.CAFE: 6}
 DEFAULT_FIRST_HOUR = 8
+FIRST_OPENING_HOUR = 4
 FIRST_CLOSING_HOURS = {Category.RESTAURANT: 17, Category.BAR: 18, Category.NIGHTLIFE: 20}
 DEFAULT_FIRST_CLOSING_HOUR = 13
 MAX_CITY_NAME_WORD_COUNT = 3
@@ -63,6 +68,8 @@ def _get_first_hour(visit: Visit, request: ParsedRequest, state: DialogueState) 
     category = (place.category if place else None) or next(iter(categories), default_category)
     if any(mention.role == TimeRole.CLOSING for mention in request.timing.times):
         return FIRST_CLOSING_HOURS.get(category, DEFAULT_FIRST_CLOSING_HOUR)
+    if category == Category.CAFE and request.utterance.contains("early_opening"):
+        return FIRST_OPENING_HOUR
     return FIRST_HOURS.get(category, DEFAULT_FIRST_HOUR)
 
 
@@ -77,6 +84,8 @@ def _update_location(previous: Location, request: ParsedRequest, state: Dialogue
         return _locate_last_place(request, state) or previous
     if mention.is_stated:
         return _read_stated_location(request, state) or previous
+    if request.utterance.contains_any("any_area", "rejected_area"):
+        return Location()
     if mention.wants_nearest and not (previous.near or previous.near_place_id or previous.anchor):
         # "Closer" stays in the area under discussion, but "nearest pharmacy" is about here.
         is_about_here = place.terms and request.utterance.contains("nearest")
@@ -97,13 +106,15 @@ def _read_stated_location(request: ParsedRequest, state: DialogueState) -> Locat
         reference = PlaceReference(description=TermMention(term, build_name_key(mention.near)))
         if place_id := state.shown_places.find_place_id(reference, state.looked_up_place_ids):
             return Location(near_place_id=place_id)
+        if name := find_stop_name_of_kind(term, request, state):
+            return Location(near=name)
         if request.utterance.contains("kind_as_time"):
             # "After the theatre" says when, not which theatre.
             return None
     shown_ids = {build_name_key(name): item for item, name in state.place_names_by_id.items()}
     if place_id := shown_ids.get(build_name_key(mention.near or "")):
         return Location(near_place_id=place_id)
-    if mention.anchor == Anchor.HOTEL and (name := mention.near or _find_stated_hotel(state)):
+    if mention.anchor == Anchor.HOTEL and (name := mention.near or _find_hotel_name(state)):
         return Location(area=mention.area, near=name)
     return Location(area=mention.area, near=mention.near, anchor=mention.anchor)
 
@@ -125,15 +136,28 @@ def _is_near_last_place(request: ParsedRequest, state: DialogueState) -> bool:
 
 
 def _locate_last_place(request: ParsedRequest, state: DialogueState) -> Location | None:
+    if name := find_numbered_stop_name(request, state):
+        return Location(near=name)
     # In "how far is the second one from there?", the reference is the subject.
     is_origin = QuestionTopic.DISTANCE in request.place.topics
+    is_chosen = state.is_place_selected or (request.place.reference.is_specific and not is_origin)
+    if not is_chosen and isinstance(search := state.last_query, PlaceSearch):
+        # After "cafés near the Met", "there" is the Met and not the first café.
+        location = search.location
+        if location.near or location.near_place_id:
+            return location
     if place_id := state.focused_place_id if is_origin else state.find_place_id(request):
         return Location(near_place_id=place_id)
     return Location(near=state.focused_name) if state.focused_name else None
 
 
-def _find_stated_hotel(state: DialogueState) -> str | None:
-    utterances = map(Utterance, reversed(state.past_texts))
-    return next(
-        filter(None, (extract_place_name(item, "stated_stay") for item in utterances)), None
+def _find_hotel_name(state: DialogueState) -> str | None:
+    """Return the hotel that the user said they stay at, or else the last one they asked about."""
+    stated_names = (
+        extract_place_name(Utterance(text), "stated_stay") for text in reversed(state.past_texts)
+    )
+    places = map(state.shown_places.places_by_id.__getitem__, reversed(state.looked_up_place_ids))
+    shown_names = (place.name for place in places if place.category == Category.HOTEL)
+    return next(filter(None, stated_names), None) or (
+        None if state.outline else next(shown_names, None)
     )
