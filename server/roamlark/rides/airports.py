@@ -30,6 +30,7 @@ TERMINAL_PATTERN = re.compile(r"\b(?:terminal |t(?=\d))(\w{1,2})\b", re.IGNORECA
 class Airport:
     code: str
     name: str
+    city_name: str
     country_code: str
     lat: float
     lng: float
@@ -57,6 +58,7 @@ def load_airports() -> list[Airport]:
             Airport(
                 code=code,
                 name=_select_name(*names),
+                city_name=row["city"],
                 country_code=row["country"],
                 lat=row["lat"],
                 lng=row["lon"],
@@ -116,6 +118,15 @@ def is_local_airport_name(text: str, city: City) -> bool:
 def find_large_airport(code: str) -> Airport | None:
     code = code.upper()
     return next((item for item in load_airports() if item.is_large and item.code == code), None)
+
+
+def find_large_airport_by_name(name: str) -> Airport | None:
+    """Return the airport of "Heathrow", if no other large airport has those words in its name."""
+    words = split_words(TERMINAL_PATTERN.sub("", name)) - GENERIC_WORDS
+    matches = [
+        item for item in load_airports() if item.is_large and words <= split_words(item.name)
+    ]
+    return matches[0] if len(matches) == 1 else None
 
 
 def join_first_words(name: str) -> str:

@@ -29,6 +29,8 @@ MAX_PLACE_DISTANCE_METERS = 60_000
 MAX_CITY_DISTANCE_METERS = 400_000
 LANDMARK_RADIUS_METERS = 200
 STATION_PATTERN = re.compile(r"sta[tcçz]|gare|termin|bahnhof", re.IGNORECASE)
+MAX_STATION_COUNT = 4
+UNNAMED_STATION_PATTERN = re.compile(r"(the )?(main )?(train |railway )?station", re.IGNORECASE)
 CITY_CENTER_PATTERN = re.compile(r"\b(the )?((city |town )?cent(re|er)|downtown)\b", re.IGNORECASE)
 
 
@@ -117,12 +119,29 @@ async def _resolve_text(
 ) -> RideLocation | RideQuestion:
     if await asyncio.to_thread(airports.is_local_airport_name, text, city):
         return await _resolve_airport(field, text, city)
+    if UNNAMED_STATION_PATTERN.fullmatch(text):
+        return await _resolve_station(db, field, city) or RideLocation(name=text)
     if CITY_CENTER_PATTERN.search(text) and (
         split_words(CITY_CENTER_PATTERN.sub("", text)) <= split_words(city.name)
     ):
         return RideLocation(name=_get_center_name(city), lat=city.lat, lng=city.lng)
 
     return await _locate_in_catalogue(db, field, text, city) or RideLocation(name=text)
+
+
+async def _resolve_station(
+    db: AsyncSession, field: LocationField, city: City
+) -> RideLocation | RideQuestion | None:
+    query = PlaceQuery(
+        center=city,
+        radius_meters=city.radius_meters,
+        categories=[Category.STATION],
+        limit=MAX_STATION_COUNT,
+    )
+    stations = list(map(build_place_location, await search_places(db, query)))
+    if len(stations) <= 1:
+        return next(iter(stations), None)
+    return RideQuestion(RideProblem.MISSING_LOCATION, field, [item.name for item in stations])
 
 
 async def _locate_in_catalogue(

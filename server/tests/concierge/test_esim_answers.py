@@ -69,3 +69,7 @@ async def test_streaming_needs_a_large_package(chat):
 
 async def test_message_that_changes_nothing_does_not_repeat_the_offer(chat):
     assert (await chat.get_reply("esim for japan", "is the data throttled"))["cards"] == []
+
+
+async def test_us_state_outranks_a_town_of_its_name(chat):
+    assert "in the United States" in (await chat.get_reply("esim for florida"))["text"]

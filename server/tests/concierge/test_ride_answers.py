@@ -184,3 +184,24 @@ async def test_ride_time_follows_the_visit(chat, create_place, texts, expected_t
     await create_place(lat=38.72)
 
     assert (await chat.get_card(*texts))["ride"]["pickupAt"].startswith(expected_time)
+
+
+async def test_distinctive_airport_name_moves_the_ride_to_its_city(chat):
+    ride = (await chat.get_card("taxi from Heathrow to the city centre"))["ride"]
+
+    assert ride["dropoff"]["name"] == "London city centre"
+
+
+async def test_unnamed_station_is_asked_for(chat, create_place):
+    for name in ("Rossio", "Oriente"):
+        await create_place(name=name, category=Category.STATION)
+
+    reply = await chat.get_reply("taxi to the station")
+
+    assert set(reply["suggestions"]) == {"Rossio station", "Oriente station"}
+
+
+async def test_margin_moves_the_pickup_for_a_flight(chat):
+    ride = (await chat.get_card("my flight is at 9am tomorrow", "be there 3 hours before"))["ride"]
+
+    assert "2027-05-15T05:00" < ride["pickupAt"] < "2027-05-15T06:00"

@@ -106,6 +106,9 @@ async def _list_covered_names(
 
 async def _resolve_destination(db: AsyncSession, name: str) -> tuple[str, list[str]]:
     """Return the display name of `name`, and the countries that a package must cover."""
+    name = (
+        name.removeprefix("the ") if gazetteer.is_holiday_area(name.removeprefix("the ")) else name
+    )
     if region_codes := gazetteer.list_region_country_codes(name):
         return name.title(), region_codes[:CORE_COUNTRY_COUNT]
     code = gazetteer.find_country_code(name, allow_typo=find_city(name) is None)

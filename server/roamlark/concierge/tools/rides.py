@@ -171,7 +171,8 @@ async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQu
     """Return Paris for "from the Louvre to the Eiffel Tower", wherever the user is."""
     ends = [end for end in (query.pickup, query.dropoff) if end]
     names = [end.text for end in ends if end.text]
-    airport_cities = list(filter(None, map(_find_airport_city, names)))
+    matches = [await _find_airport_city(db, name, context.default_city) for name in names]
+    airport_cities = list(filter(None, matches))
     if airport_cities:
         default_city = context.default_city
         is_reachable = default_city and (
@@ -189,14 +190,22 @@ async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQu
     return cities[0] if cities and is_certain else None
 
 
-def _find_airport_city(name: str) -> City | None:
-    """Return the city of "Lisbon airport" or "JFK"."""
+async def _find_airport_city(db: AsyncSession, name: str, default_city: City | None) -> City | None:
+    """Return the city of "Lisbon airport", "JFK" or "Heathrow"."""
     words = normalize_name(name).split()
     proper_name = " ".join(word for word in words if word not in airports.GENERIC_WORDS)
     if words[:1] != ["the"] and (airport := airports.find_large_airport(proper_name)):
         return find_nearest_city(airport)
-    is_city_airport = "airport" in words and is_well_known_destination(proper_name)
-    return find_city(proper_name) if is_city_airport else None
+    if is_well_known_destination(proper_name):
+        return find_city(proper_name) if "airport" in words else None
+    airport = airports.find_large_airport_by_name(name)
+    if airport is None or words[:1] == ["the"]:
+        return None
+    # "Liberty" and "Lincoln" are also local places.
+    area = await resolve_area(db, text=name, near=default_city) if default_city else None
+    if area and default_city and is_near_city(area, default_city):
+        return None
+    return find_city(f"{airport.city_name}, {airport.country_code}") or find_nearest_city(airport)
 
 
 def _convert_question(question: RideQuestion, hotel: Place | None) -> ToolProblemError:

@@ -138,7 +138,7 @@ def _resolve_date_range(match: Match, today: date) -> DateRange:
 
 def _resolve_relative_day(match: Match, today: date) -> DateRange:
     day_offset = -1 if match[0] == "yesterday" else len(re.findall("after|tomorrow", match[0]))
-    return today + timedelta(days=day_offset), None
+    return today + timedelta(days=day_offset, weeks="week" in match[0]), None
 
 
 def _resolve_weekday(match: Match, today: date) -> DateRange:

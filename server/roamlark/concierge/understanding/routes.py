@@ -7,6 +7,7 @@ from itertools import compress
 
 from roamlark.concierge.understanding.destinations import find_destination_span
 from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
+from roamlark.concierge.understanding.spelling import is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern
 from roamlark.concierge.understanding.utterance import (
     Span,
@@ -33,6 +34,8 @@ class RideTopic(StrEnum):
 
     OTHER_TRANSPORT = "other_transport"
     CANCELLATION = "cancellation"
+    AMENDMENT = "amendment"
+    SUMMARY = "summary"
     STATUS = "status"
     ROUND_TRIP = "round_trip"
     PER_PERSON = "per_person"
@@ -84,6 +87,8 @@ def extract_route(utterance: Utterance) -> Route:
     utterance.consume_all("rejected_location")
     utterance.consume_all("name_terminator")
     stop_name, hotel_name = (_extract_name(utterance, name) for name in ("via_stop", "own_hotel"))
+    # "When would we get there?" has no drop-off.
+    topics = [RideTopic.DURATION] if utterance.consume_all("arrival_question") else []
     departure_point = _extract_departure_point(utterance)
     pickup, dropoff = _extract_endpoints(utterance)
     if departure_point and (dropoff is None or dropoff.kind == EndpointKind.AIRPORT):
@@ -93,7 +98,7 @@ def extract_route(utterance: Utterance) -> Route:
     if any(end and end.kind == EndpointKind.HOTEL for end in (pickup, dropoff)):
         hotel_name = hotel_name or _extract_name(utterance, "hotel_apposition")
     city = _extract_city(utterance)
-    topics = [topic for topic in RideTopic if utterance.consume_all(f"ride_topic_{topic}")]
+    topics += [topic for topic in RideTopic if utterance.consume_all(f"ride_topic_{topic}")]
     has_name = pickup or dropoff or hotel_name or topics
     lone_name = None if has_name else _extract_name(utterance.copy(), "lone_name")
     is_value_by_clause = ["#" in clause for clause in _split_clauses(utterance)]
@@ -159,14 +164,29 @@ def _consume_name(utterance: Utterance, phrase_name: str, offset: int | None = N
     """Consume the first match, or the one at `offset`, whose `name` group can be a location."""
     for match in utterance.find_matches(phrase_name):
         span = match.span("name")
-        is_noise = all(is_common_word(word) or word.isdigit() for word in match["name"].split())
-        is_location = not is_noise or build_endpoint(utterance.get_source(span)).kind
-        if is_location and offset in (None, match.start()):
+        if offset in (None, match.start()) and _can_be_location(
+            match["name"], utterance.get_source(span)
+        ):
             # A name ends before "an", except that of Hoi An.
             span = max(span, find_destination_span(utterance, span[0], is_destination) or span)
             utterance.consume_span((match.start(), max(match.end(), span[1])))
             return span
     return None
+
+
+def _can_be_location(normalized_name: str, name: str) -> bool:
+    """Reject the words after "to" in "going to rain" and "send it to my wife"."""
+    words = normalized_name.split()
+    if build_endpoint(name).kind or contains_phrase(normalized_name, "anchor_centre"):
+        return True
+    if contains_phrase(normalized_name, "lone_companion"):
+        return False
+    is_vocabulary = (
+        len(words) == 1 and is_known_word(words[0]) and not get_term_pattern().search(words[0])
+    )
+    if is_vocabulary or all(is_common_word(word) or word.isdigit() for word in words):
+        return name.istitle() and (is_destination(name) or not is_common_word(words[0]))
+    return True
 
 
 def _split_clauses(utterance: Utterance) -> list[str]:

@@ -40,7 +40,7 @@ def classify_bare_number(request: ParsedRequest, state: DialogueState) -> Number
     if match := Utterance(request.utterance.text).consume_phrase("retracted_number"):
         is_party = int(match["count"]) == party_size
         return NumberMeaning.PARTY_SIZE if is_party else NumberMeaning.HOUR
-    if time is None or not 0 < abs(_get_minutes_to_hour(time, number)) <= MAX_CORRECTION_MINUTES:
+    if time is None or not _is_near_hour(time, number):
         return NumberMeaning.PARTY_SIZE
     is_party = party_size > 1 and 0 < abs(number - party_size) <= MAX_PARTY_CORRECTION
     return NumberMeaning.AMBIGUOUS if is_party else NumberMeaning.HOUR
@@ -49,6 +49,10 @@ def classify_bare_number(request: ParsedRequest, state: DialogueState) -> Number
 def ask_about_bare_number(request: ParsedRequest, state: DialogueState) -> Reply | None:
     number, time = request.bare_number, _get_last_time(state)
     is_ambiguous = classify_bare_number(request, state) == NumberMeaning.AMBIGUOUS
+    if request.utterance.contains("unitless_booking") and get_last_party_size(state) > 1:
+        # The parser reads "book it for 9" as a party, although this one is already known.
+        number = request.party_size
+        is_ambiguous = bool(time and number and _is_near_hour(time, number))
     if number is None or time is None or not is_ambiguous:
         return None
     hour = (time.hour + (time.minute + _get_minutes_to_hour(time, number)) // 60) % 24
@@ -69,6 +73,10 @@ def get_last_party_size(state: DialogueState) -> int:
 def _get_last_time(state: DialogueState) -> dt.time | None:
     query = state.last_query
     return query.schedule.get_clock_time() if isinstance(query, RideQuery | Visit) else None
+
+
+def _is_near_hour(time: dt.time, hour: int) -> bool:
+    return 0 < abs(_get_minutes_to_hour(time, hour)) <= MAX_CORRECTION_MINUTES
 
 
 def _get_minutes_to_hour(time: dt.time, hour: int) -> int:

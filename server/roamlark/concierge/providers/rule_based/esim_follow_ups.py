@@ -93,9 +93,9 @@ def continue_esim(
 def _has_other_subject(request: ParsedRequest, intent: Intent | None, state: DialogueState) -> bool:
     utterance, place = request.utterance, request.place
     is_listed_place = place.reference.position and state.listed_place_ids
-    is_visit = (
-        request.timing.times or request.party_change or place.location.near or is_listed_place
-    )
+    is_visit = request.timing.times or request.party_change or is_listed_place
+    if state.outline and utterance.contains("whole_trip") and utterance.contains("revision_verb"):
+        return True
     is_other_request = intent not in (None, Intent.FIND_PLACES, Intent.PLAN_TRIP)
     if is_visit or is_other_request or utterance.contains_any(*OTHER_SUBJECT_PHRASES):
         return True
@@ -133,7 +133,8 @@ def _are_words_explained(request: ParsedRequest, topics: list[EsimTopic]) -> boo
     extract_esim_topics(utterance)
     utterance.consume_all("esim_wording")
     if get_term_pattern().search(utterance.remaining) and (
-        GENERAL_TOPICS.issuperset(topics) or request.place.list_kinds()
+        GENERAL_TOPICS.issuperset(topics)
+        or (request.place.list_kinds() and not request.place.reference.is_pronoun)
     ):
         return False
     words = [word for word in utterance.list_unparsed_words() if not is_likely_destination(word[0])]

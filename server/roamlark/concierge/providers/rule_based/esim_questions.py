@@ -58,7 +58,10 @@ def extract_esim_topics(utterance: Utterance) -> list[EsimTopic]:
     topics = [topic for topic in EsimTopic if utterance.consume_all(f"esim_topic_{topic}")]
     # The apps in "is that enough for WhatsApp calls?" are no question of their own.
     implied_topics = (EsimTopic.APPS, EsimTopic.CALLS) if EsimTopic.AMOUNT in topics else ()
-    return [topic for topic in topics if topic not in implied_topics]
+    specific_topics = [
+        topic for topic in topics if topic not in (*implied_topics, EsimTopic.PURCHASE)
+    ]
+    return specific_topics or topics
 
 
 def answer_esim_topic(

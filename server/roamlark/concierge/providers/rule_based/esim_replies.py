@@ -27,7 +27,8 @@ def describe_offers(
     request: ParsedRequest, query: EsimQuery, result: EsimSearchResult, state: DialogueState
 ) -> Reply:
     names = [ARTICLE_PATTERN.sub("the ", name) for name in result.destinations]
-    trip = f"{describe_count(result.day_count, 'day')} in {join_list(names)}"
+    area = "worldwide" if names == ["Worldwide"] else f"in {join_list(names)}"
+    trip = f"{describe_count(result.day_count, 'day')} {area}"
     if not result.offers:
         if not result.covered_destinations:
             return Reply(f"I have no eSIM for {join_list(names, 'or')}.")
@@ -41,7 +42,7 @@ def describe_offers(
     if offer.data_gb < (query.min_data_gb or 0):
         rank = "the most data I have"
     party_size = request.party_size or state.find_party_size(request) or 1
-    is_coverage_question = request.utterance.contains("esim_coverage") and len(names) > 1
+    is_coverage_question = request.utterance.contains("esim_coverage") and state.esim_result
     is_party_news = party_size > 1 and (request.party_size or state.esim_result is None)
     answers = _list_answers(request, result)
     text = join_sentences(

@@ -55,6 +55,8 @@ def read_destination_names(request: ParsedRequest, state: DialogueState) -> list
             for name in names
             if is_likely_destination(name) or (is_named and is_destination(name))
         ]
+    if not names and utterance.contains("worldwide"):
+        return ["worldwide"]
     if not (names or request.utterance.contains("esim_request")) and state.is_awaiting_city:
         return list(filter(None, [read_city_answer(request)]))
     return names

@@ -14,6 +14,7 @@ from roamlark.concierge.providers.rule_based.wording import (
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -43,6 +44,9 @@ def describe_omissions(request: ParsedRequest, query: BaseModel, reply_text: str
         # A result called "Fireplace Grill" does not meet the condition "fireplace".
         quotations = QUOTATION_PATTERN.findall(reply_text)
         used_texts = [query.keyword, query.location.area, query.location.near, *quotations]
+    elif isinstance(query, RideQuery):
+        words = set(filterfalse(is_everyday_word, request.route.unexplained_words))
+        phrases = [text for text in phrases if not words.isdisjoint(normalize_name(text).split())]
     elif isinstance(query, TripQuery):
         phrases = [*_list_trip_conditions(request, arguments), *phrases]
 

@@ -57,6 +57,8 @@ GENERAL_TOPICS = {
     RideTopic.WAIT,
     RideTopic.BOOKING,
 }
+# The "later" in "can I change it later?" changes nothing.
+HYPOTHETICAL_TOPICS = {RideTopic.AMENDMENT, RideTopic.CANCELLATION}
 # A ride that explains all their words, such as "driver" or "book", outranks these.
 WEAKER_INTENTS = (None, Intent.FIND_PLACES, Intent.BOOK_TABLE)
 MAX_UNEXPLAINED_WORD_COUNT = 2
@@ -87,7 +89,7 @@ def continue_ride(
     )
     if (is_revision and not utterance.contains("ride_noun")) or not _is_about_ride(request, intent):
         return None
-    if _has_change(request) and RideTopic.CANCELLATION not in request.route.topics:
+    if _has_change(request) and HYPOTHETICAL_TOPICS.isdisjoint(request.route.topics):
         query = build_ride_query(request, state)
         if query != ride or not request.route.topics:
             return query
@@ -110,7 +112,9 @@ def _has_change(request: ParsedRequest) -> bool:
 
 def _is_about_ride(request: ParsedRequest, intent: Intent | None) -> bool:
     route, utterance = request.route, request.utterance
-    if intent == Intent.BOOK_RIDE:
+    if intent == Intent.BOOK_RIDE or (
+        RideTopic.SUMMARY in route.topics and not route.unexplained_words
+    ):
         return True
     if intent not in WEAKER_INTENTS or route.has_place_term or _has_other_subject(request):
         return False

@@ -18,6 +18,7 @@ from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import (
     RideTopic,
 )
+from roamlark.rides.locations import UNNAMED_STATION_PATTERN
 from roamlark.rides.quote_schemas import RideLocationKind
 from roamlark.rides.rules import CHECK_IN_TIME
 from roamlark.trip_planner.wording import describe_count
@@ -65,6 +66,8 @@ def describe_ride_problem(request: ParsedRequest, ride: RideQuery, problem: Prob
     missing_end = ends.get(problem.problem)
     if missing_end and missing_end.kind == RideLocationKind.HOTEL:
         text = get_fixed_reply("ride_hotel_required").text
+    elif missing_end and UNNAMED_STATION_PATTERN.fullmatch(missing_end.text or ""):
+        text = get_fixed_reply("ride_station_required").text
     elif problem.problem == ProblemCode.TIME_REQUIRED:
         is_landing = ride.time_kind == "flight_at" and is_airport(ride.pickup)
         text = get_fixed_reply(
@@ -104,6 +107,9 @@ def _answer_topic(topic: RideTopic, ride: RideQuery, quote: RideQuote) -> str:
             return f"About {drive} without traffic, so you’d be there by {quote.arrival_at:%H:%M}."
         case RideTopic.WAIT:
             return f"The pickup is {pickup_time}, from {quote.pickup}, once you tap Book."
+        case RideTopic.SUMMARY:
+            party = spell_number(ride.passenger_count)
+            return f"A car for {party} from {quote.pickup} to {quote.dropoff}, {pickup_time}."
         case RideTopic.MARGIN:
             plan = ", ".join(filter(None, [f"You’d leave {pickup_time}", describe_margin(ride)]))
             return f"{plan}. {_get_fixed_answer(topic)}"

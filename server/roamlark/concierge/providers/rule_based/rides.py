@@ -64,11 +64,9 @@ def _select_base_ride(request: ParsedRequest, state: DialogueState) -> RideQuery
     new_ride = _build_trip_ride(request, state)
     if previous and not request.route.city:
         new_ride.passenger_count = previous.passenger_count
-    if read_dropoff_stop(request, state) and state.discussed_date not in (
-        None,
-        state.local_time.date(),
-    ):
-        new_ride.schedule = Schedule(date=state.discussed_date)
+    if state.outline and read_dropoff_stop(request, state):
+        date = state.discussed_date or state.outline.list_dates()[0]
+        new_ride.schedule = Schedule(date=date if date > state.local_time.date() else None)
     is_about_last_ride = previous and request.utterance.contains("ride_reference")
     if isinstance(visit, Visit) and not is_about_last_ride:
         new_ride.passenger_count = min(

@@ -30,6 +30,7 @@ from roamlark.concierge.understanding.times import (
 )
 
 VISIT_MINUTES = 90
+LANDING_MINUTES = 120
 # The minutes from a time in each role to the visit. The first role that a message has applies.
 VISIT_OFFSETS_BY_ROLE: dict[TimeRole | None, int] = {
     TimeRole.MEAL: 0,
@@ -109,6 +110,8 @@ def update_schedule(
         # "We have tickets for 9:15" is the visit itself, unless the visit is to come before it.
         utterance = request.utterance
         is_visit = utterance.contains("entry_word") and not utterance.contains("visit_before_event")
+        if offsets_by_role is VISIT_OFFSETS_BY_ROLE and mention.role == TimeRole.ARRIVAL:
+            return _shift_schedule(schedule, LANDING_MINUTES * utterance.contains("landing"))
         return _shift_schedule(schedule, 0 if is_visit else offsets_by_role[mention.role])
     if timing.offset and (timing.offset.minutes or not new_date):
         return Schedule(minutes_from_now=min(timing.offset.minutes, MAX_MINUTES_FROM_NOW))

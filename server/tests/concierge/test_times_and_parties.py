@@ -1,0 +1,110 @@
+"""Dates, times and party sizes, alone and as changes to a table. It is Friday 14 May 2027."""
+
+from datetime import date, time
+
+import pytest
+
+from roamlark.concierge.providers.rule_based.actions import choose_action
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch
+from roamlark.concierge.tools.schedule import Schedule
+from roamlark.concierge.understanding.parser import parse_request
+from roamlark.concierge.understanding.times import TimeRole
+from roamlark.places.categories import Category
+from tests.fixtures.api import START_TIME
+
+TODAY = START_TIME.date()
+TABLE = PlaceSearch(
+    categories=[Category.RESTAURANT],
+    schedule=Schedule(date=date(2027, 5, 27), time=time(19)),
+    party_size=4,
+    is_table_request=True,
+)
+
+
+def change_table(text):
+    state = DialogueState(START_TIME, last_query=TABLE, answered_queries=[TABLE], search=TABLE)
+    return choose_action(parse_request(text, TODAY), state)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("not 7, 8", time(20)),
+        ("at 8, no wait, 9", time(21)),
+        ("can we push it to 8", time(20)),
+        ("an hour and a half later", time(20, 30)),
+        ("no, quarter to", time(18, 45)),
+        ("my show ends at 9 so make it 9:45", time(21, 45)),
+        ("friday evening instead", time(19)),
+        ("we're 5 now", time(19)),
+    ],
+)
+def test_time_of_a_table_after_a_follow_up(text, expected):
+    assert change_table(text).schedule.time == expected
+
+
+@pytest.mark.parametrize("text", ["the day after", "sorry, I meant Friday", "push it back a day"])
+def test_new_day_is_relative_to_the_tables_date(text):
+    assert change_table(text).schedule.date == date(2027, 5, 28)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("two more people", 6),
+        ("my sister's coming too", 5),
+        ("Paul can't come", 3),
+        ("not 4, 6", 6),
+    ],
+)
+def test_party_changes_relative_to_the_table(text, expected):
+    assert change_table(text).party_size == expected
+
+
+def test_number_that_fits_the_hour_and_the_party_offers_both():
+    new_time, new_party = map(change_table, change_table("make it 6").suggestions)
+
+    assert (new_time.schedule.time, new_party.party_size) == (time(18), 6)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("flight at 10, leave at 7", [TimeRole.FLIGHT, TimeRole.DEPARTURE]),
+        ("meeting at 6 so a car at 5:15", [TimeRole.APPOINTMENT, TimeRole.PICKUP]),
+        ("taxi to the airport by 6", [TimeRole.DEADLINE]),
+        ("leave the hotel by 6", [TimeRole.DEPARTURE]),
+    ],
+)
+def test_time_takes_the_role_of_the_nearest_cue(text, expected):
+    assert [mention.role for mention in parse_request(text, TODAY).timing.times] == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("me, my wife and our two kids", 4),
+        ("five of us plus a baby", 6),
+        ("six of us, 2 adults and 4 kids", 6),
+        ("two couples", 4),
+    ],
+)
+def test_party_is_the_sum_of_its_members(text, expected):
+    assert parse_request(text, TODAY).party_size == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "start", "end"),
+    [
+        ("a week on monday at 8", date(2027, 5, 24), None),
+        ("mid june", date(2027, 6, 15), None),
+        ("easter sunday", date(2028, 4, 16), None),
+        ("3rd to 5th", date(2027, 6, 3), date(2027, 6, 5)),
+        ("friday to sunday next week", date(2027, 5, 21), date(2027, 5, 23)),
+    ],
+)
+def test_indirect_dates(text, start, end):
+    mention = parse_request(text, TODAY).timing.date
+
+    assert (mention.start, mention.end) == (start, end)
