@@ -42,7 +42,7 @@ async def test_compound_is_looked_for_in_every_category(chat, create_place):
     [
         ("coworking or a bar tomorrow", "I couldn’t search by “coworking”."),
         ("somewhere to watch the sunset with a drink", "I couldn’t search by “sunset”."),
-        ("taxi to the airport with a surfboard", "I couldn’t take “surfboard” into account."),
+        ("taxi to the airport with a kayak", "I couldn’t take “kayak” into account."),
     ],
 )
 async def test_unused_words_are_reported(chat, create_place, text, expected):
