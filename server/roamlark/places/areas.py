@@ -45,7 +45,7 @@ async def resolve_area(
 ) -> Area | None:
     """Resolve text such as "Porto", "Soho, London" or "the Louvre". `near` breaks ties."""
     entries = list_named_entries(text)
-    major_city = _build_entry_area(entries[0]) if entries and _is_major_city(entries[0]) else None
+    major_city = _build_entry_area(entries[0]) if entries and is_major_city(entries[0]) else None
     if major_city and (near is None or _is_local(major_city, near)):
         return major_city
 
@@ -70,7 +70,7 @@ async def resolve_area(
     return areas[0] if areas else None
 
 
-def _is_major_city(entry: City) -> bool:
+def is_major_city(entry: City) -> bool:
     is_famous = entry.name_count >= MAJOR_CITY_NAME_COUNT
     return entry.parent_id is None and (is_famous or entry.population >= MAJOR_CITY_POPULATION)
 

@@ -16,6 +16,7 @@ class ProblemCode(StrEnum):
     POSITION_UNKNOWN = "position_unknown"
     LOCATION_NOT_FOUND = "location_not_found"
     LOCATION_NOT_COVERED = "location_not_covered"
+    LOCATION_IN_OTHER_CITY = "location_in_other_city"
     COUNTRY_HAS_SEVERAL_CITIES = "country_has_several_cities"
     AIRPORT_REQUIRED = "airport_required"
     PLACE_NOT_FOUND = "place_not_found"

@@ -22,6 +22,7 @@ from roamlark.concierge.understanding.gazetteer import (
     find_misspelt_city,
     is_country_or_region,
     is_holiday_area,
+    is_well_known_destination,
     separate_trailing_city,
 )
 from roamlark.concierge.understanding.spelling import is_everyday_word
@@ -34,9 +35,10 @@ from roamlark.places.areas import (
     PLACE_RADIUS_METERS,
     Area,
     AreaKind,
+    is_major_city,
     resolve_area,
 )
-from roamlark.places.cities import City, find_nearest_city
+from roamlark.places.cities import City, find_nearest_city, get_city
 from roamlark.places.coverage import is_city_covered
 from roamlark.places.models import Place
 from roamlark.places.named_places import find_named_place
@@ -117,12 +119,45 @@ async def _find_area_scope(
     if location.area is None:
         return None
     try:
-        return await _resolve_area_scope(db, context, location.area)
+        scope = await _resolve_area_scope(db, context, location.area)
     except ToolProblemError as error:
         is_unknown = error.problem.problem == ProblemCode.LOCATION_NOT_FOUND
         if is_unknown and context.default_city and not location.is_area_uncertain:
             return None
         raise
+    confirmed_scope = await _confirm_city(db, context, scope, location.area)
+    if confirmed_scope is None and location.is_area_uncertain:
+        raise ToolProblemError(ProblemCode.LOCATION_NOT_FOUND, subject=location.area)
+    return confirmed_scope
+
+
+async def leaves_active_city(
+    db: AsyncSession, context: TurnContext, target: HasCoordinates
+) -> bool:
+    """Whether `target` is neither in the covered city under discussion nor on a trip."""
+    city = context.default_city
+    trip_cities = [get_city(item.id) for trip in context.trips for item in trip.itinerary.cities]
+    if city is None or any(_are_close(item, target) for item in [city, *trip_cities]):
+        return False
+    return await is_city_covered(db, city_id=city.id)
+
+
+async def _confirm_city(
+    db: AsyncSession, context: TurnContext, scope: Scope, name: str
+) -> Scope | None:
+    """In London, "Camden" is not the town in New Jersey, nor "Chinatown" the one in New York."""
+    city = context.default_city
+    names_city = "," in name or is_well_known_destination(name) or separate_trailing_city(name)
+    if city is None or names_city or not await leaves_active_city(db, context, scope.city):
+        return scope
+    if scope.center is None:
+        is_notable = is_major_city(scope.city) or await is_city_covered(db, city_id=scope.city.id)
+        is_domestic = scope.city.country_code == city.country_code
+        return scope if is_notable or is_domestic else None
+    if not await is_city_covered(db, city_id=scope.city.id):
+        return None
+    options = [f"In {name}, {scope.city.name}", f"In {city.name}"]
+    raise ToolProblemError(ProblemCode.LOCATION_IN_OTHER_CITY, subject=name, options=options)
 
 
 def _build_default_scope(context: TurnContext, city: City) -> Scope:
@@ -181,6 +216,8 @@ async def _find_point_scope(
         return _build_place_scope(place) if place else None
     if location.near:
         scope = await _find_named_scope(db, location.near, city)
+        if scope and not location.area:
+            scope = await _confirm_city(db, context, scope, location.near)
         return scope or _find_airport_scope(context, location.near, city)
     if location.near_place_id and (place := await db.get(Place, location.near_place_id)):
         return _build_place_scope(place)
@@ -204,8 +241,8 @@ async def _find_local_namesake_scope(
     db: AsyncSession, name: str, area: Area, city: City | None
 ) -> Scope | None:
     """In Porto, "Ribeira" is the quay and not the Spanish town. Only a major city outranks it."""
-    is_major_city = area.kind == AreaKind.CITY and area.city.population >= MAJOR_CITY_POPULATION
-    if city is None or is_major_city or _are_close(area.city, city):
+    is_large_city = area.kind == AreaKind.CITY and area.city.population >= MAJOR_CITY_POPULATION
+    if city is None or is_large_city or _are_close(area.city, city):
         return None
     # Many restaurants are named after a town or a famous district, so only a sight outranks those.
     is_covered = await is_city_covered(db, city_id=area.city.id)

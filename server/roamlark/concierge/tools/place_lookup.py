@@ -13,6 +13,7 @@ from roamlark.concierge.tools.locations import (
     Location,
     Scope,
     get_local_position,
+    leaves_active_city,
     resolve_scope,
 )
 from roamlark.concierge.tools.place_facts import (
@@ -25,6 +26,7 @@ from roamlark.concierge.tools.place_facts import (
 from roamlark.concierge.tools.place_kinds import find_kind_term, find_place_of_kind
 from roamlark.concierge.tools.place_matches import RESULT_COUNT
 from roamlark.concierge.tools.place_search_schemas import Categories, Visit
+from roamlark.concierge.tools.plan_defaults import add_arrival_date
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
 from roamlark.concierge.understanding.spelling import is_everyday_word
 from roamlark.concierge.understanding.terms import is_generic_name
@@ -73,6 +75,7 @@ class Approach(BaseModel):
 class PlaceLookupResult(BaseModel):
     place: PlaceFacts
     city: str
+    is_in_other_city: bool = False
     district: str | None = None
     address: str | None = None
     description: str | None = None
@@ -100,10 +103,19 @@ async def get_place(
     places, unknown_names = await _find_places(db, lookup, center)
     if not places:
         raise ToolProblemError(ProblemCode.PLACE_NOT_FOUND, subject=lookup.name or "that place")
+    city = find_nearest_city(places[0])
+    is_elsewhere = (
+        lookup.name and not lookup.location.area and await leaves_active_city(db, context, city)
+    )
+    if is_elsewhere and not _is_distinctive(str(lookup.name), places[0]):
+        options = [f"Tell me about {places[0].name} in {city.name}"]
+        raise ToolProblemError(
+            ProblemCode.PLACE_NOT_FOUND, subject=str(lookup.name), options=options
+        )
 
-    context.discussed_city = find_nearest_city(places[0])
+    context.discussed_city = city
     local_now = context.now.astimezone(ZoneInfo(places[0].time_zone))
-    moment = resolve_schedule(lookup.schedule, local_now)
+    moment = resolve_schedule(add_arrival_date(context, lookup.schedule, city), local_now)
     is_table = lookup.is_table_request
     add_places_card(
         context, places, moment, party_size=lookup.party_size, is_table_request=is_table
@@ -111,10 +123,17 @@ async def get_place(
     duration = get_visit_duration(is_table)
     result, *others = (_build_result(place, moment, duration, context.now) for place in places)
     result.others, result.unknown_names = others, unknown_names
+    result.is_in_other_city = bool(is_elsewhere)
     result.approach = _build_approach(places[0], lookup.location, scope) if scope else None
     if position := get_local_position(context, places[0]):
         result.nearest_name = min(places, key=partial(compute_distance_meters, position)).name
     return result
+
+
+def _is_distinctive(name: str, place: Place) -> bool:
+    """There is one Louvre, but many cities have a natural history museum."""
+    key = build_name_key(name)
+    return key == build_name_key(place.name) or not all(map(is_everyday_word, key.split()))
 
 
 def _build_approach(place: Place, location: Location, scope: Scope) -> Approach | None:

@@ -20,11 +20,16 @@ from roamlark.concierge.tools.place_facts import (
 )
 from roamlark.concierge.tools.place_matches import RESULT_COUNT, find_best_matches
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch, PlaceSearchResult
-from roamlark.concierge.tools.plan_defaults import select_trip_day
+from roamlark.concierge.tools.plan_defaults import (
+    add_arrival_date,
+    find_arrival_date,
+    select_trip_day,
+)
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.places import search as catalogue
 from roamlark.places.categories import Category
+from roamlark.places.cities import City
 from roamlark.places.hours import OpenState
 from roamlark.places.models import Place
 
@@ -39,7 +44,10 @@ async def search_places(
     select_trip_day(context, search.schedule.date)
     scope = await resolve_scope(db, context, search.location)
     local_now = context.now.astimezone(ZoneInfo(scope.city.time_zone))
-    moment = resolve_schedule(search.schedule, local_now)
+    schedule = search.schedule
+    if schedule.get_clock_time():
+        schedule = add_arrival_date(context, schedule, scope.city)
+    moment = resolve_schedule(schedule, local_now)
     if search.is_table_request and moment.start is None:
         await require_coverage(db, scope.city)
         context.discussed_city = scope.city
@@ -80,8 +88,15 @@ async def search_places(
         unresolved_location=scope.unresolved_name,
         nearest_place_id=_find_nearest_place_id(shown_places, scope, context),
         has_more=len(places) > RESULT_COUNT,
+        is_user_away=_is_user_away(context, scope.city),
         is_position_known=context.position is not None,
     )
+
+
+def _is_user_away(context: TurnContext, city: City) -> bool:
+    if context.position:
+        return get_local_position(context, city) is None
+    return find_arrival_date(context, city) is not None
 
 
 def _find_nearest_place_id(places: list[Place], scope: Scope, context: TurnContext) -> str | None:

@@ -80,3 +80,5 @@ class PlaceSearchResult(BaseModel):
     """Of `places`, the nearest to the centre of the search, or else to the user."""
     has_more: bool = False
     is_position_known: bool = False
+    is_user_away: bool = False
+    """Whether the user is elsewhere, so that it does not matter what is open now."""

@@ -1,11 +1,13 @@
 """The city and hotel that the user's trips imply for a request."""
 
+from datetime import date
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.context import TurnContext
-from roamlark.concierge.tools.schedule import ONE_DAY, DayInput, resolve_day
+from roamlark.concierge.tools.schedule import ONE_DAY, DayInput, Schedule, resolve_day
 from roamlark.concierge.trips import Trip, get_local_time
-from roamlark.places.cities import get_city
+from roamlark.places.cities import City, find_nearest_city, get_city
 from roamlark.places.models import Place
 from roamlark.trip_planner.itinerary import Day
 
@@ -41,3 +43,19 @@ def select_trip_day(context: TurnContext, day_input: DayInput | None) -> None:
     if previous_day and city and previous_day.city.id == city.id != day.city.id:
         day = previous_day
     context.discussed_city, context.trip_day = get_city(day.city.id), day
+
+
+def find_arrival_date(context: TurnContext, city: City) -> date | None:
+    """Return the first day of a trip to `city`, unless the user is already there."""
+    if context.position and find_nearest_city(context.position) == city:
+        return None
+    days = (day for trip in context.trips for day in trip.list_remaining_days(context.now))
+    day = next((day for day in days if day.city.id == city.id), None)
+    return day.date if day and day.date > get_local_time(day, context.now).date() else None
+
+
+def add_arrival_date(context: TurnContext, schedule: Schedule, city: City) -> Schedule:
+    """Before a trip, "breakfast" or "when does it open?" is not about today."""
+    if schedule.date or schedule.minutes_from_now is not None:
+        return schedule
+    return schedule.model_copy(update={"date": find_arrival_date(context, city)})

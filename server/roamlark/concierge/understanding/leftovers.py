@@ -32,6 +32,7 @@ def read_leftovers(utterance: Utterance, conditions: list[str]) -> Leftovers:
             utterance.get_source(span)
             for span in unknown_spans
             if personal_offsets.isdisjoint(range(*span))
+            and not utterance.has_prefix(span[0], "negation_prefix")
             and not any(span[0] in clause for clause in side_clauses)
         ],
         compound=_find_compound(utterance, kind_spans, conditions),

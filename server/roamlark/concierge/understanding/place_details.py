@@ -38,9 +38,9 @@ def extract_place_details(utterance: Utterance) -> PlaceDetails:
     compared_names = questions.extract_compared_names(utterance.copy())
     utterance.consume_all("table_word")
     name = name or extract_place_name(utterance, "venue")
-    for phrase_name in ("meal_as_time", "impersonal_pronoun"):
+    is_indoor = any(utterance.find_matches("indoors"))
+    for phrase_name in ("meal_as_time", "impersonal_pronoun", "indoors"):
         utterance.consume_all(phrase_name)
-    is_indoor = bool(utterance.consume_all("indoors"))
     description = None if name else questions.find_description(utterance)
     possible_name = find_possible_name(utterance)
     unchecked_matches += utterance.consume_all("unchecked_condition")

@@ -14,7 +14,11 @@ def explain_card(
     name = _find_general_reply_name(request, intent, state)
     has_card = state.last_query and not state.problem
     if name is None and has_card and request.utterance.contains("save_request"):
-        name = "save_trip" if state.follows_trip_answer else "save_place"
+        name = (
+            "save_trip"
+            if state.follows_trip_answer or request.utterance.contains("trip_to_save")
+            else "save_place"
+        )
     return get_fixed_reply(name) if name else None
 
 

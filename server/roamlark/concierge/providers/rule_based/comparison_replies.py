@@ -56,7 +56,7 @@ def describe_top_place(ranking: Ranking, place: PlaceFacts, listed: list[PlaceFa
     if ranking == Ranking.BEST:
         return "I have no ratings to go on, but this is the closest match."
     places = list_top_places(listed, ranking) or [place]
-    return f"{_describe_group(item.name for item in places)} {RANKING_LABELS[ranking]}."
+    return f"{_describe_group(map(describe_priced_place, places))} {RANKING_LABELS[ranking]}."
 
 
 def _describe_topic(topic: QuestionTopic, results: list[PlaceLookupResult]) -> str:

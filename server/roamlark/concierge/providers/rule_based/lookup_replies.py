@@ -8,6 +8,7 @@ from roamlark.concierge.providers.rule_based.comparison_replies import (
     describe_top_place,
 )
 from roamlark.concierge.providers.rule_based.lookups import list_asked_terms
+from roamlark.concierge.providers.rule_based.shown_places import list_top_places
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import (
     Reply,
@@ -52,11 +53,13 @@ def describe_place(
     is_booking = request.utterance.contains_any("booking_verb", "table_request")
     if lookup.is_table_request and (is_booking or not choice):
         return _describe_table(lookup, result)
-    if choice and question.is_empty and ranking != Ranking.BEST:
-        question = replace(question, topics=[QuestionTopic.HOURS])
-    return Reply(
-        join_sentences(choice, _answer_question(question, lookup, result)), PLACE_SUGGESTIONS
-    )
+    answer = _answer_question(question, lookup, result)
+    is_only_choice = question.is_empty or question.topics == [QuestionTopic.HOURS]
+    if ranking and ranking != Ranking.BEST and is_only_choice:
+        is_tied = len(list_top_places(state.shown_places.list_last(), ranking)) > 1
+        answer = sentences.describe_hours(result, subject=None if is_tied else "It")
+    city_note = f"That’s in {result.city}." if result.is_in_other_city else None
+    return Reply(join_sentences(city_note, choice, answer), PLACE_SUGGESTIONS)
 
 
 def _read_question(request: ParsedRequest, *names: str | None) -> sentences.Question:

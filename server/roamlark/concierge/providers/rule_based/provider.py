@@ -24,6 +24,7 @@ UNKNOWN_NAME_PROBLEMS = (
     ProblemCode.PLACE_NOT_FOUND,
     ProblemCode.LOCATION_NOT_FOUND,
     ProblemCode.LOCATION_NOT_COVERED,
+    ProblemCode.LOCATION_IN_OTHER_CITY,
 )
 TOOL_NAMES_BY_ARGUMENTS_TYPE = {tool.arguments_type: name for name, tool in TOOLS_BY_NAME.items()}
 

@@ -90,4 +90,4 @@ def _describe_problem(request: ParsedRequest, query: BaseModel, problem: Problem
     if problem.problem != ProblemCode.PLACE_NOT_FOUND:
         return Reply(text, problem.options)
     is_table = isinstance(query, PlaceLookup) and query.is_table_request
-    return Reply(text, ["Find another table" if is_table else "Things to see"])
+    return Reply(text, [*problem.options, "Find another table" if is_table else "Things to see"])

@@ -27,6 +27,7 @@ MAX_SAME_MEAL_HOURS = 3
 UNUSABLE_LOCATION_PROBLEMS = (
     ProblemCode.LOCATION_NOT_FOUND,
     ProblemCode.LOCATION_NOT_COVERED,
+    ProblemCode.LOCATION_IN_OTHER_CITY,
     ProblemCode.AIRPORT_REQUIRED,
 )
 
@@ -97,7 +98,9 @@ def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueSt
         return new.model_copy(update={"schedule": visit.schedule, "party_size": visit.party_size})
 
     is_sequel = state.is_mid_message or utterance.contains_any("sequence_word", "beforehand")
-    is_about_here = state.is_user_in_city and utterance.contains("nearest")
+    is_about_here = state.is_user_in_city and (
+        utterance.contains("nearest") or visit is not state.last_query
+    )
     is_near = mention.is_near_reference or (mention.wants_nearest and not is_about_here)
     is_linked = previous and utterance.contains_any("continuation", "replacement")
     if not (is_sequel or is_near or is_linked or utterance.contains("locative")):
@@ -178,7 +181,7 @@ def _keeps_subject(
     if place.is_indoor and not place.terms:
         return is_same_family or not utterance.contains("place_request")
     # "With a view" narrows a search for restaurants, but "we want to see the view" is a new one.
-    if not is_same_family and STANDALONE_TAGS.intersection(new.tags):
+    if not is_same_family and STANDALONE_TAGS.intersection(term.tag for term in place.list_terms()):
         return serves_food(previous) and not utterance.contains("own_activity")
     return serves_food(previous) or FOOD_ONLY_TAGS.isdisjoint(new.tags)
 

@@ -6,7 +6,7 @@ from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.understanding.quantities import Price, convert_amount_to_price
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
-from roamlark.places.categories import SIGHT_CATEGORIES
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.tags import (
     CUISINE_TAGS,
     DISH_TAGS,
@@ -42,6 +42,8 @@ def read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
         foods = [term for term in foods if term.tag != "local"]
     if (foods or kinds) and (request.utterance.contains("child_subject") or request.party_size):
         feature_tags.discard("family_friendly")
+    if place.list_categories() == [Category.VIEWPOINT] and not serves_food(base):
+        feature_tags.discard("view")
     excluded_tags = {*base.excluded_tags, *negated_tags} - (waived_tags - AVOIDABLE_FEATURE_TAGS)
     subject: dict[str, Any] = {
         "tags": sorted({*base.tags, *feature_tags} - negated_tags),

@@ -61,7 +61,7 @@ def describe_search(
         "That’s as cheap as it gets." if is_cheapest else None,
         _describe_matches(search, result),
         _describe_unknown_prices(search, result),
-        _describe_hours(search, result.places, when),
+        _describe_hours(search, result.places, when) if when or not result.is_user_away else None,
         ambience_note,
         _describe_unused_budget(request),
         _describe_unchecked_conditions(request),

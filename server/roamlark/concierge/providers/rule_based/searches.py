@@ -86,7 +86,9 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
     place = request.place
     previous = get_previous_search(state)
     if previous and state.search and state.is_awaiting_city and (area := read_city_answer(request)):
-        is_other_city = state.is_awaiting(ProblemCode.LOCATION_NOT_COVERED)
+        is_other_city = state.is_awaiting(
+            ProblemCode.LOCATION_NOT_COVERED, ProblemCode.LOCATION_IN_OTHER_CITY
+        )
         location = Location(area=area, near=None if is_other_city else state.search.location.near)
         return _apply_request(previous, request, state).model_copy(update={"location": location})
     if previous and (airport_name := _read_airport_answer(request, state)):

@@ -58,9 +58,7 @@ def _find_partial_name(request: ParsedRequest, state: DialogueState) -> tuple[st
     for place_id in state.listed_place_ids if name else []:
         place_words = build_name_key(state.place_names_by_id[place_id]).split()
         other_words = " ".join(word for word in place_words if word not in words)
-        has_article = (name or "").lower().startswith("the ")
-        is_clear = request.place.reference.name or has_article or is_generic_name(other_words)
-        if name and words.issubset(place_words) and is_clear:
+        if name and words.issubset(place_words) and is_generic_name(other_words):
             return place_id, name
     return None
 

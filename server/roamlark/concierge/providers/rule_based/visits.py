@@ -12,6 +12,7 @@ from roamlark.concierge.providers.rule_based.stop_references import (
     find_numbered_stop_name,
     find_stop_name_of_kind,
 )
+from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.locations import Anchor, Location
 from roamlark.concierge.tools.place_kinds import find_kind_term
 from roamlark.concierge.tools.place_lookup import PlaceLookup
@@ -19,6 +20,7 @@ from roamlark.concierge.tools.place_search_schemas import (
     PlaceSearch,
     Visit,
 )
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.understanding.names import extract_place_name
 from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -131,7 +133,10 @@ def _is_near_last_place(request: ParsedRequest, state: DialogueState) -> bool:
     # After a search in Asakusa, "there" is Asakusa.
     is_area = isinstance(state.last_query, PlaceSearch) and state.last_query.location.area
     is_there = utterance.contains("locative") and not (request.place.topics or is_area)
-    is_near = mention.wants_nearest or is_there
+    # After a ride or an eSIM, "nearby" is near the user again.
+    is_near = is_there or (
+        mention.wants_nearest and not isinstance(state.last_query, RideQuery | EsimQuery)
+    )
     return has_last_place and is_near and QuestionTopic.DISTANCE not in request.place.topics
 
 
