@@ -66,8 +66,10 @@ const CurrentTripCard = ({ trip }) => {
             />
           )}
         </View>
+        {/* A draft's days overflow a phone's screen, so its action precedes them. */}
+        {!trip.isProposal && <TripActions trip={trip} />}
         <TripDayList trip={trip} />
-        <TripActions trip={trip} />
+        {trip.isProposal && <TripActions trip={trip} />}
       </View>
     </Card>
   );
