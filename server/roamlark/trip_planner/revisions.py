@@ -75,6 +75,14 @@ class MoveStop(RequestModel):
     start_range: TimeRange | None = None
 
 
+class ExchangeStops(RequestModel):
+    """Two stops take each other's day and, as nearly as possible, time."""
+
+    kind: Literal["exchange_stops"] = "exchange_stops"
+    first_stop: StopSelector
+    second_stop: StopSelector
+
+
 class ResizeStop(RequestModel):
     kind: Literal["resize_stop"] = "resize_stop"
     stop: StopSelector
@@ -174,6 +182,7 @@ Revision = Annotated[
     | RemoveStop
     | AddPlace
     | MoveStop
+    | ExchangeStops
     | ResizeStop
     | LimitStops
     | ClearTime

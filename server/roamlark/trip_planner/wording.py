@@ -31,6 +31,7 @@ LABEL_PLURALS: dict[str, str] = {
     **{
         tag: f"{tag}s"
         for tag in (
+            "aquarium",
             "bridge",
             "castle",
             "garden",

@@ -1,7 +1,7 @@
 """Finds the cities and countries of a message, in order."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass, replace
 
 from roamlark.concierge.understanding.gazetteer import (
@@ -15,7 +15,10 @@ from roamlark.concierge.understanding.quantities import Duration
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.concierge.understanding.utterance import Match, Span, Utterance, contains_phrase
 from roamlark.concierge.understanding.vocabulary import get_words
+from roamlark.core.geometry import compute_distance_meters
+from roamlark.places.cities import find_city
 
+MAX_SUBURB_METERS = 20_000
 MAX_NAME_WORD_COUNT = 4
 WORD_PATTERN = re.compile(r"(?<!\S)[^\W\d]+(?!\S)")
 WORD_RUN_PATTERN = re.compile(rf"[^\W\d]+(?: [^\W\d]+){{0,{MAX_NAME_WORD_COUNT - 1}}}(?!\S)")
@@ -63,6 +66,15 @@ def extract_destinations(utterance: Utterance) -> list[Destination]:
         extract_known_destinations(utterance)
         or _extract_unknown_destination(utterance)
         or extract_known_destinations(with_origin)
+    )
+
+
+def is_near_city(name: str, city_names: Iterable[str]) -> bool:
+    """Whether `name` is a district or a suburb of one of the cities, as Brooklyn is of New York."""
+    place = find_city(name)
+    return place is not None and any(
+        0 < compute_distance_meters(place, city) <= MAX_SUBURB_METERS
+        for city in filter(None, map(find_city, city_names))
     )
 
 

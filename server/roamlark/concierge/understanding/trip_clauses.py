@@ -69,13 +69,17 @@ class TripClause:
 
 @lru_cache(CLAUSE_CACHE_SIZE)
 def parse_trip_clauses(
-    text: str, today: date, trip_dates: tuple[date, ...], stops: tuple[OutlineStop, ...]
+    text: str, today: date, trip_days: tuple[tuple[date, str], ...], stops: tuple[OutlineStop, ...]
 ) -> tuple[TripClause, ...]:
-    dates = DateContext(today, trip_dates)
+    """`trip_days` holds the date and the city name of each day."""
+    dates = DateContext(today, [date for date, _ in trip_days])
+    city_names = {name for _, name in trip_days}
     utterance = Utterance(text)
     mentions = extract_stop_mentions(utterance, stops)
     named_stops = list(dict.fromkeys(stop for mention in mentions for stop in mention.stops))
-    return tuple(_parse_clause(part, dates, named_stops) for part in _split_text(utterance))
+    return tuple(
+        _parse_clause(part, dates, named_stops, city_names) for part in _split_text(utterance)
+    )
 
 
 def _split_text(utterance: Utterance) -> list[str]:
@@ -87,7 +91,9 @@ def _split_text(utterance: Utterance) -> list[str]:
     return [part for part in parts if any(map(str.isalnum, part))] or [utterance.text]
 
 
-def _parse_clause(text: str, dates: DateContext, stops: Sequence[OutlineStop]) -> TripClause:
+def _parse_clause(
+    text: str, dates: DateContext, stops: Sequence[OutlineStop], city_names: set[str]
+) -> TripClause:
     utterance = Utterance(text)
     utterance.discard_phrase("trip_aside")
     subjects = [
@@ -108,7 +114,9 @@ def _parse_clause(text: str, dates: DateContext, stops: Sequence[OutlineStop]) -
     verb = next((verb for verb in Verb if verb_matches[verb]), None)
     utterance.consume_all("trip_quality")
     utterance.consume_all("trip_talk")
-    subjects = sorted(subjects + extract_subjects(utterance), key=lambda subject: subject.span)
+    subjects = sorted(
+        subjects + extract_subjects(utterance, city_names), key=lambda subject: subject.span
+    )
     anchors = [item for item in subjects if utterance.has_prefix(item.span[0], "anchor_prefix")]
     subjects = [subject for subject in subjects if subject not in anchors]
     if (

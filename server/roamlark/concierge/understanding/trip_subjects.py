@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from roamlark.adapters.ai import OutlineStop
+from roamlark.concierge.understanding.destinations import is_near_city
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.quantities import parse_amount
 from roamlark.concierge.understanding.spelling import is_known_word
@@ -45,7 +46,7 @@ def get_label(term: Term) -> str | None:
     return term.tag or next(iter(term.categories), None)
 
 
-def extract_subjects(utterance: Utterance) -> list[Subject]:
+def extract_subjects(utterance: Utterance, city_names: set[str]) -> list[Subject]:
     """The stops that `utterance` names, and its verbs, days and times, must be consumed."""
     subjects = [
         Subject(span=match.span(), position=parse_amount(match["position"]))
@@ -57,7 +58,7 @@ def extract_subjects(utterance: Utterance) -> list[Subject]:
     pronouns = utterance.consume_all("stop_pronoun")
     subjects += [Subject(span=match.span(), is_pronoun=True) for match in pronouns]
     for span in list(_iterate_noun_phrases(utterance)):
-        if subject := _read_noun_phrase(utterance, span):
+        if subject := _read_noun_phrase(utterance, span, city_names):
             subjects.append(subject)
             utterance.consume_span(span)
     return subjects
@@ -85,7 +86,7 @@ def _iterate_noun_phrases(utterance: Utterance) -> Iterator[Span]:
         yield phrase
 
 
-def _read_noun_phrase(utterance: Utterance, span: Span) -> Subject | None:
+def _read_noun_phrase(utterance: Utterance, span: Span, city_names: set[str]) -> Subject | None:
     text = utterance.remaining[slice(*span)]
     matches = list(get_term_pattern().finditer(text))
     is_plural = bool(matches) and (matches[-1][0] != matches[-1]["phrase"] or text.endswith("ies"))
@@ -116,7 +117,7 @@ def _read_noun_phrase(utterance: Utterance, span: Span) -> Subject | None:
     span = _extend_name(utterance, span)
     name = utterance.get_source(span)
     has_article = utterance.has_prefix(span[0], "known_stop_prefix")
-    if is_well_known_destination(name) and not has_article:
+    if is_well_known_destination(name) and not (has_article or is_near_city(name, city_names)):
         return None
     is_name = not is_ordinary or (" " in name and (bool(matches) or has_article or name.istitle()))
     article = "the " * utterance.normalized.endswith("the ", 0, span[0])

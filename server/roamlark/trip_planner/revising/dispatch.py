@@ -28,6 +28,7 @@ HANDLERS: dict[type, Callable[[Itinerary, Any, RevisionContext], Outcome]] = {
     revisions.RemoveStop: stops.remove_stop,
     revisions.AddPlace: additions.add_place,
     revisions.MoveStop: moves.move_stop,
+    revisions.ExchangeStops: moves.exchange_stops,
     revisions.ResizeStop: moves.resize_stop,
     revisions.LimitStops: conditions.limit_stops,
     revisions.ClearTime: logistics.clear_time,
@@ -62,7 +63,14 @@ def apply_revision(
     ]
     old_timing_notes = set(iterate_timing_notes(itinerary))
     timing_notes = (note for note in iterate_timing_notes(revised) if note not in old_timing_notes)
-    notes = [*outcome.notes, *timing_notes, *iterate_day_notes(revised, affected_days)]
+    affected_ids = {day.id for day in affected_days}
+    old_day_notes = set(
+        iterate_day_notes(itinerary, [day for day in itinerary.days if day.id in affected_ids])
+    )
+    day_notes = (
+        note for note in iterate_day_notes(revised, affected_days) if note not in old_day_notes
+    )
+    notes = [*outcome.notes, *timing_notes, *day_notes]
     if lost_names := _list_lost_must_sees(itinerary, revised):
         notes.append(f"That leaves out {join_words(lost_names)}, which you asked for.")
     return Outcome(revised, outcome.summary, notes)

@@ -13,7 +13,7 @@ from roamlark.trip_planner.revising.selection import (
     select_stop,
     select_stops,
 )
-from roamlark.trip_planner.revisions import MoveStop, ResizeStop
+from roamlark.trip_planner.revisions import ExchangeStops, MoveStop, ResizeStop
 from roamlark.trip_planner.scheduling.insertion import insert_on_best_day
 from roamlark.trip_planner.scheduling.opening_times import list_known_spans
 from roamlark.trip_planner.scheduling.rearranging import insert_timed_stop
@@ -26,7 +26,7 @@ from roamlark.trip_planner.wording import (
     join_words,
 )
 
-MAX_VENUE_SHIFT_MINUTES = 60
+MAX_SHIFT_MINUTES = 60
 
 
 def move_stop(itinerary: Itinerary, revision: MoveStop, context: RevisionContext) -> Outcome:
@@ -40,6 +40,29 @@ def move_stop(itinerary: Itinerary, revision: MoveStop, context: RevisionContext
         suffix = f"{suffix} at {format_minute(round_down(sum(start_span) / 2))}".strip()
     day, stop = select_stop(itinerary, selector, "Move", suffix)
     return _move_to_day(itinerary, day, stop, target_day or day, start_span)
+
+
+def exchange_stops(
+    itinerary: Itinerary, revision: ExchangeStops, context: RevisionContext
+) -> Outcome:
+    matches = [
+        select_stop(itinerary, selector, "Move")
+        for selector in (revision.first_stop, revision.second_stop)
+    ]
+    if matches[0] == matches[1]:
+        raise RefusalError("Those are the same stop. Which two should I swap?")
+    for day, stop in matches:
+        itinerary = itinerary.replace_day(select_day(itinerary, day.date).remove_stops([stop]))
+    summaries = []
+    for (_, stop), (day, other_stop) in zip(matches, matches[::-1], strict=True):
+        days = [select_day(itinerary, day.date)]
+        new_day = insert_on_best_day(
+            stop, days, itinerary.preferences, _find_nearby_starts(other_stop)
+        )
+        new_day = new_day or schedule_stop(itinerary, stop, days, None)
+        summaries.append(f"I moved {stop.place.name} to {describe_insertion(itinerary, new_day)}.")
+        itinerary = itinerary.replace_day(new_day)
+    return Outcome(itinerary, " ".join(summaries))
 
 
 def resize_stop(itinerary: Itinerary, revision: ResizeStop, context: RevisionContext) -> Outcome:
@@ -96,11 +119,9 @@ def _move_to_day(
         raise RefusalError(f"{name} is already on {slot}.")
     itinerary = itinerary.replace_day(day.remove_stops([stop]))
     target_day = itinerary.days[itinerary.get_day_number(target_day) - 1]
-    if start_span is None and stop.span and not stop.place.is_sight:
+    if start_span is None and not stop.place.is_sight:
         # A lunch stays a lunch on its new day.
-        start_span = Span(
-            stop.span.start - MAX_VENUE_SHIFT_MINUTES, stop.span.start + MAX_VENUE_SHIFT_MINUTES
-        )
+        start_span = _find_nearby_starts(stop)
     stop = replace(stop, is_must_see=stop.is_must_see or stop.place.is_sight)
     new_day = schedule_stop(itinerary, stop, [target_day], start_span)
     summary = f"I moved {name} to {describe_insertion(itinerary, new_day)}."
@@ -134,6 +155,12 @@ def _move_daily_meals(itinerary: Itinerary, revision: MoveStop, start_span: Span
     )
     summary = f"I moved {revision.stop.meal} to {when} on {describe_day_numbers(moved_numbers)}."
     return Outcome(revised, summary, notes)
+
+
+def _find_nearby_starts(stop: Stop) -> Span | None:
+    return stop.span and Span(
+        stop.span.start - MAX_SHIFT_MINUTES, stop.span.start + MAX_SHIFT_MINUTES
+    )
 
 
 def _starts_within(stop: Stop, start_span: Span) -> bool:

@@ -17,6 +17,7 @@ from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY, convert_to_minute, convert_to_time
 from roamlark.trip_planner.requests import MAX_PARTY_SIZE, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddPlace,
@@ -29,6 +30,7 @@ from roamlark.trip_planner.revisions import (
 )
 
 MAX_UNPARSED_WORD_COUNT = 2
+CHECK_IN_MINUTES = 120
 
 
 def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> Iterator[Revision]:
@@ -99,12 +101,21 @@ def _read_meal_swap(request: ParsedRequest, state: DialogueState) -> SwapStop | 
 def _read_logistics(request: ParsedRequest, state: DialogueState) -> ChangeLogistics:
     # "My flight is at 9" asks for a ride, so `TimeRole.FLIGHT` counts only for a flight home.
     departure_roles = [TimeRole.FLIGHT] if request.utterance.contains("homeward") else []
-    if state.has_unsaved_draft and request.utterance.contains("departure_verb"):
+    mention, outline = request.timing.date, state.outline
+    is_last_day = bool(mention and outline and mention.start == outline.list_dates()[-1])
+    if state.has_unsaved_draft and (is_last_day or request.utterance.contains("departure_verb")):
         departure_roles = [TimeRole.FLIGHT, TimeRole.TRAIN]
     is_hotel_chosen = request.utterance.contains("stay_reference")
+    arrival_time = find_trip_time(request, TimeRole.ARRIVAL)
+    departure_time = find_trip_time(request, TimeRole.DEPARTURE, *departure_roles)
+    if request.utterance.contains("airport_deadline") and (
+        deadline := find_trip_time(request, *TimeRole)
+    ):
+        minute = min(convert_to_minute(deadline) + CHECK_IN_MINUTES, MINUTES_PER_DAY - 1)
+        arrival_time, departure_time = None, convert_to_time(minute)
     return ChangeLogistics(
-        arrival_time=find_trip_time(request, TimeRole.ARRIVAL),
-        departure_time=find_trip_time(request, TimeRole.DEPARTURE, *departure_roles),
+        arrival_time=arrival_time,
+        departure_time=departure_time,
         hotel_name=state.find_place_name(request) if is_hotel_chosen else request.trip.hotel_name,
         party_size=min(_read_new_party_size(request, state) or 0, MAX_PARTY_SIZE) or None,
     )

@@ -9,6 +9,7 @@ from roamlark.concierge.providers.rule_based.coverage import list_unmet_demands
 from roamlark.concierge.providers.rule_based.fallback_replies import is_unsupported_topic
 from roamlark.concierge.providers.rule_based.shown_names import resolve_shown_name
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.trip_references import name_nearby_stop
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
@@ -53,7 +54,7 @@ def _parse_with_trip_dates(text: str, state: DialogueState) -> ParsedRequest:
 
 
 def _apply_context(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
-    request = _apply_trip_dates(request, state)
+    request = name_nearby_stop(_apply_trip_dates(request, state), state)
     return resolve_shown_name(request, state, partial(_parse_with_trip_dates, state=state))
 
 

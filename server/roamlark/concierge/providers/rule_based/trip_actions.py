@@ -2,6 +2,7 @@
 
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_clarifications import (
+    ask_about_remark,
     ask_for_missing_detail,
     ask_for_party_size,
     refuse_unsupported_revision,
@@ -9,6 +10,7 @@ from roamlark.concierge.providers.rule_based.trip_clarifications import (
 from roamlark.concierge.providers.rule_based.trip_dates import ask_about_arrival
 from roamlark.concierge.providers.rule_based.trip_follow_ups import amend_last_revision
 from roamlark.concierge.providers.rule_based.trip_questions import build_trip_lookup
+from roamlark.concierge.providers.rule_based.trip_references import list_last_revisions
 from roamlark.concierge.providers.rule_based.trip_revisions import build_revision
 from roamlark.concierge.providers.rule_based.trip_stays import build_stay_change
 from roamlark.concierge.providers.rule_based.wording import Reply
@@ -29,10 +31,10 @@ def choose_trip_action(
         or not utterance.normalized
     ):
         return None
-    if utterance.contains("trip_undo") and (
-        state.is_trip_topic or (outline and utterance.contains("undo_word"))
-    ):
+    if _is_undo(request, state):
         return TripQuery(is_undo=True)
+    if utterance.contains("retraction") and isinstance(state.last_query, TripQuery):
+        return Reply("No problem. The trip is as it was.")
     if action := amend_last_revision(request, state) or build_trip_lookup(request, intent, state):
         return action
     if utterance.contains_any("ride_request", "off_topic"):
@@ -48,7 +50,17 @@ def choose_trip_action(
         or ask_for_party_size(request, intent, state)
         or ask_for_missing_detail(request, state)
         or refuse_unsupported_revision(request, intent, state)
+        or ask_about_remark(request, intent, state)
     )
+
+
+def _is_undo(request: ParsedRequest, state: DialogueState) -> bool:
+    utterance = request.utterance
+    if utterance.contains("retraction"):
+        return bool(list_last_revisions(state)) and not state.is_revision_refused
+    if state.is_trip_topic:
+        return utterance.contains("trip_undo") and not utterance.contains("factual_question")
+    return state.outline is not None and utterance.contains("undo_word")
 
 
 def _is_new_trip(request: ParsedRequest, state: DialogueState) -> bool:

@@ -1,5 +1,6 @@
 """Questions and refusals for a change to a trip that cannot be made as it stands."""
 
+from roamlark.concierge.providers.rule_based.readings import list_readings
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import list_clauses
 from roamlark.concierge.providers.rule_based.trip_replies import describe_unmet_conditions
@@ -53,3 +54,18 @@ def refuse_unsupported_revision(
     if note and state.follows_trip_answer and not is_search:
         return Reply(join_sentences(note, get_fixed_reply("trip_unchanged").text))
     return None
+
+
+def ask_about_remark(
+    request: ParsedRequest, intent: Intent | None, state: DialogueState
+) -> Reply | None:
+    """A remark on the draft that mentions a kind of place is no search for that kind."""
+    utterance = request.utterance
+    is_remark = utterance.contains_any("personal_statement", "remark")
+    is_search = (
+        utterance.contains_any("search_cue", "factual_question") or request.place.location.is_stated
+    )
+    if intent != Intent.FIND_PLACES or is_search or not (is_remark and state.has_unsaved_draft):
+        return None
+    readings = list_readings(request, state)
+    return Reply(get_fixed_reply("unclear_request").text, readings) if readings else None

@@ -127,8 +127,10 @@ def _read_dates(
         and not utterance.contains("trip_start_word")
     ):
         return None, day
-    is_bare = utterance.copy().consume_phrase("bare_date") is not None
-    is_move = is_bare or utterance.contains("revision_move_dates")
+    is_plain = not (
+        request.place.terms or request.place.unparsed_words or utterance.contains("search_cue")
+    )
+    is_move = is_plain or utterance.contains("revision_move_dates")
     # "What about Saturday?" asks about a day of the trip.
     if day in dates:
         is_move = utterance.contains("explicit_date_move")

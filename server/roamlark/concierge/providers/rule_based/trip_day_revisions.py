@@ -63,7 +63,7 @@ def _read_changes(clause: TripClause, day: dt.date | None, state: DialogueState)
     is_whole_day = time_range == TimeRange()
     is_negative = clause.verb in (Verb.REMOVE, Verb.REJECT)
     is_plain = not (subjects or utterance.list_unparsed_words() or len(clause.times) == 1)
-    is_free = utterance.contains("free_time") and not subjects and len(clause.times) != 1
+    is_free = utterance.contains("free_time") and not subjects
     if is_free and (clause.dates or not is_whole_day or utterance.contains("rest_day")):
         return [ClearTime(day=day, time_range=time_range)]
     if is_plain and is_negative and not is_whole_day:

@@ -36,12 +36,15 @@ def amend_last_revision(request: ParsedRequest, state: DialogueState) -> TripQue
     is_linked = is_correction or utterance.contains("repeated_revision")
     dates = [date for clause in clauses for date in clause.dates]
     subjects = [item for clause in clauses for item in clause.subjects if not item.is_pronoun]
-    if has_own_request or bool(dates) == bool(subjects):
+    if has_own_request or not (dates or subjects):
         return None
-    if not (is_linked or (state.is_revision_refused and (dates or subjects[0].stops))):
+    if not (is_linked or (state.is_revision_refused and (not subjects or subjects[0].stops))):
         return None
-    last = last_revisions[-1]
-    revision = _change_day(last, dates[0]) if dates else _change_subject(last, subjects[0], state)
+    revision = (
+        _change_subject(last_revisions[-1], subjects[0], state) if subjects else last_revisions[-1]
+    )
+    if revision and dates:
+        revision = _change_day(revision, dates[0])
     if revision is None:
         return None
     return TripQuery(revisions=[revision], is_undo=is_correction and not state.is_revision_refused)

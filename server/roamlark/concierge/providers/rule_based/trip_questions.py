@@ -5,9 +5,8 @@ from enum import StrEnum
 from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.trip_references import list_clauses
+from roamlark.concierge.providers.rule_based.trip_references import find_stop, list_clauses
 from roamlark.concierge.providers.rule_based.trip_stop_revisions import NON_STOP_LABELS
-from roamlark.concierge.providers.rule_based.trip_times import find_anchor_stop
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
@@ -108,6 +107,8 @@ def _build_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLook
         utterance = clause.utterance
         if lookup := _build_neighbor_lookup(clause, state):
             return lookup
+        if lookup := _build_position_lookup(clause, state):
+            return lookup
         subjects = [item for item in clause.subjects if item.label not in NON_STOP_LABELS]
         subject = max(subjects, key=lambda item: (bool(item.stops), bool(item.term)), default=None)
         if subject is None or not (subject.name or subject.label):
@@ -123,8 +124,15 @@ def _build_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLook
     return None
 
 
+def _build_position_lookup(clause: TripClause, state: DialogueState) -> TripLookup | None:
+    subject = next((subject for subject in clause.subjects if subject.position), None)
+    stop = find_stop(subject, clause, state)
+    is_asked = clause.utterance.contains("position_question")
+    return TripLookup(date=stop.date, stop_name=stop.name) if stop and is_asked else None
+
+
 def _build_neighbor_lookup(clause: TripClause, state: DialogueState) -> TripLookup | None:
-    anchor = find_anchor_stop(clause, state)
+    anchor = find_stop(clause.anchor, clause, state)
     if not (
         anchor
         and clause.anchor
@@ -165,8 +173,10 @@ def _build_day_lookup(
     is_bare_date = request.utterance.copy().consume_phrase("bare_date") is not None
     if is_bare_date and isinstance(previous, TripLookup) and previous.date:
         return previous.model_copy(update={"date": mention.start})
-    is_question = request.utterance.contains("what_question") and not request.utterance.contains(
-        "verb_wish"
+    is_asked = request.utterance.contains_any("what_question", "factual_question")
+    is_about_place = request.place.topics or request.place.reference.is_specific
+    is_question = is_asked and not (
+        is_about_place or request.utterance.contains_any("verb_wish", "weather")
     )
     if intent is None and state.follows_trip_answer and (is_bare_date or is_question):
         return TripLookup(date=mention.start)

@@ -9,25 +9,33 @@ from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.plan_items import PlanItemQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.locations import LocationMention
+from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb, parse_trip_clauses
 from roamlark.concierge.understanding.trip_subjects import Subject
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
-from roamlark.trip_planner.revisions import AddPlace, Revision, StopRevision, StopSelector
+from roamlark.trip_planner.revisions import AddPlace, MoveStop, Revision, StopRevision, StopSelector
 
 
 def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClause]:
     """Return the clauses of `request`. A pronoun becomes its subject, or is left out."""
     today, outline = state.local_time.date(), state.outline
-    dates, stops = (outline.list_dates(), outline.stops) if outline else ([today], ())
+    days, stops = (outline.city_names_by_date, outline.stops) if outline else ({today: ""}, ())
     referent = _find_discussed_subject(request, state)
     clauses = []
-    for clause in parse_trip_clauses(request.utterance.text, today, tuple(dates), stops):
+    for clause in parse_trip_clauses(
+        _expand_short_answer(request, state), today, tuple(days.items()), stops
+    ):
         # "It" in "make it slower" or "it looks busy" is the trip or the day.
         has_referent = clause.verb not in (None, Verb.WISH) or not clause.utterance.contains(
             "trip_pronoun"
         )
-        subject = referent if has_referent or clause.times else None
+        subject = (
+            referent
+            if has_referent or clause.times or clause.utterance.contains("shifted_pronoun")
+            else None
+        )
         anchors = _resolve_pronouns([clause.anchor] if clause.anchor else [], referent)
         clauses.append(
             replace(
@@ -40,6 +48,23 @@ def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClaus
         known_subjects = (item for item in clauses[-1].subjects if item.stops or not item.name)
         referent = next(known_subjects, referent)
     return clauses
+
+
+def name_nearby_stop(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
+    """Give "near the first stop" or "near dinner" the name that the trip has for it."""
+    if state.outline is None or not request.utterance.contains("nearby_stop"):
+        return request
+    for clause in list_clauses(request, state):
+        if (stop := find_stop(clause.anchor, clause, state)) and clause.anchor:
+            text = clause.utterance.get_source(clause.anchor.span)
+            other = parse_request(
+                request.utterance.text.replace(text, "there"),
+                state.local_time.date(),
+                state.outline.list_dates(),
+            )
+            place = replace(other.place, location=LocationMention(near=stop.name))
+            return replace(other, place=place)
+    return request
 
 
 def list_last_revisions(state: DialogueState) -> list[Revision]:
@@ -74,11 +99,34 @@ def build_selector(subject: Subject, day: dt.date | None, state: DialogueState) 
         is_repeated = len(subject.stops) > 1
         return StopSelector(name=subject.name, day=day if is_repeated else None)
     selector = StopSelector(label=subject.label, meal=subject.meal, position=subject.position)
+    day = day or (state.discussed_date if not subject.term else None)
     default_days = [find_discussed_date(state), state.local_time.date()]
     for default_day in filter(None, [] if day else default_days):
         if list_matching_stops(dated := selector.model_copy(update={"day": default_day}), state):
             return dated
     return selector.model_copy(update={"day": day})
+
+
+def find_stop(
+    subject: Subject | None, clause: TripClause, state: DialogueState
+) -> OutlineStop | None:
+    """Return the first stop that `subject` can mean."""
+    if subject is None:
+        return None
+    selector = build_selector(subject, next(reversed(clause.dates), None), state)
+    return next(iter(list_matching_stops(selector, state)), None)
+
+
+def _expand_short_answer(request: ParsedRequest, state: DialogueState) -> str:
+    """After an answer about one stop, "make it 8" moves it, and "yes" adds it if it is missing."""
+    query = state.last_query
+    is_after_lookup = isinstance(query, TripLookup) and query.is_about_stops
+    is_after_move = any(isinstance(item, MoveStop) for item in list_last_revisions(state))
+    if request.bare_number and (is_after_move or (is_after_lookup and state.focused_place_id)):
+        return f"move it to {request.bare_number} o'clock"
+    if is_after_lookup and not state.focused_place_id and request.utterance.contains("acceptance"):
+        return "add it"
+    return request.utterance.text
 
 
 def _resolve_pronouns(subjects: list[Subject], referent: Subject | None) -> list[Subject]:
@@ -97,7 +145,9 @@ def _find_discussed_subject(request: ParsedRequest, state: DialogueState) -> Sub
             selector = StopSelector(name=state.find_place_name(request))
         case TripLookup() as lookup if lookup.is_about_stops or request.place.reference.position:
             name = state.find_place_name(request) or lookup.stop_name
-            selector = StopSelector(name=name, label=None if name else lookup.label)
+            selector = StopSelector(
+                name=name, label=None if name else lookup.label, meal=lookup.meal
+            )
         case _:
             selector = _find_revised_stop(state)
     if not (selector.name or selector.label or selector.meal):

@@ -25,6 +25,7 @@ from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.trip_planner.requests import MAX_LABEL_COUNT
 from roamlark.trip_planner.revisions import (
     AddDays,
     AddPlace,
@@ -52,10 +53,19 @@ def build_revision(request: ParsedRequest, state: DialogueState) -> TripQuery | 
     other_texts = []
     for clause in _carry_days_forward(list_clauses(request, state)):
         if changes := read_clause(clause, state):
-            revisions = _merge_changes(revisions, changes, clause)
+            for change in changes:
+                merged = _merge_changes(revisions[-1], change, clause) if revisions else None
+                revisions = [*revisions[:-1], merged] if merged else [*revisions, change]
         elif not any(subject.stops and not subject.is_pronoun for subject in clause.subjects):
             other_texts.append(clause.utterance.text)
     facts = read_trip_facts("".join(other_texts), state)
+    if any(isinstance(item, AddDays | RemoveDay) for item in facts):
+        # In "too long, make it 4 days", the remark is about the length.
+        revisions = [
+            item
+            for item in revisions
+            if not (isinstance(item, ChangePace) and request.utterance.contains("length_remark"))
+        ]
     revisions += [item for item in facts if not _is_covered(item, revisions)]
     if not revisions:
         return None
@@ -135,7 +145,7 @@ def _is_about_trip(clause: TripClause, revision: Revision, state: DialogueState)
             not subjects and not clause.utterance.contains("place_noun") and clause.verb is not None
         )
         is_about_booking = (
-            is_booking
+            (is_booking or any(item.is_pronoun for item in subjects))
             and clause.verb in (Verb.MOVE, Verb.SWAP)
             and not any(item.stops for item in subjects)
         )
@@ -168,36 +178,30 @@ def _carry_days_forward(clauses: list[TripClause]) -> list[TripClause]:
     return carried
 
 
-def _merge_changes(
-    revisions: list[Revision], changes: list[Revision], clause: TripClause
-) -> list[Revision]:
-    """A later clause can say what the one before it asks for: "we've seen it, so leave it out"."""
-    match revisions[-1:], changes:
-        case [RemoveStop(stop=stop) | SwapStop(stop=stop)], [AddPlace(name=name, label=label)] if (
+def _merge_changes(last: Revision, change: Revision, clause: TripClause) -> Revision | None:
+    """Return the one revision that both stand for, as in "we've seen it, so leave it out"."""
+    is_separate = clause.utterance.contains("addition")
+    match last, change:
+        case RemoveStop(stop=stop) | SwapStop(stop=stop), AddPlace(name=name, label=label) if (
             clause.utterance.contains("replacement_marker")
         ):
-            changes = [SwapStop(stop=stop, replacement_name=name, replacement_label=label)]
-        case [MoveIndoors() | ChangePace() as remark], [RedoDay(day=day, interests=[])]:
-            changes = [remark.model_copy(update={"day": day or remark.day})]
-        case [RedoDay(day=day)], [AddPlace(label=str(label))]:
-            changes = [RedoDay(day=day, interests=[label])]
-        case [ChangePace(direction="slower")], [RemoveStop() | LimitStops() | MoveStop(), *_] if (
-            not clause.utterance.contains("addition")
+            return SwapStop(stop=stop, replacement_name=name, replacement_label=label)
+        case MoveIndoors() | ChangePace() as remark, RedoDay(day=day, interests=[]):
+            return remark.model_copy(update={"day": day or remark.day})
+        case AddPreferences(exclusions=labels), AddPreferences(exclusions=new_labels):
+            return AddPreferences(exclusions=[*labels, *new_labels][:MAX_LABEL_COUNT])
+        case RedoDay(day=day), AddPlace(label=str(label)):
+            return RedoDay(day=day, interests=[label])
+        case (ChangePace(direction="slower"), RemoveStop() | LimitStops() | MoveStop()) | (
+            ChangePace(direction="faster"),
+            AddPlace(),
         ):
-            pass
-        case [ChangePace(direction="faster")], [AddPlace(), *_] if not clause.utterance.contains(
-            "addition"
+            return None if is_separate else change
+        case RemoveStop(stop=stop) | SwapStop(stop=stop), _ if (
+            isinstance(change, StopRevision) and change.stop == stop
         ):
-            pass
-        case [last], [first, *_] if (
-            isinstance(last, SwapStop | RemoveStop)
-            and isinstance(first, StopRevision)
-            and last.stop == first.stop
-        ):
-            changes = changes if clause.is_command else [last]
-        case _:
-            return revisions + [item for item in changes if item not in revisions]
-    return revisions[:-1] + changes
+            return change if clause.is_command else last
+    return last if last == change else None
 
 
 def _is_covered(revision: Revision, revisions: list[Revision]) -> bool:

@@ -8,23 +8,26 @@ from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import (
     build_selector,
     find_discussed_date,
+    find_stop,
     list_matching_stops,
 )
 from roamlark.concierge.providers.rule_based.trip_times import (
     MEAL_START_RANGES,
-    find_anchor_stop,
     read_start_range,
 )
+from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.understanding.request import GENERAL_SIGHTS_LABEL
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.concierge.understanding.trip_subjects import Subject
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
 from roamlark.places.categories import Category
+from roamlark.trip_planner.requests import TimeRange
 from roamlark.trip_planner.revisions import (
     MAX_ADDED_PLACE_COUNT,
     MAX_VISIT_MINUTES,
     AddPlace,
     AddPreferences,
+    ExchangeStops,
     LimitStops,
     MoveStop,
     RemoveStop,
@@ -51,6 +54,8 @@ MAX_DAILY_LIMIT = 9
 
 def read_stop_revisions(clause: TripClause, state: DialogueState) -> list[Revision]:
     subjects = list_stop_subjects(clause)
+    if exchange := _read_exchange(clause, state):
+        return [exchange]
     if not subjects or clause.verb == Verb.KEEP:
         return []
     if swap := _read_swap(clause, subjects, state):
@@ -77,6 +82,20 @@ def _is_stop_subject(clause: TripClause, subject: Subject) -> bool:
     return clause.verb is not None and (is_marked or is_object)
 
 
+def _read_exchange(clause: TripClause, state: DialogueState) -> ExchangeStops | None:
+    """Read "swap the Louvre and the Orsay", in which both are stops of the trip."""
+    subjects = [subject for subject in [*clause.subjects, *clause.replacements] if subject.stops]
+    if clause.utterance.contains("first_two_stops"):
+        subjects = [Subject(position=1), Subject(position=2)]
+    has_other_replacement = any(not subject.stops for subject in clause.replacements)
+    if len(subjects) != 2 or has_other_replacement or not clause.utterance.contains("day_exchange"):
+        return None
+    first, second = (
+        build_selector(item, next(iter(clause.dates), None), state) for item in subjects
+    )
+    return ExchangeStops(first_stop=first, second_stop=second)
+
+
 def _read_swap(
     clause: TripClause, subjects: list[Subject], state: DialogueState
 ) -> Revision | None:
@@ -95,7 +114,7 @@ def _read_swap(
                 read_start_range(clause, state) if clause.times else MEAL_START_RANGES[meal.meal]
             )
             return AddPlace(name=venue.name, label=venue.label, day=day, start_range=start_range)
-    is_fancier = meal and is_wish and clause.utterance.contains("special_meal")
+    is_fancier = meal and (is_wish or meal.is_pronoun) and clause.utterance.contains("special_meal")
     if not (new or is_fancier):
         return None
     return SwapStop(
@@ -131,9 +150,14 @@ def _iterate_changes(
             is_meal = subject.meal or any(
                 Category.RESTAURANT in stop.labels for stop in subject.stops
             )
-            is_removal = clause.verb == Verb.REMOVE or (
-                clause.verb == Verb.REJECT
-                and not (is_meal and clause.utterance.contains("dislike"))
+            is_eaten = subject.meal and clause.verb == Verb.SEEN
+            is_removal = (
+                is_eaten
+                or clause.verb == Verb.REMOVE
+                or (
+                    clause.verb == Verb.REJECT
+                    and not (is_meal and clause.utterance.contains("dislike"))
+                )
             )
             yield RemoveStop(stop=selector) if is_removal else SwapStop(stop=selector)
     elif _is_addition(clause, subject):
@@ -198,7 +222,9 @@ def _read_move(clause: TripClause, subject: Subject, state: DialogueState) -> Mo
         clause.times or utterance.contains_any("later_start", "earlier_start")
     ):
         start_range = None
-    if not (start_range or target_day) or not (stops or clause.verb == Verb.MOVE):
+    if not (start_range or target_day) or not (
+        stops or (clause.verb == Verb.MOVE and not subject.is_pronoun)
+    ):
         return None
     is_described = clause.verb is None and (
         utterance.list_unparsed_words() or utterance.contains("stop_remark")
@@ -227,7 +253,7 @@ def _read_move_days(
 
 
 def _find_anchor_day(clause: TripClause, state: DialogueState) -> dt.date | None:
-    anchor = find_anchor_stop(clause, state)
+    anchor = find_stop(clause.anchor, clause, state)
     return anchor.date if anchor and clause.anchor and not clause.anchor.meal else None
 
 
@@ -235,12 +261,19 @@ def _is_addition(clause: TripClause, subject: Subject) -> bool:
     utterance = clause.utterance
     if not (subject.name or subject.label):
         return subject.meal is not None and clause.verb == Verb.ADD
+    if clause.verb == Verb.MOVE:
+        return subject.is_pronoun and not subject.stops and bool(clause.dates)
     if clause.verb == Verb.ADD or utterance.has_prefix(subject.span[0], "more_prefix"):
         return subject.label not in DIET_TAGS or clause.verb == Verb.ADD
+    is_planned = bool(clause.dates) or utterance.contains_any("some_time", "each_day")
     # "We want sushi" and "we want a bar at 9" are searches.
     is_refreshment = subject.term and subject.term.is_food_or_drink
     is_meal = subject.term and Category.RESTAURANT in subject.term.categories[:1]
-    return clause.verb == Verb.WISH and not is_meal and (bool(clause.dates) or not is_refreshment)
+    return (
+        clause.verb == Verb.WISH
+        and (not is_meal or utterance.contains("some_time"))
+        and (is_planned or not is_refreshment)
+    )
 
 
 def _build_addition(
@@ -258,6 +291,12 @@ def _build_addition(
         count = len(state.outline.list_dates())
     if utterance.contains("discussed_day") or (clause.anchor and clause.anchor.meal):
         day = day or find_discussed_date(state)
+    if (
+        subject.is_pronoun
+        and not (day or clause.times)
+        and (addition := _build_searched_addition(subject, state))
+    ):
+        return addition
     return AddPlace(
         name=subject.name,
         label=Category.RESTAURANT if subject.meal else subject.label,
@@ -268,4 +307,23 @@ def _build_addition(
         if subject.meal
         else read_start_range(clause, state),
         place_count=1 if subject.name else min(count, MAX_ADDED_PLACE_COUNT),
+    )
+
+
+def _build_searched_addition(subject: Subject, state: DialogueState) -> AddPlace | None:
+    """After "a table on Saturday at 9", the message "add it" means that day and time."""
+    query, outline = state.last_query, state.outline
+    if not (isinstance(query, Visit) and outline):
+        return None
+    day, time = query.schedule.date, query.schedule.time
+    if not (isinstance(day, dt.date) and day in outline.city_names_by_date):
+        return None
+    meal_range = next(
+        (item for meal, item in MEAL_START_RANGES.items() if meal.value == query.schedule.day_part),
+        None,
+    )
+    return AddPlace(
+        name=subject.name,
+        day=day,
+        start_range=TimeRange(start=time, end=time) if time else meal_range,
     )

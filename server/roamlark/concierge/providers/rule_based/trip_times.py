@@ -5,8 +5,7 @@ import datetime as dt
 from roamlark.adapters.ai import OutlineStop
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import (
-    build_selector,
-    list_matching_stops,
+    find_stop,
 )
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.trip_clauses import TripClause
@@ -26,6 +25,7 @@ MEAL_START_RANGES = {
     Meal.DINNER: TimeRange(start=dt.time(19), end=dt.time(21)),
 }
 FREE_RANGES = {
+    "nap": TimeRange(start=dt.time(14), end=dt.time(16)),
     "start_in_morning": TimeRange(end=dt.time(12)),
     "start_in_afternoon": TimeRange(start=dt.time(14), end=dt.time(18)),
     "start_in_evening": TimeRange(start=dt.time(18)),
@@ -44,6 +44,8 @@ HOURS_BY_DAY_PART = {
 }
 JOURNEY_ROLES = (TimeRole.ARRIVAL, TimeRole.DEPARTURE, TimeRole.FLIGHT, TimeRole.TRAIN)
 DEFAULT_SHIFT_MINUTES = 60
+APPOINTMENT_MINUTES = 90
+HALF_DAY_MINUTES = MINUTES_PER_DAY // 2
 MAX_ANCHOR_GAP_MINUTES = 150
 
 
@@ -59,8 +61,16 @@ def read_start_range(
             times,
             key=lambda time: stop is not None and convert_to_minute(time) == stop.start_minute,
         )
-        return TimeRange(start=time, end=time)
-    anchor = find_anchor_stop(clause, state)
+        minute = convert_to_minute(time)
+        is_lower_bound = utterance.contains("earliest_start") and not clause.anchor
+        is_upper_bound = utterance.contains("latest_start") and not (
+            is_lower_bound or clause.anchor
+        )
+        return _build_range(
+            minute - DEFAULT_SHIFT_MINUTES * is_upper_bound,
+            minute + DEFAULT_SHIFT_MINUTES * is_lower_bound,
+        )
+    anchor = find_stop(clause.anchor, clause, state)
     if anchor and clause.anchor and (start := anchor.start_minute) is not None:
         if utterance.has_prefix(clause.anchor.span[0], "following_prefix"):
             return _build_range(
@@ -92,7 +102,8 @@ def read_daily_hours(clause: TripClause) -> tuple[dt.time | None, dt.time | None
         return HOURS_BY_DAY_PART[match["part"]]
     start = end = None
     # "Meetings from 9 until 1" and "9 is too early" name no start.
-    is_other_time = utterance.contains("free_time" if len(times) > 1 else "time_complaint")
+    is_range = len(times) > 1 or any(utterance.find_matches("hour_range"))
+    is_other_time = utterance.contains("free_time" if is_range else "time_complaint")
     if times and utterance.contains("day_start_word") and not is_other_time:
         start = times.pop(0).resolve(first_hour=FIRST_START_HOUR)
     elif utterance.contains_any("late_start", "early_start"):
@@ -109,15 +120,17 @@ def read_free_range(clause: TripClause) -> TimeRange:
     if len(clause.times) > 1:
         start, end = (time.resolve(first_hour=FIRST_VISIT_HOUR) for time in clause.times[:2])
         return TimeRange(start=start, end=end)
+    if clause.times:
+        minute = convert_to_minute(clause.times[0].resolve(first_hour=FIRST_VISIT_HOUR))
+        if match := next(clause.utterance.find_matches("hour_range"), None):
+            return _build_range(
+                minute - (minute - 60 * int(match["start"])) % HALF_DAY_MINUTES, minute
+            )
+        if clause.utterance.contains("commitment"):
+            return _build_range(minute, minute + (clause.visit_minutes or APPOINTMENT_MINUTES))
+        return _build_range(minute, MINUTES_PER_DAY)
     names = filter(clause.utterance.contains, FREE_RANGES)
     return next((FREE_RANGES[name] for name in names), TimeRange())
-
-
-def find_anchor_stop(clause: TripClause, state: DialogueState) -> OutlineStop | None:
-    if clause.anchor is None:
-        return None
-    selector = build_selector(clause.anchor, next(reversed(clause.dates), None), state)
-    return next(iter(list_matching_stops(selector, state)), None)
 
 
 def _build_range(start_minute: int, end_minute: int) -> TimeRange:
