@@ -7,6 +7,7 @@ from roamlark.places.categories import Category
 EXTERIOR_VISIT_MINUTES = 20
 MAX_EXTERIOR_SQUARE_METERS = 5_000
 WORKPLACE_AMENITIES = frozenset({"bank", "courthouse", "embassy", "police", "townhall"})
+WORKPLACE_OFFICES = frozenset({"company", "diplomatic", "international_organization"})
 OBSERVATION_DECK_VISIT_MINUTES = 60
 OPEN_SPACE_CATEGORIES = (Category.BEACH, Category.PARK)
 MAX_SMALL_SPACE_SQUARE_METERS = 5_000
@@ -19,7 +20,7 @@ LARGE_SITE_VISIT_MINUTES = {
 
 
 def is_workplace(tags: Mapping[str, str]) -> bool:
-    return tags.get("amenity") in WORKPLACE_AMENITIES
+    return tags.get("amenity") in WORKPLACE_AMENITIES or tags.get("office") in WORKPLACE_OFFICES
 
 
 def estimate_visit_minutes(

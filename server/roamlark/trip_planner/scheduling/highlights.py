@@ -1,7 +1,7 @@
 """Divides a city's best sights among the next few days, one compact group a day.
 
 This is a team orienteering problem with one tour per day. Its clock counts days, so that a sight's
-time windows are the runs of days on which it is open.
+time windows are the runs of days on which it is open and in the day's area.
 """
 
 import math
@@ -14,6 +14,7 @@ from roamlark.trip_planner.itinerary import Day, Itinerary, Role, TripPlace
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.allocation import allocate_quota, list_later_days
+from roamlark.trip_planner.scheduling.areas import DayLimits, assign_areas
 from roamlark.trip_planner.scheduling.eligibility import MAJOR_QUALITY_SCORE
 from roamlark.trip_planner.scheduling.orienteering import (
     OrienteeringProblem,
@@ -41,13 +42,14 @@ HighlightsByDayId = Mapping[int, Sequence[TripPlace]]
 
 MAX_DAY_COUNT = 5
 FIRST_SEARCH_FACTOR = 3
-BASE_SIGHT_COUNT = 15
+BASE_SIGHT_COUNT = 22
 SIGHT_COUNT_PER_DAY = 6
 ESSENTIAL_SIGHT_COUNT_PER_DAY = 1.4
 ESSENTIAL_SIGHT_FACTOR = 1.5
 MIN_ESSENTIAL_VISIT_MINUTES = 30
 ORDINARY_SIGHT_SCORE = 230
 MAX_TRAVEL_COST_FACTOR = 2.2
+MAX_AREA_RADIUS_METERS = 3600
 VISITED_AREA_RADIUS_METERS = 1300
 NEW_AREA_FACTOR = 1.4
 
@@ -77,7 +79,8 @@ def assign_highlights(
     sights = list(islice(open_sights, BASE_SIGHT_COUNT + SIGHT_COUNT_PER_DAY * len(days)))
     scores = _boost_essential_sights(len(days), sights, scores)
 
-    problem = _build_problem(days, sights, scores, quota, preferences)
+    limits = _list_day_limits(days, sights, scores, quota, preferences, must_see_ids)
+    problem = _build_problem(limits, sights, scores, quota, preferences)
     # The first division in a city places its best sights, so it gets the longest search.
     is_first = not any(day.sights for day in city_days)
     search_length = get_search_length(itinerary) * (FIRST_SEARCH_FACTOR if is_first else 1)
@@ -116,8 +119,35 @@ def _boost_essential_sights(
     }
 
 
-def _build_problem(
+def _list_day_limits(
     days: Sequence[Day],
+    sights: Sequence[TripPlace],
+    scores: Mapping[str, float],
+    quota: Quota,
+    preferences: TripPreferences,
+    must_see_ids: Collection[str],
+) -> list[DayLimits]:
+    """A day may take the open sights of its area, and any open must-see."""
+    limits = [
+        DayLimits(
+            quota
+            | {Role.SIGHT: min(quota[Role.SIGHT], _compute_available_effort(day, preferences))},
+            {place.id for place in sights if is_visitable(place, day, preferences)},
+        )
+        for day in days
+    ]
+    # The more good sights a city has, the less a day needs to travel.
+    radius = MAX_AREA_RADIUS_METERS / _compute_travel_cost_factor(
+        [scores[place.id] for place in sights]
+    )
+    return [
+        DayLimits(day.quota, area.union(must_see_ids).intersection(day.open_ids))
+        for day, area in zip(limits, assign_areas(limits, sights, scores, radius), strict=True)
+    ]
+
+
+def _build_problem(
+    days: Sequence[DayLimits],
     sights: Sequence[TripPlace],
     scores: Mapping[str, float],
     quota: Quota,
@@ -140,14 +170,14 @@ def _build_problem(
             ],
         )
         for location_index, place in enumerate(sights, start=1)
-        for first_index, last_index in _list_open_runs(place, days, preferences)
+        for first_index, last_index in _list_open_runs(place, days)
     ]
     tours = [
         TourLimits(
             start_time=index * MINUTES_PER_DAY,
             end_time=index * MINUTES_PER_DAY,
             capacities=(
-                min(quota[Role.SIGHT], _compute_available_effort(day, preferences)),
+                day.quota[Role.SIGHT],
                 *(quota[label] for label in labels),
             ),
         )
@@ -165,11 +195,9 @@ def _compute_travel_cost_factor(scores: Sequence[float]) -> float:
     return min(max(median(scores or [0]) / ORDINARY_SIGHT_SCORE, 1), MAX_TRAVEL_COST_FACTOR)
 
 
-def _list_open_runs(
-    place: TripPlace, days: Sequence[Day], preferences: TripPreferences
-) -> list[tuple[int, int]]:
+def _list_open_runs(place: TripPlace, days: Sequence[DayLimits]) -> list[tuple[int, int]]:
     """Return the first and last index of each run of `days` on which `place` can be visited."""
-    groups = groupby(range(len(days)), lambda index: is_visitable(place, days[index], preferences))
+    groups = groupby(range(len(days)), lambda index: place.id in days[index].open_ids)
     runs = [list(indexes) for is_open, indexes in groups if is_open]
     return [(run[0], run[-1]) for run in runs]
 
