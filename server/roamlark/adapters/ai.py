@@ -69,8 +69,6 @@ class OutlineStop:
     """The place's category and tags, and "lunch" or "dinner" for a meal."""
     start_minute: int | None = None
     visit_minutes: int = 0
-    is_new: bool = False
-    """Whether the last revision added the stop."""
 
 
 @dataclass(frozen=True)

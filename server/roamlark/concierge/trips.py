@@ -27,7 +27,6 @@ class Trip:
     itinerary: Itinerary
     is_saved: bool
     party_size: int | None
-    previous_itinerary: Itinerary | None = None
 
     def find_day(self, date: dt.date) -> Day | None:
         return next((day for day in self.itinerary.days if day.date == date), None)
@@ -47,7 +46,6 @@ class Trip:
         )
 
     def _iterate_outline_stops(self) -> Iterator[OutlineStop]:
-        new_names = self.itinerary.list_names_absent_from(self.previous_itinerary or self.itinerary)
         for day in self.itinerary.days:
             for stop in day.stops:
                 yield OutlineStop(
@@ -58,7 +56,6 @@ class Trip:
                     visit_minutes=sum_minutes([stop.span])
                     if stop.span
                     else stop.place.visit_minutes,
-                    is_new=stop.place.name in new_names,
                 )
 
 
@@ -89,9 +86,7 @@ async def list_trips(
     trips = []
     party_size = draft.itinerary.preferences.party_size if draft else None
     if draft and (plan is None or draft.plan_id != plan.id):
-        trips.append(
-            Trip(draft.itinerary, draft.plan_id is not None, party_size, draft.base_itinerary)
-        )
+        trips.append(Trip(draft.itinerary, draft.plan_id is not None, party_size))
         party_size = None
     if plan:
         # A Plan without a city has no itinerary.

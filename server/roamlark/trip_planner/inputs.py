@@ -56,7 +56,12 @@ async def load_trip_inputs(db: AsyncSession, *, request: TripRequest) -> TripInp
         name: await find_trip_place(db, name=name, cities=cities) for name in request.must_see_names
     }
     must_sees = list(dict.fromkeys(filter(None, places_by_name.values())))
+    avoided_places = [
+        await find_trip_place(db, name=name, cities=cities) for name in request.avoided_names
+    ]
     notes = []
+    if avoided_names := [place.name for place in avoided_places if place]:
+        notes.append(f"I left out {join_words(avoided_names)}.")
     if unknown_names := [name for name, place in places_by_name.items() if place is None]:
         notes.append(_describe_unknown_names(unknown_names))
     hotel = None
@@ -73,6 +78,7 @@ async def load_trip_inputs(db: AsyncSession, *, request: TripRequest) -> TripInp
             day_count=day_count,
             hotel=hotel if hotel and _is_in_city(hotel, city, cities) else None,
             must_sees=tuple(place for place in must_sees if _is_in_city(place, city, cities)),
+            avoided_places=tuple(filter(None, avoided_places)),
         )
         for city, day_count in zip(cities, day_counts, strict=True)
     ]

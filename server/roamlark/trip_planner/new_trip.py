@@ -36,6 +36,7 @@ class Stay:
     day_count: int
     hotel: TripPlace | None = None
     must_sees: tuple[TripPlace, ...] = ()
+    avoided_places: tuple[TripPlace, ...] = ()
 
 
 def allocate_days(request: TripRequest) -> list[int]:
@@ -117,6 +118,7 @@ def _build_empty_itinerary(request: TripRequest, stays: Sequence[Stay], now: dat
         preferences=request.preferences,
         arrival_time=request.arrival_time,
         departure_time=request.departure_time,
+        rejected_name_keys=tuple(place.name_key for stay in stays for place in stay.avoided_places),
     )
     return apply_day_bounds(itinerary, request.start_date, now)
 

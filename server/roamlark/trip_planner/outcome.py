@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from roamlark.trip_planner.itinerary import Itinerary
+from roamlark.trip_planner.itinerary import Itinerary, TripPlace
 
 
 @dataclass(frozen=True)
@@ -13,6 +13,8 @@ class Outcome:
     notes: Sequence[str] = ()
     suggestions: Sequence[str] = ()
     """The answers to a question in `notes`."""
+    subject: TripPlace | None = None
+    """The place that a revision added or moved."""
 
 
 class RefusalError(Exception):

@@ -80,6 +80,7 @@ class TripRequest(RequestModel):
     """The total, shared among the stays that have no `day_count` of their own."""
     preferences: TripPreferences = Field(default_factory=TripPreferences)
     must_see_names: Annotated[list[PlaceName], Field(max_length=20)] = Field(default_factory=list)
+    avoided_names: Annotated[list[PlaceName], Field(max_length=20)] = Field(default_factory=list)
     arrival_time: time | None = None
     """When the flight or train arrives on the first day, in local time."""
     departure_time: time | None = None

@@ -51,6 +51,7 @@ class SwapStop(RequestModel):
 class RemoveStop(RequestModel):
     kind: Literal["remove_stop"] = "remove_stop"
     stop: StopSelector
+    removes_every_match: bool = False
 
 
 class AddPlace(RequestModel):
@@ -62,6 +63,8 @@ class AddPlace(RequestModel):
     day: DayReference | None = None
     start_range: TimeRange | None = None
     """When the visit may start. It decides whether a restaurant is lunch or dinner."""
+    city_name: PlaceName | None = None
+    """Restricts the days to those in one of the trip's cities."""
     place_count: Annotated[int, Field(ge=1, le=MAX_ADDED_PLACE_COUNT)] = 1
     """How many places with `label` to add."""
 

@@ -17,7 +17,7 @@ from roamlark.plans.queries import get_visible_plan
 from roamlark.trip_planner.cards import get_draft_card, get_draft_cards
 from roamlark.trip_planner.drafts import get_draft
 from roamlark.trip_planner.inputs import load_revision_context, load_trip_inputs, resolve_stop_name
-from roamlark.trip_planner.itinerary import Itinerary
+from roamlark.trip_planner.itinerary import Itinerary, TripPlace
 from roamlark.trip_planner.models import TripDraft
 from roamlark.trip_planner.new_trip import build_trip
 from roamlark.trip_planner.outcome import Outcome, RefusalError
@@ -47,6 +47,7 @@ class TripResult:
     notes: list[str] = field(default_factory=list)
     suggestions: list[str] = field(default_factory=list)
     preferences: TripPreferences = field(default_factory=TripPreferences)
+    subject: TripPlace | None = None
 
 
 async def plan_trip(
@@ -157,7 +158,9 @@ async def _run_revisions(
     notes = list(dict.fromkeys(notes))
     if not summaries:
         raise RefusalError(" ".join(notes), suggestions)
-    return Outcome(itinerary, " ".join(dict.fromkeys(summaries)), notes, suggestions)
+    return Outcome(
+        itinerary, " ".join(dict.fromkeys(summaries)), notes, suggestions, outcome.subject
+    )
 
 
 async def _run_revision(
@@ -200,7 +203,9 @@ async def _store_draft(db: AsyncSession, draft: TripDraft, outcome: Outcome) -> 
         notes.append("Tap Apply to update your Plan.")
     else:
         suggestions = suggestions or _suggest_revisions(draft.itinerary)
-    return TripResult(card, outcome.summary, notes, suggestions, draft.itinerary.preferences)
+    return TripResult(
+        card, outcome.summary, notes, suggestions, draft.itinerary.preferences, outcome.subject
+    )
 
 
 def _report_refusal(refusal: RefusalError) -> TripResult:

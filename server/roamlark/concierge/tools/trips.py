@@ -47,6 +47,7 @@ class TripQuery(RequestModel):
     day_count: DayCount | None = None
     preferences: TripPreferences = Field(default_factory=TripPreferences)
     must_see_names: list[PlaceName] = Field(default_factory=list, max_length=MAX_MUST_SEE_COUNT)
+    avoided_names: list[PlaceName] = Field(default_factory=list, max_length=MAX_MUST_SEE_COUNT)
     arrival_time: dt.time | None = None
     departure_time: dt.time | None = None
     hotel_name: PlaceName | None = None
@@ -73,6 +74,8 @@ class TripOutcome(BaseModel):
     """Like `day_count`, None if there is no new draft."""
     stays: list[Stay] = Field(default_factory=list)
     preferences: TripPreferences = Field(default_factory=TripPreferences)
+    place_names_by_id: dict[str, str] = Field(default_factory=dict)
+    """The place that the last revision added or moved."""
     summary: str
     notes: list[str] = Field(default_factory=list)
     suggestions: list[str] = Field(default_factory=list)
@@ -93,6 +96,8 @@ async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) ->
         notes=list(map(mask_text, result.notes)),
         suggestions=list(map(mask_text, result.suggestions)),
     )
+    if place := result.subject:
+        outcome.place_names_by_id = {place.id: place.name}
     if draft := result.draft:
         # A second revision in one message supersedes the card of the first.
         context.cards = [card for card in context.cards if not isinstance(card, TripReference)]
@@ -117,6 +122,7 @@ async def _create_trip(db: AsyncSession, context: TurnContext, query: TripQuery)
         day_count=query.day_count,
         preferences=query.preferences,
         must_see_names=query.must_see_names,
+        avoided_names=query.avoided_names,
         arrival_time=query.arrival_time,
         departure_time=query.departure_time,
         hotel_name=query.hotel_name,

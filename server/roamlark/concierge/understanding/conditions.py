@@ -34,6 +34,8 @@ UNDERSTOOD_TRIP_PHRASES = (
     "price_expensive",
     "trip_request",
     "planning_verb",
+    "traveller_background",
+    "only_day_part",
 )
 
 

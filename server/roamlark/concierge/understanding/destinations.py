@@ -16,7 +16,7 @@ from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.concierge.understanding.utterance import Match, Span, Utterance, contains_phrase
 from roamlark.concierge.understanding.vocabulary import get_words
 from roamlark.core.geometry import compute_distance_meters
-from roamlark.places.cities import find_city
+from roamlark.places.cities import find_city, list_named_entries
 
 MAX_SUBURB_METERS = 20_000
 MAX_NAME_WORD_COUNT = 4
@@ -61,9 +61,10 @@ def list_mentioned_destinations(utterance: Utterance) -> list[Destination]:
 def extract_destinations(utterance: Utterance) -> list[Destination]:
     """Return where a trip goes, leaving out where it starts from."""
     with_origin = utterance.copy()
-    utterance.consume_all("origin")
+    if not utterance.contains("open_jaw"):
+        utterance.consume_all("origin")
     return (
-        extract_known_destinations(utterance)
+        _drop_districts(extract_known_destinations(utterance))
         or _extract_unknown_destination(utterance)
         or extract_known_destinations(with_origin)
     )
@@ -71,10 +72,12 @@ def extract_destinations(utterance: Utterance) -> list[Destination]:
 
 def is_near_city(name: str, city_names: Iterable[str]) -> bool:
     """Whether `name` is a district or a suburb of one of the cities, as Brooklyn is of New York."""
-    place = find_city(name)
-    return place is not None and any(
-        0 < compute_distance_meters(place, city) <= MAX_SUBURB_METERS
+    entries = list_named_entries(name)
+    return any(
+        compute_distance_meters(entry, city) <= MAX_SUBURB_METERS
         for city in filter(None, map(find_city, city_names))
+        if city not in entries
+        for entry in entries
     )
 
 
@@ -102,6 +105,12 @@ def find_destination_span(
         if is_known(utterance.get_source(span)):
             return span
     return None
+
+
+def _drop_districts(destinations: list[Destination]) -> list[Destination]:
+    """Montmartre, in a trip to Paris, is a sight and not a second stay."""
+    names = [destination.name for destination in destinations]
+    return [item for item in destinations if not is_near_city(item.name, names)] or destinations
 
 
 def _is_qualifier(utterance: Utterance, span: Span, previous: Destination) -> bool:

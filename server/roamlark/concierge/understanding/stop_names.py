@@ -12,14 +12,15 @@ from roamlark.adapters.ai import OutlineStop
 from roamlark.concierge.understanding.gazetteer import find_well_known_city_name
 from roamlark.concierge.understanding.spelling import is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
+from roamlark.concierge.understanding.trip_subjects import get_label
 from roamlark.concierge.understanding.utterance import Match, Span, Utterance
 from roamlark.concierge.understanding.vocabulary.terms import Term, get_terms_by_phrase
 
 NAME_CONNECTORS = frozenset(
-    ["the", "of", "and", "de", "da", "do", "dos", "del", "di", "la", ",", "-"]
+    ["the", "of", "and", "de", "da", "do", "dos", "del", "di", "la", ",", "-", "."]
 )
 MIN_WORD_SIMILARITY = 80
-MIN_FUZZY_WORD_LENGTH = 5
+MIN_FUZZY_WORD_LENGTH = 6
 MIN_PREFIX_LENGTH = 3
 NAME_CACHE_SIZE = 4096
 
@@ -72,9 +73,8 @@ def _iterate_candidates(
             named_words = [words[index][0] for index in group if index in named_indexes]
             is_whole = len(set(named_words)) >= len(set(name_words) - NAME_CONNECTORS)
             span = (words[group[0]].start(), words[group[-1]].end())
-            neighbors = [
-                words[index][0] for index in (group[0] - 1, group[-1] + 1) if index in indexes
-            ]
+            following = next((i for i in indexes[group[-1] + 1 :] if words[i][0] != "of"), None)
+            neighbors = [words[i][0] for i in (group[0] - 1, following) if i is not None and i >= 0]
             is_other_name = not is_whole and any(map(_continues_name, neighbors))
             if not is_other_name and _is_distinctive(utterance, span, named_words, is_whole):
                 yield _Candidate(span, stop, (len(group), is_whole, "sight" in stop.labels))
@@ -84,7 +84,7 @@ def _split_at_separators(
     indexes: Sequence[int], words: Sequence[Match], name_words: Sequence[str]
 ) -> list[list[int]]:
     """Tell "the museum and the Louvre" from a name that has "and" in it."""
-    separators = {",", "-", "and"}.difference(name_words)
+    separators = {",", "-", ".", "and"}.difference(name_words)
     groups: list[list[int]] = []
     for index in indexes:
         if groups and separators.isdisjoint(word[0] for word in words[groups[-1][-1] : index]):
@@ -98,7 +98,7 @@ def _is_distinctive(
     utterance: Utterance, span: Span, named_words: Sequence[str], is_whole: bool
 ) -> bool:
     text = utterance.remaining[slice(*span)]
-    if is_whole and len(named_words) > 1:
+    if len(named_words) > 1 and (is_whole or "/" in text):
         return True
     if not named_words or is_generic_name(text) or find_well_known_city_name(text):
         return False
@@ -117,7 +117,11 @@ def _is_name_word(word: str, name_words: Sequence[str], has_article: bool) -> bo
     return (
         len(word) >= MIN_FUZZY_WORD_LENGTH
         and not is_known_word(word)
-        and any(fuzz.ratio(word, item) >= MIN_WORD_SIMILARITY for item in name_words)
+        and any(
+            fuzz.ratio(word, item) >= MIN_WORD_SIMILARITY
+            for item in name_words
+            if len(item) >= MIN_FUZZY_WORD_LENGTH
+        )
     )
 
 
@@ -125,7 +129,7 @@ def _is_kind_of(word: str, stop: OutlineStop) -> bool:
     term = _find_term(word)
     if term is None or word in stop.labels & {"lunch", "dinner"}:
         return False
-    return not stop.labels.isdisjoint([term.tag, *term.categories[:1]])
+    return get_label(term) in stop.labels
 
 
 def _continues_name(word: str) -> bool:

@@ -1,6 +1,6 @@
 """Splits a message about a trip into clauses, each a verb with its subjects and times."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
@@ -8,8 +8,9 @@ from functools import lru_cache
 from itertools import pairwise
 
 from roamlark.adapters.ai import OutlineStop
-from roamlark.concierge.tools.schedule import DayPart
 from roamlark.concierge.understanding.dates import DateContext
+from roamlark.concierge.understanding.destinations import list_mentioned_destinations
+from roamlark.concierge.understanding.gazetteer import find_well_known_city_name
 from roamlark.concierge.understanding.quantities import parse_minutes
 from roamlark.concierge.understanding.stop_names import extract_stop_mentions
 from roamlark.concierge.understanding.times import TimeMention, extract_times, find_day_part
@@ -48,9 +49,10 @@ class TripClause:
     """The subjects that take the place of `subjects`."""
     anchor: Subject | None
     """The stop in "after the Louvre" or "near the castle"."""
+    city_name: str | None
+    """The city of the trip that the clause names."""
     days: list[DayMention]
     times: list[TimeMention]
-    day_part: DayPart | None
     visit_minutes: int | None
 
     @property
@@ -72,13 +74,11 @@ def parse_trip_clauses(
     text: str, today: date, trip_days: tuple[tuple[date, str], ...], stops: tuple[OutlineStop, ...]
 ) -> tuple[TripClause, ...]:
     """`trip_days` holds the date and the city name of each day."""
-    dates = DateContext(today, [date for date, _ in trip_days])
-    city_names = {name for _, name in trip_days}
     utterance = Utterance(text)
     mentions = extract_stop_mentions(utterance, stops)
     named_stops = list(dict.fromkeys(stop for mention in mentions for stop in mention.stops))
     return tuple(
-        _parse_clause(part, dates, named_stops, city_names) for part in _split_text(utterance)
+        _parse_clause(part, today, dict(trip_days), named_stops) for part in _split_text(utterance)
     )
 
 
@@ -92,7 +92,7 @@ def _split_text(utterance: Utterance) -> list[str]:
 
 
 def _parse_clause(
-    text: str, dates: DateContext, stops: Sequence[OutlineStop], city_names: set[str]
+    text: str, today: date, city_names_by_date: Mapping[date, str], stops: Sequence[OutlineStop]
 ) -> TripClause:
     utterance = Utterance(text)
     utterance.discard_phrase("trip_aside")
@@ -106,10 +106,17 @@ def _parse_clause(
         )
         for mention in extract_stop_mentions(utterance, stops)
     ]
-    days = extract_days(utterance, dates)
+    city_names = set(city_names_by_date.values())
+    mentioned_names = (
+        find_well_known_city_name(item.name) for item in list_mentioned_destinations(utterance)
+    )
+    city_name = next((name for name in mentioned_names if name in city_names), None)
+    # "Our first day in Porto" counts from the arrival there, but "day 4 in Porto" does not.
+    counted_name = None if utterance.contains("day_number") else city_name
+    trip_dates = [day for day, name in city_names_by_date.items() if counted_name in (None, name)]
+    days = extract_days(utterance, DateContext(today, trip_dates))
     duration = utterance.consume_phrase("visit_length")
-    day_part = find_day_part(utterance)
-    times = extract_times(utterance, day_part)
+    times = extract_times(utterance, find_day_part(utterance))
     verb_matches = {verb: utterance.consume_all(f"verb_{verb}") for verb in Verb}
     verb = next((verb for verb in Verb if verb_matches[verb]), None)
     utterance.consume_all("trip_quality")
@@ -134,9 +141,9 @@ def _parse_clause(
         subjects=_drop_redundant_pronouns(subjects),
         replacements=_drop_redundant_pronouns(replacements),
         anchor=next(iter(anchors), None),
+        city_name=city_name,
         days=days,
         times=times,
-        day_part=day_part,
         visit_minutes=parse_minutes(duration[0]) if duration else None,
     )
 
@@ -152,11 +159,15 @@ def _split_at_pivot(
     utterance: Utterance, subjects: list[Subject]
 ) -> tuple[list[Subject], list[Subject]]:
     """Return what goes and what comes in "swap A for B" or "B instead of A"."""
-    for phrase_name in ("reversed_swap_pivot", "swap_pivot"):
+    is_preference = utterance.contains("preference")
+    for phrase_name in (
+        "preference_pivot" if is_preference else "reversed_swap_pivot",
+        "swap_pivot",
+    ):
         for pivot in utterance.restore().find_matches(phrase_name):
             before = [subject for subject in subjects if subject.span[1] <= pivot.start()]
             after = [subject for subject in subjects if subject.span[0] >= pivot.end()]
-            if phrase_name == "reversed_swap_pivot":
+            if phrase_name != "swap_pivot":
                 return after, before
             if before and len(before) + len(after) == len(subjects):
                 return before, after

@@ -54,7 +54,12 @@ def extract_subjects(utterance: Utterance, city_names: set[str]) -> list[Subject
     ]
     for meal in Meal:
         matches = utterance.consume_all(f"planned_{meal}")
-        subjects += [Subject(span=match.span(), meal=meal) for match in matches]
+        subjects += [
+            Subject(span=match.span(), meal=meal, is_plural=match[0].endswith("s"))
+            for match in matches
+        ]
+    for match in utterance.consume_all("outdoor_activity"):
+        subjects.append(Subject(span=match.span(), term=get_terms_by_phrase()["park"]))
     pronouns = utterance.consume_all("stop_pronoun")
     subjects += [Subject(span=match.span(), is_pronoun=True) for match in pronouns]
     for span in list(_iterate_noun_phrases(utterance)):
@@ -126,5 +131,8 @@ def _read_noun_phrase(utterance: Utterance, span: Span, city_names: set[str]) ->
 
 def _extend_name(utterance: Utterance, span: Span) -> Span:
     """Include the common words that start a name, as in "Top of the Rock" or "Little Italy"."""
-    prefix = re.search(r"\b(top of the|little|new|city|great|la) $", utterance.remaining[: span[0]])
+    prefix = re.search(
+        r"\b(top of the|little|new|city|great|la|(?<=the )\d[\d/]*|\d+/\d+) $",
+        utterance.remaining[: span[0]],
+    )
     return (prefix.start(), span[1]) if prefix else span

@@ -43,7 +43,7 @@ def add_place(itinerary: Itinerary, revision: AddPlace, context: RevisionContext
     stop = Stop(place, place.roles[0], is_must_see=True)
     new_day = schedule_stop(itinerary, stop, select_days(itinerary, revision.day), start_span)
     summary = f"I added {place.name} on {describe_insertion(itinerary, new_day)}."
-    return Outcome(itinerary.replace_day(new_day), summary)
+    return Outcome(itinerary.replace_day(new_day), summary, subject=place)
 
 
 def require_addable(
@@ -76,6 +76,7 @@ def _add_best_places(
     changed_day_ids = set()
     for _ in range(revision.place_count):
         days = select_days(itinerary, revision.day)
+        days = [day for day in days if day.city.name == revision.city_name] or days
         days = [day for day in days if day.id not in changed_day_ids] or days
         addition = _insert_best_place(itinerary, days, context, revision.label, start_span)
         if addition is None:
@@ -86,7 +87,7 @@ def _add_best_places(
         itinerary = itinerary.replace_day(new_day)
     if not descriptions:
         raise RefusalError(_explain_shortage(itinerary, revision.label))
-    return Outcome(itinerary, " ".join(descriptions))
+    return Outcome(itinerary, " ".join(descriptions), subject=place)
 
 
 def _insert_best_place(

@@ -73,7 +73,7 @@ def apply_revision(
     notes = [*outcome.notes, *timing_notes, *day_notes]
     if lost_names := _list_lost_must_sees(itinerary, revised):
         notes.append(f"That leaves out {join_words(lost_names)}, which you asked for.")
-    return Outcome(revised, outcome.summary, notes)
+    return replace(outcome, itinerary=revised, notes=notes)
 
 
 def _update_titles(itinerary: Itinerary, revised: Itinerary) -> Itinerary:

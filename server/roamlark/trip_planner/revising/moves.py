@@ -79,7 +79,7 @@ def resize_stop(itinerary: Itinerary, revision: ResizeStop, context: RevisionCon
         raise RefusalError(f"I couldn’t fit {minutes} minutes at {stop.place.name} into that day.")
     slot = describe_insertion(itinerary, new_day)
     summary = f"You now have {describe_duration(minutes)} at {stop.place.name}, on {slot}."
-    return Outcome(itinerary.replace_day(new_day), summary)
+    return Outcome(itinerary.replace_day(new_day), summary, subject=stop.place)
 
 
 def schedule_stop(
@@ -125,7 +125,7 @@ def _move_to_day(
     stop = replace(stop, is_must_see=stop.is_must_see or stop.place.is_sight)
     new_day = schedule_stop(itinerary, stop, [target_day], start_span)
     summary = f"I moved {name} to {describe_insertion(itinerary, new_day)}."
-    return Outcome(itinerary.replace_day(new_day), summary)
+    return Outcome(itinerary.replace_day(new_day), summary, subject=stop.place)
 
 
 def _move_daily_meals(itinerary: Itinerary, revision: MoveStop, start_span: Span) -> Outcome:

@@ -20,22 +20,27 @@ from roamlark.trip_planner.revising.replacement import (
     find_replacement,
     get_replacement_role,
 )
-from roamlark.trip_planner.revising.selection import select_stop
+from roamlark.trip_planner.revising.selection import select_stop, select_stops
 from roamlark.trip_planner.revisions import RemoveStop, SwapStop
 from roamlark.trip_planner.scheduling.insertion import (
     MAX_ATTEMPT_COUNT,
 )
 from roamlark.trip_planner.scheduling.rearranging import insert_stop
 from roamlark.trip_planner.scheduling.windows import is_visitable
-from roamlark.trip_planner.wording import describe_label
+from roamlark.trip_planner.wording import describe_day_numbers, describe_label, summarize_names
 
 
 def remove_stop(itinerary: Itinerary, revision: RemoveStop, context: RevisionContext) -> Outcome:
-    day, stop = select_stop(itinerary, revision.stop, "Remove")
-    return Outcome(
-        itinerary.replace_day(day.remove_stops([stop])).reject_stops([stop]),
-        f"I took {stop.place.name} off day {itinerary.get_day_number(day)}.",
-    )
+    if revision.removes_every_match:
+        matches = select_stops(itinerary, revision.stop)
+    else:
+        matches = [select_stop(itinerary, revision.stop, "Remove")]
+    stops = [stop for _, stop in matches]
+    names = summarize_names([stop.place.name for stop in stops])
+    day_numbers = sorted({itinerary.get_day_number(day) for day, _ in matches})
+    days = tuple(day.remove_stops(stops) for day in itinerary.days)
+    summary = f"I took {names} off {describe_day_numbers(day_numbers)}."
+    return Outcome(replace(itinerary, days=days).reject_stops(stops), summary)
 
 
 def swap_stop(itinerary: Itinerary, revision: SwapStop, context: RevisionContext) -> Outcome:
@@ -69,6 +74,7 @@ def swap_stop(itinerary: Itinerary, revision: SwapStop, context: RevisionContext
         itinerary.replace_day(new_day).reject_stops([stop]),
         f"I swapped {stop.place.name} for {new_stop.place.name} "
         f"on day {itinerary.get_day_number(day)}.",
+        subject=new_stop.place,
     )
 
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Role, Stop, TripPlace
-from roamlark.trip_planner.minutes import Span
+from roamlark.trip_planner.minutes import Span, parse_minute
 from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.scheduling.rearranging import insert_stop, insert_timed_stop
 from roamlark.trip_planner.scheduling.scoring import score_place
@@ -16,6 +16,7 @@ from roamlark.trip_planner.scheduling.windows import (
 )
 
 MAX_ATTEMPT_COUNT = 4
+EARLIEST_LUNCH_START = parse_minute("10:30")
 
 
 def measure_day_distance(place: TripPlace, day: Day) -> float:
@@ -67,5 +68,7 @@ def list_open_roles(
         return [role for role in place.roles[::-1] if list_windows(place, role, day, preferences)]
     middle = sum(start_span) / 2
     role = min(place.roles, key=lambda role: abs(get_role_start(role, preferences) - middle))
+    if role == Role.LUNCH and middle < EARLIEST_LUNCH_START:
+        return []
     duration = get_visit_minutes(place, role)
     return [role] if list_requested_windows(Stop(place, role), day, start_span, duration) else []

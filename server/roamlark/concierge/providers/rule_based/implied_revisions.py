@@ -3,9 +3,12 @@
 from collections.abc import Iterator
 
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.trip_journeys import (
+    read_arrival_time,
+    read_departure_time,
+)
 from roamlark.concierge.providers.rule_based.trip_preferences import (
     FOOD_LABEL,
-    find_trip_time,
     update_preferences,
 )
 from roamlark.concierge.providers.rule_based.trip_references import list_last_revisions
@@ -14,10 +17,8 @@ from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
-from roamlark.trip_planner.minutes import MINUTES_PER_DAY, convert_to_minute, convert_to_time
 from roamlark.trip_planner.requests import MAX_PARTY_SIZE, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddPlace,
@@ -99,23 +100,16 @@ def _read_meal_swap(request: ParsedRequest, state: DialogueState) -> SwapStop | 
 
 
 def _read_logistics(request: ParsedRequest, state: DialogueState) -> ChangeLogistics:
-    # "My flight is at 9" asks for a ride, so `TimeRole.FLIGHT` counts only for a flight home.
-    departure_roles = [TimeRole.FLIGHT] if request.utterance.contains("homeward") else []
+    # Away from the draft, "my flight is at 9" asks for a ride, unless it is the flight home.
     mention, outline = request.timing.date, state.outline
-    is_last_day = bool(mention and outline and mention.start == outline.list_dates()[-1])
-    if state.has_unsaved_draft and (is_last_day or request.utterance.contains("departure_verb")):
-        departure_roles = [TimeRole.FLIGHT, TimeRole.TRAIN]
+    is_earlier_day = mention and outline and mention.start in outline.list_dates()[:-1]
+    includes_flights = request.utterance.contains("homeward") or (
+        state.has_unsaved_draft and not is_earlier_day
+    )
     is_hotel_chosen = request.utterance.contains("stay_reference")
-    arrival_time = find_trip_time(request, TimeRole.ARRIVAL)
-    departure_time = find_trip_time(request, TimeRole.DEPARTURE, *departure_roles)
-    if request.utterance.contains("airport_deadline") and (
-        deadline := find_trip_time(request, *TimeRole)
-    ):
-        minute = min(convert_to_minute(deadline) + CHECK_IN_MINUTES, MINUTES_PER_DAY - 1)
-        arrival_time, departure_time = None, convert_to_time(minute)
     return ChangeLogistics(
-        arrival_time=arrival_time,
-        departure_time=departure_time,
+        arrival_time=read_arrival_time(request),
+        departure_time=read_departure_time(request, includes_flights=includes_flights),
         hotel_name=state.find_place_name(request) if is_hotel_chosen else request.trip.hotel_name,
         party_size=min(_read_new_party_size(request, state) or 0, MAX_PARTY_SIZE) or None,
     )

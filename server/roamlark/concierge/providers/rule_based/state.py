@@ -288,6 +288,7 @@ class DialogueState:
         self.is_revision_refused = outcome is None or outcome.day_count is None
         if outcome is None or self.is_revision_refused:
             return
+        self._set_listed_places(outcome.place_names_by_id)
         field_names = ["day_count", "start_date"]
         if not query.is_new_trip:
             field_names += ["stays", "preferences"]

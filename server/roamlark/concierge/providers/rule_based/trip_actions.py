@@ -2,20 +2,28 @@
 
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_clarifications import (
+    ask_about_location,
     ask_about_remark,
     ask_for_missing_detail,
     ask_for_party_size,
     refuse_unsupported_revision,
 )
 from roamlark.concierge.providers.rule_based.trip_dates import ask_about_arrival
-from roamlark.concierge.providers.rule_based.trip_follow_ups import amend_last_revision
+from roamlark.concierge.providers.rule_based.trip_follow_ups import (
+    amend_last_revision,
+    answer_about_last_change,
+)
 from roamlark.concierge.providers.rule_based.trip_questions import build_trip_lookup
-from roamlark.concierge.providers.rule_based.trip_references import list_last_revisions
 from roamlark.concierge.providers.rule_based.trip_revisions import build_revision
 from roamlark.concierge.providers.rule_based.trip_stays import build_stay_change
+from roamlark.concierge.providers.rule_based.trips import build_trip_query
 from roamlark.concierge.providers.rule_based.wording import Reply
+from roamlark.concierge.tools.esims import EsimQuery
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.destinations import is_near_city
+from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 
@@ -31,10 +39,10 @@ def choose_trip_action(
         or not utterance.normalized
     ):
         return None
-    if _is_undo(request, state):
-        return TripQuery(is_undo=True)
-    if utterance.contains("retraction") and isinstance(state.last_query, TripQuery):
-        return Reply("No problem. The trip is as it was.")
+    if answer := answer_about_last_change(request, state):
+        return answer
+    if intent in (None, Intent.FIND_PLACES) and _is_open_trip_request(request, state):
+        return build_trip_query(request, state)
     if action := amend_last_revision(request, state) or build_trip_lookup(request, intent, state):
         return action
     if utterance.contains_any("ride_request", "off_topic"):
@@ -50,17 +58,22 @@ def choose_trip_action(
         or ask_for_party_size(request, intent, state)
         or ask_for_missing_detail(request, state)
         or refuse_unsupported_revision(request, intent, state)
+        or ask_about_location(request, state)
         or ask_about_remark(request, intent, state)
     )
 
 
-def _is_undo(request: ParsedRequest, state: DialogueState) -> bool:
+def _is_open_trip_request(request: ParsedRequest, state: DialogueState) -> bool:
+    """Read "I'm free tomorrow, plan something" and "we want to go to Rome"."""
     utterance = request.utterance
-    if utterance.contains("retraction"):
-        return bool(list_last_revisions(state)) and not state.is_revision_refused
-    if state.is_trip_topic:
-        return utterance.contains("trip_undo") and not utterance.contains("factual_question")
-    return state.outline is not None and utterance.contains("undo_word")
+    if state.is_trip_topic or request.place.terms or utterance.contains("ride_request"):
+        return False
+    wish = next(utterance.restore().find_matches("travel_wish"), None)
+    name = utterance.get_source(wish.span("name")) if wish else ""
+    is_far = is_well_known_destination(name) and not is_near_city(name, [state.city_name or ""])
+    return (
+        is_far and not isinstance(state.last_query, EsimQuery | RideQuery)
+    ) or utterance.contains("open_planning_command")
 
 
 def _is_new_trip(request: ParsedRequest, state: DialogueState) -> bool:

@@ -5,9 +5,11 @@ from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import list_clauses
 from roamlark.concierge.providers.rule_based.trip_replies import describe_unmet_conditions
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, join_sentences
+from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import Verb
+from roamlark.places.categories import Category
 
 MAX_SUGGESTED_DAY_COUNT = 4
 
@@ -49,6 +51,11 @@ def refuse_unsupported_revision(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> Reply | None:
     """Answer a message about the draft whose only conditions are ones that the planner lacks."""
+    if state.follows_trip_answer and intent is None and request.utterance.contains("allergy_word"):
+        return Reply(
+            "Listings don’t cover allergens, so I’ve left the meals as they are. "
+            "Tell each restaurant when you book."
+        )
     note, place = describe_unmet_conditions(request.trip.unsupported_conditions), request.place
     is_search = intent or place.topic or place.compared_names or place.location.is_stated
     if note and state.follows_trip_answer and not is_search:
@@ -69,3 +76,25 @@ def ask_about_remark(
         return None
     readings = list_readings(request, state)
     return Reply(get_fixed_reply("unclear_request").text, readings) if readings else None
+
+
+def ask_about_location(request: ParsedRequest, state: DialogueState) -> Reply | TripLookup | None:
+    """After a draft, a city or an area alone is no search for its sights."""
+    utterance, outline = request.utterance, state.outline
+    is_search = utterance.contains_any("place_request", "factual_question", "search_command")
+    kinds = [term for term in request.place.list_terms() if Category.HOTEL not in term.categories]
+    if is_search or kinds or not (outline and state.has_unsaved_draft):
+        return None
+    if match := next(utterance.restore().find_matches("stay_area"), None):
+        area = utterance.get_source(match.span("name"))
+        return Reply(
+            "Which hotel is it? With its name, I can start and end each day there.",
+            [f"Hotels near {area}"],
+        )
+    names = request.trip.list_city_names()
+    if len(names) != 1 or request.place.unparsed_words or request.timing.is_stated:
+        return None
+    if (name := names[0]) in outline.city_names_by_date.values():
+        return TripLookup(shows_card=True)
+    options = [f"{name} instead", f"Add 2 days in {name}", f"Things to see in {name}"]
+    return Reply(f"What would you like to do about {name}?", options)

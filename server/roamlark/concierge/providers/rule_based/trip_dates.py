@@ -1,5 +1,6 @@
 """Reads a message as a change to the dates or the length of a trip."""
 
+import calendar
 import datetime as dt
 
 from roamlark.adapters.ai import TripOutline
@@ -9,6 +10,7 @@ from roamlark.concierge.providers.rule_based.trips import read_day_count
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amount
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.trip_clauses import Verb
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT
 from roamlark.trip_planner.revisions import AddDays, MoveDates, RemoveDay, Revision
@@ -109,6 +111,11 @@ def _read_dates(
     has_other_subject = request.place.list_kinds() or any(
         item.stops for clause in clauses for item in clause.subjects if not item.is_pronoun
     )
+    if days and not has_other_subject and clauses[0].verb == Verb.ADD and days[0].date not in dates:
+        return min(days[0].date, dates[0]), max(days[-1].date, dates[-1])
+    if utterance.contains("trip_weekend"):
+        saturday = dates[0] + dt.timedelta(days=calendar.SATURDAY - dates[0].weekday())
+        return saturday, saturday + dt.timedelta(days=1)
     if has_other_subject or any(day.is_trip_relative for day in days) or clauses[0].is_question:
         return None, None
     if len(days) > 1:
@@ -119,8 +126,14 @@ def _read_dates(
     if mention and mention.end and not utterance.contains("weekend"):
         return mention.start, mention.end
     day = days[0].date if days else (mention.start if mention else None)
-    if day is None:
-        return None, None
+    return _read_single_date(request, day, dates) if day else (None, None)
+
+
+def _read_single_date(
+    request: ParsedRequest, day: dt.date, dates: list[dt.date]
+) -> tuple[dt.date | None, dt.date | None]:
+    """Return `day` as the new first day or the new last day of `dates`, or as neither."""
+    utterance = request.utterance
     if (
         utterance.contains("trip_end_word")
         and day >= dates[0]

@@ -9,12 +9,17 @@ from roamlark.concierge.providers.rule_based.trip_references import (
     list_matching_stops,
 )
 from roamlark.concierge.providers.rule_based.trip_stop_revisions import list_stop_subjects
-from roamlark.concierge.providers.rule_based.trip_times import read_daily_hours, read_free_range
+from roamlark.concierge.providers.rule_based.trip_times import (
+    read_daily_hours,
+    read_free_range,
+    read_start_range,
+)
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.places.categories import Category
 from roamlark.trip_planner.minutes import convert_to_minute
 from roamlark.trip_planner.requests import TimeRange
 from roamlark.trip_planner.revisions import (
+    AddPlace,
     ChangeLogistics,
     ChangePace,
     ClearTime,
@@ -50,7 +55,11 @@ def _read_day_swap(clause: TripClause, state: DialogueState) -> SwapDays | None:
         dates = [*dates, trip_dates[-1 if position[0] == "last" else 0]]
     is_exchange = position or clause.utterance.contains("day_exchange")
     is_within_trip = all(day.is_trip_relative or day.date in trip_dates for day in clause.days)
-    if len(dates) == 2 and is_exchange and is_within_trip:
+    if (
+        len(dates) == 2
+        and is_exchange
+        and (is_within_trip or not clause.utterance.contains("move_destination"))
+    ):
         return SwapDays(first_day=dates[0], second_day=dates[1])
     return None
 
@@ -68,6 +77,8 @@ def _read_changes(clause: TripClause, day: dt.date | None, state: DialogueState)
         return [ClearTime(day=day, time_range=time_range)]
     if is_plain and is_negative and not is_whole_day:
         return [ClearTime(day=day, time_range=time_range)]
+    if not subjects and clause.verb == Verb.ADD and utterance.contains("unspecified_stop"):
+        return [AddPlace(day=day, start_range=read_start_range(clause, state))]
     if is_plain and clause.dates and clause.verb == Verb.REMOVE:
         return [RemoveDay(day=day or -1)]
 

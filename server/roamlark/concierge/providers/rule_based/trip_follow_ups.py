@@ -1,4 +1,4 @@
-"""Completes, corrects or repeats the last revision from a message such as "day 3 too"."""
+"""Undoes, completes, corrects or repeats the last revision."""
 
 import datetime as dt
 
@@ -8,6 +8,7 @@ from roamlark.concierge.providers.rule_based.trip_references import (
     list_clauses,
     list_last_revisions,
 )
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_subjects import Subject
@@ -18,6 +19,20 @@ from roamlark.trip_planner.revisions import (
     Revision,
     StopRevision,
 )
+
+
+def answer_about_last_change(
+    request: ParsedRequest, state: DialogueState
+) -> TripQuery | Reply | None:
+    utterance, is_after_change = request.utterance, isinstance(state.last_query, TripQuery)
+    if is_after_change and utterance.contains("last_change_question") and state.last_reply_text:
+        return Reply(state.last_reply_text)
+    if is_after_change and utterance.contains("retraction"):
+        is_changed = list_last_revisions(state) and not state.is_revision_refused
+        return TripQuery(is_undo=True) if is_changed else get_fixed_reply("dismissal")
+    is_about_trip = state.is_trip_topic or (state.outline and utterance.contains("undo_word"))
+    is_undo = utterance.contains("trip_undo") and not utterance.contains("factual_question")
+    return TripQuery(is_undo=True) if is_undo and is_about_trip else None
 
 
 def amend_last_revision(request: ParsedRequest, state: DialogueState) -> TripQuery | None:

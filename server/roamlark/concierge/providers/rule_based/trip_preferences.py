@@ -1,10 +1,7 @@
 """Reads the conditions that both a new trip and a revision can state."""
 
-import datetime as dt
-
 from roamlark.concierge.understanding.quantities import Price
 from roamlark.concierge.understanding.request import GENERAL_SIGHTS_LABEL, ParsedRequest
-from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.trip_subjects import get_label
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS, Term
 from roamlark.places.categories import Category
@@ -19,12 +16,6 @@ BUDGETS: dict[Price | None, Budget] = {
 # These words describe the travellers or their logistics, not what they want to visit.
 NON_INTEREST_LABELS = {"family_friendly", "wheelchair", "outdoor_seating", "hotel", "station"}
 FOOD_LABEL = "food"
-FIRST_JOURNEY_HOUR = 7
-
-
-def find_trip_time(request: ParsedRequest, *roles: TimeRole) -> dt.time | None:
-    mentions = (mention for mention in request.timing.times if mention.role in roles)
-    return next((mention.resolve(first_hour=FIRST_JOURNEY_HOUR) for mention in mentions), None)
 
 
 def get_interest_label(term: Term) -> str | None:
@@ -45,11 +36,12 @@ def update_preferences(base: TripPreferences, request: ParsedRequest) -> TripPre
         labels = exclusions if mention.is_negated else diets if label in DIET_TAGS else interests
         if label not in labels and len(labels) < MAX_LABEL_COUNT:
             labels.append(label)
+    is_free_time = request.place.price == Price.FREE and request.utterance.contains("only_day_part")
     return TripPreferences(
         interests=interests,
         exclusions=exclusions,
         diets=diets,
-        budget=BUDGETS.get(request.place.price, base.budget),
+        budget=BUDGETS.get(None if is_free_time else request.place.price, base.budget),
         pace=trip.pace or base.pace,
         has_children=trip.has_children or base.has_children,
         has_limited_mobility=trip.has_limited_mobility or base.has_limited_mobility,

@@ -7,6 +7,7 @@ from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import find_stop, list_clauses
 from roamlark.concierge.providers.rule_based.trip_stop_revisions import NON_STOP_LABELS
+from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
@@ -89,10 +90,18 @@ def _build_topic_lookup(
     return None
 
 
-def guess_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLookup | None:
+def guess_stop_lookup(
+    request: ParsedRequest, state: DialogueState
+) -> PlaceLookup | TripLookup | None:
     """Read an unclear message that names a stop of the trip as a question about that stop."""
     subjects = (item for clause in list_clauses(request, state) for item in clause.subjects)
     name = next((item.name for item in subjects if item.stops and not item.is_pronoun), None)
+    if (
+        name
+        and request.utterance.contains("feature_question")
+        and not request.utterance.contains("trip_question_stop")
+    ):
+        return PlaceLookup(name=name)
     return TripLookup(stop_name=name) if name and state.is_trip_topic else None
 
 
@@ -113,7 +122,12 @@ def _build_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLook
         subject = max(subjects, key=lambda item: (bool(item.stops), bool(item.term)), default=None)
         if subject is None or not (subject.name or subject.label):
             continue
-        is_asked = clause.is_question and utterance.contains("trip_question_stop")
+        is_about_slot = (
+            subject.stops and utterance.contains("slot_question") and not request.place.topics
+        )
+        is_asked = clause.is_question and (
+            is_about_slot or utterance.contains("trip_question_stop")
+        )
         is_definite = subject.name or utterance.has_prefix(subject.span[0], "known_stop_prefix")
         is_queried = utterance.contains("stop_query") and is_definite and not clause.dates
         if is_asked or (
@@ -178,7 +192,10 @@ def _build_day_lookup(
     is_question = is_asked and not (
         is_about_place or request.utterance.contains_any("verb_wish", "weather")
     )
-    if intent is None and state.follows_trip_answer and (is_bare_date or is_question):
+    is_about_trip = state.follows_trip_answer or (
+        is_question and request.utterance.contains("day_reference")
+    )
+    if intent is None and is_about_trip and (is_bare_date or is_question):
         return TripLookup(date=mention.start)
     # `list_plan_items` answers for a saved Plan, because it also has the notes and rides.
     is_draft_agenda = intent == Intent.SHOW_PLAN and not outline.is_saved

@@ -23,7 +23,7 @@ def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClaus
     today, outline = state.local_time.date(), state.outline
     days, stops = (outline.city_names_by_date, outline.stops) if outline else ({today: ""}, ())
     referent = _find_discussed_subject(request, state)
-    clauses = []
+    clauses: list[TripClause] = []
     for clause in parse_trip_clauses(
         _expand_short_answer(request, state), today, tuple(days.items()), stops
     ):
@@ -37,9 +37,14 @@ def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClaus
             else None
         )
         anchors = _resolve_pronouns([clause.anchor] if clause.anchor else [], referent)
+        # In "put A on Friday and B on Sunday", one verb serves both clauses.
+        is_elliptic = (
+            clauses and clause.subjects and clause.days and clause.utterance.text.startswith("and")
+        )
         clauses.append(
             replace(
                 clause,
+                verb=clause.verb or (clauses[-1].verb if is_elliptic else None),
                 subjects=_resolve_pronouns(clause.subjects, subject),
                 replacements=_resolve_pronouns(clause.replacements, subject),
                 anchor=next(iter(anchors), None),
@@ -149,7 +154,7 @@ def _find_discussed_subject(request: ParsedRequest, state: DialogueState) -> Sub
                 name=name, label=None if name else lookup.label, meal=lookup.meal
             )
         case _:
-            selector = _find_revised_stop(state)
+            selector = _find_revised_stop(request, state)
     if not (selector.name or selector.label or selector.meal):
         return None
     return Subject(
@@ -160,13 +165,12 @@ def _find_discussed_subject(request: ParsedRequest, state: DialogueState) -> Sub
     )
 
 
-def _find_revised_stop(state: DialogueState) -> StopSelector:
+def _find_revised_stop(request: ParsedRequest, state: DialogueState) -> StopSelector:
     revision = next(reversed(list_last_revisions(state)), None)
     if not isinstance(revision, AddPlace | StopRevision):
         return StopSelector()
-    new_stops = [stop for stop in list_matching_stops(StopSelector(), state) if stop.is_new]
-    if len(new_stops) == 1 and not state.is_revision_refused:
-        return StopSelector(name=new_stops[0].name)
+    if state.focused_place_id:
+        return StopSelector(name=state.find_place_name(request))
     if isinstance(revision, AddPlace):
         return StopSelector(name=revision.name, label=revision.label)
     return revision.stop

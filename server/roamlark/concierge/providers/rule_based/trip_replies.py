@@ -42,7 +42,10 @@ def describe_trip(
     found_names = [
         name for name in query.must_see_names if f"“{name}”" not in "".join(outcome.notes)
     ]
-    conditions = [*found_names, *_list_preferences(query.preferences)]
+    times = {"arrival": query.arrival_time, "departure": query.departure_time}
+    journeys = [f"your {name} at {time:%H:%M}" for name, time in times.items() if time]
+    conditions = [*found_names, *_list_preferences(query.preferences), *journeys]
+    is_undated = query.is_new_trip and query.start_date == "tomorrow" and not request.timing.date
     budget_note = "I plan by price level, so I haven’t checked the total against your budget."
     text = join_sentences(
         outcome.summary,
@@ -50,6 +53,7 @@ def describe_trip(
         _describe_new_exclusions(query),
         *outcome.notes,
         unmet_note,
+        "Tell me your dates and I’ll move it." if is_undated else None,
         budget_note if request.money_amount else None,
     )
     return Reply(text, ["Undo", *outcome.suggestions] if query.revisions else outcome.suggestions)

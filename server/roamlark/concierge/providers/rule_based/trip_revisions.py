@@ -215,8 +215,8 @@ def _order_revisions(revisions: list[Revision]) -> list[Revision]:
     """Days are added first, and removed or moved last, so that other dates keep their meaning."""
     additions = [item for item in revisions if isinstance(item, AddDays)]
     removals = [item for item in revisions if isinstance(item, RemoveDay)]
-    moves = [item for item in revisions if isinstance(item, MoveDates)]
-    others = [item for item in revisions if not isinstance(item, AddDays | RemoveDay | MoveDates)]
+    moves = [item for item in revisions if isinstance(item, MoveDates | ChangeLogistics)]
+    others = [item for item in revisions if item not in [*additions, *removals, *moves]]
     return [
         *additions,
         *others,

@@ -107,7 +107,8 @@ def _read_swap(
     is_wish = clause.verb in (Verb.ADD, Verb.WISH, Verb.SWAP) or clause.utterance.contains(
         "replacement_marker"
     )
-    if meal and meal.meal and venue and is_wish and not new:
+    is_search = clause.utterance.contains("open_choice") and not clause.is_command
+    if meal and meal.meal and venue and is_wish and not (new or is_search):
         old, new = meal, venue
         if clause.times or len(list_matching_stops(build_selector(meal, day, state), state)) != 1:
             start_range = (
@@ -159,7 +160,8 @@ def _iterate_changes(
                     and not (is_meal and clause.utterance.contains("dislike"))
                 )
             )
-            yield RemoveStop(stop=selector) if is_removal else SwapStop(stop=selector)
+            removal = RemoveStop(stop=selector, removes_every_match=subject.is_plural)
+            yield removal if is_removal else SwapStop(stop=selector)
     elif _is_addition(clause, subject):
         yield from (_build_addition(clause, subject, day, state) for day in days)
 
@@ -227,7 +229,10 @@ def _read_move(clause: TripClause, subject: Subject, state: DialogueState) -> Mo
     ):
         return None
     is_described = clause.verb is None and (
-        utterance.list_unparsed_words() or utterance.contains("stop_remark")
+        len(clause.subjects) > 1
+        or utterance.contains("nearby_word")
+        or utterance.list_unparsed_words()
+        or utterance.contains("stop_remark")
     )
     is_located = clause.verb == Verb.SWAP and not utterance.contains("move_destination")
     if is_located or (is_described and not utterance.contains("time_complaint")):
@@ -306,6 +311,7 @@ def _build_addition(
         start_range=MEAL_START_RANGES[subject.meal]
         if subject.meal
         else read_start_range(clause, state),
+        city_name=clause.city_name,
         place_count=1 if subject.name else min(count, MAX_ADDED_PLACE_COUNT),
     )
 

@@ -1,14 +1,17 @@
 """Builds the arguments of `plan_trip` for a new trip."""
 
 import datetime as dt
+from collections.abc import Sequence
 
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.trip_journeys import (
+    read_arrival_time,
+    read_departure_time,
+)
 from roamlark.concierge.providers.rule_based.trip_preferences import (
-    find_trip_time,
     update_preferences,
 )
-from roamlark.concierge.providers.rule_based.trip_references import list_clauses
 from roamlark.concierge.providers.rule_based.trip_times import read_daily_hours, read_free_range
 from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
@@ -20,7 +23,8 @@ from roamlark.concierge.tools.trips import (
     TripQuery,
 )
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.times import TimeRole
+from roamlark.concierge.understanding.trip_clauses import TripClause, Verb, parse_trip_clauses
+from roamlark.concierge.understanding.utterance import contains_phrase
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
 
 
@@ -65,25 +69,62 @@ def apply_request(
     if day_count and day_count > MAX_TRIP_DAY_COUNT:
         return get_fixed_reply("trip_too_long", subject=str(MAX_TRIP_DAY_COUNT))
     unsplit_stays = [Stay(destination=stay.destination) for stay in base.stays]
-    departure_time = find_trip_time(request, TimeRole.DEPARTURE, TimeRole.FLIGHT, TimeRole.TRAIN)
+    clauses = _list_clauses(request, state)
+    must_see_names = _merge_names(
+        [*base.must_see_names, *trip.must_see_names], _list_names(clauses, Verb.ADD, Verb.WISH)
+    )
+    avoided_names = _merge_names(
+        base.avoided_names, _list_names(clauses, Verb.REMOVE, Verb.REJECT, Verb.SEEN)
+    )
     return TripQuery(
         stays=list_stays(request) or (unsplit_stays if day_count else base.stays),
         start_date=build_day_input(request.timing.date, state) or _get_start(base, request, state),
         day_count=day_count or base.day_count,
-        preferences=_apply_daily_hours(
-            update_preferences(base.preferences, request), request, state
-        ),
-        must_see_names=[*base.must_see_names, *trip.must_see_names][:MAX_MUST_SEE_COUNT],
-        arrival_time=find_trip_time(request, TimeRole.ARRIVAL) or base.arrival_time,
-        departure_time=departure_time or base.departure_time,
+        preferences=_apply_daily_hours(update_preferences(base.preferences, request), clauses),
+        must_see_names=[name for name in must_see_names if name not in avoided_names],
+        avoided_names=avoided_names,
+        arrival_time=read_arrival_time(request) or base.arrival_time,
+        departure_time=read_departure_time(request) or base.departure_time,
         hotel_name=trip.hotel_name or base.hotel_name,
     )
 
 
+def _list_clauses(request: ParsedRequest, state: DialogueState) -> Sequence[TripClause]:
+    today, city_names = (
+        state.local_time.date(),
+        request.trip.list_city_names() or [state.city_name or ""],
+    )
+    trip_days = tuple(
+        (today + dt.timedelta(days=index), name) for index, name in enumerate(city_names)
+    )
+    return parse_trip_clauses(request.utterance.text, today, trip_days, ())
+
+
+def _list_names(clauses: Sequence[TripClause], *verbs: Verb) -> list[str]:
+    """Return the places that directly follow one of `verbs`, or continue such a list."""
+    names = []
+    for clause in (clause for clause in clauses if clause.verb in verbs):
+        for subject in clause.subjects:
+            if not clause.utterance.has_prefix(subject.span[0], "sight_prefix"):
+                break
+            if subject.name and not contains_phrase(subject.name.lower(), "unnamed_sights"):
+                names.append(subject.name)
+    return names
+
+
+def _merge_names(names: list[str], new_names: list[str]) -> list[str]:
+    unseen_names = [
+        new
+        for new in new_names
+        if not any(new.lower() in name.lower() or name.lower() in new.lower() for name in names)
+    ]
+    return [*names, *unseen_names][:MAX_MUST_SEE_COUNT]
+
+
 def _apply_daily_hours(
-    preferences: TripPreferences, request: ParsedRequest, state: DialogueState
+    preferences: TripPreferences, clauses: Sequence[TripClause]
 ) -> TripPreferences:
-    for clause in list_clauses(request, state):
+    for clause in clauses:
         start, end = read_daily_hours(clause)
         is_free = clause.utterance.contains("daily_free_time")
         changes = {
@@ -103,10 +144,14 @@ def read_day_count(request: ParsedRequest, state: DialogueState) -> int | None:
         (dates := request.timing.date)
         and dates.start
         and dates.end
-        and request.utterance.contains("single_day_request")
+        and request.utterance.contains("vague_length")
     ):
         return (dates.end - dates.start).days + 1
     is_length = state.problem or request.utterance.contains("continuation")
+    if request.utterance.contains("layover") or (
+        request.timing.date and request.utterance.contains("open_planning_command")
+    ):
+        return request.day_count or 1
     return request.day_count or (request.bare_number if is_length else None)
 
 
