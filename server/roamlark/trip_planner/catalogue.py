@@ -11,9 +11,11 @@ from roamlark.places.cities import get_city
 from roamlark.places.coverage import is_city_covered, list_covered_cities
 from roamlark.places.models import Place, PlaceState
 from roamlark.places.named_places import find_named_place
+from roamlark.places.names import build_name_key
 from roamlark.places.tags import TAGS
 from roamlark.places.trip_candidates import list_nearby_restaurants, list_trip_candidates
 from roamlark.trip_planner.itinerary import (
+    ROLES_BY_CATEGORY,
     STOP_CATEGORIES,
     CandidatesByCity,
     TripCity,
@@ -114,7 +116,17 @@ async def find_trip_place(
         for city in cities
     ]
     place = max(filter(None, matches), key=lambda place: place.quality_score, default=None)
-    return build_trip_place(place) if place else None
+    if place is None:
+        return None
+    # "Arashiyama" means a sight there, not a café that has the word at the end of its name.
+    trip_place = build_trip_place(place)
+    sight_categories = [category for category in categories if category not in ROLES_BY_CATEGORY]
+    if trip_place.is_sight or trip_place.name_key.startswith(build_name_key(name)):
+        return trip_place
+    return (
+        await find_trip_place(db, name=name, cities=cities, categories=sight_categories)
+        or trip_place
+    )
 
 
 def _tag_chains(places: Sequence[TripPlace]) -> list[TripPlace]:

@@ -185,3 +185,20 @@ async def test_length_and_order_of_cities_can_change(
     trip = (await chat.get_card("1 day in lisbon and 2 in porto", *texts))["trip"]
 
     assert [day["cityName"] for day in trip["days"]] == expected_names
+
+
+async def test_revisions_of_one_message_are_undone_together(chat, sights):
+    texts = ["2 days in lisbon", "no museums, and drop the last day", "undo"]
+
+    days = (await chat.get_card(*texts))["trip"]["days"]
+
+    assert len(days) == 2
+    assert Category.MUSEUM in [stop["place"]["category"] for day in days for stop in day["stops"]]
+
+
+async def test_place_that_was_seen_before_is_left_out(chat, sights, create_place):
+    await create_place(name="Torre Azul", category=Category.LANDMARK, quality_score=0.99)
+
+    trip = (await chat.get_card("a day in lisbon, we've already seen the torre azul"))["trip"]
+
+    assert "Torre Azul" not in [stop["place"]["name"] for stop in trip["days"][0]["stops"]]

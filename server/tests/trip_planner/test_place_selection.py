@@ -219,3 +219,23 @@ def test_adult_museum_is_not_planned_by_default():
     museum = build_place("Museum of Sex", Category.MUSEUM, quality_score=0.9)
 
     assert museum.name not in list_names(plan_days([*CITY_PLACES, museum]).itinerary.stops)
+
+
+def test_days_do_not_cross_town_for_a_famous_sight():
+    def build_area(meters_north, quality_scores):
+        return [
+            build_place(
+                f"Sight {meters_north + 100 * index}",
+                meters_north=meters_north + 100 * index,
+                quality_score=score,
+            )
+            for index, score in enumerate(quality_scores)
+        ]
+
+    places = [*build_area(0, [0.8] * 4), *build_area(7000, [0.95]), *build_area(14_000, [0.8] * 4)]
+
+    days = plan_days(places, day_count=2).itinerary.days
+
+    assert all(
+        sight.measure_distance(day.sights[:1]) < 1000 for day in days for sight in day.sights
+    )

@@ -100,9 +100,10 @@ def _is_distinctive(
     text = utterance.remaining[slice(*span)]
     if len(named_words) > 1 and (is_whole or "/" in text):
         return True
-    if not named_words or is_generic_name(text) or find_well_known_city_name(text):
-        return False
     has_article = utterance.has_prefix(span[0], "known_stop_prefix")
+    is_city = find_well_known_city_name(text) and not (has_article or is_whole)
+    if not named_words or is_generic_name(text) or is_city:
+        return False
     return " " in text or has_article or is_whole or not is_known_word(text)
 
 

@@ -24,7 +24,7 @@ def extract_days(utterance: Utterance, dates: DateContext) -> list[DayMention]:
     mentions = []
     for match in utterance.find_matches("numbered_day"):
         for group in filter(match.group, match.groupdict()):
-            date = _get_numbered_date(parse_amount(match[group]), dates)
+            date = _get_numbered_date(match[group], dates)
             mentions.append(DayMention((match.start(), match.end(group)), date, True))
         utterance.consume_span(match.span())
     for match in utterance.consume_all("calendar_day"):
@@ -33,9 +33,11 @@ def extract_days(utterance: Utterance, dates: DateContext) -> list[DayMention]:
     return sorted(mentions, key=lambda mention: mention.span)
 
 
-def _get_numbered_date(number: int, dates: DateContext) -> dt.date:
+def _get_numbered_date(word: str, dates: DateContext) -> dt.date:
     trip_dates = dates.trip_dates
-    return trip_dates[-1] if number == -1 else trip_dates[0] + dt.timedelta(days=number - 1)
+    if not word[0].isdigit():
+        return trip_dates[-1]
+    return trip_dates[0] + dt.timedelta(days=parse_amount(word) - 1)
 
 
 def _resolve_calendar_day(match: Match, dates: DateContext) -> dt.date | None:

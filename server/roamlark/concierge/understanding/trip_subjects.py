@@ -124,7 +124,8 @@ def _read_noun_phrase(utterance: Utterance, span: Span, city_names: set[str]) ->
     has_article = utterance.has_prefix(span[0], "known_stop_prefix")
     if is_well_known_destination(name) and not (has_article or is_near_city(name, city_names)):
         return None
-    is_name = not is_ordinary or (" " in name and (bool(matches) or has_article or name.istitle()))
+    is_marked = has_article or name.istitle() or utterance.has_prefix(span[0], "addition_prefix")
+    is_name = not is_ordinary or (" " in name and (bool(matches) or is_marked))
     article = "the " * utterance.normalized.endswith("the ", 0, span[0])
     return Subject(span=span, name=(article + name)[:MAX_NAME_LENGTH]) if is_name else None
 

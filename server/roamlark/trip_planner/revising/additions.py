@@ -72,6 +72,8 @@ def _add_best_places(
     itinerary: Itinerary, revision: AddPlace, context: RevisionContext, start_span: Span | None
 ) -> Outcome:
     """Add `revision.place_count` places, each on another day while the days last."""
+    exclusions = [label for label in itinerary.preferences.exclusions if label != revision.label]
+    itinerary = itinerary.replace_preferences(exclusions=exclusions)
     descriptions: list[str] = []
     changed_day_ids = set()
     for _ in range(revision.place_count):
@@ -116,11 +118,14 @@ def _insert_best_place(
         for place, day in sorted(choices, key=compute_net_score, reverse=True)
         if list_open_roles(place, day, preferences, start_span)
     )
+    fallback = None
     for place, day in islice(open_choices, MAX_ATTEMPT_COUNT):
         stop = Stop(place, place.roles[0], is_must_see=label is not None)
         if new_day := insert_on_best_day(stop, [day], preferences, start_span):
-            return place, new_day
-    return None
+            if len(new_day.stops) > len(day.stops) or place.roles == MEAL_ROLES:
+                return place, new_day
+            fallback = fallback or (place, new_day)
+    return fallback
 
 
 def _explain_shortage(itinerary: Itinerary, label: str | None) -> str:

@@ -89,8 +89,10 @@ def _allows_logistics(request: ParsedRequest, state: DialogueState) -> bool:
 
 def _read_meal_swap(request: ParsedRequest, state: DialogueState) -> SwapStop | None:
     """After "where's dinner?", the message "something Thai instead" replaces that dinner."""
-    lookup, foods = state.last_query, request.place.list_terms(TermKind.FOOD)
-    is_replacement = request.place.refinement or request.utterance.contains("continuation")
+    lookup, foods = state.last_query, request.place.list_terms(TermKind.FOOD, TermKind.DISH)
+    is_replacement = request.place.refinement or request.utterance.contains_any(
+        "continuation", "verb_wish"
+    )
     if not (isinstance(lookup, TripLookup) and lookup.meal and foods and is_replacement):
         return None
     return SwapStop(

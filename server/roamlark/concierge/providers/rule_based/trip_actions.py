@@ -23,7 +23,7 @@ from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.destinations import is_near_city
-from roamlark.concierge.understanding.gazetteer import is_well_known_destination
+from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 
@@ -86,4 +86,7 @@ def _is_new_trip(request: ParsedRequest, state: DialogueState) -> bool:
         state.outline.city_names_by_date.values()
     )
     is_change = utterance.contains_any("stay_change", "revision_verb", "verb_wish")
-    return bool(request.day_count and request.trip.destinations) and (is_elsewhere or not is_change)
+    has_destination = any(is_destination(item.name) for item in request.trip.destinations)
+    return bool(
+        request.day_count and (has_destination or (request.trip.destinations and not is_change))
+    ) and (is_elsewhere or not is_change)

@@ -51,11 +51,10 @@ def refuse_unsupported_revision(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> Reply | None:
     """Answer a message about the draft whose only conditions are ones that the planner lacks."""
+    if state.outline and request.utterance.contains("trip_deletion"):
+        return get_fixed_reply("delete_plan" if state.outline.is_saved else "delete_draft")
     if state.follows_trip_answer and intent is None and request.utterance.contains("allergy_word"):
-        return Reply(
-            "Listings don’t cover allergens, so I’ve left the meals as they are. "
-            "Tell each restaurant when you book."
-        )
+        return get_fixed_reply("trip_allergy")
     note, place = describe_unmet_conditions(request.trip.unsupported_conditions), request.place
     is_search = intent or place.topic or place.compared_names or place.location.is_stated
     if note and state.follows_trip_answer and not is_search:

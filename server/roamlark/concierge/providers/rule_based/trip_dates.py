@@ -41,7 +41,9 @@ def read_date_revisions(
     start, end = _read_dates(request, outline, state)
     day_count = (end - (start or dates[0])).days + 1 if end else _read_length(request, state)
     revisions = change_length(day_count - len(dates)) if day_count and day_count > 0 else []
-    is_restated = start == dates[0] and (revisions or request.timing.times)
+    is_restated = start == dates[0] and (
+        revisions or request.timing.times or request.timing.day_part
+    )
     return [*revisions, MoveDates(start_date=start)] if start and not is_restated else revisions
 
 
@@ -91,7 +93,11 @@ def _read_length(request: ParsedRequest, state: DialogueState) -> int | None:
     is_rate = (
         request.trip.day_count == 1 and request.utterance.contains("every_day") and not is_plain
     )
-    return read_day_count(request, state) if (is_command or is_plain) and not is_rate else None
+    return (
+        read_day_count(request, state)
+        if (is_command or is_plain) and not (is_rate or request.utterance.contains("day_number"))
+        else None
+    )
 
 
 def _read_dates(

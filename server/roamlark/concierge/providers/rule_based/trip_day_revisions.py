@@ -28,6 +28,7 @@ from roamlark.trip_planner.revisions import (
     MoveStop,
     RedoDay,
     RemoveDay,
+    RemoveStop,
     Revision,
     StopSelector,
     SwapDays,
@@ -72,7 +73,12 @@ def _read_changes(clause: TripClause, day: dt.date | None, state: DialogueState)
     is_whole_day = time_range == TimeRange()
     is_negative = clause.verb in (Verb.REMOVE, Verb.REJECT)
     is_plain = not (subjects or utterance.list_unparsed_words() or len(clause.times) == 1)
-    is_free = utterance.contains("free_time") and not subjects
+    is_own_plan = utterance.contains("own_plan") and not any(item.name for item in subjects)
+    if is_own_plan and day and (meal := next((item.meal for item in subjects if item.meal), None)):
+        return [RemoveStop(stop=StopSelector(day=day, meal=meal))]
+    is_free = (utterance.contains("free_time") and not subjects) or (
+        is_own_plan and day and not is_whole_day
+    )
     if is_free and (clause.dates or not is_whole_day or utterance.contains("rest_day")):
         return [ClearTime(day=day, time_range=time_range)]
     if is_plain and is_negative and not is_whole_day:

@@ -33,6 +33,8 @@ def update_preferences(base: TripPreferences, request: ParsedRequest) -> TripPre
         # As an exclusion, `FOOD_LABEL` would mean food tours.
         if label is None or (label == FOOD_LABEL and mention.is_negated and not mention.term.tag):
             continue
+        if mention.is_negated and label in DIET_TAGS:
+            continue
         labels = exclusions if mention.is_negated else diets if label in DIET_TAGS else interests
         if label not in labels and len(labels) < MAX_LABEL_COUNT:
             labels.append(label)

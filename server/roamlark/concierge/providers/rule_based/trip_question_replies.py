@@ -14,7 +14,12 @@ from roamlark.concierge.tools.trip_lookup import DayFacts, StopFacts, TripFacts,
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Role
-from roamlark.trip_planner.wording import describe_count, describe_date, describe_label
+from roamlark.trip_planner.wording import (
+    MAX_NAMED_STOP_COUNT,
+    describe_count,
+    describe_date,
+    describe_label,
+)
 
 MAX_DESCRIBED_DAY_COUNT = 4
 
@@ -125,7 +130,10 @@ def _describe_cost(facts: TripFacts) -> Reply:
         f"{describe_count(meal_count, 'meal')} out and {describe_count(len(sights), 'sight')}: "
         f"{paid_count} listed as paid entry and {free_count} as free."
     )
-    return Reply(text, ["Make it cheaper"])
+    paid_names = [stop.name for stop in sights if stop.has_entry_fee]
+    is_short = 0 < len(paid_names) <= MAX_NAMED_STOP_COUNT
+    tickets = f"You need tickets for {join_list(paid_names)}." if is_short else None
+    return Reply(join_sentences(text, tickets), ["Make it cheaper"])
 
 
 def _describe_transfer(request: ParsedRequest, facts: TripFacts) -> Reply:

@@ -1,5 +1,6 @@
 """Builds the arguments of `get_trip` for a question about a draft or a Plan."""
 
+from datetime import timedelta
 from enum import StrEnum
 
 from roamlark.adapters.ai import TripOutline
@@ -98,7 +99,10 @@ def guess_stop_lookup(
     name = next((item.name for item in subjects if item.stops and not item.is_pronoun), None)
     if (
         name
-        and request.utterance.contains("feature_question")
+        and (
+            request.place.topics
+            or request.utterance.contains_any("feature_question", "what_question")
+        )
         and not request.utterance.contains("trip_question_stop")
     ):
         return PlaceLookup(name=name)
@@ -177,6 +181,8 @@ def _build_day_lookup(
     request: ParsedRequest, intent: Intent | None, outline: TripOutline, state: DialogueState
 ) -> TripLookup | None:
     mention, previous = request.timing.date, state.last_query
+    if state.discussed_date and request.utterance.contains("next_day_question"):
+        return TripLookup(date=state.discussed_date + timedelta(days=1))
     if mention is None:
         return None
     if mention.start not in outline.city_names_by_date:
@@ -187,8 +193,12 @@ def _build_day_lookup(
     is_bare_date = request.utterance.copy().consume_phrase("bare_date") is not None
     if is_bare_date and isinstance(previous, TripLookup) and previous.date:
         return previous.model_copy(update={"date": mention.start})
-    is_asked = request.utterance.contains_any("what_question", "factual_question")
-    is_about_place = request.place.topics or request.place.reference.is_specific
+    is_asked = request.utterance.contains("what_question") or all(
+        clause.is_question for clause in list_clauses(request, state)
+    )
+    is_about_place = request.place.reference.is_specific or (
+        request.place.topics and request.place.reference.is_pronoun
+    )
     is_question = is_asked and not (
         is_about_place or request.utterance.contains_any("verb_wish", "weather")
     )

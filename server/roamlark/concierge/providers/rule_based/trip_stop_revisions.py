@@ -21,7 +21,7 @@ from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.concierge.understanding.trip_subjects import Subject
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
 from roamlark.places.categories import Category
-from roamlark.trip_planner.requests import TimeRange
+from roamlark.trip_planner.requests import Meal, TimeRange
 from roamlark.trip_planner.revisions import (
     MAX_ADDED_PLACE_COUNT,
     MAX_VISIT_MINUTES,
@@ -85,9 +85,13 @@ def _is_stop_subject(clause: TripClause, subject: Subject) -> bool:
 def _read_exchange(clause: TripClause, state: DialogueState) -> ExchangeStops | None:
     """Read "swap the Louvre and the Orsay", in which both are stops of the trip."""
     subjects = [subject for subject in [*clause.subjects, *clause.replacements] if subject.stops]
+    if {subject.meal for subject in [*clause.subjects, *clause.replacements]} == set(Meal):
+        subjects = [Subject(meal=meal) for meal in Meal]
     if clause.utterance.contains("first_two_stops"):
         subjects = [Subject(position=1), Subject(position=2)]
-    has_other_replacement = any(not subject.stops for subject in clause.replacements)
+    has_other_replacement = any(
+        not (subject.stops or subject.meal) for subject in clause.replacements
+    )
     if len(subjects) != 2 or has_other_replacement or not clause.utterance.contains("day_exchange"):
         return None
     first, second = (
@@ -269,7 +273,7 @@ def _is_addition(clause: TripClause, subject: Subject) -> bool:
     if clause.verb == Verb.MOVE:
         return subject.is_pronoun and not subject.stops and bool(clause.dates)
     if clause.verb == Verb.ADD or utterance.has_prefix(subject.span[0], "more_prefix"):
-        return subject.label not in DIET_TAGS or clause.verb == Verb.ADD
+        return subject.label not in (*DIET_TAGS, Category.RESTAURANT) or clause.verb == Verb.ADD
     is_planned = bool(clause.dates) or utterance.contains_any("some_time", "each_day")
     # "We want sushi" and "we want a bar at 9" are searches.
     is_refreshment = subject.term and subject.term.is_food_or_drink

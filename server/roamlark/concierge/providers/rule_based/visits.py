@@ -13,6 +13,7 @@ from roamlark.concierge.providers.rule_based.stop_references import (
     find_stop_name_of_kind,
 )
 from roamlark.concierge.tools.esims import EsimQuery
+from roamlark.concierge.providers.rule_based.trip_references import find_discussed_date
 from roamlark.concierge.tools.locations import Anchor, Location
 from roamlark.concierge.tools.place_kinds import find_kind_term
 from roamlark.concierge.tools.place_lookup import PlaceLookup
@@ -21,6 +22,8 @@ from roamlark.concierge.tools.place_search_schemas import (
     Visit,
 )
 from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.tools.schedule import Schedule
+from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.names import extract_place_name
 from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -46,7 +49,9 @@ def read_city_answer(request: ParsedRequest) -> str | None:
     is_short = len(utterance.text.split()) <= MAX_CITY_NAME_WORD_COUNT
     if is_name and is_short and not changes_schedule(request) and not request.place.refinement:
         return utterance.get_source((0, len(utterance.normalized.removesuffix(" ."))))
-    return request.place.location.area
+    area = request.place.location.area
+    is_remark = utterance.contains("personal_statement") and not is_destination(area or "")
+    return None if is_remark else area
 
 
 def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) -> dict[str, Any]:
@@ -54,11 +59,27 @@ def update_visit(previous: Visit, request: ParsedRequest, state: DialogueState) 
     first_hour = _get_first_hour(previous, request, state)
     is_for_party = previous.is_table_request or request.utterance.contains("whole_party")
     known_party_size = _find_known_party_size(request, state) if is_for_party else None
+    schedule = update_schedule(previous.schedule, request, state, first_hour=first_hour)
     return {
         "location": _update_location(previous.location, request, state),
-        "schedule": update_schedule(previous.schedule, request, state, first_hour=first_hour),
+        "schedule": _apply_trip_date(schedule, request, state),
         "party_size": read_party_size(request, state) or previous.party_size or known_party_size,
     }
+
+
+def _apply_trip_date(schedule: Schedule, request: ParsedRequest, state: DialogueState) -> Schedule:
+    """Date "that day", or "dinner at 8" on a trip that lies ahead, by the day under discussion."""
+    outline = state.find_outline(request)
+    if outline is None or request.timing.date or schedule.minutes_from_now is not None:
+        return schedule
+    discussed_date = find_discussed_date(state)
+    if discussed_date and request.utterance.contains("referenced_day"):
+        return schedule.model_copy(update={"date": discussed_date})
+    first_date = outline.list_dates()[0]
+    is_ahead = first_date > state.local_time.date() and not state.is_user_in_city
+    if is_ahead and discussed_date and not schedule.date and (schedule.time or schedule.day_part):
+        return schedule.model_copy(update={"date": discussed_date})
+    return schedule
 
 
 def _get_first_hour(visit: Visit, request: ParsedRequest, state: DialogueState) -> int:

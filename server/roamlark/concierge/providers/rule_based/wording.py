@@ -12,11 +12,11 @@ from roamlark.concierge.understanding.vocabulary import load_vocabulary
 from roamlark.places.prices import FREE_ENTRY_TEXT, PAID_ENTRY_TEXT
 from roamlark.trip_planner.wording import describe_date
 
-REPLIES, RIDE_AND_ESIM_REPLIES = (
+REPLIES, RIDE_AND_ESIM_REPLIES, TRIP_REPLIES = (
     tomllib.loads(Path(__file__).with_name(name).read_text(encoding="utf-8"))
-    for name in ("replies.toml", "ride_and_esim_replies.toml")
+    for name in ("replies.toml", "ride_and_esim_replies.toml", "trip_replies.toml")
 )
-REPLIES["plain"] |= RIDE_AND_ESIM_REPLIES
+REPLIES["plain"] |= RIDE_AND_ESIM_REPLIES | TRIP_REPLIES
 MAX_SPELLED_NUMBER = 12
 MAX_QUOTED_CONDITION_COUNT = 5
 EVENING_START_HOUR = 18

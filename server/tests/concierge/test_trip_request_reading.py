@@ -1,0 +1,59 @@
+"""How a request for a new trip is read. It is Friday 14 May 2027."""
+
+from datetime import time
+
+import pytest
+
+from roamlark.concierge.providers.rule_based.actions import list_actions
+from roamlark.concierge.providers.rule_based.requests import list_requests
+from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.tools.trips import Stay
+from roamlark.trip_planner.requests import TimeRange, TripPreferences
+from tests.fixtures.api import START_TIME
+
+
+def read_query(text):
+    state = DialogueState(START_TIME)
+    [request] = list_requests(text, state)
+    return list_actions(request, state)[-1]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("girls weekend in barcelona 18-20 june", 3),
+        ("a 9 hour layover in london on tuesday", 1),
+        ("i'm taking the kids to london for the day", 1),
+    ],
+)
+def test_length(text, expected):
+    assert read_query(text).day_count == expected
+
+
+@pytest.mark.parametrize(
+    ("condition", "expected"),
+    [
+        ("meetings until 3 every day", TripPreferences(earliest_start_time=time(15))),
+        ("free in the evenings", TripPreferences(earliest_start_time=time(17))),
+        ("afternoons free", TripPreferences(free_time=TimeRange(start=time(14), end=time(18)))),
+    ],
+)
+def test_daily_hours(condition, expected):
+    assert read_query(f"3 days in rome, {condition}").preferences == expected
+
+
+def test_district_is_a_sight_and_no_second_stay():
+    query = read_query("4 days in tokyo, we want to go to shibuya crossing")
+
+    assert (query.stays, query.must_see_names) == (
+        [Stay(destination="tokyo")],
+        ["shibuya crossing"],
+    )
+
+
+def test_part_of_the_day_gives_the_arrival():
+    assert read_query("3 days in rome, arriving friday evening").arrival_time == time(19)
+
+
+def test_age_of_an_adult_is_no_child():
+    assert not read_query("3 days in lisbon with my 80 year old mother").preferences.has_children
