@@ -76,3 +76,11 @@ def test_hotel_is_set_on_every_day_in_its_city(itinerary):
     outcome = revise_trip(itinerary, ChangeLogistics(hotel_name=hotel.name), named_place=hotel)
 
     assert [day.hotel for day in outcome.itinerary.days] == [hotel, hotel]
+
+
+def test_earlier_start_moves_the_first_stop():
+    revision = ChangeLogistics(earliest_start_time=time(8))
+
+    stops = revise_trip(plan_days().itinerary, revision).itinerary.stops
+
+    assert get_start(stops[0]) == "08:00"

@@ -64,7 +64,7 @@ def extract_destinations(utterance: Utterance) -> list[Destination]:
     if not utterance.contains("open_jaw"):
         utterance.consume_all("origin")
     return (
-        _drop_districts(extract_known_destinations(utterance))
+        _select_stays(utterance, extract_known_destinations(utterance))
         or _extract_unknown_destination(utterance)
         or extract_known_destinations(with_origin)
     )
@@ -107,10 +107,16 @@ def find_destination_span(
     return None
 
 
-def _drop_districts(destinations: list[Destination]) -> list[Destination]:
-    """Montmartre, in a trip to Paris, is a sight and not a second stay."""
+def _select_stays(utterance: Utterance, destinations: list[Destination]) -> list[Destination]:
+    """Beside Paris, neither Montmartre nor the town in "a surprise trip" is a second stay."""
     names = [destination.name for destination in destinations]
-    return [item for item in destinations if not is_near_city(item.name, names)] or destinations
+    return [
+        item
+        for item in destinations
+        if not (
+            is_near_city(item.name, names) or utterance.normalized.endswith(" a ", 0, item.span[0])
+        )
+    ] or destinations
 
 
 def _is_qualifier(utterance: Utterance, span: Span, previous: Destination) -> bool:

@@ -10,7 +10,7 @@ from rapidfuzz import fuzz
 
 from roamlark.adapters.ai import OutlineStop
 from roamlark.concierge.understanding.gazetteer import find_well_known_city_name
-from roamlark.concierge.understanding.spelling import is_known_word
+from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
 from roamlark.concierge.understanding.trip_subjects import get_label
 from roamlark.concierge.understanding.utterance import Match, Span, Utterance
@@ -60,7 +60,7 @@ def _iterate_candidates(
     named_indexes = {
         index
         for index in indexes
-        if _is_name_word(words[index][0], name_words, index > 0 and words[index - 1][0] == "the")
+        if _is_name_word(words[index][0], name_words, _follows_article(words[index]))
     }
 
     def is_part(index: int) -> bool:
@@ -76,7 +76,7 @@ def _iterate_candidates(
             following = next((i for i in indexes[group[-1] + 1 :] if words[i][0] != "of"), None)
             neighbors = [words[i][0] for i in (group[0] - 1, following) if i is not None and i >= 0]
             is_other_name = not is_whole and any(map(_continues_name, neighbors))
-            if not is_other_name and _is_distinctive(utterance, span, named_words, is_whole):
+            if not is_other_name and _is_distinctive(utterance, span, stop, named_words, is_whole):
                 yield _Candidate(span, stop, (len(group), is_whole, "sight" in stop.labels))
 
 
@@ -95,16 +95,20 @@ def _split_at_separators(
 
 
 def _is_distinctive(
-    utterance: Utterance, span: Span, named_words: Sequence[str], is_whole: bool
+    utterance: Utterance, span: Span, stop: OutlineStop, named_words: Sequence[str], is_whole: bool
 ) -> bool:
     text = utterance.remaining[slice(*span)]
     if len(named_words) > 1 and (is_whole or "/" in text):
         return True
     has_article = utterance.has_prefix(span[0], "known_stop_prefix")
     is_city = find_well_known_city_name(text) and not (has_article or is_whole)
-    if not named_words or is_generic_name(text) or is_city:
+    # "The cathedral" is Porto Cathedral, but "the museum" may be any museum.
+    is_generic = is_generic_name(text) and not (
+        has_article and _find_term(text) and text not in stop.labels
+    )
+    if not named_words or is_generic or is_city:
         return False
-    return " " in text or has_article or is_whole or not is_known_word(text)
+    return " " in text or has_article or is_whole or not _is_ordinary_word(text)
 
 
 def _is_name_word(word: str, name_words: Sequence[str], has_article: bool) -> bool:
@@ -117,13 +121,18 @@ def _is_name_word(word: str, name_words: Sequence[str], has_article: bool) -> bo
             return True
     return (
         len(word) >= MIN_FUZZY_WORD_LENGTH
-        and not is_known_word(word)
+        and not _is_ordinary_word(word)
         and any(
             fuzz.ratio(word, item) >= MIN_WORD_SIMILARITY
             for item in name_words
             if len(item) >= MIN_FUZZY_WORD_LENGTH
         )
     )
+
+
+def _follows_article(word: Match) -> bool:
+    prefix = word.string[max(word.start() - len("top of the "), 0) : word.start()]
+    return prefix.endswith("the ") and prefix != "top of the "
 
 
 def _is_kind_of(word: str, stop: OutlineStop) -> bool:
@@ -138,6 +147,10 @@ def _continues_name(word: str) -> bool:
     if term := _find_term(word):
         return not term.is_food_or_drink
     return word.isalpha() and not is_known_word(word)
+
+
+def _is_ordinary_word(word: str) -> bool:
+    return is_known_word(word) or is_everyday_word(word)
 
 
 def _find_term(word: str) -> Term | None:

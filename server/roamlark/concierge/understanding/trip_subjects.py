@@ -8,7 +8,7 @@ from roamlark.adapters.ai import OutlineStop
 from roamlark.concierge.understanding.destinations import is_near_city
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.quantities import parse_amount
-from roamlark.concierge.understanding.spelling import is_known_word
+from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern
 from roamlark.concierge.understanding.utterance import (
     MAX_NAME_LENGTH,
@@ -102,7 +102,10 @@ def _read_noun_phrase(utterance: Utterance, span: Span, city_names: set[str]) ->
     other_words = get_term_pattern().sub("", text).split()
     is_title = len(matches) > 1 and utterance.get_source(span).istitle()
     is_kind = all(map(is_common_word, other_words)) and not is_title
-    is_ordinary = all(map(is_known_word, text.split()))
+    is_lower_case = utterance.get_source(span).islower()
+    is_ordinary = all(
+        is_known_word(word) or (is_lower_case and is_everyday_word(word)) for word in text.split()
+    )
     if matches and (is_kind or (has_kind_head and (is_indefinite or (is_plural and is_ordinary)))):
         terms = [get_terms_by_phrase()[match["phrase"]] for match in matches]
         # "Seafood restaurant" asks for the seafood, and "romantic park" for the park.
@@ -125,7 +128,9 @@ def _read_noun_phrase(utterance: Utterance, span: Span, city_names: set[str]) ->
     if is_well_known_destination(name) and not (has_article or is_near_city(name, city_names)):
         return None
     is_marked = has_article or name.istitle() or utterance.has_prefix(span[0], "addition_prefix")
-    is_name = not is_ordinary or (" " in name and (bool(matches) or is_marked))
+    is_name = not is_ordinary or (
+        (" " in name or not is_known_word(text)) and (bool(matches) or is_marked)
+    )
     article = "the " * utterance.normalized.endswith("the ", 0, span[0])
     return Subject(span=span, name=(article + name)[:MAX_NAME_LENGTH]) if is_name else None
 

@@ -45,7 +45,10 @@ def extract_trip_details(utterance: Utterance, durations: list[Duration]) -> Tri
     must_see_names = _extract_must_see_names(utterance)
     for phrase_name in ("trip_word", "esim_request", "pace_relaxed", "pace_packed"):
         utterance.consume_all(phrase_name)
-    destinations = assign_durations(extract_destinations(utterance), durations)
+    destinations = extract_destinations(utterance)
+    if utterance.contains("equal_stays"):
+        durations = durations[-1:] * len(destinations) or durations
+    destinations = assign_durations(destinations, durations)
     paces = (pace for pace in (Pace.RELAXED, Pace.PACKED) if utterance.contains(f"pace_{pace}"))
     terms = extract_terms(utterance)
     conditions = extract_unsupported_trip_conditions(utterance, has_destination=bool(destinations))

@@ -1,6 +1,7 @@
 """Revisions of the arrival, the departure, the daily start and end, free time and the hotel."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from roamlark.trip_planner.itinerary import (
     Day,
@@ -21,10 +22,14 @@ from roamlark.trip_planner.revisions import ChangeLogistics, ClearTime
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_daily_hours
 from roamlark.trip_planner.scheduling.filling import fill_day
 from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
-from roamlark.trip_planner.scheduling.rearranging import MODERATE_TIME_SCORE, list_kept_options
+from roamlark.trip_planner.scheduling.rearranging import (
+    MODERATE_TIME_SCORE,
+    insert_timed_stop,
+    list_kept_options,
+)
 from roamlark.trip_planner.scheduling.routing import find_departure, route_day
 from roamlark.trip_planner.scheduling.scoring import measure_leg
-from roamlark.trip_planner.scheduling.windows import find_current_window
+from roamlark.trip_planner.scheduling.windows import find_current_window, get_day_start
 from roamlark.trip_planner.wording import (
     describe_day_numbers,
     describe_dropped_stops,
@@ -56,6 +61,8 @@ def change_logistics(
             new_day = fill_day(revised, day, context.candidates)
         else:
             new_day = _refit_day(day, preferences)
+        if get_day_start(preferences) < get_day_start(itinerary.preferences):
+            new_day = _start_earlier(new_day, preferences)
         dropped_stops += day.list_stops_absent_from(new_day)
         revised = revised.replace_day(new_day)
     if find_end_before_dinner(revised):
@@ -84,6 +91,19 @@ def clear_time(itinerary: Itinerary, revision: ClearTime, context: RevisionConte
         f"I’m keeping {day_numbers} free {describe_span(span)}.",
         [describe_dropped_stops(names)] if names else [],
     )
+
+
+def _start_earlier(day: Day, preferences: TripPreferences) -> Day:
+    """Open `day` with the first of its morning sights that is open at the new start."""
+    origin, start_minute = find_departure(day, preferences)
+    for stop in takewhile(lambda stop: stop.role == Role.SIGHT, day.upcoming_stops):
+        minute = start_minute + measure_leg(origin, stop.place, preferences).minutes
+        new_day = insert_timed_stop(
+            day.remove_stops([stop]), stop, preferences, Span(minute, minute)
+        )
+        if new_day and len(new_day.stops) == len(day.stops):
+            return new_day
+    return day
 
 
 def _refit_day(day: Day, preferences: TripPreferences) -> Day:

@@ -50,6 +50,8 @@ MIN_ESSENTIAL_VISIT_MINUTES = 30
 ORDINARY_SIGHT_SCORE = 230
 MAX_TRAVEL_COST_FACTOR = 2.2
 MAX_AREA_RADIUS_METERS = 3600
+# A sight with this multiple of the median score is worth crossing town for.
+OUTSTANDING_SCORE_FACTOR = 4.5
 VISITED_AREA_RADIUS_METERS = 1300
 NEW_AREA_FACTOR = 1.4
 
@@ -127,7 +129,7 @@ def _list_day_limits(
     preferences: TripPreferences,
     must_see_ids: Collection[str],
 ) -> list[DayLimits]:
-    """A day may take the open sights of its area, and any open must-see."""
+    """A day may take the open sights of its area, and any that is a must-see or outstanding."""
     limits = [
         DayLimits(
             quota
@@ -140,8 +142,10 @@ def _list_day_limits(
     radius = MAX_AREA_RADIUS_METERS / _compute_travel_cost_factor(
         [scores[place.id] for place in sights]
     )
+    min_score = OUTSTANDING_SCORE_FACTOR * median([scores[place.id] for place in sights] or [0])
+    outstanding_ids = [place.id for place in sights if scores[place.id] >= min_score]
     return [
-        DayLimits(day.quota, area.union(must_see_ids).intersection(day.open_ids))
+        DayLimits(day.quota, area.union(must_see_ids, outstanding_ids).intersection(day.open_ids))
         for day, area in zip(limits, assign_areas(limits, sights, scores, radius), strict=True)
     ]
 

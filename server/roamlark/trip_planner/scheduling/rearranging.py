@@ -66,6 +66,8 @@ def _insert_in_windows(
     new_options = [Option(new_stop, window, 2 * ESSENTIAL_STOP_SCORE) for window in windows]
     if not new_options:
         return None
+    if new_stop.role in MEAL_ROLES:
+        day = day.remove_stops([stop for stop in day.upcoming_stops if stop.role == new_stop.role])
     options = list_kept_options(day, preferences, MODERATE_TIME_SCORE) + new_options
     new_day = route_day(day, options, MEAL_QUOTA, preferences)
     return new_day if any(stop.place == new_stop.place for stop in new_day.stops) else None

@@ -42,6 +42,7 @@ ROLE_SCORES = {
 }
 # A café only fills spare time, so it must score less than any sight.
 COFFEE_SCORE_FACTOR = 0.25
+MAX_REMOTENESS_COST = 150
 LATE_OPENING_COST_PER_MINUTE = 3
 # An open-air sight can use the time between the closing of the museums and dinner.
 PRE_DINNER_SCORE = 130
@@ -125,7 +126,11 @@ class Shortlister:
 
     def _list_venue_options(self, venues: Sequence[TripPlace], route: Route) -> list[Option]:
         adjacent_kinds = [place.kind for place in list_adjacent_meals(self.itinerary, self.day)]
-        scores = {place.id: self._score_venue(place, adjacent_kinds) for place in venues}
+        scores = {
+            place.id: self._score_venue(place, adjacent_kinds)
+            - _compute_remoteness_cost(place, route)
+            for place in venues
+        }
         rankings = [_rank_venues(venues, scores, point) for point in _select_spread_points(route)]
         return [
             option
@@ -190,6 +195,11 @@ def _rank_venues(venues: Sequence[TripPlace], scores: ScoresById, point: Point) 
             DETOUR_COST_PER_METER * place.measure_distance([point]) - scores[place.id]
         ),
     )
+
+
+def _compute_remoteness_cost(venue: TripPlace, route: Route) -> float:
+    """The first tour takes its meals by score alone, and a search rarely leaves a remote one."""
+    return MAX_REMOTENESS_COST * (1 - _compute_proximity(venue.measure_distance(route)))
 
 
 def _compute_proximity(distance_meters: float) -> float:

@@ -66,7 +66,7 @@ def choose_trip_action(
 def _is_open_trip_request(request: ParsedRequest, state: DialogueState) -> bool:
     """Read "I'm free tomorrow, plan something" and "we want to go to Rome"."""
     utterance = request.utterance
-    if state.is_trip_topic or request.place.terms or utterance.contains("ride_request"):
+    if state.is_trip_topic or request.place.list_kinds() or utterance.contains("ride_request"):
         return False
     wish = next(utterance.restore().find_matches("travel_wish"), None)
     name = utterance.get_source(wish.span("name")) if wish else ""

@@ -53,7 +53,11 @@ def refuse_unsupported_revision(
     """Answer a message about the draft whose only conditions are ones that the planner lacks."""
     if state.outline and request.utterance.contains("trip_deletion"):
         return get_fixed_reply("delete_plan" if state.outline.is_saved else "delete_draft")
-    if state.follows_trip_answer and intent is None and request.utterance.contains("allergy_word"):
+    if (
+        state.follows_trip_answer
+        and request.utterance.contains("avoided_food")
+        and not request.utterance.contains("search_cue")
+    ):
         return get_fixed_reply("trip_allergy")
     note, place = describe_unmet_conditions(request.trip.unsupported_conditions), request.place
     is_search = intent or place.topic or place.compared_names or place.location.is_stated

@@ -44,6 +44,12 @@ def read_day_revisions(clause: TripClause, state: DialogueState) -> list[Revisio
     if clause.utterance.contains_any("discussed_day", "repeated_complaint"):
         default_day = find_discussed_date(state)
     days: list[dt.date | None] = [*clause.dates] or [default_day]
+    if (
+        state.outline
+        and clause.utterance.contains("indoors")
+        and clause.utterance.contains("every_day")
+    ):
+        days = [*clause.dates] or [*state.outline.list_dates()]
     return [item for day in days for item in _read_changes(clause, day, state)]
 
 

@@ -44,7 +44,7 @@ def amend_last_revision(request: ParsedRequest, state: DialogueState) -> TripQue
         or clause.times
         or clause.anchor
         or clause.utterance.list_unparsed_words()
-        or clause.utterance.contains_any("trip_quality", "comparison")
+        or clause.utterance.contains_any("trip_quality", "comparison", "what_question")
         for clause in clauses
     )
     is_correction = utterance.contains("corrected_revision")

@@ -74,8 +74,7 @@ def _describe_hours(facts: TripFacts) -> Reply:
 
 
 def _describe_load(facts: TripFacts, *, is_lightest: bool) -> Reply:
-    days = sorted(facts.days, key=lambda day: (len(day.stops), day.walking_meters))
-    day = days[0 if is_lightest else -1]
+    day = facts.days[0]
     day_name = describe_day(day.date, facts.today).removeprefix("on ")
     return Reply(
         f"The {'lightest' if is_lightest else 'fullest'} day is {day_name}, with "

@@ -1,13 +1,20 @@
 """Builds the arguments of `get_trip` for a question about a draft or a Plan."""
 
+from collections import Counter
 from datetime import timedelta
 from enum import StrEnum
 
 from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.trip_references import find_stop, list_clauses
+from roamlark.concierge.providers.rule_based.trip_references import (
+    build_selector,
+    find_stop,
+    list_clauses,
+    list_matching_stops,
+)
 from roamlark.concierge.providers.rule_based.trip_stop_revisions import NON_STOP_LABELS
+from roamlark.concierge.providers.rule_based.trip_times import FIRST_VISIT_HOUR
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trip_lookup import TripLookup
@@ -16,6 +23,8 @@ from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause
+from roamlark.concierge.understanding.trip_subjects import Subject
+from roamlark.trip_planner.minutes import convert_to_minute
 from roamlark.trip_planner.requests import Meal
 
 
@@ -77,7 +86,9 @@ def _build_topic_lookup(
         case TripTopic.WALKING | TripTopic.COST:
             return TripLookup(date=date)
         case TripTopic.LOAD if "day" in utterance.normalized.split():
-            return TripLookup()
+            stop_counts = Counter(stop.date for stop in outline.stops)
+            dates = sorted(outline.list_dates(), key=stop_counts.__getitem__)
+            return TripLookup(date=dates[0 if utterance.contains("lightest") else -1])
         case TripTopic.HOURS if (date or state.is_trip_topic) and not request.place.terms:
             return _build_stop_lookup(request, state) or TripLookup(
                 date=date or state.discussed_date
@@ -145,6 +156,14 @@ def _build_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLook
 def _build_position_lookup(clause: TripClause, state: DialogueState) -> TripLookup | None:
     subject = next((subject for subject in clause.subjects if subject.position), None)
     stop = find_stop(subject, clause, state)
+    if clause.times and not clause.subjects and clause.utterance.contains("time_slot_question"):
+        minute = convert_to_minute(clause.times[0].resolve(first_hour=FIRST_VISIT_HOUR))
+        stops = list_matching_stops(
+            build_selector(Subject(), next(iter(clause.dates), None), state), state
+        )
+        stop = next(
+            (item for item in stops if (item.start_minute or 0) + item.visit_minutes > minute), None
+        )
     is_asked = clause.utterance.contains("position_question")
     return TripLookup(date=stop.date, stop_name=stop.name) if stop and is_asked else None
 
@@ -196,8 +215,15 @@ def _build_day_lookup(
     is_asked = request.utterance.contains("what_question") or all(
         clause.is_question for clause in list_clauses(request, state)
     )
-    is_about_place = request.place.reference.is_specific or (
-        request.place.topics and request.place.reference.is_pronoun
+    has_stop = any(
+        item.stops and not item.is_pronoun
+        for clause in list_clauses(request, state)
+        for item in clause.subjects
+    )
+    is_about_place = (
+        has_stop
+        or request.place.reference.is_specific
+        or (request.place.topics and request.place.reference.is_pronoun)
     )
     is_question = is_asked and not (
         is_about_place or request.utterance.contains_any("verb_wish", "weather")

@@ -106,7 +106,7 @@ def _read_swap(
     """Read "swap A for B", and "B for dinner", which replaces that meal."""
     old, new = subjects[0], next(iter(clause.replacements), None)
     meal = next((subject for subject in subjects if subject.meal), None)
-    venue = next((subject for subject in subjects if _may_be_new_restaurant(subject)), None)
+    venue = next((subject for subject in subjects if _may_be_restaurant(subject)), None)
     day = next(iter(clause.dates), None)
     is_wish = clause.verb in (Verb.ADD, Verb.WISH, Verb.SWAP) or clause.utterance.contains(
         "replacement_marker"
@@ -114,7 +114,11 @@ def _read_swap(
     is_search = clause.utterance.contains("open_choice") and not clause.is_command
     if meal and meal.meal and venue and is_wish and not (new or is_search):
         old, new = meal, venue
-        if clause.times or len(list_matching_stops(build_selector(meal, day, state), state)) != 1:
+        if (
+            clause.times
+            or venue.stops
+            or len(list_matching_stops(build_selector(meal, day, state), state)) != 1
+        ):
             start_range = (
                 read_start_range(clause, state) if clause.times else MEAL_START_RANGES[meal.meal]
             )
@@ -129,10 +133,12 @@ def _read_swap(
     )
 
 
-def _may_be_new_restaurant(subject: Subject) -> bool:
+def _may_be_restaurant(subject: Subject) -> bool:
     if subject.term:
         return subject.term.tag is not None
-    return subject.name is not None and not subject.stops
+    return subject.name is not None and all(
+        Category.RESTAURANT in stop.labels for stop in subject.stops
+    )
 
 
 def _iterate_changes(
@@ -291,7 +297,7 @@ def _build_addition(
     utterance = clause.utterance
     count = (
         SEVERAL_PLACES_COUNT
-        if subject.is_plural or utterance.has_prefix(subject.span[0], "more_prefix")
+        if subject.is_plural or utterance.normalized.endswith("more ", 0, subject.span[0])
         else 1
     )
     if match := next(utterance.find_matches("kind_count"), None):
@@ -315,7 +321,7 @@ def _build_addition(
         start_range=MEAL_START_RANGES[subject.meal]
         if subject.meal
         else read_start_range(clause, state),
-        city_name=clause.city_name,
+        city_name=None if subject.name else clause.city_name,
         place_count=1 if subject.name else min(count, MAX_ADDED_PLACE_COUNT),
     )
 

@@ -45,6 +45,7 @@ HOURS_BY_DAY_PART = {
 JOURNEY_ROLES = (TimeRole.ARRIVAL, TimeRole.DEPARTURE, TimeRole.FLIGHT, TimeRole.TRAIN)
 DEFAULT_SHIFT_MINUTES = 60
 APPOINTMENT_MINUTES = 90
+EVENT_MINUTES = 180
 HALF_DAY_MINUTES = MINUTES_PER_DAY // 2
 MAX_ANCHOR_GAP_MINUTES = 150
 
@@ -128,6 +129,8 @@ def read_free_range(clause: TripClause) -> TimeRange:
             )
         if clause.utterance.contains("commitment"):
             return _build_range(minute, minute + (clause.visit_minutes or APPOINTMENT_MINUTES))
+        if clause.utterance.contains("own_plan"):
+            return _build_range(minute, minute + (clause.visit_minutes or EVENT_MINUTES))
         return _build_range(minute, MINUTES_PER_DAY)
     names = filter(clause.utterance.contains, FREE_RANGES)
     return next((FREE_RANGES[name] for name in names), TimeRange())

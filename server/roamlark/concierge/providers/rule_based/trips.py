@@ -149,7 +149,9 @@ def read_day_count(request: ParsedRequest, state: DialogueState) -> int | None:
         return (dates.end - dates.start).days + 1
     is_length = state.problem or request.utterance.contains("continuation")
     if request.utterance.contains("layover") or (
-        request.timing.date and request.utterance.contains("open_planning_command")
+        request.timing.date
+        and request.utterance.contains("day_plan_request")
+        and not request.utterance.contains("first_day_marker")
     ):
         return request.day_count or 1
     return request.day_count or (request.bare_number if is_length else None)
