@@ -108,13 +108,16 @@ def find_destination_span(
 
 
 def _select_stays(utterance: Utterance, destinations: list[Destination]) -> list[Destination]:
-    """Beside Paris, neither Montmartre nor the town in "a surprise trip" is a second stay."""
+    """Beside Paris, neither France, Montmartre nor the town in "a surprise trip" is a stay."""
     names = [destination.name for destination in destinations]
     return [
         item
         for item in destinations
         if not (
-            is_near_city(item.name, names) or utterance.normalized.endswith(" a ", 0, item.span[0])
+            is_near_city(item.name, names)
+            or utterance.normalized.endswith(" a ", 0, item.span[0])
+            or utterance.normalized.startswith(" between", item.span[1])
+            or any(is_city_in_country(name, item.name) for name in names if name != item.name)
         )
     ] or destinations
 

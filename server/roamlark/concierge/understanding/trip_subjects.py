@@ -99,9 +99,13 @@ def _read_noun_phrase(utterance: Utterance, span: Span, city_names: set[str]) ->
     has_kind_head = bool(matches) and (
         matches[-1].end() == len(text) or contains_phrase(text, "kind_suffix")
     )
-    other_words = get_term_pattern().sub("", text).split()
+    other_words = [
+        word
+        for word in get_term_pattern().sub("", text).split()
+        if not (is_common_word(word) or contains_phrase(word, "kind_suffix"))
+    ]
     is_title = len(matches) > 1 and utterance.get_source(span).istitle()
-    is_kind = all(map(is_common_word, other_words)) and not is_title
+    is_kind = not (other_words or is_title)
     is_lower_case = utterance.get_source(span).islower()
     is_ordinary = all(
         is_known_word(word) or (is_lower_case and is_everyday_word(word)) for word in text.split()
@@ -116,12 +120,7 @@ def _read_noun_phrase(utterance: Utterance, span: Span, city_names: set[str]) ->
                 bool(term.tag),
             ),
         )
-        modifier = " ".join(
-            word
-            for word in other_words
-            if not (is_common_word(word) or contains_phrase(word, "kind_suffix"))
-        )
-        return Subject(span=span, term=term, is_plural=is_plural, modifier=modifier)
+        return Subject(span=span, term=term, is_plural=is_plural, modifier=" ".join(other_words))
     span = _extend_name(utterance, span)
     name = utterance.get_source(span)
     has_article = utterance.has_prefix(span[0], "known_stop_prefix")

@@ -42,6 +42,8 @@ class TripDetails:
 
 def extract_trip_details(utterance: Utterance, durations: list[Duration]) -> TripDetails:
     hotel_name = extract_name(utterance, "hotel_name")
+    if hotel_name is None and (match := utterance.consume_phrase("plain_hotel_name")):
+        hotel_name = utterance.get_source(match.span("name"))
     must_see_names = _extract_must_see_names(utterance)
     for phrase_name in ("trip_word", "esim_request", "pace_relaxed", "pace_packed"):
         utterance.consume_all(phrase_name)

@@ -12,6 +12,7 @@ from roamlark.concierge.understanding.trip_clauses import Verb
 from roamlark.places.categories import Category
 
 MAX_SUGGESTED_DAY_COUNT = 4
+SUGGESTED_END_TIMES = ("16:00", "18:00", "20:30")
 
 
 def ask_for_party_size(
@@ -30,6 +31,14 @@ def ask_for_missing_detail(request: ParsedRequest, state: DialogueState) -> Repl
     """Answer "move the Louvre", which has no day, and "keep the Louvre", which changes nothing."""
     outline = state.outline
     for clause in list_clauses(request, state):
+        if state.is_trip_topic and clause.utterance.contains("earlier_finish"):
+            scope = (
+                "".join(f" on {date.day} {date:%B}" for date in clause.dates[:1]) or " every day"
+            )
+            return Reply(
+                "When would you like to finish?",
+                [f"Finish by {time}{scope}" for time in SUGGESTED_END_TIMES],
+            )
         stop = next((stop for subject in clause.subjects for stop in subject.stops), None)
         if outline is None or stop is None or clause.is_question:
             continue
@@ -51,6 +60,8 @@ def refuse_unsupported_revision(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> Reply | None:
     """Answer a message about the draft whose only conditions are ones that the planner lacks."""
+    if state.follows_trip_answer and request.utterance.contains("booking_status_question"):
+        return get_fixed_reply("trip_not_booked")
     if state.outline and request.utterance.contains("trip_deletion"):
         return get_fixed_reply("delete_plan" if state.outline.is_saved else "delete_draft")
     if (

@@ -100,7 +100,12 @@ def _read_changes(clause: TripClause, day: dt.date | None, state: DialogueState)
         if item.label and item.term and not item.term.is_food_or_drink
     ]
     is_theme = bool(labels and clause.dates) and utterance.contains("day_theme")
-    is_replaced = is_plain and len(clause.dates) == 1 and clause.verb in (Verb.SWAP, Verb.REJECT)
+    is_replaced = (
+        is_plain
+        and is_whole_day
+        and len(clause.dates) == 1
+        and clause.verb in (Verb.SWAP, Verb.REJECT)
+    )
     if (
         utterance.contains("revision_redo")
         or is_theme
@@ -131,6 +136,11 @@ def _iterate_hours(
 ) -> Iterator[Revision]:
     """Read when `day`, or every day, starts and ends."""
     start, end = read_daily_hours(clause)
+    if clause.visit_minutes and not clause.subjects and (start or clause.verb == Verb.MOVE):
+        # "An hour later" counts from the first stop.
+        first_stop = next(iter(list_matching_stops(StopSelector(day=day), state)), None)
+        shifted_range = read_start_range(clause, state, first_stop)
+        start = shifted_range.start if shifted_range else start
     if day is None and (start or end):
         yield ChangeLogistics(earliest_start_time=start, latest_end_time=end)
     if day and start:

@@ -33,6 +33,7 @@ from roamlark.trip_planner.revisions import (
     RemoveStop,
     ResizeStop,
     Revision,
+    StopSelector,
     SwapStop,
 )
 
@@ -56,6 +57,13 @@ def read_stop_revisions(clause: TripClause, state: DialogueState) -> list[Revisi
     subjects = list_stop_subjects(clause)
     if exchange := _read_exchange(clause, state):
         return [exchange]
+    if (
+        subjects
+        and all(item.stops for item in subjects)
+        and clause.dates
+        and clause.utterance.contains("only_stops")
+    ):
+        return _remove_other_sights(clause, state)
     if not subjects or clause.verb == Verb.KEEP:
         return []
     if swap := _read_swap(clause, subjects, state):
@@ -80,6 +88,14 @@ def _is_stop_subject(clause: TripClause, subject: Subject) -> bool:
     is_marked = is_capitalized or utterance.has_prefix(offset, "known_stop_prefix")
     is_object = utterance.has_prefix(offset, "object_prefix")
     return clause.verb is not None and (is_marked or is_object)
+
+
+def _remove_other_sights(clause: TripClause, state: DialogueState) -> list[Revision]:
+    kept_stops = [stop for subject in clause.subjects for stop in subject.stops]
+    sights = list_matching_stops(StopSelector(day=clause.dates[0], label="sight"), state)
+    return [
+        RemoveStop(stop=StopSelector(name=stop.name)) for stop in sights if stop not in kept_stops
+    ]
 
 
 def _read_exchange(clause: TripClause, state: DialogueState) -> ExchangeStops | None:
@@ -281,6 +297,8 @@ def _is_addition(clause: TripClause, subject: Subject) -> bool:
     if clause.verb == Verb.ADD or utterance.has_prefix(subject.span[0], "more_prefix"):
         return subject.label not in (*DIET_TAGS, Category.RESTAURANT) or clause.verb == Verb.ADD
     is_planned = bool(clause.dates) or utterance.contains_any("some_time", "each_day")
+    if subject.label == "romantic":
+        return clause.verb == Verb.WISH and not utterance.contains("place_noun")
     # "We want sushi" and "we want a bar at 9" are searches.
     is_refreshment = subject.term and subject.term.is_food_or_drink
     is_meal = subject.term and Category.RESTAURANT in subject.term.categories[:1]
