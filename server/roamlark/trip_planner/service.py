@@ -23,6 +23,7 @@ from roamlark.trip_planner.new_trip import build_trip
 from roamlark.trip_planner.outcome import Outcome, RefusalError
 from roamlark.trip_planner.plan_reading import read_plan_itinerary
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, Pace, TripPreferences, TripRequest
+from roamlark.trip_planner.revising.differences import combine_outcomes
 from roamlark.trip_planner.revising.dispatch import apply_revision
 from roamlark.trip_planner.revisions import Revision
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds
@@ -142,25 +143,20 @@ async def _run_revisions(
     db: AsyncSession, runtime: Runtime, itinerary: Itinerary, revisions: Sequence[Revision]
 ) -> Outcome:
     """Apply each revision to the outcome of the one before it. One refusal stops no other."""
-    summaries: list[str] = []
-    notes: list[str] = []
-    suggestions: list[str] = []
+    steps: list[tuple[Revision, Outcome]] = []
+    refusals = []
     for revision in revisions:
+        current_itinerary = steps[-1][1].itinerary if steps else itinerary
         try:
-            outcome = await _run_revision(db, runtime, itinerary, revision)
+            steps.append((revision, await _run_revision(db, runtime, current_itinerary, revision)))
         except RefusalError as refusal:
-            notes.append(refusal.reason)
-            suggestions = suggestions or refusal.suggestions
-        else:
-            itinerary = outcome.itinerary
-            summaries.append(outcome.summary)
-            notes += outcome.notes
-    notes = list(dict.fromkeys(notes))
-    if not summaries:
-        raise RefusalError(" ".join(notes), suggestions)
-    return Outcome(
-        itinerary, " ".join(dict.fromkeys(summaries)), notes, suggestions, outcome.subject
-    )
+            refusals.append(refusal)
+    reasons = list(dict.fromkeys(refusal.reason for refusal in refusals))
+    suggestions = next((refusal.suggestions for refusal in refusals if refusal.suggestions), [])
+    if not steps:
+        raise RefusalError(" ".join(reasons), suggestions)
+    outcome = combine_outcomes(itinerary, steps)
+    return replace(outcome, notes=[*reasons, *outcome.notes], suggestions=suggestions)
 
 
 async def _run_revision(

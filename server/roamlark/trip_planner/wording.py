@@ -1,12 +1,13 @@
 """Phrases that the planner's sentences share."""
 
+from collections import Counter
 from collections.abc import Iterable, Sequence
 from datetime import date
 
 from babel.lists import format_list
 
 from roamlark.places.categories import Category
-from roamlark.trip_planner.itinerary import Stop, Transfer
+from roamlark.trip_planner.itinerary import Day, Stop, Transfer
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, format_minute
 
 MAX_NAMED_STOP_COUNT = 5
@@ -79,6 +80,13 @@ def describe_day_numbers(numbers: list[int]) -> str:
     if len(numbers) > 2 and numbers[-1] - numbers[0] == len(numbers) - 1:
         return f"days {numbers[0]} to {numbers[-1]}"
     return f"days {join_words(map(str, numbers))}"
+
+
+def describe_stays(days: Sequence[Day]) -> str:
+    day_counts = Counter(day.city.name for day in days)
+    return join_words(
+        f"{describe_count(count, 'day')} in {name}" for name, count in day_counts.items()
+    )
 
 
 def describe_slot(day_number: int, stop: Stop) -> str:

@@ -65,6 +65,10 @@ class TripClause:
         return self.utterance.contains("factual_question")
 
     @property
+    def names_stop(self) -> bool:
+        return any(subject.stops and not subject.is_pronoun for subject in self.subjects)
+
+    @property
     def dates(self) -> list[date]:
         return list(dict.fromkeys(day.date for day in self.days))
 

@@ -120,7 +120,7 @@ def _insert_best_place(
     )
     fallback = None
     for place, day in islice(open_choices, MAX_ATTEMPT_COUNT):
-        stop = Stop(place, place.roles[0], is_must_see=label is not None)
+        stop = Stop(place, place.roles[0])
         if new_day := insert_on_best_day(stop, [day], preferences, start_span):
             if len(new_day.stops) > len(day.stops) or place.roles == MEAL_ROLES:
                 return place, new_day

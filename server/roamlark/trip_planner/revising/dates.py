@@ -1,6 +1,5 @@
 """Revisions of a trip's dates and length."""
 
-from collections import Counter
 from dataclasses import replace
 from datetime import date
 from uuid import UUID
@@ -17,10 +16,9 @@ from roamlark.trip_planner.scheduling.opening_times import list_known_spans
 from roamlark.trip_planner.scheduling.quotas import build_quota, count_usage
 from roamlark.trip_planner.scheduling.windows import find_current_window
 from roamlark.trip_planner.wording import (
-    describe_count,
     describe_date,
     describe_day_numbers,
-    join_words,
+    describe_stays,
     summarize_names,
 )
 
@@ -63,7 +61,7 @@ def remove_day(itinerary: Itinerary, revision: RemoveDay, context: RevisionConte
     days[days.index(target_day)] = replace(
         target_day, fixed_items=(*target_day.fixed_items, *moved_items)
     )
-    summary = f"I removed {describe_day_numbers(numbers)}, which leaves {_describe_stays(days)}."
+    summary = f"I removed {describe_day_numbers(numbers)}, which leaves {describe_stays(days)}."
     return _reschedule(itinerary, days, days[0].date, context, summary)
 
 
@@ -88,13 +86,6 @@ def move_dates(itinerary: Itinerary, revision: MoveDates, context: RevisionConte
     require_start_date(start_date, itinerary.days[0].city, context.now)
     summary = f"Here’s the trip from {describe_date(start_date)}."
     return _reschedule(itinerary, list(itinerary.days), start_date, context, summary)
-
-
-def _describe_stays(days: list[Day]) -> str:
-    day_counts = Counter(day.city.name for day in days)
-    return join_words(
-        f"{describe_count(count, 'day')} in {name}" for name, count in day_counts.items()
-    )
 
 
 def _require_swappable(itinerary: Itinerary, first_day: Day, second_day: Day) -> None:

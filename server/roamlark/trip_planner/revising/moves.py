@@ -1,7 +1,6 @@
 """Revisions of the day, the start or the length of a stop."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
 from roamlark.trip_planner.itinerary import Day, Itinerary, Stop, find_nearest_trip_city
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, format_minute, round_down, round_up
@@ -122,7 +121,6 @@ def _move_to_day(
     if start_span is None and not stop.place.is_sight:
         # A lunch stays a lunch on its new day.
         start_span = _find_nearby_starts(stop)
-    stop = replace(stop, is_must_see=stop.is_must_see or stop.place.is_sight)
     new_day = schedule_stop(itinerary, stop, [target_day], start_span)
     summary = f"I moved {name} to {describe_insertion(itinerary, new_day)}."
     return Outcome(itinerary.replace_day(new_day), summary, subject=stop.place)

@@ -114,9 +114,7 @@ def _read_dates(
         for day in clause.days
         if not clause.utterance.has_prefix(day.span[0], "rejected_day_prefix")
     ]
-    has_other_subject = request.place.list_kinds() or any(
-        item.stops for clause in clauses for item in clause.subjects if not item.is_pronoun
-    )
+    has_other_subject = request.place.list_kinds() or any(clause.names_stop for clause in clauses)
     if days and not has_other_subject and clauses[0].verb == Verb.ADD and days[0].date not in dates:
         return min(days[0].date, dates[0]), max(days[-1].date, dates[-1])
     if utterance.contains("trip_weekend"):

@@ -215,11 +215,7 @@ def _build_day_lookup(
     is_asked = request.utterance.contains("what_question") or all(
         clause.is_question for clause in list_clauses(request, state)
     )
-    has_stop = any(
-        item.stops and not item.is_pronoun
-        for clause in list_clauses(request, state)
-        for item in clause.subjects
-    )
+    has_stop = any(clause.names_stop for clause in list_clauses(request, state))
     is_about_place = (
         has_stop
         or request.place.reference.is_specific

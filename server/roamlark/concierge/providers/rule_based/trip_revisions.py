@@ -46,6 +46,16 @@ from roamlark.trip_planner.revisions import (
     SwapStop,
 )
 
+LAST_RANK = 3
+REVISION_RANKS: dict[type, int] = {
+    AddDays: -4,
+    ChangeLogistics: -3,
+    AddPreferences: -2,
+    ChangePace: -1,
+    RemoveDay: 1,
+    MoveDates: 2,
+}
+
 
 def build_revision(request: ParsedRequest, state: DialogueState) -> TripQuery | None:
     """Read each clause as a change to stops or days, and the others as facts about the trip."""
@@ -56,7 +66,7 @@ def build_revision(request: ParsedRequest, state: DialogueState) -> TripQuery | 
             for change in changes:
                 merged = _merge_changes(revisions[-1], change, clause) if revisions else None
                 revisions = [*revisions[:-1], merged] if merged else [*revisions, change]
-        elif not any(subject.stops and not subject.is_pronoun for subject in clause.subjects):
+        elif not (clause.is_question or clause.names_stop):
             other_texts.append(clause.utterance.text)
     facts = read_trip_facts("".join(other_texts), state)
     if any(isinstance(item, AddDays | RemoveDay) for item in facts):
@@ -212,17 +222,13 @@ def _is_covered(revision: Revision, revisions: list[Revision]) -> bool:
 
 
 def _order_revisions(revisions: list[Revision]) -> list[Revision]:
-    """Days are added first, and removed or moved last, so that other dates keep their meaning."""
-    additions = [item for item in revisions if isinstance(item, AddDays)]
+    """No revision may undo an earlier one, or move the dates that a later one refers to."""
+    has_new_dates = any(isinstance(item, RemoveDay | MoveDates) for item in revisions)
+    ranks = REVISION_RANKS | ({ChangeLogistics: LAST_RANK} if has_new_dates else {})
     removals = [item for item in revisions if isinstance(item, RemoveDay)]
-    moves = [item for item in revisions if isinstance(item, MoveDates | ChangeLogistics)]
-    others = [item for item in revisions if item not in [*additions, *removals, *moves]]
-    return [
-        *additions,
-        *others,
-        *sorted(removals, key=lambda item: str(item.day), reverse=True),
-        *moves,
-    ]
+    removals.sort(key=lambda item: str(item.day), reverse=True)
+    others = [item for item in revisions if not isinstance(item, RemoveDay)]
+    return sorted([*others, *removals], key=lambda item: ranks.get(type(item), 0))
 
 
 def _is_for_saved_plan(request: ParsedRequest, state: DialogueState) -> bool:

@@ -65,7 +65,7 @@ def apply_request(
     base: TripQuery, request: ParsedRequest, state: DialogueState
 ) -> TripQuery | Reply:
     trip = request.trip
-    day_count = read_day_count(request, state)
+    day_count = _read_new_trip_length(request, state)
     if day_count and day_count > MAX_TRIP_DAY_COUNT:
         return get_fixed_reply("trip_too_long", subject=str(MAX_TRIP_DAY_COUNT))
     unsplit_stays = [Stay(destination=stay.destination) for stay in base.stays]
@@ -140,21 +140,19 @@ def _apply_daily_hours(
 
 def read_day_count(request: ParsedRequest, state: DialogueState) -> int | None:
     """A number alone is a length only in "make it 5", or as the answer to a question."""
-    if (
-        (dates := request.timing.date)
-        and dates.start
-        and dates.end
-        and request.utterance.contains("vague_length")
-    ):
-        return (dates.end - dates.start).days + 1
     is_length = state.problem or request.utterance.contains("continuation")
-    if request.utterance.contains("layover") or (
-        request.timing.date
-        and request.utterance.contains("day_plan_request")
-        and not request.utterance.contains("first_day_marker")
-    ):
-        return request.day_count or 1
     return request.day_count or (request.bare_number if is_length else None)
+
+
+def _read_new_trip_length(request: ParsedRequest, state: DialogueState) -> int | None:
+    dates, utterance = request.timing.date, request.utterance
+    if dates and dates.start and dates.end and utterance.contains("vague_length"):
+        return (dates.end - dates.start).days + 1
+    is_one_date = dates and utterance.contains("day_plan_request")
+    is_one_day = utterance.contains("layover") or (
+        is_one_date and not utterance.contains("first_day_marker")
+    )
+    return read_day_count(request, state) or (1 if is_one_day else None)
 
 
 def _get_start(base: TripQuery, request: ParsedRequest, state: DialogueState) -> DayInput:

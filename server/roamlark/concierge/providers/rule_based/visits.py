@@ -12,8 +12,8 @@ from roamlark.concierge.providers.rule_based.stop_references import (
     find_numbered_stop_name,
     find_stop_name_of_kind,
 )
-from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.providers.rule_based.trip_references import find_discussed_date
+from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.locations import Anchor, Location
 from roamlark.concierge.tools.place_kinds import find_kind_term
 from roamlark.concierge.tools.place_lookup import PlaceLookup
