@@ -6,7 +6,7 @@ from itertools import dropwhile
 
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
-from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
+from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name, is_sight_name
 from roamlark.concierge.understanding.utterance import (
     Span,
     Utterance,
@@ -151,4 +151,5 @@ def _count_name_evidence(words: list[Word]) -> int:
     is_capitalized = any(word.is_capitalized and not word.term for word in words)
     has_unknown_word = any(word.text.isalpha() and not is_known_word(word.text) for word in words)
     is_unusual = has_unknown_word and not _is_everyday_noun(words)
-    return 2 * (is_capitalized or words[-1].is_capitalized) + is_unusual + (words[0].text == "the")
+    is_definite = words[0].text == "the" or is_sight_name(" ".join(word.text for word in words))
+    return 2 * (is_capitalized or words[-1].is_capitalized) + is_unusual + is_definite

@@ -19,6 +19,7 @@ from roamlark.concierge.understanding.terms import (
     extract_unlisted_food,
     get_term_pattern,
     is_in_negation,
+    is_sight_name,
 )
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.places.names import build_name_key
@@ -54,6 +55,11 @@ def extract_place_details(utterance: Utterance) -> PlaceDetails:
     refinement = comparison or other_refinement
     if is_rejection and not (refinement or position):
         refinement = Refinement.MORE
+    is_question = topics and not (
+        location.wants_nearest or location.anchor or utterance.contains("existence_question")
+    )
+    if is_question and not name and is_sight_name(build_name_key(possible_name or "")):
+        name, possible_name, description = possible_name, None, None
     for phrase_name in COURTESY_PHRASES:
         utterance.consume_all(phrase_name)
     unknown_conditions = extract_unknown_place_conditions(utterance.copy())

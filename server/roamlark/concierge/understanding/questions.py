@@ -19,6 +19,7 @@ class QuestionTopic(StrEnum):
     PRICE = "price"
     CONTACT = "contact"
     ADDRESS = "address"
+    RATING = "rating"
     OVERVIEW = "overview"
 
 
@@ -64,7 +65,9 @@ def find_description(utterance: Utterance) -> TermMention | None:
         is_plural = text.endswith("s") and text[-2] not in "'’"
         is_place = term.is_kind and not is_plural and match[0] not in get_words("mass_nouns")
         has_place_noun = utterance.has_suffix(match.end(), "description_suffix")
-        is_definite = utterance.has_prefix(match.start(), "definite_prefix")
+        is_definite = utterance.has_prefix(
+            match.start(), "definite_prefix"
+        ) or utterance.has_suffix(match.end(), "detail_suffix")
         is_feature = utterance.has_prefix(match.start(), "one_with_prefix")
         if is_feature or (is_definite and (is_place or has_place_noun)):
             return TermMention(term, text)

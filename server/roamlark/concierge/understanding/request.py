@@ -78,7 +78,11 @@ class PlaceDetails:
         categories = {
             category for term in specific_venues if not term.tag for category in term.categories
         }
-        narrower_terms = [term for term in terms if term.tag and categories == {*term.categories}]
+        narrower_terms = [
+            term
+            for term in terms
+            if term.tag and categories <= {*term.categories} and term.categories[0] in categories
+        ]
         has_alternatives = any(mention.is_alternative for mention in self.terms)
         if categories and narrower_terms and not has_alternatives:
             return narrower_terms

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
+from roamlark.concierge.understanding.utterance import Match, Utterance, contains_phrase
 
 MAX_STATEMENT_COUNT = 4
 
@@ -18,7 +18,7 @@ def split_statements(utterance: Utterance) -> SplitMessage:
     utterance = utterance.restore()
     request_parts, statement_texts, offset = [], [], 0
     for match in utterance.find_matches("statement"):
-        if contains_phrase(match[0], "desire"):
+        if contains_phrase(match[0], "desire") or not _starts_clause(utterance, match):
             continue
         utterance.consume_span(match.span())
         start, end = utterance.get_source_span(match.span())
@@ -29,3 +29,13 @@ def split_statements(utterance: Utterance) -> SplitMessage:
             break
     parts = (part.strip(" ,.;!-–—") for part in [*request_parts, utterance.text[offset:]])
     return SplitMessage(", ".join(filter(None, parts)), statement_texts)
+
+
+def _starts_clause(utterance: Utterance, match: Match) -> bool:
+    if utterance.has_prefix(match.start(), "statement_prefix"):
+        return True
+    # "A club we could walk to" has a relative clause.
+    is_dependent = utterance.has_prefix(match.start(), "subordinator") or contains_phrase(
+        match[0], "ability"
+    )
+    return contains_phrase(match[0], "unmarked_statement") and not is_dependent

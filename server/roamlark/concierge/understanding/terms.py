@@ -107,6 +107,15 @@ def is_generic_name(normalized_name: str) -> bool:
     return all(is_common_word(word) or word[0].isdigit() for word in other_words)
 
 
+def is_sight_name(normalized_name: str) -> bool:
+    """Whether the words qualify one sight, as "Nishiki market" does."""
+    matches = get_term_pattern().finditer(normalized_name)
+    return any(
+        match.start() and match.end() == len(normalized_name) and _is_one_sight(match)
+        for match in matches
+    )
+
+
 def _is_one_sight(match: Match) -> bool:
     """Whether the term can end a name, as in "the British Museum"."""
     term = get_terms_by_phrase()[match["phrase"]]

@@ -94,8 +94,8 @@ def _resume_earlier_topic(request: ParsedRequest, state: DialogueState) -> BaseM
     """Apply "make it 4 days" to the draft, although a search came in between."""
     if fallback_replies.is_unsupported_topic(request) or request.place.leftovers.phrases:
         return None
-    # A number without a unit would fit every topic.
-    if request.party_size or request.bare_number:
+    # A number without a unit, or "that one", would fit every topic.
+    if request.party_size or request.bare_number or request.utterance.contains("selection"):
         return None
     for topic in state.list_earlier_topics():
         # The verbs of a revision count as unparsed, because only the trip steps read them.

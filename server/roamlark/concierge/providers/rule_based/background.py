@@ -29,9 +29,10 @@ def _merge_timing(request: ParsedRequest, statement: ParsedRequest) -> Timing:
         return timing
     timing = replace(timing, date=timing.date or stated.date)
     is_appointment = statement.utterance.contains("appointment") or statement.place.list_kinds()
-    if not (is_appointment or statement.utterance.contains("time_limit")):
+    if not is_appointment:
+        times = stated.times if statement.utterance.contains("readiness") else []
         day_part = timing.day_part or stated.day_part
-        return replace(timing, times=timing.times or stated.times, day_part=day_part)
+        return replace(timing, times=timing.times or times, day_part=day_part)
     if timing.times or not stated.times:
         return timing
     mention, utterance = stated.times[0], request.utterance
@@ -53,7 +54,8 @@ def _merge_place_details(request: ParsedRequest, statement: ParsedRequest) -> Pl
         refinement = place.refinement or (None if terms else Refinement.MORE)
         return replace(place, terms=terms, refinement=refinement)
     location = _merge_location(request, statement)
-    is_question = not (place.reference.is_specific or place.list_kinds() or location.is_stated)
+    is_search = place.list_kinds() or request.utterance.contains("place_request")
+    is_question = not (place.reference.is_specific or is_search or location.is_stated)
     return replace(
         place,
         location=location,
@@ -75,7 +77,11 @@ def _merge_location(request: ParsedRequest, statement: ParsedRequest) -> Locatio
         return location
     if stated.location.area or stated.location.near:
         return stated.location
-    is_near = location.is_stated or location.wants_nearest
+    is_near = (
+        location.is_stated
+        or location.wants_nearest
+        or (stated.reference.name and not request.place.topics)
+    )
     name = stated.reference.name or stated.possible_name
     if name and is_near:
         return LocationMention(near=name)

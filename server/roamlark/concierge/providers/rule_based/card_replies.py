@@ -25,14 +25,20 @@ def explain_card(
 def _find_general_reply_name(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> str | None:
-    if isinstance(state.last_query, Visit) and request.utterance.contains("reservation_status"):
-        return "reservation_status"
     if request.utterance.contains("cancel_request"):
-        return "cancel_table" if intent == Intent.BOOK_TABLE else "cancel_ride"
+        return (
+            "cancel_table"
+            if intent == Intent.BOOK_TABLE
+            or (isinstance(state.last_query, Visit) and not request.utterance.contains("ride_noun"))
+            else "cancel_ride"
+        )
     is_about_esim = isinstance(state.last_query, EsimQuery)
     is_about_place = isinstance(state.last_query, Visit)
     # Each name is that of a phrase and of its reply.
     conditions_by_name = {
+        "cancel_table": is_about_place,
+        "reservation_status": is_about_place,
+        "special_request": is_about_place and not (request.timing.times or request.place.topics),
         "share_request": state.outline and not (is_about_esim or is_about_place),
         "day_reordering": not request.trip.day_count,
     }

@@ -29,7 +29,8 @@ TOPICS_BY_RANKING: dict[Ranking | None, QuestionTopic] = {
     Ranking.CHEAPEST: QuestionTopic.PRICE,
     Ranking.NEAREST: QuestionTopic.DISTANCE,
 }
-CARD_HINTS = {
+FIXED_ANSWERS = {
+    QuestionTopic.RATING: "I have no ratings or reviews to compare them by.",
     QuestionTopic.BOOKING: "Listings don’t say whether you need to book. Use a card to ask them.",
     QuestionTopic.CONTACT: "Each card has the place’s phone number and website, if it lists them.",
     QuestionTopic.DISTANCE: "With location on, each card shows how far the place is from you.",
@@ -62,8 +63,8 @@ def describe_top_place(ranking: Ranking, place: PlaceFacts, listed: list[PlaceFa
 def _describe_topic(topic: QuestionTopic, results: list[PlaceLookupResult]) -> str:
     if topic == QuestionTopic.DISTANCE and (name := results[0].nearest_name):
         return f"{name} is the nearest to you. Each card shows the distance."
-    if topic in CARD_HINTS:
-        return CARD_HINTS[topic]
+    if topic in FIXED_ANSWERS:
+        return FIXED_ANSWERS[topic]
     places = [result.place for result in results]
     if topic == QuestionTopic.ADDRESS:
         return join_sentences(*map(sentences.describe_address, results))

@@ -86,8 +86,10 @@ def reply_to_small_talk(request: ParsedRequest, state: DialogueState) -> Reply |
         return get_fixed_reply(names[0])
     if state.has_unsaved_draft:
         return get_fixed_reply("draft_approved")
-    is_about_place = names[0] == "agreement" and isinstance(state.last_query, Visit)
-    return get_fixed_reply("place_approved" if is_about_place and not state.problem else names[0])
+    visit = state.last_query
+    if names[0] == "agreement" and isinstance(visit, Visit) and not state.problem:
+        return get_fixed_reply("table_approved" if visit.is_table_request else "place_approved")
+    return get_fixed_reply(names[0])
 
 
 def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Reply:

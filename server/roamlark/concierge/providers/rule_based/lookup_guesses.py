@@ -7,10 +7,12 @@ from roamlark.concierge.tools.place_lookup import MAX_OTHER_NAME_COUNT, PlaceLoo
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.utterance import is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES
 
 MAX_GUESSED_NAME_WORD_COUNT = 6
+MAX_DETAIL_WORD_COUNT = 2
 
 
 def guess_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
@@ -46,7 +48,8 @@ def split_joined_names(lookup: PlaceLookup) -> PlaceLookup | None:
 def guess_question_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
     """Read an unknown question such as "can I bring my ferret?" as one about the last place."""
     place, utterance = request.place, request.utterance
-    is_about_detail = place.topics and utterance.contains("any_question")
+    is_short = sum(map(is_content_word, place.unparsed_words)) <= MAX_DETAIL_WORD_COUNT
+    is_about_detail = place.topics and is_short and utterance.contains("any_question")
     if not (is_about_detail or utterance.contains_any("house_rule_question", "detail_question")):
         return None
     # "Is there a lift in the Clérigos Tower?" has its own subject.

@@ -49,6 +49,8 @@ def describe_place(
         suggestions = ["A car to the first one", "A car to the second one"]
         return Reply(text, suggestions if result.others else PLACE_SUGGESTIONS)
 
+    if QuestionTopic.RATING in question.topics and not lookup.is_table_request:
+        ranking = None
     choice = ranking and describe_top_place(ranking, result.place, state.shown_places.list_last())
     is_booking = request.utterance.contains_any("booking_verb", "table_request")
     if lookup.is_table_request and (is_booking or not choice):

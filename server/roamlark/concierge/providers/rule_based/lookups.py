@@ -1,6 +1,10 @@
 """Builds the arguments of `get_place` for a request about particular places."""
 
-from roamlark.concierge.providers.rule_based.schedules import changes_schedule, read_party_size
+from roamlark.concierge.providers.rule_based.schedules import (
+    changes_schedule,
+    is_clear_correction,
+    read_party_size,
+)
 from roamlark.concierge.providers.rule_based.shown_places import has_term
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.stop_references import (
@@ -22,6 +26,7 @@ from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.routes import EndpointKind
 from roamlark.concierge.understanding.times import TimeRole
+from roamlark.concierge.understanding.utterance import is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind
 from roamlark.places.categories import Category
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
@@ -75,11 +80,12 @@ def refine_lookup(request: ParsedRequest, state: DialogueState) -> PlaceLookup |
     if state.is_awaiting_city and (area := read_city_answer(request)):
         return previous.model_copy(update={"location": Location(area=area)})
     has_change = changes_schedule(request) or read_party_size(request, state) or request.place.topic
-    if len(request.place.unparsed_words) > 1 or _asks_for_other_places(request, state):
+    has_other_words = request.place.unparsed_words and not is_clear_correction(request)
+    if has_other_words or _asks_for_other_places(request, state):
         return None
-    return (
-        previous.model_copy(update=update_visit(previous, request, state)) if has_change else None
-    )
+    lookup = previous.model_copy(update=update_visit(previous, request, state))
+    lookup.is_table_request |= _gives_party_for_table(lookup, request, state)
+    return lookup if has_change else None
 
 
 def build_focused_lookup(state: DialogueState) -> PlaceLookup | None:
@@ -105,14 +111,20 @@ def apply_request(lookup: PlaceLookup, request: ParsedRequest, state: DialogueSt
         lookup.schedule = Schedule() if state.problem else previous.schedule
         lookup.is_table_request |= previous.is_table_request and not is_question
     lookup = lookup.model_copy(update=update_visit(lookup, request, state))
-    place = state.shown_places.places_by_id.get(lookup.place_id or "")
-    if place and place.category == Category.RESTAURANT and request.party_size and timing.times:
-        lookup.is_table_request = True
+    lookup.is_table_request |= _gives_party_for_table(lookup, request, state)
     is_late = (timing.day_part == DayPart.LATE or timing.shift_minutes) and not timing.times
     if is_about_hours and (is_late or any(time.role == TimeRole.CLOSING for time in timing.times)):
         # The day's hours answer "is it open late?" and "is it open until 2?".
         lookup.schedule = Schedule(date=lookup.schedule.date or "today")
     return lookup
+
+
+def _gives_party_for_table(
+    lookup: PlaceLookup, request: ParsedRequest, state: DialogueState
+) -> bool:
+    place = state.shown_places.places_by_id.get(lookup.place_id or state.focused_place_id or "")
+    has_tables = place is not None and place.category in FOOD_AND_DRINK_CATEGORIES
+    return has_tables and bool(request.party_size) and not request.place.topics
 
 
 def _is_current(place_id: str, state: DialogueState) -> bool:
@@ -195,14 +207,26 @@ def _find_chosen_place(request: ParsedRequest, state: DialogueState) -> PlaceLoo
     if name := find_numbered_stop_name(request, state):
         return PlaceLookup(name=name)
     if reference.position:
-        if place_id := state.get_listed_place_id(reference.position):
-            return PlaceLookup(place_id=place_id)
-        names = [state.place_names_by_id[place_id] for place_id in state.listed_place_ids]
-        reply = get_fixed_reply("unknown_position" if names else "nothing_listed")
-        return Reply(reply.text, names or reply.suggestions)
+        place_id = state.get_listed_place_id(reference.position)
+        return (
+            PlaceLookup(place_id=place_id)
+            if place_id
+            else _ask_for_place("unknown_position", state)
+        )
+    if request.utterance.contains("described_one") and not request.place.terms:
+        return _ask_for_place("unknown_description", state)
     if reference.ranking:
         return _build_list_lookup(state)
     return _find_described_place(request, state)
+
+
+def _ask_for_place(reply_name: str, state: DialogueState) -> Reply:
+    names = [state.place_names_by_id[place_id] for place_id in state.listed_place_ids]
+    return (
+        Reply(get_fixed_reply(reply_name).text, names)
+        if names
+        else get_fixed_reply("nothing_listed")
+    )
 
 
 def _find_described_place(request: ParsedRequest, state: DialogueState) -> PlaceLookup | None:
@@ -230,7 +254,11 @@ def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLo
         is_about_all = utterance.contains("plural_pronoun") and not state.is_place_selected
         return _build_list_lookup(state) if is_about_all else build_focused_lookup(state)
     is_proposal = utterance.contains("proposal") and not place.topics
-    has_own_subject = place.possible_name or utterance.contains("shopping_request")
+    has_own_subject = (
+        place.possible_name
+        or any(map(is_content_word, place.unparsed_words))
+        or utterance.contains("shopping_request")
+    )
     is_wish = utterance.contains("desire") and not utterance.contains_any(
         "any_question", "definite_detail", "booking_verb", "table_request"
     )

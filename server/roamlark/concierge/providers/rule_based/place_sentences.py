@@ -48,10 +48,11 @@ def describe_topic(topic: QuestionTopic, result: PlaceLookupResult, origin: Loca
     match topic:
         case QuestionTopic.HOURS:
             return join_sentences(describe_hours(result), _describe_open_day(result))
-        case QuestionTopic.PRICE if place.category == Category.HOTEL:
-            return f"{_describe_price(result)} I have no room rates. {describe_contact(place)}"
         case QuestionTopic.PRICE:
-            return _describe_price(result)
+            note = f"I have no room rates. {describe_contact(place)}"
+            return join_sentences(
+                _describe_price(result), note if place.category == Category.HOTEL else None
+            )
         case QuestionTopic.CONTACT:
             return _describe_channels(place)
         case QuestionTopic.ADDRESS:
@@ -64,6 +65,8 @@ def describe_topic(topic: QuestionTopic, result: PlaceLookupResult, origin: Loca
             is_listed = "reservations" in place.tags
             fact = "takes reservations" if is_listed else "doesn’t list whether you need to book"
             return f"{place.name} {fact}. {describe_contact(place)}"
+        case QuestionTopic.RATING:
+            return f"I have no ratings or reviews. {describe_overview(result)}"
         case QuestionTopic.OVERVIEW:
             return describe_overview(result)
 

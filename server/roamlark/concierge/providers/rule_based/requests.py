@@ -99,7 +99,11 @@ def _split_in_two(request: ParsedRequest, state: DialogueState) -> list[ParsedRe
 def _is_complete_request(request: ParsedRequest, state: DialogueState) -> bool:
     action = choose_action(request, state)
     is_own_request = classify_intent(request) or isinstance(action, PlaceLookup)
-    if action is None or not is_own_request or request.utterance.contains("narrative"):
+    if (
+        action is None
+        or not is_own_request
+        or request.utterance.contains_any("narrative", "past_event")
+    ):
         return False
     return not list_unmet_demands(request, action)
 

@@ -3,6 +3,8 @@
 A search has a subject (kind, cuisine, features, price) and an occasion (where, when, who).
 """
 
+import datetime as dt
+
 from roamlark.concierge.providers.rule_based.schedules import (
     build_day_input,
     build_following_schedule,
@@ -42,6 +44,8 @@ def get_previous_search(state: DialogueState) -> PlaceSearch | None:
         search.location = Location()
     if visit.is_table_request and serves_food(search):
         search.schedule, search.party_size = visit.schedule, visit.party_size
+    if state.is_awaiting(ProblemCode.TIME_IN_PAST):
+        search.schedule = search.schedule.model_copy(update={"date": None})
     return search
 
 
@@ -73,7 +77,7 @@ def find_search_to_refine(
 def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueState) -> PlaceSearch:
     """Give a search with a new subject as much of the last occasion as its words link it to."""
     visit, utterance, mention = state.find_last_visit(), request.utterance, request.place.location
-    if visit is None or state.is_awaiting(*UNUSABLE_LOCATION_PROBLEMS):
+    if visit is None or state.is_awaiting(ProblemCode.TIME_IN_PAST, *UNUSABLE_LOCATION_PROBLEMS):
         return new
     previous = get_previous_search(state)
     subject = new.model_copy(update=read_subject(new, request))
@@ -104,7 +108,14 @@ def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueSt
     is_near = mention.is_near_reference or (mention.wants_nearest and not is_about_here)
     is_linked = previous and utterance.contains_any("continuation", "replacement")
     if not (is_sequel or is_near or is_linked or utterance.contains("locative")):
-        return new
+        # Someone who plans from home with no trip drafted is still asking about the same day.
+        is_planning = not (state.is_user_in_city or state.outline or mention.area)
+        date = (
+            visit.schedule.date
+            if is_planning and isinstance(visit.schedule.date, dt.date)
+            else None
+        )
+        return new.model_copy(update={"schedule": Schedule(date=date)})
     is_other_day = request.timing.date and not (is_near or is_sequel) and state.is_user_in_city
     search = visit if isinstance(visit, PlaceSearch) else previous
     location = (
@@ -199,7 +210,7 @@ def _is_same_occasion(
         return True
     mention = request.place.location
     has_moved_on = state.shown_places.named_ids or utterance.contains("sequence_word")
-    is_separate = mention.area or mention.is_near_reference or has_moved_on
+    is_separate = mention.is_near_reference or has_moved_on
     is_same_family = _get_family(new) == _get_family(previous)
     return is_same_family and _is_same_time(previous, request, state) and not is_separate
 

@@ -51,7 +51,9 @@ def build_search(request: ParsedRequest, state: DialogueState, *, is_table: bool
         if base.schedule == Schedule() and request.utterance.contains("implies_now"):
             base.schedule = Schedule(minutes_from_now=0)
         is_meal = new.categories[:1] == [Category.RESTAURANT]
-        base.tags = sorted({*base.tags, *state.need_tags} - (set() if is_meal else DIET_TAGS))
+        base.tags = sorted(
+            {*base.tags, *state.list_need_tags()} - (set() if is_meal else DIET_TAGS)
+        )
     return _apply_request(base, request, state)
 
 

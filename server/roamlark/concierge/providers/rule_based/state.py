@@ -19,6 +19,7 @@ from roamlark.concierge.tools.rides import RideQuery, RideQuote
 from roamlark.concierge.tools.trip_lookup import TripFacts, TripLookup
 from roamlark.concierge.tools.trips import TripOutcome, TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
+from roamlark.concierge.understanding.terms import extract_terms
 from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH, Utterance
 from roamlark.rides.quote_schemas import RideLocationKind
 
@@ -55,8 +56,6 @@ class DialogueState:
     question_texts: list[str] = field(default_factory=list)
     """The messages about single places since the last answer of another kind."""
     past_texts: list[str] = field(default_factory=list)
-    need_tags: set[str] = field(default_factory=set)
-    """The diets and access needs that the user stated of their party."""
     looked_up_place_ids: list[str] = field(default_factory=list)
     ride_quote: RideQuote | None = None
     """The result of the last ride in `answered_queries`."""
@@ -131,6 +130,17 @@ class DialogueState:
         outline = self.find_outline(request)
         return outline.party_size if outline else None
 
+    def list_need_tags(self) -> set[str]:
+        """Return the diets and access needs that the user has stated of their party."""
+        tags: set[str] = set()
+        for utterance in map(Utterance, self.past_texts):
+            for mention in extract_terms(utterance):
+                if mention.is_negated:
+                    tags.discard(str(mention.term.tag))
+                elif mention.term.tag in NEED_TAGS and utterance.contains("personal_need"):
+                    tags.add(str(mention.term.tag))
+        return tags
+
     def find_last_visit(self) -> Visit | None:
         queries = reversed([*self.answered_queries, self.last_query])
         return next((query for query in queries if isinstance(query, Visit)), None)
@@ -172,14 +182,8 @@ class DialogueState:
             self.record_result(result)
         if not turn.tool_results:
             return
-        query = self.last_query
-        is_lookup = isinstance(query, PlaceLookup)
+        is_lookup = isinstance(self.last_query, PlaceLookup)
         self.question_texts = [*self.question_texts, turn.user_text] if is_lookup else []
-        if isinstance(query, PlaceSearch):
-            new_tags = NEED_TAGS.intersection(query.tags) - self.need_tags
-            if new_tags and Utterance(turn.user_text).contains("personal_need"):
-                self.need_tags |= new_tags
-            self.need_tags -= set(query.excluded_tags)
 
     def record_result(self, result: ToolResult) -> None:
         content = result.content
@@ -243,7 +247,7 @@ class DialogueState:
         if unresolved_name and location.anchor == Anchor.HOTEL:
             location.anchor = None
         places = list(map(PlaceFacts.model_validate, content.get("places", [])))
-        if not (places or search.excluded_place_ids or search.keyword or self.problem):
+        if not (places or search.excluded_place_ids or self.problem):
             self._select_place()
         self._set_listed_places({place.id: place.name for place in places})
         self.shown_places.add_list(places, nearest_place_id=content.get("nearest_place_id"))

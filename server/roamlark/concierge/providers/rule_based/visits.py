@@ -151,8 +151,11 @@ def _is_near_last_place(request: ParsedRequest, state: DialogueState) -> bool:
         or request.place.reference.is_specific
         or (state.is_mid_message and isinstance(state.last_query, PlaceSearch))
     )
-    # After a search in Asakusa, "there" is Asakusa.
-    is_area = isinstance(state.last_query, PlaceSearch) and state.last_query.location.area
+    # After a search in Asakusa, or in a city that the user is not in, "there" is that area.
+    search = state.last_query
+    is_area = isinstance(search, PlaceSearch) and (
+        search.location.area or not state.is_user_in_city
+    )
     is_there = utterance.contains("locative") and not (request.place.topics or is_area)
     # After a ride or an eSIM, "nearby" is near the user again.
     is_near = is_there or (
