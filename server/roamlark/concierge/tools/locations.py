@@ -47,6 +47,7 @@ from roamlark.places.schemas import PlaceId
 
 NEARBY_RADIUS_METERS = 2_000
 AIRPORT_RADIUS_METERS = 4_000
+SUBURB_METERS = 12_000
 MAX_LOCAL_DISTANCE_METERS = 60_000
 
 
@@ -147,11 +148,22 @@ async def _confirm_city(
 ) -> Scope | None:
     """In London, "Camden" is not the town in New Jersey, nor "Chinatown" the one in New York."""
     city = context.default_city
-    names_city = "," in name or is_well_known_destination(name) or separate_trailing_city(name)
-    if city is None or names_city or not await leaves_active_city(db, context, scope.city):
+    names_city = "," in name or separate_trailing_city(name)
+    if city is None or names_city:
+        return scope
+    if not await leaves_active_city(db, context, scope.city):
+        is_suburb = (
+            scope.center is None and 0 < compute_distance_meters(city, scope.city) <= SUBURB_METERS
+        )
+        if is_suburb and not await is_city_covered(db, city_id=scope.city.id):
+            return Scope(city, scope.label, scope.city)
         return scope
     if scope.center is None:
-        is_notable = is_major_city(scope.city) or await is_city_covered(db, city_id=scope.city.id)
+        is_notable = (
+            is_well_known_destination(name)
+            or is_major_city(scope.city)
+            or await is_city_covered(db, city_id=scope.city.id)
+        )
         is_domestic = scope.city.country_code == city.country_code
         return scope if is_notable or is_domestic else None
     if not await is_city_covered(db, city_id=scope.city.id):

@@ -66,8 +66,11 @@ def _consume_dates(
     today = context.today
     yield from _consume_trip_days(utterance, context.trip_dates)
     for phrase_name, resolve_dates in RESOLVERS.items():
-        for match in utterance.consume_all(phrase_name):
+        for match in utterance.find_matches(phrase_name):
             text = utterance.get_source(match.span())
+            if _is_list_position(utterance, match[0], text):
+                continue
+            utterance.consume_span(match.span())
             try:
                 start, end = resolve_dates(match, today)
             except ValueError:
@@ -84,6 +87,13 @@ def _consume_dates(
         utterance.consume_span(holiday.span())
         start = _find_next_date(today, *holidays[holiday[0]])
         yield holiday, DateMention(utterance.get_source(holiday.span()), start)
+
+
+def _is_list_position(utterance: Utterance, words: str, source: str) -> bool:
+    """ "More on the second" and "the address for the 2nd" are about a list."""
+    if not re.fullmatch("the [1-5](st|nd|rd|th)", words):
+        return False
+    return source.lower() != words or utterance.contains("undated_topic")
 
 
 def _consume_trip_days(

@@ -88,7 +88,8 @@ def _extract_unmarked_area(utterance: Utterance, possible_name: str | None) -> s
     for destination in extract_known_destinations(utterance.copy()):
         name = destination.name
         is_well_known = is_well_known_destination(name)
-        is_area = is_well_known or not name.islower()
+        is_purpose = utterance.has_prefix(destination.span[0], "companion_prefix")
+        is_area = not name.islower() or (is_well_known and not is_purpose)
         if name in longer_name and build_name_key(name) != build_name_key(longer_name):
             is_area = is_well_known and has_terms and not longer_name.lower().startswith("the ")
         if is_area:

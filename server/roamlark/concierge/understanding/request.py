@@ -79,9 +79,7 @@ class PlaceDetails:
             category for term in specific_venues if not term.tag for category in term.categories
         }
         narrower_terms = [
-            term
-            for term in terms
-            if term.tag and categories <= {*term.categories} and term.categories[0] in categories
+            term for term in terms if term.tag and categories == {*term.categories[:1]}
         ]
         has_alternatives = any(mention.is_alternative for mention in self.terms)
         if categories and narrower_terms and not has_alternatives:

@@ -20,8 +20,10 @@ def split_statements(utterance: Utterance) -> SplitMessage:
     for match in utterance.find_matches("statement"):
         if contains_phrase(match[0], "desire") or not _starts_clause(utterance, match):
             continue
-        utterance.consume_span(match.span())
         start, end = utterance.get_source_span(match.span())
+        if utterance.text.startswith("?", end):
+            continue
+        utterance.consume_span(match.span())
         request_parts.append(utterance.text[offset:start])
         statement_texts.append(utterance.text[start:end])
         offset = end

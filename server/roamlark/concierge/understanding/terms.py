@@ -104,7 +104,10 @@ def is_generic_name(normalized_name: str) -> bool:
     matches = list(pattern.finditer(normalized_name))
     if len(matches) > 1 and other_words in ([], ["the"]) and _is_one_sight(matches[-1]):
         return False
-    return all(is_common_word(word) or word[0].isdigit() for word in other_words)
+    # "9/11" is a part of a name, but "2" is a count.
+    return all(
+        is_common_word(word) or (word[0].isdigit() and "/" not in word) for word in other_words
+    )
 
 
 def is_sight_name(normalized_name: str) -> bool:

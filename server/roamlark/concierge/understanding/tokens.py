@@ -60,7 +60,9 @@ def _normalize_token(match: re.Match[str]) -> str:
         return word.replace(".", "")
     if match["word"]:
         word = normalize_name(word).replace(" ", "")
-    return _get_replacements().get(word) or correct_spelling(word)
+    # "Ryoan-ji" is no misspelling of "ryokan".
+    is_name = match[0].istitle() and match.string.startswith("-", match.end())
+    return _get_replacements().get(word) or (word if is_name else correct_spelling(word))
 
 
 @cache

@@ -102,7 +102,11 @@ def _resume_earlier_topic(request: ParsedRequest, state: DialogueState) -> BaseM
         if request.place.unparsed_words and not topic.is_trip_topic:
             continue
         action = _choose_topic_action(request, topic)
-        if isinstance(action, BaseModel) and action != topic.last_query:
+        if (
+            isinstance(action, BaseModel)
+            and not isinstance(action, PlaceLookup)
+            and action != topic.last_query
+        ):
             return action
     return None
 

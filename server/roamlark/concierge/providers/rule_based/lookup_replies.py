@@ -77,6 +77,8 @@ def _read_question(request: ParsedRequest, *names: str | None) -> sentences.Ques
     is_unlisted = is_question and (has_other_words or has_unlisted_term) and not place.topics
     is_about_price = place.price or request.money_amount
     topics = place.topics or ([QuestionTopic.PRICE] if is_about_price else [])
+    if utterance.contains("week_question") and not topics:
+        topics = [QuestionTopic.HOURS]
     conditions = list(place.unchecked_conditions)
     if QuestionTopic.PRICE in topics:
         # The listed price answers neither "is it free for children?" nor "how much is the cover?".

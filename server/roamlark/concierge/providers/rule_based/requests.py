@@ -40,7 +40,13 @@ def list_requests(text: str, state: DialogueState) -> list[ParsedRequest]:
     if action:
         is_complete = not list_unmet_demands(request, action)
         return requests if is_complete else _split_in_two(request, state) or requests
-    if is_unsupported_topic(request) or request.place.compared_names:
+    place = request.place
+    # Clause by clause, "the Frick, how late?" would be a question about the last place.
+    if (
+        is_unsupported_topic(request)
+        or place.compared_names
+        or (place.possible_name and place.topics)
+    ):
         return requests
     return list(_iterate_understood_clauses(request, state))[:MAX_CLAUSE_COUNT] or requests
 

@@ -189,6 +189,8 @@ def _keeps_subject(
         utterance.contains("place_request") and not utterance.contains("vague_request")
     ):
         return is_same_family and place.refinement is not None
+    if utterance.contains("open_question") and place.terms and not is_same_family:
+        return False
     if place.is_indoor and not place.terms:
         return is_same_family or not utterance.contains("place_request")
     # "With a view" narrows a search for restaurants, but "we want to see the view" is a new one.

@@ -14,7 +14,7 @@ from roamlark.concierge.understanding.vocabulary.terms import (
     TermKind,
     get_terms_by_phrase,
 )
-from roamlark.places.categories import SIGHT_CATEGORIES
+from roamlark.places.categories import SIGHT_CATEGORIES, Category
 from roamlark.places.tags import REGIONAL_CUISINE_TAGS
 
 PLURAL_SUFFIXES = dict.fromkeys(["bagel", "burger", "chain", "crepe", "donut", "kebab"], "s") | {
@@ -84,7 +84,8 @@ def _describe_kind(search: PlaceSearch, dropped: Collection[Condition]) -> str:
     tags = [] if Condition.ANY_TAGS in dropped else search.any_tags
     kind_labels = _get_labels(TermKind.ACTIVITY) | _get_labels(TermKind.VENUE)
     if tags and REGIONAL_CUISINE_TAGS.issuperset(tags):
-        return f"{join_list(map(describe_tag, tags), 'or')} restaurants"
+        noun = "bars" if search.categories == [Category.BAR] else "restaurants"
+        return f"{join_list(map(describe_tag, tags), 'or')} {noun}"
     if tags and all(tag in kind_labels for tag in tags):
         return join_list(kind_labels[tag] for tag in tags)
     if tags:

@@ -117,7 +117,9 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
     )
     if previous and has_condition and not is_new_subject:
         return _apply_request(previous, request, state)
-    if place.location.is_stated or place.is_indoor:
+    if (place.location.is_stated or place.is_indoor) and not (
+        place.unparsed_words or state.follows_trip_answer
+    ):
         return _apply_request(PlaceSearch(categories=list(SIGHT_CATEGORIES)), request, state)
     if any(mention.term.kind == TermKind.FOOD for mention in place.terms):
         return _apply_request(PlaceSearch(categories=[Category.RESTAURANT]), request, state)

@@ -24,4 +24,6 @@ def _list_stops(request: ParsedRequest, state: DialogueState) -> list[OutlineSto
     outline, mention = state.find_outline(request), request.timing.date
     stops = list(outline.stops) if outline else []
     date = mention.start if mention else state.discussed_date
-    return [stop for stop in stops if stop.date == date] or stops
+    city_dates = outline.list_dates(state.city_name) if outline else []
+    day_stops = [stop for stop in stops if stop.date == date]
+    return day_stops or [stop for stop in stops if stop.date in city_dates]

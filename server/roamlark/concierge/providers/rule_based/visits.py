@@ -27,7 +27,7 @@ from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.names import extract_place_name
 from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.terms import TermMention
+from roamlark.concierge.understanding.terms import TermMention, is_generic_name
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.places.categories import Category
@@ -46,6 +46,7 @@ def read_city_answer(request: ParsedRequest) -> str | None:
     """Return the city in the answer to "Which city?", even one that is misspelt."""
     utterance = request.utterance
     is_name = utterance.contains("bare_name") and not utterance.contains("small_talk")
+    is_name &= not is_generic_name(utterance.normalized.removesuffix(" ."))
     is_short = len(utterance.text.split()) <= MAX_CITY_NAME_WORD_COUNT
     if is_name and is_short and not changes_schedule(request) and not request.place.refinement:
         return utterance.get_source((0, len(utterance.normalized.removesuffix(" ."))))
