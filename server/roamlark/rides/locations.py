@@ -2,6 +2,7 @@
 
 import asyncio
 import re
+from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -85,7 +86,9 @@ async def resolve_location(
     if source.place_id and (place := await db.get(Place, source.place_id)):
         return build_place_location(place)
     if source.text:
-        return await _resolve_text(db, field, source.text, context.city)
+        location = await _resolve_text(db, field, source.text, context.city)
+        if not source.is_uncertain or (isinstance(location, RideLocation) and location.coordinates):
+            return location
     return await _ask_for_location(field, context)
 
 
@@ -150,12 +153,18 @@ async def _locate_in_catalogue(
     area = await resolve_area(db, text=text, near=city)
     if area is None:
         return None
+    is_major_city = area.kind == AreaKind.CITY and area.city.population >= MAJOR_CITY_POPULATION
+    if not (is_major_city or is_near_city(area, city)):
+        # In Porto, "Ribeira" is the quay and not the Spanish town.
+        if place := await _find_local_place(db, text, city, LOCATOR_CATEGORIES):
+            return build_place_location(place)
+        if area.city.country_code != city.country_code:
+            return None
     max_meters = (
         MAX_CITY_DISTANCE_METERS if area.kind == AreaKind.CITY else MAX_PLACE_DISTANCE_METERS
     )
     if compute_distance_meters(area, city) > max_meters:
         # A small town far away more likely shares its name with a local street.
-        is_major_city = area.kind == AreaKind.CITY and area.city.population >= MAJOR_CITY_POPULATION
         return RideQuestion(RideProblem.TOO_FAR_TO_DRIVE, field, []) if is_major_city else None
     if area.place_id:
         place = await db.get_one(Place, area.place_id)
@@ -168,14 +177,16 @@ async def _prefer_hotel(db: AsyncSession, place: Place, text: str, city: City) -
     key = build_name_key(text)
     if build_name_key(place.name).startswith(key):
         return place
-    hotel = await find_named_place(
-        db,
-        name=text,
-        center=city,
-        categories=[Category.HOTEL],
-        max_meters=MAX_PLACE_DISTANCE_METERS,
-    )
+    hotel = await _find_local_place(db, text, city, [Category.HOTEL])
     return hotel if hotel and build_name_key(hotel.name) == key else place
+
+
+async def _find_local_place(
+    db: AsyncSession, name: str, city: City, categories: Sequence[Category]
+) -> Place | None:
+    return await find_named_place(
+        db, name=name, center=city, categories=categories, max_meters=MAX_PLACE_DISTANCE_METERS
+    )
 
 
 def _describe_matched_place(place: Place, text: str) -> RideLocation:

@@ -30,6 +30,7 @@ class RideLocationInput(RequestModel):
         default=None, description="An airport's name or code, a place's name, or an address"
     )
     place_id: PlaceId | None = None
+    is_uncertain: bool = Field(default=False, description="Use `text` only if it can be located")
 
 
 class RideQuoteInput(RequestModel):

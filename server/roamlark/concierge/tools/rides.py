@@ -1,4 +1,5 @@
 import datetime as dt
+import re
 from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
@@ -40,6 +41,7 @@ from roamlark.trip_planner.requests import Meal
 TimeKind = Literal["pickup_at", "arrive_by", "flight_at"]
 StopInput = Literal["next"] | Meal
 
+STATION_SUFFIX_PATTERN = re.compile(r"( central| main| train)* station$", re.IGNORECASE)
 HOTEL_ALIAS = "your hotel"
 MAX_MARGIN_MINUTES = 360
 DEFAULT_OPTION_HOURS = (6, 9, 13, 18)
@@ -181,6 +183,10 @@ async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQu
         return default_city if is_reachable else airport_cities[0]
     # "Newark" is also a city, and a bare "airport" is a district of Honolulu.
     names = [end.text for end in ends if end.text and end.kind != RideLocationKind.AIRPORT]
+    if context.default_city is None and (
+        city := next(filter(None, map(_find_named_city, names)), None)
+    ):
+        return city
     if len(names) < (2 if context.default_city else 1):
         return None
     areas = [await resolve_area(db, text=name, near=context.default_city) for name in names]
@@ -188,6 +194,12 @@ async def _find_route_city(db: AsyncSession, context: TurnContext, query: RideQu
     are_together = len(cities) == len(names) and is_near_city(cities[0], cities[-1])
     is_certain = are_together or context.default_city is None
     return cities[0] if cities and is_certain else None
+
+
+def _find_named_city(name: str) -> City | None:
+    """Return Kyoto for "Kyoto station"."""
+    city_name = STATION_SUFFIX_PATTERN.sub("", name)
+    return find_city(city_name) if is_well_known_destination(city_name) else None
 
 
 async def _find_airport_city(db: AsyncSession, name: str, default_city: City | None) -> City | None:

@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
 from dateutil.easter import easter
+from dateutil.relativedelta import TH, relativedelta
 
 from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amount
 from roamlark.concierge.understanding.utterance import Match, Utterance
@@ -13,7 +14,16 @@ from roamlark.concierge.understanding.vocabulary import compile_word_pattern, lo
 MONTH_PREFIXES = [name.lower() for name in calendar.month_abbr]
 WEEKDAY_PREFIXES = [name.lower() for name in calendar.day_abbr]
 CORRECTION_PHRASES = ("correction", "replacement_prefix")
-DAYS_BY_MONTH_PART: dict[str | None, int] = {"mid": 15, "middle": 15, "late": 22, "end": 25}
+DAYS_BY_MONTH_PART: dict[str | None, int] = {
+    "2nd": 8,
+    "3rd": 15,
+    "mid": 15,
+    "middle": 15,
+    "4th": 22,
+    "late": 22,
+    "last": 23,
+    "end": 25,
+}
 MAX_RANGE = timedelta(days=90)
 
 DateRange = tuple[date, date | None]
@@ -46,6 +56,15 @@ def extract_date(utterance: Utterance, context: DateContext) -> DateMention | No
     (first_match, first), (last_match, last) = entries[0], entries[-1]
     if any(utterance.has_prefix(last_match.start(), name) for name in CORRECTION_PHRASES):
         return last
+    if first.start and utterance.has_prefix(first_match.start(), "stay_end_prefix"):
+        return DateMention(first.text, context.today, first.start)
+    if (
+        first.start
+        and first_match.groupdict().get("period", "week")[:3] in MONTH_PREFIXES
+        and utterance.contains("weekend")
+    ):
+        weekday = calendar.FRIDAY if "long weekend" in utterance.normalized else calendar.SATURDAY
+        return replace(first, start=first.start + timedelta((weekday - first.start.weekday()) % 7))
     if first.start is None or last.start is None or first.start == last.start:
         return first
     if first.is_bare_weekday and last_match.groupdict().get("next_week"):
@@ -72,7 +91,7 @@ def _consume_dates(
                 continue
             utterance.consume_span(match.span())
             try:
-                start, end = resolve_dates(match, today)
+                start, end = resolve_dates(match, _get_reference_date(match, context))
             except ValueError:
                 yield match, DateMention(text, start=None)
             else:
@@ -105,6 +124,15 @@ def _consume_trip_days(
             utterance.consume_span(match.span())
             start = trip_dates[max(number - 1, -1)]
             yield match, DateMention(utterance.get_source(match.span()), start)
+
+
+def _get_reference_date(match: Match, context: DateContext) -> date:
+    """Return the date to count from. "The 12th" is in the month of a trip that is still ahead."""
+    groups = match.groupdict()
+    lacks_month = groups.get("day") and not groups.get("month") and "month" not in match[0]
+    if lacks_month and context.trip_dates:
+        return max(context.today, context.trip_dates[0].replace(day=1))
+    return context.today
 
 
 def _find_trip_date(match: Match, start: date, context: DateContext) -> date | None:
@@ -190,6 +218,13 @@ def _resolve_easter(match: Match, today: date) -> DateRange:
     return next(day for day in dates if day >= today), None
 
 
+def _resolve_thanksgiving(match: Match, today: date) -> DateRange:
+    dates = (
+        date(year, 11, 1) + relativedelta(weekday=TH(4)) for year in (today.year, today.year + 1)
+    )
+    return next(day for day in dates if day >= today), None
+
+
 def _parse_month(word: str) -> int:
     return MONTH_PREFIXES.index(word[:3])
 
@@ -205,6 +240,7 @@ def _get_next_month_start(day: date) -> date:
 
 RESOLVERS: dict[str, Callable[[Match, date], DateRange]] = {
     "easter": _resolve_easter,
+    "thanksgiving": _resolve_thanksgiving,
     "date_range": _resolve_date_range,
     "calendar_date": _resolve_calendar_date,
     "date_offset": _resolve_offset,

@@ -1,10 +1,10 @@
 """Recognises a request for a ride from its parts, also if it has no word such as "taxi"."""
 
-from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.routes import EndpointKind
+from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, is_city_or_country
 from roamlark.concierge.understanding.times import TimeRole
 
+MAX_UNEXPLAINED_WORD_COUNT = 2
 TRANSFER_KINDS = (EndpointKind.AIRPORT, EndpointKind.HOTEL)
 
 
@@ -25,12 +25,33 @@ def _has_connection(request: ParsedRequest) -> bool:
 
 def _describes_journey(request: ParsedRequest) -> bool:
     route, utterance = request.route, request.utterance
-    if route.dropoff is None or route.unexplained_words or utterance.contains("transport_booking"):
-        return False
     ends = [end for end in (route.pickup, route.dropoff) if end]
-    is_transfer = any(end.kind in TRANSFER_KINDS for end in ends)
-    if len(ends) == 2 and (is_transfer or all(is_well_known_destination(end.text) for end in ends)):
-        return is_transfer
+    if not ends or utterance.contains_any("transport_booking", "walking_question", "off_topic"):
+        return False
+    if utterance.contains("departure_question") and utterance.contains("ride_noun"):
+        return True
+    if route.has_place_term or len(route.unexplained_words) > MAX_UNEXPLAINED_WORD_COUNT:
+        return False
+    if route.pickup and (route.dropoff or route.loose_name):
+        return _is_local_route(ends, request)
     has_deadline = any(mention.role == TimeRole.ARRIVAL for mention in request.timing.times)
-    is_located = len(ends) == 2 or route.dropoff.kind == EndpointKind.AIRPORT or has_deadline
-    return utterance.contains("driving_word") or (is_located and utterance.contains("journey_verb"))
+    is_located = has_deadline or ends[0].kind == EndpointKind.AIRPORT
+    has_verb = utterance.contains("driving_word") or (
+        is_located and utterance.contains("journey_verb")
+    )
+    return has_verb and route.dropoff is not None and not route.unexplained_words
+
+
+def _is_local_route(ends: list[Endpoint], request: ParsedRequest) -> bool:
+    """Accept "Paddington to Soho now", but neither "Rome to Paris" nor "from one to the other"."""
+    utterance = request.utterance
+    if utterance.contains("revision_verb") and not utterance.contains("journey_verb"):
+        return False
+    if len(ends) == 2 and any(end.kind in TRANSFER_KINDS for end in ends):
+        return True
+    if all(is_city_or_country(end.text) for end in ends):
+        return False
+    has_time = request.timing.times or request.timing.offset
+    return bool(has_time and len(ends) == 2) or utterance.contains_any(
+        "driving_word", "journey_verb"
+    )

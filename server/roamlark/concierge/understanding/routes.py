@@ -7,7 +7,7 @@ from itertools import compress
 
 from roamlark.concierge.understanding.destinations import find_destination_span
 from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
-from roamlark.concierge.understanding.spelling import is_known_word
+from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern
 from roamlark.concierge.understanding.utterance import (
     Span,
@@ -15,6 +15,7 @@ from roamlark.concierge.understanding.utterance import (
     contains_phrase,
     is_common_word,
 )
+from roamlark.places.cities import find_city
 from roamlark.rides.airports import find_large_airport
 
 ENDPOINT_NAMES = ("pickup", "dropoff")
@@ -25,6 +26,7 @@ class EndpointKind(StrEnum):
     POSITION = "position"
     HOTEL = "hotel"
     AIRPORT = "airport"
+    CENTRE = "centre"
     NEXT_STOP = "next_stop"
     REFERENCE = "reference"
 
@@ -72,6 +74,8 @@ class Route:
     """The name in "we're staying at the Savoy", which can be either end."""
     lone_name: str | None
     """The name in "it's actually Newark", which can be either end."""
+    loose_name: str | None
+    """Unexplained words that may name a missing end, as in "also Heathrow on Friday"."""
     stop_name: str | None
     """The name in "with a stop at Euston"."""
     topics: list[RideTopic]
@@ -96,7 +100,7 @@ def extract_route(utterance: Utterance) -> Route:
     if dropoff and dropoff.text.lower() == "airport" and utterance.contains("airport_pickup"):
         pickup, dropoff = pickup or dropoff, None
     if any(end and end.kind == EndpointKind.HOTEL for end in (pickup, dropoff)):
-        hotel_name = hotel_name or _extract_name(utterance, "hotel_apposition")
+        hotel_name = hotel_name or _extract_hotel_area(utterance)
     city = _extract_city(utterance)
     topics += [topic for topic in RideTopic if utterance.consume_all(f"ride_topic_{topic}")]
     has_name = pickup or dropoff or hotel_name or topics
@@ -111,6 +115,7 @@ def extract_route(utterance: Utterance) -> Route:
         city=city,
         hotel_name=hotel_name,
         lone_name=lone_name,
+        loose_name=_find_loose_name(utterance),
         stop_name=stop_name,
         topics=topics,
         unexplained_words=words,
@@ -125,6 +130,11 @@ def build_endpoint(text: str) -> Endpoint:
     return Endpoint(text, Utterance(text).consume_member("ride_location", EndpointKind))
 
 
+def is_city_or_country(name: str) -> bool:
+    city = find_city(name)
+    return is_well_known_destination(name) and not (city and city.parent_id)
+
+
 def _extract_departure_point(utterance: Utterance) -> Endpoint | None:
     """Read "my flight is from JFK", in which "from" does not introduce the pickup."""
     match = next(utterance.find_matches("departure_point"), None)
@@ -137,6 +147,14 @@ def _extract_departure_point(utterance: Utterance) -> Endpoint | None:
     is_station = contains_phrase(match["vehicle"], "scheduled_vehicle")
     endpoint = Endpoint(name, None if is_station else EndpointKind.AIRPORT)
     return None if utterance.contains("inbound") else endpoint
+
+
+def _extract_hotel_area(utterance: Utterance) -> str | None:
+    """Read "our hotel in Bloomsbury", but leave the city of "our hotel in London"."""
+    name = _extract_name(utterance.copy(), "hotel_apposition")
+    return (
+        None if name and is_city_or_country(name) else _extract_name(utterance, "hotel_apposition")
+    )
 
 
 def _extract_endpoints(utterance: Utterance) -> list[Endpoint | None]:
@@ -174,6 +192,19 @@ def _consume_name(utterance: Utterance, phrase_name: str, offset: int | None = N
     return None
 
 
+def _find_loose_name(utterance: Utterance) -> str | None:
+    """Return the first run of unparsed words that are rare, or capitalised within a sentence."""
+    span = None
+    for word in utterance.list_unparsed_words():
+        is_capitalised = word.start() > 0 and utterance.get_source(word.span())[0].isupper()
+        is_name = is_capitalised or not is_everyday_word(word[0])
+        if span and word.start() == span[1] + 1:
+            span = (span[0], word.end()) if is_name else span
+        elif span is None and is_name:
+            span = word.span()
+    return utterance.get_source(span) if span else None
+
+
 def _can_be_location(normalized_name: str, name: str) -> bool:
     """Reject the words after "to" in "going to rain" and "send it to my wife"."""
     words = normalized_name.split()
@@ -199,7 +230,7 @@ def _extract_city(utterance: Utterance) -> str | None:
     for match in utterance.find_matches("ride_city"):
         is_known = is_destination if match[0].startswith("in") else is_well_known_destination
         span = find_destination_span(utterance, match.start("name"), is_known)
-        if span and not is_common_word(utterance.remaining[slice(*span)]):
+        if span and _can_be_location(utterance.remaining[slice(*span)], utterance.get_source(span)):
             utterance.consume_span(span)
             return utterance.get_source(span)
     return None

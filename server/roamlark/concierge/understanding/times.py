@@ -125,7 +125,7 @@ def extract_times(utterance: Utterance, day_part: DayPart | None) -> list[TimeMe
 
 def _consume_ride_hours(utterance: Utterance) -> list[Match]:
     """Read "for 9" as a time where a message about getting somewhere has no other."""
-    if not utterance.contains_any("ride_noun", "arrival_time_cue"):
+    if not utterance.contains_any("ride_noun", "journey_verb"):
         return []
     [hour_pattern] = get_patterns("bare_hour")
     for match in utterance.find_matches("appointed_hour"):

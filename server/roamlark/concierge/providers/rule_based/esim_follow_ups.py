@@ -119,7 +119,9 @@ def _is_changed(query: EsimQuery, topics: list[EsimTopic], state: DialogueState)
     previous = state.last_query
     if isinstance(previous, EsimQuery) and not GENERAL_TOPICS.issuperset(topics):
         query = query.model_copy(update={"min_data_gb": previous.min_data_gb})
-        if {EsimTopic.VALIDITY, EsimTopic.START, EsimTopic.TOP_UP}.intersection(topics):
+        if {EsimTopic.VALIDITY, EsimTopic.START, EsimTopic.TOP_UP}.intersection(topics) or (
+            state.esim_result and query.day_count == state.esim_result.day_count
+        ):
             query.day_count = previous.day_count
     return query != previous
 

@@ -50,18 +50,17 @@ class EsimTopic(StrEnum):
     PRICE = "price"
 
 
+# The calls in "is that enough for WhatsApp calls?" are no question of their own.
+OVERRIDING_TOPICS = (EsimTopic.REFUND, EsimTopic.TROUBLE, EsimTopic.AMOUNT)
 # The wording of an offer already answers these.
 OFFER_TOPICS = {EsimTopic.PRICE, EsimTopic.COMPARISON, EsimTopic.TROUBLE, EsimTopic.APPS}
 
 
 def extract_esim_topics(utterance: Utterance) -> list[EsimTopic]:
     topics = [topic for topic in EsimTopic if utterance.consume_all(f"esim_topic_{topic}")]
-    # The apps in "is that enough for WhatsApp calls?" are no question of their own.
-    implied_topics = (EsimTopic.APPS, EsimTopic.CALLS) if EsimTopic.AMOUNT in topics else ()
-    specific_topics = [
-        topic for topic in topics if topic not in (*implied_topics, EsimTopic.PURCHASE)
-    ]
-    return specific_topics or topics
+    overriding_topics = ([topic] for topic in OVERRIDING_TOPICS if topic in topics)
+    specific_topics: list[EsimTopic] = [topic for topic in topics if topic != EsimTopic.PURCHASE]
+    return next(overriding_topics, specific_topics or topics)
 
 
 def answer_esim_topic(

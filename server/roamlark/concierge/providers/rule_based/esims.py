@@ -110,7 +110,9 @@ def _read_day_count(
 ) -> int | None:
     utterance, mention = request.utterance.copy(), request.timing.date
     if result and request.day_count:
-        is_extension = utterance.consume_phrase("added_days") or utterance.contains("extra_days")
+        is_extension = utterance.consume_phrase("added_days") or (
+            utterance.contains("extra_days") and not request.trip.destinations
+        )
         if is_extension or (len(request.trip.destinations) == 1 and _adds_destination(request)):
             return result.day_count + request.day_count
         if utterance.consume_phrase("removed_days"):

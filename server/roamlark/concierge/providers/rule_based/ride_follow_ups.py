@@ -73,7 +73,8 @@ def continue_ride(
         is_status = RideTopic.STATUS in request.route.topics and utterance.contains("ride_noun")
         return get_fixed_reply("ride_topic_status") if is_status else None
     if ride is not state.last_query:
-        if not utterance.contains("ride_resumption") or (
+        has_route = request.route.pickup and request.route.dropoff and request.timing.times
+        if not (has_route or utterance.contains("ride_resumption")) or (
             state.is_trip_topic and not utterance.contains("ride_noun")
         ):
             return None
@@ -104,7 +105,8 @@ def _has_change(request: ParsedRequest) -> bool:
     has_location = route.pickup or route.dropoff or route.hotel_name
     timing = request.timing
     # "What time is the pickup now?" asks about the ride as it is.
-    is_status_question = RideTopic.WAIT in route.topics and not (timing.times or timing.date)
+    is_now = timing.offset is not None and timing.offset.minutes == 0
+    is_status_question = is_now and not {RideTopic.BOOKING}.issuperset(route.topics)
     has_time = (changes_schedule(request) or timing.margin_minutes) and not is_status_question
     is_other_leg = utterance.contains("return_ride") or TERMINAL_PATTERN.search(utterance.text)
     return bool(has_number or has_location or has_time or is_other_leg)
@@ -112,9 +114,8 @@ def _has_change(request: ParsedRequest) -> bool:
 
 def _is_about_ride(request: ParsedRequest, intent: Intent | None) -> bool:
     route, utterance = request.route, request.utterance
-    if intent == Intent.BOOK_RIDE or (
-        RideTopic.SUMMARY in route.topics and not route.unexplained_words
-    ):
+    is_recall = RideTopic.SUMMARY in route.topics or utterance.contains("ride_reference")
+    if intent == Intent.BOOK_RIDE or (is_recall and route.topics and not route.unexplained_words):
         return True
     if intent not in WEAKER_INTENTS or route.has_place_term or _has_other_subject(request):
         return False

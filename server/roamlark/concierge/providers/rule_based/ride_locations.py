@@ -69,6 +69,8 @@ def update_route(base: RideQuery, request: ParsedRequest, state: DialogueState) 
             _select_hotel_field(ride, state),
             HOTEL.model_copy(update={"text": route.hotel_name}),
         )
+    if route.loose_name:
+        _fill_missing_end(ride, route.loose_name, state)
     if terminal := TERMINAL_PATTERN.search(request.utterance.text):
         _set_terminal(ride, terminal[0])
     return ride
@@ -141,6 +143,8 @@ def build_location_input(
         case EndpointKind.AIRPORT:
             name = re.sub(r"(my|our|the) (flight|plane)", "", endpoint.text, flags=re.IGNORECASE)
             return RideLocationInput(kind=RideLocationKind.AIRPORT, text=name.strip() or None)
+        case EndpointKind.CENTRE:
+            return RideLocationInput(kind=RideLocationKind.TEXT, text="the city centre")
         case EndpointKind.NEXT_STOP:
             return None
         case EndpointKind.REFERENCE:
@@ -156,7 +160,10 @@ def build_place_input(
     request: ParsedRequest, state: DialogueState, position: int | None = None
 ) -> RideLocationInput | None:
     place_id = state.get_listed_place_id(position) if position else state.find_place_id(request)
-    return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id) if place_id else None
+    if place_id:
+        return RideLocationInput(kind=RideLocationKind.PLACE, place_id=place_id)
+    name = None if position else state.focused_name
+    return RideLocationInput(kind=RideLocationKind.TEXT, text=name) if name else None
 
 
 def _resolve_reference(
@@ -200,6 +207,15 @@ def _classify_name(name: str, state: DialogueState) -> RideLocationKind:
     if city and is_local_airport_name(name, city):
         return RideLocationKind.AIRPORT
     return RideLocationKind.HOTEL if "hotel" in name.lower().split() else RideLocationKind.TEXT
+
+
+def _fill_missing_end(ride: RideQuery, name: str, state: DialogueState) -> None:
+    kind = _classify_name(name, state)
+    location = RideLocationInput(kind=kind, text=name, is_uncertain=True)
+    if kind == RideLocationKind.AIRPORT and ride.pickup == AIRPORT:
+        ride.pickup = location
+    elif ride.dropoff is None or (kind == RideLocationKind.AIRPORT and is_airport(ride.dropoff)):
+        ride.dropoff = None if ride.dropoff_stop else location
 
 
 def _name_city_airport(location: RideLocationInput | None) -> str | None:

@@ -23,6 +23,8 @@ from roamlark.rides.quote_schemas import RideLocationKind
 from roamlark.rides.rules import CHECK_IN_TIME
 from roamlark.trip_planner.wording import describe_count
 
+# The fare in "is the metro cheaper?" is no question of its own.
+OVERRIDING_TOPICS = (RideTopic.CANCELLATION, RideTopic.OTHER_TRANSPORT, RideTopic.PER_PERSON)
 # The wording of a new quote already answers these.
 QUOTED_TOPICS = {RideTopic.FARE, RideTopic.WAIT, RideTopic.DURATION, RideTopic.BOOKING}
 
@@ -35,8 +37,7 @@ def answer_ride_questions(
         return None
     if state.problem:
         return describe_ride_problem(request, ride, state.problem)
-    if RideTopic.OTHER_TRANSPORT in topics:
-        topics = [RideTopic.OTHER_TRANSPORT]
+    topics = next(([topic] for topic in OVERRIDING_TOPICS if topic in topics), topics)
     answers = (
         _answer_topic(topic, ride, quote) if quote else _get_fixed_answer(topic) for topic in topics
     )

@@ -1,5 +1,7 @@
 """Builds the arguments of `quote_ride` from a request and the conversation before it."""
 
+import datetime as dt
+
 from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.ride_history import (
     find_last_ride,
@@ -35,10 +37,14 @@ from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import (
     EndpointKind,
+    RideTopic,
 )
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
 from roamlark.rides.schemas import MAX_PASSENGER_COUNT
+
+# A fare does not depend on the time, so a question about one needs no flight.
+ENQUIRY_TIME = dt.time(12)
 
 
 def build_ride_query(request: ParsedRequest, state: DialogueState) -> RideQuery | Reply:
@@ -62,18 +68,15 @@ def _select_base_ride(request: ParsedRequest, state: DialogueState) -> RideQuery
     """Return the ride that supplies whatever the message leaves out."""
     previous, visit = find_last_ride(state), state.last_query
     new_ride = _build_trip_ride(request, state)
-    if previous and not request.route.city:
-        new_ride.passenger_count = previous.passenger_count
+    new_ride.passenger_count = _find_known_party_size(request, state) or new_ride.passenger_count
     if state.outline and read_dropoff_stop(request, state):
         date = state.discussed_date or state.outline.list_dates()[0]
         new_ride.schedule = Schedule(date=date if date > state.local_time.date() else None)
     is_about_last_ride = previous and request.utterance.contains("ride_reference")
     if isinstance(visit, Visit) and not is_about_last_ride:
-        new_ride.passenger_count = min(
-            visit.party_size or new_ride.passenger_count, MAX_PASSENGER_COUNT
-        )
+        passenger_count = min(visit.party_size or new_ride.passenger_count, MAX_PASSENGER_COUNT)
         if ride := _build_visit_ride(request, visit, state):
-            return ride.model_copy(update={"passenger_count": new_ride.passenger_count})
+            return ride.model_copy(update={"passenger_count": passenger_count})
     dropoff = request.route.dropoff
     is_to_last_stop = dropoff is None or dropoff.kind == EndpointKind.REFERENCE
     if isinstance(visit, TripLookup) and visit.meal and is_to_last_stop:
@@ -88,6 +91,17 @@ def _select_base_ride(request: ParsedRequest, state: DialogueState) -> RideQuery
     if _is_onward_ride(request, previous, state):
         return _build_next_leg(previous, None, state)
     return previous if _is_same_ride(request, previous, state) else new_ride
+
+
+def _find_known_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
+    """Return the party of the last ride, or of the last table if the message says "we"."""
+    is_plural = request.utterance.contains("plural_speaker")
+    for query in reversed([*state.answered_queries, state.last_query]):
+        if isinstance(query, RideQuery) and (query.passenger_count > 1 or not is_plural):
+            return query.passenger_count
+        if isinstance(query, Visit) and query.party_size and is_plural:
+            return min(query.party_size, MAX_PASSENGER_COUNT)
+    return None
 
 
 def _is_way_back(request: ParsedRequest, previous: RideQuery, state: DialogueState) -> bool:
@@ -129,7 +143,9 @@ def _is_same_ride(request: ParsedRequest, previous: RideQuery, state: DialogueSt
     if previous is not state.last_query:
         return False
     if request.route.dropoff is None or state.is_awaiting(ProblemCode.DROPOFF_REQUIRED):
-        return True
+        return not (
+            request.route.loose_name and request.route.pickup and utterance.contains("next_request")
+        )
     if state.is_awaiting(ProblemCode.DROPOFF_AIRPORT_REQUIRED):
         return is_airport(dropoff)
     is_complete = utterance.contains("ride_request") or (request.timing.date)
@@ -169,7 +185,10 @@ def _build_trip_ride(request: ParsedRequest, state: DialogueState) -> RideQuery:
     outline = state.find_outline(request)
     flight = _find_trip_flight(request, outline, state) if outline else None
     mention = request.timing.date
-    if flight and (mention is None or mention.start == flight.date):
+    is_enquiry = RideTopic.FARE in request.route.topics and flight and flight.time is None
+    if flight and is_enquiry and not request.timing.is_stated:
+        ride.schedule = Schedule(date=flight.date, time=ENQUIRY_TIME)
+    elif flight and (mention is None or mention.start == flight.date):
         ride.schedule, ride.time_kind = flight, "flight_at"
     return ride
 
@@ -201,8 +220,10 @@ def _build_visit_ride(
         return RideQuery(pickup=ends[0], dropoff=ends[1])
     place, schedule = build_place_input(request, state), visit.schedule
     is_planned = schedule.get_clock_time() is not None or schedule.date not in (None, "today")
-    is_later = bool(request.timing.times) or utterance.contains("afterwards")
-    is_back = utterance.contains_any("return_ride", "afterwards") and is_planned and is_later
+    is_later = bool(request.timing.times) or utterance.contains_any("afterwards", "sequel")
+    is_back = (
+        utterance.contains_any("return_ride", "afterwards", "sequel") and is_planned and is_later
+    )
     if pickup.kind == EndpointKind.REFERENCE if pickup else is_back:
         home = (
             _find_origin(find_last_ride(state), state)
@@ -210,8 +231,10 @@ def _build_visit_ride(
             else None
         )
         return RideQuery(pickup=place, dropoff=home, schedule=build_following_schedule(schedule))
-    is_about_flight = utterance.contains_any("flight_cue", "landing", "homeward")
-    if not (dropoff.kind == EndpointKind.REFERENCE if dropoff else place and not is_about_flight):
+    is_elsewhere = utterance.contains_any("flight_cue", "landing", "homeward") or (
+        request.route.loose_name and request.route.loose_name == request.place.possible_name
+    )
+    if not (dropoff.kind == EndpointKind.REFERENCE if dropoff else place and not is_elsewhere):
         return None
     if schedule.get_clock_time():
         return RideQuery(dropoff=place, schedule=schedule, time_kind="arrive_by")

@@ -181,6 +181,7 @@ class DialogueState:
         for result in turn.tool_results:
             self.record_result(result)
         if not turn.tool_results:
+            self._return_to_ride(turn.user_text)
             return
         is_lookup = isinstance(self.last_query, PlaceLookup)
         self.question_texts = [*self.question_texts, turn.user_text] if is_lookup else []
@@ -213,6 +214,13 @@ class DialogueState:
             self.is_trip_topic = isinstance(arguments, TripQuery | TripLookup)
             self.discussed_date = None
         self._record_content(content)
+
+    def _return_to_ride(self, text: str) -> None:
+        """A question about "the car" calls no tool, but makes that ride the topic again."""
+        rides = [query for query in self.answered_queries if isinstance(query, RideQuery)]
+        is_elsewhere = rides and not isinstance(self.last_query, RideQuery)
+        if is_elsewhere and Utterance(text).contains("ride_reference"):
+            self.last_query, self.problem, self.is_trip_topic = rides[-1], None, False
 
     def _record_content(self, content: dict[str, Any]) -> None:
         match self.last_query:
