@@ -42,6 +42,7 @@ TimeKind = Literal["pickup_at", "arrive_by", "flight_at"]
 StopInput = Literal["next"] | Meal
 
 STATION_SUFFIX_PATTERN = re.compile(r"( central| main| train)* station$", re.IGNORECASE)
+AIRPORT_CODE_PATTERN = re.compile(r"\([A-Z]{3}\)")
 HOTEL_ALIAS = "your hotel"
 MAX_MARGIN_MINUTES = 360
 DEFAULT_OPTION_HOURS = (6, 9, 13, 18)
@@ -87,6 +88,12 @@ class RideQuote(BaseModel):
     estimate: str | None = None
     arrival_at: dt.datetime | None = None
     """Like `estimate`, left out for a ride from or to the user's position or hotel."""
+
+    def mark_airports(self, query: RideQuery) -> None:
+        """Set the kind of each end of `query` whose name resolved to an airport."""
+        for end, name in ((query.pickup, self.pickup), (query.dropoff, self.dropoff)):
+            if end and AIRPORT_CODE_PATTERN.search(name):
+                end.kind = RideLocationKind.AIRPORT
 
 
 async def quote_ride(db: AsyncSession, context: TurnContext, query: RideQuery) -> RideQuote:

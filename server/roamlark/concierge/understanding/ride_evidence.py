@@ -28,7 +28,8 @@ def _describes_journey(request: ParsedRequest) -> bool:
     ends = [end for end in (route.pickup, route.dropoff) if end]
     if not ends or utterance.contains_any("transport_booking", "walking_question", "off_topic"):
         return False
-    if utterance.contains("departure_question") and utterance.contains("ride_noun"):
+    is_drive = utterance.contains("departure_question") and utterance.contains("ride_noun")
+    if is_drive or utterance.contains("indefinite_car"):
         return True
     if route.has_place_term or len(route.unexplained_words) > MAX_UNEXPLAINED_WORD_COUNT:
         return False

@@ -141,7 +141,12 @@ def build_location_input(
         case EndpointKind.HOTEL:
             return find_named_location(state, RideLocationKind.HOTEL) or HOTEL
         case EndpointKind.AIRPORT:
-            name = re.sub(r"(my|our|the) (flight|plane)", "", endpoint.text, flags=re.IGNORECASE)
+            name = re.sub(
+                r"(my|our|the) (flight|plane)|^(the )?airport$",
+                "",
+                endpoint.text,
+                flags=re.IGNORECASE,
+            )
             return RideLocationInput(kind=RideLocationKind.AIRPORT, text=name.strip() or None)
         case EndpointKind.CENTRE:
             return RideLocationInput(kind=RideLocationKind.TEXT, text="the city centre")

@@ -138,4 +138,8 @@ def _get_first_hour(
     if mention is None or date != now.date():
         return FIRST_HOUR_ON_LATER_DAY
     is_evening_next = mention.value <= now.time() < mention.resolve(first_hour=12)
-    return 12 if is_evening_next or (day and now.hour >= 12) else 0
+    # In the afternoon, "at 2" is tomorrow's 14:00 rather than the coming night.
+    is_unlikely_night = (
+        1 < mention.value.hour < END_OF_NIGHT.hour and 12 <= now.hour < EVENING_START_HOUR
+    )
+    return 12 if is_evening_next or is_unlikely_night or (day and now.hour >= 12) else 0

@@ -143,9 +143,7 @@ def _is_same_ride(request: ParsedRequest, previous: RideQuery, state: DialogueSt
     if previous is not state.last_query:
         return False
     if request.route.dropoff is None or state.is_awaiting(ProblemCode.DROPOFF_REQUIRED):
-        return not (
-            request.route.loose_name and request.route.pickup and utterance.contains("next_request")
-        )
+        return not (request.route.loose_name and utterance.contains("next_route"))
     if state.is_awaiting(ProblemCode.DROPOFF_AIRPORT_REQUIRED):
         return is_airport(dropoff)
     is_complete = utterance.contains("ride_request") or (request.timing.date)
