@@ -39,6 +39,8 @@ class ChangePace(RequestModel):
     kind: Literal["change_pace"] = "change_pace"
     direction: Literal["slower", "faster"]
     day: DayReference | None = None
+    removed_count: Annotated[int, Field(ge=1, le=9)] | None = None
+    """How many sights a slower day loses. By default, the next slower pace decides."""
 
 
 class SwapStop(RequestModel):
@@ -93,12 +95,13 @@ class ResizeStop(RequestModel):
 
 
 class LimitStops(RequestModel):
-    """Replaces the weakest stops with `label`: those over `max_daily_count`, or else half."""
+    """Replaces the weakest stops with `label`: those over `max_count`, or else half."""
 
     kind: Literal["limit_stops"] = "limit_stops"
     label: Label
     day: DayReference | None = None
-    max_daily_count: Annotated[int, Field(ge=0, le=9)] | None = None
+    max_count: Annotated[int, Field(ge=0, le=9)] | None = None
+    is_per_day: bool = False
 
 
 class ClearTime(RequestModel):

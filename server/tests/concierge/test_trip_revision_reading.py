@@ -115,10 +115,13 @@ def test_change_to_a_stop(text, expected):
     [
         ("day 2 is a bit museum heavy", revisions.LimitStops(label="museum", day=SATURDAY)),
         ("too many museums", revisions.LimitStops(label="museum")),
-        ("only one museum a day", revisions.LimitStops(label="museum", max_daily_count=1)),
+        (
+            "only one museum a day",
+            revisions.LimitStops(label="museum", max_count=1, is_per_day=True),
+        ),
         (
             "no temples on day 2",
-            revisions.LimitStops(label="temple", day=SATURDAY, max_daily_count=0),
+            revisions.LimitStops(label="temple", day=SATURDAY, max_count=0),
         ),
         ("we're not into museums", revisions.AddPreferences(exclusions=["museum"])),
     ],

@@ -5,6 +5,7 @@ from collections.abc import Callable, Iterable
 from dataclasses import dataclass, replace
 
 from roamlark.concierge.understanding.gazetteer import (
+    METROPOLIS_POPULATION,
     is_city_in_country,
     is_country_or_region,
     is_destination,
@@ -12,6 +13,7 @@ from roamlark.concierge.understanding.gazetteer import (
     is_well_known_destination,
 )
 from roamlark.concierge.understanding.quantities import Duration
+from roamlark.concierge.understanding.spelling import is_everyday_word
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.concierge.understanding.utterance import Match, Span, Utterance, contains_phrase
 from roamlark.concierge.understanding.vocabulary import get_words
@@ -115,11 +117,20 @@ def _select_stays(utterance: Utterance, destinations: list[Destination]) -> list
         for item in destinations
         if not (
             is_near_city(item.name, names)
-            or utterance.normalized.endswith(" a ", 0, item.span[0])
-            or utterance.normalized.startswith(" between", item.span[1])
+            or _is_ordinary_word(utterance, item)
             or any(is_city_in_country(name, item.name) for name in names if name != item.name)
         )
     ] or destinations
+
+
+def _is_ordinary_word(utterance: Utterance, destination: Destination) -> bool:
+    city = find_city(destination.name)
+    is_listed = destination.span[0] == 0 or any(
+        utterance.has_prefix(destination.span[0], name)
+        for name in ("destination_prefix", "list_prefix")
+    )
+    is_small = city is not None and city.population < METROPOLIS_POPULATION
+    return is_small and not is_listed and is_everyday_word(destination.name.lower())
 
 
 def _is_qualifier(utterance: Utterance, span: Span, previous: Destination) -> bool:
@@ -137,6 +148,8 @@ def _match_destination(utterance: Utterance, first_word: Match) -> Span | None:
     is_introduced = utterance.has_prefix(first_word.start(), "destination_prefix")
     is_known = is_destination if is_introduced else is_well_known_destination
     span = find_destination_span(utterance, first_word.start(), is_known)
+    if span and utterance.has_prefix(span[0], "infinitive_prefix"):
+        return None
     if span and is_generic_name(utterance.remaining[slice(*span)]):
         # "Nice" and "LA" are also common words, so they need a capital letter. "The us" is not.
         name = utterance.get_source(span)

@@ -8,6 +8,7 @@ from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.ride_evidence import is_ride_request
+from roamlark.concierge.understanding.trip_intent import is_planning_request
 from roamlark.concierge.understanding.utterance import is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
@@ -172,6 +173,7 @@ RULES: list[tuple[Intent, Callable[[ParsedRequest], bool]]] = [
     (Intent.BOOK_RIDE, is_ride_request),
     (Intent.BOOK_TABLE, _is_table_request),
     (Intent.PLAN_TRIP, _is_implicit_trip_request),
+    (Intent.PLAN_TRIP, is_planning_request),
     (Intent.FIND_PLACES, _is_place_request),
     (Intent.FIND_ESIM, _is_about_connectivity),
 ]

@@ -17,9 +17,12 @@ from roamlark.concierge.understanding.times import TimeMention, extract_times, f
 from roamlark.concierge.understanding.trip_days import DayMention, extract_days
 from roamlark.concierge.understanding.trip_subjects import Subject, extract_subjects
 from roamlark.concierge.understanding.utterance import Match, Utterance, contains_phrase
+from roamlark.trip_planner.requests import Meal
 
 MAX_CLAUSE_COUNT = 10
 MAX_VERB_GAP_WORD_COUNT = 6
+FIRST_MEAL_HOUR = 11
+FIRST_DINNER_HOUR = 16
 CLAUSE_CACHE_SIZE = 32
 
 
@@ -62,7 +65,10 @@ class TripClause:
     @property
     def is_question(self) -> bool:
         """Whether the clause asks for facts. "Can we skip it?" asks for a change."""
-        return self.utterance.contains("factual_question")
+        is_marked = self.utterance.text.rstrip().endswith("?") and self.verb is None
+        return self.utterance.contains("factual_question") or (
+            is_marked and self.utterance.contains("inner_question")
+        )
 
     @property
     def names_stop(self) -> bool:
@@ -87,9 +93,10 @@ def parse_trip_clauses(
 
 
 def _split_text(utterance: Utterance) -> list[str]:
-    """Each part starts with its separator, so that any of the parts can be joined again."""
+    """Each part keeps its separator, so that any of the parts can be joined again."""
     matches = utterance.consume_all("trip_clause_start")
-    starts = [utterance.get_source_span(match.span())[0] for match in matches]
+    # A full stop or a question mark ends its clause. Any other separator starts the next.
+    starts = [utterance.get_source_span(match.span())[match[0] == "."] for match in matches]
     offsets = sorted({0, *starts[: MAX_CLAUSE_COUNT - 1], len(utterance.text)})
     parts = [utterance.text[start:end] for start, end in pairwise(offsets)]
     return [part for part in parts if any(map(str.isalnum, part))] or [utterance.text]
@@ -121,6 +128,9 @@ def _parse_clause(
     days = extract_days(utterance, DateContext(today, trip_dates))
     duration = utterance.consume_phrase("visit_length")
     times = extract_times(utterance, find_day_part(utterance))
+    if times and (match := utterance.consume_phrase("eating_time")):
+        is_dinner = times[0].resolve(first_hour=FIRST_MEAL_HOUR).hour >= FIRST_DINNER_HOUR
+        subjects.append(Subject(span=match.span(), meal=Meal.DINNER if is_dinner else Meal.LUNCH))
     verb_matches = {verb: utterance.consume_all(f"verb_{verb}") for verb in Verb}
     verb = next((verb for verb in Verb if verb_matches[verb]), None)
     utterance.consume_all("trip_quality")

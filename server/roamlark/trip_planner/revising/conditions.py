@@ -123,14 +123,13 @@ def add_preferences(
 def limit_stops(itinerary: Itinerary, revision: LimitStops, context: RevisionContext) -> Outcome:
     matches = select_stops(itinerary, StopSelector(day=revision.day, label=revision.label))
     matches.sort(key=lambda match: (not match[1].is_must_see, -match[1].place.quality_score))
-    weaker_half = [stop for _, stop in matches[len(matches) // 2 :]]
+    max_count = len(matches) // 2 if revision.max_count is None else revision.max_count
     revised = itinerary
     for day in select_days(itinerary, revision.day):
-        stops = [stop for match_day, stop in matches if match_day.id == day.id]
-        if revision.max_daily_count is None:
-            old_stops = [stop for stop in stops if stop in weaker_half]
+        if revision.is_per_day:
+            old_stops = [stop for match_day, stop in matches if match_day.id == day.id][max_count:]
         else:
-            old_stops = stops[revision.max_daily_count :]
+            old_stops = [stop for match_day, stop in matches[max_count:] if match_day.id == day.id]
         new_day = replace_stops(
             day,
             sorted(old_stops, key=day.stops.index),
@@ -142,7 +141,7 @@ def limit_stops(itinerary: Itinerary, revision: LimitStops, context: RevisionCon
         revised = revised.replace_day(new_day).reject_stops(old_stops)
     if changes := _describe_replacements(itinerary, revised):
         return Outcome(revised, changes)
-    raise RefusalError(f"No day has more {describe_label(revision.label)} than that.")
+    raise RefusalError(f"There are already no more {describe_label(revision.label)} than that.")
 
 
 def _describe_replacements(itinerary: Itinerary, revised: Itinerary) -> str | None:

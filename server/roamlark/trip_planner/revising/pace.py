@@ -33,9 +33,13 @@ def change_pace(itinerary: Itinerary, revision: ChangePace, context: RevisionCon
     revised = itinerary.replace_preferences(pace=paces[itinerary.preferences.pace])
     days = select_days(itinerary, revision.day)
     for day in days:
-        new_day = _remove_sights(revised, day) if is_slower else _add_sights(revised, day, context)
+        new_day = (
+            _remove_sights(revised, day, revision.removed_count)
+            if is_slower
+            else _add_sights(revised, day, context)
+        )
         revised = revised.replace_day(new_day)
-    if revision.day is not None:
+    if revision.day is not None or revision.removed_count:
         revised = replace(revised, preferences=itinerary.preferences)
 
     scope = f" on day {itinerary.get_day_number(days[0])}" if revision.day else ""
@@ -76,7 +80,7 @@ def redo_day(itinerary: Itinerary, revision: RedoDay, context: RevisionContext) 
     )
 
 
-def _remove_sights(itinerary: Itinerary, day: Day) -> Day:
+def _remove_sights(itinerary: Itinerary, day: Day, removed_count: int | None) -> Day:
     """Drop the weakest sights down to the pace, and at least one. Then spread out the rest."""
     preferences = itinerary.preferences
     weakest_first = sorted(
@@ -85,6 +89,8 @@ def _remove_sights(itinerary: Itinerary, day: Day) -> Day:
     )
     effort = count_usage(day.stops)[Role.SIGHT]
     max_effort = min(get_daily_effort(preferences), effort - 1)
+    if removed_count:
+        weakest_first, max_effort = weakest_first[:removed_count], 0
     slow_day = day
     while effort > max_effort and weakest_first and len(slow_day.sights) > 1:
         slow_day = slow_day.remove_stops([weakest_first.pop(0)])

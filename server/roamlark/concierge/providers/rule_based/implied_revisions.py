@@ -131,4 +131,5 @@ def _read_new_party_size(request: ParsedRequest, state: DialogueState) -> int | 
     if is_party_topic(state):
         return request.party_size or request.bare_number
     is_about_party = state.is_trip_topic or request.utterance.contains("party_change")
-    return request.party_size if is_about_party else None
+    is_restated = request.party_size == known_size and len(request.place.unparsed_words) > 0
+    return request.party_size if is_about_party and not is_restated else None

@@ -17,6 +17,7 @@ from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
+from roamlark.concierge.understanding.gazetteer import is_country_or_region
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.spelling import is_everyday_word
 from roamlark.concierge.understanding.utterance import is_common_word, is_content_word
@@ -37,8 +38,8 @@ def describe_omissions(request: ParsedRequest, query: BaseModel, reply_text: str
     arguments = query.model_dump_json(exclude_defaults=True)
     phrases, reply_name = request.place.leftovers.phrases, "unused_condition"
     used_texts: list[str | None] = [arguments, reply_text]
+    rare_phrases = [text for text in phrases if not all(map(is_everyday_word, text.split()))]
     if isinstance(query, PlaceSearch):
-        rare_phrases = [text for text in phrases if not all(map(is_everyday_word, text.split()))]
         phrases = [*_list_search_conditions(request, query), *rare_phrases]
         reply_name = "unused_search_condition"
         # A result called "Fireplace Grill" does not meet the condition "fireplace".
@@ -48,7 +49,7 @@ def describe_omissions(request: ParsedRequest, query: BaseModel, reply_text: str
         words = set(filterfalse(is_everyday_word, request.route.unexplained_words))
         phrases = [text for text in phrases if not words.isdisjoint(normalize_name(text).split())]
     elif isinstance(query, TripQuery):
-        phrases = [*_list_trip_conditions(request, arguments), *phrases]
+        phrases = [*_list_trip_conditions(request, arguments), *rare_phrases]
 
     used_words = set(normalize_name(join_phrases(*used_texts)).split())
     omissions = []
@@ -92,5 +93,10 @@ def _list_trip_conditions(request: ParsedRequest, arguments: str) -> list[str]:
         text
         for text, label in labels_by_text.items()
         if label and label != FOOD_LABEL and label not in arguments
+    ]
+    areas = [
+        area
+        for area in areas
+        if not (is_country_or_region(area) or request.utterance.contains("origin"))
     ]
     return [*areas, *modifiers, *kinds]

@@ -81,6 +81,10 @@ def _is_new_trip(request: ParsedRequest, state: DialogueState) -> bool:
     utterance = request.utterance
     if state.outline is None or utterance.contains_any("restart", "new_trip_command"):
         return True
+    if all(
+        utterance.has_prefix(item.span[0], "origin_prefix") for item in request.trip.destinations
+    ):
+        return not state.is_trip_topic and utterance.contains("planning_word")
     names = set(request.trip.list_city_names())
     is_elsewhere = len(names) < len(request.trip.destinations) or not names <= set(
         state.outline.city_names_by_date.values()

@@ -106,6 +106,8 @@ def ask_about_location(request: ParsedRequest, state: DialogueState) -> Reply | 
             [f"Hotels near {area}"],
         )
     names = request.trip.list_city_names()
+    if names and utterance.contains("origin") and not request.timing.is_stated:
+        return get_fixed_reply("trip_origin")
     if len(names) != 1 or request.place.unparsed_words or request.timing.is_stated:
         return None
     if (name := names[0]) in outline.city_names_by_date.values():

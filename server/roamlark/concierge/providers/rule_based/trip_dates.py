@@ -36,7 +36,7 @@ def read_date_revisions(
     dates = outline.list_dates()
     if difference := read_length_difference(request.utterance):
         return change_length(difference, dates[-1])
-    if not (state.is_trip_topic or request.utterance.contains("whole_trip")):
+    if not (state.is_trip_topic or request.utterance.contains_any("whole_trip", "own_start")):
         return []
     start, end = _read_dates(request, outline, state)
     day_count = (end - (start or dates[0])).days + 1 if end else _read_length(request, state)
@@ -123,6 +123,10 @@ def _read_dates(
     if has_other_subject or any(day.is_trip_relative for day in days) or clauses[0].is_question:
         return None, None
     if len(days) > 1:
+        if len({day.date for day in days}) < len(days) or not (
+            utterance.contains("date_range_word") or len(days) > 2
+        ):
+            return None, None
         start, end = days[0].date, days[-1].date
         if utterance.contains("date_replacement") and start == dates[0]:
             return end, None

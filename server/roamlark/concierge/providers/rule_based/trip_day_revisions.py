@@ -14,6 +14,7 @@ from roamlark.concierge.providers.rule_based.trip_times import (
     read_free_range,
     read_start_range,
 )
+from roamlark.concierge.understanding.quantities import parse_amount
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.places.categories import Category
 from roamlark.trip_planner.minutes import convert_to_minute
@@ -119,7 +120,9 @@ def _iterate_quality_changes(clause: TripClause, day: dt.date | None) -> Iterato
     utterance, subjects = clause.utterance, list_stop_subjects(clause)
     if utterance.contains("indoors"):
         yield MoveIndoors(day=day)
-    if utterance.contains("revision_slower") and not utterance.contains("price_word"):
+    if match := next(utterance.restore().find_matches("removed_count"), None):
+        yield ChangePace(direction="slower", day=day, removed_count=parse_amount(match["amount"]))
+    elif utterance.contains("revision_slower") and not utterance.contains("price_word"):
         yield ChangePace(direction="slower", day=day)
     elif utterance.contains("revision_faster"):
         yield ChangePace(direction="faster", day=day)

@@ -25,6 +25,8 @@ def read_arrival_time(request: ParsedRequest) -> dt.time | None:
     if request.utterance.contains("airport_deadline"):
         return None
     stated_time = _find_time(request, [TimeRole.ARRIVAL], FIRST_ARRIVAL_HOUR)
+    if request.utterance.contains("trip_start_word") and len(request.timing.times) == 1:
+        stated_time = stated_time or _find_time(request, [None], FIRST_ARRIVAL_HOUR)
     return stated_time or _assume_time(request, "arrival_part")
 
 
@@ -44,11 +46,9 @@ def read_departure_time(request: ParsedRequest, *, includes_flights: bool = True
 
 
 def _find_time(
-    request: ParsedRequest, roles: Collection[TimeRole], first_hour: int
+    request: ParsedRequest, roles: Collection[TimeRole | None], first_hour: int
 ) -> dt.time | None:
-    mentions = (
-        mention for mention in request.timing.times if mention.role and mention.role in roles
-    )
+    mentions = (mention for mention in request.timing.times if mention.role in roles)
     return next((mention.resolve(first_hour=first_hour) for mention in mentions), None)
 
 

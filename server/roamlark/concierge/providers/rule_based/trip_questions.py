@@ -85,7 +85,7 @@ def _build_topic_lookup(
     match topic:
         case TripTopic.WALKING | TripTopic.COST:
             return TripLookup(date=date)
-        case TripTopic.LOAD if "day" in utterance.normalized.split():
+        case TripTopic.LOAD if not {"day", "days"}.isdisjoint(utterance.normalized.split()):
             stop_counts = Counter(stop.date for stop in outline.stops)
             dates = sorted(outline.list_dates(), key=stop_counts.__getitem__)
             return TripLookup(date=dates[0 if utterance.contains("lightest") else -1])
@@ -135,7 +135,7 @@ def _build_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLook
             return lookup
         subjects = [item for item in clause.subjects if item.label not in NON_STOP_LABELS]
         subject = max(subjects, key=lambda item: (bool(item.stops), bool(item.term)), default=None)
-        if subject is None or not (subject.name or subject.label):
+        if subject is None or subject.position:
             continue
         is_about_slot = (
             subject.stops and utterance.contains("slot_question") and not request.place.topics
@@ -149,7 +149,9 @@ def _build_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLook
             is_queried and (state.follows_trip_answer or (subject.stops and clause.is_question))
         ):
             date = None if subject.name else next(iter(clause.dates), None)
-            return TripLookup(stop_name=subject.name, label=subject.label, date=date)
+            return TripLookup(
+                stop_name=subject.name, label=subject.label, meal=subject.meal, date=date
+            )
     return None
 
 

@@ -33,7 +33,10 @@ def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClaus
         )
         subject = (
             referent
-            if has_referent or clause.times or clause.utterance.contains("shifted_pronoun")
+            if has_referent
+            or clause.times
+            or any(item.meal for item in clause.subjects)
+            or clause.utterance.contains("shifted_pronoun")
             else None
         )
         anchors = _resolve_pronouns([clause.anchor] if clause.anchor else [], referent)
@@ -44,7 +47,8 @@ def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClaus
         clauses.append(
             replace(
                 clause,
-                verb=clause.verb or (clauses[-1].verb if is_elliptic else None),
+                verb=clause.verb
+                or (clauses[-1].verb if is_elliptic else _infer_verb(clause, state)),
                 subjects=_resolve_pronouns(clause.subjects, subject),
                 replacements=_resolve_pronouns(clause.replacements, subject),
                 anchor=next(iter(anchors), None),
@@ -120,6 +124,20 @@ def find_stop(
         return None
     selector = build_selector(subject, next(reversed(clause.dates), None), state)
     return next(iter(list_matching_stops(selector, state)), None)
+
+
+def _infer_verb(clause: TripClause, state: DialogueState) -> Verb | None:
+    """After a draft, a sight with one of its days is a wish: "Gion at dusk on the 4th"."""
+    outline = state.outline
+    is_on_trip = outline and clause.dates and clause.dates[0] in outline.city_names_by_date
+    is_draft_topic = state.has_unsaved_draft or (
+        outline and not outline.is_saved and any(day.is_trip_relative for day in clause.days)
+    )
+    has_sight = any(item.name and not item.is_pronoun for item in clause.subjects[:1])
+    is_other = clause.is_question or clause.utterance.contains_any(
+        "stop_remark", "personal_statement", "nearby_word"
+    )
+    return Verb.WISH if is_on_trip and has_sight and is_draft_topic and not is_other else None
 
 
 def _expand_short_answer(request: ParsedRequest, state: DialogueState) -> str:

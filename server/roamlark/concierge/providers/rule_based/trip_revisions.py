@@ -182,7 +182,7 @@ def _carry_days_forward(clauses: list[TripClause]) -> list[TripClause]:
         )
         carried.append(
             replace(clause, days=previous.days[:1])
-            if inherits_day and (clause.verb or not previous.subjects)
+            if inherits_day and (clause.verb or not (previous.subjects and clause.subjects))
             else clause
         )
     return carried
@@ -196,6 +196,10 @@ def _merge_changes(last: Revision, change: Revision, clause: TripClause) -> Revi
             clause.utterance.contains("replacement_marker")
         ):
             return SwapStop(stop=stop, replacement_name=name, replacement_label=label)
+        case ChangePace(day=day), ChangePace() if change.day in (day, None):
+            return change.model_copy(update={"day": day})
+        case MoveStop(stop=stop), MoveStop() if change.stop == stop:
+            return change
         case MoveIndoors() | ChangePace() as remark, RedoDay(day=day, interests=[]):
             return remark.model_copy(update={"day": day or remark.day})
         case AddPreferences(exclusions=labels), AddPreferences(exclusions=new_labels):

@@ -53,6 +53,11 @@ def build_stay_change(
     for clause in clauses:
         for item in list_mentioned_destinations(clause.utterance):
             name = find_well_known_city_name(item.name) or capitalize_name(item.name)
+            if (
+                clause.utterance.has_prefix(item.span[0], "origin_prefix")
+                and name not in day_counts
+            ):
+                continue
             is_dropped = clause.utterance.has_prefix(item.span[0], "dropped_city_prefix")
             (dropped_names if is_dropped else names).append(name)
     dropped_name = next((name for name in dropped_names if name in day_counts), None)

@@ -87,7 +87,12 @@ def _is_stop_subject(clause: TripClause, subject: Subject) -> bool:
     is_capitalized = subject.name[0].isupper() and offset > 0
     is_marked = is_capitalized or utterance.has_prefix(offset, "known_stop_prefix")
     is_object = utterance.has_prefix(offset, "object_prefix")
-    return clause.verb is not None and (is_marked or is_object)
+    is_dated_wish = clause.verb == Verb.WISH and bool(clause.dates)
+    return (
+        clause.verb is not None
+        and (is_marked or is_object or is_dated_wish)
+        and not utterance.has_prefix(offset, "route_prefix")
+    )
 
 
 def _remove_other_sights(clause: TripClause, state: DialogueState) -> list[Revision]:
@@ -199,7 +204,12 @@ def _read_kind_changes(
     utterance, offset = clause.utterance, subject.span[0]
     if limit := next(utterance.restore().find_matches("daily_limit"), None):
         count = min(int(limit["count"]), MAX_DAILY_LIMIT)
-        return [LimitStops(label=label, day=day, max_daily_count=count) for day in days]
+        return [
+            LimitStops(
+                label=label, day=day, max_count=count, is_per_day=utterance.contains("per_day")
+            )
+            for day in days
+        ]
     if utterance.has_prefix(offset, "fewer_prefix") or utterance.contains("excess"):
         return [LimitStops(label=label, day=day) for day in days]
     is_one_stop = not subject.is_plural and utterance.has_prefix(offset, "single_stop_prefix")
@@ -209,7 +219,7 @@ def _read_kind_changes(
     if is_one_stop or not is_negative or label in (*DIET_TAGS, Category.RESTAURANT):
         return []
     if clause.dates:
-        return [LimitStops(label=label, day=day, max_daily_count=0) for day in days]
+        return [LimitStops(label=label, day=day, max_count=0) for day in days]
     return [AddPreferences(exclusions=[label])]
 
 

@@ -38,6 +38,7 @@ LATE_START_TIME = dt.time(11)
 EARLY_END_TIME = dt.time(21)
 HOURS_BY_DAY_PART = {
     "morning": (None, dt.time(14)),
+    "daytime": (None, dt.time(18)),
     "afternoon": (dt.time(13), None),
     "evening": (dt.time(17), None),
     "night": (dt.time(17), None),
@@ -45,6 +46,7 @@ HOURS_BY_DAY_PART = {
 JOURNEY_ROLES = (TimeRole.ARRIVAL, TimeRole.DEPARTURE, TimeRole.FLIGHT, TimeRole.TRAIN)
 DEFAULT_SHIFT_MINUTES = 60
 APPOINTMENT_MINUTES = 90
+NAP_MINUTES = 120
 EVENT_MINUTES = 180
 HALF_DAY_MINUTES = MINUTES_PER_DAY // 2
 MAX_ANCHOR_GAP_MINUTES = 150
@@ -132,6 +134,9 @@ def read_free_range(clause: TripClause) -> TimeRange:
         if clause.utterance.contains("own_plan"):
             return _build_range(minute, minute + (clause.visit_minutes or EVENT_MINUTES))
         return _build_range(minute, MINUTES_PER_DAY)
+    if clause.anchor and clause.anchor.meal == Meal.LUNCH:
+        minute = convert_to_minute(FREE_RANGES["nap"].start)
+        return _build_range(minute, minute + (clause.visit_minutes or NAP_MINUTES))
     names = filter(clause.utterance.contains, FREE_RANGES)
     return next((FREE_RANGES[name] for name in names), TimeRange())
 

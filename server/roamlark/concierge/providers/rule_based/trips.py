@@ -2,6 +2,7 @@
 
 import datetime as dt
 from collections.abc import Sequence
+from dataclasses import replace
 
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -15,6 +16,7 @@ from roamlark.concierge.providers.rule_based.trip_preferences import (
 from roamlark.concierge.providers.rule_based.trip_times import read_daily_hours, read_free_range
 from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
+from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trips import (
     MAX_MUST_SEE_COUNT,
@@ -24,7 +26,8 @@ from roamlark.concierge.tools.trips import (
 )
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb, parse_trip_clauses
-from roamlark.concierge.understanding.utterance import contains_phrase
+from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
+from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
 
 
@@ -34,7 +37,9 @@ def build_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery 
     is_draft = state.outline is not None and not state.outline.is_saved
     is_same_trip = is_draft and _names_only_trip_cities(request, state)
     base = state.trip if is_answer or is_same_trip else None
-    return apply_request(base or TripQuery(), request, state)
+    return apply_request(
+        base or TripQuery(preferences=_get_known_preferences(state)), request, state
+    )
 
 
 def refine_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery | Reply | None:
@@ -64,6 +69,7 @@ def _names_only_trip_cities(request: ParsedRequest, state: DialogueState) -> boo
 def apply_request(
     base: TripQuery, request: ParsedRequest, state: DialogueState
 ) -> TripQuery | Reply:
+    request = _apply_last_day(request, state)
     trip = request.trip
     day_count = _read_new_trip_length(request, state)
     if day_count and day_count > MAX_TRIP_DAY_COUNT:
@@ -77,7 +83,7 @@ def apply_request(
         base.avoided_names, _list_names(clauses, Verb.REMOVE, Verb.REJECT, Verb.SEEN)
     )
     return TripQuery(
-        stays=list_stays(request) or (unsplit_stays if day_count else base.stays),
+        stays=_list_stays(request, state) or (unsplit_stays if day_count else base.stays),
         start_date=build_day_input(request.timing.date, state) or _get_start(base, request, state),
         day_count=day_count or base.day_count,
         preferences=_apply_daily_hours(update_preferences(base.preferences, request), clauses),
@@ -86,6 +92,39 @@ def apply_request(
         arrival_time=read_arrival_time(request) or base.arrival_time,
         departure_time=read_departure_time(request) or base.departure_time,
         hotel_name=trip.hotel_name or base.hotel_name,
+    )
+
+
+def _apply_last_day(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
+    """In "I'm here until Sunday", the first date of the message ends the trip."""
+    days = [(clause, day) for clause in _list_clauses(request, state) for day in clause.days]
+    if not (
+        days
+        and request.timing.date
+        and days[0][0].utterance.has_prefix(days[0][1].span[0], "last_day_prefix")
+    ):
+        return request
+    end = days[0][1].date
+    start = days[1][1].date if len(days) > 1 else state.local_time.date()
+    date = replace(request.timing.date, start=start, end=end, is_relative=False)
+    return replace(request, timing=replace(request.timing, date=date)) if start <= end else request
+
+
+def _get_known_preferences(state: DialogueState) -> TripPreferences:
+    """Return the party and the needs that earlier searches of the conversation stated."""
+    visits = [query for query in state.answered_queries if isinstance(query, Visit)]
+    return TripPreferences(
+        diets=sorted(DIET_TAGS.intersection(state.list_need_tags())),
+        needs_wheelchair_access="wheelchair" in state.list_need_tags(),
+        has_children=any(Utterance(text).contains("children") for text in state.past_texts),
+        party_size=next(
+            (
+                query.party_size
+                for query in reversed(visits)
+                if query.party_size and not query.is_table_request
+            ),
+            None,
+        ),
     )
 
 
@@ -163,11 +202,17 @@ def _get_start(base: TripQuery, request: ParsedRequest, state: DialogueState) ->
     return today + dt.timedelta(days=(-(request.day_count or 2) - today.weekday() - 1) % 7 + 1)
 
 
-def list_stays(request: ParsedRequest) -> list[Stay]:
+def _list_stays(request: ParsedRequest, state: DialogueState) -> list[Stay]:
+    """An area in which the user says they are stands for the city of their position."""
     return [
         Stay(
             destination=item.name,
             day_count=item.day_count and min(item.day_count, MAX_TRIP_DAY_COUNT),
         )
         for item in request.trip.destinations[:MAX_STAY_COUNT]
+        if is_well_known_destination(item.name)
+        or not (
+            state.is_user_in_city
+            and request.utterance.has_prefix(item.span[0], "current_area_prefix")
+        )
     ]
