@@ -143,7 +143,7 @@ def _is_qualifier(utterance: Utterance, span: Span, previous: Destination) -> bo
 
 
 def _match_destination(utterance: Utterance, first_word: Match) -> Span | None:
-    if first_word[0] in get_words("boundaries"):
+    if first_word[0] in get_words("boundaries") or contains_phrase(first_word[0], "month"):
         return None
     is_introduced = utterance.has_prefix(first_word.start(), "destination_prefix")
     is_known = is_destination if is_introduced else is_well_known_destination

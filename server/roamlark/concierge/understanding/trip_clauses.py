@@ -190,6 +190,8 @@ def _split_at_pivot(
 
 def _drop_redundant_pronouns(subjects: list[Subject]) -> list[Subject]:
     """A pronoun is a subject in "add it for dinner", but not in "that museum"."""
+    # Beside another subject, "breakfast" is a time.
+    subjects = [subject for subject in subjects if subject.label != "breakfast"] or subjects
     others = [subject for subject in subjects if not subject.is_pronoun]
     if any(not subject.meal for subject in others):
         return others

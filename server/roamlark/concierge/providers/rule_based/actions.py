@@ -153,6 +153,7 @@ def _iterate_readings(request: ParsedRequest, state: DialogueState) -> Iterator[
     yield _check_request(request, intent)
     yield _explain_masked_value(request, intent, state)
     yield fallback_replies.reply_to_closing(request)
+    yield trip_questions.build_display_lookup(request, state)
     yield bare_numbers.ask_about_bare_number(request, state)
     yield ride_follow_ups.continue_ride(request, intent, state)
     yield esim_follow_ups.continue_esim(request, intent, state)

@@ -105,8 +105,13 @@ def _read_logistics(request: ParsedRequest, state: DialogueState) -> ChangeLogis
     # Away from the draft, "my flight is at 9" asks for a ride, unless it is the flight home.
     mention, outline = request.timing.date, state.outline
     is_earlier_day = mention and outline and mention.start in outline.list_dates()[:-1]
-    includes_flights = request.utterance.contains("homeward") or (
-        state.has_unsaved_draft and not is_earlier_day
+    is_last_day = bool(
+        mention and outline and not outline.is_saved and mention.start == outline.list_dates()[-1]
+    )
+    includes_flights = (
+        is_last_day
+        or request.utterance.contains("homeward")
+        or (state.has_unsaved_draft and not is_earlier_day)
     )
     is_hotel_chosen = request.utterance.contains("stay_reference")
     return ChangeLogistics(

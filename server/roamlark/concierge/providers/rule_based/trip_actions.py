@@ -3,7 +3,7 @@
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_clarifications import (
     ask_about_location,
-    ask_about_remark,
+    ask_about_unclear_message,
     ask_for_missing_detail,
     ask_for_party_size,
     refuse_unsupported_revision,
@@ -59,7 +59,7 @@ def choose_trip_action(
         or ask_for_missing_detail(request, state)
         or refuse_unsupported_revision(request, intent, state)
         or ask_about_location(request, state)
-        or ask_about_remark(request, intent, state)
+        or ask_about_unclear_message(request, intent, state)
     )
 
 
@@ -84,7 +84,9 @@ def _is_new_trip(request: ParsedRequest, state: DialogueState) -> bool:
     if all(
         utterance.has_prefix(item.span[0], "origin_prefix") for item in request.trip.destinations
     ):
-        return not state.is_trip_topic and utterance.contains("planning_word")
+        return not (
+            state.is_trip_topic or utterance.contains("existing_plan")
+        ) and utterance.contains("planning_word")
     names = set(request.trip.list_city_names())
     is_elsewhere = len(names) < len(request.trip.destinations) or not names <= set(
         state.outline.city_names_by_date.values()

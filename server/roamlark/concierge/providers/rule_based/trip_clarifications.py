@@ -77,19 +77,41 @@ def refuse_unsupported_revision(
     return None
 
 
-def ask_about_remark(
+def ask_about_unclear_message(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> Reply | None:
-    """A remark on the draft that mentions a kind of place is no search for that kind."""
-    utterance = request.utterance
-    is_remark = utterance.contains_any("personal_statement", "remark")
-    is_search = (
-        utterance.contains_any("search_cue", "factual_question") or request.place.location.is_stated
-    )
-    if intent != Intent.FIND_PLACES or is_search or not (is_remark and state.has_unsaved_draft):
+    """A message about the draft that changes nothing is no search for the kinds that it names."""
+    utterance, place = request.utterance, request.place
+    if state.outline is None or intent not in (None, Intent.FIND_PLACES, Intent.PLAN_TRIP):
+        return None
+    is_search = utterance.contains("search_cue") or place.location.is_stated
+    if intent == Intent.PLAN_TRIP:
+        is_unclear = not (
+            request.day_count or request.trip.destinations or utterance.contains("new_trip_command")
+        )
+        is_unclear = is_unclear and (state.is_trip_topic or utterance.contains("existing_plan"))
+    elif utterance.contains("trip_part"):
+        is_unclear = not (is_search or utterance.contains("small_talk")) and bool(
+            place.unparsed_words or intent is None
+        )
+    else:
+        is_remark = utterance.contains_any("personal_statement", "remark", "quantifier")
+        is_unclear = (
+            bool(intent)
+            and is_remark
+            and state.has_unsaved_draft
+            and not (is_search or utterance.contains("factual_question"))
+        )
+    if not is_unclear or utterance.contains_any(
+        "save_request", "share_request", "weather", "travel_advice"
+    ):
         return None
     readings = list_readings(request, state)
-    return Reply(get_fixed_reply("unclear_request").text, readings) if readings else None
+    return (
+        Reply(get_fixed_reply("unclear_request").text, readings)
+        if readings
+        else get_fixed_reply("trip_hint")
+    )
 
 
 def ask_about_location(request: ParsedRequest, state: DialogueState) -> Reply | TripLookup | None:

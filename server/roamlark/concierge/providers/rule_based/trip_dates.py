@@ -10,7 +10,6 @@ from roamlark.concierge.providers.rule_based.trips import read_day_count
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amount
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.trip_clauses import Verb
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT
 from roamlark.trip_planner.revisions import AddDays, MoveDates, RemoveDay, Revision
@@ -115,7 +114,12 @@ def _read_dates(
         if not clause.utterance.has_prefix(day.span[0], "rejected_day_prefix")
     ]
     has_other_subject = request.place.list_kinds() or any(clause.names_stop for clause in clauses)
-    if days and not has_other_subject and clauses[0].verb == Verb.ADD and days[0].date not in dates:
+    if (
+        days
+        and not has_other_subject
+        and utterance.contains("day_addition")
+        and days[0].date not in dates
+    ):
         return min(days[0].date, dates[0]), max(days[-1].date, dates[-1])
     if utterance.contains("trip_weekend"):
         saturday = dates[0] + dt.timedelta(days=calendar.SATURDAY - dates[0].weekday())

@@ -38,7 +38,9 @@ def update_preferences(base: TripPreferences, request: ParsedRequest) -> TripPre
         labels = exclusions if mention.is_negated else diets if label in DIET_TAGS else interests
         if label not in labels and len(labels) < MAX_LABEL_COUNT:
             labels.append(label)
-    is_free_time = request.place.price == Price.FREE and request.utterance.contains("only_day_part")
+    is_free_time = request.place.price == Price.FREE and not request.utterance.contains(
+        "free_sights"
+    )
     return TripPreferences(
         interests=interests,
         exclusions=exclusions,

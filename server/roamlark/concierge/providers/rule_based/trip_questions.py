@@ -52,6 +52,16 @@ def find_meal(text: str) -> Meal | None:
     return next((meal for meal in Meal if meal in text.lower().split()), None)
 
 
+def build_display_lookup(request: ParsedRequest, state: DialogueState) -> TripLookup | None:
+    """Read "show me day 2", which is about the trip whatever the last answer was."""
+    if state.outline is None or not request.utterance.contains("display_request"):
+        return None
+    date = next((date for clause in list_clauses(request, state) for date in clause.dates), None)
+    if date is None:
+        return TripLookup(shows_card=not state.outline.is_saved)
+    return TripLookup(date=date) if date in state.outline.city_names_by_date else None
+
+
 def build_trip_lookup(
     request: ParsedRequest, intent: Intent | None, state: DialogueState
 ) -> TripLookup | None:
@@ -69,7 +79,9 @@ def build_trip_lookup(
     date = build_day_input(request.timing.date, state)
     if date is None and (topic == TripTopic.OVERVIEW or intent == Intent.SHOW_PLAN):
         is_about_plan = outline.is_saved or (
-            topic is None and request.utterance.contains("saved_plan")
+            topic is None
+            and request.utterance.contains("saved_plan")
+            and state.local_time.date() not in outline.city_names_by_date
         )
         if not (is_about_plan and intent == Intent.SHOW_PLAN):
             return TripLookup(shows_card=not outline.is_saved)

@@ -135,7 +135,7 @@ def _infer_verb(clause: TripClause, state: DialogueState) -> Verb | None:
     )
     has_sight = any(item.name and not item.is_pronoun for item in clause.subjects[:1])
     is_other = clause.is_question or clause.utterance.contains_any(
-        "stop_remark", "personal_statement", "nearby_word"
+        "stop_remark", "personal_statement", "nearby_word", "own_plan"
     )
     return Verb.WISH if is_on_trip and has_sight and is_draft_topic and not is_other else None
 

@@ -148,6 +148,12 @@ def _is_about_trip(clause: TripClause, revision: Revision, state: DialogueState)
             "longer_visit", "shorter_visit"
         )
     if names_trip or is_on_trip:
+        if (
+            clause.verb
+            and any(item.meal for item in subjects)
+            and any(item.is_pronoun for item in subjects)
+        ):
+            return True
         is_wish_for_place = (
             clause.verb == Verb.WISH and any(item.name for item in subjects) and not is_booking
         )
@@ -196,8 +202,8 @@ def _merge_changes(last: Revision, change: Revision, clause: TripClause) -> Revi
             clause.utterance.contains("replacement_marker")
         ):
             return SwapStop(stop=stop, replacement_name=name, replacement_label=label)
-        case ChangePace(day=day), ChangePace() if change.day in (day, None):
-            return change.model_copy(update={"day": day})
+        case ChangePace(day=day), ChangePace() if day is None or change.day in (day, None):
+            return change.model_copy(update={"day": change.day or day})
         case MoveStop(stop=stop), MoveStop() if change.stop == stop:
             return change
         case MoveIndoors() | ChangePace() as remark, RedoDay(day=day, interests=[]):

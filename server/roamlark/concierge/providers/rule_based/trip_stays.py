@@ -61,7 +61,7 @@ def build_stay_change(
             is_dropped = clause.utterance.has_prefix(item.span[0], "dropped_city_prefix")
             (dropped_names if is_dropped else names).append(name)
     dropped_name = next((name for name in dropped_names if name in day_counts), None)
-    if new_names := [name for name in names if name not in day_counts]:
+    if new_names := [name for name in dict.fromkeys(names) if name not in day_counts]:
         return (
             _add_or_replace_city(request, new_names[0], dropped_name, outline, state)
             if len(new_names) == 1

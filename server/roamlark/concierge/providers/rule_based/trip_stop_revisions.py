@@ -64,6 +64,8 @@ def read_stop_revisions(clause: TripClause, state: DialogueState) -> list[Revisi
         and clause.utterance.contains("only_stops")
     ):
         return _remove_other_sights(clause, state)
+    if len(subjects) > 1 and clause.utterance.contains("shared_day") and not clause.dates:
+        return _join_days(clause, subjects)
     if not subjects or clause.verb == Verb.KEEP:
         return []
     if swap := _read_swap(clause, subjects, state):
@@ -87,12 +89,21 @@ def _is_stop_subject(clause: TripClause, subject: Subject) -> bool:
     is_capitalized = subject.name[0].isupper() and offset > 0
     is_marked = is_capitalized or utterance.has_prefix(offset, "known_stop_prefix")
     is_object = utterance.has_prefix(offset, "object_prefix")
-    is_dated_wish = clause.verb == Verb.WISH and bool(clause.dates)
+    is_request = clause.is_command or (clause.verb == Verb.WISH and bool(clause.dates))
+    is_main_subject = is_request and subject is clause.subjects[0]
     return (
         clause.verb is not None
-        and (is_marked or is_object or is_dated_wish)
+        and (is_marked or is_object or is_main_subject)
         and not utterance.has_prefix(offset, "route_prefix")
     )
+
+
+def _join_days(clause: TripClause, subjects: list[Subject]) -> list[Revision]:
+    """Bring `subjects` to the day of the first that the trip has."""
+    day = next((stop.date for subject in subjects for stop in subject.stops), None)
+    if clause.verb == Verb.REJECT:
+        return []
+    return [AddPlace(name=subject.name, label=subject.label, day=day) for subject in subjects]
 
 
 def _remove_other_sights(clause: TripClause, state: DialogueState) -> list[Revision]:

@@ -134,6 +134,11 @@ def read_free_range(clause: TripClause) -> TimeRange:
         if clause.utterance.contains("own_plan"):
             return _build_range(minute, minute + (clause.visit_minutes or EVENT_MINUTES))
         return _build_range(minute, MINUTES_PER_DAY)
+    if match := next(clause.utterance.find_matches("bare_hour_range"), None):
+        hours = (int(match[group]) for group in ("start", "end"))
+        return _build_range(
+            *(60 * hour + HALF_DAY_MINUTES * (hour < FIRST_VISIT_HOUR) for hour in hours)
+        )
     if clause.anchor and clause.anchor.meal == Meal.LUNCH:
         minute = convert_to_minute(FREE_RANGES["nap"].start)
         return _build_range(minute, minute + (clause.visit_minutes or NAP_MINUTES))

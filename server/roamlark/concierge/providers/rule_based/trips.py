@@ -196,6 +196,15 @@ def _read_new_trip_length(request: ParsedRequest, state: DialogueState) -> int |
 
 def _get_start(base: TripQuery, request: ParsedRequest, state: DialogueState) -> DayInput:
     """A weekend with no date is the next one that ends on a Sunday."""
+    if request.timing.offset or (state.is_user_in_city and request.utterance.contains("whole_day")):
+        return "today"
+    visit = state.last_query
+    if (
+        isinstance(visit, Visit)
+        and isinstance(visit.schedule.date, dt.date)
+        and request.day_count == 1
+    ):
+        return visit.schedule.date
     if not request.utterance.contains("weekend"):
         return base.start_date
     today = state.local_time.date()
