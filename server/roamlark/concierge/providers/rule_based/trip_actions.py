@@ -17,7 +17,7 @@ from roamlark.concierge.providers.rule_based.trip_questions import build_trip_lo
 from roamlark.concierge.providers.rule_based.trip_revisions import build_revision
 from roamlark.concierge.providers.rule_based.trip_stays import build_stay_change
 from roamlark.concierge.providers.rule_based.trips import build_trip_query
-from roamlark.concierge.providers.rule_based.wording import Reply
+from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
@@ -45,6 +45,13 @@ def choose_trip_action(
         return build_trip_query(request, state)
     if action := amend_last_revision(request, state) or build_trip_lookup(request, intent, state):
         return action
+    if (
+        state.follows_trip_answer
+        and utterance.contains("travel_mode")
+        and not request.day_count
+        and utterance.contains("ride_noun")
+    ):
+        return get_fixed_reply("trip_travel_mode")
     if utterance.contains_any("ride_request", "off_topic"):
         return None
     if outline and (change := build_stay_change(request, outline, state)):

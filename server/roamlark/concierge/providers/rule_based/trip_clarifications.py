@@ -62,6 +62,8 @@ def refuse_unsupported_revision(
     """Answer a message about the draft whose only conditions are ones that the planner lacks."""
     if state.follows_trip_answer and request.utterance.contains("booking_status_question"):
         return get_fixed_reply("trip_not_booked")
+    if state.has_unsaved_draft and intent is None and request.utterance.contains("unknown_taste"):
+        return Reply(get_fixed_reply("trip_taste").text, ["Redo day 1", "Redo day 2"])
     if state.outline and request.utterance.contains("trip_deletion"):
         return get_fixed_reply("delete_plan" if state.outline.is_saved else "delete_draft")
     if (

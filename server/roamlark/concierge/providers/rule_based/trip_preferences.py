@@ -41,11 +41,12 @@ def update_preferences(base: TripPreferences, request: ParsedRequest) -> TripPre
     is_free_time = request.place.price == Price.FREE and not request.utterance.contains(
         "free_sights"
     )
+    is_other_sense = is_free_time or request.utterance.contains("fancied_trip")
     return TripPreferences(
         interests=interests,
         exclusions=exclusions,
         diets=diets,
-        budget=BUDGETS.get(None if is_free_time else request.place.price, base.budget),
+        budget=BUDGETS.get(None if is_other_sense else request.place.price, base.budget),
         pace=trip.pace or base.pace,
         has_children=trip.has_children or base.has_children,
         has_limited_mobility=trip.has_limited_mobility or base.has_limited_mobility,

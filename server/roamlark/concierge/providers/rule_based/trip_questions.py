@@ -85,7 +85,9 @@ def build_trip_lookup(
         )
         if not (is_about_plan and intent == Intent.SHOW_PLAN):
             return TripLookup(shows_card=not outline.is_saved)
-    if _asks_for_trip_price(request, state):
+    if _asks_for_trip_price(request, state) and not any(
+        clause.names_stop for clause in list_clauses(request, state)
+    ):
         return TripLookup(date=date)
     return _build_day_lookup(request, intent, outline, state)
 

@@ -145,10 +145,16 @@ def _expand_short_answer(request: ParsedRequest, state: DialogueState) -> str:
     query = state.last_query
     is_after_lookup = isinstance(query, TripLookup) and query.is_about_stops
     is_after_move = any(isinstance(item, MoveStop) for item in list_last_revisions(state))
-    if request.bare_number and (is_after_move or (is_after_lookup and state.focused_place_id)):
+    if (
+        request.bare_number
+        and not request.place.terms
+        and (is_after_move or (is_after_lookup and state.focused_place_id))
+    ):
         return f"move it to {request.bare_number} o'clock"
     if is_after_lookup and not state.focused_place_id and request.utterance.contains("acceptance"):
         return "add it"
+    if is_after_lookup and request.utterance.contains("preferred_day"):
+        return f"put it {request.utterance.text}"
     return request.utterance.text
 
 

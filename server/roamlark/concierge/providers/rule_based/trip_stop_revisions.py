@@ -89,7 +89,9 @@ def _is_stop_subject(clause: TripClause, subject: Subject) -> bool:
     is_capitalized = subject.name[0].isupper() and offset > 0
     is_marked = is_capitalized or utterance.has_prefix(offset, "known_stop_prefix")
     is_object = utterance.has_prefix(offset, "object_prefix")
-    is_request = clause.is_command or (clause.verb == Verb.WISH and bool(clause.dates))
+    is_request = clause.is_command or (
+        clause.verb == Verb.WISH and (bool(clause.dates) or utterance.contains("essential_word"))
+    )
     is_main_subject = is_request and subject is clause.subjects[0]
     return (
         clause.verb is not None

@@ -96,18 +96,23 @@ def apply_request(
 
 
 def _apply_last_day(request: ParsedRequest, state: DialogueState) -> ParsedRequest:
-    """In "I'm here until Sunday", the first date of the message ends the trip."""
-    days = [(clause, day) for clause in _list_clauses(request, state) for day in clause.days]
-    if not (
-        days
-        and request.timing.date
-        and days[0][0].utterance.has_prefix(days[0][1].span[0], "last_day_prefix")
-    ):
+    """Find the end in "I'm here until Sunday" and in "from 10 April, and we leave on the 14th"."""
+    mention = request.timing.date
+    if mention is None or mention.start is None:
         return request
-    end = days[0][1].date
-    start = days[1][1].date if len(days) > 1 else state.local_time.date()
-    date = replace(request.timing.date, start=start, end=end, is_relative=False)
-    return replace(request, timing=replace(request.timing, date=date)) if start <= end else request
+    today = state.local_time.date()
+    clauses = parse_trip_clauses(request.utterance.text, today, ((mention.start, ""),), ())
+    days = [day for clause in clauses for day in clause.days]
+    first_clause = next((clause for clause in clauses if clause.days), None)
+    if first_clause and first_clause.utterance.has_prefix(days[0].span[0], "last_day_prefix"):
+        start, end = days[1].date if len(days) > 1 else today, days[0].date
+    elif len(days) == 2 and mention.end is None and not any(day.is_trip_relative for day in days):
+        start, end = days[0].date, days[1].date
+    else:
+        return request
+    date = replace(mention, start=start, end=end, is_relative=False)
+    is_range = start < end and not request.utterance.contains("correction")
+    return replace(request, timing=replace(request.timing, date=date)) if is_range else request
 
 
 def _get_known_preferences(state: DialogueState) -> TripPreferences:
