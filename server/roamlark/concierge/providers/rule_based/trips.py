@@ -24,6 +24,7 @@ from roamlark.concierge.tools.trips import (
     Stay,
     TripQuery,
 )
+from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb, parse_trip_clauses
 from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
