@@ -164,8 +164,7 @@ async def _confirm_city(
             or is_major_city(scope.city)
             or await is_city_covered(db, city_id=scope.city.id)
         )
-        is_domestic = scope.city.country_code == city.country_code
-        return scope if is_notable or is_domestic else None
+        return scope if is_notable else None
     if not await is_city_covered(db, city_id=scope.city.id):
         return None
     options = [f"In {name}, {scope.city.name}", f"In {city.name}"]

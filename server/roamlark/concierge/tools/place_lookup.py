@@ -195,9 +195,13 @@ async def _find_place(
         return await find_place_of_kind(db, name, center) if center else None
     is_local = lookup.location.area or lookup.is_table_request or lookup.is_name_uncertain
     max_meters = MAX_LOCAL_DISTANCE_METERS if is_local else math.inf
-    place = await find_named_place(
-        db, name=name, center=center, categories=lookup.categories, max_meters=max_meters
-    )
+    find_place = partial(find_named_place, db, center=center, max_meters=max_meters)
+    place = await find_place(name=name, categories=lookup.categories)
+    # The catalogue has "Bolhão market" as "Mercado do Bolhão".
+    short_name, _, last_word = build_name_key(name).rpartition(" ")
+    term = find_kind_term(last_word)
+    if place is None and term and not all(map(is_everyday_word, short_name.split())):
+        place = await find_place(name=short_name, categories=term.categories)
     if place is None or _is_named_after_sight(place, name):
         return None
     is_strict = lookup.other_names or lookup.is_name_uncertain

@@ -16,7 +16,7 @@ from roamlark.concierge.understanding.utterance import Span, Utterance, is_conte
 from roamlark.concierge.understanding.vocabulary import get_patterns
 from roamlark.concierge.understanding.vocabulary.terms import get_terms_by_phrase
 
-AREA_SUFFIX_PATTERN = re.compile(r" (area|neighbou?rhood|(?<!st )side)$")
+AREA_SUFFIX_PATTERN = re.compile(r" (area|neighbou?rhood|rather|perhaps|(?<!st )side)$")
 CENTRE_PATTERN = re.compile(
     r"(the )?(((city|town) )?cent(re|er)( of town)?|old town)", re.IGNORECASE
 )

@@ -125,6 +125,8 @@ def _is_detail(words: list[Word], phrase: str) -> bool:
     """Neither "how much are mains?" nor "is the kitchen open?" names a place."""
     if len(words) == 1 and _is_everyday_noun(words) and contains_phrase(phrase, "topic_price"):
         return True
+    if not words[-1].is_capitalized and contains_phrase(words[-1].text, "unlisted_service"):
+        return True
     return all(word.is_filler or word.text in get_words("place_parts") for word in words)
 
 

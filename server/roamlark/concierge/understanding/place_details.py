@@ -21,7 +21,7 @@ from roamlark.concierge.understanding.terms import (
     is_in_negation,
     is_sight_name,
 )
-from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.concierge.understanding.utterance import Utterance, is_content_word
 from roamlark.places.names import build_name_key
 
 
@@ -89,7 +89,9 @@ def _extract_unmarked_area(utterance: Utterance, possible_name: str | None) -> s
         name = destination.name
         is_well_known = is_well_known_destination(name)
         is_purpose = utterance.has_prefix(destination.span[0], "companion_prefix")
-        is_area = not name.islower() or (is_well_known and not is_purpose)
+        is_area = not name.islower() or (
+            is_well_known and is_content_word(name.replace(" ", "")) and not is_purpose
+        )
         if name in longer_name and build_name_key(name) != build_name_key(longer_name):
             is_area = is_well_known and has_terms and not longer_name.lower().startswith("the ")
         if is_area:

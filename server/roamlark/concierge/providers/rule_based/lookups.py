@@ -15,6 +15,7 @@ from roamlark.concierge.providers.rule_based.visits import read_city_answer, upd
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.locations import Location
+from roamlark.concierge.tools.place_facts import PlaceFacts
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_matches import RESULT_COUNT
 from roamlark.concierge.tools.place_search_schemas import Visit
@@ -187,12 +188,17 @@ def _asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool
     subject = state.shown_places.places_by_id.get(state.find_place_id(request) or "")
     kinds = [term for term in list_asked_terms(request) if term.kind != TermKind.FEATURE]
     has_subject = place.reference.is_pronoun or place.reference.description
-    is_same_kind = subject and has_subject and all(has_term(subject, term) for term in kinds)
+    is_same_kind = subject and has_subject and all(_offers_kind(subject, term) for term in kinds)
     # "Is it open for lunch?" is about the last place, but "a casino, is it open?" is not.
     is_about_menu = all(term.is_food_or_drink and term.kind != TermKind.VENUE for term in kinds)
     is_question = place.topics and is_about_menu and utterance.contains("any_question")
     is_about_subject = place.reference.is_specific or (has_subject and is_question)
     return bool(kinds) and not (is_same_kind or is_about_subject)
+
+
+def _offers_kind(place: PlaceFacts, term: Term) -> bool:
+    is_meal = term.kind == TermKind.ACTIVITY and term.categories == (Category.RESTAURANT,)
+    return has_term(place, term) or (is_meal and place.category in FOOD_AND_DRINK_CATEGORIES)
 
 
 def _find_chosen_place(request: ParsedRequest, state: DialogueState) -> PlaceLookup | Reply | None:

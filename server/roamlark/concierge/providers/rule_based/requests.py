@@ -12,7 +12,7 @@ from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import name_nearby_stop
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.tools.place_lookup import PlaceLookup
-from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent, classify_intent
@@ -72,24 +72,35 @@ def _separate_background(request: ParsedRequest, state: DialogueState) -> Parsed
     ):
         return request
     whole_action = choose_action(request, state)
-    if not _may_be_about_places(request, whole_action, state):
+    main = _read_request(message.request_text, state)
+    if not _may_be_about_places(request, main, whole_action, state):
         return request
     statements = (_read_request(text, state) for text in message.statement_texts)
-    merged = reduce(add_background, statements, _read_request(message.request_text, state))
+    merged = reduce(add_background, statements, main)
     action = choose_action(merged, state)
     return merged if isinstance(action, Visit) or (action and not whole_action) else request
 
 
 def _may_be_about_places(
-    request: ParsedRequest, action: Action | None, state: DialogueState
+    request: ParsedRequest, main: ParsedRequest, action: Action | None, state: DialogueState
 ) -> bool:
-    if isinstance(action, RideQuery):
-        # "My flight is at 9" asks for a ride only if the message asks for nothing else.
-        return not (
-            request.utterance.contains("ride_request") or isinstance(state.last_query, RideQuery)
-        )
-    if isinstance(action, TripQuery):
-        return bool(action.revisions) and state.outline is None
+    """`action` answers the whole of `request`, and `main` is `request` without its statements."""
+    utterance, has_own_intent = request.utterance, classify_intent(main) is not None
+    match action:
+        case RideQuery():
+            # "My flight is at 9" asks for a ride only if the message asks for nothing else.
+            is_ride = utterance.contains("ride_request") or isinstance(state.last_query, RideQuery)
+            return not is_ride
+        case TripQuery():
+            is_search = has_own_intent and main.utterance.contains("place_context")
+            return is_search and not (request.trip.day_count or utterance.contains("trip_request"))
+        case PlaceSearch() if request.place.list_kinds() and not main.place.topics:
+            # In "we'll go to a market, which is nearest?", only the statement has the subject.
+            return (
+                has_own_intent
+                or main.place.reference.position is not None
+                or utterance.contains("past_event")
+            )
     return isinstance(action, Visit | None)
 
 

@@ -32,6 +32,7 @@ from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.utterance import is_content_word
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS, TermKind
 from roamlark.places.categories import SIGHT_CATEGORIES, Category
+from roamlark.places.names import normalize_name
 from roamlark.places.search import PlaceSort
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES
 
@@ -144,8 +145,12 @@ def guess_search_area(
     is_keyword = search and name and search.keyword and search.keyword.lower() in name.lower()
     if name is None or is_keyword or place.location.area or place.location.near or place.topics:
         return None
+    if utterance.has_prefix(utterance.normalized.find(normalize_name(name)), "dish_prefix"):
+        return None
     previous = get_previous_search(state)
-    if search is None and previous and not utterance.contains("feature_question"):
+    if search is None and place.list_kinds():
+        search = build_search(request, state, is_table=False)
+    elif search is None and previous and not utterance.contains("feature_question"):
         search = _apply_request(previous, request, state)
     location = Location(area=name, is_area_uncertain=True)
     return search and search.model_copy(update={"location": location})
