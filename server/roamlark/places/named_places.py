@@ -10,7 +10,7 @@ from roamlark.core.geometry import HasCoordinates, compute_distance_meters
 from roamlark.places.categories import Category
 from roamlark.places.models import Place
 from roamlark.places.name_search import search_places_by_name
-from roamlark.places.names import build_name_key
+from roamlark.places.names import build_name_key, normalize_name
 
 CANDIDATE_COUNT = 10
 MIN_WORD_SIMILARITY = 82
@@ -52,6 +52,13 @@ async def find_named_place(
     place = await find_match(text, categories)
     if place and _has_exact_name(place, text):
         return place
+
+    # One word is searched near `center` first, which can miss a place called "The Plaza".
+    if place and " " not in text and normalize_name(name) != text:
+        other = await find_match(f"the {text}", categories)
+        is_exact = other and _has_exact_name(other, text)
+        if other and is_exact and other.quality_score >= place.quality_score:
+            return other
 
     # In "the Plaza hotel", the last word is the kind of place and not a part of its name.
     short_text, _, suffix = text.rpartition(" ")

@@ -1,5 +1,7 @@
 """Conditions that must be met or reported. The clock reads 13:00 on Friday 14 May in Lisbon."""
 
+import pytest
+
 from roamlark.places.categories import Category
 
 PORTO = {"lat": 41.1465, "lng": -8.611}
@@ -170,3 +172,16 @@ async def test_directions_show_the_place_and_not_a_ride(chat, create_place):
     await create_place(name="Tasquinha")
 
     assert await chat.get_place_names("dinner", "how do i get there") == ["Tasquinha"]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [("the history museum", "I couldn’t find"), ("Zimborio", "That’s in Porto.")],
+)
+async def test_only_a_distinctive_name_leaves_the_city(chat, create_place, name, expected):
+    await create_place()
+    await create_place(
+        name="Zimborio History Museum", category=Category.MUSEUM, quality_score=0.9, **PORTO
+    )
+
+    assert (await chat.get_reply(f"is {name} open"))["text"].startswith(expected)

@@ -158,3 +158,40 @@ def test_everyday_word_is_no_name(text):
 )
 def test_name_ends_before_what_is_asked(text):
     assert read_action(text).name.lower() == "the pantheon"
+
+
+def test_statement_is_found_without_punctuation():
+    assert read_action(DINNER, "not pizza we had that yesterday").schedule.date == "tomorrow"
+
+
+def test_new_area_keeps_the_day():
+    assert read_action(DINNER, "upscale french cuisine in Monti").schedule.date == "tomorrow"
+
+
+def test_spelled_position_is_no_date():
+    assert read_action(DINNER, "more on the second").place_id == "osm:n2"
+
+
+@pytest.mark.parametrize("text", ["we'd rather not sit outside", "we don't want anything fancy"])
+def test_negation_reaches_across_everyday_words(text):
+    search = read_action(DINNER, text)
+
+    assert (search.tags, search.min_price_level) == ([], None)
+
+
+def test_question_about_a_named_sight_is_no_search():
+    assert read_action("nishiki market closes what time").name == "nishiki market"
+
+
+def test_unknown_description_asks_for_the_place():
+    reply = read_action(MUSEUMS, "how much is the one with the reclining buddha")
+
+    assert reply.suggestions == ["Maxxi", "Macro"]
+
+
+def test_word_of_a_ride_blocks_a_place_reading():
+    assert read_action(DINNER, "is the driver indoors") == get_fixed_reply("new_ride_hint")
+
+
+def test_praise_is_no_search():
+    assert read_action("the pizza was amazing") == get_fixed_reply("praise")

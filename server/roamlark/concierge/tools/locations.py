@@ -148,7 +148,7 @@ async def _confirm_city(
 ) -> Scope | None:
     """In London, "Camden" is not the town in New Jersey, nor "Chinatown" the one in New York."""
     city = context.default_city
-    names_city = "," in name or separate_trailing_city(name)
+    names_city = "," in name or (separate_trailing_city(name) and not scope.unresolved_name)
     if city is None or names_city:
         return scope
     if not await leaves_active_city(db, context, scope.city):

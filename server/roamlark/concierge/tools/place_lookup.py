@@ -204,7 +204,8 @@ async def _find_place(
         place = await find_place(name=short_name, categories=term.categories)
     if place is None or _is_named_after_sight(place, name):
         return None
-    is_strict = lookup.other_names or lookup.is_name_uncertain
+    is_everyday_noun = name.islower() and is_everyday_word(build_name_key(name))
+    is_strict = lookup.other_names or lookup.is_name_uncertain or is_everyday_noun
     return None if is_strict and not await _is_confident_match(db, place, name) else place
 
 

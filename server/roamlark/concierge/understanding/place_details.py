@@ -47,10 +47,10 @@ def extract_place_details(utterance: Utterance) -> PlaceDetails:
     unchecked_matches += utterance.consume_all("unchecked_condition")
     utterance.consume_all("topic_duration")
     terms = [*extract_unlisted_food(utterance), *extract_terms(utterance)]
-    if not location.area:
-        location = replace(location, area=_extract_unmarked_area(utterance, possible_name))
     is_pronoun = any(utterance.find_matches("pronoun_reference"))
     topics = questions.extract_topics(utterance)
+    if not location.area:
+        location = replace(location, area=_extract_unmarked_area(utterance, possible_name))
     other_refinement = utterance.consume_member("refinement", Refinement)
     refinement = comparison or other_refinement
     if is_rejection and not (refinement or position):

@@ -19,7 +19,7 @@ from roamlark.concierge.providers.rule_based import (
     trip_questions,
     trips,
 )
-from roamlark.concierge.providers.rule_based.coverage import list_unmet_demands
+from roamlark.concierge.providers.rule_based.coverage import find_other_topic, list_unmet_demands
 from roamlark.concierge.providers.rule_based.digressions import is_unfounded_digression
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -30,7 +30,6 @@ from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
 from roamlark.concierge.tools.plan_items import MAX_AGENDA_DAY_COUNT, PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
-from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -61,7 +60,7 @@ def list_actions(request: ParsedRequest, state: DialogueState) -> list[Action]:
 
 def _list_fallbacks(request: ParsedRequest, state: DialogueState) -> list[Action]:
     reply = fallback_replies.reply_to_unknown_request(request, state)
-    if fallback_replies.is_unsupported_topic(request):
+    if fallback_replies.is_unsupported_topic(request) or find_other_topic(request):
         return [reply]
     search = searches.guess_keyword_search(request, state)
     if not search and (stop_lookup := trip_questions.guess_stop_lookup(request, state)):
@@ -111,25 +110,6 @@ def _resume_earlier_topic(request: ParsedRequest, state: DialogueState) -> BaseM
     return None
 
 
-def _read_intent(request: ParsedRequest, state: DialogueState) -> Intent | None:
-    """Return None if the evidence for an intent is weak, and the last answer explains the words."""
-    intent, utterance, place = classify_intent(request), request.utterance, request.place
-    match intent, state.last_query:
-        case Intent.FIND_PLACES, TripQuery() | TripLookup():
-            # "Day 2 is a bit museum heavy"
-            is_search = (
-                place.location.is_stated
-                or place.location.wants_nearest
-                or utterance.contains_any("place_context", "place_request")
-            )
-            is_follow_up = (
-                utterance.contains("remark") and bool(place.unparsed_words) and not is_search
-            )
-        case _:
-            is_follow_up = False
-    return None if is_follow_up else intent
-
-
 def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action | None:
     """Return the reading that leaves the fewest demands unmet, and of those the first."""
     readings = []
@@ -140,6 +120,8 @@ def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action
     if not readings:
         return None
     _, action = min(readings, key=lambda reading: reading[0])
+    if isinstance(action, Visit) and find_other_topic(request):
+        return None
     if _is_unexplained_repeat(action, request, state) or is_unfounded_digression(
         action, request, state
     ):
@@ -149,7 +131,7 @@ def _choose_topic_action(request: ParsedRequest, state: DialogueState) -> Action
 
 
 def _iterate_readings(request: ParsedRequest, state: DialogueState) -> Iterator[Action | None]:
-    intent = _read_intent(request, state)
+    intent = classify_intent(request)
     yield _check_request(request, intent)
     yield _explain_masked_value(request, intent, state)
     yield fallback_replies.reply_to_closing(request)

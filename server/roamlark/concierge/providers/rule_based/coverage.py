@@ -10,6 +10,7 @@ from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.plan_items import PlanItemQuery
 from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
@@ -38,6 +39,15 @@ class Demand(StrEnum):
 def list_unmet_demands(request: ParsedRequest, action: BaseModel | Reply) -> set[Demand]:
     demands = _list_demands(request)
     return demands - _list_met_demands(request, action, demands) if demands else demands
+
+
+def find_other_topic(request: ParsedRequest) -> str | None:
+    """Return "ride" or "trip" if the message has a word that no answer about places explains."""
+    if classify_intent(request) not in (None, Intent.FIND_PLACES, Intent.BOOK_TABLE):
+        return None
+    return next(
+        (topic for topic in ("ride", "trip") if request.utterance.contains(f"{topic}_cue")), None
+    )
 
 
 def _list_demands(request: ParsedRequest) -> set[Demand]:

@@ -1,4 +1,4 @@
-"""Keeps a ride or an eSIM in focus unless a message clearly turns to places."""
+"""Keeps a ride, an eSIM or a trip in focus unless a message clearly turns to places."""
 
 from pydantic import BaseModel
 
@@ -25,6 +25,8 @@ def is_unfounded_digression(
 ) -> bool:
     """Whether `action` rests on a stray word, such as "kids" in "the kids watch videos"."""
     place, utterance = request.place, request.utterance
+    if isinstance(action, PlaceSearch) and state.follows_trip_answer and not state.is_mid_message:
+        return _is_remark(request) and not action.is_table_request
     if not isinstance(state.last_query, RideQuery | EsimQuery) or state.is_mid_message:
         return False
     match action:
@@ -37,4 +39,24 @@ def is_unfounded_digression(
             )
         case PlaceLookup(is_name_uncertain=True, name=str(name)):
             return name.islower() and not place.topics
+        case PlaceLookup():
+            # After a ride, "that one" is the ride.
+            reference = place.reference
+            return not (
+                reference.is_specific or reference.description or place.topics or place.terms
+            )
     return False
+
+
+def _is_remark(request: ParsedRequest) -> bool:
+    """Tell "day 2 is a bit museum heavy" from "cheap tapas in El Born"."""
+    place, utterance = request.place, request.utterance
+    is_located = place.location.near or place.location.anchor or place.location.wants_nearest
+    if is_located or utterance.contains_any(
+        "existence_question", "desire", "in_area", *SEARCH_PHRASES
+    ):
+        return False
+    is_question = utterance.contains("question_word")
+    return not is_question and len(place.unparsed_words) + utterance.contains("remark") > len(
+        place.unknown_conditions
+    )

@@ -1,5 +1,6 @@
 """Fixed replies to small talk, and to messages that no tool can answer."""
 
+from roamlark.concierge.providers.rule_based.coverage import find_other_topic
 from roamlark.concierge.providers.rule_based.readings import list_readings
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, quote_conditions
@@ -98,6 +99,9 @@ def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Re
         return get_fixed_reply(name)
     if utterance.contains("off_topic"):
         return get_fixed_reply("off_topic")
+    if find_other_topic(request) == "ride" and not isinstance(state.last_query, RideQuery):
+        has_ride = any(isinstance(query, RideQuery) for query in state.answered_queries)
+        return get_fixed_reply("ride_hint" if has_ride else "new_ride_hint")
     names = [
         item.name for item in request.trip.destinations if is_well_known_destination(item.name)
     ]

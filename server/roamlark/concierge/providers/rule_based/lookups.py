@@ -219,6 +219,9 @@ def _find_chosen_place(request: ParsedRequest, state: DialogueState) -> PlaceLoo
             if place_id
             else _ask_for_place("unknown_position", state)
         )
+    if request.utterance.contains("bare_booking") and isinstance(state.last_query, Visit):
+        is_clear = state.is_place_selected
+        return build_focused_lookup(state) if is_clear else _ask_for_place("unknown_choice", state)
     if request.utterance.contains("described_one") and not request.place.terms:
         return _ask_for_place("unknown_description", state)
     if reference.ranking:

@@ -5,7 +5,7 @@ from functools import partial, reduce
 
 from roamlark.concierge.providers.rule_based.actions import Action, choose_action
 from roamlark.concierge.providers.rule_based.background import add_background
-from roamlark.concierge.providers.rule_based.coverage import list_unmet_demands
+from roamlark.concierge.providers.rule_based.coverage import find_other_topic, list_unmet_demands
 from roamlark.concierge.providers.rule_based.fallback_replies import is_unsupported_topic
 from roamlark.concierge.providers.rule_based.shown_names import resolve_shown_name
 from roamlark.concierge.providers.rule_based.state import DialogueState
@@ -78,7 +78,10 @@ def _separate_background(request: ParsedRequest, state: DialogueState) -> Parsed
     statements = (_read_request(text, state) for text in message.statement_texts)
     merged = reduce(add_background, statements, main)
     action = choose_action(merged, state)
-    return merged if isinstance(action, Visit) or (action and not whole_action) else request
+    # "Already had lunch" is no search for lunch.
+    is_only_statement = not message.request_text and isinstance(whole_action, PlaceSearch)
+    is_better = isinstance(action, Visit) or (action and not whole_action) or is_only_statement
+    return merged if is_better else request
 
 
 def _may_be_about_places(
@@ -132,7 +135,8 @@ def _iterate_understood_clauses(
     for text in split_clauses(request.utterance):
         clause = _read_request(text, state)
         action = choose_action(clause, state)
-        if action and not isinstance(action, Reply):
+        is_other_topic = isinstance(action, Visit) and find_other_topic(request)
+        if action and not (isinstance(action, Reply) or is_other_topic):
             yield clause
 
 

@@ -188,7 +188,7 @@ def _keeps_subject(
     if utterance.contains("new_subject") or (
         utterance.contains("place_request") and not utterance.contains("vague_request")
     ):
-        return is_same_family and place.refinement is not None
+        return new.categories == previous.categories and place.refinement is not None
     if utterance.contains("open_question") and place.terms and not is_same_family:
         return False
     if place.is_indoor and not place.terms:

@@ -180,7 +180,7 @@ def guess_compound_search(request: ParsedRequest, search: PlaceSearch) -> PlaceS
 def _has_other_subject(request: ParsedRequest) -> bool:
     """Whether the words beside the conditions matter, as in "where do people go at night"."""
     words = request.place.unparsed_words
-    is_question = request.utterance.contains("open_question")
+    is_question = request.utterance.contains_any("open_question", "crowds")
     return any(map(is_content_word, words)) or (is_question and bool(words))
 
 

@@ -167,6 +167,8 @@ class DialogueState:
     def find_place_id(self, request: ParsedRequest) -> str | None:
         """Return the place that "the second one", "the museum" or "it" means."""
         reference = request.place.reference
+        if reference.description and reference.description.text in (self.focused_name or ""):
+            return None
         if place_id := self.shown_places.find_place_id(reference, self.looked_up_place_ids):
             return place_id
         position = reference.position

@@ -23,6 +23,7 @@ from roamlark.concierge.tools.place_search_schemas import (
 )
 from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.schedule import Schedule
+from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.gazetteer import is_destination
 from roamlark.concierge.understanding.names import extract_place_name
 from roamlark.concierge.understanding.questions import PlaceReference, QuestionTopic
@@ -153,11 +154,11 @@ def _is_near_last_place(request: ParsedRequest, state: DialogueState) -> bool:
         or (state.is_mid_message and isinstance(state.last_query, PlaceSearch))
     )
     # After a search in Asakusa, or in a city that the user is not in, "there" is that area.
-    search = state.last_query
-    is_area = isinstance(search, PlaceSearch) and (
-        search.location.area or not state.is_user_in_city
+    query = state.last_query
+    is_area = isinstance(query, PlaceSearch) and (query.location.area or not state.is_user_in_city)
+    is_there = utterance.contains("locative") and not (
+        request.place.topics or is_area or isinstance(query, TripQuery)
     )
-    is_there = utterance.contains("locative") and not (request.place.topics or is_area)
     # After a ride or an eSIM, "nearby" is near the user again.
     is_near = is_there or (
         mention.wants_nearest and not isinstance(state.last_query, RideQuery | EsimQuery)
