@@ -110,6 +110,9 @@ async def _resolve_airport(
     # "London airport" means any of London's, including those without the city in their name.
     is_unspecific = split_words(text) - airports.GENERIC_WORDS <= split_words(city.name)
     matches = await find_airports("" if is_unspecific else text, city)
+    if not matches and text.strip():
+        # A sentence without punctuation can run on after the name.
+        matches = await find_airports(text.split()[0], city)
     if len(matches) == 1:
         return build_airport_location(matches[0], text)
     problem = RideProblem.AMBIGUOUS_AIRPORT if matches else RideProblem.NO_AIRPORT

@@ -73,6 +73,10 @@ def extract_date(utterance: Utterance, context: DateContext) -> DateMention | No
         return DateMention(first.text, start, last.start)
     # In "Friday to Monday", said on a Sunday, the next Monday comes before the next Friday.
     end = last.start if last.start > first.start else last.start + timedelta(weeks=1)
+    if _lacks_month(last_match):
+        end = first.start + relativedelta(
+            day=last.start.day, months=last.start.day < first.start.day
+        )
     if not first.start < end <= first.start + MAX_RANGE:
         return first
     text = utterance.get_source((first_match.start(), last_match.end()))
@@ -128,11 +132,16 @@ def _consume_trip_days(
 
 def _get_reference_date(match: Match, context: DateContext) -> date:
     """Return the date to count from. "The 12th" is in the month of a trip that is still ahead."""
-    groups = match.groupdict()
-    lacks_month = groups.get("day") and not groups.get("month") and "month" not in match[0]
-    if lacks_month and context.trip_dates:
+    if _lacks_month(match) and context.trip_dates:
         return max(context.today, context.trip_dates[0].replace(day=1))
     return context.today
+
+
+def _lacks_month(match: Match) -> bool:
+    groups = match.groupdict()
+    return bool(groups.get("day")) and not (
+        groups.get("month") or re.search(r"month|\bday", match[0])
+    )
 
 
 def _find_trip_date(match: Match, start: date, context: DateContext) -> date | None:

@@ -7,14 +7,16 @@ from itertools import compress
 
 from roamlark.concierge.understanding.destinations import find_destination_span
 from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
+from roamlark.concierge.understanding.quantities import WORD_PATTERN
 from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
-from roamlark.concierge.understanding.terms import get_term_pattern
+from roamlark.concierge.understanding.terms import extract_terms, get_term_pattern
 from roamlark.concierge.understanding.utterance import (
     Span,
     Utterance,
     contains_phrase,
     is_common_word,
 )
+from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.cities import find_city
 from roamlark.rides.airports import find_large_airport
 
@@ -100,7 +102,9 @@ def extract_route(utterance: Utterance) -> Route:
     if dropoff and dropoff.text.lower() == "airport" and utterance.contains("airport_pickup"):
         pickup, dropoff = pickup or dropoff, None
     if any(end and end.kind == EndpointKind.HOTEL for end in (pickup, dropoff)):
-        hotel_name = hotel_name or _extract_hotel_area(utterance)
+        hotel_name = hotel_name or _extract_area(utterance, "hotel_apposition")
+    if pickup is None and (name := _extract_area(utterance, "current_area")):
+        pickup = build_endpoint(name)
     city = _extract_city(utterance)
     topics += [topic for topic in RideTopic if utterance.consume_all(f"ride_topic_{topic}")]
     has_name = pickup or dropoff or hotel_name or topics
@@ -115,11 +119,13 @@ def extract_route(utterance: Utterance) -> Route:
         city=city,
         hotel_name=hotel_name,
         lone_name=lone_name,
-        loose_name=_find_loose_name(utterance),
+        loose_name=next(map(utterance.get_source, _list_name_spans(utterance)), None),
         stop_name=stop_name,
         topics=topics,
         unexplained_words=words,
-        has_place_term=get_term_pattern().search(utterance.remaining) is not None,
+        has_place_term=any(
+            item.term.kind != TermKind.FEATURE for item in extract_terms(utterance.copy())
+        ),
         has_unexplained_clause=not set(words).isdisjoint(" ".join(clauses).split()),
     )
 
@@ -149,12 +155,10 @@ def _extract_departure_point(utterance: Utterance) -> Endpoint | None:
     return None if utterance.contains("inbound") else endpoint
 
 
-def _extract_hotel_area(utterance: Utterance) -> str | None:
+def _extract_area(utterance: Utterance, phrase_name: str) -> str | None:
     """Read "our hotel in Bloomsbury", but leave the city of "our hotel in London"."""
-    name = _extract_name(utterance.copy(), "hotel_apposition")
-    return (
-        None if name and is_city_or_country(name) else _extract_name(utterance, "hotel_apposition")
-    )
+    name = _extract_name(utterance.copy(), phrase_name)
+    return None if name and is_city_or_country(name) else _extract_name(utterance, phrase_name)
 
 
 def _extract_endpoints(utterance: Utterance) -> list[Endpoint | None]:
@@ -164,8 +168,10 @@ def _extract_endpoints(utterance: Utterance) -> list[Endpoint | None]:
     pickup_span = _consume_name(utterance, "pickup")
     # The "to" after the pickup outranks others: "when I get to Lisbon, from Rossio to Belém".
     dropoff_span = pickup_span and _consume_name(utterance, "adjacent_dropoff", pickup_span[1] + 1)
-    spans = (pickup_span, dropoff_span or _consume_name(utterance, "dropoff"))
-    names = [utterance.get_source(span) if span else None for span in spans]
+    dropoff_span = dropoff_span or _consume_name(utterance, "dropoff")
+    if dropoff_span and not pickup_span:
+        pickup_span = _consume_origin(utterance, dropoff_span)
+    names = [utterance.get_source(span) if span else None for span in (pickup_span, dropoff_span)]
     if names[1] is None and utterance.contains("ride_request"):
         names[1] = _extract_name(utterance, "implied_dropoff")
     elif names[1] is None:
@@ -181,36 +187,60 @@ def _extract_name(utterance: Utterance, phrase_name: str) -> str | None:
 def _consume_name(utterance: Utterance, phrase_name: str, offset: int | None = None) -> Span | None:
     """Consume the first match, or the one at `offset`, whose `name` group can be a location."""
     for match in utterance.find_matches(phrase_name):
-        span = match.span("name")
-        if offset in (None, match.start()) and _can_be_location(
-            match["name"], utterance.get_source(span)
-        ):
+        span = _trim_name(utterance, match.span("name"))
+        if offset in (None, match.start()) and _can_be_location(utterance, span):
             # A name ends before "an", except that of Hoi An.
             span = max(span, find_destination_span(utterance, span[0], is_destination) or span)
-            utterance.consume_span((match.start(), max(match.end(), span[1])))
+            utterance.consume_span((match.start(), span[1]))
+            utterance.consume_span((match.end("name"), match.end()))
             return span
     return None
 
 
-def _find_loose_name(utterance: Utterance) -> str | None:
-    """Return the first run of unparsed words that are rare, or capitalised within a sentence."""
-    span = None
+def _trim_name(utterance: Utterance, span: Span) -> Span:
+    """End the name before a filler in lower case, as in "what does a taxi to montmartre cost"."""
+    has_content = False
+    for word in WORD_PATTERN.finditer(utterance.remaining, *span):
+        is_filler = is_common_word(word[0]) and not contains_phrase(word[0], "name_part")
+        if has_content and is_filler and utterance.get_source(word.span()).islower():
+            name = re.sub(r"( (and|of|the))* $", "", utterance.remaining[span[0] : word.start()])
+            return span[0], span[0] + len(name)
+        has_content |= not is_common_word(word[0])
+    return span
+
+
+def _consume_origin(utterance: Utterance, dropoff_span: Span) -> Span | None:
+    """Consume the name that precedes "to" in "a van Shinjuku to Asakusa"."""
+    for span in _list_name_spans(utterance):
+        if utterance.normalized[span[1] : dropoff_span[0]] == " to ":
+            utterance.consume_span(span)
+            return span
+    return None
+
+
+def _list_name_spans(utterance: Utterance) -> list[Span]:
+    """Return the runs of unparsed words that are rare, or capitalised within a sentence."""
+    spans: list[Span] = []
     for word in utterance.list_unparsed_words():
-        is_capitalised = word.start() > 0 and utterance.get_source(word.span())[0].isupper()
-        is_name = is_capitalised or not is_everyday_word(word[0])
-        if span and word.start() == span[1] + 1:
-            span = (span[0], word.end()) if is_name else span
-        elif span is None and is_name:
-            span = word.span()
-    return utterance.get_source(span) if span else None
+        is_within_sentence = word.start() > 0 and utterance.normalized[word.start() - 2] != "."
+        is_capitalised = is_within_sentence and utterance.get_source(word.span())[0].isupper()
+        if not is_capitalised and (is_everyday_word(word[0]) or is_known_word(word[0])):
+            continue
+        is_adjacent = spans and spans[-1][1] + 1 == word.start()
+        spans.append((spans.pop()[0] if is_adjacent else word.start(), word.end()))
+    return spans
 
 
-def _can_be_location(normalized_name: str, name: str) -> bool:
+def _can_be_location(utterance: Utterance, span: Span) -> bool:
     """Reject the words after "to" in "going to rain" and "send it to my wife"."""
+    normalized_name, name = utterance.remaining[slice(*span)], utterance.get_source(span)
     words = normalized_name.split()
     if build_endpoint(name).kind or contains_phrase(normalized_name, "anchor_centre"):
         return True
-    if contains_phrase(normalized_name, "lone_companion"):
+    is_verb_phrase = (
+        name.islower() and is_everyday_word(words[0]) and words[1:2] in (["the"], ["my"], ["our"])
+    )
+    if is_verb_phrase or contains_phrase(normalized_name, "lone_companion"):
         return False
     is_vocabulary = (
         len(words) == 1 and is_known_word(words[0]) and not get_term_pattern().search(words[0])
@@ -230,7 +260,7 @@ def _extract_city(utterance: Utterance) -> str | None:
     for match in utterance.find_matches("ride_city"):
         is_known = is_destination if match[0].startswith("in") else is_well_known_destination
         span = find_destination_span(utterance, match.start("name"), is_known)
-        if span and _can_be_location(utterance.remaining[slice(*span)], utterance.get_source(span)):
+        if span and _can_be_location(utterance, span):
             utterance.consume_span(span)
             return utterance.get_source(span)
     return None

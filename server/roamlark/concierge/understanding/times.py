@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import time
 from enum import StrEnum
+from itertools import chain
 
 from roamlark.concierge.tools.schedule import DayPart
 from roamlark.concierge.understanding.quantities import parse_minutes
@@ -15,6 +16,8 @@ from roamlark.concierge.understanding.vocabulary import get_patterns
 MINUTES_BY_FRACTION = {"half": 30, "quarter": 15}
 MORNING_PARTS = (DayPart.BREAKFAST, DayPart.MORNING)
 LAST_NIGHT_HOUR = 4
+MAX_CUE_DISTANCE = 9
+MAX_CUE_DISTANCE_AFTER_COMMA = 3
 
 
 class TimeRole(StrEnum):
@@ -128,11 +131,12 @@ def _consume_ride_hours(utterance: Utterance) -> list[Match]:
     if not utterance.contains_any("ride_noun", "journey_verb"):
         return []
     [hour_pattern] = get_patterns("bare_hour")
-    for match in utterance.find_matches("appointed_hour"):
+    phrase_names = ["appointed_hour", *["ride_hour"] * utterance.contains("ride_noun")]
+    for match in chain.from_iterable(map(utterance.find_matches, phrase_names)):
         if hour := hour_pattern.match(utterance.remaining, match.start("hour")):
             utterance.consume_span(hour.span())
             return [hour]
-    return utterance.consume_all("ride_hour") if utterance.contains("ride_noun") else []
+    return []
 
 
 def _read_time(match: Match, day_part: DayPart | None) -> tuple[time, bool]:
@@ -172,7 +176,10 @@ def _find_role(utterance: Utterance, match: Match, previous_end: int) -> TimeRol
     """`previous_end` is the offset after the preceding time, whose cues do not apply."""
     next_word = utterance.normalized[match.end() :].strip().partition(" ")[0]
     for phrase_name, role in ROLES_BY_NEXT_PHRASE.items():
-        if contains_phrase(next_word, phrase_name):
+        is_name = role == TimeRole.APPOINTMENT and not utterance.has_prefix(
+            match.start(), "article_prefix"
+        )
+        if contains_phrase(next_word, phrase_name) and not is_name:
             return role
     for role in PREFIX_ROLES:
         if utterance.has_prefix(match.start(), f"{role}_time_prefix"):
@@ -186,9 +193,17 @@ def _find_role(utterance: Utterance, match: Match, previous_end: int) -> TimeRol
         if role not in (*PREFIX_ROLES, TimeRole.DEADLINE)
         for pattern in get_patterns(f"{role}_time_cue")
         for cue in pattern.finditer(prefix)
+        if _is_within_reach(prefix[cue.end() :])
     ]
     *_, cue_text, cue_role = max(cues, default=("", None))
     # "A taxi to the airport by 6" gives the arrival, but "leave by 6" gives the departure.
     is_weak_cue = cue_role is None or contains_phrase(cue_text, "ride_noun")
     is_deadline = is_weak_cue and contains_phrase(prefix, "deadline_time_prefix")
     return TimeRole.DEADLINE if is_deadline else cue_role
+
+
+def _is_within_reach(gap: str) -> bool:
+    """Whether a cue applies across `gap`, the words between it and the time."""
+    _, comma, last_clause = gap.rpartition(",")
+    is_other_clause = comma and len(last_clause.split()) > MAX_CUE_DISTANCE_AFTER_COMMA
+    return len(gap.split()) <= MAX_CUE_DISTANCE and not is_other_clause

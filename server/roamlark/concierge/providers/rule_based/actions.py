@@ -66,6 +66,8 @@ def _list_fallbacks(request: ParsedRequest, state: DialogueState) -> list[Action
     if not search and (stop_lookup := trip_questions.guess_stop_lookup(request, state)):
         return [stop_lookup]
     question = lookup_guesses.guess_question_lookup(request, state)
+    if is_unfounded_digression(question, request, state):
+        question = None
     last_actions: list[Action] = list(filter(None, [search, question])) or [reply]
     return [*_list_guesses(request, None, state), *last_actions]
 

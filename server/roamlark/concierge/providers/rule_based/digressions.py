@@ -8,9 +8,12 @@ from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.rides import RideQuery
+from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
+from roamlark.places.categories import Category
 
+VISIT_TOPICS = set(QuestionTopic) - {QuestionTopic.CONTACT, QuestionTopic.BOOKING}
 SEARCH_PHRASES = (
     "place_request",
     "place_noun",
@@ -31,6 +34,8 @@ def is_unfounded_digression(
         return False
     match action:
         case PlaceSearch(is_table_request=False):
+            if Category.DRIVER in action.categories and isinstance(state.last_query, RideQuery):
+                return not utterance.contains("search_request")
             has_subject = place.list_kinds() or place.list_terms(TermKind.FOOD, TermKind.DISH)
             location = place.location
             is_nearby = location.wants_nearest or location.anchor or location.is_near_reference
@@ -40,10 +45,11 @@ def is_unfounded_digression(
         case PlaceLookup(is_name_uncertain=True, name=str(name)):
             return name.islower() and not place.topics
         case PlaceLookup():
-            # After a ride, "that one" is the ride.
+            # After a ride, "that one" and "they" are the car and its provider.
             reference = place.reference
+            is_named = reference.is_specific or (action.name and action.name in utterance.text)
             return not (
-                reference.is_specific or reference.description or place.topics or place.terms
+                is_named or reference.description or VISIT_TOPICS.intersection(place.topics)
             )
     return False
 

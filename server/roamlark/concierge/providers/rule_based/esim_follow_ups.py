@@ -93,7 +93,8 @@ def continue_esim(
 def _has_other_subject(request: ParsedRequest, intent: Intent | None, state: DialogueState) -> bool:
     utterance, place = request.utterance, request.place
     is_listed_place = place.reference.position and state.listed_place_ids
-    is_visit = request.timing.times or request.party_change or is_listed_place
+    has_route = request.route.pickup and request.route.dropoff
+    is_visit = request.timing.times or request.party_change or is_listed_place or has_route
     if state.outline and utterance.contains("whole_trip") and utterance.contains("revision_verb"):
         return True
     is_other_request = intent not in (None, Intent.FIND_PLACES, Intent.PLAN_TRIP)
@@ -123,6 +124,8 @@ def _is_changed(query: EsimQuery, topics: list[EsimTopic], state: DialogueState)
             state.esim_result and query.day_count == state.esim_result.day_count
         ):
             query.day_count = previous.day_count
+        if {EsimTopic.INSTALL, EsimTopic.START}.intersection(topics):
+            query.destinations = previous.destinations
     return query != previous
 
 

@@ -105,14 +105,18 @@ def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Re
     names = [
         item.name for item in request.trip.destinations if is_well_known_destination(item.name)
     ]
-    if names and not (state.follows_trip_answer and state.find_outline(request)):
-        return _ask_about_destination(capitalize_name(names[0]))
-    if not state.problem and (readings := list_readings(request, state)):
-        return Reply(get_fixed_reply("unclear_request").text, readings)
     answer_name = UNKNOWN_ANSWERS_BY_QUERY_TYPE.get(type(state.last_query))
+    # A city or a day in a remark about a ride or an eSIM suggests no trip.
+    is_remark = answer_name and not utterance.contains("bare_name") and not request.day_count
+    if names and not (is_remark or (state.follows_trip_answer and state.find_outline(request))):
+        return _ask_about_destination(capitalize_name(names[0]))
+    if not (state.problem or is_remark) and (readings := list_readings(request, state)):
+        return Reply(get_fixed_reply("unclear_request").text, readings)
     if answer_name and not state.problem and utterance.contains("yes_no_question"):
         return get_fixed_reply(answer_name)
-    is_unrelated = len(request.place.unparsed_words) > MAX_HINT_UNPARSED_WORD_COUNT
+    is_unrelated = (
+        not is_remark and len(request.place.unparsed_words) > MAX_HINT_UNPARSED_WORD_COUNT
+    )
     hint_name = None if is_unrelated else HINTS_BY_QUERY_TYPE.get(type(state.last_query))
     if hint_name and state.problem:
         question = get_fixed_reply(state.problem.problem, subject=state.problem.subject)

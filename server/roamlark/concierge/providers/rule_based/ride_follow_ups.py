@@ -3,7 +3,11 @@
 from dataclasses import replace
 
 from roamlark.concierge.providers.rule_based.bare_numbers import ask_about_bare_number
-from roamlark.concierge.providers.rule_based.ride_history import find_last_ride, is_airport
+from roamlark.concierge.providers.rule_based.ride_history import (
+    find_earlier_ride,
+    find_last_ride,
+    is_airport,
+)
 from roamlark.concierge.providers.rule_based.ride_locations import (
     apply_lone_name,
     find_airport_word,
@@ -72,7 +76,12 @@ def continue_ride(
     if ride is None:
         is_status = RideTopic.STATUS in request.route.topics and utterance.contains("ride_noun")
         return get_fixed_reply("ride_topic_status") if is_status else None
-    if ride is not state.last_query:
+    if utterance.contains("earlier_ride") and (earlier_ride := find_earlier_ride(ride, state)):
+        ride, state = (
+            earlier_ride,
+            replace(state, last_query=earlier_ride, problem=None, ride_quote=None),
+        )
+    elif ride is not state.last_query:
         has_route = request.route.pickup and request.route.dropoff and request.timing.times
         if not (has_route or utterance.contains("ride_resumption")) or (
             state.is_trip_topic and not utterance.contains("ride_noun")
@@ -114,18 +123,24 @@ def _has_change(request: ParsedRequest) -> bool:
 
 def _is_about_ride(request: ParsedRequest, intent: Intent | None) -> bool:
     route, utterance = request.route, request.utterance
-    is_recall = RideTopic.SUMMARY in route.topics or utterance.contains("ride_reference")
-    if intent == Intent.BOOK_RIDE or (is_recall and route.topics and not route.unexplained_words):
+    is_recall = RideTopic.SUMMARY in route.topics or utterance.contains_any(
+        "ride_reference", "ride_noun"
+    )
+    if intent == Intent.BOOK_RIDE or (
+        is_recall
+        and route.topics
+        and len(route.unexplained_words) <= 1
+        and not route.has_place_term
+    ):
         return True
     if intent not in WEAKER_INTENTS or route.has_place_term or _has_other_subject(request):
         return False
     word_count = len(route.unexplained_words)
     if not route.has_unexplained_clause:
         return True
-    if utterance.contains("ride_noun"):
+    is_specific = request.timing.margin_minutes or not GENERAL_TOPICS.issuperset(route.topics)
+    if is_specific or utterance.contains("ride_noun"):
         return word_count <= 2 * MAX_UNEXPLAINED_WORD_COUNT
-    if request.timing.margin_minutes or not GENERAL_TOPICS.issuperset(route.topics):
-        return word_count <= MAX_UNEXPLAINED_WORD_COUNT
     # "How much is the Whitney?" and "wake me at 6" have subjects of their own.
     verbs = {match["word"] for match in utterance.find_matches("leading_word")}
     nouns = {match["word"] for match in utterance.find_matches("introduced_word")}
@@ -153,8 +168,11 @@ def _has_other_subject(request: ParsedRequest) -> bool:
         request.timing.times or RideTopic.MARGIN in route.topics
     )
     is_listed_place = place.reference.position and not (route.pickup or route.dropoff)
-    is_about_place = is_listed_place and RideTopic.CANCELLATION not in route.topics
-    is_search = is_table or place.location.wants_nearest or place.location.anchor == Anchor.USER
+    is_about_place = is_listed_place and {RideTopic.CANCELLATION, RideTopic.BOOKING}.isdisjoint(
+        route.topics
+    )
+    is_nearby = place.location.wants_nearest or place.location.anchor == Anchor.USER
+    is_search = is_table or (is_nearby and not route.pickup)
     return bool(is_search or is_about_entry or is_about_place) or utterance.contains_any(
         *OTHER_SUBJECT_PHRASES
     )

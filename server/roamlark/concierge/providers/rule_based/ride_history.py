@@ -20,6 +20,12 @@ def find_last_ride(state: DialogueState) -> RideQuery | None:
     return query if isinstance(query, RideQuery) else next(reversed(list_rides(state)), None)
 
 
+def find_earlier_ride(ride: RideQuery, state: DialogueState) -> RideQuery | None:
+    """Return the last version of the ride before `ride`."""
+    rides = reversed(list_rides(state))
+    return next((item for item in rides if item.dropoff not in (None, ride.dropoff)), None)
+
+
 def find_named_location(state: DialogueState, kind: RideLocationKind) -> RideLocationInput | None:
     """Return the hotel or airport whose name the user last gave."""
     ends = (end for ride in reversed(list_rides(state)) for end in (ride.dropoff, ride.pickup))

@@ -17,6 +17,8 @@ from roamlark.concierge.tools.rides import (
     StopInput,
 )
 from roamlark.concierge.tools.trip_lookup import TripLookup
+from roamlark.concierge.understanding.destinations import extract_known_destinations
+from roamlark.concierge.understanding.gazetteer import find_well_known_city_name
 from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.questions import extract_position
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -24,6 +26,7 @@ from roamlark.concierge.understanding.routes import (
     Endpoint,
     EndpointKind,
     build_endpoint,
+    is_city_or_country,
 )
 from roamlark.concierge.understanding.spelling import is_known_word
 from roamlark.concierge.understanding.terms import is_generic_name
@@ -61,6 +64,8 @@ def update_route(base: RideQuery, request: ParsedRequest, state: DialogueState) 
     ride.pickup, ride.dropoff = pickup or base.pickup, dropoff or base.dropoff
     ride.dropoff_stop = read_dropoff_stop(request, state) or base.dropoff_stop
     ride.city = route.city or (None if state.is_awaiting_city else base.city)
+    if not (ride.city or state.city_name or is_airport(ride.pickup) or is_airport(ride.dropoff)):
+        ride.city = _find_mentioned_city(request)
     if request.utterance.contains("landing") and not is_airport(ride.pickup):
         ride.pickup = AIRPORT.model_copy(update={"text": _name_city_airport(pickup)})
     if route.hotel_name:
@@ -205,6 +210,15 @@ def _find_shown_place_id(
 
 def _find_city(state: DialogueState) -> City | None:
     return find_city(state.city_name) if state.city_name else None
+
+
+def _find_mentioned_city(request: ParsedRequest) -> str | None:
+    """Return Barcelona for "our cruise leaves Barcelona, we need a car to the port"."""
+    destinations = extract_known_destinations(request.utterance.copy())
+    names = (
+        item.name for item in destinations if item.name.istitle() and is_city_or_country(item.name)
+    )
+    return next(filter(None, map(find_well_known_city_name, names)), None)
 
 
 def _classify_name(name: str, state: DialogueState) -> RideLocationKind:

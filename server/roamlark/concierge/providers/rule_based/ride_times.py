@@ -136,7 +136,7 @@ def _get_first_hour(
     if quote and is_next_leg and quote.pickup_at.date() == date:
         return quote.pickup_at.hour
     if mention is None or date != now.date():
-        return FIRST_HOUR_ON_LATER_DAY
+        return 0 if request.utterance.contains("early_hour") else FIRST_HOUR_ON_LATER_DAY
     is_evening_next = mention.value <= now.time() < mention.resolve(first_hour=12)
     # In the afternoon, "at 2" is tomorrow's 14:00 rather than the coming night.
     is_unlikely_night = (

@@ -229,8 +229,9 @@ def _build_visit_ride(
             else None
         )
         return RideQuery(pickup=place, dropoff=home, schedule=build_following_schedule(schedule))
+    name = request.route.loose_name
     is_elsewhere = utterance.contains_any("flight_cue", "landing", "homeward") or (
-        request.route.loose_name and request.route.loose_name == request.place.possible_name
+        name and (name == request.place.possible_name or not name.islower())
     )
     if not (dropoff.kind == EndpointKind.REFERENCE if dropoff else place and not is_elsewhere):
         return None

@@ -279,6 +279,7 @@ class DialogueState:
             self.shown_places.add_list(places, nearest_place_id=None)
 
     def _record_ride(self, ride: RideQuery, quote: RideQuote) -> None:
+        quote.mark_airports(ride)
         self.ride_quote = quote
         if ride.dropoff and ride.dropoff.place_id in self.place_names_by_id:
             self._select_place(place_id=ride.dropoff.place_id)
