@@ -223,7 +223,7 @@ async def _is_confident_match(db: AsyncSession, place: Place, name: str) -> bool
     place_key, key = build_name_key(place.name), build_name_key(name)
     if place_key == key:
         return True
-    if is_everyday_word(key) and place.quality_score < NOTABLE_SCORE:
+    if name.islower() and is_everyday_word(key) and place.quality_score < NOTABLE_SCORE:
         return False
     is_full_name = " " in key or is_generic_name(place_key.removeprefix(key))
     if place.category not in SIGHT_CATEGORIES and not (place_key.startswith(key) and is_full_name):

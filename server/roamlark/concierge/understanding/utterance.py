@@ -29,6 +29,7 @@ class Utterance:
         self._offsets = [0, *accumulate(len(token.word) + 1 for token in self._tokens)]
         self.normalized = " ".join(token.word for token in self._tokens)
         self.remaining = self.normalized
+        self._results_by_phrase_name: dict[str, bool] = {}
 
     def copy(self) -> Self:
         return copy.copy(self)
@@ -41,7 +42,10 @@ class Utterance:
 
     def contains(self, phrase_name: str) -> bool:
         """Whether the whole message contains the phrase, consumed or not."""
-        return contains_phrase(self.normalized, phrase_name)
+        results = self._results_by_phrase_name
+        if phrase_name not in results:
+            results[phrase_name] = contains_phrase(self.normalized, phrase_name)
+        return results[phrase_name]
 
     def contains_any(self, *phrase_names: str) -> bool:
         return any(map(self.contains, phrase_names))
@@ -79,7 +83,7 @@ class Utterance:
     def discard_phrase(self, phrase_name: str) -> None:
         """Hide the phrase from `contains` and `restore` too. Call it before consuming any word."""
         self.consume_all(phrase_name)
-        self.normalized = self.remaining
+        self.normalized, self._results_by_phrase_name = self.remaining, {}
 
     def has_prefix(self, offset: int, phrase_name: str) -> bool:
         """Whether the sentence before `offset` contains the phrase."""

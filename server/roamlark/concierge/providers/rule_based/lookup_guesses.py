@@ -1,6 +1,7 @@
 """Tries words as the name of a place. If the catalogue has none, the next reading applies."""
 
-from roamlark.concierge.providers.rule_based.lookups import apply_request, build_focused_lookup
+from roamlark.concierge.providers.rule_based.lookup_subjects import build_focused_lookup
+from roamlark.concierge.providers.rule_based.lookups import apply_request
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import MAX_OTHER_NAME_COUNT, PlaceLookup

@@ -7,7 +7,7 @@ from roamlark.concierge.providers.rule_based.comparison_replies import (
     describe_comparison,
     describe_top_place,
 )
-from roamlark.concierge.providers.rule_based.lookups import list_asked_terms
+from roamlark.concierge.providers.rule_based.lookup_subjects import list_asked_terms
 from roamlark.concierge.providers.rule_based.shown_places import list_top_places
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import (
