@@ -24,6 +24,8 @@ from roamlark.trip_planner.scheduling.insertion import (
 from roamlark.trip_planner.scheduling.scoring import DETOUR_COST_PER_METER, score_place
 from roamlark.trip_planner.wording import describe_label, describe_slot, summarize_names
 
+MIN_NON_MEAL_SHARE = 0.3
+
 
 def add_place(itinerary: Itinerary, revision: AddPlace, context: RevisionContext) -> Outcome:
     start_span = revision.start_range.span if revision.start_range else None
@@ -89,7 +91,9 @@ def _add_best_places(
         itinerary = itinerary.replace_day(new_day)
     if not descriptions:
         raise RefusalError(_explain_shortage(itinerary, revision.label))
-    return Outcome(itinerary, " ".join(descriptions), subject=place)
+    return Outcome(
+        itinerary, " ".join(descriptions), subject=place if len(descriptions) == 1 else None
+    )
 
 
 def _insert_best_place(
@@ -111,8 +115,12 @@ def _insert_best_place(
         for place in list_addable_places(itinerary, day, context, label)
         if label or place.roles != MEAL_ROLES
     ]
-    # A label such as "view" means a sight, if any sight has it.
-    choices = [choice for choice in choices if choice[0].is_sight and not start_span] or choices
+    # "View" means a sight and "wine" a bar, although some restaurants have those tags too.
+    other_choices = [choice for choice in choices if choice[0].roles != MEAL_ROLES]
+    if len(other_choices) >= MIN_NON_MEAL_SHARE * len(choices):
+        choices = [
+            choice for choice in choices if choice[0].is_sight and not start_span
+        ] or other_choices
     open_choices = (
         (place, day)
         for place, day in sorted(choices, key=compute_net_score, reverse=True)

@@ -19,7 +19,7 @@ from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
-from roamlark.trip_planner.requests import MAX_PARTY_SIZE, TripPreferences
+from roamlark.trip_planner.requests import MAX_PARTY_SIZE, Pace, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddPlace,
     AddPreferences,
@@ -45,6 +45,8 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
     if request.trip.has_limited_mobility and not request.trip.needs_wheelchair_access:
         yield AddPreferences(has_limited_mobility=True)
         yield ChangePace(direction="slower")
+    elif request.trip.pace == Pace.RELAXED and not utterance.contains("search_cue"):
+        yield ChangePace(direction="slower")
     is_statement = utterance.contains("traveller_statement")
     if not is_statement and (
         len(place.unparsed_words) > MAX_UNPARSED_WORD_COUNT or place.location.is_stated
@@ -55,12 +57,11 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
         return
 
     preferences = update_preferences(TripPreferences(), request)
-    known = state.trip.preferences if state.trip else TripPreferences()
     conditions = AddPreferences(
         exclusions=preferences.exclusions,
         diets=preferences.diets,
         budget=preferences.budget,
-        has_children=preferences.has_children and not known.has_children,
+        has_children=preferences.has_children,
         needs_wheelchair_access=preferences.needs_wheelchair_access,
     )
     is_search = (

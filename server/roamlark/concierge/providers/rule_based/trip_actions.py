@@ -35,7 +35,7 @@ def choose_trip_action(
     utterance, outline = request.utterance, state.outline
     if (
         intent == Intent.FIND_ESIM
-        or utterance.contains("table_request")
+        or utterance.contains_any("table_request", "esim_request")
         or not utterance.normalized
     ):
         return None

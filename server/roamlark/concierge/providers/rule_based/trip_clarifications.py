@@ -64,6 +64,12 @@ def refuse_unsupported_revision(
         return get_fixed_reply("trip_not_booked")
     if state.has_unsaved_draft and intent is None and request.utterance.contains("unknown_taste"):
         return Reply(get_fixed_reply("trip_taste").text, ["Redo day 1", "Redo day 2"])
+    if (
+        state.has_unsaved_draft
+        and intent is None
+        and (request.money_amount or request.utterance.contains("stated_budget"))
+    ):
+        return Reply(get_fixed_reply("trip_budget").text, ["Make it cheaper"])
     if state.outline and request.utterance.contains("trip_deletion"):
         return get_fixed_reply("delete_plan" if state.outline.is_saved else "delete_draft")
     if (
@@ -132,7 +138,12 @@ def ask_about_location(request: ParsedRequest, state: DialogueState) -> Reply | 
     names = request.trip.list_city_names()
     if names and utterance.contains("origin") and not request.timing.is_stated:
         return get_fixed_reply("trip_origin")
-    if len(names) != 1 or request.place.unparsed_words or request.timing.is_stated:
+    if (
+        len(names) != 1
+        or request.place.terms
+        or request.place.unparsed_words
+        or request.timing.is_stated
+    ):
         return None
     if (name := names[0]) in outline.city_names_by_date.values():
         return TripLookup(shows_card=True)

@@ -40,10 +40,7 @@ def read_date_revisions(
     start, end = _read_dates(request, outline, state)
     day_count = (end - (start or dates[0])).days + 1 if end else _read_length(request, state)
     revisions = change_length(day_count - len(dates)) if day_count and day_count > 0 else []
-    is_restated = start == dates[0] and (
-        revisions or request.timing.times or request.timing.day_part
-    )
-    return [*revisions, MoveDates(start_date=start)] if start and not is_restated else revisions
+    return [*revisions, MoveDates(start_date=start)] if start else revisions
 
 
 def ask_about_arrival(
@@ -89,9 +86,7 @@ def _read_length(request: ParsedRequest, state: DialogueState) -> int | None:
     """A length that goes with a place, as in "a day at the beach", is not that of the trip."""
     is_command = request.utterance.contains("stay_change")
     is_plain = not (request.place.terms or request.place.unparsed_words)
-    is_rate = (
-        request.trip.day_count == 1 and request.utterance.contains("every_day") and not is_plain
-    )
+    is_rate = request.trip.day_count == 1 and not request.utterance.contains("single_day_length")
     return (
         read_day_count(request, state)
         if (is_command or is_plain) and not (is_rate or request.utterance.contains("day_number"))
@@ -138,6 +133,9 @@ def _read_dates(
     if mention and mention.end and not utterance.contains("weekend"):
         return mention.start, mention.end
     day = days[0].date if days else (mention.start if mention else None)
+    if not set(request.trip.list_city_names()) <= set(outline.city_names_by_date.values()):
+        # "Leaving Denver on the 12th" is the start of a trip to Tokyo.
+        return (day if utterance.contains("origin") else None), None
     return _read_single_date(request, day, dates) if day else (None, None)
 
 

@@ -44,9 +44,8 @@ def describe_trip(
     ]
     times = {"arrival": query.arrival_time, "departure": query.departure_time}
     journeys = [f"your {name} at {time:%H:%M}" for name, time in times.items() if time]
-    conditions = [*found_names, *_list_preferences(query.preferences), *journeys]
+    conditions = [*found_names, *_list_preferences(_get_stated_preferences(query)), *journeys]
     is_undated = query.is_new_trip and query.start_date == "tomorrow" and not request.timing.date
-    budget_note = "I plan by price level, so I haven’t checked the total against your budget."
     text = join_sentences(
         outcome.summary,
         f"I kept in mind {join_list(conditions)}." if conditions else None,
@@ -54,9 +53,20 @@ def describe_trip(
         *outcome.notes,
         unmet_note,
         "Tell me your dates and I’ll move it." if is_undated else None,
-        budget_note if request.money_amount else None,
+        get_fixed_reply("trip_budget").text if request.money_amount else None,
     )
     return Reply(text, ["Undo", *outcome.suggestions] if query.revisions else outcome.suggestions)
+
+
+def _get_stated_preferences(query: TripQuery) -> TripPreferences:
+    preferences = query.preferences
+    for revision in query.revisions:
+        if isinstance(revision, AddPreferences):
+            changes = revision.model_dump(
+                exclude={"exclusions"}, exclude_defaults=True, by_alias=False
+            )
+            preferences = preferences.model_copy(update=changes)
+    return preferences
 
 
 def _describe_new_exclusions(query: TripQuery) -> str | None:

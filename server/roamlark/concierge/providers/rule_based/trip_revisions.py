@@ -93,6 +93,8 @@ def read_clause(clause: TripClause, state: DialogueState) -> list[Revision]:
         or read_length_difference(utterance)
     ):
         return []
+    if clause.verb == Verb.WISH and utterance.contains("other_wish"):
+        clause = replace(clause, verb=None)
     changes = read_day_revisions(clause, state)
     is_theme = any(isinstance(item, RedoDay) and item.interests for item in changes)
     stop_changes = [] if is_theme else read_stop_revisions(clause, state)
@@ -109,7 +111,9 @@ def read_trip_facts(text: str, state: DialogueState) -> list[Revision]:
     request = parse_request(text, state.local_time.date(), state.outline.list_dates())
     is_party_size = request.bare_number and is_party_topic(state)
     date_revisions = [] if is_party_size else read_date_revisions(request, state.outline, state)
-    return [*date_revisions, *iterate_implied_revisions(request, state)]
+    revisions = [*date_revisions, *iterate_implied_revisions(request, state)]
+    restated_start = MoveDates(start_date=state.outline.list_dates()[0])
+    return [item for item in revisions if item != restated_start] or revisions
 
 
 def _is_about_trip(clause: TripClause, revision: Revision, state: DialogueState) -> bool:
@@ -138,7 +142,7 @@ def _is_about_trip(clause: TripClause, revision: Revision, state: DialogueState)
         case LimitStops() | SwapDays():
             return True
         case ChangePace() | ClearTime() | RedoDay() | RemoveDay():
-            return names_trip or is_on_trip
+            return (names_trip or is_on_trip) and clause.verb != Verb.REJECT
         case AddPreferences():
             return names_trip or clause.is_command
     if any(item.stops and not item.is_pronoun for item in subjects) and not isinstance(

@@ -142,6 +142,8 @@ def _change_known_cities(
         return _ask_for_stay_length(name, direction, day_counts)
     other_counts = {city: count for city, count in day_counts.items() if city != name}
     if utterance.contains("stay_at_start"):
+        if name == next(iter(day_counts)):
+            return Reply(f"The trip already starts in {name}.")
         return _plan_again({name: day_counts[name], **other_counts}, outline, state)
     if utterance.contains("last_city"):
         return _plan_again({**other_counts, name: day_counts[name]}, outline, state)

@@ -185,6 +185,8 @@ def _iterate_changes(
         and (changes := _read_kind_changes(clause, subject, subject.label, days))
     ):
         yield from changes
+    elif clause.verb == Verb.SWAP and _is_substitute(clause, subject):
+        yield _build_addition(clause, subject, days[0], state)
     elif change := _read_resize(clause, subject, state) or _read_move(clause, subject, state):
         yield change
     elif clause.verb in (Verb.REMOVE, Verb.REJECT, Verb.SWAP, Verb.SEEN):
@@ -208,6 +210,12 @@ def _iterate_changes(
             yield removal if is_removal else SwapStop(stop=selector)
     elif _is_addition(clause, subject):
         yield from (_build_addition(clause, subject, day, state) for day in days)
+
+
+def _is_substitute(clause: TripClause, subject: Subject) -> bool:
+    """In "swap the afternoon for shopping", the only subject is the new one."""
+    is_new = not (subject.stops or subject.meal or subject.position)
+    return is_new and clause.utterance.has_prefix(subject.span[0], "substitute_prefix")
 
 
 def _read_kind_changes(

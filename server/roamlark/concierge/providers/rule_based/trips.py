@@ -24,15 +24,28 @@ from roamlark.concierge.tools.trips import (
     Stay,
     TripQuery,
 )
+from roamlark.concierge.understanding.destinations import Destination
 from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb, parse_trip_clauses
 from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
+from roamlark.trip_planner.new_trip import DEFAULT_STAY_DAY_COUNT
 from roamlark.trip_planner.requests import MAX_TRIP_DAY_COUNT, TripPreferences
+from roamlark.trip_planner.wording import describe_count
 
 
 def build_trip_query(request: ParsedRequest, state: DialogueState) -> TripQuery | Reply:
+    names = request.trip.list_city_names()
+    if (
+        len(names) == 2
+        and " or "
+        in request.utterance.normalized[
+            request.trip.destinations[0].span[1] : request.trip.destinations[-1].span[0]
+        ]
+    ):
+        length = describe_count(request.day_count or DEFAULT_STAY_DAY_COUNT, "day")
+        return Reply("Which city shall I plan?", [f"Plan {length} in {name}" for name in names])
     is_answer = state.problem is not None and state.last_query is state.trip
     # "5 days in Rome instead" keeps the dates and conditions of the Rome draft.
     is_draft = state.outline is not None and not state.outline.is_saved
@@ -218,16 +231,22 @@ def _get_start(base: TripQuery, request: ParsedRequest, state: DialogueState) ->
 
 
 def _list_stays(request: ParsedRequest, state: DialogueState) -> list[Stay]:
-    """An area in which the user says they are stands for the city of their position."""
     return [
         Stay(
             destination=item.name,
             day_count=item.day_count and min(item.day_count, MAX_TRIP_DAY_COUNT),
         )
         for item in request.trip.destinations[:MAX_STAY_COUNT]
-        if is_well_known_destination(item.name)
-        or not (
-            state.is_user_in_city
-            and request.utterance.has_prefix(item.span[0], "current_area_prefix")
-        )
+        if not _is_default_city_meant(item, request, state)
     ]
+
+
+def _is_default_city_meant(
+    destination: Destination, request: ParsedRequest, state: DialogueState
+) -> bool:
+    """Whether `destination` is only where the user comes from, or the area that they are in."""
+    offset, utterance = destination.span[0], request.utterance
+    if state.city_name and utterance.has_prefix(offset, "origin_prefix"):
+        return len(request.trip.destinations) == 1
+    is_current_area = state.is_user_in_city and utterance.has_prefix(offset, "current_area_prefix")
+    return is_current_area and not is_well_known_destination(destination.name)
