@@ -125,5 +125,6 @@ def _are_separate_requests(first: ParsedRequest, second: ParsedRequest, separato
         return Intent.PLAN_TRIP not in intents and not is_punctuation
     if first_intent == Intent.PLAN_TRIP and not first.utterance.contains("trip_request"):
         # "I'm flying to Brazil for two weeks" only says where the eSIM or the ride is needed.
-        return not first.utterance.contains("personal_statement") and first_intent != second_intent
+        is_background = first.utterance.contains("personal_statement") or is_punctuation
+        return not is_background and first_intent != second_intent
     return first_intent != second_intent and not second.utterance.contains("existing_booking")

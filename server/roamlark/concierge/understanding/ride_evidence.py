@@ -1,7 +1,12 @@
 """Recognises a request for a ride from its parts, also if it has no word such as "taxi"."""
 
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.routes import Endpoint, EndpointKind, is_city_or_country
+from roamlark.concierge.understanding.routes import (
+    Endpoint,
+    EndpointKind,
+    RideTopic,
+    is_city_or_country,
+)
 from roamlark.concierge.understanding.times import TimeRole
 
 MAX_UNEXPLAINED_WORD_COUNT = 2
@@ -40,7 +45,8 @@ def _describes_journey(request: ParsedRequest) -> bool:
     has_verb = utterance.contains("driving_word") or (
         is_located and utterance.contains("journey_verb")
     )
-    return has_verb and route.dropoff is not None and not route.unexplained_words
+    has_end = route.dropoff is not None or RideTopic.FARE in route.topics
+    return has_verb and has_end and not route.unexplained_words
 
 
 def _is_local_route(ends: list[Endpoint], request: ParsedRequest) -> bool:

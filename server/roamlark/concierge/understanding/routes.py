@@ -245,7 +245,8 @@ def _can_be_location(utterance: Utterance, span: Span) -> bool:
     is_vocabulary = (
         len(words) == 1 and is_known_word(words[0]) and not get_term_pattern().search(words[0])
     )
-    if is_vocabulary or all(is_common_word(word) or word.isdigit() for word in words):
+    is_stray = is_vocabulary and not utterance.has_prefix(span[0], "ride_to_prefix")
+    if is_stray or all(is_common_word(word) or word.isdigit() for word in words):
         return name.istitle() and (is_destination(name) or not is_common_word(words[0]))
     return True
 

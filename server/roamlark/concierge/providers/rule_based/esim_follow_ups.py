@@ -118,6 +118,8 @@ def _has_other_subject(request: ParsedRequest, intent: Intent | None, state: Dia
 def _is_changed(query: EsimQuery, topics: list[EsimTopic], state: DialogueState) -> bool:
     """The amount in "is 5 GB enough for video?" or "can I buy more later?" changes nothing."""
     previous = state.last_query
+    if isinstance(previous, EsimQuery) and topics == [EsimTopic.PURCHASE]:
+        query = query.model_copy(update={"day_count": previous.day_count})
     if isinstance(previous, EsimQuery) and not GENERAL_TOPICS.issuperset(topics):
         query = query.model_copy(update={"min_data_gb": previous.min_data_gb})
         if {EsimTopic.VALIDITY, EsimTopic.START, EsimTopic.TOP_UP}.intersection(topics) or (

@@ -3,6 +3,7 @@
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.tools.esims import (
+    DEFAULT_DAY_COUNT,
     MAX_DATA_GB,
     MAX_DAY_COUNT,
     MAX_DESTINATION_COUNT,
@@ -129,6 +130,9 @@ def _read_day_count(
 def _read_min_data_gb(request: ParsedRequest, result: EsimSearchResult | None) -> float | None:
     place, utterance = request.place, request.utterance
     amounts = [offer.data_gb for offer in result.offers] if result else []
+    if request.data_gb and utterance.contains("daily_amount"):
+        day_count = request.day_count or (result.day_count if result else DEFAULT_DAY_COUNT)
+        return min(request.data_gb * day_count, MAX_DATA_GB)
     if request.data_gb:
         is_too_little = utterance.contains("insufficient_data")
         return request.data_gb + DATA_INCREMENT_GB * is_too_little

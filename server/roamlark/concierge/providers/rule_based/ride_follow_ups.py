@@ -62,7 +62,7 @@ GENERAL_TOPICS = {
     RideTopic.BOOKING,
 }
 # The "later" in "can I change it later?" changes nothing.
-HYPOTHETICAL_TOPICS = {RideTopic.AMENDMENT, RideTopic.CANCELLATION}
+HYPOTHETICAL_TOPICS = {RideTopic.AMENDMENT, RideTopic.CANCELLATION, RideTopic.SUMMARY}
 # A ride that explains all their words, such as "driver" or "book", outranks these.
 WEAKER_INTENTS = (None, Intent.FIND_PLACES, Intent.BOOK_TABLE)
 MAX_UNEXPLAINED_WORD_COUNT = 2

@@ -102,7 +102,10 @@ def _read_time_kind(
 ) -> TimeKind | None:
     """Return None if the new time replaces the last one in its role."""
     utterance = request.utterance
-    if mention.role == TimeRole.ARRIVAL and utterance.contains("inbound"):
+    is_inbound = utterance.contains("inbound") or (
+        is_airport(ride.pickup) and not utterance.contains("required_arrival")
+    )
+    if mention.role == TimeRole.ARRIVAL and is_inbound:
         return "flight_at" if is_airport(ride.pickup) else "pickup_at"
     if mention.role == TimeRole.DEPARTURE and utterance.contains("corrected_departure"):
         return None

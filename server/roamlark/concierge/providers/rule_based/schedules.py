@@ -20,7 +20,7 @@ from roamlark.concierge.tools.schedule import (
     Schedule,
     resolve_day,
 )
-from roamlark.concierge.understanding.dates import DateMention
+from roamlark.concierge.understanding.dates import DateMention, move_weekday
 from roamlark.concierge.understanding.request import ParsedRequest, Refinement
 from roamlark.concierge.understanding.times import (
     PartialTime,
@@ -141,6 +141,9 @@ def read_date(previous: Schedule, request: ParsedRequest, state: DialogueState) 
     if mention.start and mention.is_bare_weekday and (previous_date - today).days >= 7:
         # After "Thursday 20 May", "Friday" is the nearest one to that date.
         return previous_date + dt.timedelta(days=((mention.start - previous_date).days + 3) % 7 - 3)
+    if state.ride_quote and previous.date is None and not state.is_user_in_city:
+        # After a transfer on 12 March, "Saturday" is during that stay.
+        mention = move_weekday(mention, state.ride_quote.pickup_at.date())
     return build_day_input(mention, state)
 
 
