@@ -67,6 +67,7 @@ export const usePlan = (planId) => {
     data: storedPlan,
     error,
     isError,
+    isLoading,
     isPaused,
     refetch,
   } = useQuery({
@@ -78,5 +79,5 @@ export const usePlan = (planId) => {
     () => applyWritesToPlan(storedPlan, planId, pendingWrites),
     [pendingWrites, planId, storedPlan],
   );
-  return { data, error, isError, isPaused, refetch };
+  return { data, error, isError, isLoading, isPaused, refetch };
 };

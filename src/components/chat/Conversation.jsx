@@ -70,6 +70,7 @@ const Conversation = ({ query }) => {
             query={query}
             skeleton={<ThreadSkeleton />}
             errorTitle={t("chat.loadFailed")}
+            fallbackStyle={styles.fallback}
           >
             {() => <ChatWelcome canSend={canSend} onSend={sender.sendText} />}
           </QueryBoundary>
@@ -112,5 +113,6 @@ export default Conversation;
 const styles = StyleSheet.create({
   offlineBanner: { marginVertical: spacing.sm },
   emptyThread: { ...contentColumn, flexGrow: 1, paddingVertical: spacing.sm },
+  fallback: { flexGrow: 1 },
   footer: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.sm },
 });

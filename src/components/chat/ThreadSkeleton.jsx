@@ -11,4 +11,6 @@ const ThreadSkeleton = () => (
 
 export default ThreadSkeleton;
 
-const styles = StyleSheet.create({ question: { alignSelf: "flex-end" } });
+const styles = StyleSheet.create({
+  question: { alignSelf: "flex-end", marginTop: "auto" },
+});

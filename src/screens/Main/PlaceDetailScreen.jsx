@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Button from "@components/Button";
 import EmptyState from "@components/EmptyState";
-import PlaceDetails from "@components/places/PlaceDetails";
-import PlaceDetailsSkeleton from "@components/places/PlaceDetailsSkeleton";
+import FullBleedSkeleton from "@components/FullBleedSkeleton";
+import PlaceDetails, { COVER_FRACTION } from "@components/places/PlaceDetails";
 import QueryBoundary from "@components/QueryBoundary";
 import Screen from "@components/Screen";
 import ScrollContent from "@components/ScrollContent";
@@ -26,7 +26,7 @@ const PlaceDetailScreen = ({ navigation, route }) => {
     );
   }
   if (placeQuery.isFetching) {
-    return <PlaceDetailsSkeleton />;
+    return <FullBleedSkeleton coverFraction={COVER_FRACTION} />;
   }
   return (
     <Screen hasBackButton>

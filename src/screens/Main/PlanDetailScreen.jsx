@@ -3,6 +3,7 @@ import { useAnimatedRef } from "react-native-reanimated";
 import { selectPalette } from "@assets/illustrations";
 import BackButton from "@components/BackButton";
 import FullBleedScreen from "@components/FullBleedScreen";
+import FullBleedSkeleton from "@components/FullBleedSkeleton";
 import PlanContent from "@components/plans/PlanContent";
 import PlanCover from "@components/plans/PlanCover";
 import PlanFallbackScreen from "@components/plans/PlanFallbackScreen";
@@ -19,6 +20,9 @@ const PlanDetailScreen = ({ navigation, route }) => {
   const planQuery = usePlan(planId);
   const plan = planQuery.data;
 
+  if (!plan && planQuery.isLoading) {
+    return <FullBleedSkeleton coverFraction={COVER_FRACTION} />;
+  }
   if (!plan) {
     return <PlanFallbackScreen query={planQuery} />;
   }

@@ -5,12 +5,13 @@ import inputLimits from "@generated/inputLimits.json";
 import BackButton from "@components/BackButton";
 import Banner from "@components/Banner";
 import FullBleedScreen from "@components/FullBleedScreen";
+import FullBleedSkeleton from "@components/FullBleedSkeleton";
 import IconButton from "@components/IconButton";
 import NameSheet from "@components/NameSheet";
 import OfflineBanner from "@components/OfflineBanner";
 import QueryBoundary from "@components/QueryBoundary";
-import Skeleton from "@components/Skeleton";
-import SkeletonRows from "@components/SkeletonRows";
+import Screen from "@components/Screen";
+import ScrollContent from "@components/ScrollContent";
 import BalanceHeader from "@components/stars/BalanceHeader";
 import CompanionScene from "@components/stars/CompanionScene";
 import InteractiveCompanion from "@components/stars/InteractiveCompanion";
@@ -27,15 +28,7 @@ import { useWriteQueue } from "@hooks/useWriteQueue";
 import { isSleepTime } from "@utils/companion";
 
 const CLOCK_INTERVAL_MS = 60_000;
-
-const SKELETON = (
-  <>
-    <Skeleton width="55%" height={44} />
-    <Skeleton height={116} radius="lg" />
-    <Skeleton height={68} radius="lg" />
-    <SkeletonRows rowCount={3} />
-  </>
-);
+const COVER_FRACTION = 0.34;
 
 const StarsScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -44,11 +37,47 @@ const StarsScreen = ({ route }) => {
   const starsQuery = useStars();
   const isNight = isSleepTime(useNow(CLOCK_INTERVAL_MS));
   const [isRenaming, setIsRenaming] = useState(false);
-  const companion = starsQuery.data?.companion;
-  const hasDarkCover = isNight || isDark;
+  const stars = starsQuery.data;
 
-  const renderStars = (stars) => (
-    <>
+  if (starsQuery.isLoading) {
+    return <FullBleedSkeleton coverFraction={COVER_FRACTION} />;
+  }
+  if (!stars) {
+    return (
+      <Screen hasBackButton>
+        <ScrollContent>
+          <QueryBoundary
+            query={starsQuery}
+            errorTitle={t("stars.loadFailed")}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const { companion } = stars;
+  const hasDarkCover = isNight || isDark;
+  return (
+    <FullBleedScreen
+      title={t("stars.title")}
+      coverFraction={COVER_FRACTION}
+      hasDarkCover={hasDarkCover}
+      cover={
+        <CompanionScene palette={hasDarkCover ? "night" : "day"}>
+          <InteractiveCompanion companion={companion} isSleepTime={isNight} />
+        </CompanionScene>
+      }
+      leading={<BackButton variant="onCover" />}
+      trailing={
+        <IconButton
+          label={t("stars.companion.rename")}
+          icon={Pencil}
+          variant="onCover"
+          onPress={() => setIsRenaming(true)}
+        />
+      }
+      onRefresh={starsQuery.refetch}
+    >
       <OfflineBanner message={t("stars.offline")} />
       {route.params?.referralCode && (
         <Banner message={t("stars.referral.existingAccount")} />
@@ -82,41 +111,6 @@ const StarsScreen = ({ route }) => {
           onClose={() => setIsRenaming(false)}
         />
       )}
-    </>
-  );
-
-  return (
-    <FullBleedScreen
-      title={t("stars.title")}
-      coverFraction={0.34}
-      hasDarkCover={hasDarkCover}
-      cover={
-        <CompanionScene palette={hasDarkCover ? "night" : "day"}>
-          {companion && (
-            <InteractiveCompanion companion={companion} isSleepTime={isNight} />
-          )}
-        </CompanionScene>
-      }
-      leading={<BackButton variant="onCover" />}
-      trailing={
-        companion && (
-          <IconButton
-            label={t("stars.companion.rename")}
-            icon={Pencil}
-            variant="onCover"
-            onPress={() => setIsRenaming(true)}
-          />
-        )
-      }
-      onRefresh={starsQuery.refetch}
-    >
-      <QueryBoundary
-        query={starsQuery}
-        skeleton={SKELETON}
-        errorTitle={t("stars.loadFailed")}
-      >
-        {renderStars}
-      </QueryBoundary>
     </FullBleedScreen>
   );
 };

@@ -1,18 +1,18 @@
-import BackButton from "@components/BackButton";
-import FullBleedScreen from "@components/FullBleedScreen";
-import LoadingIndicator from "@components/LoadingIndicator";
-import Skeleton from "@components/Skeleton";
-import SkeletonRows from "@components/SkeletonRows";
 import { useTheme } from "@hooks/useTheme";
-import { COVER_FRACTION } from "./PlaceDetails";
+import BackButton from "./BackButton";
+import FullBleedScreen from "./FullBleedScreen";
+import LoadingIndicator from "./LoadingIndicator";
+import Skeleton from "./Skeleton";
+import SkeletonRows from "./SkeletonRows";
 
-const PlaceDetailsSkeleton = () => {
+/** The loading state of a `FullBleedScreen` whose cover depends on the data. */
+const FullBleedSkeleton = ({ coverFraction }) => {
   const { isDark } = useTheme();
 
   return (
     <FullBleedScreen
       cover={<Skeleton height="100%" />}
-      coverFraction={COVER_FRACTION}
+      coverFraction={coverFraction}
       isTopAligned
       hasDarkCover={isDark}
       leading={<BackButton variant="onCover" />}
@@ -27,4 +27,4 @@ const PlaceDetailsSkeleton = () => {
   );
 };
 
-export default PlaceDetailsSkeleton;
+export default FullBleedSkeleton;
