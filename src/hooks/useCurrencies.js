@@ -4,10 +4,16 @@ import { QUERY_KEYS } from "@api/queryKeys";
 import { listCurrencies } from "@api/services/profileService";
 import { formatCurrencyLabel } from "@utils/formatCurrencyLabel";
 
+const sortByName = (currencies) =>
+  [...currencies].sort((first, second) =>
+    first.name.localeCompare(second.name),
+  );
+
 export const useCurrencies = () =>
   useQuery({
     queryKey: QUERY_KEYS.currencies,
     queryFn: listCurrencies,
+    select: sortByName,
     ...PERSISTED_QUERY_OPTIONS,
   });
 
