@@ -2,12 +2,11 @@ import { expect, test } from "../support/fixtures";
 import { signInByEmail } from "../support/signIn";
 import {
   createLoginWithVisits,
+  GROWTH_DURATION_MS,
   launchAtNearbyPlace,
   NEARBY_PLACE,
   photographReceipt,
 } from "../support/stars";
-
-const GROWTH_DURATION_MS = 1500;
 
 const setTimeOfDay = (server, utcHour) =>
   server.setTime(new Date(new Date().setUTCHours(utcHour)));
@@ -109,6 +108,8 @@ test("check-in and receipt", async ({ app, page, captureScreen }) => {
   await captureScreen("stars-tiles");
 
   await app.getButton(/^Check in/).click();
+  await app.getText("+10 Stars").waitFor();
+  await app.getText("+10 Stars").waitFor({ state: "hidden" });
   await scrollToCenter(app.getText("How were the prices?"));
   await page.getByRole("radio", { name: "Moderate" }).click();
   await captureScreen("stars-price-prompt");

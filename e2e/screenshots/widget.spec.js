@@ -1,6 +1,6 @@
 import { expect, test } from "../support/fixtures";
 import { createLisbonPlan, FRIDAY_MORNING } from "../support/plans";
-import { createLoginWithVisits } from "../support/stars";
+import { createLoginWithVisits, GROWTH_DURATION_MS } from "../support/stars";
 
 const WIDGET_LINK = "Put Pip on your Home Screen";
 
@@ -35,6 +35,7 @@ test("the widget after hatching, on Android", async ({
     controls: { homeScreen: "android" },
   });
   await expect(app.getText("Pip has hatched!")).toBeVisible();
+  await app.page.waitForTimeout(GROWTH_DURATION_MS);
   await captureScreen("widget-celebration");
 
   await app.getButton(WIDGET_LINK).click();

@@ -2,6 +2,9 @@ import { randomUUID } from "node:crypto";
 
 const SECONDS_PER_DAY = 24 * 60 * 60;
 
+/** How long the companion takes to change into its next stage. */
+export const GROWTH_DURATION_MS = 1500;
+
 /** The fake device's default position is 100 m from this place. */
 export const NEARBY_PLACE = {
   id: "sample-lisbon-arco-da-rua-augusta",
