@@ -192,7 +192,7 @@ test("offline, the thread stays while the composer and Retry are disabled", asyn
 
   await setOnline(false);
 
-  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByText("You’re offline")).toBeOnTheScreen();
   expect(screen.getByText("Dinner tonight")).toBeOnTheScreen();
   expect(getComposer()).toBeDisabled();
   expect(getButton("Retry")).toBeDisabled();

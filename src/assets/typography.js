@@ -2,6 +2,8 @@ import { fontFamilies } from "@assets/fonts";
 
 const { regular, medium, bold } = fontFamilies;
 
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: {
     fontFamily: bold,

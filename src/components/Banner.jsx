@@ -3,7 +3,7 @@ import { tones } from "@assets/colors";
 import { radii, spacing } from "@assets/tokens";
 import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useTheme } from "@hooks/useTheme";
-import Icon from "./Icon";
+import FirstLineIcon from "./FirstLineIcon";
 import TextLink from "./TextLink";
 import ThemedText from "./ThemedText";
 import { TONE_ICONS } from "./toneIcons";
@@ -30,7 +30,7 @@ const Banner = ({
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <View style={styles.content}>
-        <Icon source={icon} color={foreground} />
+        <FirstLineIcon source={icon} color={foreground} />
         <View style={styles.text}>
           {Boolean(title) && (
             <ThemedText variant="label" color={isInfo ? "text" : foreground}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { tones } from "@assets/colors";
 import { spacing } from "@assets/tokens";
-import Icon from "./Icon";
+import FirstLineIcon from "./FirstLineIcon";
 import ThemedText from "./ThemedText";
 import { TONE_ICONS } from "./toneIcons";
 
@@ -14,7 +14,7 @@ const Note = ({
   ...viewProps
 }) => (
   <View style={[styles.note, style]} {...viewProps}>
-    <Icon source={icon} size="sm" color={tones[tone].foreground} />
+    <FirstLineIcon source={icon} size="sm" color={tones[tone].foreground} />
     <ThemedText
       variant="caption"
       color={tones[tone].foreground}

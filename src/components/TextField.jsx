@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { sizes, spacing } from "@assets/tokens";
-import { typography } from "@assets/typography";
+import { MAX_FONT_SCALE, typography } from "@assets/typography";
 import { useTheme } from "@hooks/useTheme";
 import Field from "./Field";
 import FieldFrame from "./FieldFrame";
@@ -55,7 +55,7 @@ const TextField = ({
           aria-label={label}
           value={typedText ?? value}
           editable={!disabled}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           onChangeText={handleChangeText}
           onFocus={handleFocus}

@@ -1,5 +1,5 @@
 import { Text } from "react-native";
-import { typography } from "@assets/typography";
+import { MAX_FONT_SCALE, typography } from "@assets/typography";
 import { useTheme } from "@hooks/useTheme";
 
 /** `variant` names an entry of `typography`, and `color` one of the theme's colours. */
@@ -13,7 +13,7 @@ const ThemedText = ({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

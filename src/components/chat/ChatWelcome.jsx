@@ -36,11 +36,8 @@ const ChatWelcome = ({ canSend, onSend }) => {
             {t("chat.welcome.message")}
           </ThemedText>
         </View>
-        {!isLandscapePhone && (
-          <Illustration
-            name="stage-3-fledgling"
-            width={hasLargeText || isShort ? 96 : 160}
-          />
+        {!isLandscapePhone && !hasLargeText && (
+          <Illustration name="stage-3-fledgling" width={isShort ? 96 : 160} />
         )}
       </View>
       <View style={styles.starters}>

@@ -3,7 +3,7 @@ import { useImperativeHandle, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, TextInput, View } from "react-native";
 import { radii, sizes, spacing } from "@assets/tokens";
-import { typography } from "@assets/typography";
+import { MAX_FONT_SCALE, typography } from "@assets/typography";
 import ErrorBanner from "@components/ErrorBanner";
 import IconButton from "@components/IconButton";
 import { useBreakpoint } from "@hooks/useBreakpoint";
@@ -85,7 +85,7 @@ const Composer = ({ ref, canSend, onSend }) => {
             aria-label={t("chat.composer.label")}
             placeholder={hasLargeText ? t("chat.composer.label") : hint}
             placeholderTextColor={colors.textSecondary}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             editable={isOnline}
             value={draft}
             onChangeText={replaceText}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import ConfirmSheet from "@components/ConfirmSheet";
-import Icon from "@components/Icon";
+import FirstLineIcon from "@components/FirstLineIcon";
 import ThemedText from "@components/ThemedText";
 import { useGrantConsent } from "@hooks/useConsents";
 
@@ -30,7 +30,7 @@ const ConsentSheet = ({
       {children}
       {[...facts, revocationFact].map(({ icon, text }) => (
         <View key={text} style={styles.fact}>
-          <Icon source={icon} color="link" />
+          <FirstLineIcon source={icon} color="link" />
           <ThemedText variant="bodySmall" style={styles.factText}>
             {text}
           </ThemedText>

@@ -13,6 +13,7 @@ import FullBleedScreen from "@components/FullBleedScreen";
 import Heading from "@components/Heading";
 import OptionRow from "@components/OptionRow";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useInvitationAnswer } from "@hooks/useInvitation";
 import { useProfile } from "@hooks/useProfile";
 import { joinFacts } from "@utils/placeText";
@@ -26,6 +27,8 @@ const InvitationForm = ({ token, invitation, onAnswered }) => {
   const { plan, invitees, suggestedGuestId } = invitation;
   const [guestId, setGuestId] = useState(null);
   const answer = useInvitationAnswer(token);
+  const { isShort, hasLargeText } = useBreakpoint();
+  const standardCoverFraction = invitees.length > 0 ? 0.3 : 0.42;
 
   const getAnswerProps = (rsvp) => ({
     isLoading: answer.isPending && answer.variables.rsvp === rsvp,
@@ -67,7 +70,7 @@ const InvitationForm = ({ token, invitation, onAnswered }) => {
       cover={<PlanCover plan={plan} style={styles.cover} />}
       hasDarkCover={selectPalette(plan.id) === "night"}
       leading={<BackButton variant="onCover" />}
-      coverFraction={invitees.length > 0 ? 0.3 : 0.42}
+      coverFraction={isShort || hasLargeText ? 0.22 : standardCoverFraction}
       footer={footer}
     >
       <View style={styles.titles}>

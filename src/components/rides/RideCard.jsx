@@ -23,10 +23,10 @@ const selectPaletteForTime = (isoDateTime) =>
   )[1];
 
 const RideCard = ({ ride }) => {
-  const { isLandscapePhone } = useBreakpoint();
+  const { isShort } = useBreakpoint();
   const state = useRideState(ride);
   // With both a cover and a banner, the buttons would be off a phone's screen.
-  const hasCover = !isLandscapePhone && !hasStateBanner(state);
+  const hasCover = !isShort && !hasStateBanner(state);
 
   return (
     <Card elevation="raised">

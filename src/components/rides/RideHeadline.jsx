@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/tokens";
 import ThemedText from "@components/ThemedText";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useThemedStyles } from "@hooks/useTheme";
 import { formatCalendarDate, formatClockTime } from "@utils/dates";
 import { joinFacts } from "@utils/placeText";
@@ -21,10 +22,12 @@ const describeEstimate = (t, { estimate, durationMinutes, providerName }) => {
 const RideHeadline = ({ ride }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const { hasLargeText } = useBreakpoint();
+  const timeAlignment = hasLargeText ? "left" : "right";
 
   return (
-    <View style={styles.headline}>
-      <View accessible style={styles.fare}>
+    <View style={[styles.headline, !hasLargeText && styles.row]}>
+      <View accessible style={!hasLargeText && styles.fare}>
         <ThemedText variant="title2">
           {ride.estimate?.text ?? t("rides.fare.none")}
         </ThemedText>
@@ -33,10 +36,14 @@ const RideHeadline = ({ ride }) => {
         </ThemedText>
       </View>
       <View accessible>
-        <ThemedText variant="title2" align="right">
+        <ThemedText variant="title2" align={timeAlignment}>
           {formatClockTime(ride.pickupAt)}
         </ThemedText>
-        <ThemedText variant="bodySmall" color="textSecondary" align="right">
+        <ThemedText
+          variant="bodySmall"
+          color="textSecondary"
+          align={timeAlignment}
+        >
           {formatCalendarDate(ride.pickupAt)}
         </ThemedText>
       </View>
@@ -49,11 +56,11 @@ export default RideHeadline;
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     headline: {
-      flexDirection: "row",
       gap: spacing.md,
       paddingBottom: spacing.md,
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
+    row: { flexDirection: "row" },
     fare: { flex: 1 },
   });

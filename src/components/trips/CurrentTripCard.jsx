@@ -29,7 +29,7 @@ const STATUS_ICONS = {
 
 const CurrentTripCard = ({ trip }) => {
   const { t } = useTranslation();
-  const { isLandscapePhone } = useBreakpoint();
+  const { isShort } = useBreakpoint();
   const statusProps = {
     icon: STATUS_ICONS[trip.status],
     label: t(`trips.status.${trip.status}`),
@@ -41,14 +41,14 @@ const CurrentTripCard = ({ trip }) => {
 
   return (
     <Card elevation="raised">
-      {!isLandscapePhone && (
+      {!isShort && (
         <Cover scene={getDestinationScene(trip.city)} style={styles.cover}>
           <Badge tone="onCover" {...statusProps} />
         </Cover>
       )}
       <View style={styles.body}>
         <View style={styles.summary}>
-          {isLandscapePhone && <Badge tone="info" {...statusProps} />}
+          {isShort && <Badge tone="info" {...statusProps} />}
           <Heading variant="title2">{trip.title}</Heading>
           <ThemedText variant="bodySmall" color="textSecondary">
             {joinFacts([

@@ -32,9 +32,6 @@ const WidgetScreen = () => {
         <QueryBoundary query={snapshotQuery}>
           {(snapshot) => <HomeScreenPreview snapshot={snapshot} />}
         </QueryBoundary>
-        <ThemedText color="textSecondary">
-          {t("stars.widget.message")}
-        </ThemedText>
         {platform === "android" && (
           <Button
             label={t("stars.widget.pin")}
@@ -42,6 +39,9 @@ const WidgetScreen = () => {
             onPress={requestPin}
           />
         )}
+        <ThemedText color="textSecondary">
+          {t("stars.widget.message")}
+        </ThemedText>
         <WidgetSteps platform={platform} />
         <ListItem
           title={t(`stars.widget.${platform}.shortcutTitle`)}
