@@ -20,8 +20,8 @@ from roamlark.concierge.context import TurnContext, load_turn_context
 from roamlark.concierge.models import Message, MessageRole, MessageStatus
 from roamlark.concierge.schemas import MAX_MESSAGE_LENGTH, MessageCreate
 from roamlark.concierge.tools.base import MAX_ROUND_COUNT
-from roamlark.concierge.tools.locations import get_local_position
 from roamlark.concierge.tools.registry import list_tool_definitions, run_tool_call
+from roamlark.concierge.tools.scopes import get_local_position
 from roamlark.consents.service import require_ai_consent
 from roamlark.core.runtime import Runtime
 from roamlark.core.schemas import UNSTORABLE_CHARACTER_PATTERN

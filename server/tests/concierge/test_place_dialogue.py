@@ -8,6 +8,7 @@ from roamlark.adapters.ai import PastTurn, ToolCall, ToolResult
 from roamlark.concierge.providers.rule_based.actions import list_actions
 from roamlark.concierge.providers.rule_based.requests import list_requests
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.state_updates import record_turn
 from roamlark.concierge.providers.rule_based.wording import get_fixed_reply
 from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
@@ -41,7 +42,7 @@ def list_answers(*texts):
     """Return the last action of each request in the last text. The earlier texts are searches."""
     state = DialogueState(START_TIME, city_name="Rome")
     for text in texts[:-1]:
-        state.record_turn(build_search_turn(text, state))
+        record_turn(state, build_search_turn(text, state))
     return [list_actions(request, state)[-1] for request in list_requests(texts[-1], state)]
 
 

@@ -8,8 +8,8 @@ from pydantic import BaseModel, Field
 
 from roamlark.concierge.card_references import PlacesReference
 from roamlark.concierge.context import TurnContext
-from roamlark.concierge.tools.locations import get_local_position
 from roamlark.concierge.tools.schedule import Moment
+from roamlark.concierge.tools.scopes import get_local_position
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.places.categories import Category
 from roamlark.places.hours import OpenState, get_open_state, list_open_intervals

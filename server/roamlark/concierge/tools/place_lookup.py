@@ -8,14 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import NameText, ProblemCode, ToolProblemError
-from roamlark.concierge.tools.locations import (
-    MAX_LOCAL_DISTANCE_METERS,
-    Location,
-    Scope,
-    get_local_position,
-    leaves_active_city,
-    resolve_scope,
-)
+from roamlark.concierge.tools.locations import Location, resolve_scope
+from roamlark.concierge.tools.named_areas import leaves_active_city
 from roamlark.concierge.tools.place_facts import (
     PlaceFacts,
     add_places_card,
@@ -28,6 +22,7 @@ from roamlark.concierge.tools.place_matches import RESULT_COUNT
 from roamlark.concierge.tools.place_search_schemas import Categories, Visit
 from roamlark.concierge.tools.plan_defaults import add_arrival_date
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
+from roamlark.concierge.tools.scopes import MAX_LOCAL_DISTANCE_METERS, Scope, get_local_position
 from roamlark.concierge.understanding.spelling import is_everyday_word
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.core.geometry import HasCoordinates, compute_distance_meters

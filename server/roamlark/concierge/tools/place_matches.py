@@ -4,10 +4,10 @@ from collections.abc import Iterator, Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roamlark.concierge.tools.locations import MAX_LOCAL_DISTANCE_METERS, Scope
 from roamlark.concierge.tools.place_facts import get_visit_duration, get_visit_state
 from roamlark.concierge.tools.place_search_schemas import Condition, PlaceSearch
 from roamlark.concierge.tools.schedule import Moment
+from roamlark.concierge.tools.scopes import MAX_LOCAL_DISTANCE_METERS, Scope
 from roamlark.concierge.understanding.vocabulary.terms import DIET_TAGS
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.places import search as catalogue

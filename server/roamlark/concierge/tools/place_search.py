@@ -6,12 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamlark.concierge.context import TurnContext
 from roamlark.concierge.tools.base import ProblemCode, ToolProblemError
 from roamlark.concierge.tools.destinations import require_coverage
-from roamlark.concierge.tools.locations import (
-    Scope,
-    build_city_scope,
-    get_local_position,
-    resolve_scope,
-)
+from roamlark.concierge.tools.locations import resolve_scope
 from roamlark.concierge.tools.place_facts import (
     add_places_card,
     build_place_facts,
@@ -26,6 +21,7 @@ from roamlark.concierge.tools.plan_defaults import (
     select_trip_day,
 )
 from roamlark.concierge.tools.schedule import Moment, resolve_schedule
+from roamlark.concierge.tools.scopes import Scope, build_city_scope, get_local_position
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.places import search as catalogue
 from roamlark.places.categories import Category

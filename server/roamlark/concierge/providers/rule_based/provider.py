@@ -12,6 +12,7 @@ from roamlark.concierge.providers.rule_based.actions import Action, list_actions
 from roamlark.concierge.providers.rule_based.replies import describe_result
 from roamlark.concierge.providers.rule_based.requests import list_requests
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.state_updates import record_result, record_turn
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.settings import BUILT_IN_RECIPIENT
 from roamlark.concierge.tools.base import MAX_ROUND_COUNT, ProblemCode
@@ -46,7 +47,7 @@ def _complete_turn(conversation: Conversation) -> Completion:
         last_reply_text=conversation.history[-1].reply_text if conversation.history else None,
     )
     for turn in conversation.history:
-        state.record_turn(turn)
+        record_turn(state, turn)
 
     replies = []
     results = chain.from_iterable(tool_round.results for tool_round in conversation.rounds)
@@ -79,7 +80,7 @@ def _answer_request(
         if isinstance(action, Reply) or (result := next(results, None)) is None:
             return action
         reply = describe_result(request, action, result.content, state)
-        state.record_result(result)
+        record_result(state, result)
         if not _is_unknown_name(action, result.content):
             break
     return reply

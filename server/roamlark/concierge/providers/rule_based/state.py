@@ -1,27 +1,22 @@
 from dataclasses import dataclass, field, replace
 from datetime import date, datetime
-from typing import Any, Self
+from typing import Self
 
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 
-from roamlark.adapters.ai import PastTurn, ToolResult, TripOutline
+from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.shown_places import ShownPlaces
 from roamlark.concierge.tools.base import Problem, ProblemCode
 from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
-from roamlark.concierge.tools.locations import Anchor
-from roamlark.concierge.tools.place_facts import PlaceFacts
-from roamlark.concierge.tools.place_lookup import PlaceLookup, PlaceLookupResult
+from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_matches import NEED_TAGS
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
-from roamlark.concierge.tools.plan_items import Agenda, PlanItemQuery
-from roamlark.concierge.tools.registry import TOOLS_BY_NAME
 from roamlark.concierge.tools.rides import RideQuery, RideQuote
-from roamlark.concierge.tools.trip_lookup import TripFacts, TripLookup
-from roamlark.concierge.tools.trips import TripOutcome, TripQuery
+from roamlark.concierge.tools.trip_lookup import TripLookup
+from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.terms import extract_terms
 from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH, Utterance
-from roamlark.rides.quote_schemas import RideLocationKind
 
 CITY_PROBLEMS = {
     ProblemCode.CITY_REQUIRED,
@@ -177,142 +172,3 @@ class DialogueState:
     def find_place_name(self, request: ParsedRequest) -> str | None:
         place_id = self.find_place_id(request)
         return self.place_names_by_id[place_id][:MAX_NAME_LENGTH] if place_id else None
-
-    def record_turn(self, turn: PastTurn) -> None:
-        self.past_texts.append(turn.user_text)
-        for result in turn.tool_results:
-            self.record_result(result)
-        if not turn.tool_results:
-            self._return_to_ride(turn.user_text)
-            return
-        is_lookup = isinstance(self.last_query, PlaceLookup)
-        self.question_texts = [*self.question_texts, turn.user_text] if is_lookup else []
-
-    def record_result(self, result: ToolResult) -> None:
-        content = result.content
-        try:
-            arguments_type = TOOLS_BY_NAME[result.call.name].arguments_type
-            arguments = arguments_type.model_validate_json(result.call.arguments)
-        except (KeyError, ValidationError):
-            # The call was invalid, or was stored by a release with other tools.
-            return
-        if (
-            isinstance(arguments, PlaceLookup)
-            and content.get("problem") == ProblemCode.PLACE_NOT_FOUND
-        ):
-            if not arguments.is_name_uncertain:
-                self._select_place(name=arguments.name)
-            if arguments.is_name_uncertain or not arguments.is_table_request:
-                return
-        if isinstance(arguments, PlaceSearch) and arguments.location.is_area_uncertain:
-            if content.get("problem") in CITY_PROBLEMS:
-                return
-            arguments.location.is_area_uncertain = False
-        self.last_query = arguments
-        self.problem = Problem.model_validate(content) if "problem" in content else None
-        if self.problem is None:
-            self.answered_queries.append(arguments)
-        if not isinstance(arguments, PlaceLookup):
-            self.is_trip_topic = isinstance(arguments, TripQuery | TripLookup)
-            self.discussed_date = None
-        self._record_content(content)
-
-    def _return_to_ride(self, text: str) -> None:
-        """A question about "the car" calls no tool, but makes that ride the topic again."""
-        rides = [query for query in self.answered_queries if isinstance(query, RideQuery)]
-        is_elsewhere = rides and not isinstance(self.last_query, RideQuery)
-        if is_elsewhere and Utterance(text).contains("ride_reference"):
-            self.last_query, self.problem, self.is_trip_topic = rides[-1], None, False
-
-    def _record_content(self, content: dict[str, Any]) -> None:
-        match self.last_query:
-            case PlaceSearch() as search:
-                self.search = search
-                self._record_search(search, content)
-            case PlaceLookup() if not self.problem:
-                self._record_lookup(PlaceLookupResult(**content))
-            case RideQuery() as ride if not self.problem:
-                self._record_ride(ride, RideQuote(**content))
-            case PlanItemQuery() if not self.problem:
-                agenda = Agenda(**content)
-                self.discussed_date = agenda.date
-                # The reply names the first item that has a time, which the hotel does not.
-                items = sorted(agenda.items, key=lambda item: item.time is None)
-                self._set_listed_places(
-                    {item.place_id: str(item.place_name) for item in items if item.place_id}
-                )
-            case EsimQuery() if content.get("offers"):
-                self.esim_result = EsimSearchResult(**content)
-            case TripLookup() as lookup if not self.problem:
-                self._record_trip_facts(lookup, TripFacts(**content))
-            case TripQuery() as query:
-                self._record_trip(query, None if self.problem else TripOutcome(**content))
-
-    def _record_search(self, search: PlaceSearch, content: dict[str, Any]) -> None:
-        location, unresolved_name = search.location, content.get("unresolved_location")
-        if unresolved_name == location.near:
-            location.near = None
-        if unresolved_name == location.area:
-            location.area = None
-        if unresolved_name and location.anchor == Anchor.HOTEL:
-            location.anchor = None
-        places = list(map(PlaceFacts.model_validate, content.get("places", [])))
-        if not (places or search.excluded_place_ids or self.problem):
-            self._select_place()
-        self._set_listed_places({place.id: place.name for place in places})
-        self.shown_places.add_list(places, nearest_place_id=content.get("nearest_place_id"))
-
-    def _record_lookup(self, result: PlaceLookupResult) -> None:
-        places = [item.place for item in [result, *result.others]]
-        names_by_id = {place.id: place.name for place in places}
-        self.place_names_by_id |= names_by_id
-        self.shown_places.add_places(places)
-        if result.others and list(names_by_id) == self.listed_place_ids:
-            return
-        earlier_ids = [item for item in self.looked_up_place_ids if item not in names_by_id]
-        self.looked_up_place_ids = [*earlier_ids, *names_by_id]
-        self._select_place(place_id=result.place.id)
-        if result.place.id not in self.listed_place_ids:
-            self.shown_places.add_named_place(result.place)
-        if result.others:
-            self._set_listed_places(names_by_id)
-            self.shown_places.add_list(places, nearest_place_id=None)
-
-    def _record_ride(self, ride: RideQuery, quote: RideQuote) -> None:
-        quote.mark_airports(ride)
-        self.ride_quote = quote
-        if ride.dropoff and ride.dropoff.place_id in self.place_names_by_id:
-            self._select_place(place_id=ride.dropoff.place_id)
-        elif ride.dropoff and ride.dropoff.kind == RideLocationKind.TEXT:
-            self._select_place(name=quote.dropoff[:MAX_NAME_LENGTH])
-
-    def _select_place(self, *, place_id: str | None = None, name: str | None = None) -> None:
-        self.focused_place_id, self.focused_name = place_id, name
-        self.is_place_selected = bool(place_id or name)
-
-    def _record_trip_facts(self, lookup: TripLookup, facts: TripFacts) -> None:
-        dates = [day.date for day in facts.days if lookup.date or day.stops]
-        self.discussed_date = dates[0] if len(dates) == 1 else None
-        self._select_place()
-        self._set_listed_places({stop.place_id: stop.name for stop in facts.stops})
-
-    def _record_trip(self, query: TripQuery, outcome: TripOutcome | None) -> None:
-        self._select_place()
-        if query.is_new_trip:
-            self.trip = query
-        self.is_revision_refused = outcome is None or outcome.day_count is None
-        if outcome is None or self.is_revision_refused:
-            return
-        self._set_listed_places(outcome.place_names_by_id)
-        field_names = ["day_count", "start_date"]
-        if not query.is_new_trip:
-            field_names += ["stays", "preferences"]
-        changes = {name: getattr(outcome, name) for name in field_names}
-        self.trip = (self.trip or TripQuery()).model_copy(update=changes)
-
-    def _set_listed_places(self, names_by_id: dict[str, str]) -> None:
-        if names_by_id:
-            self.place_names_by_id |= names_by_id
-            self.listed_place_ids = list(names_by_id)
-            self.focused_place_id, self.focused_name = self.listed_place_ids[0], None
-            self.is_place_selected = len(names_by_id) == 1
