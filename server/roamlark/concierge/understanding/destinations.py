@@ -161,7 +161,14 @@ def _match_destination(utterance: Utterance, first_word: Match) -> Span | None:
 def _extract_unknown_destination(utterance: Utterance) -> list[Destination]:
     for match in utterance.find_matches("destination"):
         is_verb = contains_phrase(match["name"].split()[0], "ride_verb")
-        if not (is_verb or is_generic_name(match["name"]) or match["name"].endswith("ing")):
+        words = match["name"].split()
+        is_everyday = len(words) > 1 and all(map(is_everyday_word, words))
+        if not (
+            is_verb
+            or (is_everyday and utterance.get_source(match.span()).islower())
+            or is_generic_name(match["name"])
+            or match["name"].endswith("ing")
+        ):
             utterance.consume_span(match.span())
             return [Destination(utterance.get_source(match.span("name")), match.span("name"))]
     return []

@@ -15,6 +15,7 @@ from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_
 from roamlark.concierge.understanding.trip_subjects import get_label
 from roamlark.concierge.understanding.utterance import Match, Span, Utterance
 from roamlark.concierge.understanding.vocabulary.terms import Term, get_terms_by_phrase
+from roamlark.places.cities import find_city, list_named_entries
 
 NAME_CONNECTORS = frozenset(
     ["the", "of", "and", "de", "da", "do", "dos", "del", "di", "la", ",", "-", "."]
@@ -101,7 +102,8 @@ def _is_distinctive(
     if len(named_words) > 1 and (is_whole or "/" in text):
         return True
     has_article = utterance.has_prefix(span[0], "known_stop_prefix")
-    is_city = find_well_known_city_name(text) and not (has_article or is_whole)
+    is_district = find_city(text) not in list_named_entries(text)
+    is_city = find_well_known_city_name(text) and not (is_district or has_article or is_whole)
     # "The cathedral" is Porto Cathedral, but "the museum" may be any museum.
     is_generic = is_generic_name(text) and not (
         has_article and _find_term(text) and text not in stop.labels

@@ -6,6 +6,7 @@ from roamlark.concierge.providers.rule_based.trip_references import list_clauses
 from roamlark.concierge.providers.rule_based.trip_replies import describe_unmet_conditions
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, join_sentences
 from roamlark.concierge.tools.trip_lookup import TripLookup
+from roamlark.concierge.understanding.destinations import is_near_city
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import Verb
@@ -136,6 +137,11 @@ def ask_about_location(request: ParsedRequest, state: DialogueState) -> Reply | 
             [f"Hotels near {area}"],
         )
     names = request.trip.list_city_names()
+    city_names = outline.city_names_by_date.values()
+    if any(
+        is_near_city(item.name, city_names) for item in request.trip.destinations
+    ) or utterance.contains("ride_noun"):
+        return None
     if names and utterance.contains("origin") and not request.timing.is_stated:
         return get_fixed_reply("trip_origin")
     if (
@@ -145,7 +151,7 @@ def ask_about_location(request: ParsedRequest, state: DialogueState) -> Reply | 
         or request.timing.is_stated
     ):
         return None
-    if (name := names[0]) in outline.city_names_by_date.values():
+    if (name := names[0]) in city_names:
         return TripLookup(shows_card=True)
     options = [f"{name} instead", f"Add 2 days in {name}", f"Things to see in {name}"]
     return Reply(f"What would you like to do about {name}?", options)

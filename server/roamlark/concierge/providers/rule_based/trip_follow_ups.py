@@ -8,6 +8,7 @@ from roamlark.concierge.providers.rule_based.trip_references import (
     list_clauses,
     list_last_revisions,
 )
+from roamlark.concierge.providers.rule_based.trip_stop_revisions import NON_STOP_LABELS
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -50,7 +51,12 @@ def amend_last_revision(request: ParsedRequest, state: DialogueState) -> TripQue
     is_correction = utterance.contains("corrected_revision")
     is_linked = is_correction or utterance.contains("repeated_revision")
     dates = [date for clause in clauses for date in clause.dates]
-    subjects = [item for clause in clauses for item in clause.subjects if not item.is_pronoun]
+    subjects = [
+        item
+        for clause in clauses
+        for item in clause.subjects
+        if not item.is_pronoun and item.label not in NON_STOP_LABELS
+    ]
     if has_own_request or not (dates or subjects):
         return None
     if not (is_linked or (state.is_revision_refused and (not subjects or subjects[0].stops))):

@@ -54,7 +54,9 @@ def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClaus
                 anchor=next(iter(anchors), None),
             )
         )
-        known_subjects = (item for item in clauses[-1].subjects if item.stops or not item.name)
+        known_subjects = (
+            item for item in clauses[-1].subjects if clause.verb or item.stops or not item.name
+        )
         referent = next(known_subjects, referent)
     return clauses
 
@@ -135,7 +137,7 @@ def _infer_verb(clause: TripClause, state: DialogueState) -> Verb | None:
     )
     has_sight = any(item.name and not item.is_pronoun for item in clause.subjects[:1])
     is_other = clause.is_question or clause.utterance.contains_any(
-        "stop_remark", "personal_statement", "nearby_word", "own_plan"
+        "stop_remark", "person", "nearby_word", "own_plan"
     )
     return Verb.WISH if is_on_trip and has_sight and is_draft_topic and not is_other else None
 

@@ -97,7 +97,8 @@ def read_clause(clause: TripClause, state: DialogueState) -> list[Revision]:
         clause = replace(clause, verb=None)
     changes = read_day_revisions(clause, state)
     is_theme = any(isinstance(item, RedoDay) and item.interests for item in changes)
-    stop_changes = [] if is_theme else read_stop_revisions(clause, state)
+    is_own_plan = changes and utterance.contains("own_plan")
+    stop_changes = [] if is_theme or is_own_plan else read_stop_revisions(clause, state)
     # "Swap dinner for something cheaper" needs the prices that only `MakeCheaper` compares.
     if stop_changes and not (clause.verb == Verb.SWAP and utterance.contains("revision_cheaper")):
         changes = stop_changes
@@ -188,7 +189,13 @@ def _carry_days_forward(clauses: list[TripClause]) -> list[TripClause]:
     for clause in clauses[1:]:
         previous = carried[-1]
         inherits_day = not (
-            clause.days or previous.is_command or clause.utterance.contains("every_day")
+            clause.days
+            or previous.is_command
+            or clause.utterance.contains("every_day")
+            or (
+                previous.utterance.contains("period_word")
+                and clause.utterance.contains("free_time")
+            )
         )
         carried.append(
             replace(clause, days=previous.days[:1])

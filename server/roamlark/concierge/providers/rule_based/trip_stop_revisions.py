@@ -328,6 +328,8 @@ def _is_addition(clause: TripClause, subject: Subject) -> bool:
     if clause.verb == Verb.ADD or utterance.has_prefix(subject.span[0], "more_prefix"):
         return subject.label not in (*DIET_TAGS, Category.RESTAURANT) or clause.verb == Verb.ADD
     is_planned = bool(clause.dates) or utterance.contains_any("some_time", "each_day")
+    if subject.is_pronoun and subject.stops:
+        return False
     if subject.label == "romantic":
         return clause.verb == Verb.WISH and not utterance.contains("place_noun")
     # "We want sushi" and "we want a bar at 9" are searches.

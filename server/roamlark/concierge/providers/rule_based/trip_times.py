@@ -101,7 +101,8 @@ def read_daily_hours(clause: TripClause) -> tuple[dt.time | None, dt.time | None
     )
     if is_journey or any(subject.meal or subject.stops for subject in clause.subjects):
         return None, None
-    if match := next(utterance.restore().find_matches("only_day_part"), None):
+    match = next(utterance.restore().find_matches("only_day_part"), None)
+    if match and not utterance.contains("some_time"):
         return HOURS_BY_DAY_PART[match["part"]]
     start = end = None
     # "Meetings from 9 until 1" and "9 is too early" name no start.

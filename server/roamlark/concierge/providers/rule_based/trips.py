@@ -116,11 +116,11 @@ def _apply_last_day(request: ParsedRequest, state: DialogueState) -> ParsedReque
         return request
     today = state.local_time.date()
     clauses = parse_trip_clauses(request.utterance.text, today, ((mention.start, ""),), ())
-    days = [day for clause in clauses for day in clause.days]
-    first_clause = next((clause for clause in clauses if clause.days), None)
+    days = [day for clause in clauses for day in clause.days if not day.is_trip_relative]
+    first_clause = next((clause for clause in clauses if set(days[:1]) & set(clause.days)), None)
     if first_clause and first_clause.utterance.has_prefix(days[0].span[0], "last_day_prefix"):
         start, end = days[1].date if len(days) > 1 else today, days[0].date
-    elif len(days) == 2 and mention.end is None and not any(day.is_trip_relative for day in days):
+    elif len(days) == 2 and mention.end is None:
         start, end = days[0].date, days[1].date
     else:
         return request
