@@ -57,3 +57,21 @@ def test_part_of_the_day_gives_the_arrival():
 
 def test_age_of_an_adult_is_no_child():
     assert not read_query("3 days in lisbon with my 80 year old mother").preferences.has_children
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I am in Porto only today, what program you can make for me",
+        "I will travel to Porto with my mother, can you help",
+        "want to surprise my girlfriend with Porto this weekend, what would we do",
+    ],
+)
+def test_trip_is_recognised_from_separate_signs(text):
+    assert read_query(text).stays == [Stay(destination="Porto")]
+
+
+def test_first_date_can_be_the_last_day():
+    query = read_query("i'm in paris until sunday, make me a plan")
+
+    assert (query.start_date, query.day_count) == (START_TIME.date(), 3)

@@ -250,3 +250,27 @@ def test_other_request_is_not_a_revision(text, state):
 )
 def test_only_an_unmet_request_is_reported(text, expected):
     assert list_unread_clauses(parse_text(text), AFTER_DRAFT) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "the first suggestion works",
+        "run me through saturday",
+        "could one day be greenwich",
+        "no more than two things a day",
+        "add a night walk",
+    ],
+)
+def test_incidental_date_or_length_keeps_the_dates(text):
+    changes = getattr(read_action(text), "revisions", [])
+
+    assert not {type(item) for item in changes} & {
+        revisions.MoveDates,
+        revisions.RemoveDay,
+        revisions.AddDays,
+    }
+
+
+def test_sight_with_a_day_needs_no_verb():
+    assert read_revisions("katz on saturday") == [revisions.AddPlace(name="katz", day=SATURDAY)]

@@ -7,6 +7,7 @@ from roamlark.places.categories import Category
 from roamlark.trip_planner import revisions
 from roamlark.trip_planner.itinerary import Role
 from roamlark.trip_planner.outcome import RefusalError
+from roamlark.trip_planner.revising.differences import combine_outcomes
 from roamlark.trip_planner.revisions import StopSelector
 from tests.trip_planner.builders import (
     CITY_PLACES,
@@ -234,3 +235,16 @@ def test_new_exclusion_removes_every_matching_stop():
     revised = revise_trip(itinerary, revisions.AddPreferences(exclusions=["worship"])).itinerary
 
     assert Category.WORSHIP not in list_categories(revised.stops)
+
+
+def test_several_revisions_are_worded_as_their_net_change(itinerary):
+    addition = revisions.AddPlace(name="Tower")
+    removal = revisions.RemoveStop(stop=StopSelector(name="Tower"))
+    steps = [(addition, revise_trip(itinerary, addition, named_place=build_place("Tower")))]
+    for revision in (removal, SWAP_DINNER):
+        steps.append((revision, revise_trip(steps[-1][1].itinerary, revision)))
+
+    summary = combine_outcomes(itinerary, steps).summary
+
+    assert "Tower" not in summary
+    assert itinerary.stops[-1].place.name in summary

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
-from itertools import groupby
+from itertools import groupby, islice
 
 from rapidfuzz import fuzz
 
@@ -23,6 +23,8 @@ NAME_CONNECTORS = frozenset(
 MIN_WORD_SIMILARITY = 80
 MIN_FUZZY_WORD_LENGTH = 6
 MIN_PREFIX_LENGTH = 3
+# Each word is compared with each stop. The planner resolves a name that comes later.
+MAX_WORD_COUNT = 80
 NAME_CACHE_SIZE = 4096
 
 
@@ -41,7 +43,7 @@ class _Candidate:
 
 
 def extract_stop_mentions(utterance: Utterance, stops: Sequence[OutlineStop]) -> list[StopMention]:
-    words = list(re.finditer(r"\S+", utterance.remaining))
+    words = list(islice(re.finditer(r"\S+", utterance.remaining), MAX_WORD_COUNT))
     candidates = [item for stop in stops for item in _iterate_candidates(utterance, words, stop)]
     mentions = []
     for best in sorted(candidates, key=lambda item: item.rank, reverse=True):

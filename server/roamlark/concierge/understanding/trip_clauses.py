@@ -78,6 +78,10 @@ class TripClause:
     def dates(self) -> list[date]:
         return list(dict.fromkeys(day.date for day in self.days))
 
+    @property
+    def first_date(self) -> date | None:
+        return self.days[0].date if self.days else None
+
 
 @lru_cache(CLAUSE_CACHE_SIZE)
 def parse_trip_clauses(

@@ -12,9 +12,8 @@ from roamlark.concierge.providers.rule_based.trip_preferences import (
     update_preferences,
 )
 from roamlark.concierge.providers.rule_based.trip_references import list_last_revisions
+from roamlark.concierge.providers.rule_based.trip_relevance import follows_booking
 from roamlark.concierge.providers.rule_based.wording import get_fixed_reply
-from roamlark.concierge.tools.place_search_schemas import Visit
-from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
@@ -78,14 +77,13 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
 
 def _allows_logistics(request: ParsedRequest, state: DialogueState) -> bool:
     """After a ride or a table, "we land at 6" or "we're 4 now" changes that and not the trip."""
-    query, place = state.last_query, request.place
-    is_table = isinstance(query, Visit) and query.is_table_request
+    place = request.place
     # "We're staying at the Ritz hotel" is no search for hotels.
     kinds = [term for term in place.list_kinds() if Category.HOTEL not in term.categories]
     is_search = (kinds and not request.trip.hotel_name) or place.list_terms(
         TermKind.FOOD, TermKind.DISH
     )
-    return not (is_table or isinstance(query, RideQuery) or state.problem or is_search)
+    return not (follows_booking(state) or state.problem or is_search)
 
 
 def _read_meal_swap(request: ParsedRequest, state: DialogueState) -> SwapStop | None:

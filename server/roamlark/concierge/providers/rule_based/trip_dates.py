@@ -4,9 +4,9 @@ import calendar
 import datetime as dt
 
 from roamlark.adapters.ai import TripOutline
+from roamlark.concierge.providers.rule_based.new_trip_dates import read_day_count
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import list_clauses
-from roamlark.concierge.providers.rule_based.trips import read_day_count
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.understanding.quantities import DAYS_BY_UNIT, parse_amount
 from roamlark.concierge.understanding.request import ParsedRequest

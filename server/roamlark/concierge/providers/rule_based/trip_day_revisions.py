@@ -8,7 +8,7 @@ from roamlark.concierge.providers.rule_based.trip_references import (
     find_discussed_date,
     list_matching_stops,
 )
-from roamlark.concierge.providers.rule_based.trip_stop_revisions import list_stop_subjects
+from roamlark.concierge.providers.rule_based.trip_stop_subjects import list_stop_subjects
 from roamlark.concierge.providers.rule_based.trip_times import (
     read_daily_hours,
     read_free_range,

@@ -8,7 +8,7 @@ from roamlark.concierge.providers.rule_based.trip_references import (
     list_clauses,
     list_last_revisions,
 )
-from roamlark.concierge.providers.rule_based.trip_stop_revisions import NON_STOP_LABELS
+from roamlark.concierge.providers.rule_based.trip_stop_subjects import NON_STOP_LABELS
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest

@@ -5,7 +5,7 @@ from dataclasses import replace
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import list_clauses
 from roamlark.concierge.providers.rule_based.trip_revisions import read_clause, read_trip_facts
-from roamlark.concierge.providers.rule_based.trip_stop_revisions import list_stop_subjects
+from roamlark.concierge.providers.rule_based.trip_stop_subjects import list_stop_subjects
 from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb

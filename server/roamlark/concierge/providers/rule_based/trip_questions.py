@@ -8,13 +8,9 @@ from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_references import (
-    build_selector,
-    find_stop,
     list_clauses,
-    list_matching_stops,
 )
-from roamlark.concierge.providers.rule_based.trip_stop_revisions import NON_STOP_LABELS
-from roamlark.concierge.providers.rule_based.trip_times import FIRST_VISIT_HOUR
+from roamlark.concierge.providers.rule_based.trip_stop_questions import build_stop_lookup
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.schedule import DayInput
 from roamlark.concierge.tools.trip_lookup import TripLookup
@@ -22,9 +18,6 @@ from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.intents import Intent, classify_intent
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.trip_clauses import TripClause
-from roamlark.concierge.understanding.trip_subjects import Subject
-from roamlark.trip_planner.minutes import convert_to_minute
 from roamlark.trip_planner.requests import Meal
 
 
@@ -72,7 +65,7 @@ def build_trip_lookup(
     lookup = (
         _build_topic_lookup(request, topic, outline, state)
         if topic
-        else _build_stop_lookup(request, state)
+        else build_stop_lookup(request, state)
     )
     if lookup or topic in (TripTopic.MEAL, TripTopic.TRANSFER):
         return lookup
@@ -104,7 +97,7 @@ def _build_topic_lookup(
             dates = sorted(outline.list_dates(), key=stop_counts.__getitem__)
             return TripLookup(date=dates[0 if utterance.contains("lightest") else -1])
         case TripTopic.HOURS if (date or state.is_trip_topic) and not request.place.terms:
-            return _build_stop_lookup(request, state) or TripLookup(
+            return build_stop_lookup(request, state) or TripLookup(
                 date=date or state.discussed_date
             )
         case TripTopic.MEAL if state.is_trip_topic or state.find_outline(request):
@@ -132,73 +125,6 @@ def guess_stop_lookup(
     ):
         return PlaceLookup(name=name)
     return TripLookup(stop_name=name) if name and state.is_trip_topic else None
-
-
-def _build_stop_lookup(request: ParsedRequest, state: DialogueState) -> TripLookup | None:
-    """Read "is the Louvre in there?", "which museums do we see?" and "what's after lunch?"."""
-    clauses = list_clauses(request, state)
-    if any(
-        clause.is_command and not clause.is_question for clause in clauses
-    ) or request.utterance.contains_any("topic_hours", "ride_request"):
-        return None
-    for clause in clauses:
-        utterance = clause.utterance
-        if lookup := _build_neighbor_lookup(clause, state):
-            return lookup
-        if lookup := _build_position_lookup(clause, state):
-            return lookup
-        subjects = [item for item in clause.subjects if item.label not in NON_STOP_LABELS]
-        subject = max(subjects, key=lambda item: (bool(item.stops), bool(item.term)), default=None)
-        if subject is None or subject.position:
-            continue
-        is_about_slot = (
-            subject.stops and utterance.contains("slot_question") and not request.place.topics
-        )
-        is_asked = clause.is_question and (
-            is_about_slot or utterance.contains("trip_question_stop")
-        )
-        is_definite = subject.name or utterance.has_prefix(subject.span[0], "known_stop_prefix")
-        is_queried = utterance.contains("stop_query") and is_definite and not clause.dates
-        if is_asked or (
-            is_queried and (state.follows_trip_answer or (subject.stops and clause.is_question))
-        ):
-            date = None if subject.name else next(iter(clause.dates), None)
-            return TripLookup(
-                stop_name=subject.name, label=subject.label, meal=subject.meal, date=date
-            )
-    return None
-
-
-def _build_position_lookup(clause: TripClause, state: DialogueState) -> TripLookup | None:
-    subject = next((subject for subject in clause.subjects if subject.position), None)
-    stop = find_stop(subject, clause, state)
-    if clause.times and not clause.subjects and clause.utterance.contains("time_slot_question"):
-        minute = convert_to_minute(clause.times[0].resolve(first_hour=FIRST_VISIT_HOUR))
-        stops = list_matching_stops(
-            build_selector(Subject(), next(iter(clause.dates), None), state), state
-        )
-        stop = next(
-            (item for item in stops if (item.start_minute or 0) + item.visit_minutes > minute), None
-        )
-    is_asked = clause.utterance.contains("position_question")
-    return TripLookup(date=stop.date, stop_name=stop.name) if stop and is_asked else None
-
-
-def _build_neighbor_lookup(clause: TripClause, state: DialogueState) -> TripLookup | None:
-    anchor = find_stop(clause.anchor, clause, state)
-    if not (
-        anchor
-        and clause.anchor
-        and state.outline
-        and clause.utterance.contains("neighbor_question")
-    ):
-        return None
-    stops = [stop for stop in state.outline.stops if stop.date == anchor.date]
-    is_after = clause.utterance.has_prefix(clause.anchor.span[0], "following_prefix")
-    index = stops.index(anchor) + (1 if is_after else -1)
-    return TripLookup(
-        date=anchor.date, stop_name=stops[index].name if 0 <= index < len(stops) else None
-    )
 
 
 def _asks_for_trip_price(request: ParsedRequest, state: DialogueState) -> bool:

@@ -22,42 +22,26 @@ def list_clauses(request: ParsedRequest, state: DialogueState) -> list[TripClaus
     """Return the clauses of `request`. A pronoun becomes its subject, or is left out."""
     today, outline = state.local_time.date(), state.outline
     days, stops = (outline.city_names_by_date, outline.stops) if outline else ({today: ""}, ())
+    text = _expand_short_answer(request, state)
     referent = _find_discussed_subject(request, state)
     clauses: list[TripClause] = []
-    for clause in parse_trip_clauses(
-        _expand_short_answer(request, state), today, tuple(days.items()), stops
-    ):
-        # "It" in "make it slower" or "it looks busy" is the trip or the day.
-        has_referent = clause.verb not in (None, Verb.WISH) or not clause.utterance.contains(
-            "trip_pronoun"
-        )
-        subject = (
-            referent
-            if has_referent
-            or clause.times
-            or any(item.meal for item in clause.subjects)
-            or clause.utterance.contains("shifted_pronoun")
-            else None
-        )
+    for clause in parse_trip_clauses(text, today, tuple(days.items()), stops):
+        verb = clause.verb or _find_shared_verb(clauses, clause) or _infer_verb(clause, state)
+        subject = None if _is_trip_pronoun(clause) else referent
         anchors = _resolve_pronouns([clause.anchor] if clause.anchor else [], referent)
-        # In "put A on Friday and B on Sunday", one verb serves both clauses.
-        is_elliptic = (
-            clauses and clause.subjects and clause.days and clause.utterance.text.startswith("and")
-        )
+        subjects = _resolve_pronouns(clause.subjects, subject)
         clauses.append(
             replace(
                 clause,
-                verb=clause.verb
-                or (clauses[-1].verb if is_elliptic else _infer_verb(clause, state)),
-                subjects=_resolve_pronouns(clause.subjects, subject),
+                verb=verb,
+                subjects=subjects,
                 replacements=_resolve_pronouns(clause.replacements, subject),
                 anchor=next(iter(anchors), None),
             )
         )
-        known_subjects = (
-            item for item in clauses[-1].subjects if clause.verb or item.stops or not item.name
+        referent = next(
+            (item for item in subjects if verb or item.stops or not item.name), referent
         )
-        referent = next(known_subjects, referent)
     return clauses
 
 
@@ -126,6 +110,21 @@ def find_stop(
         return None
     selector = build_selector(subject, next(reversed(clause.dates), None), state)
     return next(iter(list_matching_stops(selector, state)), None)
+
+
+def _is_trip_pronoun(clause: TripClause) -> bool:
+    """Whether "it" is the trip or a day, as in "make it slower", and not a stop."""
+    utterance = clause.utterance
+    has_meal = any(subject.meal for subject in clause.subjects)
+    if has_meal or clause.times or utterance.contains("shifted_pronoun"):
+        return False
+    return clause.verb in (None, Verb.WISH) and utterance.contains("trip_pronoun")
+
+
+def _find_shared_verb(earlier_clauses: list[TripClause], clause: TripClause) -> Verb | None:
+    """In "put A on Friday and B on Sunday", one verb serves both clauses."""
+    is_elliptic = clause.subjects and clause.days and clause.utterance.text.startswith("and")
+    return earlier_clauses[-1].verb if earlier_clauses and is_elliptic else None
 
 
 def _infer_verb(clause: TripClause, state: DialogueState) -> Verb | None:

@@ -13,18 +13,13 @@ from roamlark.concierge.providers.rule_based.trip_dates import (
 )
 from roamlark.concierge.providers.rule_based.trip_day_revisions import read_day_revisions
 from roamlark.concierge.providers.rule_based.trip_references import list_clauses
-from roamlark.concierge.providers.rule_based.trip_stop_revisions import (
-    list_stop_subjects,
-    read_stop_revisions,
-)
-from roamlark.concierge.tools.place_search_schemas import Visit
+from roamlark.concierge.providers.rule_based.trip_relevance import is_about_trip
+from roamlark.concierge.providers.rule_based.trip_stop_revisions import read_stop_revisions
 from roamlark.concierge.tools.plan_items import PlanItemQuery
-from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trips import MAX_REVISION_COUNT, TripQuery
 from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
-from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.trip_planner.requests import MAX_LABEL_COUNT
 from roamlark.trip_planner.revisions import (
     AddDays,
@@ -32,7 +27,6 @@ from roamlark.trip_planner.revisions import (
     AddPreferences,
     ChangeLogistics,
     ChangePace,
-    ClearTime,
     LimitStops,
     MoveDates,
     MoveIndoors,
@@ -42,7 +36,6 @@ from roamlark.trip_planner.revisions import (
     RemoveStop,
     Revision,
     StopRevision,
-    SwapDays,
     SwapStop,
 )
 
@@ -102,7 +95,7 @@ def read_clause(clause: TripClause, state: DialogueState) -> list[Revision]:
     # "Swap dinner for something cheaper" needs the prices that only `MakeCheaper` compares.
     if stop_changes and not (clause.verb == Verb.SWAP and utterance.contains("revision_cheaper")):
         changes = stop_changes
-    return [item for item in changes if _is_about_trip(clause, item, state)]
+    return [item for item in changes if is_about_trip(clause, item, state)]
 
 
 def read_trip_facts(text: str, state: DialogueState) -> list[Revision]:
@@ -117,92 +110,24 @@ def read_trip_facts(text: str, state: DialogueState) -> list[Revision]:
     return [item for item in revisions if item != restated_start] or revisions
 
 
-def _is_about_trip(clause: TripClause, revision: Revision, state: DialogueState) -> bool:
-    """The further the conversation has moved from the trip, the more explicit a change must be."""
-    query, subjects = state.last_query, list_stop_subjects(clause)
-    if state.is_trip_topic or isinstance(query, PlanItemQuery):
-        # On a trip in progress, "I want a spa" is a search.
-        is_idle_wish = (
-            isinstance(revision, AddPlace)
-            and clause.verb == Verb.WISH
-            and not (clause.dates or revision.name)
-        )
-        return state.outline is not None and (state.has_unsaved_draft or not is_idle_wish)
-    names_trip = clause.utterance.contains("own_trip") or any(
-        day.is_trip_relative for day in clause.days
-    )
-    if state.outline is None:
-        return names_trip and clause.is_command and not any(item.is_pronoun for item in subjects)
-    is_on_trip = bool(clause.dates) and set(clause.dates) <= set(state.outline.list_dates())
-    is_booking = isinstance(query, RideQuery) or (
-        isinstance(query, Visit) and query.is_table_request
-    )
-    match revision:
-        case ChangeLogistics():
-            return not (is_booking or state.problem)
-        case LimitStops() | SwapDays():
-            return True
-        case ChangePace() | ClearTime() | RedoDay() | RemoveDay():
-            return (names_trip or is_on_trip) and clause.verb != Verb.REJECT
-        case AddPreferences():
-            return names_trip or clause.is_command
-    if any(item.stops and not item.is_pronoun for item in subjects) and not isinstance(
-        query, RideQuery
-    ):
-        return clause.verb is not None or clause.utterance.contains_any(
-            "longer_visit", "shorter_visit"
-        )
-    if names_trip or is_on_trip:
-        if (
-            clause.verb
-            and any(item.meal for item in subjects)
-            and any(item.is_pronoun for item in subjects)
-        ):
-            return True
-        is_wish_for_place = (
-            clause.verb == Verb.WISH and any(item.name for item in subjects) and not is_booking
-        )
-        is_about_day = (
-            not subjects and not clause.utterance.contains("place_noun") and clause.verb is not None
-        )
-        is_about_booking = (
-            (is_booking or any(item.is_pronoun for item in subjects))
-            and clause.verb in (Verb.MOVE, Verb.SWAP)
-            and not any(item.stops for item in subjects)
-        )
-        return (clause.is_command and not is_about_booking) or is_wish_for_place or is_about_day
-    # After a search, "add Lello" is about the trip, but "add outdoor seating" is not.
-    is_filter = any(
-        item.term and item.term.kind in (TermKind.FEATURE, TermKind.FOOD) for item in subjects
-    )
-    is_about_booking = (
-        is_booking
-        and clause.verb != Verb.REMOVE
-        and not (clause.verb == Verb.ADD and isinstance(query, Visit))
-    )
-    return clause.is_command and not (is_filter or is_about_booking)
-
-
 def _carry_days_forward(clauses: list[TripClause]) -> list[TripClause]:
     """In "day 2 is too busy, drop the museum", the museum is that of day 2."""
     carried = clauses[:1]
     for clause in clauses[1:]:
         previous = carried[-1]
-        inherits_day = not (
-            clause.days
-            or previous.is_command
-            or clause.utterance.contains("every_day")
-            or (
-                previous.utterance.contains("period_word")
-                and clause.utterance.contains("free_time")
-            )
-        )
         carried.append(
-            replace(clause, days=previous.days[:1])
-            if inherits_day and (clause.verb or not (previous.subjects and clause.subjects))
-            else clause
+            replace(clause, days=previous.days[:1]) if _shares_day(previous, clause) else clause
         )
     return carried
+
+
+def _shares_day(previous: TripClause, clause: TripClause) -> bool:
+    if clause.days or previous.is_command or clause.utterance.contains("every_day"):
+        return False
+    # "Friday evening I'm out, so leave it free" must not clear all of Friday.
+    if previous.utterance.contains("period_word") and clause.utterance.contains("free_time"):
+        return False
+    return clause.verb is not None or not (previous.subjects and clause.subjects)
 
 
 def _merge_changes(last: Revision, change: Revision, clause: TripClause) -> Revision | None:

@@ -8,7 +8,7 @@ from roamlark.concierge.providers.rule_based.trip_dates import change_length, re
 from roamlark.concierge.providers.rule_based.trip_references import (
     list_clauses,
 )
-from roamlark.concierge.providers.rule_based.trip_stop_revisions import list_stop_subjects
+from roamlark.concierge.providers.rule_based.trip_stop_subjects import list_stop_subjects
 from roamlark.concierge.providers.rule_based.trips import apply_request
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.esims import EsimQuery
