@@ -110,7 +110,7 @@ async def _resolve_destination(db: AsyncSession, name: str) -> tuple[str, list[s
         name.removeprefix("the ") if gazetteer.is_holiday_area(name.removeprefix("the ")) else name
     )
     if region_codes := gazetteer.list_region_country_codes(name):
-        return name.title(), region_codes[:CORE_COUNTRY_COUNT]
+        return name.title().removeprefix("The "), region_codes[:CORE_COUNTRY_COUNT]
     code = gazetteer.find_country_code(name, allow_typo=find_city(name) is None)
     code = gazetteer.find_holiday_area_country_code(name) or code
     if gazetteer.is_us_state(name):

@@ -1,12 +1,8 @@
 """Recognises a request for a ride from its parts, also if it has no word such as "taxi"."""
 
+from roamlark.concierge.understanding.endpoints import Endpoint, EndpointKind, is_city_or_country
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.routes import (
-    Endpoint,
-    EndpointKind,
-    RideTopic,
-    is_city_or_country,
-)
+from roamlark.concierge.understanding.routes import RideTopic
 from roamlark.concierge.understanding.times import TimeRole
 
 MAX_UNEXPLAINED_WORD_COUNT = 2

@@ -14,14 +14,8 @@ from roamlark.concierge.providers.rule_based.esims import (
     read_destination_names,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.wording import (
-    Reply,
-    join_sentences,
-)
-from roamlark.concierge.tools.esims import (
-    EsimQuery,
-    EsimSearchResult,
-)
+from roamlark.concierge.providers.rule_based.wording import Reply, join_sentences
+from roamlark.concierge.tools.esims import EsimQuery, EsimSearchResult
 from roamlark.concierge.understanding.gazetteer import (
     find_well_known_city_name,
     is_country_or_region,

@@ -7,13 +7,8 @@ from roamlark.concierge.providers.rule_based.wording import (
     join_list,
     join_sentences,
 )
-from roamlark.concierge.tools.esims import (
-    EsimOffer,
-    EsimSearchResult,
-)
-from roamlark.concierge.understanding.gazetteer import (
-    find_country_code,
-)
+from roamlark.concierge.tools.esims import EsimOffer, EsimSearchResult
+from roamlark.concierge.understanding.gazetteer import find_country_code
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.utterance import Utterance
 from roamlark.esims.offers import TYPICAL_GB_PER_DAY

@@ -16,10 +16,10 @@ from roamlark.concierge.tools.locations import Location
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.schedule import DayPart, Schedule
+from roamlark.concierge.understanding.endpoints import EndpointKind
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.questions import QuestionTopic
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.routes import EndpointKind
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.places.categories import Category
 from roamlark.places.tags import FOOD_AND_DRINK_CATEGORIES

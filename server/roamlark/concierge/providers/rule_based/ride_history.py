@@ -1,9 +1,7 @@
 """Finds the earlier rides of a conversation."""
 
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.tools.rides import (
-    RideQuery,
-)
+from roamlark.concierge.tools.rides import RideQuery
 from roamlark.rides.quote_schemas import RideLocationInput, RideLocationKind
 
 HOME_KINDS = (RideLocationKind.CURRENT_POSITION, RideLocationKind.HOTEL)

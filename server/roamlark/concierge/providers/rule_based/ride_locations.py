@@ -12,40 +12,28 @@ from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_questions import find_meal
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import Visit
-from roamlark.concierge.tools.rides import (
-    RideQuery,
-    StopInput,
-)
+from roamlark.concierge.tools.rides import RideQuery, StopInput
 from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.destinations import extract_known_destinations
+from roamlark.concierge.understanding.endpoints import (
+    Endpoint,
+    EndpointKind,
+    is_city_or_country,
+)
 from roamlark.concierge.understanding.gazetteer import find_well_known_city_name
 from roamlark.concierge.understanding.parser import parse_request
 from roamlark.concierge.understanding.questions import extract_position
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.routes import (
-    Endpoint,
-    EndpointKind,
-    build_endpoint,
-    is_city_or_country,
-)
-from roamlark.concierge.understanding.spelling import is_known_word
 from roamlark.concierge.understanding.terms import is_generic_name
 from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH, Utterance
 from roamlark.places.cities import City, find_city
 from roamlark.rides.airports import (
     TERMINAL_PATTERN,
     is_local_airport_name,
-    list_city_airports,
     split_words,
 )
 from roamlark.rides.quote_schemas import LocationField, RideLocationInput, RideLocationKind
 
-PICKUP_PROBLEMS = (
-    ProblemCode.PICKUP_REQUIRED,
-    ProblemCode.PICKUP_AIRPORT_REQUIRED,
-    ProblemCode.PICKUP_EQUALS_DROPOFF,
-)
-DROPOFF_PROBLEMS = (ProblemCode.DROPOFF_REQUIRED, ProblemCode.DROPOFF_AIRPORT_REQUIRED)
 AIRPORT = RideLocationInput(kind=RideLocationKind.AIRPORT)
 HOTEL = RideLocationInput(kind=RideLocationKind.HOTEL)
 POSITION = RideLocationInput(kind=RideLocationKind.CURRENT_POSITION)
@@ -79,48 +67,6 @@ def update_route(base: RideQuery, request: ParsedRequest, state: DialogueState) 
     if terminal := TERMINAL_PATTERN.search(request.utterance.text):
         _set_terminal(ride, terminal[0])
     return ride
-
-
-def find_awaited_field(state: DialogueState) -> LocationField | None:
-    if state.is_awaiting(*PICKUP_PROBLEMS):
-        return "pickup"
-    return "dropoff" if state.is_awaiting(*DROPOFF_PROBLEMS) else None
-
-
-def apply_lone_name(
-    ride: RideQuery, name: str, request: ParsedRequest, state: DialogueState
-) -> RideQuery | None:
-    """Put a name with no "from" or "to" at the end that it answers or corrects, if there is one."""
-    location = build_location_input(build_endpoint(name), request, state)
-    field = find_awaited_field(state)
-    if is_airport(location) and (is_airport(ride.pickup) or is_airport(ride.dropoff)):
-        field = (
-            "pickup"
-            if is_airport(ride.pickup) and not is_airport(ride.dropoff)
-            else field or "dropoff"
-        )
-    elif field is None and Utterance(name).contains("street_address"):
-        field = "dropoff"
-    elif field is None and request.utterance.contains_any("name_correction", "proposal_opening"):
-        field = None if is_generic_name(Utterance(name).normalized) else "dropoff"
-    if field is None or location is None:
-        return None
-    if getattr(ride, field) == HOTEL and location.kind == RideLocationKind.TEXT:
-        location = HOTEL.model_copy(update={"text": name})
-    return ride.model_copy(update={field: location})
-
-
-def find_airport_word(request: ParsedRequest, state: DialogueState) -> str | None:
-    """Return "Itami airport" for "stick with Itami", if one nearby airport has that word."""
-    city = _find_city(state)
-    if city is None:
-        return None
-    airports = list_city_airports(city, city.country_code)
-    for word in request.route.unexplained_words:
-        match_count = sum(word in split_words(airport.search_text) for airport in airports)
-        if match_count == 1 and not (is_known_word(word) or word in split_words(city.name)):
-            return f"{word} airport"
-    return None
 
 
 def read_dropoff_stop(request: ParsedRequest, state: DialogueState) -> StopInput | None:
@@ -208,7 +154,7 @@ def _find_shown_place_id(
     )
 
 
-def _find_city(state: DialogueState) -> City | None:
+def find_ride_city(state: DialogueState) -> City | None:
     return find_city(state.city_name) if state.city_name else None
 
 
@@ -222,7 +168,7 @@ def _find_mentioned_city(request: ParsedRequest) -> str | None:
 
 
 def _classify_name(name: str, state: DialogueState) -> RideLocationKind:
-    city = _find_city(state)
+    city = find_ride_city(state)
     if city and is_local_airport_name(name, city):
         return RideLocationKind.AIRPORT
     return RideLocationKind.HOTEL if "hotel" in name.lower().split() else RideLocationKind.TEXT

@@ -10,14 +10,9 @@ from roamlark.concierge.providers.rule_based.wording import (
     spell_number,
 )
 from roamlark.concierge.tools.base import Problem, ProblemCode
-from roamlark.concierge.tools.rides import (
-    RideQuery,
-    RideQuote,
-)
+from roamlark.concierge.tools.rides import RideQuery, RideQuote
 from roamlark.concierge.understanding.request import ParsedRequest
-from roamlark.concierge.understanding.routes import (
-    RideTopic,
-)
+from roamlark.concierge.understanding.routes import RideTopic
 from roamlark.rides.locations import UNNAMED_STATION_PATTERN
 from roamlark.rides.quote_schemas import RideLocationKind
 from roamlark.rides.rules import CHECK_IN_TIME

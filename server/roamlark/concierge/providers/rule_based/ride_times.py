@@ -8,14 +8,8 @@ from roamlark.concierge.providers.rule_based.schedules import (
     update_schedule,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.wording import (
-    EVENING_START_HOUR,
-)
-from roamlark.concierge.tools.rides import (
-    MAX_MARGIN_MINUTES,
-    RideQuery,
-    TimeKind,
-)
+from roamlark.concierge.providers.rule_based.wording import EVENING_START_HOUR
+from roamlark.concierge.tools.rides import MAX_MARGIN_MINUTES, RideQuery, TimeKind
 from roamlark.concierge.tools.schedule import END_OF_NIGHT, ONE_DAY, DayPart, Schedule, resolve_day
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.times import TimeMention, TimeRole
@@ -42,9 +36,34 @@ FIRST_HOUR_ON_LATER_DAY = 5
 
 def update_ride_time(base: RideQuery, request: ParsedRequest, state: DialogueState) -> RideQuery:
     """Apply the message to `base`, whose route is already up to date."""
-    timing, utterance = request.timing, request.utterance
     mention = find_time_mention(request, state, TIME_KINDS_BY_ROLE)
     ride = base.model_copy() if mention else _anchor_shift(base, request, state)
+    _set_time_kind(ride, mention, request, state)
+    if ride.time_kind == "flight_at" and not is_airport(ride.pickup):
+        ride.dropoff = ride.dropoff or AIRPORT
+    if minutes := min(request.timing.margin_minutes or 0, MAX_MARGIN_MINUTES):
+        if not (mention or ride.schedule.time or ride.schedule.date):
+            # After "in half an hour", the message "make it 45 minutes" is no margin.
+            return ride.model_copy(update={"schedule": Schedule(minutes_from_now=minutes)})
+        ride.time_kind = "arrive_by" if ride.time_kind == "pickup_at" else ride.time_kind
+        ride.margin_minutes = minutes
+    elif ride.time_kind == base.time_kind == "flight_at":
+        ride.margin_minutes = base.margin_minutes
+
+    first_hour = _get_first_hour(ride, mention, request, state)
+    schedule = update_schedule(
+        ride.schedule, request, state, first_hour=first_hour, roles=TIME_KINDS_BY_ROLE
+    )
+    if mention and schedule.date and _is_following_night(schedule, ride.schedule, request):
+        schedule.date = resolve_day(schedule.date, state.local_time) + ONE_DAY
+    ride.schedule = schedule
+    return ride
+
+
+def _set_time_kind(
+    ride: RideQuery, mention: TimeMention | None, request: ParsedRequest, state: DialogueState
+) -> None:
+    timing, utterance = request.timing, request.utterance
     if mention and (time_kind := _read_time_kind(ride, mention, request, state)):
         ride.time_kind, ride.margin_minutes = time_kind, MARGIN_MINUTES_BY_ROLE.get(mention.role)
     elif timing.offset or utterance.contains("just_arrived"):
@@ -52,35 +71,16 @@ def update_ride_time(base: RideQuery, request: ParsedRequest, state: DialogueSta
         ride.time_kind = "flight_at" if is_flight else "pickup_at"
     elif ride.schedule.time is None and utterance.contains_any("landing", "flight_cue"):
         ride.time_kind = "flight_at"
-    if ride.time_kind == "flight_at" and not is_airport(ride.pickup):
-        ride.dropoff = ride.dropoff or AIRPORT
-    if timing.margin_minutes and ride.schedule.time is None and not (mention or ride.schedule.date):
-        # After "in half an hour", the message "make it 45 minutes" is no margin.
-        minutes = min(timing.margin_minutes, MAX_MARGIN_MINUTES)
-        return ride.model_copy(update={"schedule": Schedule(minutes_from_now=minutes)})
-    if timing.margin_minutes:
-        ride.time_kind = "arrive_by" if ride.time_kind == "pickup_at" else ride.time_kind
-        ride.margin_minutes = min(timing.margin_minutes, MAX_MARGIN_MINUTES)
-    elif ride.time_kind == base.time_kind == "flight_at":
-        ride.margin_minutes = base.margin_minutes
 
-    schedule = update_schedule(
-        ride.schedule,
-        request,
-        state,
-        first_hour=_get_first_hour(ride, mention, request, state),
-        offsets_by_role=dict.fromkeys(TIME_KINDS_BY_ROLE, 0),
-    )
-    # The ride back "at 1" from a Friday dinner is on Saturday.
-    is_after_evening = ride.schedule.day_part in (DayPart.EVENING, DayPart.LATE) or (
-        ride.schedule.time and ride.schedule.time.hour >= EVENING_START_HOUR
-    )
-    is_night = timing.day_part == DayPart.EVENING if timing.date else is_after_evening
-    is_after_midnight = mention and schedule.time and schedule.time < END_OF_NIGHT
-    if is_night and is_after_midnight and schedule.date not in (None, "today"):
-        schedule.date = resolve_day(schedule.date or "today", state.local_time) + ONE_DAY
-    ride.schedule = schedule
-    return ride
+
+def _is_following_night(schedule: Schedule, previous: Schedule, request: ParsedRequest) -> bool:
+    """Whether the ride is like the one "at 1" from a Friday dinner, which is on Saturday."""
+    if schedule.date == "today" or schedule.time is None or schedule.time >= END_OF_NIGHT:
+        return False
+    if request.timing.date:
+        return request.timing.day_part == DayPart.EVENING
+    previous_time = previous.get_clock_time()
+    return previous_time is not None and previous_time.hour >= EVENING_START_HOUR
 
 
 def _anchor_shift(base: RideQuery, request: ParsedRequest, state: DialogueState) -> RideQuery:

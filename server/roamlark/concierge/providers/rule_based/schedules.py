@@ -1,7 +1,7 @@
 """Converts the parsed words about time into a tool's `Schedule`."""
 
 import datetime as dt
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 
 from roamlark.concierge.providers.rule_based.bare_numbers import (
     NumberMeaning,
@@ -91,28 +91,23 @@ def update_schedule(
     state: DialogueState,
     *,
     first_hour: int,
-    offsets_by_role: Mapping[TimeRole | None, int] = VISIT_OFFSETS_BY_ROLE,
+    roles: Iterable[TimeRole | None] | None = None,
 ) -> Schedule:
-    """Apply the message to `previous`. A time such as "at 7" is read as `first_hour` or later."""
+    """Apply the message to `previous`. A time such as "at 7" is read as `first_hour` or later.
+
+    With `roles`, the result has the stated time whose role comes first. Without them, it has the
+    time of a visit, which can precede a show or follow a landing.
+    """
     timing = request.timing
     new_date = read_date(previous, request, state)
     date = new_date or previous.date
     if timing.is_unrestricted:
         return Schedule()
-    if mention := find_time_mention(request, state, offsets_by_role):
-        # "At 8 instead" stays in the same half of the day.
+    if mention := find_time_mention(request, state, roles or VISIT_OFFSETS_BY_ROLE):
         if mention.role != TimeRole.CLOSING and (previous_time := previous.get_clock_time()):
-            is_night = previous_time < END_OF_NIGHT
-            hour = previous_time.hour
-            first_hour = min(max(hour - 6, min(first_hour, hour - 3), 0), 12)
-            first_hour = NIGHT_FIRST_HOUR if is_night else first_hour
+            first_hour = _get_nearby_first_hour(previous_time, first_hour)
         schedule = Schedule(date=date, time=mention.resolve(first_hour=first_hour))
-        # "We have tickets for 9:15" is the visit itself, unless the visit is to come before it.
-        utterance = request.utterance
-        is_visit = utterance.contains("entry_word") and not utterance.contains("visit_before_event")
-        if offsets_by_role is VISIT_OFFSETS_BY_ROLE and mention.role == TimeRole.ARRIVAL:
-            return _shift_schedule(schedule, LANDING_MINUTES * utterance.contains("landing"))
-        return _shift_schedule(schedule, 0 if is_visit else offsets_by_role[mention.role])
+        return schedule if roles else _shift_schedule(schedule, _get_visit_offset(mention, request))
     if timing.offset and (timing.offset.minutes or not new_date):
         return Schedule(minutes_from_now=min(timing.offset.minutes, MAX_MINUTES_FROM_NOW))
     if timing.partial_time and previous.time:
@@ -162,6 +157,23 @@ def build_following_schedule(previous: Schedule) -> Schedule:
     if previous.get_clock_time() is None:
         return Schedule(date=previous.date)
     return _shift_schedule(previous, VISIT_MINUTES)
+
+
+def _get_nearby_first_hour(previous_time: dt.time, first_hour: int) -> int:
+    """Read "at 8 instead" near `previous_time`, and before `first_hour` only within 3 hours."""
+    if previous_time < END_OF_NIGHT:
+        return NIGHT_FIRST_HOUR
+    earliest_hour = max(previous_time.hour - 6, min(first_hour, previous_time.hour - 3))
+    return min(max(earliest_hour, 0), 12)
+
+
+def _get_visit_offset(mention: TimeMention, request: ParsedRequest) -> int:
+    utterance = request.utterance
+    if mention.role == TimeRole.ARRIVAL and utterance.contains("landing"):
+        return LANDING_MINUTES
+    # "We have tickets for 9:15" is the visit itself, unless the visit is to come before it.
+    is_visit = utterance.contains("entry_word") and not utterance.contains("visit_before_event")
+    return 0 if is_visit else VISIT_OFFSETS_BY_ROLE[mention.role]
 
 
 def _is_in_day_part(schedule: Schedule, day_part: DayPart) -> bool:
