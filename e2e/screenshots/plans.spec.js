@@ -220,6 +220,7 @@ test("a personal invitation, and leaving the Plan", async ({
 
   await app.openLink(invitationUrl);
   await expect(app.getText("This link no longer works")).toBeVisible();
+  await app.getText("You’ve left the Plan").waitFor({ state: "hidden" });
   await captureScreen("plan-invitation-revoked");
 });
 

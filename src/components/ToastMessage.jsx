@@ -45,6 +45,9 @@ const createStyles = ({ colors }) =>
       maxWidth: sizes.dialogWidth,
       paddingHorizontal: spacing.lg,
       borderRadius: radii.md,
+      // Separates the toast from a primary button behind it, which has the same colour.
+      borderWidth: 2,
+      borderColor: colors.background,
       backgroundColor: colors.primary,
     },
     passive: { pointerEvents: "none" },

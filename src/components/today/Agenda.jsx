@@ -9,6 +9,7 @@ import DepartureBanner from "./DepartureBanner";
 import MainEntryCard from "./MainEntryCard";
 import NextTripRow from "./NextTripRow";
 import TodayColumns from "./TodayColumns";
+import TripBanner from "./TripBanner";
 import TripCard from "./TripCard";
 import UpNext from "./UpNext";
 
@@ -57,6 +58,7 @@ const Agenda = ({
 
   return (
     <TodayColumns main={main}>
+      {featuredPlan && <TripBanner plan={featuredPlan} nowMs={nowMs} />}
       {nextEntries.length > 0 && (
         <UpNext entries={nextEntries} onOpen={openEntry} />
       )}

@@ -9,7 +9,7 @@ const TodayColumns = ({ main, children }) => {
   const columnStyle = [styles.column, hasTwoColumns && styles.half];
 
   return (
-    <View style={hasTwoColumns ? styles.row : styles.stack}>
+    <View style={hasTwoColumns ? styles.row : styles.column}>
       <View style={columnStyle}>{main}</View>
       <View style={columnStyle}>{children}</View>
     </View>
@@ -19,7 +19,6 @@ const TodayColumns = ({ main, children }) => {
 export default TodayColumns;
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.sm },
   row: { flexDirection: "row", gap: spacing.xl },
   column: { gap: spacing.md },
   half: { flex: 1 },

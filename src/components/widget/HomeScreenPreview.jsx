@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@assets/tokens";
 import Cover from "@components/Cover";
+import { useBreakpoint } from "@hooks/useBreakpoint";
 import { useTheme } from "@hooks/useTheme";
 import MediumWidget from "./MediumWidget";
 import SmallWidget from "./SmallWidget";
@@ -12,6 +13,7 @@ const HomeScreenPreview = ({
 }) => {
   const { t } = useTranslation();
   const { isDark } = useTheme();
+  const { isShort } = useBreakpoint();
   const item = periods[0]?.item ?? fallbackItem;
 
   return (
@@ -24,7 +26,7 @@ const HomeScreenPreview = ({
         summary: item.summary,
         title: item.title,
       })}
-      style={styles.homeScreen}
+      style={[styles.homeScreen, !isShort && styles.tall]}
     >
       <Cover
         scene="destination-mountain"
@@ -44,9 +46,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     gap: spacing.lg,
-    minHeight: 320,
     padding: spacing.lg,
     borderRadius: radii.xl,
     overflow: "hidden",
   },
+  tall: { minHeight: 320 },
 });

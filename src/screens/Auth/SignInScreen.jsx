@@ -15,7 +15,8 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 
 const SignInScreen = () => {
   const { t } = useTranslation();
-  const { isShort, hasLargeText } = useBreakpoint();
+  const { isShort, isNarrow, isLandscapePhone, hasLargeText } = useBreakpoint();
+  const hasRoomForTagline = !isNarrow && !isLandscapePhone;
   const signOutReason = useSelector((state) => state.session.signOutReason);
   const notice = signOutReason && t(`auth.signOutReasons.${signOutReason}`);
 
@@ -33,9 +34,8 @@ const SignInScreen = () => {
         <ThemedText variant="title3">{t("common.appName")}</ThemedText>
       </View>
       <Heading variant="display">{t("auth.headline")}</Heading>
-      {notice ? (
-        <Banner message={notice} />
-      ) : (
+      {notice && <Banner message={notice} />}
+      {!notice && hasRoomForTagline && (
         <ThemedText color="textSecondary">{t("auth.tagline")}</ThemedText>
       )}
       <View style={styles.actions}>
