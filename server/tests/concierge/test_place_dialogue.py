@@ -196,3 +196,23 @@ def test_word_of_a_ride_blocks_a_place_reading():
 
 def test_praise_is_no_search():
     assert read_action("the pizza was amazing") == get_fixed_reply("praise")
+
+
+def test_mentioned_city_locates_a_search_without_another_city():
+    state = DialogueState(START_TIME)
+    [request] = list_requests("running the Barcelona marathon, need a pasta place", state)
+
+    assert request.place.location.area == "Barcelona"
+
+
+def test_dictionary_word_is_not_corrected_to_a_term():
+    [request] = list_requests("is it surging", DialogueState(START_TIME))
+
+    assert request.place.terms == []
+
+
+@pytest.mark.parametrize("text", ["I'm from Chicago, find pizza", "we did Rome, now find pizza"])
+def test_earlier_city_locates_no_search(text):
+    [request] = list_requests(text, DialogueState(START_TIME))
+
+    assert request.place.location.area is None

@@ -16,12 +16,13 @@ MIN_LENGTH_FOR_ONE_EDIT = 6
 MIN_LENGTH_FOR_TWO_EDITS = 9
 # In pyspellchecker's corpus, "tiles" has 2,499 occurrences and "Chelsea" has 878.
 MIN_EVERYDAY_WORD_FREQUENCY = 1_200
+MIN_DICTIONARY_WORD_FREQUENCY = 150
 
 
 def correct_spelling(word: str) -> str:
     if len(word) < MIN_WORD_LENGTH or not word.isalpha() or is_known_word(word):
         return word
-    if is_everyday_word(word):
+    if word in load_word_frequencies() or is_everyday_word(word):
         return word
     candidates = process.extract(word, _list_targets(), scorer=OSA.distance, score_cutoff=2)
     for target, distance, _ in candidates:
@@ -51,13 +52,15 @@ def is_known_word(word: str) -> bool:
 
 
 def is_everyday_word(word: str) -> bool:
-    return not load_everyday_words().isdisjoint({word, word.removesuffix("s")})
+    frequencies = load_word_frequencies()
+    forms = (word, word.removesuffix("s"))
+    return any(frequencies.get(form, 0) >= MIN_EVERYDAY_WORD_FREQUENCY for form in forms)
 
 
 @cache
-def load_everyday_words() -> frozenset[str]:
+def load_word_frequencies() -> dict[str, int]:
     frequencies = SpellChecker(language="en").word_frequency.items()
-    return frozenset(word for word, count in frequencies if count >= MIN_EVERYDAY_WORD_FREQUENCY)
+    return {word: count for word, count in frequencies if count >= MIN_DICTIONARY_WORD_FREQUENCY}
 
 
 @cache

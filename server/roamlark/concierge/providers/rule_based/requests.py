@@ -1,6 +1,7 @@
 """Reads the requests of a message in the context of the conversation."""
 
 from collections.abc import Iterator
+from dataclasses import replace
 from functools import partial, reduce
 
 from roamlark.concierge.providers.rule_based.actions import Action, choose_action
@@ -29,10 +30,10 @@ MAX_CLAUSE_COUNT = 2
 
 
 def list_requests(text: str, state: DialogueState) -> list[ParsedRequest]:
-    requests = [
-        _separate_background(_apply_context(request, state), state)
-        for request in parse_message(text, state.local_time.date())
-    ]
+    requests = []
+    for parsed in parse_message(text, state.local_time.date()):
+        request = _separate_background(_apply_context(parsed, state), state)
+        requests.append(_add_mentioned_city(request, parsed, state))
     if len(requests) > 1:
         return requests
     [request] = requests
@@ -82,6 +83,21 @@ def _separate_background(request: ParsedRequest, state: DialogueState) -> Parsed
     is_only_statement = not message.request_text and isinstance(whole_action, PlaceSearch)
     is_better = isinstance(action, Visit) or (action and not whole_action) or is_only_statement
     return merged if is_better else request
+
+
+def _add_mentioned_city(
+    request: ParsedRequest, original: ParsedRequest, state: DialogueState
+) -> ParsedRequest:
+    """Locate a search by "the Barcelona marathon" in `original`, if no other city is known."""
+    place, city_names = request.place, original.trip.list_city_names()
+    is_located = state.city_name or place.location.is_stated or place.reference.name
+    if is_located or len(city_names) != 1:
+        return request
+    is_search = classify_intent(request) in (Intent.FIND_PLACES, Intent.BOOK_TABLE)
+    if not is_search or original.utterance.contains_any("other_city", "past_event"):
+        return request
+    location = replace(place.location, area=city_names[0])
+    return replace(request, place=replace(place, location=location))
 
 
 def _may_be_about_places(

@@ -111,7 +111,6 @@ def refine_search(request: ParsedRequest, state: DialogueState) -> PlaceSearch |
         or request.party_change
         or request.utterance.contains_any("any_cuisine", "any_area", "all_night")
         or place.unchecked_conditions
-        or request.party_change
     )
     is_new_subject = request.utterance.contains("new_subject") and not (
         place.refinement or request.timing.is_relative
