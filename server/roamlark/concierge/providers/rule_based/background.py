@@ -75,6 +75,8 @@ def _merge_location(request: ParsedRequest, statement: ParsedRequest) -> Locatio
     location, stated = request.place.location, statement.place
     if location.area or location.near or request.place.reference.is_pronoun:
         return location
+    if stated.location.area and statement.utterance.contains("finished_visit"):
+        return location
     if stated.location.area or stated.location.near:
         return stated.location
     is_near = (

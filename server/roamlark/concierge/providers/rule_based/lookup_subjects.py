@@ -84,6 +84,11 @@ def asks_for_other_places(request: ParsedRequest, state: DialogueState) -> bool:
         # "Any vegan dishes there?" is about the chosen place.
         is_about_place = place.topics or (state.is_place_selected and _has_only_features(request))
         return not (is_about_place and place.reference.is_pronoun)
+    return _asks_for_other_kind(request, state)
+
+
+def _asks_for_other_kind(request: ParsedRequest, state: DialogueState) -> bool:
+    place, utterance = request.place, request.utterance
     subject = state.shown_places.places_by_id.get(state.find_place_id(request) or "")
     kinds = [term for term in list_asked_terms(request) if term.kind != TermKind.FEATURE]
     has_subject = place.reference.is_pronoun or place.reference.description
@@ -161,16 +166,7 @@ def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLo
     if place.reference.is_pronoun:
         is_about_all = utterance.contains("plural_pronoun") and not state.is_place_selected
         return _build_list_lookup(state) if is_about_all else build_focused_lookup(state)
-    is_proposal = utterance.contains("proposal") and not place.topics
-    has_own_subject = (
-        place.possible_name
-        or any(map(is_content_word, place.unparsed_words))
-        or utterance.contains("shopping_request")
-    )
-    is_wish = utterance.contains("desire") and not utterance.contains_any(
-        "any_question", "definite_detail", "booking_verb", "table_request"
-    )
-    if is_proposal or has_own_subject or is_wish or not isinstance(state.last_query, Visit):
+    if _starts_new_subject(request) or not isinstance(state.last_query, Visit):
         return None
     if state.is_place_selected or place.location.is_stated:
         is_about_place = bool(place.topics or place.terms or place.unchecked_conditions)
@@ -181,6 +177,20 @@ def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLo
     is_filter = place.terms or place.price or request.timing.is_stated or request.money_amount
     is_question = utterance.contains("any_question") or not place.unparsed_words
     return _build_list_lookup(state) if place.topics and is_question and not is_filter else None
+
+
+def _starts_new_subject(request: ParsedRequest) -> bool:
+    place, utterance = request.place, request.utterance
+    is_proposal = utterance.contains("proposal") and not place.topics
+    has_own_subject = (
+        place.possible_name
+        or any(map(is_content_word, place.unparsed_words))
+        or utterance.contains("shopping_request")
+    )
+    is_wish = utterance.contains("desire") and not utterance.contains_any(
+        "any_question", "definite_detail", "booking_verb", "table_request"
+    )
+    return bool(is_proposal or has_own_subject or is_wish)
 
 
 def _can_seat(state: DialogueState) -> bool:

@@ -94,7 +94,9 @@ def _add_mentioned_city(
     if is_located or len(city_names) != 1:
         return request
     is_search = classify_intent(request) in (Intent.FIND_PLACES, Intent.BOOK_TABLE)
-    if not is_search or original.utterance.contains_any("other_city", "past_event"):
+    if not is_search or original.utterance.contains_any(
+        "other_city", "past_event", "earlier_visit"
+    ):
         return request
     location = replace(place.location, area=city_names[0])
     return replace(request, place=replace(place, location=location))

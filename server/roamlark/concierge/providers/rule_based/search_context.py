@@ -1,19 +1,15 @@
-"""Decides what a search keeps from the conversation.
+"""Finds the earlier search that a message refines.
 
 A search has a subject (kind, cuisine, features, price) and an occasion (where, when, who).
 """
 
-import datetime as dt
-
 from roamlark.concierge.providers.rule_based.schedules import (
     build_day_input,
-    build_following_schedule,
 )
-from roamlark.concierge.providers.rule_based.search_filters import read_subject, serves_food
+from roamlark.concierge.providers.rule_based.search_filters import serves_food
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.locations import Location
-from roamlark.concierge.tools.place_matches import NEED_TAGS
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch, Visit
 from roamlark.concierge.tools.schedule import TIMES_BY_DAY_PART, Schedule
 from roamlark.concierge.understanding.request import ParsedRequest
@@ -74,76 +70,6 @@ def find_search_to_refine(
     return previous if _keeps_subject(new, previous, request, state) else None
 
 
-def inherit_occasion(new: PlaceSearch, request: ParsedRequest, state: DialogueState) -> PlaceSearch:
-    """Give a search with a new subject as much of the last occasion as its words link it to."""
-    visit, utterance, mention = state.find_last_visit(), request.utterance, request.place.location
-    if visit is None or state.is_awaiting(ProblemCode.TIME_IN_PAST, *UNUSABLE_LOCATION_PROBLEMS):
-        return new
-    previous = get_previous_search(state)
-    subject = new.model_copy(update=read_subject(new, request))
-    if (
-        previous
-        and not state.is_mid_message
-        and _is_same_occasion(subject, previous, request, state)
-    ):
-        # Another restaurant is for the same meal, but another sight can be for any hour.
-        schedule = (
-            previous.schedule if serves_food(previous) else Schedule(date=previous.schedule.date)
-        )
-        return new.model_copy(
-            update={
-                "location": previous.location,
-                "schedule": schedule,
-                "party_size": previous.party_size,
-                "tags": sorted(NEED_TAGS.intersection(previous.tags)),
-            }
-        )
-    if new.is_table_request and visit.is_table_request and _is_same_time(visit, request, state):
-        return new.model_copy(update={"schedule": visit.schedule, "party_size": visit.party_size})
-
-    is_sequel = state.is_mid_message or utterance.contains_any("sequence_word", "beforehand")
-    is_about_here = state.is_user_in_city and (
-        utterance.contains("nearest") or visit is not state.last_query
-    )
-    is_near = mention.is_near_reference or (mention.wants_nearest and not is_about_here)
-    is_linked = previous and utterance.contains_any("continuation", "replacement")
-    if not (is_sequel or is_near or is_linked or utterance.contains("locative")):
-        # Someone who plans from home with no trip drafted is still asking about the same day.
-        is_planning = not (state.is_user_in_city or state.outline or mention.area)
-        date = (
-            visit.schedule.date
-            if is_planning and isinstance(visit.schedule.date, dt.date)
-            else None
-        )
-        return new.model_copy(update={"schedule": Schedule(date=date)})
-    is_other_day = request.timing.date and not (is_near or is_sequel) and state.is_user_in_city
-    search = visit if isinstance(visit, PlaceSearch) else previous
-    location = (
-        search.location
-        if search and not (is_other_day or state.shown_places.named_ids)
-        else Location()
-    )
-    if state.is_place_selected and utterance.contains_any("afterwards", "beforehand"):
-        location = Location(near_place_id=state.focused_place_id, near=state.focused_name)
-    schedule = _build_linked_schedule(visit.schedule, request)
-    is_same_outing = utterance.contains_any("afterwards", "beforehand") and _get_family(
-        subject
-    ) in (Category.RESTAURANT, Category.BAR)
-    party_size = visit.party_size if is_same_outing else None
-    return new.model_copy(
-        update={"location": location, "schedule": schedule, "party_size": party_size}
-    )
-
-
-def _build_linked_schedule(previous: Schedule, request: ParsedRequest) -> Schedule:
-    if request.utterance.contains("afterwards") and not (
-        request.timing.date or request.timing.times
-    ):
-        return build_following_schedule(previous)
-    # Without "today", a time that has passed means tomorrow.
-    return Schedule(date=None if previous.date == "today" else previous.date)
-
-
 def _find_earlier_search(
     new: PlaceSearch, request: ParsedRequest, state: DialogueState
 ) -> PlaceSearch | None:
@@ -157,7 +83,7 @@ def _find_earlier_search(
         (
             search
             for search in searches
-            if _get_family(search) == _get_family(new)
+            if get_family(search) == get_family(new)
             and set(search.categories) & set(new.categories)
             and _is_same_day_part(search.schedule, request)
         ),
@@ -171,8 +97,8 @@ def _keeps_subject(
     place, utterance = request.place, request.utterance
     is_linked = bool(place.refinement) or utterance.contains_any("continuation", "replacement")
     is_table_at_pub = new.is_table_request and not place.terms and "pub" in previous.any_tags
-    is_same_family = is_table_at_pub or _get_family(new) == _get_family(previous)
-    is_same_time = _is_same_time(previous, request, state)
+    is_same_family = is_table_at_pub or get_family(new) == get_family(previous)
+    is_same_time = has_same_time(previous, request, state)
     if place.list_kinds():
         is_correction = utterance.contains_any("replacement", "change_command")
         # "Dinner should be at 9" only restates the meal.
@@ -199,25 +125,7 @@ def _keeps_subject(
     return serves_food(previous) or FOOD_ONLY_TAGS.isdisjoint(new.tags)
 
 
-def _is_same_occasion(
-    new: PlaceSearch, previous: PlaceSearch, request: ParsedRequest, state: DialogueState
-) -> bool:
-    """Whether `new` takes the place of `previous`, as in "a bar instead" or "drinks, not food"."""
-    utterance = request.utterance
-    rejected_terms = (mention.term for mention in request.place.terms if mention.is_negated)
-    is_replacement = utterance.contains("replacement") or any(
-        set(term.categories).intersection(previous.categories) for term in rejected_terms
-    )
-    if is_replacement and serves_food(new) and serves_food(previous):
-        return True
-    mention = request.place.location
-    has_moved_on = state.shown_places.named_ids or utterance.contains("sequence_word")
-    is_separate = mention.is_near_reference or has_moved_on
-    is_same_family = _get_family(new) == _get_family(previous)
-    return is_same_family and _is_same_time(previous, request, state) and not is_separate
-
-
-def _is_same_time(previous: Visit, request: ParsedRequest, state: DialogueState) -> bool:
+def has_same_time(previous: Visit, request: ParsedRequest, state: DialogueState) -> bool:
     schedule, date = previous.schedule, build_day_input(request.timing.date, state)
     is_same_day = date is None or schedule == Schedule() or date == (schedule.date or "today")
     is_now = request.utterance.contains("hunger") and schedule != Schedule()
@@ -234,7 +142,7 @@ def _is_same_day_part(schedule: Schedule, request: ParsedRequest) -> bool:
     return abs(time.hour - TIMES_BY_DAY_PART[day_part].usual.hour) <= MAX_SAME_MEAL_HOURS
 
 
-def _get_family(search: PlaceSearch) -> Category | None:
+def get_family(search: PlaceSearch) -> Category | None:
     """Return one category for all the searches that can stand in for each other."""
     category = next(iter(search.categories), None)
     if search.any_tags and SNACK_TAGS.issuperset(search.any_tags):

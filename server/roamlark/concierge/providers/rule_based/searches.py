@@ -10,13 +10,13 @@ from roamlark.concierge.providers.rule_based.search_context import (
     FOOD_ONLY_TAGS,
     find_search_to_refine,
     get_previous_search,
-    inherit_occasion,
 )
 from roamlark.concierge.providers.rule_based.search_filters import (
     read_price_levels,
     read_subject,
     serves_food,
 )
+from roamlark.concierge.providers.rule_based.search_occasions import inherit_occasion
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.visits import read_city_answer, update_visit
 from roamlark.concierge.tools.base import ProblemCode
