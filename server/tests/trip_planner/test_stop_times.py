@@ -88,3 +88,12 @@ def test_fewer_stops_of_a_kind_keeps_half(itinerary):
     stops = revise_trip(itinerary, revisions.LimitStops(label="landmark")).itinerary.stops
 
     assert count_landmarks(stops) == count_landmarks(itinerary.stops) // 2 > 0
+
+
+def test_lunch_that_moves_to_another_day_stays_at_lunchtime(itinerary):
+    move = revisions.MoveStop(stop=StopSelector(day=1, meal="lunch"), day=2)
+
+    stops = revise_trip(itinerary, move).itinerary.stops
+
+    [lunch] = [stop for stop in stops if stop.role == Role.LUNCH]
+    assert "12:30" <= get_start(lunch) <= "14:00"

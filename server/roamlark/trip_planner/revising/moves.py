@@ -2,10 +2,11 @@
 
 from collections.abc import Sequence
 
-from roamlark.trip_planner.itinerary import Day, Itinerary, Stop, find_nearest_trip_city
+from roamlark.trip_planner.itinerary import Day, Itinerary, Role, Stop, find_nearest_trip_city
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, format_minute, round_down, round_up
 from roamlark.trip_planner.new_trip import explain_misfit
 from roamlark.trip_planner.outcome import Outcome, RefusalError
+from roamlark.trip_planner.requests import TripPreferences
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.selection import (
     select_day,
@@ -16,6 +17,7 @@ from roamlark.trip_planner.revisions import ExchangeStops, MoveStop, ResizeStop
 from roamlark.trip_planner.scheduling.insertion import insert_on_best_day
 from roamlark.trip_planner.scheduling.opening_times import list_known_spans
 from roamlark.trip_planner.scheduling.rearranging import insert_timed_stop
+from roamlark.trip_planner.scheduling.windows import list_start_spans
 from roamlark.trip_planner.wording import (
     describe_day_numbers,
     describe_dropped_stops,
@@ -56,7 +58,10 @@ def exchange_stops(
     for (_, stop), (day, other_stop) in zip(matches, matches[::-1], strict=True):
         days = [select_day(itinerary, day.date)]
         new_day = insert_on_best_day(
-            stop, days, itinerary.preferences, _find_nearby_starts(other_stop)
+            stop,
+            days,
+            itinerary.preferences,
+            _find_similar_starts(other_stop, itinerary.preferences),
         )
         new_day = new_day or schedule_stop(itinerary, stop, days, None)
         summaries.append(f"I moved {stop.place.name} to {describe_insertion(itinerary, new_day)}.")
@@ -120,7 +125,7 @@ def _move_to_day(
     target_day = itinerary.days[itinerary.get_day_number(target_day) - 1]
     if start_span is None and not stop.place.is_sight:
         # A lunch stays a lunch on its new day.
-        start_span = _find_nearby_starts(stop)
+        start_span = _find_similar_starts(stop, itinerary.preferences)
     new_day = schedule_stop(itinerary, stop, [target_day], start_span)
     summary = f"I moved {name} to {describe_insertion(itinerary, new_day)}."
     return Outcome(itinerary.replace_day(new_day), summary, subject=stop.place)
@@ -155,7 +160,10 @@ def _move_daily_meals(itinerary: Itinerary, revision: MoveStop, start_span: Span
     return Outcome(revised, summary, notes)
 
 
-def _find_nearby_starts(stop: Stop) -> Span | None:
+def _find_similar_starts(stop: Stop, preferences: TripPreferences) -> Span | None:
+    """Return the usual starts of a meal or a break, or those around the start of a sight."""
+    if stop.role != Role.SIGHT:
+        return next(iter(list_start_spans(stop.role, preferences)), None)
     return stop.span and Span(
         stop.span.start - MAX_SHIFT_MINUTES, stop.span.start + MAX_SHIFT_MINUTES
     )
