@@ -229,6 +229,8 @@ def test_question_about_stops_changes_nothing(text, expected):
     [
         ("coffee near the met", AFTER_DRAFT),
         ("we want sushi", AFTER_DRAFT),
+        ("we need a pharmacy", AFTER_DRAFT),
+        ("im vegan, where can i eat", AFTER_DRAFT),
         ("is the met open on sunday", AFTER_DRAFT),
         ("something cheaper on saturday", AFTER_SEARCH),
         ("add outdoor seating", AFTER_SEARCH),

@@ -9,6 +9,8 @@ def is_planning_request(request: ParsedRequest) -> bool:
     utterance, date = request.utterance, request.timing.date
     if utterance.contains_any("existing_plan", "off_topic", "weather", "travel_advice", "meal"):
         return False
+    if request.place.terms and utterance.contains_any("overriding_request", "place_context"):
+        return False
     has_destination = any(
         is_well_known_destination(item.name) for item in request.trip.destinations
     )

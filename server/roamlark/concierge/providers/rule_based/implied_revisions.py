@@ -18,7 +18,7 @@ from roamlark.concierge.tools.trip_lookup import TripLookup
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.places.categories import Category
-from roamlark.trip_planner.requests import MAX_PARTY_SIZE, Pace, TripPreferences
+from roamlark.trip_planner.requests import MAX_PARTY_SIZE, TripPreferences
 from roamlark.trip_planner.revisions import (
     AddPlace,
     AddPreferences,
@@ -44,7 +44,7 @@ def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> I
     if request.trip.has_limited_mobility and not request.trip.needs_wheelchair_access:
         yield AddPreferences(has_limited_mobility=True)
         yield ChangePace(direction="slower")
-    elif request.trip.pace == Pace.RELAXED and not utterance.contains("search_cue"):
+    elif utterance.contains("relaxed_wish"):
         yield ChangePace(direction="slower")
     is_statement = utterance.contains("traveller_statement")
     if not is_statement and (

@@ -52,9 +52,13 @@ REVISION_RANKS: dict[type, int] = {
 
 def build_revision(request: ParsedRequest, state: DialogueState) -> TripQuery | None:
     """Read each clause as a change to stops or days, and the others as facts about the trip."""
+    clauses = list_clauses(request, state)
+    has_command = any(clause.is_command for clause in clauses)
+    if request.utterance.contains("overriding_request") and not has_command:
+        return None
     revisions: list[Revision] = []
     other_texts = []
-    for clause in _carry_days_forward(list_clauses(request, state)):
+    for clause in _carry_days_forward(clauses):
         if changes := read_clause(clause, state):
             for change in changes:
                 merged = _merge_changes(revisions[-1], change, clause) if revisions else None

@@ -13,6 +13,7 @@ NON_STOP_LABELS = {
     Category.HOTEL,
     Category.STATION,
     Category.DRIVER,
+    Category.PHARMACY,
 }
 CHILDREN_LABEL = "family_friendly"
 
