@@ -115,3 +115,7 @@ def test_question_is_answered_from_the_quote(text, expected):
 )
 def test_ride_continues_only_if_it_explains_the_message(text, expected_type):
     assert isinstance(answer_texts(FIRST_TEXT, text), expected_type)
+
+
+def test_refusal_to_book_is_no_confirmation():
+    assert "Nothing is booked" in answer_texts(FIRST_TEXT, "ouch ok dont book").text

@@ -54,7 +54,13 @@ def _is_local_route(ends: list[Endpoint], request: ParsedRequest) -> bool:
         return True
     if all(is_city_or_country(end.text) for end in ends):
         return False
-    has_time = request.timing.times or request.timing.offset
-    return bool(has_time and len(ends) == 2) or utterance.contains_any(
+    has_luggage = RideTopic.LUGGAGE in request.route.topics
+    has_detail = (
+        request.timing.times
+        or request.timing.offset
+        or has_luggage
+        or utterance.contains("landing")
+    )
+    return bool(has_detail and len(ends) == 2) or utterance.contains_any(
         "driving_word", "journey_verb"
     )

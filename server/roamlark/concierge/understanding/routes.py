@@ -34,6 +34,7 @@ class RideTopic(StrEnum):
 
     OTHER_TRANSPORT = "other_transport"
     CANCELLATION = "cancellation"
+    POSTPONEMENT = "postponement"
     AMENDMENT = "amendment"
     SUMMARY = "summary"
     STATUS = "status"

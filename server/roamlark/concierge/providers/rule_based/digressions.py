@@ -57,7 +57,10 @@ def is_unfounded_digression(
 def _is_remark(request: ParsedRequest) -> bool:
     """Tell "day 2 is a bit museum heavy" from "cheap tapas in El Born"."""
     place, utterance = request.place, request.utterance
-    is_located = place.location.near or place.location.anchor or place.location.wants_nearest
+    location = place.location
+    is_located = (
+        location.near or location.anchor or location.wants_nearest or location.is_near_reference
+    )
     if is_located or utterance.contains_any(
         "existence_question", "desire", "in_area", *SEARCH_PHRASES
     ):

@@ -20,6 +20,7 @@ HEAVY_GB_PER_DAY = 1
 class EsimTopic(StrEnum):
     """An earlier topic hides its words from the later ones."""
 
+    POSTPONEMENT = "postponement"
     BALANCE = "balance"
     REFUND = "refund"
     TROUBLE = "trouble"

@@ -26,7 +26,12 @@ from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.routes import RideTopic
 
 # The "later" in "can I change it later?" changes nothing.
-HYPOTHETICAL_TOPICS = {RideTopic.AMENDMENT, RideTopic.CANCELLATION, RideTopic.SUMMARY}
+HYPOTHETICAL_TOPICS = {
+    RideTopic.AMENDMENT,
+    RideTopic.CANCELLATION,
+    RideTopic.POSTPONEMENT,
+    RideTopic.SUMMARY,
+}
 
 
 def continue_ride(

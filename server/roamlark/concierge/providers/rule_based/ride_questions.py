@@ -19,7 +19,12 @@ from roamlark.rides.rules import CHECK_IN_TIME
 from roamlark.trip_planner.wording import describe_count
 
 # The fare in "is the metro cheaper?" is no question of its own.
-OVERRIDING_TOPICS = (RideTopic.CANCELLATION, RideTopic.OTHER_TRANSPORT, RideTopic.PER_PERSON)
+OVERRIDING_TOPICS = (
+    RideTopic.CANCELLATION,
+    RideTopic.POSTPONEMENT,
+    RideTopic.OTHER_TRANSPORT,
+    RideTopic.PER_PERSON,
+)
 # The wording of a new quote already answers these.
 QUOTED_TOPICS = {RideTopic.FARE, RideTopic.WAIT, RideTopic.DURATION, RideTopic.BOOKING}
 
