@@ -111,7 +111,7 @@ def find_destination_span(
 
 def _select_stays(utterance: Utterance, destinations: list[Destination]) -> list[Destination]:
     """Beside Paris, neither France, Montmartre nor the town in "a surprise trip" is a stay."""
-    names = [destination.name for destination in destinations]
+    names = list(dict.fromkeys(destination.name for destination in destinations))
     return [
         item
         for item in destinations
