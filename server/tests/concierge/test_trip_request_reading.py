@@ -8,6 +8,7 @@ from roamlark.concierge.providers.rule_based.actions import list_actions
 from roamlark.concierge.providers.rule_based.requests import list_requests
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.trips import Stay
+from roamlark.concierge.understanding.trip_intent import is_planning_request
 from roamlark.trip_planner.requests import TimeRange, TripPreferences
 from tests.fixtures.api import START_TIME
 
@@ -75,3 +76,9 @@ def test_first_date_can_be_the_last_day():
     query = read_query("i'm in paris until sunday, make me a plan")
 
     assert (query.start_date, query.day_count) == (START_TIME.date(), 3)
+
+
+def test_organising_a_ride_is_not_a_planning_request():
+    [request] = list_requests("can you organise a car for monday", DialogueState(START_TIME))
+
+    assert not is_planning_request(request)

@@ -15,7 +15,7 @@ def is_planning_request(request: ParsedRequest) -> bool:
         is_well_known_destination(item.name) for item in request.trip.destinations
     )
     if utterance.contains("planning_word"):
-        return has_destination or date is not None
+        return has_destination or (date is not None and not utterance.contains("ride_noun"))
     is_several_days = (request.day_count or 0) > 1 and not utterance.contains("weekend")
     is_journey = has_destination and utterance.contains("journey_word")
     wants_help = utterance.contains("help_word") and not request.place.list_kinds()
