@@ -80,10 +80,13 @@ THOUSANDS_PATTERN = re.compile(
 )
 # "Via Roma 12, 00184": a house number and a postcode.
 HOUSE_NUMBER_AND_POSTCODE_PATTERN = re.compile(r"[1-9]\d{0,2}, \d{5}")
-AGE_PREFIX_PATTERN = re.compile(r"\b(?:aged?|ages|kids|children|boys|girls)(?: are)?[ :(]+$", re.I)
+AGE_PREFIX_PATTERN = re.compile(
+    r"\b(?:aged?|ages|(?P<children>kids|children|boys|girls))(?: are)?[ :(]+$", re.IGNORECASE
+)
 AGE_LIST_PATTERN = re.compile(r"[1-9]\d?(?:, ?[1-9]\d?)+")
 MIN_NUMBER_WORD_COUNT = 4
 MAX_AGE = 100
+MAX_CHILD_AGE = 25
 
 
 def mask_text(text: str) -> str:
@@ -165,8 +168,7 @@ def _mask_punctuated_run(match: re.Match[str]) -> str:
     remainder = THOUSANDS_PATTERN.sub(
         lambda amount: "" if is_money or amount[0].endswith("00") else amount[0], remainder
     )
-    is_age_list = AGE_PREFIX_PATTERN.search(prefix[-20:]) and AGE_LIST_PATTERN.fullmatch(run)
-    if is_age_list or HOUSE_NUMBER_AND_POSTCODE_PATTERN.fullmatch(run):
+    if _is_age_list(run, prefix) or HOUSE_NUMBER_AND_POSTCODE_PATTERN.fullmatch(run):
         return run
     # Colons never separate the items of a list.
     return _mask_run(run) if _is_private_sequence(re.sub("[:：]", "", remainder)) else run
@@ -177,6 +179,13 @@ def _mask_number_words(match: re.Match[str]) -> str:
     word_count = len(re.findall(r"[^\W\d]+", match[0]))
     is_private = word_count >= MIN_NUMBER_WORD_COUNT and _is_private_sequence(digits)
     return _mask_run(digits) if is_private else match[0]
+
+
+def _is_age_list(run: str, prefix: str) -> bool:
+    prefix_match = AGE_PREFIX_PATTERN.search(prefix[-20:])
+    if not (prefix_match and AGE_LIST_PATTERN.fullmatch(run)):
+        return False
+    return not prefix_match["children"] or max(map(int, run.split(","))) <= MAX_CHILD_AGE
 
 
 def _is_private_sequence(run: str) -> bool:

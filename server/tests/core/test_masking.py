@@ -36,6 +36,7 @@ number_like_texts = st.lists(st.sampled_from(FRAGMENTS), min_size=5, max_size=40
         ("555 123, 4567", "[phone]"),
         ("555, 1234", "[phone]"),
         ("call the kids 06, 12, 34, 56, 21", "call the kids [phone]"),
+        ("call the kids 91, 23, 45, 67", "call the kids [phone]"),
         ("912,345,678", "[phone]"),
         ("06:12:34:56:78", "[phone]"),
         ("five five five one two three four five six seven", "[phone]"),
