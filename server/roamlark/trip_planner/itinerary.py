@@ -212,6 +212,9 @@ class Day:
         minute = get_local_minute(instant, self.date, self.city.time_zone)
         return min(max(minute, 0), MINUTES_PER_DAY)
 
+    def has_visited(self, place: TripPlace) -> bool:
+        return any(stop.place.id == place.id for stop in self.past_stops)
+
     def list_stops_absent_from(self, other_day: "Day") -> list[Stop]:
         other_keys = {stop.key for stop in other_day.stops}
         return [stop for stop in self.stops if stop.key not in other_keys]

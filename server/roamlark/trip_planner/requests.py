@@ -4,10 +4,16 @@ from datetime import date, time
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from roamlark.core.schemas import RequestModel
-from roamlark.trip_planner.minutes import Span, convert_to_minute, round_up
+from roamlark.trip_planner.minutes import (
+    MINUTES_PER_DAY,
+    STEP_MINUTES,
+    Span,
+    convert_to_minute,
+    round_up,
+)
 
 MAX_TRIP_DAY_COUNT = 30
 MAX_LABEL_COUNT = 40
@@ -17,8 +23,10 @@ MAX_PLACE_NAME_LENGTH = 120
 DayCount = Annotated[int, Field(ge=1, le=MAX_TRIP_DAY_COUNT)]
 PartySize = Annotated[int, Field(ge=1, le=MAX_PARTY_SIZE)]
 PlaceName = Annotated[str, Field(min_length=1, max_length=MAX_PLACE_NAME_LENGTH)]
-Label = Annotated[str, Field(min_length=1, max_length=40)]
-"""A `Category` value or a catalogue tag, such as "museum" or "seafood"."""
+Label = Annotated[
+    str,
+    Field(min_length=1, max_length=40, description="A category or tag, such as museum or seafood"),
+]
 Labels = Annotated[list[Label], Field(max_length=MAX_LABEL_COUNT)]
 
 
@@ -39,17 +47,26 @@ class Meal(StrEnum):
     DINNER = "dinner"
 
 
-class TimeRange(RequestModel):
+class PlannerInput(RequestModel):
+    """Its docstrings are the descriptions in the JSON Schema that an AI provider reads."""
+
+    model_config = ConfigDict(use_attribute_docstrings=True)
+
+
+class TimeRange(PlannerInput):
+    """Local times of one day. An `end` before `start` means midnight."""
+
     start: time = time.min
     end: time = time(23, 59)
 
     @property
     def span(self) -> Span:
         start, end = (round_up(convert_to_minute(value)) for value in (self.start, self.end))
-        return Span(start, max(start, end))
+        latest_start = MINUTES_PER_DAY - STEP_MINUTES
+        return Span(min(start, latest_start), end if start <= end else MINUTES_PER_DAY)
 
 
-class TripPreferences(RequestModel):
+class TripPreferences(PlannerInput):
     interests: Labels = Field(default_factory=list)
     exclusions: Labels = Field(default_factory=list)
     diets: Labels = Field(default_factory=list)

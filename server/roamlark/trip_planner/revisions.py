@@ -4,8 +4,8 @@ from datetime import date, time
 from typing import Annotated, Literal
 
 from pydantic import Field
+from pydantic.json_schema import SkipJsonSchema
 
-from roamlark.core.schemas import RequestModel
 from roamlark.trip_planner.requests import (
     Budget,
     DayCount,
@@ -14,17 +14,18 @@ from roamlark.trip_planner.requests import (
     Meal,
     PartySize,
     PlaceName,
+    PlannerInput,
     TimeRange,
 )
 
-DayReference = Annotated[int, Field(ge=-1, le=99)] | date
-"""A day number from 1, -1 for the last day, or a calendar date."""
+DayNumber = Annotated[int, Field(ge=-1, le=99, description="From 1, or -1 for the last day")]
+DayReference = DayNumber | date
 
 MAX_ADDED_PLACE_COUNT = 5
 MAX_VISIT_MINUTES = 480
 
 
-class StopSelector(RequestModel):
+class StopSelector(PlannerInput):
     """Matches the stops that satisfy every field that is set."""
 
     day: DayReference | None = None
@@ -35,7 +36,7 @@ class StopSelector(RequestModel):
     """The stop's number in its day from 1, or -1 for the last stop."""
 
 
-class ChangePace(RequestModel):
+class ChangePace(PlannerInput):
     kind: Literal["change_pace"] = "change_pace"
     direction: Literal["slower", "faster"]
     day: DayReference | None = None
@@ -43,20 +44,21 @@ class ChangePace(RequestModel):
     """How many sights a slower day loses. By default, the next slower pace decides."""
 
 
-class SwapStop(RequestModel):
+class SwapStop(PlannerInput):
     kind: Literal["swap_stop"] = "swap_stop"
     stop: StopSelector
     replacement_name: PlaceName | None = None
     replacement_label: Label | None = None
 
 
-class RemoveStop(RequestModel):
+class RemoveStop(PlannerInput):
     kind: Literal["remove_stop"] = "remove_stop"
     stop: StopSelector
     removes_every_match: bool = False
+    """If false, several matches give a question."""
 
 
-class AddPlace(RequestModel):
+class AddPlace(PlannerInput):
     """Adds the place called `name`, or else the best place with `label`."""
 
     kind: Literal["add_place"] = "add_place"
@@ -71,16 +73,18 @@ class AddPlace(RequestModel):
     """How many places with `label` to add."""
 
 
-class MoveStop(RequestModel):
+class MoveStop(PlannerInput):
     """Moves a stop to another day or time. A meal without a day means that meal on every day."""
 
     kind: Literal["move_stop"] = "move_stop"
     stop: StopSelector
     day: DayReference | None = None
+    """The new day. The current one is `stop.day`."""
     start_range: TimeRange | None = None
+    """When the visit may start. For an exact time, make `start` and `end` equal."""
 
 
-class ExchangeStops(RequestModel):
+class ExchangeStops(PlannerInput):
     """Two stops take each other's day and, as nearly as possible, time."""
 
     kind: Literal["exchange_stops"] = "exchange_stops"
@@ -88,13 +92,15 @@ class ExchangeStops(RequestModel):
     second_stop: StopSelector
 
 
-class ResizeStop(RequestModel):
+class ResizeStop(PlannerInput):
+    """Sets the length of a visit."""
+
     kind: Literal["resize_stop"] = "resize_stop"
     stop: StopSelector
     visit_minutes: Annotated[int, Field(ge=10, le=MAX_VISIT_MINUTES)]
 
 
-class LimitStops(RequestModel):
+class LimitStops(PlannerInput):
     """Replaces the weakest stops with `label`: those over `max_count`, or else half."""
 
     kind: Literal["limit_stops"] = "limit_stops"
@@ -102,9 +108,10 @@ class LimitStops(RequestModel):
     day: DayReference | None = None
     max_count: Annotated[int, Field(ge=0, le=9)] | None = None
     is_per_day: bool = False
+    """Whether `max_count` applies to each day instead of the total."""
 
 
-class ClearTime(RequestModel):
+class ClearTime(PlannerInput):
     """Keeps `time_range` free of stops on `day`, or on every day."""
 
     kind: Literal["clear_time"] = "clear_time"
@@ -112,14 +119,14 @@ class ClearTime(RequestModel):
     time_range: TimeRange
 
 
-class AddDays(RequestModel):
+class AddDays(PlannerInput):
     kind: Literal["add_days"] = "add_days"
     day_count: DayCount = 1
-    city_id: int | None = None
+    city_id: SkipJsonSchema[int | None] = None
     """Defaults to the city of the last day."""
 
 
-class RemoveDay(RequestModel):
+class RemoveDay(PlannerInput):
     """Removes `day_count` days, of which `day` is the last."""
 
     kind: Literal["remove_day"] = "remove_day"
@@ -127,13 +134,13 @@ class RemoveDay(RequestModel):
     day_count: DayCount = 1
 
 
-class SwapDays(RequestModel):
+class SwapDays(PlannerInput):
     kind: Literal["swap_days"] = "swap_days"
     first_day: DayReference
     second_day: DayReference
 
 
-class MakeCheaper(RequestModel):
+class MakeCheaper(PlannerInput):
     kind: Literal["make_cheaper"] = "make_cheaper"
     day: DayReference | None = None
     keeps_sights: bool = False
@@ -141,23 +148,23 @@ class MakeCheaper(RequestModel):
     """Changes only this meal."""
 
 
-class MoveIndoors(RequestModel):
+class MoveIndoors(PlannerInput):
     kind: Literal["move_indoors"] = "move_indoors"
     day: DayReference | None = None
 
 
-class RedoDay(RequestModel):
+class RedoDay(PlannerInput):
     kind: Literal["redo_day"] = "redo_day"
     day: DayReference | None = None
     interests: Labels = Field(default_factory=list)
 
 
-class MoveDates(RequestModel):
+class MoveDates(PlannerInput):
     kind: Literal["move_dates"] = "move_dates"
     start_date: date
 
 
-class AddPreferences(RequestModel):
+class AddPreferences(PlannerInput):
     """Adds conditions, as in "no churches" or "we're vegan", and replaces what breaks them."""
 
     kind: Literal["add_preferences"] = "add_preferences"
@@ -169,7 +176,7 @@ class AddPreferences(RequestModel):
     needs_wheelchair_access: bool = False
 
 
-class ChangeLogistics(RequestModel):
+class ChangeLogistics(PlannerInput):
     """Sets the trip's times, hotel and party size. A field that is None stays as it is."""
 
     kind: Literal["change_logistics"] = "change_logistics"

@@ -247,3 +247,9 @@ async def test_draft_of_another_user_is_not_found(
     response = await other_client.request(method, f"/v1/trip-drafts/{draft.id}{suffix}")
 
     assert response.status_code == 404
+
+
+async def test_avoided_place_is_left_out(request_trip):
+    result = await request_trip(avoided_names=["Old Castle"])
+
+    assert [stop.place.name for stop in result.draft.days[0].stops] == ["Tavern"]

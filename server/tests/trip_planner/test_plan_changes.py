@@ -7,8 +7,12 @@ from roamlark.places.categories import Category
 from roamlark.plans.items import NewItem
 from roamlark.plans.models import Guest, ItemKind, Rsvp
 from roamlark.rides.models import RideRequest
+from roamlark.trip_planner.requests import TimeRange
 from roamlark.trip_planner.revisions import (
+    AddPlace,
+    MoveDates,
     MoveIndoors,
+    MoveStop,
     RemoveDay,
     RemoveStop,
     StopSelector,
@@ -16,7 +20,7 @@ from roamlark.trip_planner.revisions import (
 )
 from roamlark.trip_planner.service import revise_draft, revise_plan
 from tests.fixtures.places import LISBON_ID
-from tests.trip_planner.builders import NOW, TUESDAY
+from tests.trip_planner.builders import MONDAY, NOW, TUESDAY
 
 REMOVE_TAVERN = RemoveStop(stop=StopSelector(name="Tavern"))
 
@@ -147,3 +151,50 @@ async def test_guest_cannot_propose_a_change(plan, create_user, save_row, call_s
 
     assert result.draft is None
     assert "only its owner" in result.summary
+
+
+async def test_moved_stop_keeps_its_note(client, plan, propose_change, reload_plan):
+    await apply_proposal(client, await propose_change(MoveStop(stop=REMOVE_TAVERN.stop, day=2)))
+
+    [item] = (await reload_plan(plan.id)).list_day_items(2)
+    assert (item.place.name, item.note) == ("Tavern", "Table for two")
+
+
+async def test_refused_revision_stops_no_other(plan, call_service):
+    revisions = [RemoveDay(day=9), REMOVE_TAVERN]
+
+    result = await call_service(revise_plan, plan_id=plan.id, revisions=revisions)
+
+    assert [stop.place.name for stop in result.draft.days[0].removed_stops] == ["Tavern"]
+
+
+async def test_new_dates_among_several_revisions_warn_about_rides(plan, call_service):
+    revisions = [MoveDates(start_date=MONDAY), REMOVE_TAVERN]
+
+    result = await call_service(revise_plan, plan_id=plan.id, revisions=revisions)
+
+    assert "Your rides keep their pickup times" in " ".join(result.notes)
+
+
+@pytest.mark.parametrize(
+    ("category", "hour", "expected_names"),
+    [(Category.MUSEUM, 15, []), (Category.RESTAURANT, 13, ["Lunch"])],
+)
+async def test_addition_keeps_the_owners_third_meal(
+    user, create_place, create_plan, call_service, category, hour, expected_names
+):
+    await create_place(name="Orangery", category=category, opening_hours="24/7")
+    items = [
+        NewItem(ItemKind.PLACE, place_id=(await create_place(name=name)).id, time=start_time)
+        for name, start_time in {
+            "Breakfast": time(10),
+            "Lunch": time(13),
+            "Dinner": time(20),
+        }.items()
+    ]
+    plan = await create_plan(owner=user, start_date=TUESDAY, day_count=1, items_by_day={1: items})
+    addition = AddPlace(name="Orangery", start_range=TimeRange(start=time(hour), end=time(hour)))
+
+    result = await call_service(revise_plan, plan_id=plan.id, revisions=[addition])
+
+    assert [stop.place.name for stop in result.draft.days[0].removed_stops] == expected_names

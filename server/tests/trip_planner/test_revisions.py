@@ -248,3 +248,27 @@ def test_several_revisions_are_worded_as_their_net_change(itinerary):
 
     assert "Tower" not in summary
     assert itinerary.stops[-1].place.name in summary
+
+
+def test_several_days_are_removed_from_the_end():
+    itinerary = plan_days(day_count=3).itinerary
+
+    revised = revise_trip(itinerary, revisions.RemoveDay(day_count=2)).itinerary
+
+    assert revised.stops == list(itinerary.days[0].stops)
+
+
+def test_meal_is_removed_on_every_day(itinerary):
+    removal = revisions.RemoveStop(stop=StopSelector(meal="lunch"), removes_every_match=True)
+
+    stops = revise_trip(itinerary, removal).itinerary.stops
+
+    assert stops == [stop for stop in itinerary.stops if stop.role != Role.LUNCH]
+
+
+def test_slower_day_loses_the_requested_number_of_sights(itinerary):
+    revision = revisions.ChangePace(direction="slower", day=1, removed_count=1)
+
+    day = revise_trip(itinerary, revision).itinerary.days[0]
+
+    assert len(day.sights) == len(itinerary.days[0].sights) - 1

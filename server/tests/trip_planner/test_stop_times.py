@@ -1,4 +1,4 @@
-from datetime import time
+from datetime import UTC, datetime, time
 
 import pytest
 
@@ -26,6 +26,10 @@ def build_exact_range(hour):
 
 def find_stop(stops, place):
     return next((stop for stop in stops if stop.place == place), None)
+
+
+def list_dinner_places(itinerary):
+    return [stop.place for stop in itinerary.stops if stop.role == Role.DINNER]
 
 
 def list_afternoon_stops(day):
@@ -97,3 +101,49 @@ def test_lunch_that_moves_to_another_day_stays_at_lunchtime(itinerary):
 
     [lunch] = [stop for stop in stops if stop.role == Role.LUNCH]
     assert "12:30" <= get_start(lunch) <= "14:00"
+
+
+def test_move_to_the_last_minute_of_the_day_is_refused(itinerary):
+    start_range = TimeRange(start=time(23, 59), end=time(23, 59))
+
+    with pytest.raises(RefusalError):
+        revise_trip(itinerary, revisions.MoveStop(stop=TOWER_SELECTOR, start_range=start_range))
+
+
+def test_time_cleared_until_midnight_has_no_dinner(itinerary):
+    evening = TimeRange(start=time(18), end=time(0))
+
+    day = revise_trip(itinerary, revisions.ClearTime(day=1, time_range=evening)).itinerary.days[0]
+
+    assert get_end(day.stops[-1]) <= "18:00"
+
+
+def test_daily_free_time_has_no_stops():
+    days = plan_days(day_count=2, free_time=FREE_AFTERNOON.time_range).itinerary.days
+
+    assert list(map(list_afternoon_stops, days)) == [[], []]
+
+
+def test_exchanged_stops_take_each_others_day(itinerary):
+    first_stop, second_stop = (StopSelector(day=number, meal="dinner") for number in (1, 2))
+    exchange = revisions.ExchangeStops(first_stop=first_stop, second_stop=second_stop)
+
+    revised = revise_trip(itinerary, exchange).itinerary
+
+    assert list_dinner_places(revised) == list_dinner_places(itinerary)[::-1]
+
+
+@pytest.mark.parametrize(
+    "revision",
+    [
+        revisions.AddPlace(name="Tower", day=1),
+        revisions.SwapStop(stop=StopSelector(day=1, meal="lunch"), replacement_name="Tower"),
+    ],
+)
+def test_place_visited_today_is_not_added_to_today_again(itinerary, revision):
+    move = revisions.MoveStop(stop=TOWER_SELECTOR, day=1, start_range=build_exact_range(10))
+    moved = revise_trip(itinerary, move).itinerary
+    local_noon = datetime(2027, 5, 18, 11, tzinfo=UTC)
+
+    with pytest.raises(RefusalError):
+        revise_trip(moved, revision, now=local_noon, named_place=TOWER)

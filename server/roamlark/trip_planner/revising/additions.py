@@ -6,6 +6,7 @@ from itertools import islice
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Itinerary, Stop, TripPlace
 from roamlark.trip_planner.minutes import Span
 from roamlark.trip_planner.outcome import Outcome, RefusalError
+from roamlark.trip_planner.requests import MAX_PLACE_NAME_LENGTH
 from roamlark.trip_planner.revising.context import RevisionContext
 from roamlark.trip_planner.revising.moves import describe_insertion, move_stop, schedule_stop
 from roamlark.trip_planner.revising.selection import select_days
@@ -38,7 +39,7 @@ def add_place(itinerary: Itinerary, revision: AddPlace, context: RevisionContext
         for stop in day.upcoming_stops
     )
     if is_upcoming and (revision.day or start_span):
-        selector = StopSelector(name=place.name_key)
+        selector = StopSelector(name=place.name_key[:MAX_PLACE_NAME_LENGTH])
         move = MoveStop(stop=selector, day=revision.day, start_range=revision.start_range)
         return move_stop(itinerary, move, context)
     require_addable(itinerary, place)

@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 from datetime import date
-from uuid import UUID
 
 from roamlark.trip_planner.itinerary import Day, Itinerary, Role
 from roamlark.trip_planner.new_trip import require_day_count
@@ -144,8 +143,6 @@ def _reschedule(
         )
     if closed_names:
         notes.append(f"{summarize_names(closed_names)} would be closed on the new date.")
-    if _get_ride_dates(revised) != _get_ride_dates(itinerary):
-        notes.append("Your rides keep their pickup times, so check that they still suit you.")
     return Outcome(revised, summary, notes)
 
 
@@ -167,8 +164,3 @@ def _repair_day(itinerary: Itinerary, day: Day, context: RevisionContext) -> Day
     quota = build_quota(usage[Role.SIGHT], itinerary.preferences)
     quota.update({role: usage[role] for role in Role})
     return fill_day(itinerary, day, context.candidates, quota=quota)
-
-
-def _get_ride_dates(itinerary: Itinerary) -> dict[UUID, date]:
-    days = itinerary.days
-    return {item.item_id: day.date for day in days for item in day.fixed_items if item.is_ride}

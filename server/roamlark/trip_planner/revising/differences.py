@@ -1,6 +1,8 @@
 """Words the net difference between two versions of a trip."""
 
 from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
 
 from roamlark.trip_planner.itinerary import Itinerary
 from roamlark.trip_planner.notes import iterate_day_notes, iterate_timing_notes
@@ -66,7 +68,14 @@ def list_change_notes(itinerary: Itinerary, revised: Itinerary) -> list[str]:
     notes = [note for note in new_notes if note not in old_notes]
     if lost_names := _list_lost_must_sees(itinerary, revised):
         notes.append(f"That leaves out {join_words(lost_names)}, which you asked for.")
+    if _get_ride_dates(revised) != _get_ride_dates(itinerary):
+        notes.append("Your rides keep their pickup times, so check that they still suit you.")
     return notes
+
+
+def _get_ride_dates(itinerary: Itinerary) -> dict[UUID, date]:
+    days = itinerary.days
+    return {item.item_id: day.date for day in days for item in day.fixed_items if item.is_ride}
 
 
 def _describe_stop_changes(

@@ -21,7 +21,7 @@ from roamlark.trip_planner.revising.selection import select_days, select_one_day
 from roamlark.trip_planner.revisions import ChangeLogistics, ClearTime
 from roamlark.trip_planner.scheduling.day_bounds import apply_day_bounds, require_daily_hours
 from roamlark.trip_planner.scheduling.filling import fill_day
-from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
+from roamlark.trip_planner.scheduling.quotas import build_meal_quota
 from roamlark.trip_planner.scheduling.rearranging import (
     MODERATE_TIME_SCORE,
     insert_timed_stop,
@@ -111,7 +111,7 @@ def _refit_day(day: Day, preferences: TripPreferences) -> Day:
     if _is_feasible(day, preferences):
         return day
     options = list_kept_options(day, preferences, MODERATE_TIME_SCORE)
-    return route_day(day, options, MEAL_QUOTA, preferences)
+    return route_day(day, options, build_meal_quota(day), preferences)
 
 
 def _set_hotel(itinerary: Itinerary, hotel: TripPlace) -> Itinerary:

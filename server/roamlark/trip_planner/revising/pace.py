@@ -11,8 +11,8 @@ from roamlark.trip_planner.revising.selection import select_days, select_one_day
 from roamlark.trip_planner.revisions import ChangePace, RedoDay
 from roamlark.trip_planner.scheduling.filling import fill_day
 from roamlark.trip_planner.scheduling.quotas import (
-    MEAL_QUOTA,
     ORDINARY_SIGHT_EFFORT,
+    build_meal_quota,
     build_quota,
     build_sight_quota,
     count_usage,
@@ -98,7 +98,8 @@ def _remove_sights(itinerary: Itinerary, day: Day, removed_count: int | None) ->
     if slow_day == day:
         return day
     options = list_kept_options(slow_day, preferences, time_score=-LOOSE_TIME_SCORE)
-    spread_day = route_day(slow_day, options, MEAL_QUOTA | build_sight_quota(effort), preferences)
+    quota = build_meal_quota(slow_day) | build_sight_quota(effort)
+    spread_day = route_day(slow_day, options, quota, preferences)
     return spread_day if len(spread_day.stops) == len(slow_day.stops) else slow_day
 
 

@@ -53,7 +53,7 @@ def swap_stop(itinerary: Itinerary, revision: SwapStop, context: RevisionContext
         require_addable(
             itinerary, context.named_place, [f"Remove {stop.place.name}", f"Swap {stop.place.name}"]
         )
-        places = [context.named_place]
+        places = [] if day.has_visited(context.named_place) else [context.named_place]
     else:
         places = list_addable_places(itinerary, day, context, revision.replacement_label)
         same_role_places = [place for place in places if stop.role in place.roles]

@@ -38,6 +38,7 @@ def insert_on_best_day(
     attempts = [
         (day, role)
         for day in sorted(days, key=lambda day: measure_day_distance(place, day))
+        if not day.has_visited(place)
         for role in list_open_roles(place, day, preferences, start_span)
     ]
     losses: list[tuple[int, Day]] = []

@@ -95,6 +95,12 @@ def count_usage(stops: Iterable[Stop]) -> Counter[str]:
     return usage
 
 
+def build_meal_quota(day: Day) -> Quota:
+    """Allow every timed meal of `day`. In a saved Plan, a breakfast counts as a second lunch."""
+    usage = count_usage(stop for stop in day.upcoming_stops if stop.span)
+    return {role: max(limit, usage[role]) for role, limit in MEAL_QUOTA.items()}
+
+
 def build_sight_quota(sight_effort: int) -> Quota:
     """Cap each half of the day too, so that sights do not bunch before or after lunch."""
     return {

@@ -5,9 +5,9 @@ from dataclasses import replace
 
 from roamlark.places.categories import Category
 from roamlark.trip_planner.itinerary import MEAL_ROLES, Day, Role, Stop
-from roamlark.trip_planner.minutes import Span, convert_to_time
+from roamlark.trip_planner.minutes import MINUTES_PER_DAY, Span, convert_to_time
 from roamlark.trip_planner.requests import TripPreferences
-from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA
+from roamlark.trip_planner.scheduling.quotas import MEAL_QUOTA, build_meal_quota
 from roamlark.trip_planner.scheduling.routing import Option, route_day
 from roamlark.trip_planner.scheduling.scoring import measure_leg, score_place
 from roamlark.trip_planner.scheduling.windows import (
@@ -66,11 +66,18 @@ def _insert_in_windows(
     new_options = [Option(new_stop, window, 2 * ESSENTIAL_STOP_SCORE) for window in windows]
     if not new_options:
         return None
+    quota = build_meal_quota(day)
     if new_stop.role in MEAL_ROLES:
-        day = day.remove_stops([stop for stop in day.upcoming_stops if stop.role == new_stop.role])
+        day = _remove_nearest_meal(day, new_stop.role, windows[0].earliest_start)
     options = list_kept_options(day, preferences, MODERATE_TIME_SCORE) + new_options
-    new_day = route_day(day, options, MEAL_QUOTA, preferences)
-    return new_day if any(stop.place == new_stop.place for stop in new_day.stops) else None
+    new_day = route_day(day, options, quota, preferences)
+    return new_day if any(stop.key == new_stop.key for stop in new_day.stops) else None
+
+
+def _remove_nearest_meal(day: Day, role: Role, minute: int) -> Day:
+    meals = [stop for stop in day.upcoming_stops if stop.role == role]
+    meals.sort(key=lambda stop: abs(stop.span.start - minute) if stop.span else MINUTES_PER_DAY)
+    return day.remove_stops(meals[:1])
 
 
 def tidy_day(day: Day, preferences: TripPreferences) -> Day:
