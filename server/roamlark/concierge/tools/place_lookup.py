@@ -133,7 +133,8 @@ def _is_distinctive(name: str, place: Place) -> bool:
 
 def _build_approach(place: Place, location: Location, scope: Scope) -> Approach | None:
     is_from_place = (location.near or location.near_place_id) and not location.anchor
-    if not is_from_place or scope.center is None or scope.unresolved_name:
+    # An unknown `near_place_id` resolves to the user's position, which is not requested.
+    if not (is_from_place and scope.is_requested) or scope.center is None or scope.unresolved_name:
         return None
     return Approach(
         origin=scope.label.partition(" ")[2],

@@ -1,4 +1,5 @@
 import datetime as dt
+from dataclasses import replace
 from itertools import groupby
 from typing import Annotated
 from zoneinfo import ZoneInfo
@@ -47,7 +48,9 @@ class TripQuery(RequestModel):
     day_count: DayCount | None = None
     preferences: TripPreferences = Field(default_factory=TripPreferences)
     must_see_names: list[PlaceName] = Field(default_factory=list, max_length=MAX_MUST_SEE_COUNT)
-    avoided_names: list[PlaceName] = Field(default_factory=list, max_length=MAX_MUST_SEE_COUNT)
+    avoided_names: list[PlaceName] = Field(
+        default_factory=list, max_length=MAX_MUST_SEE_COUNT, description="Places to leave out"
+    )
     arrival_time: dt.time | None = None
     departure_time: dt.time | None = None
     hotel_name: PlaceName | None = None
@@ -83,12 +86,13 @@ class TripOutcome(BaseModel):
 
 async def plan_trip(db: AsyncSession, context: TurnContext, query: TripQuery) -> TripOutcome:
     """Draft a day-by-day trip, or revise one. The user saves or applies it by tapping the card."""
-    if query.is_undo:
+    if query.is_undo and query.revisions:
+        result = await _replace_last_revision(db, context, query)
+    elif query.is_undo:
         result = await _undo_revision(db, context)
-        context.draft_id = result.draft.id if result.draft else context.draft_id
-    if query.revisions:
+    elif query.revisions:
         result = await _revise_trip(db, context, query)
-    elif not query.is_undo:
+    else:
         result = await _create_trip(db, context, query)
     # The planner's sentences can quote a Plan's title or notes.
     outcome = TripOutcome(
@@ -189,13 +193,27 @@ async def _undo_revision(db: AsyncSession, context: TurnContext) -> TripResult:
     )
 
 
+async def _replace_last_revision(
+    db: AsyncSession, context: TurnContext, query: TripQuery
+) -> TripResult:
+    """Undo, then revise. If `query.revisions` are refused, return the restored draft."""
+    restored = await _undo_revision(db, context)
+    if restored.draft:
+        context.draft_id = restored.draft.id
+    result = await _revise_trip(db, context, query)
+    if restored.draft and result.draft is None:
+        return replace(restored, notes=[result.summary], suggestions=result.suggestions)
+    return result
+
+
 async def _resolve_added_cities(db: AsyncSession, query: TripQuery) -> list[Revision]:
-    """Give each `AddDays` the city of the next of `query.stays`."""
+    """Give each `AddDays` the city of the next of `query.stays`. A provider knows no ids."""
     stays = iter(query.stays)
     revisions = []
     for revision in query.revisions:
-        if isinstance(revision, AddDays) and (stay := next(stays, None)):
-            city = await destinations.resolve_city(db, stay.destination)
-            revision = AddDays(day_count=revision.day_count, city_id=city.id)
+        if isinstance(revision, AddDays):
+            stay = next(stays, None)
+            city = await destinations.resolve_city(db, stay.destination) if stay else None
+            revision = AddDays(day_count=revision.day_count, city_id=city.id if city else None)
         revisions.append(revision)
     return revisions
