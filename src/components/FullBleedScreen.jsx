@@ -11,12 +11,13 @@ import Heading from "./Heading";
 import StatusBarGradient from "./StatusBarGradient";
 
 const LANDSCAPE_PANE_WIDTH = "56%";
+const PORTRAIT_TABLET_EXTRA_FRACTION = 0.1;
 
 /**
  * A screen whose `cover` extends behind the status bar, with the content on a rounded surface
  * below it. With two panes, or on a phone in landscape, the cover is on the left.
  *
- * `cover` must fill its parent. `coverFraction` is its share of the window height. `leading` and
+ * `cover` must fill its parent. `coverFraction` is its share of a phone's height. `leading` and
  * `trailing` are buttons that stay at the top corners; `title` joins them once the cover is gone.
  * With two panes the content is centred, unless its height changes and it sets `isTopAligned`.
  */
@@ -36,9 +37,11 @@ const FullBleedScreen = ({
   const styles = useThemedStyles(createStyles);
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const { hasTwoPanes, isLandscapePhone } = useBreakpoint();
+  const { hasTwoPanes, isLandscapePhone, isPortraitTablet } = useBreakpoint();
   const hasSideCover = hasTwoPanes || isLandscapePhone;
-  const coverHeight = useWindowDimensions().height * coverFraction;
+  const extraFraction = isPortraitTablet ? PORTRAIT_TABLET_EXTRA_FRACTION : 0;
+  const coverHeight =
+    useWindowDimensions().height * (coverFraction + extraFraction);
   const scrollOffsetRef = useRef(0);
   const [isCoverHidden, setIsCoverHidden] = useState(false);
 

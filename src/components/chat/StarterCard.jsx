@@ -7,9 +7,11 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 
 /** A first-run suggestion. A row has two; four in landscape, and one with large text. */
 const StarterCard = ({ title, text, scene, palette, disabled, onPress }) => {
-  const { hasLargeText, isLandscapePhone, isShort } = useBreakpoint();
+  const { hasLargeText, isLandscapePhone, isPortraitTablet, isShort } =
+    useBreakpoint();
   const isWiderThanPhone = useWindowDimensions().width > sizes.dialogWidth;
-  const hasWideCover = hasLargeText || isShort || isWiderThanPhone;
+  const hasWideCover =
+    hasLargeText || isShort || (isWiderThanPhone && !isPortraitTablet);
 
   const sharedWidth = isLandscapePhone ? styles.quarterWidth : styles.halfWidth;
   return (
