@@ -94,7 +94,7 @@ test("a Plan and note made offline survive a restart and are saved once", async 
   await app.getButton("Use 21 May").click();
   await app.getButton("Create Plan").click();
   await addNote(app, "Window seats");
-  await expect(app.getText("Saves when you're back online")).toBeVisible();
+  await expect(app.getText("Saves when you’re back online")).toBeVisible();
 
   await page.reload();
   await openPlan(app, "Porto by train");

@@ -123,7 +123,7 @@ describe("Check in", () => {
     await pressButton(/^Check in/);
 
     expect(
-      await screen.findByText("Saves when you're back online"),
+      await screen.findByText("Saves when you’re back online"),
     ).toBeOnTheScreen();
   });
 
