@@ -84,6 +84,10 @@ test("loading, error and a long name", async ({ app, page, captureScreen }) => {
   await launchChat(app, {
     login: { displayName: "Александра 山田-Featherstonehaugh" },
   });
+  await expect(page.getByRole("progressbar").first()).not.toHaveCSS(
+    "opacity",
+    "0",
+  );
   await captureScreen("chat-loading");
 
   await (

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from "@playwright/test";
 import { AppDriver } from "./AppDriver";
 import { DevServer } from "./DevServer";
 import { findLayoutProblems } from "./findLayoutProblems";
+import { trackTileRequests } from "./map";
 
 const ANIMATION_DURATION_MS = 600;
 
@@ -41,8 +42,13 @@ export const test = baseTest.extend({
   /** Saves the screen as `screenshots/<device>/<name>.png`, and prints its layout problems. */
   captureScreen: async ({ page }, provide, { project }) => {
     const { deviceName } = project.metadata;
+    const pendingTileRequests = trackTileRequests(page);
     await provide(async (name) => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      if (pendingTileRequests.size > 0) {
+        await expect.poll(() => pendingTileRequests.size).toBe(0);
+        await page.waitForTimeout(ANIMATION_DURATION_MS);
+      }
       await page.screenshot({ path: `screenshots/${deviceName}/${name}.png` });
       for (const problem of await page.evaluate(findLayoutProblems)) {
         console.warn(`Layout problem in ${deviceName}/${name}: ${problem}`);
