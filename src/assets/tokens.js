@@ -19,6 +19,7 @@ export const sizes = {
   listPaneWidth: 380,
   dialogWidth: 480,
   maxContentWidth: 680,
+  maxTwoColumnWidth: 1080,
 };
 
 export const motion = {

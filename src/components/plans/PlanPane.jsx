@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
   pane: { flex: 1 },
   header: { ...contentColumn, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingTop: spacing.md },
-  cover: { width: "100%", aspectRatio: 2.4, borderRadius: radii.lg },
+  cover: { width: "100%", aspectRatio: 2, borderRadius: radii.lg },
   menu: { alignSelf: "flex-end", margin: spacing.md },
 });

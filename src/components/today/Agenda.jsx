@@ -50,15 +50,15 @@ const Agenda = ({
         />
       )}
       {featuredPlan && <TripCard plan={featuredPlan} nowMs={nowMs} />}
-      {departureEntry && (
-        <DepartureBanner entry={departureEntry} nowMs={nowMs} />
-      )}
     </>
   );
 
   return (
     <TodayColumns main={main}>
       {featuredPlan && <TripBanner plan={featuredPlan} nowMs={nowMs} />}
+      {departureEntry && (
+        <DepartureBanner entry={departureEntry} nowMs={nowMs} />
+      )}
       {nextEntries.length > 0 && (
         <UpNext entries={nextEntries} onOpen={openEntry} />
       )}

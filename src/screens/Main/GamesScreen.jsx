@@ -1,7 +1,7 @@
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@assets/tokens";
+import { sizes, spacing } from "@assets/tokens";
 import Card from "@components/Card";
 import ErrorBanner from "@components/ErrorBanner";
 import GameCard from "@components/games/home/GameCard";
@@ -21,15 +21,21 @@ import { GAMES } from "@utils/games/rooms";
 
 const GamesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { isTablet, isPortraitTablet } = useBreakpoint();
+  const { isTablet, isPortraitTablet, hasTwoPanes } = useBreakpoint();
   const hasCardRow = isTablet && !isPortraitTablet;
   const isOnline = useIsOnline();
   const overviewQuery = useGamesOverview();
   const { rooms = [], records = [] } = overviewQuery.data ?? {};
 
   return (
-    <Screen title={t("common.tabs.Games")}>
-      <ScrollContent onRefresh={overviewQuery.refetch}>
+    <Screen
+      title={t("common.tabs.Games")}
+      headerStyle={hasTwoPanes && styles.wide}
+    >
+      <ScrollContent
+        onRefresh={overviewQuery.refetch}
+        style={hasTwoPanes && styles.wide}
+      >
         <OfflineBanner message={t("games.offline")} />
         {isOnline && (
           <ErrorBanner
@@ -68,6 +74,7 @@ const GamesScreen = ({ navigation }) => {
 export default GamesScreen;
 
 const styles = StyleSheet.create({
+  wide: { maxWidth: sizes.maxTwoColumnWidth },
   cards: { gap: spacing.lg, marginBottom: spacing.xs },
   cardRow: { flexDirection: "row", alignItems: "flex-start" },
   rowCard: { flex: 1 },

@@ -3,6 +3,7 @@ import { format } from "date-fns/format";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { QUERY_KEYS } from "@api/queryKeys";
+import { sizes } from "@assets/tokens";
 import AccountButton from "@components/AccountButton";
 import TodayEsimCard from "@components/esims/TodayEsimCard";
 import SyncBanners from "@components/offline/SyncBanners";
@@ -86,4 +87,6 @@ const TodayScreen = () => {
 
 export default TodayScreen;
 
-const styles = StyleSheet.create({ wide: { maxWidth: 1080 } });
+const styles = StyleSheet.create({
+  wide: { maxWidth: sizes.maxTwoColumnWidth },
+});

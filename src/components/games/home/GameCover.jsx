@@ -8,6 +8,7 @@ import { useBreakpoint } from "@hooks/useBreakpoint";
 const COVER_HEIGHT = 136;
 const TABLET_COVER_HEIGHT = 264;
 const PORTRAIT_TABLET_TILE_SCALE = 1.9;
+const TWO_PANE_TILE_SCALE = 1.6;
 const FANS_BY_GAME = {
   dominoes: {
     tiles: ["3-5", "6-6", "2-4"],
@@ -32,8 +33,9 @@ const SPARKLE_TRANSFORMS = [
 
 const GameCover = ({ game }) => {
   const { tiles, tileWidth, stepDegrees, gap } = FANS_BY_GAME[game];
-  const { isTablet, isPortraitTablet, isShort } = useBreakpoint();
-  const scale = isPortraitTablet ? PORTRAIT_TABLET_TILE_SCALE : 1;
+  const { isTablet, isPortraitTablet, isShort, hasTwoPanes } = useBreakpoint();
+  const rowScale = hasTwoPanes && !isShort ? TWO_PANE_TILE_SCALE : 1;
+  const scale = isPortraitTablet ? PORTRAIT_TABLET_TILE_SCALE : rowScale;
   const height = isTablet && !isShort ? TABLET_COVER_HEIGHT : COVER_HEIGHT;
 
   return (
