@@ -1,5 +1,6 @@
 """How the conversation decides the reading of a message. It is Friday 14 May 2027."""
 
+from dataclasses import replace
 from datetime import date, time
 
 import pytest
@@ -37,7 +38,7 @@ ESIM = EsimQuery(destinations=["Vietnam"])
 RIDE = RideQuery()
 
 
-def read_action(text, *, after):
+def read_action(text, *, after, outline=OUTLINE):
     """Return the answer to `text`, given the queries that were answered before it."""
     state = DialogueState(
         START_TIME,
@@ -48,7 +49,7 @@ def read_action(text, *, after):
         focused_place_id="osm:n1",
         trip=TRIP,
         is_trip_topic=after[-1] is TRIP,
-        outline=OUTLINE if TRIP in after else None,
+        outline=outline if TRIP in after else None,
         city_name="Rome",
         place_names_by_id={"osm:n1": "Uno", "osm:n2": "Due"},
     )
@@ -145,3 +146,18 @@ def test_repeated_dates_after_a_ride_cause_no_exponential_backtracking():
     action = read_action("then Ritz" + " tomorrow" * 40 + " and x", after=[RIDE])
 
     assert action.dropoff.text == "Ritz"
+
+
+def test_van_on_the_day_after_a_trip_is_for_the_trips_party():
+    outline = replace(OUTLINE, party_size=5)
+
+    ride = read_action("need a van to fiumicino on 14 june at 4", after=[TRIP], outline=outline)
+
+    assert ride.passenger_count == 5
+
+
+@pytest.mark.parametrize(("is_saved", "button"), [(False, "Save to Plans"), (True, "Apply")])
+def test_request_to_save_a_trip_names_the_button(is_saved, button):
+    outline = replace(OUTLINE, is_saved=is_saved)
+
+    assert button in read_action("can you save the trip", after=[TRIP], outline=outline).text

@@ -7,7 +7,7 @@ from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.actions import list_actions
 from roamlark.concierge.providers.rule_based.requests import list_requests
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.wording import REPLIES
+from roamlark.concierge.providers.rule_based.wording import REPLIES, join_sentences
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.place_search_schemas import PlaceSearch
 from roamlark.concierge.tools.rides import RideQuery
@@ -37,3 +37,7 @@ def test_any_message_has_an_action(text, last_query, outline):
 
 def test_every_problem_has_a_question():
     assert set(ProblemCode) <= REPLIES["problem"].keys()
+
+
+def test_name_that_ends_in_a_full_stop_gets_no_second_one():
+    assert join_sentences("Try Bagel Co..", "it’s open.") == "Try Bagel Co. It’s open."

@@ -22,8 +22,8 @@ TABLE = PlaceSearch(
 )
 
 
-def change_table(text):
-    state = DialogueState(START_TIME, last_query=TABLE, answered_queries=[TABLE], search=TABLE)
+def change_table(text, *, table=TABLE):
+    state = DialogueState(START_TIME, last_query=table, answered_queries=[table], search=table)
     return choose_action(parse_request(text, TODAY), state)
 
 
@@ -108,3 +108,26 @@ def test_indirect_dates(text, start, end):
     mention = parse_request(text, TODAY).timing.date
 
     assert (mention.start, mention.end) == (start, end)
+
+
+def test_table_for_the_known_hour_keeps_the_known_party():
+    table = change_table("ok can you get us a table for 7")
+
+    assert (table.schedule.time, table.party_size) == (time(19), 4)
+
+
+@pytest.mark.parametrize("schedule", [TABLE.schedule, Schedule()])
+def test_table_for_a_likely_hour_offers_the_hour_and_the_party(schedule):
+    table = TABLE.model_copy(update={"schedule": schedule})
+
+    reply = change_table("can you get us a table for 8", table=table)
+
+    assert reply.text == "Do you mean 20:00, or eight people?"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("a table for 7 people", 7), ("actually a table for 7", 7), ("a table for 3", 3)],
+)
+def test_table_for_a_clear_party_changes_the_party(text, expected):
+    assert change_table(text).party_size == expected

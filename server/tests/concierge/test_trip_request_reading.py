@@ -1,6 +1,7 @@
 """How a request for a new trip is read. It is Friday 14 May 2027."""
 
 from datetime import time
+from unittest.mock import patch
 
 import pytest
 
@@ -8,7 +9,10 @@ from roamlark.concierge.providers.rule_based.actions import list_actions
 from roamlark.concierge.providers.rule_based.requests import list_requests
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.trips import Stay
+from roamlark.concierge.understanding import destinations
 from roamlark.concierge.understanding.trip_intent import is_planning_request
+from roamlark.concierge.understanding.utterance import Utterance
+from roamlark.places.categories import Category
 from roamlark.trip_planner.requests import TimeRange, TripPreferences
 from tests.fixtures.api import START_TIME
 
@@ -82,3 +86,26 @@ def test_organising_a_ride_is_not_a_planning_request():
     [request] = list_requests("can you organise a car for monday", DialogueState(START_TIME))
 
     assert not is_planning_request(request)
+
+
+def test_whole_day_is_a_trip_of_one_day():
+    query = read_query("what should we do tomorrow, plan the whole day")
+
+    assert (query.stays, query.start_date, query.day_count) == ([], "tomorrow", 1)
+
+
+def test_plan_that_the_user_already_has_drafts_no_trip():
+    query = read_query("I have a plan for tomorrow already, just need coffee")
+
+    assert query.categories == [Category.CAFE]
+
+
+def test_asking_to_have_a_plan_drafts_a_trip():
+    assert read_query("can I have a plan for tomorrow").day_count == 1
+
+
+def test_repeated_destination_is_compared_with_the_others_once():
+    with patch.object(destinations, "is_near_city", return_value=False) as is_near_city:
+        destinations.extract_destinations(Utterance("solo " * 400))
+
+    assert is_near_city.call_count == 1

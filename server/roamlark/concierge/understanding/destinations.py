@@ -112,15 +112,18 @@ def find_destination_span(
 def _select_stays(utterance: Utterance, destinations: list[Destination]) -> list[Destination]:
     """Beside Paris, neither France, Montmartre nor the town in "a surprise trip" is a stay."""
     names = list(dict.fromkeys(destination.name for destination in destinations))
-    return [
+    redundant_names = {name for name in names if _is_suburb_or_country(name, names)}
+    stays = [
         item
         for item in destinations
-        if not (
-            is_near_city(item.name, names)
-            or _is_ordinary_word(utterance, item)
-            or any(is_city_in_country(name, item.name) for name in names if name != item.name)
-        )
-    ] or destinations
+        if not (item.name in redundant_names or _is_ordinary_word(utterance, item))
+    ]
+    return stays or destinations
+
+
+def _is_suburb_or_country(name: str, city_names: list[str]) -> bool:
+    is_country = any(is_city_in_country(other, name) for other in city_names if other != name)
+    return is_country or is_near_city(name, city_names)
 
 
 def _is_ordinary_word(utterance: Utterance, destination: Destination) -> bool:
@@ -146,6 +149,8 @@ def _match_destination(utterance: Utterance, first_word: Match) -> Span | None:
     if first_word[0] in get_words("boundaries") or contains_phrase(first_word[0], "month"):
         return None
     is_introduced = utterance.has_prefix(first_word.start(), "destination_prefix")
+    if not is_introduced and contains_phrase(first_word[0], "city_homonym"):
+        return None
     is_known = is_destination if is_introduced else is_well_known_destination
     span = find_destination_span(utterance, first_word.start(), is_known)
     if span and utterance.has_prefix(span[0], "infinitive_prefix"):

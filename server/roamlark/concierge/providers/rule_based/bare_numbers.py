@@ -14,6 +14,8 @@ from roamlark.concierge.understanding.utterance import Utterance
 
 MAX_CORRECTION_MINUTES = 120
 MAX_PARTY_CORRECTION = 2
+MAX_SPOKEN_HOUR = 12
+DEFAULT_TABLE_TIME = dt.time(20)
 TIME_PROBLEMS = (ProblemCode.TIME_REQUIRED, ProblemCode.TIME_IN_PAST, ProblemCode.PICKUP_IN_PAST)
 
 
@@ -46,13 +48,25 @@ def classify_bare_number(request: ParsedRequest, state: DialogueState) -> Number
     return NumberMeaning.AMBIGUOUS if is_party else NumberMeaning.HOUR
 
 
+def is_restated_hour(request: ParsedRequest, state: DialogueState) -> bool:
+    """Whether the parsed party is the known hour, as in "a table there for 8" at 20:00 for two."""
+    number, time = _find_unitless_party_size(request, state), _get_last_time(state)
+    if number is None or time is None or request.utterance.contains("change_cue"):
+        return False
+    is_near_party = abs(number - get_last_party_size(state)) <= MAX_PARTY_CORRECTION
+    is_same_hour = number <= MAX_SPOKEN_HOUR and _get_minutes_to_hour(time, number) == 0
+    return is_same_hour and not is_near_party
+
+
 def ask_about_bare_number(request: ParsedRequest, state: DialogueState) -> Reply | None:
-    number, time = request.bare_number, _get_last_time(state)
-    is_ambiguous = classify_bare_number(request, state) == NumberMeaning.AMBIGUOUS
-    if request.utterance.contains("unitless_booking") and get_last_party_size(state) > 1:
-        # The parser reads "book it for 9" as a party, although this one is already known.
-        number = request.party_size
-        is_ambiguous = bool(time and number and _is_near_hour(time, number))
+    time = _get_last_time(state)
+    if number := _find_unitless_party_size(request, state):
+        if time is None and request.utterance.contains("unitless_table"):
+            time = DEFAULT_TABLE_TIME
+        is_ambiguous = time is not None and _is_ambiguous_party_size(number, time, request, state)
+    else:
+        number = request.bare_number
+        is_ambiguous = classify_bare_number(request, state) == NumberMeaning.AMBIGUOUS
     if number is None or time is None or not is_ambiguous:
         return None
     hour = (time.hour + (time.minute + _get_minutes_to_hour(time, number)) // 60) % 24
@@ -68,6 +82,32 @@ def get_last_party_size(state: DialogueState) -> int:
         case RideQuery(passenger_count=party_size) | Visit(party_size=int(party_size)):
             return party_size
     return 0
+
+
+def _find_unitless_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
+    """Return the 9 of "book it for 9", which parses as a party although another is known."""
+    utterance, known_size = request.utterance, get_last_party_size(state)
+    is_same_table = (
+        isinstance(state.last_query, Visit)
+        and utterance.contains("unitless_table")
+        and not (request.timing.is_stated or request.place.terms)
+    )
+    is_unitless = is_same_table or utterance.contains("unitless_booking")
+    is_other_size = known_size > 1 and request.party_size != known_size
+    return request.party_size if is_unitless and is_other_size else None
+
+
+def _is_ambiguous_party_size(
+    number: int, time: dt.time, request: ParsedRequest, state: DialogueState
+) -> bool:
+    place, utterance = request.place, request.utterance
+    # The answer to the question applies to the last query, so a new place would be lost.
+    has_new_place = place.reference.is_specific or place.location.is_stated
+    if has_new_place and utterance.contains("unitless_table"):
+        return False
+    if _get_minutes_to_hour(time, number) == 0:
+        return not (utterance.contains("change_cue") or is_restated_hour(request, state))
+    return _is_near_hour(time, number)
 
 
 def _get_last_time(state: DialogueState) -> dt.time | None:

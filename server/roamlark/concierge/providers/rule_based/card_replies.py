@@ -14,12 +14,14 @@ def explain_card(
     name = _find_general_reply_name(request, intent, state)
     has_card = state.last_query and not state.problem
     if name is None and has_card and request.utterance.contains("save_request"):
-        name = (
-            "save_trip"
-            if state.follows_trip_answer or request.utterance.contains("trip_to_save")
-            else "save_place"
-        )
+        name = _get_save_reply_name(request, state)
     return get_fixed_reply(name) if name else None
+
+
+def _get_save_reply_name(request: ParsedRequest, state: DialogueState) -> str:
+    if not (state.follows_trip_answer or request.utterance.contains("trip_to_save")):
+        return "save_place"
+    return "save_change" if state.outline and state.outline.is_saved else "save_trip"
 
 
 def _find_general_reply_name(

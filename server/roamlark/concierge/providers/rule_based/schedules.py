@@ -7,6 +7,7 @@ from roamlark.concierge.providers.rule_based.bare_numbers import (
     NumberMeaning,
     classify_bare_number,
     get_last_party_size,
+    is_restated_hour,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.place_search_schemas import Visit
@@ -77,7 +78,7 @@ def is_clear_correction(request: ParsedRequest) -> bool:
 
 
 def read_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
-    if request.party_size:
+    if request.party_size and not is_restated_hour(request, state):
         return request.party_size
     if classify_bare_number(request, state) == NumberMeaning.PARTY_SIZE:
         return request.bare_number

@@ -1,6 +1,7 @@
 """Building blocks of the built-in provider's sentences."""
 
 import datetime as dt
+import re
 import tomllib
 from collections.abc import Iterable
 from dataclasses import dataclass, field
@@ -20,6 +21,7 @@ REPLIES["plain"] |= RIDE_AND_ESIM_REPLIES | TRIP_REPLIES
 MAX_SPELLED_NUMBER = 12
 MAX_QUOTED_CONDITION_COUNT = 5
 EVENING_START_HOUR = 18
+DOUBLE_FULL_STOP_PATTERN = re.compile(r"(?<!\.)\.\.(?!\S)")
 
 
 @dataclass(frozen=True)
@@ -37,7 +39,9 @@ def get_fixed_reply(name: str, *, subject: str = "") -> Reply:
 
 
 def join_sentences(*sentences: str | None) -> str:
-    return " ".join(sentence[0].upper() + sentence[1:] for sentence in sentences if sentence)
+    """Capitalize each sentence. One that ends in a name such as "Bagel Co." gets one full stop."""
+    text = " ".join(sentence[0].upper() + sentence[1:] for sentence in sentences if sentence)
+    return DOUBLE_FULL_STOP_PATTERN.sub(".", text)
 
 
 def join_phrases(*phrases: str | None) -> str:
