@@ -295,6 +295,13 @@ h3 ~ .note {
   }
 }
 
+/* A phone in landscape. */
+@media (max-height: 500px) {
+  .cover {
+    display: none;
+  }
+}
+
 @media print {
   .actions,
   .chips,
