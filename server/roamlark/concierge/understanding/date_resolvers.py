@@ -85,10 +85,9 @@ def _resolve_period(match: Match, today: date) -> DateRange:
     day = DAYS_BY_MONTH_PART.get(match.groupdict().get("part"), 1)
     if match.groupdict().get("next_year"):
         return date(today.year + 1, month, day), None
-    is_this_month = month == today.month
-    return max(today, today.replace(day=day)) if is_this_month else find_next_date(
-        today, month, day
-    ), None
+    if month == today.month:
+        return max(today, today.replace(day=day)), None
+    return find_next_date(today, month, day), None
 
 
 def _resolve_weekday_of_month(match: Match, today: date) -> DateRange:

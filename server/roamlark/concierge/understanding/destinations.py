@@ -15,14 +15,19 @@ from roamlark.concierge.understanding.gazetteer import (
 from roamlark.concierge.understanding.quantities import Duration
 from roamlark.concierge.understanding.spelling import is_everyday_word
 from roamlark.concierge.understanding.terms import is_generic_name
-from roamlark.concierge.understanding.utterance import Match, Span, Utterance, contains_phrase
+from roamlark.concierge.understanding.utterance import (
+    ALPHABETIC_WORD_PATTERN,
+    Match,
+    Span,
+    Utterance,
+    contains_phrase,
+)
 from roamlark.concierge.understanding.vocabulary import get_words
 from roamlark.core.geometry import compute_distance_meters
 from roamlark.places.cities import find_city, list_named_entries
 
 MAX_SUBURB_METERS = 20_000
 MAX_NAME_WORD_COUNT = 4
-WORD_PATTERN = re.compile(r"(?<!\S)[^\W\d]+(?!\S)")
 WORD_RUN_PATTERN = re.compile(rf"[^\W\d]+(?: [^\W\d]+){{0,{MAX_NAME_WORD_COUNT - 1}}}(?!\S)")
 
 
@@ -35,7 +40,7 @@ class Destination:
 
 def extract_known_destinations(utterance: Utterance) -> list[Destination]:
     destinations: list[Destination] = []
-    for word in WORD_PATTERN.finditer(utterance.remaining):
+    for word in ALPHABETIC_WORD_PATTERN.finditer(utterance.remaining):
         span = _match_destination(utterance, word)
         if span is None:
             continue
@@ -52,7 +57,7 @@ def list_mentioned_destinations(utterance: Utterance) -> list[Destination]:
     """Return every destination among the unconsumed words, also one that is negated."""
     utterance = utterance.copy()
     destinations: list[Destination] = []
-    for word in WORD_PATTERN.finditer(utterance.remaining):
+    for word in ALPHABETIC_WORD_PATTERN.finditer(utterance.remaining):
         if span := _match_destination(utterance, word):
             if not (destinations and _is_qualifier(utterance, span, destinations[-1])):
                 destinations.append(Destination(utterance.get_source(span), span))

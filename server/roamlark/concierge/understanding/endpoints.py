@@ -6,10 +6,13 @@ from enum import StrEnum
 
 from roamlark.concierge.understanding.destinations import find_destination_span
 from roamlark.concierge.understanding.gazetteer import is_destination, is_well_known_destination
-from roamlark.concierge.understanding.quantities import WORD_PATTERN
-from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
+from roamlark.concierge.understanding.spelling import (
+    is_known_word,
+    is_ordinary_word,
+)
 from roamlark.concierge.understanding.terms import get_term_pattern
 from roamlark.concierge.understanding.utterance import (
+    WORD_PATTERN,
     Span,
     Utterance,
     contains_phrase,
@@ -83,8 +86,8 @@ def list_name_spans(utterance: Utterance) -> list[Span]:
     spans: list[Span] = []
     for word in utterance.list_unparsed_words():
         is_within_sentence = word.start() > 0 and utterance.normalized[word.start() - 2] != "."
-        is_capitalised = is_within_sentence and utterance.get_source(word.span())[0].isupper()
-        if not is_capitalised and (is_everyday_word(word[0]) or is_known_word(word[0])):
+        is_capitalized = is_within_sentence and utterance.get_source(word.span())[0].isupper()
+        if not is_capitalized and is_ordinary_word(word[0]):
             continue
         is_adjacent = spans and spans[-1][1] + 1 == word.start()
         spans.append((spans.pop()[0] if is_adjacent else word.start(), word.end()))
@@ -101,7 +104,7 @@ def can_be_location(utterance: Utterance, span: Span) -> bool:
         return True
     if all(is_common_word(word) or word.isdigit() for word in words):
         return name.istitle() and is_destination(name)
-    if not name.islower() or not (is_everyday_word(first_word) or is_known_word(first_word)):
+    if not name.islower() or not is_ordinary_word(first_word):
         return True
     if other_words:
         # An article marks the first word as a verb.

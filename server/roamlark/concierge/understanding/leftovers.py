@@ -6,11 +6,15 @@ from itertools import groupby
 
 from roamlark.concierge.understanding.spelling import is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern
-from roamlark.concierge.understanding.utterance import Span, Utterance, contains_phrase
+from roamlark.concierge.understanding.utterance import (
+    WORD_PATTERN,
+    Span,
+    Utterance,
+    contains_phrase,
+)
 from roamlark.concierge.understanding.vocabulary.terms import TermKind, get_terms_by_phrase
 
 CLAUSE_PATTERN = re.compile(r"[^,. ].*?(?= [,.](?!\S)| (?:so|but|because) |$)")
-WORD_PATTERN = re.compile(r"\S+")
 MIN_WORD_LENGTH = 3
 
 

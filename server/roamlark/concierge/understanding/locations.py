@@ -75,7 +75,7 @@ def extract_name(utterance: Utterance, phrase_name: str) -> str | None:
 
 
 def find_trailing_name(utterance: Utterance) -> str | None:
-    match = next(utterance.find_matches("trailing_name"), None)
+    match = utterance.find_match("trailing_name")
     if match is None or utterance.has_prefix(match.start(), "negation_prefix"):
         return None
     return None if is_generic_name(match["name"]) else utterance.get_source(match.span("name"))

@@ -1,6 +1,5 @@
 """Finds the words of a message that name one place. Only the catalogue can confirm them."""
 
-import re
 from dataclasses import dataclass
 from itertools import dropwhile
 
@@ -8,6 +7,7 @@ from roamlark.concierge.understanding.gazetteer import is_well_known_destination
 from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name, is_sight_name
 from roamlark.concierge.understanding.utterance import (
+    WORD_PATTERN,
     Span,
     Utterance,
     contains_phrase,
@@ -17,7 +17,6 @@ from roamlark.concierge.understanding.utterance import (
 from roamlark.concierge.understanding.vocabulary import get_words
 from roamlark.concierge.understanding.vocabulary.terms import Term, TermKind, get_terms_by_phrase
 
-WORD_PATTERN = re.compile(r"\S+")
 COMMON_NOUN_PREFIXES = ("common_noun_prefix", "negation_prefix")
 
 

@@ -74,7 +74,7 @@ def split_clauses(utterance: Utterance) -> list[str]:
 
 def _extract_durations(utterance: Utterance) -> list[quantities.Duration]:
     durations = quantities.extract_durations(utterance)
-    if not durations and (match := next(utterance.find_matches("single_day_request"), None)):
+    if not durations and (match := utterance.find_match("single_day_request")):
         return [quantities.Duration(day_count=1, is_in_nights=False, span=match.span())]
     if durations:
         durations += extract_elliptic_durations(utterance, offset=durations[0].span[1])

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from roamlark.concierge.understanding.utterance import (
+    WORD_PATTERN,
     Span,
     Utterance,
     contains_phrase,
@@ -26,7 +27,6 @@ DAYS_BY_UNIT = {
 }
 AMOUNTS_BY_WORD = {"couple": 2, "few": 3, "several": 4, "last": -1, "final": -1}
 PARTY_SIZES_BY_PHRASE = {"party_of_three": 3, "party_of_two": 2, "party_of_one": 1}
-WORD_PATTERN = re.compile(r"\S+")
 SLIGHT_SHIFT_MINUTES = 30
 MAX_CHEAP_AMOUNT = 20
 MAX_MODERATE_AMOUNT = 60
@@ -85,7 +85,7 @@ def extract_party_size(utterance: Utterance) -> int | None:
         return int(match["count"]) + 1
     if matches := utterance.consume_all("party_count"):
         is_corrected = utterance.has_prefix(matches[-1].start(), "change_cue")
-        addition = None if listed_size else next(utterance.find_matches("party_addition"), None)
+        addition = None if listed_size else utterance.find_match("party_addition")
         added_count = _consume_people(utterance, addition.span("item")) if addition else 0
         return int(matches[-1 if is_corrected else 0]["count"]) + added_count
     sizes = (size for name, size in PARTY_SIZES_BY_PHRASE.items() if utterance.consume_phrase(name))
@@ -108,7 +108,7 @@ def extract_party_change(utterance: Utterance) -> int:
 
 def extract_bare_number(utterance: Utterance) -> int | None:
     """Consume the number of "make it 6", if it is the only one that no step has read."""
-    match = next(utterance.find_matches("bare_number"), None)
+    match = utterance.find_match("bare_number")
     if match is None or len(re.findall(r"\d+", utterance.remaining)) > 1:
         return None
     utterance.consume_span(match.span("count"))
@@ -132,7 +132,7 @@ def _find_amount(text: str) -> int:
 
 
 def _extract_listed_party_size(utterance: Utterance) -> int | None:
-    match = next(utterance.find_matches("party_list"), None)
+    match = utterance.find_match("party_list")
     if match is None:
         return None
     # "With our two kids" is said by a couple. "Two adults" includes the speaker.

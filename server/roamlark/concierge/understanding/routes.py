@@ -129,7 +129,7 @@ def _extract_ends(utterance: Utterance) -> tuple[Endpoint | None, Endpoint | Non
 
 def _extract_departure_point(utterance: Utterance) -> Endpoint | None:
     """Read "my flight is from JFK", in which "from" does not introduce the pickup."""
-    match = next(utterance.find_matches("departure_point"), None)
+    match = utterance.find_match("departure_point")
     if match is None:
         return None
     name = utterance.get_source(match.span("name"))

@@ -57,6 +57,10 @@ def is_everyday_word(word: str) -> bool:
     return any(frequencies.get(form, 0) >= MIN_EVERYDAY_WORD_FREQUENCY for form in forms)
 
 
+def is_ordinary_word(word: str) -> bool:
+    return is_known_word(word) or is_everyday_word(word)
+
+
 @cache
 def load_word_frequencies() -> dict[str, int]:
     frequencies = SpellChecker(language="en").word_frequency.items()

@@ -1,6 +1,5 @@
 """Finds the stops of a trip that a message names, in full or in short: "the Met", "Orsay"."""
 
-import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
@@ -10,10 +9,10 @@ from rapidfuzz import fuzz
 
 from roamlark.adapters.ai import OutlineStop
 from roamlark.concierge.understanding.gazetteer import find_well_known_city_name
-from roamlark.concierge.understanding.spelling import is_everyday_word, is_known_word
+from roamlark.concierge.understanding.spelling import is_known_word, is_ordinary_word
 from roamlark.concierge.understanding.terms import get_term_pattern, is_generic_name
 from roamlark.concierge.understanding.trip_subjects import get_label
-from roamlark.concierge.understanding.utterance import Match, Span, Utterance
+from roamlark.concierge.understanding.utterance import WORD_PATTERN, Match, Span, Utterance
 from roamlark.concierge.understanding.vocabulary.terms import Term, get_terms_by_phrase
 from roamlark.places.cities import find_city, list_named_entries
 
@@ -43,7 +42,7 @@ class _Candidate:
 
 
 def extract_stop_mentions(utterance: Utterance, stops: Sequence[OutlineStop]) -> list[StopMention]:
-    words = list(islice(re.finditer(r"\S+", utterance.remaining), MAX_WORD_COUNT))
+    words = list(islice(WORD_PATTERN.finditer(utterance.remaining), MAX_WORD_COUNT))
     candidates = [item for stop in stops for item in _iterate_candidates(utterance, words, stop)]
     mentions = []
     for best in sorted(candidates, key=lambda item: item.rank, reverse=True):
@@ -112,7 +111,7 @@ def _is_distinctive(
     )
     if not named_words or is_generic or is_city:
         return False
-    return " " in text or has_article or is_whole or not _is_ordinary_word(text)
+    return " " in text or has_article or is_whole or not is_ordinary_word(text)
 
 
 def _is_name_word(word: str, name_words: Sequence[str], has_article: bool) -> bool:
@@ -125,7 +124,7 @@ def _is_name_word(word: str, name_words: Sequence[str], has_article: bool) -> bo
             return True
     return (
         len(word) >= MIN_FUZZY_WORD_LENGTH
-        and not _is_ordinary_word(word)
+        and not is_ordinary_word(word)
         and any(
             fuzz.ratio(word, item) >= MIN_WORD_SIMILARITY
             for item in name_words
@@ -151,10 +150,6 @@ def _continues_name(word: str) -> bool:
     if term := _find_term(word):
         return not term.is_food_or_drink
     return word.isalpha() and not is_known_word(word)
-
-
-def _is_ordinary_word(word: str) -> bool:
-    return is_known_word(word) or is_everyday_word(word)
 
 
 def _find_term(word: str) -> Term | None:

@@ -193,7 +193,7 @@ def _find_role(utterance: Utterance, match: Match, previous_end: int) -> TimeRol
         if role not in (*PREFIX_ROLES, TimeRole.DEADLINE)
         for pattern in get_patterns(f"{role}_time_cue")
         for cue in pattern.finditer(prefix)
-        if _is_within_reach(prefix[cue.end() :])
+        if _is_within_cue_distance(prefix[cue.end() :])
     ]
     *_, cue_text, cue_role = max(cues, default=("", None))
     # "A taxi to the airport by 6" gives the arrival, but "leave by 6" gives the departure.
@@ -202,7 +202,7 @@ def _find_role(utterance: Utterance, match: Match, previous_end: int) -> TimeRol
     return TimeRole.DEADLINE if is_deadline else cue_role
 
 
-def _is_within_reach(gap: str) -> bool:
+def _is_within_cue_distance(gap: str) -> bool:
     """Whether a cue applies across `gap`, the words between it and the time."""
     _, comma, last_clause = gap.rpartition(",")
     is_other_clause = comma and len(last_clause.split()) > MAX_CUE_DISTANCE_AFTER_COMMA

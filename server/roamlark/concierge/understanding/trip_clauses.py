@@ -147,7 +147,7 @@ def _parse_clause(
     if (
         verb in STATEMENT_VERBS
         and subjects
-        and not _governs(utterance, verb_matches[verb], subjects[0])
+        and not _governs_subject(utterance, verb_matches[verb], subjects[0])
     ):
         verb = None
     subjects, replacements = (
@@ -166,7 +166,7 @@ def _parse_clause(
     )
 
 
-def _governs(utterance: Utterance, verb_matches: Sequence[Match], subject: Subject) -> bool:
+def _governs_subject(utterance: Utterance, verb_matches: Sequence[Match], subject: Subject) -> bool:
     """Tell "we have no time for museums" from "we have no idea where to eat"."""
     gap = utterance.remaining[verb_matches[-1].end() : subject.span[0]]
     words = [word for word in gap.split() if word.isalpha()]

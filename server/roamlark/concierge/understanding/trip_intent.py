@@ -18,9 +18,9 @@ def is_planning_request(request: ParsedRequest) -> bool:
         return has_destination or (date is not None and not utterance.contains("ride_noun"))
     is_several_days = (request.day_count or 0) > 1 and not utterance.contains("weekend")
     is_journey = has_destination and utterance.contains("journey_word")
-    wants_help = utterance.contains("help_word") and not request.place.list_kinds()
+    is_help_request = utterance.contains("help_word") and not request.place.list_kinds()
     return is_journey and (
-        wants_help
+        is_help_request
         or utterance.contains("journey_noun")
         or (is_several_days and not utterance.contains("place_context"))
     )

@@ -15,6 +15,8 @@ Member = TypeVar("Member", bound=StrEnum)
 
 MAX_NAME_LENGTH = 120
 MAX_PREFIX_LENGTH = 80
+WORD_PATTERN = re.compile(r"\S+")
+ALPHABETIC_WORD_PATTERN = re.compile(r"(?<!\S)[^\W\d]+(?!\S)")
 
 
 class Utterance:
@@ -58,8 +60,11 @@ class Utterance:
                 yield match
                 position = match.start() + 1
 
+    def find_match(self, phrase_name: str) -> Match | None:
+        return next(self.find_matches(phrase_name), None)
+
     def consume_phrase(self, phrase_name: str) -> Match | None:
-        if match := next(self.find_matches(phrase_name), None):
+        if match := self.find_match(phrase_name):
             self.consume_span(match.span())
         return match
 
@@ -105,7 +110,7 @@ class Utterance:
         return self.text[slice(*self.get_source_span(span))][:MAX_NAME_LENGTH]
 
     def list_unparsed_words(self) -> list[Match]:
-        words = re.finditer(r"(?<!\S)[^\W\d]+(?!\S)", self.remaining)
+        words = ALPHABETIC_WORD_PATTERN.finditer(self.remaining)
         return [word for word in words if not is_common_word(word[0])]
 
 

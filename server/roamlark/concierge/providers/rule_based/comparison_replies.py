@@ -100,7 +100,7 @@ def _describe_prices(places: list[PlaceFacts]) -> str:
 def _describe_hours(places: list[PlaceFacts], when: str) -> str:
     names_by_state = defaultdict(list)
     for place in places:
-        hours = f" ({sentences.list_intervals(place)})" if place.hours else ""
+        hours = f" ({sentences.describe_intervals(place)})" if place.hours else ""
         names_by_state[place.open_state].append(place.name + hours)
     unknown_names = names_by_state.pop(OpenState.UNKNOWN, None)
     return join_sentences(

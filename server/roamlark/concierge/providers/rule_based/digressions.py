@@ -65,7 +65,6 @@ def _is_remark(request: ParsedRequest) -> bool:
         "existence_question", "desire", "in_area", *SEARCH_PHRASES
     ):
         return False
+    remark_word_count = len(place.unparsed_words) + int(utterance.contains("remark"))
     is_question = utterance.contains("question_word")
-    return not is_question and len(place.unparsed_words) + utterance.contains("remark") > len(
-        place.unknown_conditions
-    )
+    return not is_question and remark_word_count > len(place.unknown_conditions)

@@ -50,7 +50,7 @@ def continue_esim(
 ) -> EsimQuery | Reply | None:
     """Return None unless `request` is certainly about an eSIM."""
     is_named = intent == Intent.FIND_ESIM
-    queries = (query for query in reversed(state.answered_queries) if isinstance(query, EsimQuery))
+    queries = reversed(state.list_answered_queries(EsimQuery))
     topics = extract_esim_topics(request.utterance.restore())
     if not isinstance(state.last_query, EsimQuery):
         last_query = next(queries, None)
@@ -71,7 +71,8 @@ def continue_esim(
     is_party = request.party_size and request.utterance.contains_any(
         "people_word", "party_list", "personal_statement"
     )
-    if number := None if topics or is_party else request.bare_number or request.party_size:
+    number = request.bare_number or request.party_size
+    if number and not (topics or is_party):
         days = describe_count(number, "day")
         return Reply(
             f"Do you mean {days}, or {number} GB?", [f"For {days}", f"At least {number} GB"]

@@ -74,7 +74,7 @@ def _update_destinations(
 ) -> list[str]:
     """Add `names` to the last offer's destinations, or remove some, or else replace them."""
     utterance = request.utterance.copy()
-    queries = [query for query in state.answered_queries if isinstance(query, EsimQuery)]
+    queries = state.list_answered_queries(EsimQuery)
     last_names = queries[-1].destinations if queries else []
     last_names = last_names or (state.esim_result.destinations if state.esim_result else [])
     removed_keys = {

@@ -30,7 +30,6 @@ from roamlark.trip_planner.revisions import (
 )
 
 MAX_UNPARSED_WORD_COUNT = 2
-CHECK_IN_MINUTES = 120
 
 
 def iterate_implied_revisions(request: ParsedRequest, state: DialogueState) -> Iterator[Revision]:

@@ -61,7 +61,7 @@ def guess_question_lookup(request: ParsedRequest, state: DialogueState) -> Place
 
 
 def _is_list_request(request: ParsedRequest) -> bool:
-    """ "Dive bar near me" asks for a list, even if one place is called Dive Bar."""
+    """The message "dive bar near me" asks for a list, even if one place is called Dive Bar."""
     place, utterance = request.place, request.utterance
     location = place.location
     if (location.anchor or location.wants_nearest or location.near) and not place.topics:

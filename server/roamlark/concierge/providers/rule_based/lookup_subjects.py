@@ -171,7 +171,7 @@ def _find_implied_place(request: ParsedRequest, state: DialogueState) -> PlaceLo
     if state.is_place_selected or place.location.is_stated:
         is_about_place = bool(place.topics or place.terms or place.unchecked_conditions)
         if utterance.contains_any("booking_verb", "table_request") and not place.topics:
-            is_about_place = _can_seat(state) and not place.terms
+            is_about_place = _is_restaurant_focused(state) and not place.terms
         return build_focused_lookup(state) if is_about_place else None
     # After a list, "open on Sunday?" and "with a terrace?" narrow the search.
     is_filter = place.terms or place.price or request.timing.is_stated or request.money_amount
@@ -193,7 +193,7 @@ def _starts_new_subject(request: ParsedRequest) -> bool:
     return bool(is_proposal or has_own_subject or is_wish)
 
 
-def _can_seat(state: DialogueState) -> bool:
+def _is_restaurant_focused(state: DialogueState) -> bool:
     place = state.shown_places.places_by_id.get(state.focused_place_id or "")
     return place is not None and place.category == Category.RESTAURANT
 

@@ -6,9 +6,7 @@ from collections.abc import Sequence
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_times import read_daily_hours, read_free_range
 from roamlark.concierge.tools.place_search_schemas import Visit
-from roamlark.concierge.tools.trips import (
-    MAX_MUST_SEE_COUNT,
-)
+from roamlark.concierge.tools.trips import MAX_MUST_SEE_COUNT
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb, parse_trip_clauses
 from roamlark.concierge.understanding.utterance import Utterance, contains_phrase
@@ -67,7 +65,7 @@ def apply_daily_hours(
 
 def get_known_preferences(state: DialogueState) -> TripPreferences:
     """Return the party and the needs that earlier searches of the conversation stated."""
-    visits = [query for query in state.answered_queries if isinstance(query, Visit)]
+    visits = state.list_answered_queries(Visit)
     return TripPreferences(
         diets=sorted(DIET_TAGS.intersection(state.list_need_tags())),
         needs_wheelchair_access="wheelchair" in state.list_need_tags(),

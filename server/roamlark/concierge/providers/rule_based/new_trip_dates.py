@@ -6,9 +6,7 @@ from dataclasses import replace
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.schedule import DayInput
-from roamlark.concierge.tools.trips import (
-    TripQuery,
-)
+from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.trip_clauses import parse_trip_clauses
 

@@ -93,7 +93,7 @@ def describe_hours(result: PlaceLookupResult, *, subject: str | None = None) -> 
         return f"{name} lists no hours, so {advice}."
     if place.open_state == OpenState.OPEN:
         if result.visit_date and not result.visit_at and place.hours:
-            return f"{name} is open {when}, {list_intervals(place)}."
+            return f"{name} is open {when}, {describe_intervals(place)}."
         closing = f"until {place.closes_at}" if place.closes_at else "as it is around the clock"
         return f"{name} is open {when}, {closing}."
     if place.closes_at:
@@ -101,7 +101,7 @@ def describe_hours(result: PlaceLookupResult, *, subject: str | None = None) -> 
     reopening = result.next_opening and describe_time(result.next_opening, result.local_now)
     return join_sentences(
         f"{name} is closed {when}{f' and next opens {reopening}' if reopening else ''}.",
-        f"The day’s hours are {list_intervals(place)}." if place.hours else None,
+        f"The day’s hours are {describe_intervals(place)}." if place.hours else None,
     )
 
 
@@ -120,7 +120,7 @@ def describe_week(result: PlaceLookupResult) -> str | None:
     return None if result.place.open_state == OpenState.UNKNOWN else "It opens every day."
 
 
-def list_intervals(place: PlaceFacts) -> str:
+def describe_intervals(place: PlaceFacts) -> str:
     return join_list(f"{interval.start}–{interval.end}" for interval in place.hours or [])
 
 
@@ -144,7 +144,7 @@ def _describe_open_day(result: PlaceLookupResult) -> str | None:
     place = result.place
     is_about_moment = result.visit_at or not result.visit_date
     if place.open_state == OpenState.OPEN and is_about_moment and place.closes_at and place.hours:
-        return f"The day’s hours are {list_intervals(place)}."
+        return f"The day’s hours are {describe_intervals(place)}."
     return None
 
 

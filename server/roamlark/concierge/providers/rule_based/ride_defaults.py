@@ -14,9 +14,7 @@ from roamlark.concierge.providers.rule_based.ride_locations import (
     build_location_input,
     build_place_input,
 )
-from roamlark.concierge.providers.rule_based.schedules import (
-    build_following_schedule,
-)
+from roamlark.concierge.providers.rule_based.schedules import build_following_schedule
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.place_search_schemas import Visit
 from roamlark.concierge.tools.rides import HOTEL_ALIAS, RideQuery
@@ -84,7 +82,8 @@ def build_visit_ride(
     is_back = (
         utterance.contains_any("return_ride", "afterwards", "sequel") and is_planned and is_later
     )
-    if pickup.kind == EndpointKind.REFERENCE if pickup else is_back:
+    is_from_place = pickup.kind == EndpointKind.REFERENCE if pickup else is_back
+    if is_from_place:
         home = (
             find_origin(find_last_ride(state), state) if utterance.contains("return_ride") else None
         )
@@ -93,7 +92,8 @@ def build_visit_ride(
     is_elsewhere = utterance.contains_any("flight_cue", "landing", "homeward") or (
         name and (name == request.place.possible_name or not name.islower())
     )
-    if not (dropoff.kind == EndpointKind.REFERENCE if dropoff else place and not is_elsewhere):
+    is_to_place = dropoff.kind == EndpointKind.REFERENCE if dropoff else place and not is_elsewhere
+    if not is_to_place:
         return None
     if schedule.get_clock_time():
         return RideQuery(dropoff=place, schedule=schedule, time_kind="arrive_by")

@@ -50,3 +50,7 @@ def is_return_ride(ride: RideQuery, state: DialogueState) -> bool:
 
 def is_airport(location: RideLocationInput | None) -> bool:
     return location is not None and location.kind == RideLocationKind.AIRPORT
+
+
+def is_airport_ride(ride: RideQuery) -> bool:
+    return is_airport(ride.pickup) or is_airport(ride.dropoff)

@@ -7,6 +7,7 @@ from roamlark.concierge.providers.rule_based.ride_history import (
     find_named_location,
     get_dropoff,
     is_airport,
+    is_airport_ride,
 )
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_questions import find_meal
@@ -52,7 +53,7 @@ def update_route(base: RideQuery, request: ParsedRequest, state: DialogueState) 
     ride.pickup, ride.dropoff = pickup or base.pickup, dropoff or base.dropoff
     ride.dropoff_stop = read_dropoff_stop(request, state) or base.dropoff_stop
     ride.city = route.city or (None if state.is_awaiting_city else base.city)
-    if not (ride.city or state.city_name or is_airport(ride.pickup) or is_airport(ride.dropoff)):
+    if not (ride.city or state.city_name or is_airport_ride(ride)):
         ride.city = _find_mentioned_city(request)
     if request.utterance.contains("landing") and not is_airport(ride.pickup):
         ride.pickup = AIRPORT.model_copy(update={"text": _name_city_airport(pickup)})

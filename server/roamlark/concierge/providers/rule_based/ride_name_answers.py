@@ -1,8 +1,6 @@
 """Reads a name without "from" or "to" as an answer about a ride, or as a correction to it."""
 
-from roamlark.concierge.providers.rule_based.ride_history import (
-    is_airport,
-)
+from roamlark.concierge.providers.rule_based.ride_history import is_airport, is_airport_ride
 from roamlark.concierge.providers.rule_based.ride_locations import (
     HOTEL,
     build_location_input,
@@ -18,9 +16,7 @@ from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply
 from roamlark.concierge.tools.base import ProblemCode
 from roamlark.concierge.tools.rides import RideQuery
-from roamlark.concierge.understanding.endpoints import (
-    build_endpoint,
-)
+from roamlark.concierge.understanding.endpoints import build_endpoint
 from roamlark.concierge.understanding.intents import Intent
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.spelling import is_known_word
@@ -54,9 +50,8 @@ def read_name_answer(
             return _apply_lone_name(ride, text, request, state)
         if name and is_address and "," in text and not request.utterance.contains("small_talk"):
             name = text[:MAX_LOCATION_TEXT_LENGTH].rstrip(".!")
-    has_airport = is_airport(ride.pickup) or is_airport(ride.dropoff)
     is_correction = (
-        has_airport
+        is_airport_ride(ride)
         and intent is None
         and len(request.route.unexplained_words) <= MAX_UNEXPLAINED_WORD_COUNT
     )
@@ -98,7 +93,7 @@ def _apply_lone_name(
     """Put a name with no "from" or "to" at the end that it answers or corrects, if there is one."""
     location = build_location_input(build_endpoint(name), request, state)
     field = _find_awaited_field(state)
-    if is_airport(location) and (is_airport(ride.pickup) or is_airport(ride.dropoff)):
+    if is_airport(location) and is_airport_ride(ride):
         field = (
             "pickup"
             if is_airport(ride.pickup) and not is_airport(ride.dropoff)

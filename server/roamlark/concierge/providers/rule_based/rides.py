@@ -9,6 +9,7 @@ from roamlark.concierge.providers.rule_based.ride_history import (
     find_last_ride,
     get_dropoff,
     is_airport,
+    is_airport_ride,
     is_return_ride,
 )
 from roamlark.concierge.providers.rule_based.ride_locations import (
@@ -18,9 +19,7 @@ from roamlark.concierge.providers.rule_based.ride_locations import (
     update_route,
 )
 from roamlark.concierge.providers.rule_based.ride_times import update_ride_time
-from roamlark.concierge.providers.rule_based.schedules import (
-    read_party_size,
-)
+from roamlark.concierge.providers.rule_based.schedules import read_party_size
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.wording import (
     EVENING_START_HOUR,
@@ -131,7 +130,7 @@ def _is_same_ride(request: ParsedRequest, previous: RideQuery, state: DialogueSt
     if (has_flight or utterance.contains_any("flight_mention", "landing")) and not (
         dropoff or state.problem
     ):
-        return is_airport(previous.pickup) or is_airport(previous.dropoff)
+        return is_airport_ride(previous)
     if previous is not state.last_query:
         return False
     if request.route.dropoff is None or state.is_awaiting(ProblemCode.DROPOFF_REQUIRED):
@@ -149,7 +148,7 @@ def _build_next_leg(
     schedule = Schedule(date=previous.schedule.date)
     if quote := state.ride_quote:
         is_evening = quote.pickup_at.hour >= EVENING_START_HOUR
-        is_same_outing = not (is_airport(previous.pickup) or is_airport(previous.dropoff))
+        is_same_outing = not is_airport_ride(previous)
         day_part = DayPart.LATE if is_evening and is_same_outing else None
         schedule = Schedule(date=quote.pickup_at.date(), day_part=day_part)
     return RideQuery(

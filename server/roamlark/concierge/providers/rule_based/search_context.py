@@ -3,9 +3,7 @@
 A search has a subject (kind, cuisine, features, price) and an occasion (where, when, who).
 """
 
-from roamlark.concierge.providers.rule_based.schedules import (
-    build_day_input,
-)
+from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.search_filters import serves_food
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.tools.base import ProblemCode
@@ -76,9 +74,7 @@ def _find_earlier_search(
     """Return the search that "back to the bars" or "move the table to 9" is about."""
     if not request.utterance.contains("earlier_search"):
         return None
-    searches = (
-        query for query in reversed(state.answered_queries) if isinstance(query, PlaceSearch)
-    )
+    searches = reversed(state.list_answered_queries(PlaceSearch))
     return next(
         (
             search

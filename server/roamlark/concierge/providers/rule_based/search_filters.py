@@ -78,7 +78,7 @@ def read_subject(base: PlaceSearch, request: ParsedRequest) -> dict[str, Any]:
 
 
 def _find_dish_of_cuisine(request: ParsedRequest) -> str | None:
-    """ "Korean barbecue" needs both tags, unlike "Korean or barbecue"."""
+    """The phrase "Korean barbecue" needs both tags, unlike "Korean or barbecue"."""
     foods = [item for item in request.place.terms if item.term.kind == TermKind.FOOD]
     if len(foods) != 2 or f"{foods[0].text} {foods[1].text}" not in request.utterance.text:
         return None

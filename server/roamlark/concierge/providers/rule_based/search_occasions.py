@@ -3,9 +3,7 @@
 import datetime as dt
 from typing import Any
 
-from roamlark.concierge.providers.rule_based.schedules import (
-    build_following_schedule,
-)
+from roamlark.concierge.providers.rule_based.schedules import build_following_schedule
 from roamlark.concierge.providers.rule_based.search_context import (
     UNUSABLE_LOCATION_PROBLEMS,
     get_family,

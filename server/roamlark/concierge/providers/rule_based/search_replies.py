@@ -141,10 +141,12 @@ def _describe_unknown_prices(search: PlaceSearch, result: PlaceSearchResult) -> 
     if unknown_count == len(result.places):
         return f"No prices are listed, so I can’t confirm which are {adjective}."
     known_count = len(result.places) - unknown_count
-    return f"{_count_subject(known_count)} listed as {adjective}; the rest list no price."
+    return (
+        f"{_describe_counted_subject(known_count)} listed as {adjective}; the rest list no price."
+    )
 
 
-def _count_subject(count: int) -> str:
+def _describe_counted_subject(count: int) -> str:
     return f"{spell_number(count)} {'is' if count == 1 else 'are'}"
 
 
@@ -159,7 +161,7 @@ def _describe_hours(search: PlaceSearch, places: list[PlaceFacts], when: str | N
     state = _describe_opening(search, when or "now")
     if open_count == len(places):
         return f"{_describe_all(open_count)} {state}."
-    subject = _count_subject(open_count)
+    subject = _describe_counted_subject(open_count)
     others = "the other lists" if len(places) - open_count == 1 else "the others list"
     return f"{subject} {state}; {others} no hours." if when else f"{subject} {state}."
 

@@ -1,6 +1,6 @@
 from dataclasses import dataclass, field, replace
 from datetime import date, datetime
-from typing import Self
+from typing import Self, TypeVar
 
 from pydantic import BaseModel
 
@@ -17,6 +17,8 @@ from roamlark.concierge.tools.trips import TripQuery
 from roamlark.concierge.understanding.request import ParsedRequest
 from roamlark.concierge.understanding.terms import extract_terms
 from roamlark.concierge.understanding.utterance import MAX_NAME_LENGTH, Utterance
+
+Query = TypeVar("Query", bound=BaseModel)
 
 CITY_PROBLEMS = {
     ProblemCode.CITY_REQUIRED,
@@ -82,6 +84,10 @@ class DialogueState:
     @property
     def has_unsaved_draft(self) -> bool:
         return self.is_trip_topic and self.outline is not None and not self.outline.is_saved
+
+    def list_answered_queries(self, query_type: type[Query]) -> list[Query]:
+        """Return the answered queries of `query_type`, oldest first."""
+        return [query for query in self.answered_queries if isinstance(query, query_type)]
 
     def list_earlier_topics(self) -> list[Self]:
         """Return the state as if the latest query of each other kind had been the last one."""

@@ -61,7 +61,7 @@ def record_result(state: DialogueState, result: ToolResult) -> None:
 
 def _return_to_ride(state: DialogueState, text: str) -> None:
     """A question about "the car" calls no tool, but makes that ride the topic again."""
-    rides = [query for query in state.answered_queries if isinstance(query, RideQuery)]
+    rides = state.list_answered_queries(RideQuery)
     is_elsewhere = rides and not isinstance(state.last_query, RideQuery)
     if is_elsewhere and Utterance(text).contains("ride_reference"):
         state.last_query, state.problem, state.is_trip_topic = rides[-1], None, False

@@ -75,12 +75,11 @@ def _is_open_trip_request(request: ParsedRequest, state: DialogueState) -> bool:
     utterance = request.utterance
     if state.is_trip_topic or request.place.list_kinds() or utterance.contains("ride_request"):
         return False
-    wish = next(utterance.restore().find_matches("travel_wish"), None)
+    wish = utterance.restore().find_match("travel_wish")
     name = utterance.get_source(wish.span("name")) if wish else ""
     is_far = is_well_known_destination(name) and not is_near_city(name, [state.city_name or ""])
-    return (
-        is_far and not isinstance(state.last_query, EsimQuery | RideQuery)
-    ) or utterance.contains("open_planning_command")
+    is_other_topic = isinstance(state.last_query, EsimQuery | RideQuery)
+    return (is_far and not is_other_topic) or utterance.contains("open_planning_command")
 
 
 def _is_new_trip(request: ParsedRequest, state: DialogueState) -> bool:
@@ -91,15 +90,12 @@ def _is_new_trip(request: ParsedRequest, state: DialogueState) -> bool:
     if all(
         utterance.has_prefix(item.span[0], "origin_prefix") for item in request.trip.destinations
     ):
-        return not (
-            state.is_trip_topic or utterance.contains("existing_plan")
-        ) and utterance.contains("planning_word")
+        is_about_known_trip = state.is_trip_topic or utterance.contains("existing_plan")
+        return utterance.contains("planning_word") and not is_about_known_trip
     names = set(request.trip.list_city_names())
-    is_elsewhere = len(names) < len(request.trip.destinations) or not names <= set(
-        state.outline.city_names_by_date.values()
-    )
+    trip_names = set(state.outline.city_names_by_date.values())
+    is_elsewhere = len(names) < len(request.trip.destinations) or not names <= trip_names
     is_change = utterance.contains_any("stay_change", "revision_verb", "verb_wish")
     has_destination = any(is_destination(item.name) for item in request.trip.destinations)
-    return bool(
-        request.day_count and (has_destination or (request.trip.destinations and not is_change))
-    ) and (is_elsewhere or not is_change)
+    has_stay = has_destination or (bool(request.trip.destinations) and not is_change)
+    return bool(request.day_count) and has_stay and (is_elsewhere or not is_change)

@@ -4,9 +4,7 @@ import datetime as dt
 
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_moves import find_anchor_day
-from roamlark.concierge.providers.rule_based.trip_references import (
-    find_discussed_date,
-)
+from roamlark.concierge.providers.rule_based.trip_references import find_discussed_date
 from roamlark.concierge.providers.rule_based.trip_times import (
     MEAL_START_RANGES,
     read_start_range,
@@ -57,7 +55,7 @@ def build_addition(
         if subject.is_plural or utterance.normalized.endswith("more ", 0, subject.span[0])
         else 1
     )
-    if match := next(utterance.find_matches("kind_count"), None):
+    if match := utterance.find_match("kind_count"):
         count = int(match["count"])
     elif utterance.contains("each_day") and state.outline:
         count = len(state.outline.list_dates())

@@ -130,7 +130,7 @@ def ask_about_location(request: ParsedRequest, state: DialogueState) -> Reply | 
     kinds = [term for term in request.place.list_terms() if Category.HOTEL not in term.categories]
     if is_search or kinds or not (outline and state.has_unsaved_draft):
         return None
-    if match := next(utterance.restore().find_matches("stay_area"), None):
+    if match := utterance.restore().find_match("stay_area"):
         area = utterance.get_source(match.span("name"))
         return Reply(
             "Which hotel is it? With its name, I can start and end each day there.",

@@ -69,7 +69,7 @@ def change_length(difference: int, last_date: dt.date | None = None) -> list[Rev
 
 
 def _read_day_count(utterance: Utterance, phrase_name: str) -> int:
-    match = next(utterance.restore().find_matches(phrase_name), None)
+    match = utterance.restore().find_match(phrase_name)
     if match is None:
         return 0
     groups = match.groupdict()

@@ -59,7 +59,7 @@ def _read_day_swap(clause: TripClause, state: DialogueState) -> SwapDays | None:
     if clause.subjects or clause.verb is None or not clause.days or not state.outline:
         return None
     trip_dates = state.outline.list_dates()
-    if position := next(clause.utterance.find_matches("day_position"), None):
+    if position := clause.utterance.find_match("day_position"):
         dates = [*dates, trip_dates[-1 if position[0] == "last" else 0]]
     is_exchange = position or clause.utterance.contains("day_exchange")
     is_within_trip = all(day.is_trip_relative or day.date in trip_dates for day in clause.days)
@@ -120,7 +120,7 @@ def _iterate_quality_changes(clause: TripClause, day: dt.date | None) -> Iterato
     utterance, subjects = clause.utterance, list_stop_subjects(clause)
     if utterance.contains("indoors"):
         yield MoveIndoors(day=day)
-    if match := next(utterance.restore().find_matches("removed_count"), None):
+    if match := utterance.restore().find_match("removed_count"):
         yield ChangePace(direction="slower", day=day, removed_count=parse_amount(match["amount"]))
     elif utterance.contains("revision_slower") and not utterance.contains("price_word"):
         yield ChangePace(direction="slower", day=day)

@@ -53,5 +53,5 @@ def _find_time(
 
 
 def _assume_time(request: ParsedRequest, phrase_name: str) -> dt.time | None:
-    match = next(request.utterance.restore().find_matches(phrase_name), None)
+    match = request.utterance.restore().find_match(phrase_name)
     return ASSUMED_TIMES[match["part"]] if match else None

@@ -9,9 +9,7 @@ from roamlark.concierge.providers.rule_based.trip_references import (
     find_stop,
     list_matching_stops,
 )
-from roamlark.concierge.providers.rule_based.trip_times import (
-    read_start_range,
-)
+from roamlark.concierge.providers.rule_based.trip_times import read_start_range
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.concierge.understanding.trip_subjects import Subject
 from roamlark.trip_planner.requests import Meal

@@ -7,9 +7,7 @@ from enum import StrEnum
 from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.schedules import build_day_input
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.trip_references import (
-    list_clauses,
-)
+from roamlark.concierge.providers.rule_based.trip_references import list_clauses
 from roamlark.concierge.providers.rule_based.trip_stop_questions import build_stop_lookup
 from roamlark.concierge.tools.place_lookup import PlaceLookup
 from roamlark.concierge.tools.schedule import DayInput

@@ -5,9 +5,7 @@ from collections import Counter
 from roamlark.adapters.ai import TripOutline
 from roamlark.concierge.providers.rule_based.state import DialogueState
 from roamlark.concierge.providers.rule_based.trip_dates import change_length, read_length_difference
-from roamlark.concierge.providers.rule_based.trip_references import (
-    list_clauses,
-)
+from roamlark.concierge.providers.rule_based.trip_references import list_clauses
 from roamlark.concierge.providers.rule_based.trip_stop_subjects import list_stop_subjects
 from roamlark.concierge.providers.rule_based.trips import apply_request
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
@@ -45,9 +43,9 @@ def build_stay_change(
     if clauses[0].is_question or (is_about_stop and not request.trip.day_count):
         return None
 
-    day_counts = dict(Counter(outline.city_names_by_date.values()))
+    day_counts = _count_days_by_city(outline)
     if len(day_counts) > 1 and utterance.contains("reversed_order"):
-        return _plan_again(dict(reversed(day_counts.items())), outline, state)
+        return _build_new_trip_query(dict(reversed(day_counts.items())), outline, state)
     names: list[str] = []
     dropped_names: list[str] = []
     for clause in clauses:
@@ -78,6 +76,10 @@ def build_stay_change(
     return _change_known_cities(request, names or _list_revised_city_names(state), outline, state)
 
 
+def _count_days_by_city(outline: TripOutline) -> DayCounts:
+    return dict(Counter(outline.city_names_by_date.values()))
+
+
 def _add_or_replace_city(
     request: ParsedRequest,
     name: str,
@@ -86,13 +88,15 @@ def _add_or_replace_city(
     state: DialogueState,
 ) -> TripQuery | Reply | None:
     utterance = request.utterance
-    day_counts = dict(Counter(outline.city_names_by_date.values()))
+    day_counts = _count_days_by_city(outline)
     day_count = read_length_difference(utterance) or request.trip.day_count
     if dropped_name:
         new_counts = {
             name if city == dropped_name else city: count for city, count in day_counts.items()
         }
-        return _plan_again(new_counts | ({name: day_count} if day_count else {}), outline, state)
+        return _build_new_trip_query(
+            new_counts | ({name: day_count} if day_count else {}), outline, state
+        )
     is_own_trip = utterance.contains("planning_verb") or (
         len(request.trip.destinations) > 1
         and all(item.day_count for item in request.trip.destinations)
@@ -108,12 +112,12 @@ def _add_or_replace_city(
             ]
             return Reply(f"How many days in {name}?", options)
         if utterance.contains("stay_at_start"):
-            return _plan_again({name: day_count, **day_counts}, outline, state)
+            return _build_new_trip_query({name: day_count, **day_counts}, outline, state)
         return TripQuery(revisions=change_length(day_count), stays=[Stay(destination=name)])
     is_about_trip = state.has_unsaved_draft or utterance.contains("city_change")
     if is_about_trip and not outline.is_saved and utterance.contains("stay_replacement"):
         return apply_request(
-            _plan_again({name: sum(day_counts.values())}, outline, state), request, state
+            _build_new_trip_query({name: sum(day_counts.values())}, outline, state), request, state
         )
     return None
 
@@ -122,7 +126,7 @@ def _change_known_cities(
     request: ParsedRequest, names: list[str], outline: TripOutline, state: DialogueState
 ) -> TripQuery | Reply | None:
     utterance = request.utterance
-    day_counts = dict(Counter(outline.city_names_by_date.values()))
+    day_counts = _count_days_by_city(outline)
     if not names or names[0] not in day_counts:
         return None
     name = names[0]
@@ -144,9 +148,9 @@ def _change_known_cities(
     if utterance.contains("stay_at_start"):
         if name == next(iter(day_counts)):
             return Reply(f"The trip already starts in {name}.")
-        return _plan_again({name: day_counts[name], **other_counts}, outline, state)
+        return _build_new_trip_query({name: day_counts[name], **other_counts}, outline, state)
     if utterance.contains("last_city"):
-        return _plan_again({**other_counts, name: day_counts[name]}, outline, state)
+        return _build_new_trip_query({**other_counts, name: day_counts[name]}, outline, state)
     return None
 
 
@@ -188,7 +192,9 @@ def _change_stay_lengths(new_counts: DayCounts, outline: TripOutline) -> TripQue
     )
 
 
-def _plan_again(day_counts: DayCounts, outline: TripOutline, state: DialogueState) -> TripQuery:
+def _build_new_trip_query(
+    day_counts: DayCounts, outline: TripOutline, state: DialogueState
+) -> TripQuery:
     base = state.trip or TripQuery(preferences=TripPreferences(party_size=outline.party_size))
     stays = [
         Stay(destination=name, day_count=min(count, MAX_TRIP_DAY_COUNT))

@@ -155,7 +155,7 @@ def _read_kind_changes(
 ) -> list[Revision]:
     """Read "fewer museums", "one museum a day" and "no museums"."""
     utterance, offset = clause.utterance, subject.span[0]
-    if limit := next(utterance.restore().find_matches("daily_limit"), None):
+    if limit := utterance.restore().find_match("daily_limit"):
         count = min(int(limit["count"]), MAX_DAILY_LIMIT)
         return [
             LimitStops(

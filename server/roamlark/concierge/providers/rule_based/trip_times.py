@@ -4,9 +4,7 @@ import datetime as dt
 
 from roamlark.adapters.ai import OutlineStop
 from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.trip_references import (
-    find_stop,
-)
+from roamlark.concierge.providers.rule_based.trip_references import find_stop
 from roamlark.concierge.understanding.times import TimeRole
 from roamlark.concierge.understanding.trip_clauses import TripClause
 from roamlark.trip_planner.minutes import MINUTES_PER_DAY, convert_to_minute, convert_to_time
@@ -101,7 +99,7 @@ def read_daily_hours(clause: TripClause) -> tuple[dt.time | None, dt.time | None
     )
     if is_journey or any(subject.meal or subject.stops for subject in clause.subjects):
         return None, None
-    match = next(utterance.restore().find_matches("only_day_part"), None)
+    match = utterance.restore().find_match("only_day_part")
     if match and not utterance.contains("some_time"):
         return HOURS_BY_DAY_PART[match["part"]]
     start = end = None
@@ -126,7 +124,7 @@ def read_free_range(clause: TripClause) -> TimeRange:
         return TimeRange(start=start, end=end)
     if clause.times:
         minute = convert_to_minute(clause.times[0].resolve(first_hour=FIRST_VISIT_HOUR))
-        if match := next(clause.utterance.find_matches("hour_range"), None):
+        if match := clause.utterance.find_match("hour_range"):
             return _build_range(
                 minute - (minute - 60 * int(match["start"])) % HALF_DAY_MINUTES, minute
             )
@@ -135,7 +133,7 @@ def read_free_range(clause: TripClause) -> TimeRange:
         if clause.utterance.contains("own_plan"):
             return _build_range(minute, minute + (clause.visit_minutes or EVENT_MINUTES))
         return _build_range(minute, MINUTES_PER_DAY)
-    if match := next(clause.utterance.find_matches("bare_hour_range"), None):
+    if match := clause.utterance.find_match("bare_hour_range"):
         hours = (int(match[group]) for group in ("start", "end"))
         return _build_range(
             *(60 * hour + HALF_DAY_MINUTES * (hour < FIRST_VISIT_HOUR) for hour in hours)

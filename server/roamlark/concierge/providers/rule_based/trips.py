@@ -19,9 +19,7 @@ from roamlark.concierge.providers.rule_based.trip_journeys import (
     read_arrival_time,
     read_departure_time,
 )
-from roamlark.concierge.providers.rule_based.trip_preferences import (
-    update_preferences,
-)
+from roamlark.concierge.providers.rule_based.trip_preferences import update_preferences
 from roamlark.concierge.providers.rule_based.visits import read_city_answer
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply
 from roamlark.concierge.tools.trips import (

@@ -99,7 +99,7 @@ def _get_first_hour(visit: Visit, request: ParsedRequest, state: DialogueState) 
 
 
 def _find_known_party_size(request: ParsedRequest, state: DialogueState) -> int | None:
-    sizes = [query.party_size for query in state.answered_queries if isinstance(query, Visit)]
+    sizes = [query.party_size for query in state.list_answered_queries(Visit)]
     return state.find_party_size(request) or next(filter(None, reversed(sizes)), None)
 
 
