@@ -4,6 +4,7 @@ from roamlark.games.actions import DrawTile, GameAction, PassTurn, SubmitTable
 from roamlark.games.errors import IllegalActionError
 from roamlark.games.options import GameOptions
 from roamlark.games.rummy.drafts import check_draft
+from roamlark.games.rummy.solver import arrange_tiles
 from roamlark.games.rummy.state import RummyState, get_mode_rules
 from roamlark.games.rummy.tiles import flatten_sets, list_tiles
 from roamlark.games.rummy.view import build_view
@@ -18,6 +19,9 @@ def create_state(options: GameOptions, seat_count: int, random_generator: Random
         hand_size=rules.rack_size,
         random_generator=random_generator,
     )
+    # A rack of complete sets would win at once, possibly before another seat's first turn.
+    if any(arrange_tiles(hand, [], max_value=rules.max_value) for hand in hands):
+        return create_state(options, seat_count, random_generator)
     first_seat = random_generator.randrange(seat_count)
     return RummyState(options=options, hands=hands, stock=stock, current_seat=first_seat)
 

@@ -7,6 +7,7 @@ from roamlark.games.errors import IllegalActionError
 from roamlark.games.options import GameOptions
 from roamlark.games.rummy.drafts import check_draft
 from roamlark.games.rummy.rules import apply_action, create_state
+from roamlark.games.rummy.solver import arrange_tiles
 from roamlark.games.rummy.view import build_view
 from tests.games.rummy.notation import build_state, parse_sets, parse_tiles
 
@@ -30,6 +31,13 @@ def test_deal(mode, seat_count, expected_tile_count, expected_rack_size):
 
     assert [len(rack) for rack in state.hands] == [expected_rack_size] * seat_count
     assert len(state.stock) == expected_tile_count - seat_count * expected_rack_size
+
+
+@pytest.mark.parametrize("seed_of_winning_rack", [243, 477, 500])
+def test_no_dealt_rack_consists_of_complete_sets(seed_of_winning_rack):
+    state = create_state(GameOptions(mode="quick"), 2, Random(seed_of_winning_rack))
+
+    assert [arrange_tiles(rack, [], max_value=7) for rack in state.hands] == [None, None]
 
 
 def test_drawing_ends_the_turn_even_when_a_play_exists():
