@@ -55,6 +55,7 @@ def test_new_day_is_relative_to_the_tables_date(text):
         ("two more people", 6),
         ("my sister's coming too", 5),
         ("Paul can't come", 3),
+        ("our friends cannot come, so it will be just two", 2),
         ("not 4, 6", 6),
     ],
 )
@@ -101,6 +102,9 @@ def test_party_is_the_sum_of_its_members(text, expected):
         ("mid june", date(2027, 6, 15), None),
         ("easter sunday", date(2028, 4, 16), None),
         ("3rd to 5th", date(2027, 6, 3), date(2027, 6, 5)),
+        ("from 5. to 7. July", date(2027, 7, 5), date(2027, 7, 7)),
+        ("over october break 18th to 22nd", date(2027, 10, 18), date(2027, 10, 22)),
+        ("a table for 23rd at 8 pm", date(2027, 5, 23), None),
         ("friday to sunday next week", date(2027, 5, 21), date(2027, 5, 23)),
     ],
 )

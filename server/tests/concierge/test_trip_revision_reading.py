@@ -206,6 +206,12 @@ def test_correction_takes_the_last_revision_back():
     assert read_action("sorry, i meant sunday", build_state_after(SLOWER_SATURDAY)).is_undo
 
 
+def test_pronoun_in_a_change_of_pace_is_not_the_last_stop():
+    state = build_state_after(revisions.MoveStop(stop=MET, day=FRIDAY))
+
+    assert read_revisions("day 2 looks like a lot, can you lighten it", state) == [SLOWER_SATURDAY]
+
+
 def test_day_answers_the_planners_question():
     state = build_state_after(revisions.RedoDay(), is_revision_refused=True)
 

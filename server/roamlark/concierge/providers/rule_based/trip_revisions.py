@@ -95,7 +95,10 @@ def read_clause(clause: TripClause, state: DialogueState) -> list[Revision]:
     changes = read_day_revisions(clause, state)
     is_theme = any(isinstance(item, RedoDay) and item.interests for item in changes)
     is_own_plan = changes and utterance.contains("own_plan")
-    stop_changes = [] if is_theme or is_own_plan else read_stop_revisions(clause, state)
+    # In "lighten it", the pronoun is the day, not the stop that was last discussed.
+    is_pace = clause.verb is None and any(isinstance(item, ChangePace) for item in changes)
+    is_about_day = is_theme or is_own_plan or (is_pace and not clause.names_stop)
+    stop_changes = [] if is_about_day else read_stop_revisions(clause, state)
     # "Swap dinner for something cheaper" needs the prices that only `MakeCheaper` compares.
     if stop_changes and not (clause.verb == Verb.SWAP and utterance.contains("revision_cheaper")):
         changes = stop_changes
