@@ -212,6 +212,22 @@ def test_pronoun_in_a_change_of_pace_is_not_the_last_stop():
     assert read_revisions("day 2 looks like a lot, can you lighten it", state) == [SLOWER_SATURDAY]
 
 
+@pytest.mark.parametrize(
+    "text", ["on day 2 we need to be back by midnight", "back by 1am on day 2"]
+)
+def test_return_at_night_clears_no_daytime(text):
+    [revision] = read_revisions(text)
+
+    assert revision.time_range.start == time(23, 59)
+
+
+@pytest.mark.parametrize("hours", ["from 7pm to 9", "from 7 to 9pm", "between 7 and 9pm"])
+def test_free_hours_keep_both_ends(hours):
+    [revision] = read_revisions(f"keep day 2 free {hours}")
+
+    assert revision.time_range == TimeRange(start=time(19), end=time(21))
+
+
 def test_day_answers_the_planners_question():
     state = build_state_after(revisions.RedoDay(), is_revision_refused=True)
 

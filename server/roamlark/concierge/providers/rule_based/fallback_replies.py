@@ -1,8 +1,8 @@
 """Fixed replies to small talk, and to messages that no tool can answer."""
 
 from roamlark.concierge.providers.rule_based.coverage import find_other_topic
-from roamlark.concierge.providers.rule_based.readings import list_readings
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.suggested_requests import list_suggested_requests
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, quote_conditions
 from roamlark.concierge.tools.esims import EsimQuery
 from roamlark.concierge.tools.place_lookup import PlaceLookup
@@ -110,8 +110,10 @@ def reply_to_unknown_request(request: ParsedRequest, state: DialogueState) -> Re
     is_remark = answer_name and not utterance.contains("bare_name") and not request.day_count
     if names and not (is_remark or (state.follows_trip_answer and state.find_outline(request))):
         return _ask_about_destination(capitalize_name(names[0]))
-    if not (state.problem or is_remark) and (readings := list_readings(request, state)):
-        return Reply(get_fixed_reply("unclear_request").text, readings)
+    if not (state.problem or is_remark) and (
+        suggestions := list_suggested_requests(request, state)
+    ):
+        return Reply(get_fixed_reply("unclear_request").text, suggestions)
     if answer_name and not state.problem and utterance.contains("yes_no_question"):
         return get_fixed_reply(answer_name)
     is_unrelated = (

@@ -1,7 +1,7 @@
 """Questions and refusals for a change to a trip that cannot be made as it stands."""
 
-from roamlark.concierge.providers.rule_based.readings import list_readings
 from roamlark.concierge.providers.rule_based.state import DialogueState
+from roamlark.concierge.providers.rule_based.suggested_requests import list_suggested_requests
 from roamlark.concierge.providers.rule_based.trip_references import list_clauses
 from roamlark.concierge.providers.rule_based.trip_replies import describe_unmet_conditions
 from roamlark.concierge.providers.rule_based.wording import Reply, get_fixed_reply, join_sentences
@@ -115,7 +115,7 @@ def ask_about_unclear_message(
         "save_request", "share_request", "weather", "travel_advice"
     ):
         return None
-    readings = list_readings(request, state)
+    readings = list_suggested_requests(request, state)
     return (
         Reply(get_fixed_reply("unclear_request").text, readings)
         if readings

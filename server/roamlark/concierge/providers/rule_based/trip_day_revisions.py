@@ -14,6 +14,7 @@ from roamlark.concierge.providers.rule_based.trip_times import (
     read_free_range,
     read_start_range,
 )
+from roamlark.concierge.tools.schedule import END_OF_NIGHT
 from roamlark.concierge.understanding.quantities import parse_amount
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.places.categories import Category
@@ -34,6 +35,8 @@ from roamlark.trip_planner.revisions import (
     StopSelector,
     SwapDays,
 )
+
+LAST_MINUTE_TIME = dt.time(23, 59)
 
 
 def read_day_revisions(clause: TripClause, state: DialogueState) -> list[Revision]:
@@ -149,7 +152,9 @@ def _iterate_hours(
     if day and start:
         yield _build_day_start(day, start, state)
     if day and end:
-        yield ClearTime(day=day, time_range=TimeRange(start=end))
+        # "Back by 1 am" is the end of `day`, not its start.
+        free_start = LAST_MINUTE_TIME if end < END_OF_NIGHT else end
+        yield ClearTime(day=day, time_range=TimeRange(start=free_start))
 
 
 def _build_day_start(day: dt.date, start: dt.time, state: DialogueState) -> Revision:

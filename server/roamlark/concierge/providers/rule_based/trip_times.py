@@ -104,7 +104,11 @@ def read_daily_hours(clause: TripClause) -> tuple[dt.time | None, dt.time | None
         return HOURS_BY_DAY_PART[match["part"]]
     start = end = None
     # "Meetings from 9 until 1" and "9 is too early" name no start.
-    is_range = len(times) > 1 or any(utterance.find_matches("hour_range"))
+    is_range = (
+        len(times) > 1
+        or utterance.find_match("hour_range")
+        or utterance.contains("stated_hour_range")
+    )
     is_other_time = utterance.contains("free_time" if is_range else "time_complaint")
     if times and utterance.contains("day_start_word") and not is_other_time:
         start = times.pop(0).resolve(first_hour=FIRST_START_HOUR)
@@ -124,6 +128,10 @@ def read_free_range(clause: TripClause) -> TimeRange:
         return TimeRange(start=start, end=end)
     if clause.times:
         minute = convert_to_minute(clause.times[0].resolve(first_hour=FIRST_VISIT_HOUR))
+        match = clause.utterance.restore().find_match("stated_hour_range")
+        if match and (minute - 60 * int(match["start"])) % HALF_DAY_MINUTES == 0:
+            duration_minutes = (60 * int(match["end"]) - minute) % HALF_DAY_MINUTES
+            return _build_range(minute, minute + (duration_minutes or HALF_DAY_MINUTES))
         if match := clause.utterance.find_match("hour_range"):
             return _build_range(
                 minute - (minute - 60 * int(match["start"])) % HALF_DAY_MINUTES, minute

@@ -8,23 +8,23 @@ from roamlark.concierge.understanding.vocabulary.terms import TermKind
 from roamlark.trip_planner.wording import describe_date
 
 
-def list_readings(request: ParsedRequest, state: DialogueState) -> list[str]:
-    return [*_list_kind_readings(request, state), *_list_day_readings(request, state)]
+def list_suggested_requests(request: ParsedRequest, state: DialogueState) -> list[str]:
+    return [*_list_kind_requests(request, state), *_list_day_requests(request, state)]
 
 
-def _list_kind_readings(request: ParsedRequest, state: DialogueState) -> list[str]:
+def _list_kind_requests(request: ParsedRequest, state: DialogueState) -> list[str]:
     kinds = (mention for mention in request.place.terms if mention.term.kind != TermKind.FEATURE)
     mention = next((mention for mention in kinds if not mention.is_negated), None)
     if mention is None:
         return []
     words = mention.text.lower()
-    readings = [f"{words.capitalize()} options"]
+    suggestions = [f"{words.capitalize()} options"]
     if state.find_outline(request) and get_interest_label(mention.term) not in (None, FOOD_LABEL):
-        readings += [f"Add a stop for {words} to the trip", f"Remove the {words} from the trip"]
-    return readings
+        suggestions += [f"Add a stop for {words} to the trip", f"Remove the {words} from the trip"]
+    return suggestions
 
 
-def _list_day_readings(request: ParsedRequest, state: DialogueState) -> list[str]:
+def _list_day_requests(request: ParsedRequest, state: DialogueState) -> list[str]:
     mention, today = request.timing.date, state.local_time.date()
     if (day_count := request.trip.day_count) and day_count > 1:
         start = f" from {describe_date(mention.start)}" if mention and mention.start else ""
