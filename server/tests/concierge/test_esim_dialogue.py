@@ -38,6 +38,10 @@ def test_added_days_extend_the_period():
     assert answer_follow_up("a week longer").day_count == 17
 
 
+def test_taking_the_cheapest_admits_the_smallest_package():
+    assert answer_follow_up("ill take the cheapest").min_data_gb <= 1
+
+
 def test_question_about_the_amount_uses_the_offer():
     assert "500 MB a day" in answer_follow_up("is that enough for maps").text
 

@@ -102,6 +102,7 @@ def test_party_is_the_sum_of_its_members(text, expected):
         ("mid june", date(2027, 6, 15), None),
         ("easter sunday", date(2028, 4, 16), None),
         ("3rd to 5th", date(2027, 6, 3), date(2027, 6, 5)),
+        ("3 nights in august, from the 20th", date(2027, 8, 20), None),
         ("from 5. to 7. July", date(2027, 7, 5), date(2027, 7, 7)),
         ("over october break 18th to 22nd", date(2027, 10, 18), date(2027, 10, 22)),
         ("a table for 23rd at 8 pm", date(2027, 5, 23), None),

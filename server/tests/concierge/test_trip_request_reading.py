@@ -60,6 +60,10 @@ def test_part_of_the_day_gives_the_arrival():
     assert read_query("3 days in rome, arriving friday evening").arrival_time == time(19)
 
 
+def test_everyday_word_is_no_airport_code():
+    assert read_query("make a plan for tomorrow with a break after lunch for nap").stays == []
+
+
 def test_age_of_an_adult_is_no_child():
     assert not read_query("3 days in lisbon with my 80 year old mother").preferences.has_children
 

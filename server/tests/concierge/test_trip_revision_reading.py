@@ -228,6 +228,14 @@ def test_free_hours_keep_both_ends(hours):
     assert revision.time_range == TimeRange(start=time(19), end=time(21))
 
 
+def test_cutting_the_trip_down_removes_a_day_and_not_the_last_stop():
+    state = build_state_after(revisions.MoveStop(stop=MET, day=FRIDAY))
+
+    [revision] = read_revisions("cut it down to two days", state)
+
+    assert isinstance(revision, revisions.RemoveDay)
+
+
 def test_day_answers_the_planners_question():
     state = build_state_after(revisions.RedoDay(), is_revision_refused=True)
 

@@ -5,6 +5,7 @@ from collections.abc import Callable, Iterable
 from dataclasses import dataclass, replace
 
 from roamlark.concierge.understanding.gazetteer import (
+    MAX_CODE_LENGTH,
     METROPOLIS_POPULATION,
     is_city_in_country,
     is_country_or_region,
@@ -172,7 +173,9 @@ def _extract_unknown_destination(utterance: Utterance) -> list[Destination]:
     for match in utterance.find_matches("destination"):
         is_verb = contains_phrase(match["name"].split()[0], "ride_verb")
         words = match["name"].split()
-        is_everyday = len(words) > 1 and all(map(is_everyday_word, words))
+        # A short word such as "nap" would be found as an airport code.
+        may_be_town = len(words) == 1 and len(words[0]) > MAX_CODE_LENGTH
+        is_everyday = not may_be_town and all(map(is_everyday_word, words))
         if not (
             is_verb
             or (is_everyday and utterance.get_source(match.span()).islower())
