@@ -15,6 +15,7 @@ from roamlark.trip_planner.minutes import (
     round_up,
 )
 
+LAST_MINUTE_TIME = time(23, 59)
 MAX_TRIP_DAY_COUNT = 30
 MAX_LABEL_COUNT = 40
 MAX_PARTY_SIZE = 50
@@ -57,7 +58,7 @@ class TimeRange(PlannerInput):
     """Local times of one day. An `end` before `start` means midnight."""
 
     start: time = time.min
-    end: time = time(23, 59)
+    end: time = LAST_MINUTE_TIME
 
     @property
     def span(self) -> Span:

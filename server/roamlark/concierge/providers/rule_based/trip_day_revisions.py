@@ -19,7 +19,7 @@ from roamlark.concierge.understanding.quantities import parse_amount
 from roamlark.concierge.understanding.trip_clauses import TripClause, Verb
 from roamlark.places.categories import Category
 from roamlark.trip_planner.minutes import convert_to_minute
-from roamlark.trip_planner.requests import TimeRange
+from roamlark.trip_planner.requests import LAST_MINUTE_TIME, TimeRange
 from roamlark.trip_planner.revisions import (
     AddPlace,
     ChangeLogistics,
@@ -35,8 +35,6 @@ from roamlark.trip_planner.revisions import (
     StopSelector,
     SwapDays,
 )
-
-LAST_MINUTE_TIME = dt.time(23, 59)
 
 
 def read_day_revisions(clause: TripClause, state: DialogueState) -> list[Revision]:
