@@ -1,72 +1,27 @@
-"""How a message after a draft is read. It is Friday 14 May, and the draft starts on 11 June."""
+"""How a message directly after a draft is read."""
 
-from dataclasses import replace
 from datetime import date, time
 
 import pytest
 
-from roamlark.adapters.ai import OutlineStop, TripOutline
-from roamlark.concierge.providers.rule_based.state import DialogueState
-from roamlark.concierge.providers.rule_based.trip_actions import choose_trip_action
 from roamlark.concierge.providers.rule_based.trip_omissions import list_unread_clauses
-from roamlark.concierge.tools.place_search_schemas import PlaceSearch
-from roamlark.concierge.tools.rides import RideQuery
 from roamlark.concierge.tools.trip_lookup import TripLookup
-from roamlark.concierge.tools.trips import Stay, TripQuery
-from roamlark.concierge.understanding.intents import classify_intent
-from roamlark.concierge.understanding.parser import parse_request
+from roamlark.concierge.tools.trips import Stay
 from roamlark.trip_planner import revisions
 from roamlark.trip_planner.requests import TimeRange
 from roamlark.trip_planner.revisions import StopSelector
-from tests.fixtures.api import START_TIME
-
-FRIDAY, SATURDAY, SUNDAY = (date(2027, 6, day) for day in (11, 12, 13))
-MET = StopSelector(name="The Metropolitan Museum of Art")
-BRIDGE = StopSelector(name="Brooklyn Bridge")
-STOPS = (
-    OutlineStop(MET.name, FRIDAY, frozenset(["sight", "museum"]), 600, 120),
-    OutlineStop("Smith & Wollensky", FRIDAY, frozenset(["lunch", "restaurant"]), 780, 60),
-    OutlineStop("United Nations Headquarters", FRIDAY, frozenset(["sight", "landmark"]), 900, 45),
-    OutlineStop(BRIDGE.name, SATURDAY, frozenset(["sight", "landmark", "bridge"]), 600, 30),
-    OutlineStop("Valerie", SATURDAY, frozenset(["dinner", "restaurant"]), 1140, 75),
-)
-DRAFT = TripQuery(stays=[Stay(destination="New York")], start_date=FRIDAY, day_count=3)
-AFTER_DRAFT = DialogueState(
-    START_TIME,
-    last_query=DRAFT,
-    trip=DRAFT,
-    is_trip_topic=True,
-    outline=TripOutline(
-        dict.fromkeys([FRIDAY, SATURDAY, SUNDAY], "New York City"), is_saved=False, stops=STOPS
-    ),
-)
-AFTER_SEARCH = replace(
+from tests.concierge.draft_dialogue import (
     AFTER_DRAFT,
-    last_query=PlaceSearch(),
-    is_trip_topic=False,
-    listed_place_ids=["osm:n1", "osm:n2"],
-    focused_place_id="osm:n1",
-    place_names_by_id={"osm:n1": "Uno", "osm:n2": "Due"},
+    BRIDGE,
+    FRIDAY,
+    MET,
+    SATURDAY,
+    SLOWER_SATURDAY,
+    SUNDAY,
+    parse_text,
+    read_action,
+    read_revisions,
 )
-AFTER_RIDE = replace(AFTER_DRAFT, last_query=RideQuery(), is_trip_topic=False)
-SLOWER_SATURDAY = revisions.ChangePace(direction="slower", day=SATURDAY)
-
-
-def parse_text(text):
-    return parse_request(text, START_TIME.date(), [FRIDAY, SATURDAY, SUNDAY])
-
-
-def read_action(text, state=AFTER_DRAFT):
-    request = parse_text(text)
-    return choose_trip_action(request, classify_intent(request), state)
-
-
-def read_revisions(text, state=AFTER_DRAFT):
-    return read_action(text, state).revisions
-
-
-def build_state_after(revision, **values):
-    return replace(AFTER_DRAFT, last_query=TripQuery(revisions=[revision]), **values)
 
 
 @pytest.mark.parametrize(
@@ -188,30 +143,6 @@ def test_another_city_keeps_the_dates():
     )
 
 
-def test_search_result_can_replace_a_meal():
-    dinner = StopSelector(day=SATURDAY, meal="dinner")
-
-    assert read_revisions("put the second one in for dinner on saturday", AFTER_SEARCH) == [
-        revisions.SwapStop(stop=dinner, replacement_name="Due")
-    ]
-
-
-def test_last_revision_is_repeated_for_another_day():
-    assert read_revisions("sunday too", build_state_after(SLOWER_SATURDAY)) == [
-        revisions.ChangePace(direction="slower", day=SUNDAY)
-    ]
-
-
-def test_correction_takes_the_last_revision_back():
-    assert read_action("sorry, i meant sunday", build_state_after(SLOWER_SATURDAY)).is_undo
-
-
-def test_pronoun_in_a_change_of_pace_is_not_the_last_stop():
-    state = build_state_after(revisions.MoveStop(stop=MET, day=FRIDAY))
-
-    assert read_revisions("day 2 looks like a lot, can you lighten it", state) == [SLOWER_SATURDAY]
-
-
 @pytest.mark.parametrize(
     "text", ["on day 2 we need to be back by midnight", "back by 1am on day 2"]
 )
@@ -228,20 +159,6 @@ def test_free_hours_keep_both_ends(hours):
     assert revision.time_range == TimeRange(start=time(19), end=time(21))
 
 
-def test_cutting_the_trip_down_removes_a_day_and_not_the_last_stop():
-    state = build_state_after(revisions.MoveStop(stop=MET, day=FRIDAY))
-
-    [revision] = read_revisions("cut it down to two days", state)
-
-    assert isinstance(revision, revisions.RemoveDay)
-
-
-def test_day_answers_the_planners_question():
-    state = build_state_after(revisions.RedoDay(), is_revision_refused=True)
-
-    assert read_revisions("saturday", state) == [revisions.RedoDay(day=SATURDAY)]
-
-
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
@@ -252,24 +169,6 @@ def test_day_answers_the_planners_question():
 )
 def test_question_about_stops_changes_nothing(text, expected):
     assert read_action(text) == expected
-
-
-@pytest.mark.parametrize(
-    ("text", "state"),
-    [
-        ("coffee near the met", AFTER_DRAFT),
-        ("we want sushi", AFTER_DRAFT),
-        ("we need a pharmacy", AFTER_DRAFT),
-        ("im vegan, where can i eat", AFTER_DRAFT),
-        ("is the met open on sunday", AFTER_DRAFT),
-        ("something cheaper on saturday", AFTER_SEARCH),
-        ("add outdoor seating", AFTER_SEARCH),
-        ("move it to saturday", AFTER_RIDE),
-        ("change it to the met", AFTER_RIDE),
-    ],
-)
-def test_other_request_is_not_a_revision(text, state):
-    assert read_action(text, state) is None
 
 
 @pytest.mark.parametrize(
